@@ -1,0 +1,47 @@
+/** @typedef {import('../schema').Space} Space */
+
+/** Formats a table number as it is printed on signs: 1 is `01`. */
+export function formatTableNumber(number) {
+  return String(number).padStart(2, '0');
+}
+
+/** Splits `spaces` into runs on one table, or on consecutive tables of one block. */
+function splitIntoRuns(spaces) {
+  const runs = [];
+  let previous;
+  for (const space of spaces) {
+    const isAdjacent =
+      previous?.hall === space.hall && previous.block === space.block && space.number - previous.number <= 1;
+    if (isAdjacent) runs.at(-1).push(space);
+    else runs.push([space]);
+    previous = space;
+  }
+  return runs;
+}
+
+function formatRun(run) {
+  const first = run[0];
+  const last = run.at(-1);
+  const start = `${first.block}-${formatTableNumber(first.number)}`;
+  if (first.number === last.number) return start + run.map((space) => space.side ?? '').join('');
+
+  const end = formatTableNumber(last.number);
+  const coversWholeTables = !first.side || (first.side === 'a' && last.side !== 'a');
+  return coversWholeTables ? `${start}〜${end}` : `${start}${first.side}〜${end}${last.side ?? ''}`;
+}
+
+/**
+ * Formats one participation's spaces without the hall: `A-12ab` or `A-19〜20`.
+ * @param {Space[]} spaces At least one, in space order.
+ */
+export function formatShortSpaceCode(spaces) {
+  return splitIntoRuns(spaces).map(formatRun).join(', ');
+}
+
+/**
+ * Formats one participation's spaces with the hall: `East A-12ab`.
+ * @param {Space[]} spaces At least one, in space order, all in one hall.
+ */
+export function formatSpaceCode(spaces) {
+  return `${spaces[0].hall} ${formatShortSpaceCode(spaces)}`;
+}

@@ -1,0 +1,1 @@
+DROP TABLE artwork_images, artworks, circles;
