@@ -1,0 +1,87 @@
+import { getCenter, rotatePoint } from '../geometry.js';
+import { createBounds, getBoundsCenter } from './bounds.js';
+import { getDistance } from './distance.js';
+import { createRectangleSearch } from './rectangles.js';
+
+/**
+ * @typedef {{block: string, x: number, y: number, normal: import('../geometry.js').Point}} BlockAnchor
+ *   A candidate position for a block's label. The label extends from `x, y` along the unit vector `normal`,
+ *   or is centered on it when `normal` is zero.
+ */
+
+/** Island ends within this many table sizes of each other share one label in the aisle between them. */
+const MAX_CROSS_AISLE_WIDTH = 4;
+const ZERO_VECTOR = { x: 0, y: 0 };
+const HORIZONTAL_NORMALS = [
+  { x: -1, y: 0 },
+  { x: 1, y: 0 },
+];
+const VERTICAL_NORMALS = [
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+];
+
+function createEdgeAnchor(island, localNormal) {
+  const center = getCenter(island);
+  const normal = rotatePoint(localNormal, ZERO_VECTOR, island.rotation ?? 0);
+  const offset = (localNormal.x === 0 ? island.h : island.w) / 2;
+  return { block: island.block, x: center.x + normal.x * offset, y: center.y + normal.y * offset, normal };
+}
+
+function listEndAnchors(island) {
+  const normals = island.w > island.h ? HORIZONTAL_NORMALS : VERTICAL_NORMALS;
+  return normals.map((normal) => createEdgeAnchor(island, normal));
+}
+
+/** Returns the anchor on the long edge that faces away from `hallCenter`: behind a row of wall tables. */
+function getWallAnchor(island, hallCenter) {
+  const normals = island.w > island.h ? VERTICAL_NORMALS : HORIZONTAL_NORMALS;
+  const [first, second] = normals.map((normal) => createEdgeAnchor(island, normal));
+  return getDistance(first, hallCenter) > getDistance(second, hallCenter) ? first : second;
+}
+
+function isFacing(end, other) {
+  return (other.x - end.x) * end.normal.x + (other.y - end.y) * end.normal.y > getDistance(end, other) * 0.9;
+}
+
+/** Replaces each pair of facing `ends` with one anchor between them. The widest aisles come first. */
+function mergeFacingEnds(ends, maxDistance) {
+  if (ends.length === 0) return [];
+  const findEnds = createRectangleSearch(ends.map((end) => ({ x: end.x, y: end.y, w: 0, h: 0, end })));
+  const unpaired = new Set(ends);
+  const pairs = [];
+  for (const end of unpaired) {
+    const opposite = findEnds(createBounds(end, maxDistance * 2))
+      .map((match) => match.end)
+      .find((other) => other.block === end.block && isFacing(end, other) && isFacing(other, end));
+    if (!opposite) continue;
+    unpaired.delete(end);
+    unpaired.delete(opposite);
+    pairs.push([end, opposite]);
+  }
+  const aisleAnchors = pairs
+    .sort((first, second) => getDistance(...second) - getDistance(...first))
+    .map(([end, opposite]) => ({
+      block: end.block,
+      x: (end.x + opposite.x) / 2,
+      y: (end.y + opposite.y) / 2,
+      normal: ZERO_VECTOR,
+    }));
+  return [...aisleAnchors, ...unpaired];
+}
+
+/**
+ * Lists the positions where block labels can stand, in order of preference.
+ * @param {import('./hallPlan.js').Island[]} islands
+ * @returns {BlockAnchor[]}
+ */
+export function listBlockAnchors(islands, hallBounds, tableSize) {
+  const hallCenter = getBoundsCenter(hallBounds);
+  const singleRows = islands.filter((island) => island.isSingleRow);
+  const islandEnds = islands.filter((island) => !island.isSingleRow).flatMap(listEndAnchors);
+  return [
+    ...mergeFacingEnds(islandEnds, tableSize * MAX_CROSS_AISLE_WIDTH),
+    ...singleRows.map((island) => getWallAnchor(island, hallCenter)),
+    ...singleRows.flatMap(listEndAnchors),
+  ];
+}
