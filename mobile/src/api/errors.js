@@ -1,0 +1,23 @@
+/** A failed request. `status` is null when no usable response arrived. */
+export class ApiError extends Error {
+  /** @param {{status?: number | null, code: string, message: string, field?: string | null}} details */
+  constructor({ status = null, code, message, field = null }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.field = field;
+    this.isNetworkError = code === 'network' || code === 'timeout';
+  }
+}
+
+/** Converts an axios failure to an `ApiError`. */
+export function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error.code === 'ERR_CANCELED') return new ApiError({ code: 'cancelled', message: error.message });
+
+  const { status, data } = error.response ?? {};
+  if (data?.code && data.message) return new ApiError({ ...data, status });
+  // A response without the API's error body comes from a proxy or a captive portal.
+  return new ApiError({ code: 'network', message: error.message });
+}

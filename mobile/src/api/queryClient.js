@@ -1,0 +1,17 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => subscription.remove();
+});
+
+/** Requests run regardless of the reported network state and fail visibly, so that the user can retry. */
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

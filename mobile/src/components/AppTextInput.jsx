@@ -1,0 +1,20 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { typography } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+
+/** A borderless `TextInput` in the theme's font and colors that fills its row. */
+export default function AppTextInput({ style, ...inputProps }) {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.brand}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      style={[styles.input, { color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { ...typography.input, flex: 1, minWidth: 0, padding: 0 } });

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import MediaImage from './MediaImage';
+
+const DEFAULT_CUT_SIZE = { cutWidth: 635, cutHeight: 903 };
+const LARGE_NAME_MIN_WIDTH = 90;
+
+/** A circle cut at the proportions of `event`. Without an image it shows the circle's `name`. */
+export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, isFullSize, style }) {
+  const height = Math.round((width * event.cutHeight) / event.cutWidth);
+  const isLarge = width >= LARGE_NAME_MIN_WIDTH;
+  const fallback = (
+    <AppText
+      variant={isLarge ? 'subheading' : 'badge'}
+      color="action"
+      numberOfLines={isLarge ? 5 : 3}
+      allowFontScaling={false}
+      style={[styles.name, isLarge && styles.largeName]}
+    >
+      {name}
+    </AppText>
+  );
+
+  return <MediaImage url={url} isFullSize={isFullSize} fallback={fallback} style={[{ width, height }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%', paddingHorizontal: 3, textAlign: 'center' },
+  largeName: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, TONES } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+/** Fills the available area with an icon, a title, one sentence and one action. */
+export default function EmptyView({ icon, tone = 'success', title, message, actionLabel, onAction }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+
+  return (
+    <View style={styles.view}>
+      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={36} color={foreground} />
+      </View>
+      <AppText role="heading" variant="title" style={styles.text}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      {onAction && <Button label={actionLabel} style={styles.action} onPress={() => onAction()} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  disc: { width: 96, height: 96, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.sm, borderRadius: radii.full },
+  text: { width: '100%', maxWidth: 320, textAlign: 'center' },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

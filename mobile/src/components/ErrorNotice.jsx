@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../utils/errorMessages';
+import Notice from './Notice';
+
+/** Shows `error` inside a form or section. Renders nothing while `error` is null. */
+export default function ErrorNotice({ error, onRetry, style }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon={error.isNetworkError ? 'wifi-off' : 'alert-circle'}
+      message={getErrorMessage(error, t)}
+      actionLabel={t('common.retry')}
+      onAction={onRetry}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, TONES } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import AppText from './AppText';
+import Icon from './Icon';
+import PressableScale from './PressableScale';
+
+/** An inline message with an optional action. `tone` is a key of `TONES`. */
+export default function Notice({ message, tone = 'neutral', icon = 'info', actionLabel, onAction, style }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} size={16} color={foreground} />
+      <AppText variant="caption" color={tone === 'neutral' ? 'text' : foreground} style={styles.message}>
+        {message}
+      </AppText>
+      {onAction && (
+        <PressableScale style={styles.action} onPress={() => onAction()}>
+          <AppText variant="code" color={tone === 'neutral' ? 'action' : foreground}>
+            {actionLabel}
+          </AppText>
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

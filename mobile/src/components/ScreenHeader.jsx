@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import BackButton from './BackButton';
+
+/** A screen's top bar. `children` are its trailing controls. A root tab has a large title and no back button. */
+export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, children }) {
+  return (
+    <View style={styles.header}>
+      {!isRoot && <BackButton style={styles.back} onPress={onBack} />}
+      <View style={styles.titles}>
+        {Boolean(title) && (
+          <AppText role="heading" variant={isRoot ? 'display' : 'heading'} numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  back: { marginRight: spacing.xs },
+  titles: { flex: 1 },
+});

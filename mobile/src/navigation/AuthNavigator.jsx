@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useSession } from '../context/SessionContext';
+import { useFinishPromptOnUnmount } from '../context/SignInPromptContext';
+import SignInScreen from '../screens/auth/SignInScreen';
+import SignUpScreen from '../screens/auth/SignUpScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** Opens above the current screen and returns to it once the user is signed in. */
+export default function AuthNavigator({ navigation }) {
+  const isSignedIn = Boolean(useSession().user);
+  useFinishPromptOnUnmount();
+
+  useEffect(() => {
+    if (isSignedIn) navigation.goBack();
+  }, [isSignedIn, navigation]);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { EventIdContext } from '../context/EventIdContext';
+import CirclesScreen from '../screens/circles/CirclesScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export default function EventTabs({ route }) {
+  const { t } = useTranslation();
+  const { eventId } = route.params;
+
+  return (
+    <EventIdContext key={eventId} value={eventId}>
+      <Tab.Navigator backBehavior="none" tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Circles" component={CirclesScreen} options={{ title: t('tabs.circles'), iconName: 'grid' }} />
+      </Tab.Navigator>
+    </EventIdContext>
+  );
+}

@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useTheme } from '../context/ThemeContext';
+import AuthNavigator from './AuthNavigator';
+import EventTabs from './EventTabs';
+import HomeTabs from './HomeTabs';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+
+const Stack = createNativeStackNavigator();
+
+export default function RootNavigator({ onReady }) {
+  const { colors, isDark } = useTheme();
+  const theme = createNavigationTheme(colors, isDark);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={onReady}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Event" component={EventTabs} />
+        <Stack.Screen name="Auth" component={AuthNavigator} options={{ animation: 'slide_from_bottom' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function createNavigationTheme(colors, isDark) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.action,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}

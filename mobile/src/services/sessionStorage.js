@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** @typedef {import('@meguri/common/schema').Session} Session */
+
+const USER_KEY = 'session.user';
+
+/** @returns {Promise<Session | null>} */
+export async function loadSession(tokenStorage) {
+  const [token, userJson] = await Promise.all([tokenStorage.getToken(), AsyncStorage.getItem(USER_KEY)]);
+  if (token && userJson) return { token, user: JSON.parse(userJson) };
+  // The iOS Keychain survives a reinstall, which leaves a token without a user.
+  await clearSession(tokenStorage);
+  return null;
+}
+
+/** @param {Session} session */
+export async function saveSession(tokenStorage, { token, user }) {
+  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+  await tokenStorage.setToken(token);
+}
+
+export async function clearSession(tokenStorage) {
+  await tokenStorage.clearToken();
+  await AsyncStorage.removeItem(USER_KEY);
+}

@@ -1,0 +1,34 @@
+import { AxiosError } from 'axios';
+
+/** A route handler that refuses the request with the API's error body. */
+export function refuseWith(status, body) {
+  return () => {
+    throw new AxiosError('Request failed', undefined, undefined, undefined, { status, data: body, headers: {} });
+  };
+}
+
+/** A route handler for a server that cannot be reached. */
+export function failWithNetworkError() {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}
+
+/**
+ * Creates an axios adapter that answers from `routes`, keyed like `GET /events`. A route is a response body, or
+ * a function from `{body, params}` to one. Any other request fails as if the phone were offline.
+ */
+export function createHttpStub(routes) {
+  const requests = [];
+
+  async function sendRequest(config) {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    const request = { route, body, params: config.params, headers: config.headers };
+    requests.push(request);
+
+    const handler = route in routes ? routes[route] : failWithNetworkError;
+    const data = typeof handler === 'function' ? await handler(request) : handler;
+    return { status: 200, data: JSON.stringify(data), headers: {}, config };
+  }
+
+  return { httpAdapter: sendRequest, requests };
+}

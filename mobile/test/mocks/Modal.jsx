@@ -1,0 +1,14 @@
+import { useEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
+
+/** Unlike React Native's own mock, this one calls `onDismiss` after closing, on iOS only, as a device does. */
+export default function Modal({ visible, onDismiss, children }) {
+  const wasVisibleRef = useRef(visible);
+
+  useEffect(() => {
+    if (wasVisibleRef.current && !visible && Platform.OS === 'ios') onDismiss?.();
+    wasVisibleRef.current = visible;
+  });
+
+  return visible ? <View testID="modal">{children}</View> : null;
+}

@@ -1,0 +1,50 @@
+import { renderAsync } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import App from '../App';
+import { saveSession } from '../src/services/sessionStorage';
+import { createHttpStub } from './httpStub';
+
+/** @type {import('@meguri/common/schema').User} */
+export const TEST_USER = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'attendee@example.com',
+  displayName: 'Attendee',
+  hasPassword: true,
+  isAdministrator: false,
+  adultConfirmed: false,
+  deletionRequestedAt: null,
+  createdAt: '2027-01-01T00:00:00Z',
+};
+
+function createMemoryTokenStorage() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => {
+      storedToken = token;
+    },
+    clearToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+/**
+ * Renders the whole app at the deep link `path`, signed in as `user` if given. `routes` is the HTTP stub's
+ * table; a test may change it later. `adapters` overrides single adapters.
+ */
+export async function renderApp({ path = '', routes = {}, user, adapters: overrides } = {}) {
+  const { httpAdapter, requests } = createHttpStub(routes);
+  const adapters = {
+    apiUrl: 'https://api.example.com',
+    httpAdapter,
+    tokenStorage: createMemoryTokenStorage(),
+    openSystemSettings: jest.fn(),
+    ...overrides,
+  };
+  if (user) await saveSession(adapters.tokenStorage, { token: 'test-token', user });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`meguri://${path}`);
+
+  await renderAsync(<App adapters={adapters} />);
+  return { adapters, requests };
+}
