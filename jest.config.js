@@ -1,13 +1,17 @@
-const babelTransform = { '\\.(mjs|jsx?)$': ['babel-jest', { presets: ['babel-preset-expo'] }] };
-
 /** Screen tests (`*.test.jsx`) run once per platform. */
 function createScreenProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: 'mobile',
     testMatch: ['<rootDir>/**/*.test.jsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|flatbush|flatqueue)',
+      '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+    ],
   };
 }
 
@@ -18,7 +22,8 @@ module.exports = {
       displayName: 'unit',
       roots: ['<rootDir>/mobile', '<rootDir>/common', '<rootDir>/dev', '<rootDir>/admin'],
       testMatch: ['**/*.test.js'],
-      transform: babelTransform,
+      transform: { '\\.(mjs|jsx?)$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns: ['/node_modules/(?!flatbush|flatqueue)'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

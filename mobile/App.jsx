@@ -34,8 +34,8 @@ export default function App({ adapters }) {
                 <ToastProvider>
                   <SessionProvider>
                     <SignInPromptProvider onPrompt={openSignIn}>
-<RootNavigator onReady={SplashScreen.hide} />
-</SignInPromptProvider>
+                      <RootNavigator onReady={SplashScreen.hide} />
+                    </SignInPromptProvider>
                   </SessionProvider>
                 </ToastProvider>
               </ThemeProvider>

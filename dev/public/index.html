@@ -5,11 +5,26 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
       /* Phones draw a bold font file as it is. Browsers would embolden it a second time. */
-      body { overflow: hidden; background: #d8dce6; font-synthesis: none; }
-      #root { display: flex; max-width: 430px; margin: 0 auto; }
-      input, textarea { outline: none; }
+      body {
+        overflow: hidden;
+        background: #d8dce6;
+        font-synthesis: none;
+      }
+      #root {
+        display: flex;
+        max-width: 430px;
+        margin: 0 auto;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,11 @@ import { AxiosError } from 'axios';
 /** A route handler that refuses the request with the API's error body. */
 export function refuseWith(status, body) {
   return () => {
-    throw new AxiosError('Request failed', undefined, undefined, undefined, { status, data: body, headers: {} });
+    throw new AxiosError('Request failed', undefined, undefined, undefined, {
+      status,
+      data: body,
+      headers: {},
+    });
   };
 }
 

@@ -6,6 +6,10 @@ import { useTheme } from '../context/ThemeContext';
 export default function AppText({ variant = 'body', color = 'text', style, ...textProps }) {
   const { colors } = useTheme();
   return (
-    <Text maxFontSizeMultiplier={2} style={[typography[variant], { color: colors[color] }, style]} {...textProps} />
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
   );
 }

@@ -6,6 +6,11 @@ export default function BackButton({ onPress, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? (() => navigation.goBack())} {...buttonProps} />
+    <IconButton
+      icon="arrow-left"
+      label={t('common.back')}
+      onPress={onPress ?? (() => navigation.goBack())}
+      {...buttonProps}
+    />
   );
 }

@@ -36,7 +36,11 @@ export default function BottomSheet({ isVisible, title, footer, onClose, onDismi
             </AppText>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -48,7 +52,12 @@ export default function BottomSheet({ isVisible, title, footer, onClose, onDismi
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+    container: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      backgroundColor: colors.backdrop,
+    },
     sheet: {
       width: '100%',
       maxWidth: 480,
@@ -57,7 +66,13 @@ const createStyles = (colors) =>
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,
     },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      padding: spacing.lg,
+      paddingBottom: spacing.sm,
+    },
     title: { flex: 1 },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },

@@ -35,11 +35,21 @@ export default function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, styles[variant], isCompact && styles.compact, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        disabled && styles.disabled,
+        style,
+      ]}
       {...pressableProps}
     >
       {isLoading ? <ActivityIndicator color={colors[textColor]} /> : idleIcon}
-      <AppText variant="subheading" color={textColor} style={[styles.label, isCompact && styles.compactLabel]}>
+      <AppText
+        variant="subheading"
+        color={textColor}
+        style={[styles.label, isCompact && styles.compactLabel]}
+      >
         {label}
       </AppText>
     </PressableScale>

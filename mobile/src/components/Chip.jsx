@@ -6,7 +6,15 @@ import Icon from './Icon';
 import PressableScale from './PressableScale';
 
 /** A pill inside a full-height touch target. For a toggle, pass `role="switch"` and `aria-checked`. */
-export default function Chip({ label, icon, trailingIcon, isSelected, isFloating, style, ...pressableProps }) {
+export default function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected,
+  isFloating,
+  style,
+  ...pressableProps
+}) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onAction' : 'text';
 

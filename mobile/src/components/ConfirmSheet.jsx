@@ -21,7 +21,12 @@ export default function ConfirmSheet({
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={() => onConfirm()} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        onPress={() => onConfirm()}
+      />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
     </>
   );

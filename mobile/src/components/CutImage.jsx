@@ -21,7 +21,9 @@ export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, i
     </AppText>
   );
 
-  return <MediaImage url={url} isFullSize={isFullSize} fallback={fallback} style={[{ width, height }, style]} />;
+  return (
+    <MediaImage url={url} isFullSize={isFullSize} fallback={fallback} style={[{ width, height }, style]} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,14 @@ export default function EmptyView({ icon, tone = 'success', title, message, acti
 
 const styles = StyleSheet.create({
   view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
-  disc: { width: 96, height: 96, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.sm, borderRadius: radii.full },
+  disc: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+  },
   text: { width: '100%', maxWidth: 320, textAlign: 'center' },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

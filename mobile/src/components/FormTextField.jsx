@@ -5,5 +5,14 @@ import TextField from './TextField';
 export default function FormTextField({ control, name, rules, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name, rules });
   const { ref, value, onChange, onBlur } = field;
-  return <TextField ref={ref} value={value} error={fieldState.error?.message} onChangeText={onChange} onBlur={onBlur} {...fieldProps} />;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...fieldProps}
+    />
+  );
 }

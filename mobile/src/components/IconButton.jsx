@@ -5,7 +5,15 @@ import Icon from './Icon';
 import PressableScale from './PressableScale';
 
 /** A round button. `variant` is `filled`, `floating` (over the map or an image), `tinted` or `plain`. */
-export default function IconButton({ icon, label, variant = 'filled', color, disabled, style, ...pressableProps }) {
+export default function IconButton({
+  icon,
+  label,
+  variant = 'filled',
+  color,
+  disabled,
+  style,
+  ...pressableProps
+}) {
   const styles = useStyles(createStyles);
   return (
     <PressableScale

@@ -7,7 +7,16 @@ import PressableScale from './PressableScale';
 const CHEVRON = <Icon name="chevron-right" size={18} color="textSecondary" />;
 
 /** A pressable row of a menu or settings list. Its container supplies the horizontal padding. */
-export default function ListRow({ icon, label, description, value, color = 'text', trailing = CHEVRON, disabled, ...pressableProps }) {
+export default function ListRow({
+  icon,
+  label,
+  description,
+  value,
+  color = 'text',
+  trailing = CHEVRON,
+  disabled,
+  ...pressableProps
+}) {
   return (
     <PressableScale disabled={disabled} style={[styles.row, disabled && styles.disabled]} {...pressableProps}>
       {icon && <Icon name={icon} color={color} />}
@@ -32,7 +41,13 @@ export default function ListRow({ icon, label, description, value, color = 'text
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   text: { flex: 1 },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.45 },

@@ -24,5 +24,12 @@ export default function Logo() {
 const createStyles = (colors) =>
   StyleSheet.create({
     logo: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    tile: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radii.image, backgroundColor: colors.brand },
+    tile: {
+      width: 32,
+      height: 32,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.image,
+      backgroundColor: colors.brand,
+    },
   });

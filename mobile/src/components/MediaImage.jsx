@@ -21,12 +21,25 @@ export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT
   return (
     <View aria-hidden style={[styles.tile, style]}>
       {loadedUri !== uri && fallback}
-      {uri && <Image source={{ uri }} recyclingKey={uri} style={StyleSheet.absoluteFill} onLoad={() => setLoadedUri(uri)} />}
+      {uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUri(uri)}
+        />
+      )}
     </View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.image, backgroundColor: colors.tint, overflow: 'hidden' },
+    tile: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.image,
+      backgroundColor: colors.tint,
+      overflow: 'hidden',
+    },
   });

@@ -40,5 +40,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1, paddingVertical: 10 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

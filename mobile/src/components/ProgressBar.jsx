@@ -8,7 +8,15 @@ export default function ProgressBar({ progress, label, style }) {
   const percentage = Math.round(progress * 100);
 
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={[styles.track, style]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, style]}
+    >
       <View style={[styles.bar, { width: `${percentage}%` }]} />
     </View>
   );

@@ -16,4 +16,5 @@ export default function Screen({ children }) {
   );
 }
 
-const createStyles = (colors) => StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });
+const createStyles = (colors) =>
+  StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });

@@ -26,7 +26,13 @@ export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, 
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   back: { marginRight: spacing.xs },
   titles: { flex: 1 },
 });

@@ -26,7 +26,13 @@ export default function SearchBox({ value, onChangeText, placeholder, isFloating
         {...inputProps}
       />
       {value !== '' && (
-        <IconButton icon="x" variant="plain" color="textSecondary" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="x"
+          variant="plain"
+          color="textSecondary"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

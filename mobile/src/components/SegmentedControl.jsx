@@ -13,7 +13,13 @@ export default function SegmentedControl({ label, options, value, onChange, styl
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <PressableScale key={option.value} role="radio" aria-checked={isSelected} style={styles.target} onPress={() => onChange(option.value)}>
+          <PressableScale
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.target}
+            onPress={() => onChange(option.value)}
+          >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
                 {option.label}
@@ -31,5 +37,10 @@ const createStyles = (colors) =>
     track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.fill },
     target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
     segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.image },
-    selected: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border, ...shadows.control },
+    selected: {
+      backgroundColor: colors.surface,
+      borderWidth: 1,
+      borderColor: colors.border,
+      ...shadows.control,
+    },
   });

@@ -19,7 +19,14 @@ export default function SelectChip({ title, options, value, onChange, isFloating
         style={style}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet isVisible={isOpen} title={title} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        isVisible={isOpen}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -6,5 +6,13 @@ import EmptyView from './EmptyView';
 export default function SignedOutView({ icon, title, message }) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  return <EmptyView icon={icon} title={title} message={message} actionLabel={t('common.signIn')} onAction={requireSignIn} />;
+  return (
+    <EmptyView
+      icon={icon}
+      title={title}
+      message={message}
+      actionLabel={t('common.signIn')}
+      onAction={requireSignIn}
+    />
+  );
 }

@@ -18,7 +18,12 @@ export default function Skeleton({ style, children }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[style, animatedStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[style, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -7,11 +7,23 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
   const { colors } = useTheme();
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch value={value} thumbColor={colors.onImage} trackColor={{ false: colors.mapSpaceEdge, true: colors.brand }} />
+      <Switch
+        value={value}
+        thumbColor={colors.onImage}
+        trackColor={{ false: colors.mapSpaceEdge, true: colors.brand }}
+      />
     </View>
   );
 
-  return <ListRow role="switch" aria-checked={value} trailing={indicator} onPress={() => onChange(!value)} {...rowProps} />;
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      trailing={indicator}
+      onPress={() => onChange(!value)}
+      {...rowProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -10,7 +10,17 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 
 /** A labelled input. `counterLimit` shows a character counter and never truncates the text. */
-export default function TextField({ label, icon, hint, error, counterLimit, isPassword, onBlur, style, ...inputProps }) {
+export default function TextField({
+  label,
+  icon,
+  hint,
+  error,
+  counterLimit,
+  isPassword,
+  onBlur,
+  style,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -49,7 +59,12 @@ export default function TextField({ label, icon, hint, error, counterLimit, isPa
       </View>
       {Boolean(error || hint || counterLimit) && (
         <View style={styles.footer}>
-          <AppText role={error ? 'alert' : undefined} variant="footnote" color={error ? 'danger' : 'textSecondary'} style={styles.message}>
+          <AppText
+            role={error ? 'alert' : undefined}
+            variant="footnote"
+            color={error ? 'danger' : 'textSecondary'}
+            style={styles.message}
+          >
             {error || hint}
           </AppText>
           {counterLimit && <CharacterCounter text={inputProps.value} maxLength={counterLimit} />}
@@ -74,7 +89,12 @@ const createStyles = (colors) =>
     invalid: { borderColor: colors.danger },
     icon: { marginLeft: spacing.lg },
     input: { minHeight: sizes.input - 2, paddingHorizontal: spacing.md },
-    multiline: { minHeight: 112, paddingTop: spacing.lg, paddingBottom: spacing.lg, textAlignVertical: 'top' },
+    multiline: {
+      minHeight: 112,
+      paddingTop: spacing.lg,
+      paddingBottom: spacing.lg,
+      textAlignVertical: 'top',
+    },
     footer: { flexDirection: 'row', gap: spacing.md },
     message: { flex: 1 },
   });

@@ -54,5 +54,10 @@ const createStyles = (colors) =>
       ...shadows.card,
     },
     message: { flex: 1, paddingVertical: spacing.md },
-    action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    action: {
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });

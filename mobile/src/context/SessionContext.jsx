@@ -44,7 +44,10 @@ export function SessionProvider({ children }) {
     await clearSession(tokenStorage);
     setSession(SIGNED_OUT);
   }, [tokenStorage]);
-  const value = useMemo(() => ({ ...session, startSession, endSession }), [session, startSession, endSession]);
+  const value = useMemo(
+    () => ({ ...session, startSession, endSession }),
+    [session, startSession, endSession],
+  );
 
   if (!session) return null;
   return (

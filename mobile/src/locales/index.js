@@ -15,8 +15,8 @@ import jaCommon from './ja/common.json';
 import jaData from './ja/data.json';
 import jaMap from './ja/map.json';
 
-export const en = { ...enAccount, ...enCatalog, ...enChecks, ...enCircle, ...enCommon, ...enData, ...enMap,  };
-export const ja = { ...jaAccount, ...jaCatalog, ...jaChecks, ...jaCircle, ...jaCommon, ...jaData, ...jaMap,  };
+export const en = { ...enAccount, ...enCatalog, ...enChecks, ...enCircle, ...enCommon, ...enData, ...enMap };
+export const ja = { ...jaAccount, ...jaCatalog, ...jaChecks, ...jaCircle, ...jaCommon, ...jaData, ...jaMap };
 
 export const LANGUAGES = ['en', 'ja'];
 export const DEFAULT_LANGUAGE = 'en';

@@ -12,8 +12,16 @@ export default function EventTabs({ route }) {
 
   return (
     <EventIdContext key={eventId} value={eventId}>
-      <Tab.Navigator backBehavior="none" tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        <Tab.Screen name="Circles" component={CirclesScreen} options={{ title: t('tabs.circles'), iconName: 'grid' }} />
+      <Tab.Navigator
+        backBehavior="none"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen
+          name="Circles"
+          component={CirclesScreen}
+          options={{ title: t('tabs.circles'), iconName: 'grid' }}
+        />
       </Tab.Navigator>
     </EventIdContext>
   );

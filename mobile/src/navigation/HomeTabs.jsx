@@ -10,7 +10,11 @@ export default function HomeTabs() {
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Events" component={EventsScreen} options={{ title: t('tabs.events'), iconName: 'calendar' }} />
+      <Tab.Screen
+        name="Events"
+        component={EventsScreen}
+        options={{ title: t('tabs.events'), iconName: 'calendar' }}
+      />
     </Tab.Navigator>
   );
 }

@@ -15,12 +15,7 @@ export default function RootNavigator({ onReady }) {
   const theme = createNavigationTheme(colors, isDark);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      linking={linking}
-      onReady={onReady}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />

@@ -45,7 +45,12 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+    bar: {
+      flexDirection: 'row',
+      backgroundColor: colors.surface,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
     tab: { flex: 1, height: 58, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
     badge: {
       position: 'absolute',

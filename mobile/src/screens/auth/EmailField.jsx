@@ -5,6 +5,16 @@ import { createEmailRules } from '../../utils/validationRules';
 export default function EmailField(fieldProps) {
   const { t } = useTranslation();
   return (
-    <FormTextField name="email" label={t('auth.email')} icon="mail" rules={createEmailRules(t)} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...fieldProps} />
+    <FormTextField
+      name="email"
+      label={t('auth.email')}
+      icon="mail"
+      rules={createEmailRules(t)}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...fieldProps}
+    />
   );
 }

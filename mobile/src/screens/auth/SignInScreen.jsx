@@ -27,7 +27,17 @@ export default function SignInScreen({ navigation }) {
     <AuthLayout title={t('auth.signInTitle')} message={t('auth.signInMessage')} footer={footer}>
       {hasExpired && <Notice tone="warning" icon="clock" message={t('auth.sessionExpired')} />}
       <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
-      <FormTextField control={control} name="password" label={t('auth.password')} icon="lock" rules={{ required: t('validation.required') }} isPassword autoComplete="current-password" returnKeyType="go" onSubmitEditing={submitForm} />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        icon="lock"
+        rules={{ required: t('validation.required') }}
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
       <Button variant="ghost" label={t('auth.openSignUp')} onPress={() => navigation.navigate('SignUp')} />
     </AuthLayout>
   );

@@ -12,7 +12,9 @@ import EmailField from './EmailField';
 export default function SignUpScreen() {
   const { t } = useTranslation();
   const signUp = useSignUp();
-  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
   const submitForm = handleSubmit((values) => signUp.mutate(values));
 
   const footer = (
@@ -24,9 +26,30 @@ export default function SignUpScreen() {
 
   return (
     <AuthLayout title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} footer={footer}>
-      <FormTextField control={control} name="displayName" label={t('auth.displayName')} icon="user" hint={t('auth.displayNameHint')} rules={createTextRules(t, { isRequired: true, maxLength: MAX_DISPLAY_NAME_LENGTH })} counterLimit={MAX_DISPLAY_NAME_LENGTH} returnKeyType="next" onSubmitEditing={() => setFocus('email')} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('auth.displayName')}
+        icon="user"
+        hint={t('auth.displayNameHint')}
+        rules={createTextRules(t, { isRequired: true, maxLength: MAX_DISPLAY_NAME_LENGTH })}
+        counterLimit={MAX_DISPLAY_NAME_LENGTH}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
       <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
-      <FormTextField control={control} name="password" label={t('auth.password')} icon="lock" hint={t('auth.passwordHint', { minLength: MIN_PASSWORD_LENGTH })} rules={createTextRules(t, { minLength: MIN_PASSWORD_LENGTH })} isPassword autoComplete="new-password" returnKeyType="go" onSubmitEditing={submitForm} />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        icon="lock"
+        hint={t('auth.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
+        rules={createTextRules(t, { minLength: MIN_PASSWORD_LENGTH })}
+        isPassword
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
     </AuthLayout>
   );
 }
