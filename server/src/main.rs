@@ -1,1 +1,43 @@
-fn main() {}
+use std::io::{IsTerminal, stderr};
+
+use clap::Parser;
+use meguri_server::commands::create_admin::{CreateAdminArguments, create_admin};
+use meguri_server::commands::serve::serve;
+use meguri_server::config::{Config, DatabaseConfig};
+use meguri_server::database::migrations::run_migrations;
+use meguri_server::openapi::render_openapi;
+use tracing_subscriber::EnvFilter;
+
+#[derive(Parser)]
+#[command(version, about)]
+enum Command {
+    /// Serve the HTTP API and run background jobs.
+    Serve(Box<Config>),
+    /// Apply pending database migrations.
+    Migrate(DatabaseConfig),
+    /// Print the OpenAPI document.
+    PrintOpenapi,
+    /// Create an administrator. The password is read from standard input.
+    CreateAdmin(CreateAdminArguments),
+}
+
+#[actix_web::main]
+async fn main() -> anyhow::Result<()> {
+    initialize_logging();
+    match Command::parse() {
+        Command::Serve(config) => serve(*config).await,
+        Command::Migrate(database) => run_migrations(&database.database_url).await,
+        Command::PrintOpenapi => render_openapi().map(|document| print!("{document}")),
+        Command::CreateAdmin(arguments) => create_admin(arguments).await,
+    }
+}
+
+/// Logs to standard error, because standard output carries the result of a subcommand.
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| EnvFilter::new("info"));
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_writer(stderr)
+        .with_ansi(stderr().is_terminal())
+        .init();
+}

@@ -1,0 +1,91 @@
+use actix_web::{HttpResponse, post, web};
+use serde::Deserialize;
+use utoipa::ToSchema;
+use validator::Validate;
+
+use super::sessions::{self, Session};
+use super::{CurrentUser, errors};
+use crate::error::ApiResult;
+use crate::language::Language;
+use crate::state::AppState;
+use crate::users::{self, NewUser};
+use crate::validation::{ValidJson, deserialize_trimmed};
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SignUpRequest {
+    #[serde(deserialize_with = "deserialize_trimmed")]
+    #[validate(email, length(max = 254))]
+    pub email: String,
+    #[validate(length(min = 8, max = 256))]
+    pub password: String,
+    #[serde(deserialize_with = "deserialize_trimmed")]
+    #[validate(length(min = 1, max = 40))]
+    pub display_name: String,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct LoginRequest {
+    #[serde(deserialize_with = "deserialize_trimmed")]
+    #[validate(length(min = 1, max = 254))]
+    email: String,
+    #[validate(length(min = 1, max = 256))]
+    password: String,
+}
+
+/// Create an account and sign in to it.
+#[utoipa::path(tag = "auth", request_body = SignUpRequest, responses((status = CREATED, body = Session)))]
+#[post("/auth/signup")]
+pub async fn sign_up(
+    state: web::Data<AppState>,
+    language: Language,
+    body: ValidJson<SignUpRequest>,
+) -> ApiResult<HttpResponse> {
+    let request = body.into_inner();
+    let new_user = NewUser {
+        email: Some(request.email),
+        password_hash: Some(state.password_hasher.hash_password(request.password).await?),
+        display_name: request.display_name,
+        language,
+        is_administrator: false,
+    };
+    let token_keys = state.token_keys.clone();
+    let session = state
+        .database
+        .write(move |connection| {
+            let user = users::queries::insert_user(connection, &new_user)?;
+            sessions::create_session(connection, &token_keys, user)
+        })
+        .await?;
+    Ok(HttpResponse::Created().json(session))
+}
+
+/// Sign in with an email address and a password.
+#[utoipa::path(tag = "auth", request_body = LoginRequest, responses((status = OK, body = Session)))]
+#[post("/auth/login")]
+pub async fn log_in(
+    state: web::Data<AppState>,
+    body: ValidJson<LoginRequest>,
+) -> ApiResult<web::Json<Session>> {
+    let LoginRequest { email, password } = body.into_inner();
+    let user =
+        state.database.read(move |connection| users::queries::find_user_by_email(connection, &email)).await?;
+    let password_hash = user.as_ref().and_then(|user| user.password_hash.clone());
+    let is_password_correct = state.password_hasher.verify_password(password, password_hash).await?;
+    let user = user.filter(|_| is_password_correct).ok_or_else(errors::invalid_credentials)?;
+
+    let token_keys = state.token_keys.clone();
+    let session = state
+        .database
+        .write(move |connection| sessions::create_session(connection, &token_keys, user))
+        .await?;
+    Ok(web::Json(session))
+}
+
+/// Revoke the current session.
+#[utoipa::path(tag = "auth", security(("bearer" = [])), responses((status = NO_CONTENT)))]
+#[post("/auth/logout")]
+pub async fn log_out(state: web::Data<AppState>, user: CurrentUser) -> ApiResult<HttpResponse> {
+    state.database.write(move |connection| sessions::delete_session(connection, user.session_id)).await?;
+    Ok(HttpResponse::NoContent().finish())
+}

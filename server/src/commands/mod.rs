@@ -1,0 +1,4 @@
+//! The subcommands of the binary.
+
+pub mod create_admin;
+pub mod serve;

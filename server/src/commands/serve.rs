@@ -1,0 +1,31 @@
+use std::net::TcpListener;
+use std::time::Duration;
+
+use actix_web::HttpServer;
+use actix_web::dev::Server;
+use anyhow::Context;
+
+use crate::config::Config;
+use crate::database::migrations::require_current_schema;
+use crate::routes::build_app;
+use crate::state::AppData;
+
+/// A client that reads only after sending its whole upload needs this time to receive an early refusal.
+const CLIENT_DISCONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+
+pub async fn serve(config: Config) -> anyhow::Result<()> {
+    require_current_schema(&config.database.database_url)?;
+    let listener = TcpListener::bind(config.bind_address)
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+    let app_data = AppData::new(config)?;
+
+    build_http_server(app_data, listener)?.await?;
+    Ok(())
+}
+
+pub fn build_http_server(app_data: AppData, listener: TcpListener) -> std::io::Result<Server> {
+    let server = HttpServer::new(move || build_app(&app_data))
+        .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
+        .listen(listener)?;
+    Ok(server.run())
+}

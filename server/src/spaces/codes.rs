@@ -1,0 +1,102 @@
+//! Space codes for the catalog, mail and exports. `common/src/spaceCodes.js` applies the same rules on clients.
+
+use itertools::Itertools;
+
+use super::Space;
+
+/// Formats one space: `East A-01a`.
+pub fn format_space_code(hall: &str, block: &str, number: i32, side: Option<&str>) -> String {
+    format!("{hall} {block}-{number:02}{}", side.unwrap_or_default())
+}
+
+/// Formats one participation's `spaces`, which are in space order and in one hall: `East A-12ab` or
+/// `西 A-19〜20`. Returns an empty string for no spaces.
+pub fn format_space_codes(spaces: &[Space]) -> String {
+    let Some(first) = spaces.first() else {
+        return String::new();
+    };
+    format!("{} {}", first.hall, spaces.chunk_by(are_adjacent).map(format_run).join(", "))
+}
+
+fn are_adjacent(previous: &Space, next: &Space) -> bool {
+    previous.hall == next.hall && previous.block == next.block && next.number - previous.number <= 1
+}
+
+/// Formats a non-empty `run` of spaces on one table, or on consecutive tables of one block.
+fn format_run(run: &[Space]) -> String {
+    let (first, last) = (&run[0], &run[run.len() - 1]);
+    let start = format!("{}-{:02}", first.block, first.number);
+    if first.number == last.number {
+        return start + &run.iter().map(get_side).join("");
+    }
+
+    let (first_side, last_side) = (get_side(first), get_side(last));
+    let covers_whole_tables = first_side.is_empty() || (first_side == "a" && last_side != "a");
+    if covers_whole_tables {
+        return format!("{start}〜{:02}", last.number);
+    }
+    format!("{start}{first_side}〜{:02}{last_side}", last.number)
+}
+
+fn get_side(space: &Space) -> &str {
+    space.side.as_deref().unwrap_or_default()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::ids::SpaceId;
+    use crate::spaces::SpaceRow;
+
+    fn format_block_a(tables: &[(i32, Option<&str>)]) -> String {
+        let build_space = |&(number, side): &(i32, Option<&str>)| {
+            Space::from(SpaceRow {
+                id: SpaceId(1),
+                day: None,
+                hall: "East".to_owned(),
+                block: "A".to_owned(),
+                number,
+                side: side.map(str::to_owned),
+                x: 0.0,
+                y: 0.0,
+                w: 1.0,
+                h: 1.0,
+                rotation: 0.0,
+            })
+        };
+        format_space_codes(&tables.iter().map(build_space).collect_vec())
+    }
+
+    #[test]
+    fn table_number_is_padded_to_two_digits() {
+        assert_eq!(format_block_a(&[(1, Some("a"))]), "East A-01a");
+    }
+
+    #[test]
+    fn sides_of_one_table_are_joined() {
+        assert_eq!(format_block_a(&[(12, Some("a")), (12, Some("b"))]), "East A-12ab");
+    }
+
+    #[test]
+    fn consecutive_tables_form_a_range() {
+        assert_eq!(format_block_a(&[(19, None), (20, None)]), "East A-19〜20");
+    }
+
+    #[test]
+    fn range_of_whole_tables_omits_sides() {
+        assert_eq!(
+            format_block_a(&[(1, Some("a")), (1, Some("b")), (2, Some("a")), (2, Some("b"))]),
+            "East A-01〜02"
+        );
+    }
+
+    #[test]
+    fn range_of_partial_tables_keeps_sides() {
+        assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("a"))]), "East A-01b〜02a");
+    }
+
+    #[test]
+    fn separate_tables_are_listed() {
+        assert_eq!(format_block_a(&[(1, None), (5, None)]), "East A-01, A-05");
+    }
+}

@@ -1,0 +1,36 @@
+//! State that all workers of one server process share.
+
+use actix_web::web::{Data, ServiceConfig};
+
+use crate::auth::{PasswordHasher, TokenKeys};
+use crate::config::Config;
+use crate::database::Database;
+
+pub struct AppState {
+    pub config: Config,
+    pub database: Database,
+    pub token_keys: TokenKeys,
+    pub password_hasher: PasswordHasher,
+}
+
+/// Every `web::Data` that a handler can extract. A module with shared state of its own adds a field.
+#[derive(Clone)]
+pub struct AppData {
+    pub state: Data<AppState>,
+}
+
+impl AppData {
+    pub fn new(config: Config) -> anyhow::Result<Self> {
+        let state = Data::new(AppState {
+            database: Database::new(&config.database),
+            token_keys: TokenKeys::new(&config.jwt_secret)?,
+            password_hasher: PasswordHasher::default(),
+            config,
+        });
+        Ok(Self { state })
+    }
+
+    pub fn register_data(&self, config: &mut ServiceConfig) {
+        config.app_data(self.state.clone());
+    }
+}

@@ -1,0 +1,13 @@
+use crate::error::ApiError;
+use crate::language::LocalizedText;
+
+pub fn email_taken() -> ApiError {
+    ApiError::conflict(
+        "email_taken",
+        LocalizedText::new(
+            "An account with this email address already exists.",
+            "このメールアドレスはすでに登録されています。",
+        ),
+    )
+    .with_field("email")
+}

@@ -1,0 +1,64 @@
+use chrono::{DateTime, Utc};
+use diesel::prelude::*;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::ids::UserId;
+use crate::language::Language;
+use crate::schema::users;
+
+#[derive(Clone, Queryable, Selectable)]
+#[diesel(table_name = users)]
+pub struct UserRow {
+    pub id: UserId,
+    pub email: Option<String>,
+    pub password_hash: Option<String>,
+    pub display_name: String,
+    pub language: Language,
+    pub is_administrator: bool,
+    pub adult_confirmed_at: Option<DateTime<Utc>>,
+    pub deletion_requested_at: Option<DateTime<Utc>>,
+    pub created_at: DateTime<Utc>,
+}
+
+#[derive(Insertable)]
+#[diesel(table_name = users)]
+pub struct NewUser {
+    pub email: Option<String>,
+    pub password_hash: Option<String>,
+    pub display_name: String,
+    pub language: Language,
+    pub is_administrator: bool,
+}
+
+/// An account, as its owner sees it.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct User {
+    pub id: UserId,
+    pub email: Option<String>,
+    pub display_name: String,
+    /// The language of mail to this user.
+    pub language: Language,
+    pub has_password: bool,
+    pub is_administrator: bool,
+    pub adult_confirmed: bool,
+    pub deletion_requested_at: Option<DateTime<Utc>>,
+    pub created_at: DateTime<Utc>,
+}
+
+impl From<UserRow> for User {
+    fn from(row: UserRow) -> Self {
+        Self {
+            id: row.id,
+            email: row.email,
+            display_name: row.display_name,
+            language: row.language,
+            has_password: row.password_hash.is_some(),
+            is_administrator: row.is_administrator,
+            adult_confirmed: row.adult_confirmed_at.is_some(),
+            deletion_requested_at: row.deletion_requested_at,
+            created_at: row.created_at,
+        }
+    }
+}

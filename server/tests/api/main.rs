@@ -1,0 +1,6 @@
+//! Tests of the HTTP API. They form one binary, because linking dominates their build time.
+
+#![allow(clippy::unwrap_used, reason = "a panic in a test helper fails the test")]
+
+mod auth;
+mod support;
