@@ -1,0 +1,13 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+/** @type {import('../database/createDatabase').SqliteAdapter} */
+export const sqlite = {
+  async openDatabase(name) {
+    const database = await openDatabaseAsync(name);
+    return {
+      runTransaction: (task) => database.withExclusiveTransactionAsync(task),
+      close: () => database.closeAsync(),
+    };
+  },
+  deleteDatabase: (name) => deleteDatabaseAsync(name),
+};

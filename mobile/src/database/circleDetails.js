@@ -1,0 +1,60 @@
+/**
+ * Details depend on the viewer (blocks, adult content), so they are stored per viewer.
+ * @typedef {{userId: string | null, eventId: number}} DetailScope
+ */
+
+const SIGNED_OUT_VIEWER_ID = '';
+
+function getScopeParameters({ userId, eventId }) {
+  return [userId ?? SIGNED_OUT_VIEWER_ID, eventId];
+}
+
+/**
+ * @param {DetailScope} scope
+ * @returns {Promise<import('@meguri/common/schema').CircleDetail | null>}
+ */
+export function readCircleDetail(catalogDatabase, scope, circleId) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    const row = await connection.getFirstAsync(
+      'SELECT detail_json FROM circle_details WHERE viewer_id = ? AND event_id = ? AND circle_id = ?',
+      [...getScopeParameters(scope), circleId],
+    );
+    return row && JSON.parse(row.detail_json);
+  });
+}
+
+/** @param {DetailScope} scope */
+export function listStoredCircleIds(catalogDatabase, scope) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    const rows = await connection.getAllAsync(
+      'SELECT circle_id FROM circle_details WHERE viewer_id = ? AND event_id = ?',
+      getScopeParameters(scope),
+    );
+    return rows.map((row) => row.circle_id);
+  });
+}
+
+/**
+ * Replaces the stored details of `circleIds`. A circle without one in `details` is no longer visible.
+ * @param {DetailScope} scope
+ */
+export function replaceCircleDetails(catalogDatabase, scope, circleIds, details) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    await connection.runAsync(
+      `DELETE FROM circle_details
+       WHERE viewer_id = ? AND event_id = ? AND circle_id IN (SELECT value FROM json_each(?))`,
+      [...getScopeParameters(scope), JSON.stringify(circleIds)],
+    );
+    await connection.runAsync(
+      `REPLACE INTO circle_details (viewer_id, event_id, circle_id, detail_json)
+       SELECT ?, ?, value ->> 'id', value FROM json_each(?)`,
+      [...getScopeParameters(scope), JSON.stringify(details)],
+    );
+  });
+}
+
+export function deleteCircleDetails(catalogDatabase, userId) {
+  return catalogDatabase.runTransaction((connection) =>
+    connection.runAsync('DELETE FROM circle_details WHERE viewer_id = ?', [userId ?? SIGNED_OUT_VIEWER_ID]),
+  );
+}

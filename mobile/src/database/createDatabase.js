@@ -1,0 +1,90 @@
+import { Mutex } from 'async-mutex';
+
+import { DataError } from '../utils/dataError';
+
+/**
+ * @typedef {Pick<import('expo-sqlite').SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>} Connection
+ * @typedef {{runTransaction: (task: (connection: Connection) => Promise<void>) => Promise<void>, close: () => Promise<void>}} DatabaseHandle
+ * @typedef {{openDatabase: (name: string) => Promise<DatabaseHandle>, deleteDatabase: (name: string) => Promise<void>}} SqliteAdapter
+ * @typedef {ReturnType<typeof createDatabase>} Database
+ */
+
+// expo-sqlite reports SQLite's result code only in the message.
+const DISK_FULL_MESSAGE = /disk is full/;
+const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|not a database/;
+
+/** Runs `task` in a transaction and returns its result. */
+async function runTask(handle, task) {
+  let result;
+  let taskError;
+  try {
+    await handle.runTransaction(async (connection) => {
+      try {
+        result = await task(connection);
+      } catch (error) {
+        taskError = error;
+        throw error;
+      }
+    });
+  } catch (error) {
+    // SQLite rolls back by itself on a full disk. expo-sqlite's ROLLBACK then fails and hides that cause.
+    throw taskError ?? error;
+  }
+  return result;
+}
+
+async function applyMigrations(connection, migrations) {
+  const { user_version: schemaVersion } = await connection.getFirstAsync('PRAGMA user_version');
+  if (schemaVersion >= migrations.length) return;
+
+  for (const migration of migrations.slice(schemaVersion)) await connection.execAsync(migration);
+  await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
+}
+
+/**
+ * A SQLite database that is opened and migrated by its first transaction. Transactions run one at a time,
+ * because each has its own connection and a concurrent writer would fail with SQLITE_BUSY.
+ * @param {SqliteAdapter} sqlite
+ * @param {object} schema
+ * @param {string} schema.name
+ * @param {string[]} schema.migrations Append only: `PRAGMA user_version` counts the applied ones.
+ * @param {boolean} [schema.isDisposable] Whether a corrupt file is deleted, so that the next transaction starts empty.
+ */
+export function createDatabase(sqlite, { name, migrations, isDisposable = false }) {
+  const mutex = new Mutex();
+  let handle = null;
+  let isMigrated = false;
+
+  async function openAndRun(task) {
+    handle ??= await sqlite.openDatabase(name);
+    if (!isMigrated) await runTask(handle, (connection) => applyMigrations(connection, migrations));
+    isMigrated = true;
+    return runTask(handle, task);
+  }
+
+  async function deleteFile() {
+    await handle?.close();
+    handle = null;
+    isMigrated = false;
+    await sqlite.deleteDatabase(name);
+  }
+
+  /**
+   * @template Result
+   * @param {(connection: Connection) => Promise<Result>} task
+   * @returns {Promise<Result>} Rejects with a `DataError` after rolling back.
+   */
+  function runTransaction(task) {
+    return mutex.runExclusive(async () => {
+      try {
+        return await openAndRun(task);
+      } catch (error) {
+        if (isDisposable && CORRUPTION_MESSAGE.test(error.message)) await deleteFile();
+        const code = DISK_FULL_MESSAGE.test(error.message) ? 'storage_full' : 'storage_failed';
+        throw new DataError(code, { cause: error });
+      }
+    });
+  }
+
+  return { runTransaction };
+}

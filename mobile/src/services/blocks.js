@@ -1,0 +1,13 @@
+import { requireArrays } from './responseBody';
+
+export async function fetchBlockedUsers(api) {
+  return requireArrays(await api.get('/blocks'), ['blocks']).blocks;
+}
+
+export async function createBlock(api, blockedUserId) {
+  await api.post('/blocks', { blockedUserId });
+}
+
+export async function deleteBlock(api, blockedUserId) {
+  await api.delete(`/blocks/${blockedUserId}`);
+}

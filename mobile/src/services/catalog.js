@@ -1,0 +1,74 @@
+import { readCatalog, saveCatalogUpdate, saveFullCatalog } from '../database/catalogs';
+import { applyCatalogDelta, createCatalogContent } from '../utils/catalog/catalogContent';
+import { createCatalog } from '../utils/catalog/createCatalog';
+import { requireArrays } from './responseBody';
+
+/**
+ * @typedef {import('../database/catalogs').StoredCatalog &
+ *   {catalog: import('../utils/catalog/createCatalog').Catalog}} OpenCatalog
+ */
+
+const NOT_MODIFIED = 304;
+const CATALOG_ARRAYS = ['circles', 'participations', 'products', 'removedParticipationIds'];
+/** The part of the progress bar that the transfer fills. Storing fills the rest. */
+const TRANSFER_SHARE = 0.8;
+
+/** @returns {Promise<import('@meguri/common/schema').Catalog | null>} Null if `sinceVersion` is current. */
+async function fetchCatalog(api, eventId, { sinceVersion, onProgress }) {
+  const response = await api.get(`/events/${eventId}/catalog`, {
+    params: { sinceVersion },
+    validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
+    onDownloadProgress: ({ loaded, event }) => {
+      // `loaded` counts decompressed bytes, so Content-Length is not its total.
+      const byteCount = Number(event?.target?.getResponseHeader?.('X-Uncompressed-Length'));
+      if (byteCount > 0) onProgress?.(Math.min(loaded / byteCount, 1) * TRANSFER_SHARE);
+    },
+  });
+  if (response.status === NOT_MODIFIED && sinceVersion !== undefined) return null;
+
+  const hasLayout = response.data?.full || response.data?.spaces;
+  return requireArrays(response, hasLayout ? [...CATALOG_ARRAYS, 'spaces', 'landmarks'] : CATALOG_ARRAYS);
+}
+
+/** @returns {Promise<OpenCatalog | null>} Null if the event is not stored. */
+export async function openStoredCatalog(catalogDatabase, eventId) {
+  const storedCatalog = await readCatalog(catalogDatabase, eventId);
+  return storedCatalog && { ...storedCatalog, catalog: createCatalog(storedCatalog.content) };
+}
+
+/** @returns {Promise<OpenCatalog>} */
+export async function storeFullCatalog(catalogDatabase, response, onProgress) {
+  const content = createCatalogContent(response);
+  const { catalogVersion, products } = response;
+  const openCatalog = { content, catalogVersion, savedAt: Date.now(), catalog: createCatalog(content) };
+  await saveFullCatalog(catalogDatabase, openCatalog, products, (fraction) =>
+    onProgress?.(TRANSFER_SHARE + fraction * (1 - TRANSFER_SHARE)),
+  );
+  return openCatalog;
+}
+
+/** @returns {Promise<OpenCatalog | null>} Null if the database no longer holds `current`. */
+export async function storeCatalogDelta(catalogDatabase, current, delta) {
+  const content = delta ? applyCatalogDelta(current.content, delta) : current.content;
+  const next = {
+    content,
+    catalogVersion: delta?.catalogVersion ?? current.catalogVersion,
+    savedAt: Date.now(),
+    catalog: content === current.content ? current.catalog : createCatalog(content),
+  };
+  const isSaved = await saveCatalogUpdate(catalogDatabase, current, next, delta);
+  return isSaved ? next : null;
+}
+
+/**
+ * Downloads and stores what changed since `current`, or everything. A failure leaves the stored catalog whole.
+ * @param {{current?: OpenCatalog | null, onProgress?: (fraction: number) => void}} [options]
+ * @returns {Promise<OpenCatalog>}
+ */
+export async function downloadCatalog(api, catalogDatabase, eventId, { current, onProgress } = {}) {
+  const response = await fetchCatalog(api, eventId, { sinceVersion: current?.catalogVersion, onProgress });
+  if (!current || response?.full) return storeFullCatalog(catalogDatabase, response, onProgress);
+
+  const next = await storeCatalogDelta(catalogDatabase, current, response);
+  return next ?? downloadCatalog(api, catalogDatabase, eventId, { onProgress });
+}

@@ -1,0 +1,85 @@
+import mitt from 'mitt';
+
+import { getBackoffDelay } from '../utils/backoff';
+
+/** Emitted each time the socket opens: updates sent while it was closed are lost. */
+export const LIVE_CONNECTED = 'connected';
+
+function parseUpdate(data) {
+  try {
+    return JSON.parse(data);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The client of `GET /live`. An update only says what changed, so a lost one delays a refresh and no more.
+ * @param {{openSocket: (url: string) => WebSocket, apiUrl: string, token: string | null}} options
+ */
+export function createLiveConnection({ openSocket, apiUrl, token }) {
+  const emitter = mitt();
+  let socket = null;
+  let isOpen = false;
+  let eventIds = [];
+  let failureCount = 0;
+  let reconnectTimer = null;
+
+  function sendSubscription() {
+    if (isOpen) socket.send(JSON.stringify({ token, eventIds }));
+  }
+
+  function handleOpen() {
+    isOpen = true;
+    failureCount = 0;
+    sendSubscription();
+    emitter.emit(LIVE_CONNECTED);
+  }
+
+  function handleMessage({ data }) {
+    const update = parseUpdate(data);
+    if (update?.type) emitter.emit(update.type, update);
+  }
+
+  function handleClose() {
+    socket = null;
+    isOpen = false;
+    failureCount += 1;
+    reconnectTimer = setTimeout(connect, getBackoffDelay(failureCount));
+  }
+
+  function connect() {
+    clearTimeout(reconnectTimer);
+    if (socket) return;
+
+    socket = openSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
+    socket.onopen = handleOpen;
+    socket.onmessage = handleMessage;
+    socket.onclose = handleClose;
+  }
+
+  function disconnect() {
+    clearTimeout(reconnectTimer);
+    if (!socket) return;
+
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+    socket = null;
+    isOpen = false;
+  }
+
+  function setEventIds(newEventIds) {
+    eventIds = newEventIds;
+    sendSubscription();
+  }
+
+  /** @returns {() => void} A function that removes `listener`. */
+  function addListener(type, listener) {
+    emitter.on(type, listener);
+    return () => emitter.off(type, listener);
+  }
+
+  return { connect, disconnect, setEventIds, addListener };
+}
