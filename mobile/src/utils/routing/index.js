@@ -1,0 +1,3 @@
+export { getHallRouter } from './hallRouter';
+export { findRouteLegs } from './routeLegs';
+export { shortenRoute } from './shortenRoute';

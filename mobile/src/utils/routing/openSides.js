@@ -1,0 +1,71 @@
+import { getCenter } from '@meguri/common/geometry';
+
+import { convertToBoxPoint, createBox, getHeight, getWidth, padBox } from './boxes';
+import { SIDE_DIRECTIONS } from './frontages';
+import { getNormal, projectPoint } from './lines';
+
+/** Returns, for the top, right, bottom and left side of `space`, whether no table of `barrier` is in front. */
+function listExposedSides({ space, barrier }, tolerance) {
+  const box = padBox(createBox(space), tolerance);
+  const { x, y } = convertToBoxPoint(getCenter(space), box.angle);
+  const exposed = { top: true, right: true, bottom: true, left: true };
+  for (const { box: rowBox } of barrier.rows) {
+    if (rowBox.minX <= x && x <= rowBox.maxX) {
+      if (rowBox.minY < box.minY) exposed.top = false;
+      if (rowBox.maxY > box.maxY) exposed.bottom = false;
+    }
+    if (rowBox.minY <= y && y <= rowBox.maxY) {
+      if (rowBox.minX < box.minX) exposed.left = false;
+      if (rowBox.maxX > box.maxX) exposed.right = false;
+    }
+  }
+  return [exposed.top, exposed.right, exposed.bottom, exposed.left];
+}
+
+function isRowHorizontal({ space, row, barrier }) {
+  const spaceBox = createBox(space);
+  const { box } = row.spaces.length > 1 ? row : barrier;
+  return getWidth(box) / getWidth(spaceBox) > getHeight(box) / getHeight(spaceBox);
+}
+
+function isAlongside(segment, point) {
+  const position = projectPoint(point, segment.direction);
+  return segment.start <= position && position <= segment.end;
+}
+
+/** Scores `frontage` as the front of a space. Earlier scores take precedence. */
+function scoreFrontage({ floorPlan, network, laneByFrontage }, location, frontage) {
+  const { segment, sideIndex, oppositeBarrier } = frontage;
+  const component = network.componentByLane.get(laneByFrontage.get(frontage));
+  const isInMainComponent = component.length * 2 >= network.componentByLane.size;
+  const isOnlySpace = location.barrier.rows.length === 1 && location.row.spaces.length === 1;
+  const isAlongRow = isOnlySpace || (SIDE_DIRECTIONS[sideIndex].y === 0) === isRowHorizontal(location);
+  const isFacingTables = oppositeBarrier !== null && oppositeBarrier.rows.length > 0;
+  const distanceToCenter = projectPoint(floorPlan.center, getNormal(segment.direction)) - segment.offset;
+  return [Number(isInMainComponent), Number(isAlongRow), Number(isFacingTables), distanceToCenter];
+}
+
+function compareScores(left, right) {
+  const index = left.findIndex((score, scoreIndex) => score !== right[scoreIndex]);
+  return index === -1 ? 0 : left[index] - right[index];
+}
+
+/**
+ * Returns the lane on the side from which a space is served, or null if the space is enclosed.
+ * @param {{space: object, row: import('./islands').Row, barrier: import('./floorPlan').Barrier}} location
+ */
+export function findOpenSideLane(hall, location) {
+  const { floorPlan, frontagesByBarrier, laneByFrontage } = hall;
+  const center = getCenter(location.space);
+  const exposedSides = listExposedSides(location, floorPlan.minAisleWidth);
+  const frontages = frontagesByBarrier
+    .get(location.barrier)
+    .filter((frontage) => exposedSides[frontage.sideIndex] && laneByFrontage.has(frontage))
+    .filter((frontage) => isAlongside(frontage.segment, center) && isAlongside(laneByFrontage.get(frontage), center));
+  if (frontages.length <= 1) return laneByFrontage.get(frontages[0]) ?? null;
+
+  const [best] = frontages
+    .map((frontage) => ({ frontage, scores: scoreFrontage(hall, location, frontage) }))
+    .sort((left, right) => compareScores(right.scores, left.scores));
+  return laneByFrontage.get(best.frontage);
+}
