@@ -69,5 +69,6 @@ export function createSpatialSearch(items, getItemBounds) {
     index.add(minX, minY, maxX, maxY);
   }
   index.finish();
-  return ({ minX, minY, maxX, maxY }) => index.search(minX, minY, maxX, maxY).map((itemIndex) => items[itemIndex]);
+  return ({ minX, minY, maxX, maxY }) =>
+    index.search(minX, minY, maxX, maxY).map((itemIndex) => items[itemIndex]);
 }

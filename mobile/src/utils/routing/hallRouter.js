@@ -63,7 +63,8 @@ function createStopWaypoint(hall, locations) {
 
 function createLeg(points, isReachable) {
   let length = 0;
-  for (let index = 1; index < points.length; index += 1) length += getDistance(points[index - 1], points[index]);
+  for (let index = 1; index < points.length; index += 1)
+    length += getDistance(points[index - 1], points[index]);
   return { points, length, isReachable };
 }
 

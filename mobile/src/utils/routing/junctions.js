@@ -73,7 +73,8 @@ export function createWaypoint(network, lane, point) {
   const position = projectPoint(point, lane.direction);
   const nodes = network.nodesByLane.get(lane);
   const nextIndex = nodes.findIndex((node) => node.position >= position);
-  const neighbors = nextIndex === -1 ? nodes.slice(-1) : nodes.slice(Math.max(nextIndex - 1, 0), nextIndex + 1);
+  const neighbors =
+    nextIndex === -1 ? nodes.slice(-1) : nodes.slice(Math.max(nextIndex - 1, 0), nextIndex + 1);
   const links = neighbors.map((node) => ({ node, length: Math.abs(node.position - position) }));
   return { point, lane, component: network.componentByLane.get(lane), links };
 }

@@ -18,7 +18,9 @@ function getLength({ start, end }) {
 }
 
 function getClearance({ tableWidth }, { aisleWidth }) {
-  return aisleWidth <= tableWidth * MAX_SINGLE_LANE_WIDTH ? aisleWidth / 2 : tableWidth * WIDE_AISLE_CLEARANCE;
+  return aisleWidth <= tableWidth * MAX_SINGLE_LANE_WIDTH
+    ? aisleWidth / 2
+    : tableWidth * WIDE_AISLE_CLEARANCE;
 }
 
 /**
@@ -73,7 +75,11 @@ function rankFrontages(floorPlan, frontagesByBarrier) {
       const isAtWall = frontages.some((frontage) => !frontage.oppositeBarrier);
       return frontages.map((frontage) => {
         const length = getLength(frontage.segment);
-        return { frontage, length, isWallRowEnd: isAtWall && length < floorPlan.tableWidth * MAX_ROW_END_LENGTH };
+        return {
+          frontage,
+          length,
+          isWallRowEnd: isAtWall && length < floorPlan.tableWidth * MAX_ROW_END_LENGTH,
+        };
       });
     })
     .sort((left, right) => left.isWallRowEnd - right.isWallRowEnd || right.length - left.length);
@@ -94,7 +100,9 @@ function createEntranceLanes(floorPlan, lanes) {
 
 /** Lays a lane along every frontage of every barrier, and connects the entrance to them. */
 export function createLanes(floorPlan) {
-  const frontagesByBarrier = new Map(floorPlan.barriers.map((barrier) => [barrier, listFrontages(floorPlan, barrier)]));
+  const frontagesByBarrier = new Map(
+    floorPlan.barriers.map((barrier) => [barrier, listFrontages(floorPlan, barrier)]),
+  );
   const lanes = [];
   const laneByFrontage = new Map();
 
@@ -112,5 +120,10 @@ export function createLanes(floorPlan) {
   }
 
   const entranceLanes = createEntranceLanes(floorPlan, lanes);
-  return { lanes: [...lanes, ...entranceLanes], entranceLane: entranceLanes[0] ?? null, frontagesByBarrier, laneByFrontage };
+  return {
+    lanes: [...lanes, ...entranceLanes],
+    entranceLane: entranceLanes[0] ?? null,
+    frontagesByBarrier,
+    laneByFrontage,
+  };
 }

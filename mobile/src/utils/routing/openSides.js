@@ -61,7 +61,10 @@ export function findOpenSideLane(hall, location) {
   const frontages = frontagesByBarrier
     .get(location.barrier)
     .filter((frontage) => exposedSides[frontage.sideIndex] && laneByFrontage.has(frontage))
-    .filter((frontage) => isAlongside(frontage.segment, center) && isAlongside(laneByFrontage.get(frontage), center));
+    .filter(
+      (frontage) =>
+        isAlongside(frontage.segment, center) && isAlongside(laneByFrontage.get(frontage), center),
+    );
   if (frontages.length <= 1) return laneByFrontage.get(frontages[0]) ?? null;
 
   const [best] = frontages

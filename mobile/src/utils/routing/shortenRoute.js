@@ -28,7 +28,11 @@ function* orderHallStops({ hallLayout, stops }, isPriorityStop) {
   const otherIndexes = indexes.filter((index) => !isPriorityStop(getStop(index)));
 
   const priorityTask = optimizeTour(matrix, [ENTRANCE_INDEX, ...priorityIndexes]);
-  const priorityTour = yield* scaleProgress(priorityTask, PROGRESS_AFTER_MATRIX, PROGRESS_AFTER_PRIORITY_TOUR);
+  const priorityTour = yield* scaleProgress(
+    priorityTask,
+    PROGRESS_AFTER_MATRIX,
+    PROGRESS_AFTER_PRIORITY_TOUR,
+  );
   const otherTask = optimizeTour(matrix, [priorityTour.at(-1), ...otherIndexes]);
   const otherTour = yield* scaleProgress(otherTask, PROGRESS_AFTER_PRIORITY_TOUR, 1);
 

@@ -112,7 +112,12 @@ function perturbTour(tour, restartNumber) {
   const [first, second, third] = CUT_STEPS.map(
     (step) => 1 + Math.floor(((restartNumber * step) % 1) * tour.length),
   ).sort((left, right) => left - right);
-  return [...tour.slice(0, first), ...tour.slice(second, third), ...tour.slice(first, second), ...tour.slice(third)];
+  return [
+    ...tour.slice(0, first),
+    ...tour.slice(second, third),
+    ...tour.slice(first, second),
+    ...tour.slice(third),
+  ];
 }
 
 function selectShorterTour(matrix, current, candidate) {
