@@ -19,8 +19,13 @@ const PREFLIGHT_MAX_AGE_SECONDS: usize = 2 * 60 * 60;
 
 /// Registers the operations of the API. The OpenAPI document is collected from the same list.
 pub fn configure_api(config: &mut ServiceConfig) {
+    config.configure(crate::artworks::configure_routes);
     config.configure(crate::auth::configure_routes);
+    config.configure(crate::circles::configure_routes);
     config.configure(crate::health::configure_routes);
+    config.configure(crate::media::configure_routes);
+    config.configure(crate::participations::configure_routes);
+    config.configure(crate::products::configure_routes);
     config.configure(crate::users::configure_routes);
 }
 

@@ -5,6 +5,7 @@ use actix_web::web::{Data, ServiceConfig};
 use crate::auth::{PasswordHasher, TokenKeys};
 use crate::config::Config;
 use crate::database::Database;
+use crate::media::ImageProcessor;
 
 pub struct AppState {
     pub config: Config,
@@ -17,6 +18,7 @@ pub struct AppState {
 #[derive(Clone)]
 pub struct AppData {
     pub state: Data<AppState>,
+    pub image_processor: Data<ImageProcessor>,
 }
 
 impl AppData {
@@ -27,10 +29,11 @@ impl AppData {
             password_hasher: PasswordHasher::default(),
             config,
         });
-        Ok(Self { state })
+        Ok(Self { state, image_processor: Data::default() })
     }
 
     pub fn register_data(&self, config: &mut ServiceConfig) {
         config.app_data(self.state.clone());
+        config.app_data(self.image_processor.clone());
     }
 }

@@ -17,6 +17,8 @@ CREATE TABLE applications (
     payment_ref text UNIQUE CHECK (payment_ref ~ '^[0-9]{8}$'),
     submitted_at timestamptz,
     transfer_reported_at timestamptz,
+    -- When an organizer answered the last transfer report with "not received".
+    transfer_not_received_at timestamptz,
     reminded_at timestamptz,
     paid_at timestamptz,
     payment_confirmed_by uuid REFERENCES users ON DELETE SET NULL,

@@ -1,0 +1,104 @@
+use diesel::prelude::*;
+
+use super::Circle;
+use super::input::{CircleInput, ImportedProfileInput};
+use crate::catalog::versions::record_circle_change;
+use crate::error::{ApiError, ApiResult};
+use crate::ids::{CircleId, EventId, UserId};
+use crate::participations::queries::list_public_participations;
+use crate::schema::{blocks, circles, participations};
+
+pub fn find_own_circle(connection: &mut PgConnection, user_id: UserId) -> ApiResult<Option<Circle>> {
+    Ok(circles::table
+        .filter(circles::owner_user_id.eq(user_id))
+        .select(Circle::as_select())
+        .first(connection)
+        .optional()?)
+}
+
+/// Finds a circle that is in a public catalog or belongs to the viewer. Any other is `NotFound`.
+/// Blocks are not applied.
+pub fn find_visible_circle(
+    connection: &mut PgConnection,
+    viewer_user_id: Option<UserId>,
+    circle_id: CircleId,
+) -> ApiResult<Circle> {
+    let circle: Circle = circles::table.find(circle_id).select(Circle::as_select()).first(connection)?;
+    if !circle.is_owned_by(viewer_user_id)
+        && list_public_participations(connection, &[circle_id], None)?.is_empty()
+    {
+        return Err(ApiError::NotFound);
+    }
+    Ok(circle)
+}
+
+pub(super) fn list_circles(connection: &mut PgConnection, circle_ids: &[CircleId]) -> ApiResult<Vec<Circle>> {
+    Ok(circles::table
+        .filter(circles::id.eq_any(circle_ids))
+        .order(circles::id)
+        .select(Circle::as_select())
+        .load(connection)?)
+}
+
+pub(super) fn find_imported_circle(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+) -> ApiResult<Option<Circle>> {
+    Ok(circles::table
+        .find(circle_id)
+        .filter(circles::owner_user_id.is_null())
+        .filter(circles::erased_at.is_null())
+        .select(Circle::as_select())
+        .first(connection)
+        .optional()?)
+}
+
+pub(super) fn find_first_event_id(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<EventId> {
+    Ok(participations::table
+        .filter(participations::circle_id.eq(circle_id))
+        .order(participations::event_id)
+        .select(participations::event_id)
+        .first(connection)?)
+}
+
+/// Lists the blocks, as (blocker, blocked) pairs, between `user_id` and any of `other_user_ids`.
+pub(super) fn list_blocks_between(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    other_user_ids: &[UserId],
+) -> ApiResult<Vec<(UserId, UserId)>> {
+    Ok(blocks::table
+        .filter(blocks::blocker_user_id.eq(user_id).and(blocks::blocked_user_id.eq_any(other_user_ids)))
+        .or_filter(blocks::blocked_user_id.eq(user_id).and(blocks::blocker_user_id.eq_any(other_user_ids)))
+        .select((blocks::blocker_user_id, blocks::blocked_user_id))
+        .load(connection)?)
+}
+
+pub(super) fn upsert_own_circle(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    input: &CircleInput,
+) -> ApiResult<Circle> {
+    if let Some(circle) = find_own_circle(connection, user_id)? {
+        record_circle_change(connection, circle.id)?;
+    }
+    let values = (&input.info, circles::icon_url.eq(&input.icon_url));
+    Ok(diesel::insert_into(circles::table)
+        .values((values, circles::owner_user_id.eq(user_id)))
+        .on_conflict(circles::owner_user_id)
+        .do_update()
+        .set(values)
+        .returning(Circle::as_returning())
+        .get_result(connection)?)
+}
+
+pub(super) fn update_imported_profile(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+    input: &ImportedProfileInput,
+) -> ApiResult<Circle> {
+    Ok(diesel::update(circles::table.find(circle_id))
+        .set(input)
+        .returning(Circle::as_returning())
+        .get_result(connection)?)
+}

@@ -1,0 +1,167 @@
+//! Turns an uploaded image into the files that are served: an upright copy without metadata, and a thumbnail.
+
+use std::io::Cursor;
+use std::sync::Arc;
+use std::thread::available_parallelism;
+
+use actix_web::web;
+use anyhow::Context;
+use bytes::Bytes;
+use image::metadata::Orientation;
+use image::{DynamicImage, ImageFormat};
+use img_parts::{DynImage, ImageICC};
+use tokio::sync::Semaphore;
+
+use super::errors;
+use super::image_metadata::{StrippedImage, strip_jpeg, strip_png, strip_webp};
+use super::limits::{MAX_IMAGE_MEGAPIXELS, PixelSize};
+use crate::error::ApiResult;
+
+const THUMBNAIL_LONG_SIDE: u32 = 400;
+const THUMBNAIL_QUALITY: u8 = 82;
+/// Rotation copies the pixels, so a larger photo is shrunk first. A cut has at most 4000 pixels a side.
+const ROTATED_IMAGE_LONG_SIDE: u32 = 4096;
+const ROTATED_IMAGE_QUALITY: u8 = 92;
+
+/// Limits concurrent image decoding to one task per core, because a large photo takes hundreds of megabytes.
+pub struct ImageProcessor {
+    permits: Arc<Semaphore>,
+}
+
+impl Default for ImageProcessor {
+    fn default() -> Self {
+        Self { permits: Arc::new(Semaphore::new(available_parallelism().map_or(1, usize::from))) }
+    }
+}
+
+impl ImageProcessor {
+    pub async fn run_task<T: Send + 'static>(
+        &self,
+        task: impl FnOnce() -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        let permit = self.permits.clone().acquire_owned().await.context("image semaphore is closed")?;
+        web::block(move || {
+            let _permit = permit;
+            task()
+        })
+        .await?
+    }
+}
+
+pub struct ProcessedImage {
+    pub bytes: Bytes,
+    pub extension: &'static str,
+    pub size: PixelSize,
+    pub thumbnail: Vec<u8>,
+}
+
+/// `cut_size` is the event's required size when the image is a circle cut.
+pub fn process_image(bytes: Bytes, cut_size: Option<PixelSize>) -> ApiResult<ProcessedImage> {
+    let (format, extension, stripped) = match (image::guess_format(&bytes), cut_size) {
+        (Ok(format @ ImageFormat::Jpeg), _) => (format, "jpg", strip_jpeg(bytes)?),
+        (Ok(format @ ImageFormat::Png), _) => (format, "png", strip_png(bytes)?),
+        (Ok(format @ ImageFormat::WebP), None) => (format, "webp", strip_webp(bytes)?),
+        (_, Some(required)) => return Err(errors::unsupported_cut_format(required)),
+        (_, None) => return Err(errors::unsupported_image_format()),
+    };
+    check_size(get_upright_size(&stripped), cut_size)?;
+
+    let mut pixels =
+        image::load_from_memory_with_format(&stripped.bytes, format).map_err(|_| errors::corrupt_image())?;
+    let mut bytes = stripped.bytes;
+    if stripped.orientation != Orientation::NoTransforms {
+        pixels = shrink_to_fit(pixels, ROTATED_IMAGE_LONG_SIDE);
+        pixels.apply_orientation(stripped.orientation);
+        bytes = encode_like_original(&pixels, format, bytes)?.into();
+    }
+    let size = PixelSize { width: pixels.width(), height: pixels.height() };
+    let thumbnail = shrink_to_fit(composite_onto_white(pixels), THUMBNAIL_LONG_SIDE);
+    Ok(ProcessedImage {
+        bytes,
+        extension,
+        size,
+        thumbnail: encode_jpeg(&thumbnail, THUMBNAIL_QUALITY, None)?,
+    })
+}
+
+fn get_upright_size(image: &StrippedImage) -> PixelSize {
+    use Orientation::{Rotate90, Rotate90FlipH, Rotate270, Rotate270FlipH};
+
+    let PixelSize { width, height } = image.stored_size;
+    match image.orientation {
+        Rotate90 | Rotate270 | Rotate90FlipH | Rotate270FlipH => PixelSize { width: height, height: width },
+        _ => image.stored_size,
+    }
+}
+
+fn check_size(size: PixelSize, cut_size: Option<PixelSize>) -> ApiResult<()> {
+    if let Some(required) = cut_size
+        && size != required
+    {
+        return Err(errors::wrong_cut_size(required, size));
+    }
+    if u64::from(size.width) * u64::from(size.height) > MAX_IMAGE_MEGAPIXELS * 1_000_000 {
+        return Err(errors::too_many_pixels(size));
+    }
+    Ok(())
+}
+
+/// Unlike `DynamicImage::thumbnail`, never enlarges.
+fn shrink_to_fit(pixels: DynamicImage, long_side: u32) -> DynamicImage {
+    if pixels.width().max(pixels.height()) <= long_side {
+        return pixels;
+    }
+    pixels.thumbnail(long_side, long_side)
+}
+
+/// JPEG has no alpha channel, and dropping it would turn transparent line art black.
+fn composite_onto_white(pixels: DynamicImage) -> DynamicImage {
+    const MAX: u32 = u8::MAX as u32;
+
+    if !pixels.has_alpha() {
+        return pixels;
+    }
+    let mut buffer = pixels.into_rgba8();
+    for [channels @ .., alpha] in buffer.as_chunks_mut::<4>().0 {
+        if *alpha == u8::MAX {
+            continue;
+        }
+        let opacity = u32::from(*alpha);
+        for channel in channels {
+            *channel = (u32::from(*channel) * opacity / MAX + (MAX - opacity)) as u8;
+        }
+        *alpha = u8::MAX;
+    }
+    buffer.into()
+}
+
+/// Encodes `pixels` in `format`. A color JPEG keeps the color profile of `original`.
+fn encode_like_original(
+    pixels: &DynamicImage,
+    format: ImageFormat,
+    original: Bytes,
+) -> anyhow::Result<Vec<u8>> {
+    if format == ImageFormat::Jpeg {
+        let icc_profile = DynImage::from_bytes(original)?.and_then(|container| container.icc_profile());
+        return encode_jpeg(
+            pixels,
+            ROTATED_IMAGE_QUALITY,
+            icc_profile.filter(|_| pixels.color().has_color()),
+        );
+    }
+    let mut output = Vec::new();
+    pixels.write_to(Cursor::new(&mut output), format)?;
+    Ok(output)
+}
+
+/// Uses jpeg-encoder because the encoder of `image` has no chroma subsampling and writes larger files.
+fn encode_jpeg(pixels: &DynamicImage, quality: u8, icc_profile: Option<Bytes>) -> anyhow::Result<Vec<u8>> {
+    let mut output = Vec::new();
+    let mut encoder = jpeg_encoder::Encoder::new(&mut output, quality);
+    if let Some(icc_profile) = icc_profile {
+        encoder.add_icc_profile(&icc_profile)?;
+    }
+    let (width, height) = (pixels.width().try_into()?, pixels.height().try_into()?);
+    encoder.encode(&pixels.to_rgb8(), width, height, jpeg_encoder::ColorType::Rgb)?;
+    Ok(output)
+}

@@ -1,0 +1,69 @@
+use diesel::prelude::*;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use validator::Validate;
+
+use crate::ids::{ArtworkId, ParticipationId, ProductId};
+use crate::schema::products;
+use crate::validation::deserialize_trimmed;
+
+#[derive(Serialize, ToSchema, Queryable, Selectable)]
+#[diesel(table_name = products)]
+#[serde(rename_all = "camelCase")]
+pub struct Product {
+    pub id: ProductId,
+    pub participation_id: ParticipationId,
+    pub title: String,
+    pub price_yen: i32,
+    pub image_url: Option<String>,
+    /// The artwork that serves as this product's sample.
+    pub artwork_id: Option<ArtworkId>,
+    pub adult: bool,
+    pub sold_out: bool,
+    pub sort_order: i32,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ProductList {
+    pub products: Vec<Product>,
+}
+
+/// A row to upsert. Without `id`, it is a new product.
+#[derive(Insertable)]
+#[diesel(table_name = products)]
+pub struct ProductValues<'a> {
+    pub id: Option<ProductId>,
+    pub participation_id: ParticipationId,
+    pub title: &'a str,
+    pub price_yen: i32,
+    pub image_url: Option<&'a str>,
+    pub artwork_id: Option<ArtworkId>,
+    pub adult: bool,
+    pub sold_out: bool,
+    pub sort_order: i32,
+}
+
+#[derive(Serialize, Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ProductInput {
+    /// The product of this list to update, which keeps its ID for attendees' shopping lists. Omit it to add one.
+    pub id: Option<ProductId>,
+    #[serde(deserialize_with = "deserialize_trimmed")]
+    #[validate(length(min = 1, max = 100))]
+    pub title: String,
+    #[validate(range(min = 0, max = 100_000))]
+    pub price_yen: i32,
+    pub image_url: Option<String>,
+    pub artwork_id: Option<ArtworkId>,
+    /// Unchanged if omitted. Always true while the product links an adult artwork or uses one of its images.
+    pub adult: Option<bool>,
+    /// Unchanged if omitted.
+    pub sold_out: Option<bool>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct ProductListInput {
+    /// The whole list, in order. A product that is left out is deleted.
+    #[validate(length(max = 100), nested)]
+    pub products: Vec<ProductInput>,
+}
