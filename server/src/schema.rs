@@ -159,6 +159,18 @@ diesel::table! {
 }
 
 diesel::table! {
+    outgoing_mails (id) {
+        id -> Int4,
+        user_id -> Uuid,
+        recipient -> Text,
+        language -> Text,
+        subject -> Text,
+        body -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     participations (id) {
         id -> Int4,
         event_id -> Int4,
@@ -248,6 +260,7 @@ diesel::table! {
         id -> Uuid,
         email -> Nullable<Text>,
         password_hash -> Nullable<Text>,
+        provider_email -> Nullable<Text>,
         display_name -> Text,
         language -> Text,
         is_administrator -> Bool,
@@ -274,6 +287,7 @@ diesel::joinable!(event_organizers -> users (user_id));
 diesel::joinable!(events -> media (banner_url));
 diesel::joinable!(landmarks -> events (event_id));
 diesel::joinable!(media -> users (owner_user_id));
+diesel::joinable!(outgoing_mails -> users (user_id));
 diesel::joinable!(participations -> applications (application_id));
 diesel::joinable!(participations -> circles (circle_id));
 diesel::joinable!(participations -> events (event_id));
@@ -300,6 +314,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     events,
     landmarks,
     media,
+    outgoing_mails,
     participations,
     placements,
     products,

@@ -5,6 +5,7 @@ use actix_web::web::{Data, ServiceConfig};
 use crate::auth::{PasswordHasher, TokenKeys};
 use crate::config::Config;
 use crate::database::Database;
+use crate::mail::Mailer;
 use crate::media::ImageProcessor;
 
 pub struct AppState {
@@ -12,6 +13,7 @@ pub struct AppState {
     pub database: Database,
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
+    pub mailer: Mailer,
 }
 
 /// Every `web::Data` that a handler can extract. A module with shared state of its own adds a field.
@@ -27,6 +29,7 @@ impl AppData {
             database: Database::new(&config.database),
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
+            mailer: Mailer::new(&config)?,
             config,
         });
         Ok(Self { state, image_processor: Data::default() })

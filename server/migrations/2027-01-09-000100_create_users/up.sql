@@ -3,6 +3,8 @@ CREATE TABLE users (
     -- email and password_hash are null for an account created through social sign-in.
     email text CHECK (char_length(email) <= 254),
     password_hash text,
+    -- The address that a social sign-in provider verified. It receives mail and never identifies an account.
+    provider_email text,
     display_name text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 40),
     language text NOT NULL DEFAULT 'en' CHECK (language IN ('en', 'ja')),
     is_administrator boolean NOT NULL DEFAULT false,

@@ -7,6 +7,7 @@ use anyhow::Context;
 
 use crate::config::Config;
 use crate::database::migrations::require_current_schema;
+use crate::jobs::{JobWorker, run_periodic_tasks};
 use crate::routes::build_app;
 use crate::state::AppData;
 
@@ -19,7 +20,10 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
     let app_data = AppData::new(config)?;
 
+    let job_worker = JobWorker::start(app_data.state.clone())?;
+    tokio::spawn(run_periodic_tasks(app_data.state.clone()));
     build_http_server(app_data, listener)?.await?;
+    job_worker.stop().await;
     Ok(())
 }
 

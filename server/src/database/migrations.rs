@@ -4,10 +4,14 @@ use anyhow::{Context, ensure};
 use diesel::prelude::*;
 use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
 
+use crate::jobs::create_queue_schema;
+
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 
 pub async fn run_migrations(database_url: &str) -> anyhow::Result<()> {
     let mut connection = open_connection(database_url)?;
+    // First, so that `require_current_schema` implies that the queue exists.
+    create_queue_schema(database_url).await?;
     let versions = connection.run_pending_migrations(MIGRATIONS).map_err(anyhow::Error::from_boxed)?;
     tracing::info!("applied {} migrations", versions.len());
     Ok(())

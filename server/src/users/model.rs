@@ -13,12 +13,20 @@ pub struct UserRow {
     pub id: UserId,
     pub email: Option<String>,
     pub password_hash: Option<String>,
+    pub provider_email: Option<String>,
     pub display_name: String,
     pub language: Language,
     pub is_administrator: bool,
     pub adult_confirmed_at: Option<DateTime<Utc>>,
     pub deletion_requested_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
+}
+
+impl UserRow {
+    /// Returns `None` for a social account whose provider shares no verified address.
+    pub fn get_mail_address(&self) -> Option<&str> {
+        self.email.as_deref().or(self.provider_email.as_deref())
+    }
 }
 
 #[derive(Insertable)]
@@ -51,7 +59,7 @@ impl From<UserRow> for User {
     fn from(row: UserRow) -> Self {
         Self {
             id: row.id,
-            email: row.email,
+            email: row.get_mail_address().map(str::to_owned),
             display_name: row.display_name,
             language: row.language,
             has_password: row.password_hash.is_some(),

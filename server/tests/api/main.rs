@@ -3,4 +3,5 @@
 #![allow(clippy::unwrap_used, reason = "a panic in a test helper fails the test")]
 
 mod auth;
+mod mail;
 mod support;

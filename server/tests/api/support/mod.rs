@@ -4,6 +4,8 @@ mod app;
 mod builders;
 mod client;
 mod database;
+mod jobs;
+pub mod smtp;
 
 pub use self::app::TestApp;
 pub use self::builders::{build_event_input, merge_json};
