@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from './src/api/queryClient';
 import { FONT_FILES } from './src/constants/fonts';
 import { AdaptersContext } from './src/context/AdaptersContext';
+import { DataProvider } from './src/context/DataContext';
 import { LanguageProvider } from './src/context/LanguageContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { SignInPromptProvider } from './src/context/SignInPromptContext';
@@ -33,9 +34,11 @@ export default function App({ adapters }) {
               <ThemeProvider>
                 <ToastProvider>
                   <SessionProvider>
-                    <SignInPromptProvider onPrompt={openSignIn}>
-                      <RootNavigator onReady={SplashScreen.hide} />
-                    </SignInPromptProvider>
+                    <DataProvider>
+                      <SignInPromptProvider onPrompt={openSignIn}>
+                        <RootNavigator onReady={SplashScreen.hide} />
+                      </SignInPromptProvider>
+                    </DataProvider>
                   </SessionProvider>
                 </ToastProvider>
               </ThemeProvider>

@@ -1,11 +1,13 @@
 import { deviceAdapters } from '@meguri/mobile/src/adapters';
 import { Platform } from 'react-native';
+import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
 /** Replacements for the native modules that throw in a browser. */
 const browserAdapters = {
   // Browser tests share one bundle and set MEGURI_API_URL to the address of their own server.
   apiUrl: globalThis.MEGURI_API_URL ?? deviceAdapters.apiUrl,
+  sqlite,
   tokenStorage,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import App from '../App';
 import { saveSession } from '../src/services/sessionStorage';
 import { createHttpStub } from './httpStub';
+import { createSocketStub } from './socketStub';
+import { createTestSqlite } from './sqlite';
 
 /** @type {import('@meguri/common/schema').User} */
 export const TEST_USER = {
@@ -35,9 +37,12 @@ function createMemoryTokenStorage() {
  */
 export async function renderApp({ path = '', routes = {}, user, adapters: overrides } = {}) {
   const { httpAdapter, requests } = createHttpStub(routes);
+  const { openSocket, sendLiveUpdate } = createSocketStub();
   const adapters = {
     apiUrl: 'https://api.example.com',
     httpAdapter,
+    openSocket,
+    sqlite: createTestSqlite(),
     tokenStorage: createMemoryTokenStorage(),
     openSystemSettings: jest.fn(),
     ...overrides,
@@ -46,5 +51,5 @@ export async function renderApp({ path = '', routes = {}, user, adapters: overri
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`meguri://${path}`);
 
   await renderAsync(<App adapters={adapters} />);
-  return { adapters, requests };
+  return { adapters, requests, sendLiveUpdate };
 }

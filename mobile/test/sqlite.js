@@ -1,5 +1,5 @@
-// The asm.js build needs no file or WebAssembly loader, so it runs in every Jest environment.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth';
+// This build embeds its WebAssembly, so it loads in every Jest environment.
+import initSqlJs from 'sql.js/dist/sql-wasm-inline';
 
 function selectRows(database, sql, parameters = []) {
   const statement = database.prepare(sql, parameters);

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { Linking } from 'react-native';
+import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
 /** The device's implementation of everything that development and tests replace. */
@@ -7,6 +8,8 @@ export const deviceAdapters = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   // XMLHttpRequest reports progress and accepts `{uri, name, type}` form parts. The global fetch does not.
   httpAdapter: axios.getAdapter('xhr'),
+  openSocket: (url) => new WebSocket(url),
+  sqlite,
   tokenStorage,
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -17,6 +17,11 @@ async function writeEntryTable(connection, eventId, entryTable) {
     eventId,
     JSON.stringify(entryTable),
   ]);
+  // A circle also leaves the catalog when its owner requests deletion, so its profile must not stay cached.
+  await connection.runAsync(
+    'DELETE FROM circle_details WHERE event_id = ? AND circle_id NOT IN (SELECT value FROM json_each(?))',
+    [eventId, JSON.stringify(entryTable.columns.circleId)],
+  );
 }
 
 async function writeLayout(connection, eventId, layout) {
@@ -96,6 +101,7 @@ export function saveFullCatalog(catalogDatabase, { content, catalogVersion, save
     await writeLayout(connection, eventId, content.layout);
     await connection.runAsync('DELETE FROM catalog_products WHERE event_id = ?', [eventId]);
     await insertProducts(connection, eventId, products, onProgress);
+    await connection.runAsync('UPDATE circle_details SET is_stale = TRUE WHERE event_id = ?', [eventId]);
   });
 }
 
@@ -124,6 +130,10 @@ export function saveCatalogUpdate(catalogDatabase, previous, next, delta) {
       [event.id, JSON.stringify(listChangedParticipationIds(delta))],
     );
     await insertProducts(connection, event.id, delta.products);
+    await connection.runAsync(
+      'UPDATE circle_details SET is_stale = TRUE WHERE event_id = ? AND circle_id IN (SELECT value FROM json_each(?))',
+      [event.id, JSON.stringify(delta.circles.map((circle) => circle.id))],
+    );
     return true;
   });
 }

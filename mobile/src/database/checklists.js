@@ -69,15 +69,26 @@ export function saveChecklist(userDatabase, { userId, eventId }, previous, next)
 }
 
 /**
- * Counts each event's unsent user actions. The edits of one action, such as a reorder, share a timestamp.
- * @returns {Promise<{eventId: number, pendingCount: number}[]>}
+ * Counts unsent user actions. The edits of one action, such as a reorder, share a timestamp.
+ * @param {number | null} [eventId] Null counts every event.
  */
-export function countPendingChanges(userDatabase, userId) {
-  return userDatabase.runTransaction((connection) =>
-    connection.getAllAsync(
-      `SELECT event_id AS eventId, count(DISTINCT edit_json ->> 'timestamp') AS pendingCount
-       FROM queued_edits WHERE user_id = ? GROUP BY event_id`,
+export function countPendingChanges(userDatabase, userId, eventId = null) {
+  return userDatabase.runTransaction(async (connection) => {
+    const row = await connection.getFirstAsync(
+      `SELECT count(DISTINCT edit_json ->> 'timestamp') AS action_count
+       FROM queued_edits WHERE user_id = ? AND event_id = coalesce(?, event_id)`,
+      [userId, eventId],
+    );
+    return row.action_count;
+  });
+}
+
+export function listPendingEventIds(userDatabase, userId) {
+  return userDatabase.runTransaction(async (connection) => {
+    const rows = await connection.getAllAsync(
+      'SELECT DISTINCT event_id FROM queued_edits WHERE user_id = ?',
       [userId],
-    ),
-  );
+    );
+    return rows.map((row) => row.event_id);
+  });
 }

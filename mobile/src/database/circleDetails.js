@@ -23,11 +23,14 @@ export function readCircleDetail(catalogDatabase, scope, circleId) {
   });
 }
 
-/** @param {DetailScope} scope */
-export function listStoredCircleIds(catalogDatabase, scope) {
+/**
+ * Lists the circles whose stored detail is newer than their last change in the catalog.
+ * @param {DetailScope} scope
+ */
+export function listFreshCircleIds(catalogDatabase, scope) {
   return catalogDatabase.runTransaction(async (connection) => {
     const rows = await connection.getAllAsync(
-      'SELECT circle_id FROM circle_details WHERE viewer_id = ? AND event_id = ?',
+      'SELECT circle_id FROM circle_details WHERE viewer_id = ? AND event_id = ? AND NOT is_stale',
       getScopeParameters(scope),
     );
     return rows.map((row) => row.circle_id);

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-
 import { DataError } from '../utils/dataError';
 
 /**

@@ -36,6 +36,7 @@ const CATALOG_MIGRATIONS = [
     event_id INTEGER NOT NULL,
     circle_id INTEGER NOT NULL,
     detail_json TEXT NOT NULL,
+    is_stale INTEGER NOT NULL DEFAULT FALSE,
     PRIMARY KEY (viewer_id, event_id, circle_id)
   );
   `,

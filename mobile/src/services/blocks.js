@@ -1,7 +1,7 @@
 import { requireArrays } from './responseBody';
 
-export async function fetchBlockedUsers(api) {
-  return requireArrays(await api.get('/blocks'), ['blocks']).blocks;
+export async function fetchBlockedUsers(api, signal) {
+  return requireArrays(await api.get('/blocks', { signal }), ['blocks']).blocks;
 }
 
 export async function createBlock(api, blockedUserId) {

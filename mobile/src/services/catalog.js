@@ -13,15 +13,20 @@ const CATALOG_ARRAYS = ['circles', 'participations', 'products', 'removedPartici
 /** The part of the progress bar that the transfer fills. Storing fills the rest. */
 const TRANSFER_SHARE = 0.8;
 
+/** A compressed response has no usable total, because `loaded` counts decompressed bytes. */
+function getTransferredFraction({ progress, loaded, event }) {
+  const byteCount = Number(event?.target?.getResponseHeader('X-Uncompressed-Length'));
+  return progress ?? (byteCount > 0 ? Math.min(loaded / byteCount, 1) : null);
+}
+
 /** @returns {Promise<import('@meguri/common/schema').Catalog | null>} Null if `sinceVersion` is current. */
 async function fetchCatalog(api, eventId, { sinceVersion, onProgress }) {
   const response = await api.get(`/events/${eventId}/catalog`, {
     params: { sinceVersion },
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
-    onDownloadProgress: ({ loaded, event }) => {
-      // `loaded` counts decompressed bytes, so Content-Length is not its total.
-      const byteCount = Number(event?.target?.getResponseHeader?.('X-Uncompressed-Length'));
-      if (byteCount > 0) onProgress?.(Math.min(loaded / byteCount, 1) * TRANSFER_SHARE);
+    onDownloadProgress: (progressEvent) => {
+      const fraction = getTransferredFraction(progressEvent);
+      if (fraction) onProgress?.(fraction * TRANSFER_SHARE);
     },
   });
   if (response.status === NOT_MODIFIED && sinceVersion !== undefined) return null;

@@ -1,5 +1,4 @@
 import mitt from 'mitt';
-
 import { getBackoffDelay } from '../utils/backoff';
 
 /** Emitted each time the socket opens: updates sent while it was closed are lost. */

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-
 import { readChecklist, saveChecklist } from '../../database/checklists';
 import { getLocalRecords } from '../../utils/checklist/checklist';
 import { createChecklistView, recordSpaceCodes } from '../../utils/checklist/checklistView';

@@ -1,5 +1,4 @@
 import isDeepEqual from 'fast-deep-equal';
-
 import { DataError } from '../dataError';
 import { createEntryTable, createPlacementLookup, createRow, readRow } from './entryTable';
 import { createLayout, serializeHalls } from './layout';

@@ -73,14 +73,19 @@ export function createCatalog(content) {
   let rowIndexesById;
   let layoutIndex;
 
+  function findRowIndex(participationId) {
+    rowIndexesById ??= indexRowsById(columns);
+    return rowIndexesById.get(participationId);
+  }
+
   /** @returns {CatalogEntry | undefined} The same object for the same `participationId`. */
   function getEntry(participationId) {
     if (entriesById.has(participationId)) return entriesById.get(participationId);
 
-    rowIndexesById ??= indexRowsById(columns);
-    if (!rowIndexesById.has(participationId)) return undefined;
+    const rowIndex = findRowIndex(participationId);
+    if (rowIndex === undefined) return undefined;
 
-    const entry = readFields(entryTable, rowIndexesById.get(participationId));
+    const entry = readFields(entryTable, rowIndex);
     entry.spaceCode = entry.shortSpaceCode && `${entry.hall} ${entry.shortSpaceCode}`;
     entriesById.set(participationId, entry);
     return entry;
@@ -110,6 +115,23 @@ export function createCatalog(content) {
       .filter((space) => isSpaceOnDay(space, day) && findParticipationId(space.id, day) === undefined);
   }
 
+  /** Splits `participationIds` into runs that share a hall and a block. Both are null for unplaced circles. */
+  function groupByBlock(participationIds) {
+    const groups = [];
+    let group;
+    for (const participationId of participationIds) {
+      const rowIndex = findRowIndex(participationId);
+      const hall = columns.hall[rowIndex];
+      const block = columns.block[rowIndex];
+      if (!group || group.hall !== hall || group.block !== block) {
+        group = { hall, block, participationIds: [] };
+        groups.push(group);
+      }
+      group.participationIds.push(participationId);
+    }
+    return groups;
+  }
+
   return {
     event,
     halls: layout.halls,
@@ -123,5 +145,6 @@ export function createCatalog(content) {
     findParticipationId,
     findCircleParticipationIds,
     searchVacantSpaces,
+    groupByBlock,
   };
 }

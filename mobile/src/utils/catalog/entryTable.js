@@ -1,5 +1,4 @@
 import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-
 import { createKeyIndex, getRowKeys, joinKeys } from '../search/keyIndex';
 import { normalizeSearchText } from '../search/normalize';
 import { createSpaceKeys } from '../search/spaceSearch';

@@ -1,5 +1,4 @@
 import { countCodePoints } from '@meguri/common/text';
-
 import {
   MAX_CHECKS_PER_EVENT,
   MAX_ITEM_PRICE_YEN,
@@ -7,8 +6,7 @@ import {
   MAX_ITEM_TITLE_LENGTH,
   MAX_ITEMS_PER_EVENT,
   MAX_MEMO_LENGTH,
-  SORT_ORDER_STEP,
-} from '../../constants/checkLimits';
+} from '../../constants/limits';
 import { DataError } from '../dataError';
 import { listCheckedChecks } from './checklist';
 
@@ -18,6 +16,8 @@ import { listCheckedChecks } from './checklist';
  */
 
 /** @typedef {import('./checklist').Records} Records */
+
+const SORT_ORDER_STEP = 10;
 
 function isIntegerBetween(value, min, max) {
   return Number.isInteger(value) && value >= min && value <= max;

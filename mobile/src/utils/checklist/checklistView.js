@@ -1,5 +1,4 @@
 import isDeepEqual from 'fast-deep-equal';
-
 import { getLocalRecords, getRecordKey } from './checklist';
 
 /**

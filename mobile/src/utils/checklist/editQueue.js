@@ -1,7 +1,8 @@
-import { MAX_EDITS_PER_REQUEST } from '../../constants/checkLimits';
 import { getNextTimestamp, getRecordKey, isRemoval } from './checklist';
 
 /** @typedef {import('./checklist').Checklist} Checklist */
+
+const MAX_EDITS_PER_REQUEST = 1000;
 
 function setsOnlySortOrder({ fields }) {
   return 'sortOrder' in fields && Object.keys(fields).length === 1;

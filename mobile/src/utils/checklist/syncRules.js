@@ -1,6 +1,4 @@
 import isDeepEqual from 'fast-deep-equal';
-
-import { MAX_CLOCK_SKEW_MS } from '../../constants/checkLimits';
 import { groupBy } from '../groupBy';
 import { applyEdits, getNextTimestamp, getRecordKey, isRemoval } from './checklist';
 
@@ -8,6 +6,9 @@ import { applyEdits, getNextTimestamp, getRecordKey, isRemoval } from './checkli
  * @typedef {import('./checklist').Checklist} Checklist
  * @typedef {import('./checklist').QueuedEdit} QueuedEdit
  */
+
+/** The server rejects an `updatedAt` that is further ahead of its clock. */
+const MAX_CLOCK_SKEW_MS = 60_000;
 
 export function isTimestampRejection(rejection) {
   return rejection.code === 'timestamp_in_future';

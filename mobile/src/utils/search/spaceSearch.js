@@ -1,5 +1,4 @@
 import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-
 import { findMatchingRows, joinKeys } from './keyIndex';
 import { compactSpaceCode, normalizeSearchText } from './normalize';
 

@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { LIVE_CONNECTED } from '../../services/liveConnection';
+import { runInBackground } from './createDataServices';
+
+/**
+ * Syncs now, on reconnect, on returning to the foreground and on live updates.
+ * @param {import('./createDataServices').DataServices} services
+ * @returns {() => void} A function that stops all of it.
+ */
+export function startBackgroundSync(services) {
+  const { liveConnection, catalogUpdater, syncEngine } = services;
+
+  function setActive(isActive) {
+    // A socket can stay half open after a network change, so it is replaced even if it reports no error.
+    liveConnection.disconnect();
+    if (!isActive) return;
+    liveConnection.connect();
+    runInBackground(services.syncActiveEvents());
+  }
+
+  function recoverMissedUpdates() {
+    services.listWatchedEventIds().forEach(catalogUpdater.scheduleRefresh);
+    runInBackground(services.syncActiveEvents());
+  }
+
+  const unsubscribeFunctions = [
+    liveConnection.addListener(LIVE_CONNECTED, recoverMissedUpdates),
+    liveConnection.addListener('catalog', ({ eventId }) => catalogUpdater.scheduleRefresh(eventId)),
+    liveConnection.addListener('checks', ({ eventId }) => syncEngine.syncEvent(eventId)),
+    focusManager.subscribe(setActive),
+    // NetInfo is only a hint, so a report of being offline stops nothing.
+    onlineManager.subscribe((isOnline) => isOnline && setActive(true)),
+  ];
+  syncEngine.start();
+  setActive(true);
+
+  return function stopBackgroundSync() {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    liveConnection.disconnect();
+    catalogUpdater.cancelScheduledRefreshes();
+    syncEngine.stop();
+  };
+}

@@ -1,0 +1,70 @@
+import { Mutex } from 'async-mutex';
+import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
+import { queryKeys } from './queryKeys';
+
+/** Every phone in a hall gets a live update at once. A random delay spreads their requests and merges bursts. */
+const MAX_REFRESH_DELAY_MS = 2000;
+
+/** Keeps the open catalogs in the query cache current. */
+export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChange }) {
+  const mutexes = new Map();
+  const refreshTimers = new Map();
+
+  /** @returns {import('../../services/catalog').OpenCatalog | null | undefined} */
+  function getOpenCatalog(eventId) {
+    return queryClient.getQueryData(queryKeys.catalog(eventId));
+  }
+
+  function publishCatalog(eventId, openCatalog) {
+    queryClient.setQueryData(queryKeys.catalog(eventId), openCatalog);
+    queryClient.invalidateQueries({ queryKey: queryKeys.products(eventId) });
+    onChange(eventId);
+  }
+
+  async function loadCatalog(eventId) {
+    const openCatalog = await openStoredCatalog(catalogDatabase, eventId);
+    if (openCatalog) publishCatalog(eventId, openCatalog);
+    return openCatalog;
+  }
+
+  async function downloadAndPublish(eventId) {
+    const current = getOpenCatalog(eventId);
+    const setProgress = (fraction) => queryClient.setQueryData(queryKeys.catalogProgress(eventId), fraction);
+    try {
+      const onProgress = current ? undefined : setProgress;
+      publishCatalog(eventId, await downloadCatalog(api, catalogDatabase, eventId, { current, onProgress }));
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  /** Downloads of one event run one at a time, because each delta applies to the result of the previous one. */
+  function updateCatalog(eventId, signal) {
+    if (!mutexes.has(eventId)) mutexes.set(eventId, new Mutex());
+    return mutexes.get(eventId).runExclusive(async () => {
+      if (!signal.aborted) await downloadAndPublish(eventId);
+    });
+  }
+
+  function scheduleRefresh(eventId) {
+    if (refreshTimers.has(eventId)) return;
+    const timer = setTimeout(() => {
+      refreshTimers.delete(eventId);
+      queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKeys.catalog(eventId)) });
+    }, Math.random() * MAX_REFRESH_DELAY_MS);
+    refreshTimers.set(eventId, timer);
+  }
+
+  function cancelScheduledRefreshes() {
+    for (const timer of refreshTimers.values()) clearTimeout(timer);
+    refreshTimers.clear();
+  }
+
+  return {
+    getCatalog: (eventId) => getOpenCatalog(eventId)?.catalog,
+    loadCatalog,
+    updateCatalog,
+    scheduleRefresh,
+    cancelScheduledRefreshes,
+  };
+}

@@ -1,0 +1,42 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { queryKeys } from './queryKeys';
+
+/** Reports NetInfo's state to TanStack Query, whose reconnect event triggers refreshes and sync. */
+export function connectNetInfo(apiUrl) {
+  // By default NetInfo polls a Google address on iOS.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+  });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) =>
+      setOnline(state.isConnected !== false && state.isInternetReachable !== false),
+    ),
+  );
+}
+
+/**
+ * Records whether the last request reached the server: in a crowded hall a phone shows signal and passes no data.
+ * @returns {() => void} A function that stops recording.
+ */
+export function trackReachability(api, queryClient) {
+  const queryKey = queryKeys.isServerReachable();
+  const interceptorId = api.interceptors.response.use(
+    (response) => {
+      queryClient.setQueryData(queryKey, true);
+      return response;
+    },
+    (error) => {
+      if (error.code !== 'cancelled') queryClient.setQueryData(queryKey, !error.isNetworkError);
+      throw error;
+    },
+  );
+  const unsubscribe = onlineManager.subscribe(() => queryClient.invalidateQueries({ queryKey }));
+
+  return function stopTracking() {
+    api.interceptors.response.eject(interceptorId);
+    unsubscribe();
+  };
+}

@@ -1,0 +1,125 @@
+import { listPendingEventIds } from '../../database/checklists';
+import { createCircleDetailCache } from '../../services/circleDetails';
+import { createLiveConnection } from '../../services/liveConnection';
+import { createChecklistStore } from '../../services/sync/checklistStore';
+import { createSyncEngine } from '../../services/sync/syncEngine';
+import { createCatalogUpdater } from './catalogUpdater';
+import { queryKeys } from './queryKeys';
+
+/** @typedef {ReturnType<typeof createDataServices>} DataServices */
+
+/** For work that nobody awaits and that runs again at its next trigger, such as the next sync. */
+export function runInBackground(promise) {
+  promise.catch((error) => {
+    if (!error.isNetworkError) console.warn('Background data task failed', error);
+  });
+}
+
+/**
+ * Connects the services of one session to each other and to the query cache. `userId` and `token` are null
+ * when signed out. Nothing runs until `startBackgroundSync`.
+ */
+export function createDataServices({ api, token, userId, adapters, deviceStorage, queryClient }) {
+  const { catalogDatabase, userDatabase, clock } = deviceStorage;
+  const watcherCounts = new Map();
+  const liveConnection = createLiveConnection({
+    openSocket: adapters.openSocket,
+    apiUrl: adapters.apiUrl,
+    token,
+  });
+  const catalogUpdater = createCatalogUpdater({
+    api,
+    catalogDatabase,
+    queryClient,
+    onChange: (eventId) => runInBackground(handleCatalogChange(eventId)),
+  });
+  const circleDetailCache = createCircleDetailCache({ api, catalogDatabase, userId });
+  const checklistStore = createChecklistStore({
+    userDatabase,
+    userId,
+    clock,
+    getCatalog: catalogUpdater.getCatalog,
+    onChange: publishChecklist,
+  });
+  const syncEngine = createSyncEngine({
+    api,
+    store: checklistStore,
+    clock,
+    onSynced: (eventId) => runInBackground(updateCircleDetails(eventId)),
+  });
+
+  function publishChecklist(eventId, view) {
+    queryClient.setQueryData(queryKeys.checklist(userId, eventId), view);
+    queryClient.invalidateQueries({ queryKey: queryKeys.pendingCounts(userId) });
+  }
+
+  async function listCheckedCircleIds(eventId) {
+    const catalog = catalogUpdater.getCatalog(eventId);
+    if (!userId || !catalog) return [];
+    const { checksById } = await checklistStore.getView(eventId);
+    return Object.values(checksById).flatMap(
+      (check) => catalog.getEntry(check.participationId)?.circleId ?? [],
+    );
+  }
+
+  /** Keeps the details of checked circles, and of those on screen, as current as the catalog. */
+  async function updateCircleDetails(eventId) {
+    const queryKey = [...queryKeys.circleDetails(userId), eventId];
+    const visibleDetails = queryClient.getQueriesData({ queryKey, type: 'active' });
+    const visibleCircleIds = visibleDetails.flatMap(([, detail]) => detail?.id ?? []);
+    const circleIds = [...visibleCircleIds, ...(await listCheckedCircleIds(eventId))];
+
+    for (const detail of await circleDetailCache.downloadStaleDetails(eventId, circleIds)) {
+      queryClient.setQueriesData({ queryKey: [...queryKey, detail.id] }, detail);
+    }
+  }
+
+  async function handleCatalogChange(eventId) {
+    if (userId) await checklistStore.refreshView(eventId);
+    await updateCircleDetails(eventId);
+  }
+
+  function listWatchedEventIds() {
+    return Array.from(watcherCounts.keys());
+  }
+
+  /** Syncs `eventId` and follows its live updates until every caller has called the returned function. */
+  function watchEvent(eventId) {
+    const watcherCount = watcherCounts.get(eventId) ?? 0;
+    watcherCounts.set(eventId, watcherCount + 1);
+    if (watcherCount === 0) {
+      liveConnection.setEventIds(listWatchedEventIds());
+      if (userId) syncEngine.syncEvent(eventId);
+    }
+
+    return function unwatchEvent() {
+      watcherCounts.set(eventId, watcherCounts.get(eventId) - 1);
+      if (watcherCounts.get(eventId) > 0) return;
+      watcherCounts.delete(eventId);
+      liveConnection.setEventIds(listWatchedEventIds());
+    };
+  }
+
+  /** Syncs the events that are on screen or have queued edits. */
+  async function syncActiveEvents() {
+    if (!userId) return;
+    const pendingEventIds = await listPendingEventIds(userDatabase, userId);
+    const eventIds = new Set([...listWatchedEventIds(), ...pendingEventIds]);
+    await Promise.all(Array.from(eventIds, syncEngine.syncEvent));
+  }
+
+  return {
+    ...deviceStorage,
+    api,
+    userId,
+    queryClient,
+    liveConnection,
+    catalogUpdater,
+    circleDetailCache,
+    checklistStore,
+    syncEngine,
+    listWatchedEventIds,
+    watchEvent,
+    syncActiveEvents,
+  };
+}

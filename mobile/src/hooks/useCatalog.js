@@ -1,0 +1,73 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices } from '../context/DataContext';
+import { deleteCatalog, listStoredCatalogs, readProducts } from '../database/catalogs';
+import { useEventSubscription } from './useLiveUpdates';
+import { useOfflineQuery } from './useOfflineQuery';
+
+const NO_PRODUCTS = [];
+
+/**
+ * All callers share one catalog and one download. `progress` runs from 0 to 1 during a first download.
+ * @returns {{catalog: import('../utils/catalog/createCatalog').Catalog | undefined, error: Error | null,
+ *   progress: number | null, savedAt: number | undefined, refetch: () => Promise<unknown>}}
+ */
+export function useCatalog(eventId) {
+  const { catalogUpdater } = useDataServices();
+  useEventSubscription(eventId);
+
+  const { data, error, refetch } = useOfflineQuery({
+    queryKey: queryKeys.catalog(eventId),
+    readStored: () => catalogUpdater.loadCatalog(eventId),
+    refresh: ({ signal }) => catalogUpdater.updateCatalog(eventId, signal),
+    // A deep comparison would visit every circle.
+    structuralSharing: false,
+  });
+  const { data: progress = null } = useQuery({
+    queryKey: queryKeys.catalogProgress(eventId),
+    queryFn: skipToken,
+  });
+  return { catalog: data?.catalog, savedAt: data?.savedAt, error, progress, refetch };
+}
+
+/** @returns {import('@meguri/common/schema').CatalogProduct[]} From the stored catalog; empty while loading. */
+export function useCatalogProducts(eventId, participationId) {
+  const { catalogDatabase, catalogUpdater } = useDataServices();
+  const { catalog } = useCatalog(eventId);
+
+  async function loadProducts() {
+    try {
+      return await readProducts(catalogDatabase, eventId, participationId);
+    } catch (error) {
+      // Without a stored catalog, the next refresh downloads everything again.
+      await deleteCatalog(catalogDatabase, eventId);
+      catalogUpdater.scheduleRefresh(eventId);
+      throw error;
+    }
+  }
+
+  const { data: products = NO_PRODUCTS } = useQuery({
+    queryKey: [...queryKeys.products(eventId), participationId],
+    queryFn: loadProducts,
+    enabled: Boolean(catalog && participationId),
+    staleTime: Infinity,
+  });
+  return products;
+}
+
+export function useCatalogStorage() {
+  const { catalogDatabase, circleDetailCache, queryClient } = useDataServices();
+  return useMemo(
+    () => ({
+      listStoredCatalogs: () => listStoredCatalogs(catalogDatabase),
+      downloadCircleDetails: circleDetailCache.downloadDetails,
+      /** Removes the catalog and its circle details. Checks are in another database. */
+      async removeCatalog(eventId) {
+        await deleteCatalog(catalogDatabase, eventId);
+        queryClient.removeQueries({ queryKey: queryKeys.catalog(eventId), type: 'inactive' });
+      },
+    }),
+    [catalogDatabase, circleDetailCache, queryClient],
+  );
+}

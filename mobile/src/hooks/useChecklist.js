@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices, useDataServicesGetter } from '../context/DataContext';
+import { useToast } from '../context/ToastContext';
+import { useEventSubscription } from './useLiveUpdates';
+
+const SIGNED_OUT_VIEW = { checksById: {}, items: [] };
+
+/** Returns a part of an event's checklist view, and re-renders only when that part changes. */
+export function useChecklistSelector(eventId, select) {
+  const { userId, checklistStore } = useDataServices();
+  const { showErrorToast } = useToast();
+  useEventSubscription(eventId);
+
+  async function loadView() {
+    try {
+      return await checklistStore.getView(eventId);
+    } catch (error) {
+      showErrorToast(error);
+      throw error;
+    }
+  }
+
+  return useQuery({
+    queryKey: queryKeys.checklist(userId, eventId),
+    queryFn: loadView,
+    enabled: userId !== null,
+    initialData: userId ? undefined : SIGNED_OUT_VIEW,
+    staleTime: Infinity,
+    select,
+  }).data;
+}
+
+/** Both functions are stable. They resolve to true once stored, or show the error and resolve to false. */
+export function useChecklistWriter(eventId) {
+  const getServices = useDataServicesGetter();
+  const { showErrorToast } = useToast();
+
+  return useMemo(() => {
+    async function writeAndSync(write) {
+      const { userId, checklistStore, syncEngine } = getServices();
+      // An Undo toast can outlive its session.
+      if (!userId) return false;
+      try {
+        await write(checklistStore);
+      } catch (error) {
+        showErrorToast(error);
+        return false;
+      }
+      syncEngine.syncEvent(eventId);
+      return true;
+    }
+
+    return {
+      applyAction: (planChanges) => writeAndSync((store) => store.applyAction(eventId, planChanges)),
+      updateChecklist: (transform) => writeAndSync((store) => store.updateChecklist(eventId, transform)),
+    };
+  }, [eventId, getServices, showErrorToast]);
+}

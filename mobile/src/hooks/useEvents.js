@@ -1,0 +1,46 @@
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices } from '../context/DataContext';
+import { readEventList, saveEventList } from '../database/events';
+import { fetchEvents } from '../services/events';
+import { useOfflineQuery } from './useOfflineQuery';
+
+function useEventList() {
+  const { api, catalogDatabase, clock } = useDataServices();
+  return useOfflineQuery({
+    queryKey: queryKeys.events(),
+    async readStored() {
+      await clock.loadOffset();
+      return readEventList(catalogDatabase);
+    },
+    async refresh({ publish }) {
+      const { serverTime, events } = await fetchEvents(api);
+      const eventList = { events, savedAt: Date.now() };
+      // The offset applies at once, so the application windows of `events` render by the server's clock.
+      const offsetWrite = clock.updateOffset(serverTime);
+      publish(eventList);
+      await Promise.all([offsetWrite, saveEventList(catalogDatabase, eventList)]);
+    },
+  });
+}
+
+/** `events` is undefined until the device or the server has answered. `savedAt` is in milliseconds. */
+export function useEvents() {
+  const { data, error, refetch, refreshQuery } = useEventList();
+  return {
+    events: data?.events,
+    savedAt: data?.savedAt,
+    error,
+    isRefreshing: refreshQuery.isFetching,
+    refetch,
+  };
+}
+
+/** @returns {import('@meguri/common/schema').Event | undefined} */
+export function useEvent(eventId) {
+  return useEventList().data?.events.find((event) => event.id === eventId);
+}
+
+/** @returns {() => number} A stable function that estimates the server's time in milliseconds. */
+export function useServerClock() {
+  return useDataServices().clock.getServerNow;
+}

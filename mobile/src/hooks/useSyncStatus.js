@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices } from '../context/DataContext';
+import { countPendingChanges } from '../database/checklists';
+import { RETRY_INTERVAL_MS } from './useOfflineQuery';
+
+async function probeServer(api) {
+  try {
+    await api.get('/health');
+    return true;
+  } catch (error) {
+    return !error.isNetworkError;
+  }
+}
+
+/** Every response updates this state. While it is true, the server is also probed periodically. */
+export function useIsOffline() {
+  const { api } = useDataServices();
+  const { data: isServerReachable } = useQuery({
+    queryKey: queryKeys.isServerReachable(),
+    queryFn: () => probeServer(api),
+    initialData: true,
+    staleTime: Infinity,
+    refetchInterval: (query) => (query.state.data ? false : RETRY_INTERVAL_MS),
+  });
+  return !isServerReachable;
+}
+
+/** `pendingCount` counts the unsent user actions of `eventId`, or of every event without it. */
+export function useSyncStatus(eventId = null) {
+  const { userId, userDatabase } = useDataServices();
+  const isOffline = useIsOffline();
+  const { data: pendingCount = 0 } = useQuery({
+    queryKey: [...queryKeys.pendingCounts(userId), eventId],
+    queryFn: () => countPendingChanges(userDatabase, userId, eventId),
+    enabled: userId !== null,
+    staleTime: Infinity,
+  });
+  return { isOffline, pendingCount };
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServicesGetter } from '../context/DataContext';
+import { countPendingChanges } from '../database/checklists';
+import { deleteUserData } from '../database/userData';
+
+async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
+  await syncActiveEvents();
+  return countPendingChanges(userDatabase, userId);
+}
+
+async function eraseUserData(services, userId) {
+  const { queryClient } = services;
+  if (userId === services.userId) {
+    services.syncEngine.stop();
+    await services.checklistStore.clearCache();
+  }
+  await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
+  await deleteUserData(services.userDatabase, userId);
+  await services.circleDetailCache.eraseDetails(userId);
+  queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
+}
+
+async function eraseCircleDetails({ userId, circleDetailCache, queryClient }) {
+  const queryKey = queryKeys.circleDetails(userId);
+  await circleDetailCache.eraseDetails(userId);
+  await queryClient.resetQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKey) });
+}
+
+/** Stable functions for sign-out and the adult content setting. They reject on a storage failure. */
+export function useUserData() {
+  const getServices = useDataServicesGetter();
+  return useMemo(
+    () => ({
+      /** Resolves to the count of changes that are still unsent. */
+      syncAllEvents: () => syncAllEvents(getServices()),
+      /** Also stops that user's sync, so end the session with it. */
+      eraseUserData: (userId) => eraseUserData(getServices(), userId),
+      /** Call it after the adult content setting changes: details are then downloaded again. */
+      eraseCircleDetails: () => eraseCircleDetails(getServices()),
+    }),
+    [getServices],
+  );
+}

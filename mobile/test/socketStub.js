@@ -1,0 +1,11 @@
+/** Creates an `openSocket` adapter whose socket never opens. `sendLiveUpdate` delivers a server message. */
+export function createSocketStub() {
+  let socket;
+  return {
+    openSocket() {
+      socket = { send: jest.fn(), close: jest.fn() };
+      return socket;
+    },
+    sendLiveUpdate: (update) => socket.onmessage({ data: JSON.stringify(update) }),
+  };
+}
