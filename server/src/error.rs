@@ -11,6 +11,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::language::{Language, LocalizedText};
+use crate::tables::{RowError, RowErrors};
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -19,6 +20,9 @@ pub enum ApiError {
     /// A request that a rule refuses. Each module builds its own in its `errors.rs`.
     #[error("{0}")]
     Refused(Box<ErrorDetails>),
+    /// An organizer's file with errors in its format or rows.
+    #[error(transparent)]
+    InvalidFile(#[from] RowErrors),
     #[error("record not found")]
     NotFound,
     /// A missing, invalid or revoked token. Clients discard their token on this error.
@@ -54,6 +58,9 @@ pub struct ErrorBody {
     /// Path of the request field at fault, such as `displayName` or `products.0.title`.
     #[serde(skip_serializing_if = "Option::is_none")]
     pub field: Option<String>,
+    /// The first 1,000 errors of an uploaded file, for the code `invalid_file`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub row_errors: Option<Vec<RowError>>,
 }
 
 impl ApiError {
@@ -87,6 +94,9 @@ impl ApiError {
     pub fn to_details(&self) -> ErrorDetails {
         let (status, code, english, japanese) = match self {
             Self::Refused(details) => return details.as_ref().clone(),
+            Self::InvalidFile(errors) => {
+                return Self::invalid("invalid_file", errors.build_summary()).to_details();
+            }
             Self::NotFound => (
                 StatusCode::NOT_FOUND,
                 "not_found",
@@ -123,7 +133,12 @@ impl ApiError {
 
     pub fn to_body(&self, language: Language) -> ErrorBody {
         let details = self.to_details();
-        ErrorBody { code: details.code, message: details.text.get(language).to_owned(), field: details.field }
+        let row_errors = match self {
+            Self::InvalidFile(errors) => Some(errors.list_errors(language)),
+            _ => None,
+        };
+        let message = details.text.get(language).to_owned();
+        ErrorBody { code: details.code, message, field: details.field, row_errors }
     }
 
     pub fn to_response(&self, language: Language) -> HttpResponse {

@@ -2,6 +2,7 @@ use std::io::{IsTerminal, stderr};
 
 use clap::Parser;
 use meguri_server::commands::create_admin::{CreateAdminArguments, create_admin};
+use meguri_server::commands::import_event::{ImportEventArguments, import_event};
 use meguri_server::commands::serve::serve;
 use meguri_server::config::{Config, DatabaseConfig};
 use meguri_server::database::migrations::run_migrations;
@@ -19,6 +20,8 @@ enum Command {
     PrintOpenapi,
     /// Create an administrator. The password is read from standard input.
     CreateAdmin(CreateAdminArguments),
+    /// Create or update an event from a directory of files, and print its ID.
+    ImportEvent(ImportEventArguments),
 }
 
 #[actix_web::main]
@@ -29,6 +32,7 @@ async fn main() -> anyhow::Result<()> {
         Command::Migrate(database) => run_migrations(&database.database_url).await,
         Command::PrintOpenapi => render_openapi().map(|document| print!("{document}")),
         Command::CreateAdmin(arguments) => create_admin(arguments).await,
+        Command::ImportEvent(arguments) => import_event(arguments).await,
     }
 }
 

@@ -1,4 +1,5 @@
 //! The subcommands of the binary.
 
 pub mod create_admin;
+pub mod import_event;
 pub mod serve;

@@ -1,6 +1,8 @@
 //! The spaces and landmarks of an event's layout.
 
 mod codes;
+#[cfg(test)]
+pub mod fixtures;
 mod model;
 mod queries;
 

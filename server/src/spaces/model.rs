@@ -42,6 +42,12 @@ pub struct Space {
     pub rotation: f64,
 }
 
+impl Space {
+    pub fn exists_on(&self, day: i32) -> bool {
+        self.day.is_none_or(|own_day| own_day == day)
+    }
+}
+
 impl From<SpaceRow> for Space {
     fn from(row: SpaceRow) -> Self {
         let SpaceRow { id, day, hall, block, number, side, x, y, w, h, rotation } = row;

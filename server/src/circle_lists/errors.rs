@@ -1,0 +1,21 @@
+use crate::error::ApiError;
+use crate::language::LocalizedText;
+
+pub fn describe_differing_detail(first_row_number: usize) -> LocalizedText {
+    LocalizedText::new(
+        format!("Row {first_row_number} has the same external ID, but another value in this column."),
+        format!("{first_row_number}行目と外部IDが同じですが、この列の値が異なります。"),
+    )
+}
+
+pub fn withdrawals_not_allowed(withdrawal_count: usize) -> ApiError {
+    let text = LocalizedText::new(
+        format!(
+            "Circles missing from the file would be withdrawn ({withdrawal_count} in total). Review and confirm them first."
+        ),
+        format!(
+            "ファイルにない{withdrawal_count}サークルが参加取り消しになります。内容を確認してから実行してください。"
+        ),
+    );
+    ApiError::conflict("withdrawals_not_allowed", text)
+}

@@ -1,0 +1,205 @@
+//! Parses a circle list.
+
+use std::collections::HashMap;
+
+use super::errors;
+use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, EventDays, HALL, SPACE_CODE};
+use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
+use crate::tables::values::{fold_width, parse_optional, parse_required_text, parse_text};
+use crate::tables::{Column, RowErrors, RowReader, TableFile};
+
+const MAX_NAME_LENGTH: usize = 60;
+const MAX_DETAIL_LENGTH: usize = 200;
+
+const NAME: Column = CIRCLE_NAME.to_required();
+const NAME_KANA: Column = Column::optional(
+    "name_kana",
+    &[
+        "circle_name_kana",
+        "サークル名かな",
+        "サークル名カナ",
+        "サークル名よみ",
+        "サークル名読み",
+        "サークル名ふりがな",
+        "サークル名フリガナ",
+        "kana",
+        "reading",
+        "ふりがな",
+        "フリガナ",
+        "よみがな",
+        "読み仮名",
+        "よみ",
+        "読み",
+        "かな",
+        "カナ",
+    ],
+);
+const REP_NAME: Column = Column::optional(
+    "rep_name",
+    &["representative", "representative_name", "代表者名", "代表者", "ペンネーム", "執筆者名"],
+);
+const REP_NAME_KANA: Column = Column::optional(
+    "rep_name_kana",
+    &[
+        "representative_kana",
+        "代表者名かな",
+        "代表者名カナ",
+        "代表者名よみ",
+        "代表者名読み",
+        "代表者名ふりがな",
+        "代表者名フリガナ",
+        "代表者かな",
+        "代表者カナ",
+        "代表者よみ",
+        "代表者ふりがな",
+        "代表者フリガナ",
+    ],
+);
+const GENRE: Column = Column::optional("genre", &["ジャンル", "カテゴリ", "カテゴリー"]);
+const COLUMNS: [Column; 9] =
+    [NAME, DAY, HALL, SPACE_CODE, NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE, EXTERNAL_ID];
+
+#[derive(Debug, Default, PartialEq)]
+pub struct CircleList {
+    pub circles: Vec<ListedCircle>,
+    pub participations: Vec<ListedParticipation>,
+    /// The names of the columns that the file has.
+    pub column_names: Vec<&'static str>,
+}
+
+/// A detail is `None` if the file lacks its column.
+#[derive(Debug, PartialEq)]
+pub struct ListedCircle {
+    pub external_id: Option<String>,
+    pub name: String,
+    pub name_kana: Option<String>,
+    pub rep_name: Option<String>,
+    pub rep_name_kana: Option<String>,
+    pub genre: Option<String>,
+}
+
+#[derive(Debug, PartialEq)]
+pub struct ListedParticipation {
+    /// An index into `CircleList::circles`.
+    pub circle_index: usize,
+    pub day: i32,
+    /// `None` if the file lacks the space column.
+    pub space_ids: Option<SpaceIdSet>,
+}
+
+impl ListedCircle {
+    /// Takes the details whose columns the file lacks from `stored`.
+    pub fn merge_listing(&self, stored: CircleListing) -> CircleListing {
+        CircleListing {
+            name: self.name.clone(),
+            name_kana: self.name_kana.clone().unwrap_or(stored.name_kana),
+            rep_name: self.rep_name.clone().unwrap_or(stored.rep_name),
+            rep_name_kana: self.rep_name_kana.clone().unwrap_or(stored.rep_name_kana),
+            genre: self.genre.clone().unwrap_or(stored.genre),
+        }
+    }
+
+    fn find_differing_column(&self, other: &Self) -> Option<Column<'static>> {
+        let comparisons = [
+            (NAME, self.name == other.name),
+            (NAME_KANA, self.name_kana == other.name_kana),
+            (REP_NAME, self.rep_name == other.rep_name),
+            (REP_NAME_KANA, self.rep_name_kana == other.rep_name_kana),
+            (GENRE, self.genre == other.genre),
+        ];
+        comparisons.into_iter().find(|(_, is_equal)| !is_equal).map(|(column, _)| column)
+    }
+}
+
+pub fn parse_circle_list(
+    file: &TableFile,
+    days: EventDays,
+    claims: SpaceClaims,
+) -> Result<CircleList, RowErrors> {
+    let table = file.read_table(&COLUMNS)?;
+    let column_names =
+        COLUMNS.into_iter().filter(|&column| table.has_column(column)).map(|column| column.name);
+    let mut builder = CircleListBuilder {
+        days,
+        claims,
+        list: CircleList { column_names: column_names.collect(), ..CircleList::default() },
+        first_rows_by_external_id: HashMap::new(),
+        row_numbers_by_circle_and_day: HashMap::new(),
+    };
+    table.parse_rows(|row| builder.add_row(row))?;
+    Ok(builder.list)
+}
+
+#[derive(Clone, Copy)]
+struct FirstRow {
+    row_number: usize,
+    circle_index: usize,
+}
+
+struct CircleListBuilder<'a> {
+    days: EventDays,
+    claims: SpaceClaims<'a>,
+    list: CircleList,
+    first_rows_by_external_id: HashMap<String, FirstRow>,
+    row_numbers_by_circle_and_day: HashMap<(usize, i32), usize>,
+}
+
+impl CircleListBuilder<'_> {
+    fn add_row(&mut self, row: &mut RowReader) -> Option<()> {
+        let circle_index = parse_circle(row).map(|circle| self.add_circle(row, circle));
+        let day = row.parse_cell(DAY, |text| self.days.parse_day(text))?;
+        for day in self.days.expand_day(day) {
+            let space_ids = self.claims.claim_spaces(row, day)?;
+            let circle_index = circle_index?;
+            if let Some(row_number) =
+                self.row_numbers_by_circle_and_day.insert((circle_index, day), row.row_number())
+            {
+                row.reject_cell(EXTERNAL_ID, describe_repeated_circle(day, row_number));
+                return None;
+            }
+            let space_ids = row.has_column(SPACE_CODE).then_some(space_ids);
+            self.list.participations.push(ListedParticipation { circle_index, day, space_ids });
+        }
+        Some(())
+    }
+
+    /// Returns the circle's index. Rows with the same external ID share one circle.
+    fn add_circle(&mut self, row: &mut RowReader, circle: ListedCircle) -> usize {
+        let circle_index = self.list.circles.len();
+        if let Some(external_id) = &circle.external_id {
+            if let Some(&first_row) = self.first_rows_by_external_id.get(external_id) {
+                if let Some(column) = circle.find_differing_column(&self.list.circles[first_row.circle_index])
+                {
+                    row.reject_cell(column, errors::describe_differing_detail(first_row.row_number));
+                }
+                return first_row.circle_index;
+            }
+            let first_row = FirstRow { row_number: row.row_number(), circle_index };
+            self.first_rows_by_external_id.insert(external_id.clone(), first_row);
+        }
+        self.list.circles.push(circle);
+        circle_index
+    }
+}
+
+fn parse_circle(row: &mut RowReader) -> Option<ListedCircle> {
+    let name = row.parse_cell(NAME, |text| parse_required_text(text, MAX_NAME_LENGTH));
+    let [name_kana, rep_name, rep_name_kana, genre] =
+        [NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE].map(|column| parse_detail(row, column));
+    let external_id = row.parse_cell(EXTERNAL_ID, |text| {
+        parse_optional(&fold_width(text), |id| parse_text(id, MAX_DETAIL_LENGTH))
+    });
+    Some(ListedCircle {
+        external_id: external_id?,
+        name: name?,
+        name_kana: name_kana?,
+        rep_name: rep_name?,
+        rep_name_kana: rep_name_kana?,
+        genre: genre?,
+    })
+}
+
+fn parse_detail(row: &mut RowReader, column: Column) -> Option<Option<String>> {
+    let text = row.parse_cell(column, |text| parse_text(text, MAX_DETAIL_LENGTH))?;
+    Some(row.has_column(column).then_some(text))
+}

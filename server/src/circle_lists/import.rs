@@ -1,0 +1,127 @@
+use std::collections::HashSet;
+
+use diesel::PgConnection;
+use itertools::Itertools;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::changes::build_changes;
+use super::file::{CircleList, parse_circle_list};
+use super::matching::{Identity, Matching, build_name_key};
+use super::queries::write_changes;
+use crate::error::ApiResult;
+use crate::events::EventRow;
+use crate::ids::ParticipationId;
+use crate::placements::{ParticipationRecord, ParticipationSummary, SpaceClaims, load_participation_records};
+use crate::spaces::list_spaces;
+use crate::tables::TableFile;
+
+const SAMPLE_NAME_COUNT: usize = 5;
+
+/// What a circle list changes. Except for `circleCount`, the counts are of participations: one circle on one day.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CircleListReport {
+    pub circle_count: usize,
+    pub added_count: usize,
+    pub updated_count: usize,
+    pub unchanged_count: usize,
+    /// The columns that were recognized, by their English names. Other columns were ignored.
+    pub column_names: Vec<&'static str>,
+    /// Five names to check by eye, because a wrong encoding does not always fail.
+    pub sample_names: Vec<String>,
+    /// Each is also in `withdrawals` unless its rename was confirmed.
+    pub suspected_renames: Vec<SuspectedRename>,
+    /// Imported circles that the file no longer lists.
+    pub withdrawals: Vec<ParticipationSummary>,
+}
+
+/// A new name on the space of a circle that the file no longer lists.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SuspectedRename {
+    pub previous: ParticipationSummary,
+    pub new_name: String,
+}
+
+/// Makes the event's imported participations equal to `file`, leaving those of applications alone.
+/// The suspected renames in `renamed_ids` keep their participations. The caller holds the event's row lock.
+pub fn import_circle_list(
+    connection: &mut PgConnection,
+    event: &EventRow,
+    file: &TableFile,
+    renamed_ids: &HashSet<ParticipationId>,
+) -> ApiResult<CircleListReport> {
+    let spaces = list_spaces(connection, event.id)?;
+    let (applied_records, imported_records): (Vec<_>, Vec<_>) =
+        load_participation_records(connection, event.id, None)?
+            .into_iter()
+            .partition(|record| record.participation.application_id.is_some());
+    let list = parse_circle_list(file, event.into(), SpaceClaims::new(&spaces, &applied_records))?;
+
+    let listed_identities = build_listed_identities(&list);
+    let stored_identities = imported_records.iter().map(build_stored_identity).collect_vec();
+    let mut matching = Matching::new(&listed_identities, &stored_identities);
+    let mut suspected_renames = Vec::new();
+    for (listed_index, stored_index) in matching.find_suspected_renames() {
+        let previous = ParticipationSummary::from(&imported_records[stored_index]);
+        if renamed_ids.contains(&previous.participation_id) {
+            matching.add_match(listed_index, stored_index);
+        }
+        let new_name = list.circles[list.participations[listed_index].circle_index].name.clone();
+        suspected_renames.push(SuspectedRename { previous, new_name });
+    }
+
+    let matched_records = (0..list.participations.len())
+        .map(|listed_index| matching.get_stored_index(listed_index).map(|index| &imported_records[index]))
+        .collect_vec();
+    let missing_records = matching.list_missing_indexes().into_iter().map(|index| &imported_records[index]);
+    let withdrawals = missing_records.map(ParticipationSummary::from).collect_vec();
+    let withdrawn_ids = withdrawals.iter().map(|withdrawal| withdrawal.participation_id).collect_vec();
+    let changes = build_changes(connection, event.id, &list, &matched_records, &imported_records)?;
+    write_changes(connection, event.id, &changes, &withdrawn_ids)?;
+
+    let added_count = matched_records.iter().filter(|record| record.is_none()).count();
+    Ok(CircleListReport {
+        circle_count: list.circles.len(),
+        added_count,
+        updated_count: changes.participations.len() - added_count,
+        unchanged_count: list.participations.len() - changes.participations.len(),
+        column_names: list.column_names.clone(),
+        sample_names: select_sample_names(&list),
+        suspected_renames,
+        withdrawals,
+    })
+}
+
+fn build_listed_identities(list: &CircleList) -> Vec<Identity<'_>> {
+    let identities = list.participations.iter().map(|participation| {
+        let circle = &list.circles[participation.circle_index];
+        Identity {
+            external_id: circle.external_id.as_deref(),
+            day: participation.day,
+            name_key: build_name_key(&circle.name),
+            rep_name: circle.rep_name.as_deref().unwrap_or_default(),
+            space_ids: participation.space_ids.clone().unwrap_or_default(),
+            is_withdrawn: false,
+        }
+    });
+    identities.collect()
+}
+
+fn build_stored_identity(record: &ParticipationRecord) -> Identity<'_> {
+    Identity {
+        external_id: record.participation.external_id.as_deref(),
+        day: record.participation.day,
+        name_key: build_name_key(&record.circle.name),
+        rep_name: &record.circle.rep_name,
+        space_ids: record.collect_space_ids(),
+        is_withdrawn: !record.is_active(),
+    }
+}
+
+/// Prefers names outside ASCII, because only those reveal a wrong encoding.
+fn select_sample_names(list: &CircleList) -> Vec<String> {
+    let names = list.circles.iter().map(|circle| &circle.name);
+    names.sorted_by_key(|name| name.is_ascii()).take(SAMPLE_NAME_COUNT).cloned().collect()
+}

@@ -1,0 +1,118 @@
+//! Decides which stored participation each listed one continues, so that attendees' checks follow their circles.
+
+use std::collections::{HashMap, VecDeque};
+use std::hash::Hash;
+
+use itertools::Itertools;
+
+use crate::placements::SpaceIdSet;
+use crate::tables::values::fold_width;
+
+/// What identifies a listed or a stored participation.
+#[derive(Default)]
+pub struct Identity<'a> {
+    pub external_id: Option<&'a str>,
+    pub day: i32,
+    pub name_key: String,
+    pub rep_name: &'a str,
+    pub space_ids: SpaceIdSet,
+    pub is_withdrawn: bool,
+}
+
+/// Ignores width and spaces, which change when a list is retyped or saved in another encoding.
+pub fn build_name_key(name: &str) -> String {
+    fold_width(name).replace(' ', "")
+}
+
+pub struct Matching<'a> {
+    listed: &'a [Identity<'a>],
+    stored: &'a [Identity<'a>],
+    /// Parallel to `listed`.
+    stored_indexes: Vec<Option<usize>>,
+    /// Parallel to `stored`.
+    is_matched: Vec<bool>,
+}
+
+impl<'a> Matching<'a> {
+    /// Matches by one key after another, from the most to the least specific.
+    pub fn new(listed: &'a [Identity<'a>], stored: &'a [Identity<'a>]) -> Self {
+        let mut matching = Self {
+            listed,
+            stored,
+            stored_indexes: vec![None; listed.len()],
+            is_matched: vec![false; stored.len()],
+        };
+        matching.match_by_key(|identity| Some((identity.external_id?, identity.day)));
+        matching.match_by_key(|identity| identity.external_id);
+        matching.match_by_key(|identity| {
+            Some((identity.day, &identity.name_key, identity.rep_name, identity.space_ids.first()?))
+        });
+        matching.match_by_key(|identity| {
+            (!identity.rep_name.is_empty()).then_some((identity.day, &identity.name_key, identity.rep_name))
+        });
+        matching
+            .match_by_key(|identity| Some((identity.day, &identity.name_key, identity.space_ids.first()?)));
+        matching.match_by_key(|identity| Some((identity.day, &identity.name_key)));
+        matching
+    }
+
+    pub fn get_stored_index(&self, listed_index: usize) -> Option<usize> {
+        self.stored_indexes[listed_index]
+    }
+
+    pub fn add_match(&mut self, listed_index: usize, stored_index: usize) {
+        self.stored_indexes[listed_index] = Some(stored_index);
+        self.is_matched[stored_index] = true;
+    }
+
+    /// Returns the indexes of the stored participations that the list would withdraw.
+    pub fn list_missing_indexes(&self) -> Vec<usize> {
+        (0..self.stored.len())
+            .filter(|&index| !self.is_matched[index] && !self.stored[index].is_withdrawn)
+            .collect()
+    }
+
+    /// Returns `(listed_index, stored_index)` for each new participation on a space of a missing one.
+    pub fn find_suspected_renames(&self) -> Vec<(usize, usize)> {
+        let mut missing_indexes_by_space = HashMap::new();
+        for stored_index in self.list_missing_indexes() {
+            let Identity { day, space_ids, .. } = &self.stored[stored_index];
+            missing_indexes_by_space.extend(space_ids.iter().map(|space_id| ((day, space_id), stored_index)));
+        }
+        let find_previous_holder = |listed_index: usize| {
+            let Identity { day, space_ids, .. } = &self.listed[listed_index];
+            let stored_index =
+                space_ids.iter().find_map(|space_id| missing_indexes_by_space.get(&(day, space_id)))?;
+            Some((listed_index, *stored_index))
+        };
+        let new_indexes = self.stored_indexes.iter().positions(Option::is_none);
+        new_indexes.filter_map(find_previous_holder).unique_by(|&(_, stored_index)| stored_index).collect()
+    }
+
+    /// Pairs unmatched participations that have equal keys, in order. Withdrawn ones are considered last.
+    fn match_by_key<Key: Eq + Hash>(&mut self, get_key: impl Fn(&'a Identity<'a>) -> Option<Key>) {
+        let Self { listed, stored, .. } = *self;
+        let mut candidates_by_key: HashMap<Key, VecDeque<usize>> = HashMap::new();
+        let unmatched_indexes = self.is_matched.iter().positions(|is_matched| !is_matched);
+        for stored_index in unmatched_indexes.sorted_by_key(|&index| stored[index].is_withdrawn) {
+            if let Some(key) = get_key(&stored[stored_index]) {
+                candidates_by_key.entry(key).or_default().push_back(stored_index);
+            }
+        }
+        for listed_index in self.stored_indexes.iter().positions(Option::is_none).collect_vec() {
+            let identity = &listed[listed_index];
+            if let Some(candidates) = get_key(identity).and_then(|key| candidates_by_key.get_mut(&key))
+                && let Some(position) =
+                    candidates.iter().position(|&index| !has_other_id(identity, &stored[index]))
+                && let Some(stored_index) = candidates.remove(position)
+            {
+                self.add_match(listed_index, stored_index);
+            }
+        }
+    }
+}
+
+/// Two external IDs mean two circles, even if their names are equal.
+fn has_other_id(listed: &Identity, stored: &Identity) -> bool {
+    listed.external_id.zip(stored.external_id).is_some_and(|(listed_id, stored_id)| listed_id != stored_id)
+}

@@ -1,0 +1,96 @@
+use anyhow::{Context, anyhow};
+use diesel::prelude::*;
+use itertools::Itertools;
+use serde::Deserialize;
+use serde::de::DeserializeOwned;
+use serde_json::{Map, Value, json};
+use validator::Validate;
+
+use super::directory::EVENT_FILE_NAME;
+use crate::error::ApiResult;
+use crate::events::queries::{find_event_input, insert_event, update_event, update_event_status};
+use crate::events::{EventInput, EventRow, EventStatus};
+use crate::ids::EventId;
+use crate::imports::lock_event;
+use crate::schema::{events, participations};
+use crate::validation::parse_input;
+
+const STATUS_FIELD: &str = "status";
+
+#[derive(Deserialize, Validate)]
+struct StatusInput {
+    status: Option<EventStatus>,
+}
+
+/// Creates or updates the event. Returns it, locked, with the names of the unknown `fields`.
+pub fn upsert_event(
+    connection: &mut PgConnection,
+    fields: &Map<String, Value>,
+    event_id: Option<EventId>,
+) -> ApiResult<(EventRow, Vec<String>)> {
+    let input: EventInput = parse_fields(json!(fields))?;
+    let StatusInput { status } = parse_fields(json!(fields))?;
+    let event_id = if event_id.is_some() { event_id } else { find_event_id(connection, &input)? };
+    let mut event = match event_id {
+        Some(event_id) => update_fields(connection, event_id, fields)?,
+        None => insert_event(connection, &input)?,
+    };
+    if let Some(status) = status.filter(|&status| status != event.status) {
+        event = update_event_status(connection, event.id, status)?;
+    }
+    let known_fields = json!(input);
+    let unknown_fields =
+        fields.keys().filter(|&name| name != STATUS_FIELD && known_fields.get(name).is_none());
+    Ok((event, unknown_fields.cloned().collect()))
+}
+
+fn parse_fields<T: DeserializeOwned + Validate>(fields: Value) -> anyhow::Result<T> {
+    parse_input(fields).map_err(|error| anyhow!("{EVENT_FILE_NAME}: {error}"))
+}
+
+fn find_event_id(connection: &mut PgConnection, input: &EventInput) -> ApiResult<Option<EventId>> {
+    let event_ids: Vec<EventId> = events::table
+        .filter(events::name.eq(&input.name))
+        .filter(events::start_date.eq(input.start_date))
+        .order(events::id)
+        .select(events::id)
+        .load(connection)?;
+    if event_ids.len() > 1 {
+        let id_list = event_ids.iter().join(", ");
+        return Err(
+            anyhow!("events {id_list} have this name and start date; choose one with --event-id").into()
+        );
+    }
+    Ok(event_ids.into_iter().next())
+}
+
+/// Keeps the stored value of each field that `fields` omits, such as fees set in the back office.
+fn update_fields(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    fields: &Map<String, Value>,
+) -> ApiResult<EventRow> {
+    let event = lock_event(connection, event_id).with_context(|| format!("cannot load event {event_id}"))?;
+    let stored_input = find_event_input(connection, event_id)?;
+    let mut merged_fields = json!(stored_input);
+    for (name, value) in fields {
+        merged_fields[name] = value.clone();
+    }
+    let input: EventInput = parse_fields(merged_fields)?;
+    if input == stored_input { Ok(event) } else { update_event(connection, event_id, &input) }
+}
+
+/// Fails if the event was shortened while circles still take part on a removed day.
+pub fn check_participation_days(connection: &mut PgConnection, event: &EventRow) -> ApiResult<()> {
+    let last_day: Option<i32> = participations::table
+        .filter(participations::event_id.eq(event.id))
+        .filter(participations::withdrawn_at.is_null())
+        .select(diesel::dsl::max(participations::day))
+        .first(connection)?;
+    match last_day.filter(|&day| day > event.count_days()) {
+        Some(day) => {
+            Err(anyhow!("{EVENT_FILE_NAME}: endDate removes day {day}, which still has circles").into())
+        }
+        None => Ok(()),
+    }
+}

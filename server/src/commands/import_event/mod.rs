@@ -1,0 +1,87 @@
+//! Creates or updates an event from a directory of files, in one transaction.
+
+mod directory;
+mod event_file;
+mod report;
+
+use std::collections::HashSet;
+use std::path::PathBuf;
+
+use anyhow::anyhow;
+use clap::Args;
+use diesel::PgConnection;
+
+use self::directory::EventDirectory;
+use self::event_file::{check_participation_days, upsert_event};
+use self::report::ImportReport;
+use crate::circle_lists::import_circle_list;
+use crate::config::DatabaseConfig;
+use crate::database::Database;
+use crate::database::migrations::require_current_schema;
+use crate::error::ApiResult;
+use crate::ids::EventId;
+use crate::layouts::{HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces};
+use crate::spaces::list_spaces;
+use crate::tables::TextEncoding;
+
+#[derive(Args)]
+pub struct ImportEventArguments {
+    #[command(flatten)]
+    database: DatabaseConfig,
+
+    /// Holds event.json, and layout, landmarks and circles as .csv or .xlsx files.
+    directory: PathBuf,
+
+    /// Text encoding of the CSV files.
+    #[arg(long, value_name = "LABEL", value_enum, default_value_t, ignore_case = true)]
+    encoding: TextEncoding,
+
+    /// Event to update. By default, the one with the same name and start date, or a new one.
+    #[arg(long, value_name = "ID")]
+    event_id: Option<EventId>,
+
+    /// Apply the files although they withdraw circles or remove placed circles' spaces.
+    #[arg(long)]
+    allow_withdrawals: bool,
+}
+
+pub async fn import_event(arguments: ImportEventArguments) -> anyhow::Result<()> {
+    let ImportEventArguments { database, directory, encoding, event_id, allow_withdrawals } = arguments;
+    let directory = EventDirectory::read_files(&directory, encoding)?;
+    require_current_schema(&database.database_url)?;
+    let import = move |connection: &mut PgConnection| {
+        let report = import_directory(connection, &directory, event_id)?;
+        let losses = report.describe_losses();
+        if !losses.is_empty() && !allow_withdrawals {
+            let hint = "nothing was imported; pass --allow-withdrawals to apply these changes";
+            return Err(anyhow!("{hint}:\n{}", losses.join("\n")).into());
+        }
+        Ok(report)
+    };
+    let report = Database::new(&database).write(import).await?;
+    eprintln!("{}", report.describe_result().join("\n"));
+    println!("{}", report.event.id);
+    Ok(())
+}
+
+fn import_directory(
+    connection: &mut PgConnection,
+    directory: &EventDirectory,
+    event_id: Option<EventId>,
+) -> ApiResult<ImportReport> {
+    let (event, ignored_fields) = upsert_event(connection, &directory.event_fields, event_id)?;
+    let mut report = ImportReport::new(event.clone(), ignored_fields);
+    if let Some(file) = &directory.layout {
+        let spaces = parse_layout_file(file, (&event).into())?;
+        report.space_changes = Some(replace_spaces(connection, event.id, &spaces, &HallScope::WholeEvent)?);
+        report.overlaps = find_overlaps(&list_spaces(connection, event.id)?);
+    }
+    if let Some(file) = &directory.landmarks {
+        report.landmark_count = Some(import_landmark_file(connection, event.id, file)?);
+    }
+    if let Some(file) = &directory.circles {
+        report.circle_list = Some(import_circle_list(connection, &event, file, &HashSet::new())?);
+    }
+    check_participation_days(connection, &event)?;
+    Ok(report)
+}

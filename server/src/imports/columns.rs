@@ -1,0 +1,65 @@
+//! Columns that several kinds of file share.
+
+use std::ops::RangeInclusive;
+
+use chrono::NaiveDate;
+
+use crate::events::EventRow;
+use crate::language::LocalizedText;
+use crate::tables::Column;
+use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer};
+
+pub const DAY: Column = Column::optional("day", &["日", "日目", "日程", "参加日", "開催日", "出展日"]);
+pub const HALL: Column = Column::optional("hall", &["ホール", "ホール名", "地区"]);
+pub const SPACE_CODE: Column = Column::optional(
+    "space_code",
+    &["space", "スペース", "スペースコード", "スペース番号", "配置", "ブース", "ブース番号"],
+);
+pub const CIRCLE_NAME: Column = Column::optional(
+    "name",
+    &["circle_name", "circle", "サークル名", "サークル", "出店名", "出展者名", "名前"],
+);
+/// A plain `id` or `No.` is not an alias: such a column often numbers the rows and changes between files.
+pub const EXTERNAL_ID: Column =
+    Column::optional("external_id", &["外部ID", "サークルID", "管理番号", "受付番号"]);
+
+#[derive(Clone, Copy)]
+pub struct EventDays {
+    pub start_date: NaiveDate,
+    pub day_count: i32,
+}
+
+impl From<&EventRow> for EventDays {
+    fn from(event: &EventRow) -> Self {
+        Self { start_date: event.start_date, day_count: event.count_days() }
+    }
+}
+
+impl EventDays {
+    /// Accepts `2`, `Day 2`, `2日目` or the date. An empty cell is `None`, which means every day.
+    pub fn parse_day(self, text: &str) -> CellResult<Option<i32>> {
+        if text.is_empty() {
+            return Ok(None);
+        }
+        let Self { start_date, day_count } = self;
+        let folded_text = fold_width(text).to_lowercase();
+        let number_text = folded_text.trim_start_matches("day").trim_end_matches("日目").trim();
+        let day = parse_integer(number_text, 1..=day_count).ok().or_else(|| {
+            let date = parse_date(text).ok()?;
+            (1..=day_count)
+                .zip(start_date.iter_days())
+                .find(|&(_, day_date)| day_date == date)
+                .map(|(day, _)| day)
+        });
+        day.map(Some).ok_or_else(|| {
+            LocalizedText::new(
+                format!("Enter a day of the event. Its last day is day {day_count}."),
+                format!("開催日を何日目かで入力してください。最終日は{day_count}日目です。"),
+            )
+        })
+    }
+
+    pub fn expand_day(self, day: Option<i32>) -> RangeInclusive<i32> {
+        day.map_or(1..=self.day_count, |day| day..=day)
+    }
+}

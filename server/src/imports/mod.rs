@@ -1,0 +1,11 @@
+//! What the imports of layouts, circle lists, placements and statements share.
+
+pub mod bulk;
+pub mod columns;
+mod dry_run;
+mod event_editor;
+mod upload;
+
+pub use self::dry_run::DryRunQuery;
+pub use self::event_editor::{EventEditor, lock_event};
+pub use self::upload::{FileBytes, Upload, UploadQuery};

@@ -1,0 +1,63 @@
+use diesel::PgConnection;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use validator::Validate;
+
+use super::definitions::{LandmarkDefinition, MAX_LANDMARK_COUNT};
+use super::{SpaceChanges, SpaceOverlap, find_overlaps};
+use crate::error::ApiResult;
+use crate::ids::EventId;
+use crate::spaces::{Landmark, Space, list_landmarks, list_spaces};
+
+#[derive(Serialize, ToSchema)]
+pub struct Layout {
+    /// In space order.
+    pub spaces: Vec<Space>,
+    pub landmarks: Vec<Landmark>,
+    /// The first 200. An overlap is a warning and does not prevent a change.
+    pub overlaps: Vec<SpaceOverlap>,
+}
+
+pub fn load_layout(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Layout> {
+    let spaces = list_spaces(connection, event_id)?;
+    Ok(Layout { overlaps: find_overlaps(&spaces), spaces, landmarks: list_landmarks(connection, event_id)? })
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct LayoutReport {
+    /// The event's whole layout after the change.
+    pub layout: Layout,
+    pub changes: SpaceChanges,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct LandmarksRequest {
+    #[validate(length(max = MAX_LANDMARK_COUNT), nested)]
+    pub landmarks: Vec<LandmarkDefinition>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct DisplacementQuery {
+    /// Apply the change although placed circles lose a space. Otherwise that is 409 `displacement_not_allowed`,
+    /// except in a dry run, which lists them.
+    #[serde(default)]
+    pub allow_displacement: bool,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct LayoutImportQuery {
+    /// Also remove the halls that the file does not name.
+    #[serde(default)]
+    pub remove_other_halls: bool,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct HallQuery {
+    /// The hall's name.
+    pub hall: String,
+}

@@ -1,0 +1,93 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::geometry::{Bounds, RotatedRectangle};
+use crate::ids::SpaceId;
+use crate::spaces::Space;
+
+const MAX_REPORTED_OVERLAP_COUNT: usize = 200;
+
+/// Two spaces that cover the same floor on the same day.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SpaceOverlap {
+    pub hall: String,
+    pub space_ids: [SpaceId; 2],
+    pub space_codes: [String; 2],
+}
+
+/// Returns the first `MAX_REPORTED_OVERLAP_COUNT` overlaps. `spaces` must be in space order.
+pub fn find_overlaps(spaces: &[Space]) -> Vec<SpaceOverlap> {
+    spaces
+        .chunk_by(|first, second| first.hall == second.hall)
+        .flat_map(find_hall_overlaps)
+        .take(MAX_REPORTED_OVERLAP_COUNT)
+        .collect()
+}
+
+fn find_hall_overlaps(spaces: &[Space]) -> Vec<SpaceOverlap> {
+    let rectangles: Vec<RotatedRectangle> = spaces.iter().map(RotatedRectangle::from).collect();
+    let tree = BoundsTree::build(&rectangles, &mut Vec::from_iter(0..spaces.len()));
+    let candidate_pairs = rectangles.iter().enumerate().flat_map(|(index, rectangle)| {
+        let mut neighbor_indexes = Vec::new();
+        tree.collect_intersecting(rectangle.compute_bounds(), &mut neighbor_indexes);
+        neighbor_indexes.sort_unstable();
+        neighbor_indexes.into_iter().map(move |neighbor_index| (index, neighbor_index))
+    });
+    candidate_pairs
+        .filter(|&(first, second)| first < second && rectangles[first].overlaps(&rectangles[second]))
+        .map(|(first, second)| (&spaces[first], &spaces[second]))
+        .filter(|(first, second)| first.day.is_none_or(|day| second.exists_on(day)))
+        .map(|(first, second)| SpaceOverlap {
+            hall: first.hall.clone(),
+            space_ids: [first.id, second.id],
+            space_codes: [first.code.clone(), second.code.clone()],
+        })
+        .take(MAX_REPORTED_OVERLAP_COUNT)
+        .collect()
+}
+
+/// A bounding volume hierarchy, so that each space is compared only with its neighbors.
+struct BoundsTree {
+    bounds: Bounds,
+    content: TreeContent,
+}
+
+enum TreeContent {
+    RectangleIndex(usize),
+    Subtrees(Box<[BoundsTree; 2]>),
+}
+
+impl BoundsTree {
+    /// Splits `indexes`, which must not be empty, in half along the longer side of their bounds.
+    fn build(rectangles: &[RotatedRectangle], indexes: &mut [usize]) -> Self {
+        let all_bounds = indexes.iter().map(|&index| rectangles[index].compute_bounds());
+        let bounds = all_bounds.reduce(Bounds::union).expect("indexes is not empty");
+        if let [index] = *indexes {
+            return Self { bounds, content: TreeContent::RectangleIndex(index) };
+        }
+        let get_coordinate = |index: usize| {
+            let center = rectangles[index].center;
+            if bounds.is_wider_than_high() { center.x } else { center.y }
+        };
+        let middle = indexes.len() / 2;
+        indexes.select_nth_unstable_by(middle, |&first, &second| {
+            get_coordinate(first).total_cmp(&get_coordinate(second))
+        });
+        let (lower_indexes, upper_indexes) = indexes.split_at_mut(middle);
+        let subtrees = [Self::build(rectangles, lower_indexes), Self::build(rectangles, upper_indexes)];
+        Self { bounds, content: TreeContent::Subtrees(Box::new(subtrees)) }
+    }
+
+    fn collect_intersecting(&self, bounds: Bounds, indexes: &mut Vec<usize>) {
+        if !self.bounds.intersects(bounds) {
+            return;
+        }
+        match &self.content {
+            TreeContent::RectangleIndex(index) => indexes.push(*index),
+            TreeContent::Subtrees(subtrees) => {
+                subtrees.iter().for_each(|subtree| subtree.collect_intersecting(bounds, indexes));
+            }
+        }
+    }
+}

@@ -1,0 +1,127 @@
+use std::collections::{BTreeMap, HashMap};
+
+use itertools::Itertools;
+
+use super::parser::{TableRange, TableReference, build_label_key, parse_space_code};
+use super::{MAX_HELD_SPACE_COUNT, errors};
+use crate::spaces::{Space, format_space_code};
+use crate::tables::values::CellResult;
+
+/// Looks up the spaces of one event by code.
+pub struct SpaceIndex<'a> {
+    blocks: Vec<Block<'a>>,
+    /// Lists each block under its label alone, after its hall, and after its hall without the hall's number.
+    block_indexes_by_key: HashMap<String, Vec<usize>>,
+}
+
+struct Block<'a> {
+    hall: &'a str,
+    hall_key: String,
+    label: &'a str,
+    spaces_by_number: BTreeMap<i32, Vec<&'a Space>>,
+}
+
+impl<'a> SpaceIndex<'a> {
+    /// `spaces` must be in space order.
+    pub fn new(spaces: &'a [Space]) -> Self {
+        let blocks = spaces
+            .chunk_by(|first, second| first.hall == second.hall && first.block == second.block)
+            .map(Block::new)
+            .collect_vec();
+        let block_indexes_by_key = blocks
+            .iter()
+            .enumerate()
+            .flat_map(|(block_index, block)| block.list_keys().into_iter().map(move |key| (key, block_index)))
+            .into_group_map();
+        Self { blocks, block_indexes_by_key }
+    }
+
+    /// Returns the spaces that `code` names on `day`: at least one, all in one hall. `hall` may be empty.
+    pub fn resolve_code(&self, code: &str, hall: &str, day: i32) -> CellResult<Vec<&'a Space>> {
+        let hall_key = build_label_key(hall);
+        let mut spaces = Vec::new();
+        for range in parse_space_code(code).ok_or_else(errors::describe_malformed_code)? {
+            spaces.extend(self.find_block(&range.first, hall, &hall_key)?.resolve_range(&range, day)?);
+            if spaces.len() > MAX_HELD_SPACE_COUNT {
+                return Err(errors::describe_excess_spaces());
+            }
+        }
+        if spaces.is_empty() || !spaces.iter().map(|space| space.id).all_unique() {
+            return Err(errors::describe_malformed_code());
+        }
+        if !spaces.iter().map(|space| &space.hall).all_equal() {
+            return Err(errors::describe_mixed_halls());
+        }
+        Ok(spaces)
+    }
+
+    fn find_block(&self, table: &TableReference, hall: &str, hall_key: &str) -> CellResult<&Block<'a>> {
+        let block_indexes = self.block_indexes_by_key.get(&table.block_key).into_iter().flatten();
+        let candidates = block_indexes
+            .map(|&block_index| &self.blocks[block_index])
+            .filter(|block| hall_key.is_empty() || block.list_hall_keys().contains(&hall_key))
+            .collect_vec();
+        match candidates[..] {
+            [] => Err(errors::describe_unknown_block(hall, &table.block_key)),
+            [block] => Ok(block),
+            _ => {
+                let exact_block = candidates.iter().find(|block| block.hall_key == hall_key).copied();
+                let halls = candidates.iter().map(|block| block.hall).join(", ");
+                exact_block.ok_or_else(|| errors::describe_ambiguous_block(&halls))
+            }
+        }
+    }
+}
+
+impl<'a> Block<'a> {
+    fn new(spaces: &'a [Space]) -> Self {
+        let Space { hall, block, .. } = &spaces[0];
+        let spaces_by_number = spaces.iter().into_group_map_by(|space| space.number).into_iter().collect();
+        Self { hall, hall_key: build_label_key(hall), label: block, spaces_by_number }
+    }
+
+    /// Returns the hall's key in full and without its number: people write `東メ44b` for hall `東1-3`.
+    fn list_hall_keys(&self) -> [&str; 2] {
+        [&self.hall_key, self.hall_key.trim_end_matches(|character: char| character.is_ascii_digit())]
+    }
+
+    fn list_keys(&self) -> Vec<String> {
+        let label_key = build_label_key(self.label);
+        let hall_keys = self.list_hall_keys().into_iter().chain([""]).unique();
+        hall_keys.map(|hall_key| format!("{hall_key}{label_key}")).collect()
+    }
+
+    fn resolve_range(&self, range: &TableRange, day: i32) -> CellResult<Vec<&'a Space>> {
+        let first_spaces = self.resolve_table(&range.first, day)?;
+        let Some(last) = &range.last else { return Ok(first_spaces) };
+        let start = first_spaces.into_iter().map(get_position).min();
+        let end = self.resolve_table(last, day)?.into_iter().map(get_position).max();
+        let spaces =
+            self.spaces_by_number.range(range.first.number..=last.number).flat_map(|(_, spaces)| spaces);
+        Ok(spaces
+            .copied()
+            .filter(|space| space.exists_on(day) && (start..=end).contains(&Some(get_position(space))))
+            .take(MAX_HELD_SPACE_COUNT + 1)
+            .collect())
+    }
+
+    fn resolve_table(&self, table: &TableReference, day: i32) -> CellResult<Vec<&'a Space>> {
+        let describe_absence = |side: Option<&str>| {
+            errors::describe_unknown_space(&format_space_code(self.hall, self.label, table.number, side), day)
+        };
+        let table_spaces = self.spaces_by_number.get(&table.number).into_iter().flatten();
+        let table_spaces = table_spaces.copied().filter(|space| space.exists_on(day)).collect_vec();
+        if table.sides.is_empty() {
+            return if table_spaces.is_empty() { Err(describe_absence(None)) } else { Ok(table_spaces) };
+        }
+        let find_side = |side: String| {
+            let space = table_spaces.iter().find(|space| space.side.as_ref() == Some(&side));
+            space.copied().ok_or_else(|| describe_absence(Some(&side)))
+        };
+        table.sides.chars().map(String::from).map(find_side).collect()
+    }
+}
+
+fn get_position(space: &Space) -> (i32, Option<&str>) {
+    (space.number, space.side.as_deref())
+}

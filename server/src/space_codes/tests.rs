@@ -1,0 +1,128 @@
+use itertools::Itertools;
+
+use super::SpaceIndex;
+use crate::spaces::fixtures::build_spaces;
+use crate::spaces::{Space, format_space_codes};
+
+fn build_layout() -> Vec<Space> {
+    build_spaces(&[
+        ("East", "A", 30, "ab"),
+        ("East", "M", 30, ""),
+        ("East", "2", 3, ""),
+        ("東1-3", "ア", 12, "ab"),
+        ("西", "あ", 12, "ab"),
+        ("西", "a", 12, "ab"),
+        ("西", "M", 2, ""),
+    ])
+}
+
+/// Returns the codes of the resolved spaces, or the English error.
+fn resolve_in_hall(code: &str, hall: &str) -> String {
+    match SpaceIndex::new(&build_layout()).resolve_code(code, hall, 1) {
+        Ok(spaces) => spaces.iter().map(|space| &space.code).join(", "),
+        Err(reason) => reason.english,
+    }
+}
+
+fn resolve_code(code: &str) -> String {
+    resolve_in_hall(code, "")
+}
+
+#[test]
+fn one_side_resolves_however_it_is_written() {
+    for code in ["A-12a", "A12a", "A 012 a", "A-12-A", "Ａ－１２ａ", "Aー12a", "A−12a", "East A-12a"]
+    {
+        assert_eq!(resolve_code(code), "East A-12a", "{code}");
+    }
+}
+
+#[test]
+fn whole_table_resolves_however_it_is_written() {
+    for code in ["A-01ab", "A-01a,b", "A-01a/b", "A-01a、A-01b", "A-01a〜b", "A-01x", "Ａ－０１"] {
+        assert_eq!(resolve_code(code), "East A-01a, East A-01b", "{code}");
+    }
+}
+
+#[test]
+fn consecutive_tables_resolve_however_they_are_written() {
+    for code in ["M-25〜26", "M-25～26", "M25~M26", "M-25/26", "M-25, 26", "M-25・26"] {
+        assert_eq!(resolve_in_hall(code, "East"), "East M-25, East M-26", "{code}");
+    }
+}
+
+#[test]
+fn range_starts_and_ends_at_the_given_sides() {
+    assert_eq!(resolve_code("A-01b〜03a"), "East A-01b, East A-02a, East A-02b, East A-03a");
+}
+
+#[test]
+fn hall_with_digits_can_precede_the_block() {
+    for code in ["ア12ab", "ｱ12ab", "東1-3 ア-12ab", "東ア12ab"] {
+        assert_eq!(resolve_code(code), "東1-3 ア-12a, 東1-3 ア-12b", "{code}");
+    }
+}
+
+#[test]
+fn block_label_can_be_a_number() {
+    assert_eq!(resolve_code("2-03"), "East 2-03");
+}
+
+#[test]
+fn blocks_that_differ_in_script_or_case_are_distinct() {
+    let codes = ["あ-2a", "ア-2a", "a-2a", "A-2a"].map(resolve_code);
+
+    assert_eq!(codes, ["西 あ-02a", "東1-3 ア-02a", "西 a-02a", "East A-02a"]);
+}
+
+#[test]
+fn every_formatted_run_resolves_to_its_own_spaces() {
+    let spaces = build_spaces(&[("東1-3", "ア", 4, "ab")]);
+    let index = SpaceIndex::new(&spaces);
+
+    for run in (1..=spaces.len()).flat_map(|length| spaces.windows(length)) {
+        assert_eq!(index.resolve_code(&format_space_codes(run), "", 1), Ok(run.iter().collect()));
+    }
+}
+
+#[test]
+fn block_in_two_halls_needs_the_hall() {
+    assert_eq!(resolve_code("M-01"), "Several halls have this block (East, 西). Name the hall.");
+}
+
+#[test]
+fn block_of_another_hall_is_refused() {
+    assert_eq!(resolve_in_hall("A-01a", "西"), "The layout has no block \"A\" in a hall named \"西\".");
+}
+
+#[test]
+fn absent_side_is_named() {
+    assert_eq!(resolve_code("A-01ac"), "The layout has no space East A-01c on day 1.");
+}
+
+#[test]
+fn space_of_another_day_is_refused() {
+    let mut spaces = build_spaces(&[("East", "A", 1, "")]);
+    spaces[0].day = Some(2);
+
+    let reason = SpaceIndex::new(&spaces).resolve_code("A-01", "", 1).unwrap_err();
+
+    assert_eq!(reason.english, "The layout has no space East A-01 on day 1.");
+}
+
+#[test]
+fn spaces_in_two_halls_are_refused() {
+    assert_eq!(resolve_code("A-01a, あ-01a"), "A circle's spaces must be in one hall.");
+}
+
+#[test]
+fn more_than_20_spaces_are_refused() {
+    assert_eq!(resolve_code("A-01〜11"), "A circle can hold at most 20 spaces a day.");
+}
+
+#[test]
+fn malformed_codes_show_examples() {
+    for code in ["A", "12", "A-", "A-02〜01", "A-01b〜a", "A-01〜M-02", "A-01aa", "A-01,", "A-99999999999"]
+    {
+        assert_eq!(resolve_code(code), "Write the space like A-12a, A-12ab or A-19〜20.", "{code}");
+    }
+}

@@ -1,0 +1,105 @@
+use std::cmp::Reverse;
+
+use itertools::Itertools;
+
+use super::row_errors::FileError;
+use super::rows::Row;
+use super::values::fold_width;
+use super::{HeaderScorer, errors};
+
+/// A column that an importer reads. Header labels match regardless of case, width, spaces, `_` and `-`.
+#[derive(Clone, Copy, Debug)]
+pub struct Column<'a> {
+    pub name: &'a str,
+    /// Other accepted labels, in order of preference.
+    aliases: &'a [&'a str],
+    is_required: bool,
+}
+
+impl<'a> Column<'a> {
+    pub const fn required(name: &'a str, aliases: &'a [&'a str]) -> Self {
+        Self { name, aliases, is_required: true }
+    }
+
+    pub const fn optional(name: &'a str, aliases: &'a [&'a str]) -> Self {
+        Self { name, aliases, is_required: false }
+    }
+
+    pub const fn to_required(self) -> Self {
+        Self { is_required: true, ..self }
+    }
+
+    /// Returns the indexes in `label_keys` of the most preferred label that occurs there.
+    fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
+        std::iter::once(&self.name)
+            .chain(self.aliases)
+            .map(|label| build_label_key(label))
+            .map(|key| label_keys.iter().positions(|label_key| *label_key == key).collect_vec())
+            .find(|indexes| !indexes.is_empty())
+            .unwrap_or_default()
+    }
+}
+
+fn build_label_key(label: &str) -> String {
+    fold_width(label).to_lowercase().replace([' ', '_', '-'], "")
+}
+
+fn build_label_keys(labels: &[String]) -> Vec<String> {
+    labels.iter().map(|label| build_label_key(label)).collect()
+}
+
+pub fn count_known_columns(labels: &[String], columns: &[Column]) -> usize {
+    let label_keys = build_label_keys(labels);
+    columns.iter().filter(|column| !column.find_indexes(&label_keys).is_empty()).count()
+}
+
+/// A column that the file has.
+pub struct LocatedColumn<'a> {
+    pub name: &'a str,
+    /// The header cell as the organizer wrote it.
+    pub label: String,
+    pub index: usize,
+}
+
+pub struct Header {
+    pub row_number: usize,
+    pub labels: Vec<String>,
+    pub score: usize,
+}
+
+impl Header {
+    /// Cells beyond this index are not header labels. It is the column count of an Excel worksheet.
+    pub const MAX_LABEL_COUNT: usize = 16_384;
+
+    /// Chooses the first of `rows` with the highest score.
+    pub fn choose_row(rows: impl IntoIterator<Item = Row>, score_header: HeaderScorer) -> Option<Self> {
+        rows.into_iter()
+            .map(|row| Self { row_number: row.number, score: score_header(&row.cells), labels: row.cells })
+            .min_by_key(|header| Reverse(header.score))
+    }
+
+    pub fn locate_columns<'a>(&self, columns: &[Column<'a>]) -> Result<Vec<LocatedColumn<'a>>, FileError> {
+        let label_keys = build_label_keys(&self.labels);
+        let mut located_columns = Vec::new();
+        let mut missing_names = Vec::new();
+        for column in columns {
+            match column.find_indexes(&label_keys)[..] {
+                [] if column.is_required => missing_names.push(column.name),
+                [] => {}
+                [index] => {
+                    let label = self.labels[index].clone();
+                    located_columns.push(LocatedColumn { name: column.name, label, index });
+                }
+                [index, ..] => {
+                    let reason = errors::describe_repeated_column(&self.labels[index]);
+                    return Err(FileError::in_row(self.row_number, reason));
+                }
+            }
+        }
+        if !missing_names.is_empty() {
+            let reason = errors::describe_missing_columns(&missing_names.join(", "));
+            return Err(FileError::in_row(self.row_number, reason));
+        }
+        Ok(located_columns)
+    }
+}

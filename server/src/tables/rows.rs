@@ -1,0 +1,109 @@
+use itertools::Itertools;
+
+use super::errors;
+use super::header::{Column, LocatedColumn};
+use super::row_errors::{FileError, RowErrors};
+use crate::language::LocalizedText;
+
+pub struct Row {
+    /// The row's number in a spreadsheet: 1-based, counting empty rows but not line breaks inside cells.
+    pub number: usize,
+    pub cells: Vec<String>,
+}
+
+impl Row {
+    pub fn is_empty(&self) -> bool {
+        self.cells.iter().all(String::is_empty)
+    }
+}
+
+/// Trims `text`, and replaces each line break or tab inside it with one space.
+pub fn clean_cell(text: &str) -> String {
+    let is_padding =
+        |character: char| character.is_whitespace() || matches!(character, '\u{200B}' | '\u{FEFF}');
+    text.split(['\n', '\r', '\t'])
+        .map(|line| line.trim_matches(is_padding))
+        .filter(|line| !line.is_empty())
+        .join(" ")
+}
+
+pub struct Table<'a> {
+    file_name: &'a str,
+    /// Parallel to the cells of each row.
+    columns: Vec<LocatedColumn<'a>>,
+    rows: Vec<Row>,
+}
+
+impl<'a> Table<'a> {
+    pub(super) fn new(file_name: &'a str, columns: Vec<LocatedColumn<'a>>, mut rows: Vec<Row>) -> Self {
+        // Concatenated files repeat their header. With one column, such a row could be a real value.
+        if columns.len() > 1 {
+            rows.retain(|row| !row.cells.iter().eq(columns.iter().map(|column| &column.label)));
+        }
+        Self { file_name, columns, rows }
+    }
+
+    pub fn has_column(&self, column: Column) -> bool {
+        self.columns.iter().any(|located_column| located_column.name == column.name)
+    }
+
+    /// Calls `parse_row` for every row and collects what it returns. Fails if it rejected any cell.
+    pub fn parse_rows<T>(
+        &self,
+        mut parse_row: impl FnMut(&mut RowReader) -> Option<T>,
+    ) -> Result<Vec<T>, RowErrors> {
+        let mut errors = RowErrors::new(self.file_name);
+        let mut values = Vec::with_capacity(self.rows.len());
+        for row in &self.rows {
+            values.extend(parse_row(&mut RowReader { columns: &self.columns, row, errors: &mut errors }));
+        }
+        if errors.is_empty() { Ok(values) } else { Err(errors) }
+    }
+}
+
+/// Gives access to one row's cells, and records errors with their row, column and value.
+pub struct RowReader<'a> {
+    columns: &'a [LocatedColumn<'a>],
+    row: &'a Row,
+    errors: &'a mut RowErrors,
+}
+
+impl RowReader<'_> {
+    pub fn row_number(&self) -> usize {
+        self.row.number
+    }
+
+    pub fn has_column(&self, column: Column) -> bool {
+        self.find_cell_index(column).is_some()
+    }
+
+    /// Returns the cell's text, which is empty if the file lacks `column`.
+    pub fn get_text(&self, column: Column) -> &str {
+        self.find_cell_index(column).map_or("", |index| &self.row.cells[index])
+    }
+
+    /// Returns the parsed cell, or records the error of `parse_text` and returns `None`.
+    pub fn parse_cell<T>(
+        &mut self,
+        column: Column,
+        parse_text: impl FnOnce(&str) -> Result<T, LocalizedText>,
+    ) -> Option<T> {
+        let text = self.get_text(column);
+        let result = if text.contains(char::is_control) {
+            Err(errors::describe_control_character())
+        } else {
+            parse_text(text)
+        };
+        result.map_err(|reason| self.reject_cell(column, reason)).ok()
+    }
+
+    pub fn reject_cell(&mut self, column: Column, reason: LocalizedText) {
+        let label = self.find_cell_index(column).map_or(column.name, |index| &self.columns[index].label);
+        let error = FileError::in_cell(self.row.number, label, self.get_text(column), reason);
+        self.errors.push(error);
+    }
+
+    fn find_cell_index(&self, column: Column) -> Option<usize> {
+        self.columns.iter().position(|located_column| located_column.name == column.name)
+    }
+}
