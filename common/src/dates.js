@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
@@ -55,6 +56,13 @@ export function formatDate(value, language) {
 /** Formats `value` as `10 Apr, 8:12`, with the year unless it is the current one. */
 export function formatDateTime(value, language) {
   return formatWithPattern(value, language, isThisYear(parseDate(value)) ? 'dateTime' : 'dateTimeWithYear');
+}
+
+/** Formats `value` as `8:12` if it is today, else with its date. */
+export function formatRecentTime(value, language) {
+  return isToday(parseDate(value))
+    ? formatWithPattern(value, language, 'time')
+    : formatDateTime(value, language);
 }
 
 /** Formats an event's dates as `Sat 10 – Sun 11 April` or `4月10日(土)〜11日(日)`. */

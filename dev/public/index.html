@@ -21,6 +21,10 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       input,
       textarea {
         outline: none;

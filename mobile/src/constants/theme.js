@@ -7,7 +7,6 @@ const imageColors = {
   imageScrimStart: 'rgba(10, 16, 38, 0)',
   imageScrimEnd: 'rgba(10, 16, 38, 0.82)',
   imageOverlay: 'rgba(10, 16, 38, 0.62)',
-  viewerBackground: '#000000',
 };
 
 export const palettes = {
@@ -22,6 +21,9 @@ export const TONES = {
   warning: { background: 'warningTint', foreground: 'warning' },
   danger: { background: 'dangerTint', foreground: 'danger' },
 };
+
+/** The opacity of a blocked circle or a visited check. */
+export const DIMMED_OPACITY = 0.5;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

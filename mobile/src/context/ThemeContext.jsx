@@ -18,6 +18,13 @@ export function ThemeProvider({ children }) {
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** Renders `children` in the dark palette regardless of the setting. */
+export function DarkThemeProvider({ children }) {
+  const theme = useTheme();
+  const darkTheme = useMemo(() => ({ ...theme, colors: palettes.dark, isDark: true }), [theme]);
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
+
 /** `themeSetting` is `system`, `light` or `dark`. */
 export function useTheme() {
   return useContext(ThemeContext);

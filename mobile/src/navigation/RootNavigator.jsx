@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTheme } from '../context/ThemeContext';
+import CircleDetailScreen from '../screens/circles/detail/CircleDetailScreen';
+import SampleViewerScreen from '../screens/circles/samples/SampleViewerScreen';
 import AuthNavigator from './AuthNavigator';
 import EventTabs from './EventTabs';
 import HomeTabs from './HomeTabs';
@@ -20,6 +22,12 @@ export default function RootNavigator({ onReady }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Event" component={EventTabs} />
+        <Stack.Screen name="CircleDetail" component={CircleDetailScreen} />
+        <Stack.Screen
+          name="SampleViewer"
+          component={SampleViewerScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="Auth" component={AuthNavigator} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
+import { useCheckActions } from '../hooks/useCheckActions';
+import { useCheck } from '../hooks/useChecks';
+import AppText from './AppText';
+import ColorPicker from './ColorPicker';
+import MemoField from './MemoField';
+import Notice from './Notice';
+import Panel from './Panel';
+
+/** Edits a check's color and memo. Choosing a color also checks the circle. */
+export default function CheckPanel({ eventId, participationId }) {
+  const { t } = useTranslation();
+  const check = useCheck(eventId, participationId);
+  const { checkCircle, updateCheck, retryCheck } = useCheckActions(eventId);
+
+  function selectColor(colorLabel) {
+    return check ? updateCheck(participationId, { colorLabel }) : checkCircle(participationId, colorLabel);
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <ColorPicker value={check?.colorLabel} onChange={selectColor} />
+      {check ? (
+        <MemoField memo={check.memo} onSave={(memo) => updateCheck(participationId, { memo })} />
+      ) : (
+        <AppText variant="footnote" color="textSecondary" style={styles.hint}>
+          {t('circleDetail.checkHint')}
+        </AppText>
+      )}
+      {Boolean(check?.syncError) && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          message={t('circleDetail.notSynced', { reason: check.syncError })}
+          actionLabel={t('common.retry')}
+          onAction={() => retryCheck(participationId)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.sm },
+  hint: { padding: spacing.xs, textAlign: 'center' },
+});

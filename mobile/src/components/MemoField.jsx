@@ -1,0 +1,69 @@
+import { countCodePoints } from '@meguri/common/text';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { MAX_MEMO_LENGTH } from '../constants/limits';
+import { sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import AppTextInput from './AppTextInput';
+import CharacterCounter from './CharacterCounter';
+import Icon from './Icon';
+
+const SAVE_DELAY_MS = 600;
+
+function isTooLong(text) {
+  return countCodePoints(text) > MAX_MEMO_LENGTH;
+}
+
+/** Saves a memo after a pause in typing, on blur and on unmount. `onSave` resolves to whether it was stored. */
+export default function MemoField({ memo, onSave }) {
+  const { t } = useTranslation();
+  // `draft` is null while nothing is being edited, so a memo from another phone shows when it arrives.
+  const [draft, setDraft] = useState(null);
+  const text = draft ?? memo;
+  const saveText = useDebouncedCallback((newText) => !isTooLong(newText) && onSave(newText), SAVE_DELAY_MS);
+
+  useEffect(() => () => void saveText.flush(), [saveText]);
+
+  function changeText(newText) {
+    setDraft(newText);
+    saveText(newText);
+  }
+
+  async function finishEditing() {
+    const isStored = await saveText.flush();
+    if (isStored) setDraft((current) => (current === text ? null : current));
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <Icon name="edit-2" size={16} color="textSecondary" />
+        <AppTextInput
+          aria-label={t('circleDetail.memo')}
+          placeholder={t('circleDetail.memoPlaceholder')}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          value={text}
+          style={styles.input}
+          onChangeText={changeText}
+          onBlur={finishEditing}
+        />
+        <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />
+      </View>
+      {isTooLong(text) && (
+        <AppText role="alert" variant="footnote" color="danger">
+          {t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: { minHeight: sizes.touchTarget, paddingTop: spacing.md, paddingBottom: spacing.md, fontSize: 14 },
+});

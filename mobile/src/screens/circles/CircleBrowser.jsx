@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import OfflineBanner from '../../components/OfflineBanner';
+import { sizes, spacing } from '../../constants/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useStoredSetting } from '../../hooks/useStoredSetting';
+import CircleResults from './CircleResults';
+import EventBanner from './EventBanner';
+import SearchControls, { SEARCH_CONTROLS_HEIGHT } from './SearchControls';
+import StickyHeader from './StickyHeader';
+import { useCircleFilters } from './useCircleFilters';
+
+/** How far the banner scrolls before the compact header replaces it. */
+const BANNER_COLLAPSE_DISTANCE = 140;
+
+/** The event's home: a banner that scrolls away, search controls that stay, and the matching circles. */
+export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
+  const { event } = catalog;
+  const { filters, appliedFilters, updateFilters, clearFilters } = useCircleFilters(event);
+  const [viewMode, setViewMode] = useStoredSetting('circleViewMode', 'list');
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [width, setWidth] = useState(useSafeAreaFrame().width);
+  const listRef = useRef(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((scroll) => scrollOffset.set(scroll.contentOffset.y));
+
+  // During a search the banner gives its room to the results, which share the screen with the keyboard.
+  const hasBanner = filters.query === '';
+  const collapseDistance = hasBanner ? BANNER_COLLAPSE_DISTANCE : 0;
+  const bannerHeight = useSafeAreaInsets().top + sizes.header + collapseDistance;
+
+  function changeFilters(changes) {
+    updateFilters(changes);
+    const offset = 'query' in changes ? 0 : Math.min(scrollOffset.get(), collapseDistance);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  const listHeader = (
+    <>
+      <View style={[styles.banner, { height: bannerHeight }]}>
+        {hasBanner && <EventBanner event={event} />}
+      </View>
+      <OfflineBanner eventId={event.id} savedAt={savedAt} style={styles.offline} />
+    </>
+  );
+
+  return (
+    <View style={styles.screen} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <StickyHeader event={event} scrollOffset={scrollOffset} collapseDistance={collapseDistance}>
+        <SearchControls
+          catalog={catalog}
+          filters={filters}
+          viewMode={viewMode}
+          onChangeFilters={changeFilters}
+          onChangeViewMode={setViewMode}
+        />
+      </StickyHeader>
+      <CircleResults
+        ref={listRef}
+        catalog={catalog}
+        filters={appliedFilters}
+        isGrid={viewMode === 'grid'}
+        width={width}
+        header={listHeader}
+        refreshControl={refreshControl}
+        onScroll={handleScroll}
+        onClearFilters={clearFilters}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  banner: { marginBottom: SEARCH_CONTROLS_HEIGHT },
+  offline: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { formatEventDates, isApplicationWindowOpen } from '@meguri/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import BannerBackground from '../../components/BannerBackground';
+import Button from '../../components/Button';
+import { spacing } from '../../constants/theme';
+import { useRequireSignIn } from '../../context/SignInPromptContext';
+import { useNow } from '../../hooks/useNow';
+
+/** @param {{event: import('@meguri/common/schema').Event}} props */
+export default function EventBanner({ event }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  const nowMs = useNow();
+
+  async function openApplication() {
+    if (await requireSignIn()) navigation.navigate('Apply', { eventId: event.id });
+  }
+
+  return (
+    <View style={styles.banner}>
+      <BannerBackground url={event.bannerUrl} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {event.name}
+        </AppText>
+        <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {formatEventDates(event, i18n.language)}
+        </AppText>
+      </View>
+      {isApplicationWindowOpen(event, nowMs) && (
+        <Button
+          variant="onImage"
+          isCompact
+          label={t('events.apply')}
+          style={styles.apply}
+          onPress={openApplication}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, padding: spacing.lg },
+  text: { flex: 1, gap: 2 },
+  apply: { maxWidth: '50%' },
+});

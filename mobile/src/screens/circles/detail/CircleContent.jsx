@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import ErrorNotice from '../../../components/ErrorNotice';
+import Notice from '../../../components/Notice';
+import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
+import { useCircleDetail } from '../../../hooks/useCircleDetail';
+import ArtworkSection from './ArtworkSection';
+import ProductSection from './ProductSection';
+import ProfileSection from './ProfileSection';
+
+/** The circle's own content. Product titles and prices come from the catalog, so they show without `detail`. */
+export default function CircleContent({ eventId, entry }) {
+  const { t } = useTranslation();
+  const { detail, error, refetch } = useCircleDetail(eventId, entry.circleId);
+
+  return (
+    <>
+      {detail ? <ProfileSection circle={detail} /> : <ProfilePlaceholder error={error} onRetry={refetch} />}
+      <ProductSection eventId={eventId} participationId={entry.participationId} detail={detail} />
+      {detail && <ArtworkSection artworks={detail.artworks} />}
+      {detail?.withheldAdultCount > 0 && <Notice icon="eye-off" message={t('circleDetail.adultWithheld')} />}
+    </>
+  );
+}
+
+function ProfilePlaceholder({ error, onRetry }) {
+  const { t } = useTranslation();
+
+  if (error?.isNetworkError) {
+    return (
+      <Notice
+        icon="wifi-off"
+        message={t('circleDetail.needsConnection')}
+        actionLabel={t('common.retry')}
+        onAction={onRetry}
+      />
+    );
+  }
+  if (error) return <ErrorNotice error={error} onRetry={onRetry} />;
+  return (
+    <Skeleton>
+      <SkeletonBlock width="100%" height={44} />
+    </Skeleton>
+  );
+}

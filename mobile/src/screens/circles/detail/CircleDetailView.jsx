@@ -1,0 +1,28 @@
+import CheckPanel from '../../../components/CheckPanel';
+import Screen from '../../../components/Screen';
+import ScreenContent from '../../../components/ScreenContent';
+import ScreenHeader from '../../../components/ScreenHeader';
+import CircleContent from './CircleContent';
+import CircleFooter from './CircleFooter';
+import CircleSummary from './CircleSummary';
+import NeighborButtons from './NeighborButtons';
+import OtherDayLinks from './OtherDayLinks';
+
+export default function CircleDetailView({ catalog, entry }) {
+  const { event } = catalog;
+
+  return (
+    <Screen>
+      <ScreenHeader>
+        <NeighborButtons catalog={catalog} entry={entry} />
+      </ScreenHeader>
+      <ScreenContent key={entry.participationId}>
+        <CircleSummary event={event} entry={entry} />
+        <OtherDayLinks catalog={catalog} entry={entry} />
+        <CheckPanel eventId={event.id} participationId={entry.participationId} />
+        <CircleContent eventId={event.id} entry={entry} />
+      </ScreenContent>
+      <CircleFooter eventId={event.id} entry={entry} />
+    </Screen>
+  );
+}

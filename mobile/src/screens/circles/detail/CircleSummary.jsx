@@ -1,0 +1,55 @@
+import { formatDate, getDayDate } from '@meguri/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import CutImage from '../../../components/CutImage';
+import PressableScale from '../../../components/PressableScale';
+import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
+import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+
+export default function CircleSummary({ event, entry }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const isBlocked = useBlockedCircleIds().has(entry.circleId);
+  const cutUrl = isBlocked ? null : entry.cutUrl;
+  const date = formatDate(getDayDate(event, entry.day), i18n.language);
+
+  return (
+    <View style={[styles.summary, isBlocked && styles.dimmed]}>
+      <PressableScale
+        aria-label={t('circleDetail.enlargeCut')}
+        disabled={!cutUrl}
+        onPress={() => navigation.navigate('SampleViewer', { title: entry.name, imageUrls: [cutUrl] })}
+      >
+        <CutImage url={cutUrl} name={entry.name} width={112} event={event} />
+      </PressableScale>
+      <View style={styles.text}>
+        {Boolean(entry.genre) && <Badge label={entry.genre} style={styles.genre} />}
+        <AppText role="heading" variant="title" selectable>
+          {entry.name}
+        </AppText>
+        {Boolean(entry.repName) && (
+          <AppText variant="caption" color="textSecondary">
+            {entry.repName}
+          </AppText>
+        )}
+        <AppText variant="title" style={styles.spaceCode}>
+          {entry.spaceCode ?? t('common.unplaced')}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {`${t('common.dayNumber', { day: entry.day })} · ${date}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.lg },
+  dimmed: { opacity: DIMMED_OPACITY },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  genre: { marginBottom: spacing.xs },
+  spaceCode: { marginTop: spacing.sm },
+});

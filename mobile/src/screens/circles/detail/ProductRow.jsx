@@ -1,0 +1,61 @@
+import { formatYen } from '@meguri/common/yen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import MediaImage from '../../../components/MediaImage';
+import PressableScale from '../../../components/PressableScale';
+import { spacing } from '../../../constants/theme';
+
+/**
+ * A press opens the product's image, followed by its sample `artwork`. `children` are trailing controls.
+ * @param {{product: import('@meguri/common/schema').CatalogProduct, imageUrl?: string | null,
+ *   artwork?: import('@meguri/common/schema').Artwork}} props
+ */
+export default function ProductRow({ product, imageUrl, artwork, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const imageUrls = [...new Set([imageUrl, ...(artwork?.imageUrls ?? [])])].filter(Boolean);
+
+  function openSamples() {
+    navigation.navigate('SampleViewer', {
+      title: product.title,
+      description: artwork?.description,
+      imageUrls,
+      videoUrl: artwork?.videoUrl,
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <PressableScale
+        disabled={imageUrls.length === 0}
+        style={[styles.row, styles.fill]}
+        onPress={openSamples}
+      >
+        <MediaImage url={imageUrl} style={styles.image} />
+        <View style={[styles.fill, styles.text]}>
+          <AppText variant="bodyStrong">{product.title}</AppText>
+          <View style={styles.facts}>
+            <AppText variant="subheading">
+              {product.priceYen === 0 ? t('circleDetail.free') : formatYen(product.priceYen)}
+            </AppText>
+            {product.hasSample && <Badge label={t('circleDetail.sample')} />}
+            {product.adult && <Badge tone="danger" label={t('circleDetail.adult')} />}
+            {product.soldOut && <Badge tone="neutral" label={t('common.soldOut')} />}
+          </View>
+        </View>
+      </PressableScale>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  image: { width: 52, height: 74 },
+  text: { gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
+import AppText from '../../../components/AppText';
+import IconButton from '../../../components/IconButton';
+import { spacing } from '../../../constants/theme';
+import GalleryImage from './GalleryImage';
+
+/** Pages through `imageUrls` by swipe or by button. Pinch and double tap zoom. */
+export default function ImageGallery({ imageUrls }) {
+  const { t } = useTranslation();
+  const galleryRef = useRef(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [viewportSize, setViewportSize] = useState(null);
+  const renderImage = useCallback(
+    (url) => <GalleryImage url={url} viewportSize={viewportSize} />,
+    [viewportSize],
+  );
+
+  return (
+    <>
+      <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}>
+        {viewportSize && (
+          <Gallery
+            ref={galleryRef}
+            data={imageUrls}
+            renderItem={renderImage}
+            windowSize={3}
+            gap={spacing.lg}
+            onIndexChange={setPageIndex}
+          />
+        )}
+      </View>
+      {imageUrls.length > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-left"
+            label={t('samples.previous')}
+            disabled={pageIndex === 0}
+            onPress={() => galleryRef.current.setIndex(pageIndex - 1)}
+          />
+          <AppText aria-live="polite" variant="label">
+            {t('samples.page', { number: pageIndex + 1, total: imageUrls.length })}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            label={t('samples.next')}
+            disabled={pageIndex === imageUrls.length - 1}
+            onPress={() => galleryRef.current.setIndex(pageIndex + 1)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, marginBottom: spacing.md },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,76 @@
+import { formatEventDates, formatWithPattern, isApplicationWindowOpen } from '@meguri/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import BannerBackground from '../../components/BannerBackground';
+import Icon from '../../components/Icon';
+import PressableScale from '../../components/PressableScale';
+import { radii, shadows, spacing } from '../../constants/theme';
+import { useStyles } from '../../context/ThemeContext';
+
+/** @param {{event: import('@meguri/common/schema').Event, nowMs: number, width: number}} props */
+export default function FeaturedEventCard({ event, nowMs, width }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const venueParts = [event.venueName];
+  if (event.circleCount > 0) venueParts.push(t('circles.count', { count: event.circleCount }));
+
+  return (
+    <PressableScale
+      style={[styles.card, { width, minHeight: width }]}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+    >
+      <BannerBackground url={event.bannerUrl} />
+      <View style={styles.top}>
+        <View aria-hidden style={styles.dateTile}>
+          <AppText variant="badge" color="onImage" style={styles.month}>
+            {formatWithPattern(event.startDate, i18n.language, 'month')}
+          </AppText>
+          <AppText variant="title" color="onImage">
+            {formatWithPattern(event.startDate, i18n.language, 'day')}
+          </AppText>
+        </View>
+        {isApplicationWindowOpen(event, nowMs) && <Badge label={t('events.applicationsOpen')} />}
+      </View>
+      <View style={styles.details}>
+        <AppText variant="display" color="onImage" numberOfLines={3}>
+          {event.name}
+        </AppText>
+        <DetailLine icon="calendar" text={formatEventDates(event, i18n.language)} />
+        <DetailLine icon="map-pin" text={venueParts.join(' · ')} />
+      </View>
+    </PressableScale>
+  );
+}
+
+function DetailLine({ icon, text }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={14} color="onImage" />
+      <AppText variant="caption" color="onImage" numberOfLines={1} style={styles.lineText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: { justifyContent: 'space-between', borderRadius: radii.card, overflow: 'hidden', ...shadows.card },
+    top: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.md },
+    dateTile: {
+      minWidth: 48,
+      alignItems: 'center',
+      padding: 6,
+      borderRadius: radii.image,
+      backgroundColor: colors.imageOverlay,
+    },
+    month: { textTransform: 'uppercase', letterSpacing: 0.8 },
+    details: { gap: 6, padding: spacing.lg },
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    lineText: { flex: 1 },
+  });
