@@ -45,23 +45,24 @@ function isFacing(end, other) {
 }
 
 /** Replaces each pair of facing `ends` with one anchor between them. The widest aisles come first. */
-function mergeFacingEnds(ends, maxDistance) {
+function mergeFacingEnds(ends, tableSize) {
   if (ends.length === 0) return [];
   const findEnds = createRectangleSearch(ends.map((end) => ({ x: end.x, y: end.y, w: 0, h: 0, end })));
   const unpaired = new Set(ends);
   const pairs = [];
   for (const end of unpaired) {
-    const opposite = findEnds(createBounds(end, maxDistance * 2))
+    const opposite = findEnds(createBounds(end, tableSize * MAX_CROSS_AISLE_WIDTH * 2))
       .map((match) => match.end)
       .find((other) => other.block === end.block && isFacing(end, other) && isFacing(other, end));
     if (!opposite) continue;
     unpaired.delete(end);
     unpaired.delete(opposite);
-    pairs.push([end, opposite]);
+    // Rounding keeps the blocks along one aisle in their order, so that thinning drops them evenly.
+    pairs.push({ end, opposite, aisleWidth: Math.round(getDistance(end, opposite) / tableSize) });
   }
   const aisleAnchors = pairs
-    .sort((first, second) => getDistance(...second) - getDistance(...first))
-    .map(([end, opposite]) => ({
+    .sort((first, second) => second.aisleWidth - first.aisleWidth)
+    .map(({ end, opposite }) => ({
       block: end.block,
       x: (end.x + opposite.x) / 2,
       y: (end.y + opposite.y) / 2,
@@ -80,7 +81,7 @@ export function listBlockAnchors(islands, hallBounds, tableSize) {
   const singleRows = islands.filter((island) => island.isSingleRow);
   const islandEnds = islands.filter((island) => !island.isSingleRow).flatMap(listEndAnchors);
   return [
-    ...mergeFacingEnds(islandEnds, tableSize * MAX_CROSS_AISLE_WIDTH),
+    ...mergeFacingEnds(islandEnds, tableSize),
     ...singleRows.map((island) => getWallAnchor(island, hallCenter)),
     ...singleRows.flatMap(listEndAnchors),
   ];

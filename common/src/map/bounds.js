@@ -15,6 +15,10 @@ export function expandBounds({ minX, minY, maxX, maxY }, margin) {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
+export function convertToRectangle({ minX, minY, maxX, maxY }) {
+  return { x: minX, y: minY, w: maxX - minX, h: maxY - minY, rotation: 0 };
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }) {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }

@@ -46,23 +46,31 @@ function createBlockLabel(anchor, camera, fontSize) {
   return { text: block, ...center, fontSize, bounds: createBounds(center, width, fontSize) };
 }
 
-function coversTable(plan, layoutBounds) {
+export function coversTable(plan, layoutBounds) {
   // The bounding box of a rotated table includes free floor.
   const center = getBoundsCenter(layoutBounds);
   return plan.findTables(layoutBounds).some((table) => !table.rotation || containsPoint(table, center));
 }
 
 /**
- * Positions block labels on free floor, so that none overlaps a table or another label.
+ * Positions block labels so that none overlaps another label or a table.
  * @param {import('./hallPlan.js').HallPlan} plan
  * @param {object} options
  * @param {import('./projection.js').Camera} options.camera
  * @param {import('../geometry.js').Bounds} options.canvasBounds The drawn area, in screen points.
+ * @param {boolean} [options.canCoverIslandEnds] Keeps a label in a cross aisle that is narrower than the label.
  * @returns {Label[]}
  */
 export function layOutBlockLabels(
   plan,
-  { camera, canvasBounds, fontSize, maxCount = Infinity, reserveBounds = createBoundsReserver() },
+  {
+    camera,
+    canvasBounds,
+    fontSize,
+    canCoverIslandEnds = false,
+    maxCount = Infinity,
+    reserveBounds = createBoundsReserver(),
+  },
 ) {
   const labels = [];
   const minSpacing = fontSize * BLOCK_LABEL_SPACING_EM;
@@ -71,7 +79,8 @@ export function layOutBlockLabels(
     if (!isInBounds(projectPoint(anchor, camera), canvasBounds)) continue;
     const label = createBlockLabel(anchor, camera, fontSize);
     if (labels.some((other) => other.text === label.text && getDistance(other, label) < minSpacing)) continue;
-    if (coversTable(plan, unprojectBounds(label.bounds, camera))) continue;
+    const canCoverTables = canCoverIslandEnds && anchor.normal.x === 0 && anchor.normal.y === 0;
+    if (!canCoverTables && coversTable(plan, unprojectBounds(label.bounds, camera))) continue;
     if (reserveBounds(label.bounds)) labels.push(label);
   }
   return labels;

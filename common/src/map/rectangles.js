@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { getBounds, getCenter, rotatePoint } from '../geometry.js';
+import { convertToRectangle } from './bounds.js';
 
 /** @typedef {import('../geometry.js').Rectangle} Rectangle */
 
@@ -23,8 +24,7 @@ function getBoundingRectangle(rectangles, rotation) {
     const unrotated = rectangles.map((rectangle) => rotateCenter(rectangle, -rotation));
     return { ...rotateCenter(getBoundingRectangle(unrotated, 0), rotation), rotation };
   }
-  const { minX, minY, maxX, maxY } = getBounds(rectangles);
-  return { x: minX, y: minY, w: maxX - minX, h: maxY - minY, rotation: 0 };
+  return convertToRectangle(getBounds(rectangles));
 }
 
 /**

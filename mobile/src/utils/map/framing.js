@@ -1,0 +1,38 @@
+import { expandBounds } from '@meguri/common/map/bounds';
+import { fitCamera, getFitScale } from './camera';
+import { getFocusScale, getMaxScale } from './zoomLevels';
+
+/** Leaves room for the labels of wall blocks. */
+const FRAME_PADDING = 18;
+/** The controls can cover more than this leaves, for example with large text on a small phone. */
+const MIN_FRAME_HEIGHT_RATIO = 0.3;
+const FOCUS_MARGIN_IN_TABLES = 1.5;
+
+/** Returns the part of the viewport between the floating controls, whose heights are `insets.top` and `.bottom`. */
+export function getFrame(viewport, insets) {
+  const minY = insets.top + FRAME_PADDING;
+  const maxY = Math.max(
+    viewport.height - insets.bottom - FRAME_PADDING,
+    minY + viewport.height * MIN_FRAME_HEIGHT_RATIO,
+  );
+  return { minX: FRAME_PADDING, minY, maxX: viewport.width - FRAME_PADDING, maxY };
+}
+
+/** @returns {import('./camera').CameraLimits} */
+export function getCameraLimits(plan, viewport) {
+  const smallestFrame = getFrame(viewport, { top: 0, bottom: viewport.height });
+  const minScale = Math.min(getFitScale(plan.bounds, smallestFrame), getFocusScale(plan));
+  return { hallBounds: plan.bounds, viewport, minScale, maxScale: getMaxScale(plan) };
+}
+
+export function getHallCamera(plan, frame) {
+  return fitCamera(plan.bounds, frame, { maxScale: getMaxScale(plan) / 2 });
+}
+
+/** Returns the camera that shows `focusBounds` with legible table numbers. A closer `currentScale` is kept. */
+export function getFocusCamera(plan, frame, focusBounds, currentScale) {
+  return fitCamera(expandBounds(focusBounds, plan.tableSize * FOCUS_MARGIN_IN_TABLES), frame, {
+    minScale: getHallCamera(plan, frame).scale,
+    maxScale: Math.max(currentScale, getFocusScale(plan)),
+  });
+}

@@ -1,0 +1,83 @@
+import { getBounds, getCenter } from '@meguri/common/geometry';
+import { createBounds, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
+import { coversTable, estimateTextWidth } from '@meguri/common/map/labels';
+import { formatRectanglesPath } from '@meguri/common/map/paths';
+import { projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
+
+export const BADGE_HEIGHT = 22;
+export const BADGE_FONT_SIZE = 12;
+const BADGE_TEXT_PADDING = 10;
+const MAX_BADGE_WIDTH = 160;
+const BADGE_GAP = 3;
+const MAX_LANDMARK_BADGE_COUNT = 30;
+
+function getBadgeWidth(text) {
+  if (!text) return BADGE_HEIGHT;
+  return Math.min(
+    MAX_BADGE_WIDTH,
+    BADGE_HEIGHT + estimateTextWidth(text, BADGE_FONT_SIZE) + BADGE_TEXT_PADDING,
+  );
+}
+
+/** Lists the bounds of a badge below, above, right of and left of `target`. */
+function listAdjacentBounds(target, width) {
+  const x = (target.minX + target.maxX) / 2;
+  const y = (target.minY + target.maxY) / 2;
+  return [
+    { x, y: target.maxY + BADGE_GAP + BADGE_HEIGHT / 2 },
+    { x, y: target.minY - BADGE_GAP - BADGE_HEIGHT / 2 },
+    { x: target.maxX + BADGE_GAP + width / 2, y },
+    { x: target.minX - BADGE_GAP - width / 2, y },
+  ].map((center) => createBounds(center, width, BADGE_HEIGHT));
+}
+
+function listVisibleLandmarks({ plan, layoutBounds }) {
+  return plan.landmarks.filter((landmark) => hasOverlap(getBounds([landmark]), layoutBounds));
+}
+
+export function buildLandmarkPaths(context) {
+  const landmarks = listVisibleLandmarks(context);
+  const formatPath = (subset) =>
+    formatRectanglesPath(subset.map((landmark) => projectRectangle(landmark, context.camera)));
+  return {
+    obstaclePath: formatPath(landmarks.filter(({ kind }) => kind === 'obstacle')),
+    facilityPath: formatPath(landmarks.filter(({ kind }) => kind !== 'obstacle')),
+  };
+}
+
+/** The badge has the landmark's label where that hides no table, else only its icon. An obstacle has no icon. */
+function layOutLandmarkBadge({ plan, camera, canvasBounds, reserveBounds }, landmark) {
+  const { id, kind, label } = landmark;
+  const rectangle = projectRectangle(landmark, camera);
+  const center = getCenter(rectangle);
+  if (!isInBounds(center, canvasBounds)) return [];
+
+  const width = getBadgeWidth(label);
+  const [below, above] = listAdjacentBounds(getBounds([rectangle]), width);
+  const labelCandidates = label ? [createBounds(center, width, BADGE_HEIGHT), below, above] : [];
+  const labelBounds = labelCandidates.find(
+    (bounds) => !coversTable(plan, unprojectBounds(bounds, camera)) && reserveBounds(bounds),
+  );
+  if (labelBounds) return { key: id, kind, text: label, bounds: labelBounds };
+
+  const iconBounds = createBounds(center, BADGE_HEIGHT);
+  return kind !== 'obstacle' && reserveBounds(iconBounds)
+    ? { key: id, kind, text: '', bounds: iconBounds }
+    : [];
+}
+
+export function layOutLandmarkBadges(context) {
+  return listVisibleLandmarks(context)
+    .filter(({ kind, label }) => kind !== 'obstacle' || label)
+    .slice(0, MAX_LANDMARK_BADGE_COUNT)
+    .flatMap((landmark) => layOutLandmarkBadge(context, landmark));
+}
+
+/** Positions the badge that names the next hall, beside the first marker after which the route leaves this one. */
+export function layOutNextHallBadge({ reserveBounds }, steps, stopMarkers) {
+  const exitStep = steps.find((step) => step.nextHall);
+  const marker = stopMarkers.find(({ step }) => step === exitStep);
+  if (!marker) return [];
+  const bounds = listAdjacentBounds(marker.bounds, getBadgeWidth(exitStep.nextHall)).find(reserveBounds);
+  return bounds ? [{ key: 'nextHall', kind: 'nextHall', text: exitStep.nextHall, bounds }] : [];
+}

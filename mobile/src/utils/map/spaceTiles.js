@@ -1,0 +1,49 @@
+import { getCenter } from '@meguri/common/geometry';
+import { getBoundsCenter } from '@meguri/common/map/bounds';
+import { sortByDistance } from '@meguri/common/map/distance';
+import { projectRectangle } from '@meguri/common/map/projection';
+import { mergeRectangles } from '@meguri/common/map/rectangles';
+import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
+import { getSpaces } from './checkLayers';
+
+/**
+ * @typedef {import('@meguri/common/geometry').Rectangle & {key: number, code: string, isOnFill: boolean, entry?: object}} SpaceTile
+ *   One circle's adjacent spaces, or one vacant space, in screen points.
+ */
+
+/** Returns the same shape with a rotation between -45 and 45 degrees, so that its text reads left to right. */
+function turnUpright(rectangle) {
+  const quarterTurnCount = Math.round((rectangle.rotation ?? 0) / 90);
+  const center = getCenter(rectangle);
+  const [w, h] = quarterTurnCount % 2 === 0 ? [rectangle.w, rectangle.h] : [rectangle.h, rectangle.w];
+  const rotation = (rectangle.rotation ?? 0) - quarterTurnCount * 90;
+  return { x: center.x - w / 2, y: center.y - h / 2, w, h, rotation };
+}
+
+function getTileShape(plan, space, entry) {
+  const spaces = entry ? getSpaces(plan, entry.spaceIds) : [space];
+  const outlines = mergeRectangles(spaces);
+  return outlines.length === 1 ? { outline: outlines[0], spaces } : { outline: space, spaces: [space] };
+}
+
+/**
+ * Lists the tiles of `tables`, nearest to the center of the viewport first.
+ * @param {(spaceId: number) => object | undefined} findEntry Returns the catalog entry on a space.
+ * @returns {SpaceTile[]}
+ */
+export function listSpaceTiles({ plan, camera, viewportBounds }, tables, filledSpaceIds, findEntry) {
+  const tiles = new Map();
+  for (const space of tables.flatMap((table) => table.spaces)) {
+    const entry = findEntry(space.id);
+    const { outline, spaces } = getTileShape(plan, space, entry);
+    const key = spaces[0].id;
+    tiles.set(key, {
+      key,
+      entry,
+      isOnFill: filledSpaceIds.has(key),
+      code: formatShortSpaceCode(spaces),
+      ...turnUpright(projectRectangle(outline, camera)),
+    });
+  }
+  return sortByDistance([...tiles.values()], getBoundsCenter(viewportBounds), getCenter);
+}
