@@ -3,8 +3,10 @@
 pub mod artworks;
 pub mod auth;
 pub mod catalog;
+pub mod checks;
 pub mod circle_lists;
 pub mod circles;
+pub mod clock;
 pub mod commands;
 pub mod config;
 pub mod database;
@@ -21,6 +23,7 @@ pub mod mail;
 pub mod media;
 pub mod middleware;
 pub mod openapi;
+pub mod organizers;
 pub mod pagination;
 pub mod participations;
 pub mod placements;

@@ -21,11 +21,15 @@ const PREFLIGHT_MAX_AGE_SECONDS: usize = 2 * 60 * 60;
 pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(crate::artworks::configure_routes);
     config.configure(crate::auth::configure_routes);
+    config.configure(crate::catalog::configure_routes);
+    config.configure(crate::checks::configure_routes);
     config.configure(crate::circle_lists::configure_routes);
     config.configure(crate::circles::configure_routes);
+    config.configure(crate::events::configure_routes);
     config.configure(crate::health::configure_routes);
     config.configure(crate::layouts::configure_routes);
     config.configure(crate::media::configure_routes);
+    config.configure(crate::organizers::configure_routes);
     config.configure(crate::participations::configure_routes);
     config.configure(crate::products::configure_routes);
     config.configure(crate::users::configure_routes);

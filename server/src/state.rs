@@ -3,8 +3,10 @@
 use actix_web::web::{Data, ServiceConfig};
 
 use crate::auth::{PasswordHasher, TokenKeys};
+use crate::catalog::CatalogCache;
 use crate::config::Config;
 use crate::database::Database;
+use crate::events::CircleCounts;
 use crate::mail::Mailer;
 use crate::media::ImageProcessor;
 
@@ -19,6 +21,8 @@ pub struct AppState {
 /// Every `web::Data` that a handler can extract. A module with shared state of its own adds a field.
 #[derive(Clone)]
 pub struct AppData {
+    pub catalog_cache: Data<CatalogCache>,
+    pub circle_counts: Data<CircleCounts>,
     pub state: Data<AppState>,
     pub image_processor: Data<ImageProcessor>,
 }
@@ -32,10 +36,17 @@ impl AppData {
             mailer: Mailer::new(&config)?,
             config,
         });
-        Ok(Self { state, image_processor: Data::default() })
+        Ok(Self {
+            catalog_cache: Data::new(CatalogCache::new()?),
+            circle_counts: Data::default(),
+            state,
+            image_processor: Data::default(),
+        })
     }
 
     pub fn register_data(&self, config: &mut ServiceConfig) {
+        config.app_data(self.catalog_cache.clone());
+        config.app_data(self.circle_counts.clone());
         config.app_data(self.state.clone());
         config.app_data(self.image_processor.clone());
     }

@@ -1,11 +1,15 @@
-use diesel::dsl::exists;
+use diesel::dsl::{exists, max};
 use diesel::prelude::*;
 
 use super::{EventInput, EventRow, EventStatus};
 use crate::catalog::versions::increment_catalog_version;
+use crate::database::NonNullArray;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
-use crate::schema::{event_organizers, events};
+use crate::schema::{applications, event_organizers, events, participations};
+use crate::users::UserRow;
+
+const MAX_LISTED_EVENTS: i64 = 500;
 
 /// Finds an event of any status.
 pub fn find_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
@@ -19,6 +23,54 @@ pub fn find_public_event(connection: &mut PgConnection, event_id: EventId) -> Ap
         .filter(events::status.ne(EventStatus::Draft))
         .select(EventRow::as_select())
         .first(connection)?)
+}
+
+/// Finds an event and excludes its other writers until the transaction ends.
+pub fn lock_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
+    Ok(events::table.find(event_id).for_no_key_update().select(EventRow::as_select()).first(connection)?)
+}
+
+/// Lists the latest published and finished events, earliest first.
+pub fn list_public_events(connection: &mut PgConnection) -> ApiResult<Vec<EventRow>> {
+    let mut rows = events::table
+        .filter(events::status.ne(EventStatus::Draft))
+        .order((events::start_date.desc(), events::id.desc()))
+        .limit(MAX_LISTED_EVENTS)
+        .select(EventRow::as_select())
+        .load(connection)?;
+    rows.reverse();
+    Ok(rows)
+}
+
+/// Lists the events that `user` may manage, latest first.
+pub fn list_managed_events(connection: &mut PgConnection, user: &UserRow) -> ApiResult<Vec<EventRow>> {
+    let mut query = events::table.select(EventRow::as_select()).into_boxed();
+    if !user.is_administrator {
+        let organized_ids = event_organizers::table
+            .filter(event_organizers::user_id.eq(user.id))
+            .select(event_organizers::event_id);
+        query = query.filter(events::id.eq_any(organized_ids));
+    }
+    Ok(query
+        .order((events::start_date.desc(), events::id.desc()))
+        .limit(MAX_LISTED_EVENTS)
+        .load(connection)?)
+}
+
+/// Returns the last day that has a participation or an undecided application.
+pub fn find_last_used_day(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Option<i32>> {
+    let last_participation_day: Option<i32> = participations::table
+        .filter(participations::event_id.eq(event_id))
+        .filter(participations::withdrawn_at.is_null())
+        .select(max(participations::day))
+        .get_result(connection)?;
+    let requested_days: Vec<NonNullArray<i32>> = applications::table
+        .filter(applications::event_id.eq(event_id))
+        .filter(applications::status.eq_any(["submitted_unpaid", "paid"]))
+        .select(applications::days)
+        .distinct()
+        .load(connection)?;
+    Ok(requested_days.into_iter().flat_map(Vec::from).chain(last_participation_day).max())
 }
 
 /// Returns the stored values of an event's editable fields.
@@ -57,6 +109,23 @@ pub fn update_event_status(
         .set(events::status.eq(status))
         .returning(EventRow::as_returning())
         .get_result(connection)?)
+}
+
+pub fn update_event_banner(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    banner_url: Option<&str>,
+) -> ApiResult<EventRow> {
+    increment_catalog_version(connection, event_id)?;
+    Ok(diesel::update(events::table.find(event_id))
+        .set(events::banner_url.eq(banner_url))
+        .returning(EventRow::as_returning())
+        .get_result(connection)?)
+}
+
+pub fn organizes_any_event(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
+    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user_id));
+    Ok(diesel::select(exists(appointments)).get_result(connection)?)
 }
 
 pub fn is_organizer(connection: &mut PgConnection, user_id: UserId, event_id: EventId) -> ApiResult<bool> {

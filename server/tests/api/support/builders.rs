@@ -14,16 +14,10 @@ use serde_json::{Value, json};
 use tokio::sync::OnceCell;
 use uuid::Uuid;
 
-use super::{TestApp, TestUser};
+use super::{TestApp, TestUser, merge_json};
 
 /// The hash of `TestUser::PASSWORD`, computed once because Argon2 is slow by design.
 static PASSWORD_HASH: OnceCell<String> = OnceCell::const_new();
-
-/// Returns `base` with the top-level fields of `overrides` replaced.
-pub fn merge_json(mut base: Value, overrides: Value) -> Value {
-    base.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
-    base
-}
 
 /// Builds the `EventInput` of a two-day event whose application window is open.
 pub fn build_event_input(overrides: Value) -> Value {

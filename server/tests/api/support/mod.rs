@@ -2,11 +2,14 @@
 
 mod app;
 mod builders;
+mod catalog;
 mod client;
 mod database;
 mod jobs;
+mod json;
 pub mod smtp;
 
 pub use self::app::TestApp;
-pub use self::builders::{build_event_input, merge_json};
+pub use self::builders::build_event_input;
 pub use self::client::{TestClient, TestResponse, TestUser};
+pub use self::json::{collect_field, merge_json};

@@ -1,0 +1,187 @@
+//! Keeps each event's full catalog serialized and compressed, and builds it once per change.
+
+use std::io::Write;
+use std::time::Duration;
+
+use actix_web::web;
+use anyhow::Context;
+use bytes::Bytes;
+use flate2::Compression;
+use flate2::write::GzEncoder;
+use moka::future::Cache;
+use moka::ops::compute::Op;
+use moka::policy::EvictionPolicy;
+use tokio::runtime::{Builder, Handle, Runtime};
+
+use super::model::Catalog;
+use crate::error::ApiResult;
+use crate::ids::EventId;
+
+const MAX_CACHE_BYTES: u64 = 128 * 1024 * 1024;
+const BUILD_THREAD_COUNT: usize = 2;
+const BUILD_THREAD_IDLE_TIMEOUT: Duration = Duration::from_hours(24);
+
+#[derive(Clone)]
+pub struct EncodedCatalog {
+    pub version: i32,
+    pub json: Bytes,
+    pub gzip: Bytes,
+}
+
+impl EncodedCatalog {
+    pub async fn encode(catalog: Catalog) -> ApiResult<Self> {
+        web::block(move || {
+            let mut json = serde_json::to_vec(&catalog).context("cannot serialize the catalog")?;
+            json.shrink_to_fit();
+            let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
+            encoder.write_all(&json)?;
+            Ok(Self { version: catalog.catalog_version, json: json.into(), gzip: encoder.finish()?.into() })
+        })
+        .await?
+    }
+
+    fn count_bytes(&self) -> u32 {
+        u32::try_from(self.json.len() + self.gzip.len()).unwrap_or(u32::MAX)
+    }
+}
+
+pub struct CatalogCache {
+    /// Keyed by event rather than by version, so that frequent changes cause one build at a time.
+    entries: Cache<EventId, EncodedCatalog>,
+    build_runtime: BuildRuntime,
+}
+
+impl CatalogCache {
+    pub fn new() -> anyhow::Result<Self> {
+        let entries = Cache::builder()
+            .max_capacity(MAX_CACHE_BYTES)
+            .weigher(|_, catalog: &EncodedCatalog| catalog.count_bytes())
+            .eviction_policy(EvictionPolicy::lru())
+            .build();
+        Ok(Self { entries, build_runtime: BuildRuntime::new()? })
+    }
+
+    /// Returns the event's catalog at `minimum_version` or later. Awaits `build` only if no earlier or
+    /// concurrent call produced one.
+    pub(super) async fn get_or_build(
+        &self,
+        event_id: EventId,
+        minimum_version: i32,
+        build: impl Future<Output = ApiResult<EncodedCatalog>> + Send + 'static,
+    ) -> ApiResult<EncodedCatalog> {
+        let is_current = move |catalog: &EncodedCatalog| catalog.version >= minimum_version;
+        if let Some(catalog) = self.entries.get(&event_id).await.filter(is_current) {
+            return Ok(catalog);
+        }
+
+        // A spawned task continues for the other waiters when this client disconnects.
+        let entries = self.entries.clone();
+        let task = self.build_runtime.handle.spawn(async move {
+            let computation = entries.entry(event_id).and_try_compute_with(|entry| async move {
+                if entry.is_some_and(|entry| is_current(entry.value())) {
+                    return Ok(Op::Nop);
+                }
+                build.await.map(Op::Put)
+            });
+            computation.await
+        });
+        let result = task.await.context("the catalog build panicked")??;
+        Ok(result.into_entry().context("the catalog build left no cache entry")?.into_value())
+    }
+}
+
+/// Dedicated threads for builds. The allocator retains a build's peak memory per thread, so builds on the
+/// shared blocking pool would multiply the resident size.
+struct BuildRuntime {
+    handle: Handle,
+    /// `None` only during drop.
+    runtime: Option<Runtime>,
+}
+
+impl BuildRuntime {
+    fn new() -> std::io::Result<Self> {
+        let runtime = Builder::new_multi_thread()
+            .thread_name("catalog-build")
+            .worker_threads(1)
+            .max_blocking_threads(BUILD_THREAD_COUNT)
+            .thread_keep_alive(BUILD_THREAD_IDLE_TIMEOUT)
+            .enable_time()
+            .build()?;
+        Ok(Self { handle: runtime.handle().clone(), runtime: Some(runtime) })
+    }
+}
+
+impl Drop for BuildRuntime {
+    /// `Runtime`'s own drop blocks, which panics in an async context.
+    fn drop(&mut self) {
+        if let Some(runtime) = self.runtime.take() {
+            runtime.shutdown_background();
+        }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use std::sync::Arc;
+    use std::sync::atomic::{AtomicUsize, Ordering};
+
+    use futures_util::future::try_join_all;
+    use tokio::sync::oneshot;
+
+    use super::*;
+    use crate::error::ApiError;
+
+    const EVENT_ID: EventId = EventId(1);
+
+    async fn build_version(version: i32) -> ApiResult<EncodedCatalog> {
+        tokio::task::yield_now().await;
+        Ok(EncodedCatalog { version, json: Bytes::new(), gzip: Bytes::new() })
+    }
+
+    #[actix_web::test]
+    async fn concurrent_requests_after_a_change_build_once() {
+        let cache = CatalogCache::new().unwrap();
+        cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap();
+        let build_count = Arc::new(AtomicUsize::new(0));
+
+        let requests = (0..200).map(|_| {
+            let build_count = build_count.clone();
+            cache.get_or_build(EVENT_ID, 2, async move {
+                build_count.fetch_add(1, Ordering::SeqCst);
+                build_version(2).await
+            })
+        });
+        let catalogs = try_join_all(requests).await.unwrap();
+
+        assert_eq!(build_count.load(Ordering::SeqCst), 1);
+        assert!(catalogs.iter().all(|catalog| catalog.version == 2));
+    }
+
+    #[actix_web::test]
+    async fn build_survives_the_cancellation_of_its_request() {
+        let cache = CatalogCache::new().unwrap();
+        let (started_sender, started_receiver) = oneshot::channel();
+        let (resume_sender, resume_receiver) = oneshot::channel();
+        let paused_build = async move {
+            started_sender.send(()).unwrap();
+            resume_receiver.await.unwrap();
+            build_version(1).await
+        };
+
+        tokio::select! {
+            _ = cache.get_or_build(EVENT_ID, 1, paused_build) => panic!("the paused build finished"),
+            _ = started_receiver => {}
+        }
+        resume_sender.send(()).unwrap();
+
+        assert_eq!(cache.get_or_build(EVENT_ID, 1, build_version(2)).await.unwrap().version, 1);
+    }
+
+    #[actix_web::test]
+    async fn failed_build_is_retried_by_the_next_request() {
+        let cache = CatalogCache::new().unwrap();
+        assert!(cache.get_or_build(EVENT_ID, 1, async { Err(ApiError::Unavailable) }).await.is_err());
+
+        assert_eq!(cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap().version, 1);
+    }
+}

@@ -1,0 +1,211 @@
+use actix_web::{HttpResponse, get, post, put, web};
+use diesel::PgConnection;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use validator::Validate;
+
+use super::{
+    BankAccount, CircleCounts, Event, EventInput, EventRow, errors, publishing, queries, require_organizer,
+};
+use crate::auth::CurrentUser;
+use crate::error::ApiResult;
+use crate::ids::EventId;
+use crate::media::{MediaKind, require_owned_media};
+use crate::state::AppState;
+use crate::validation::ValidJson;
+
+/// An event, as its organizers see it.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct AdminEvent {
+    #[serde(flatten)]
+    event: Event,
+    bank_account: Option<BankAccount>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct AdminEventList {
+    events: Vec<Event>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct BannerRequest {
+    /// An image that the caller uploaded, or null to remove the banner.
+    banner_url: Option<String>,
+}
+
+/// List the latest 500 events that the caller organizes, latest first. An administrator gets every organizer's.
+#[utoipa::path(tag = "admin", security(("bearer" = [])), responses((status = OK, body = AdminEventList)))]
+#[get("/admin/events")]
+pub async fn list_admin_events(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+) -> ApiResult<web::Json<AdminEventList>> {
+    let events = state
+        .database
+        .read(move |connection| {
+            let rows = queries::list_managed_events(connection, &user)?;
+            circle_counts.build_events(connection, rows)
+        })
+        .await?;
+    Ok(web::Json(AdminEventList { events }))
+}
+
+/// Create a draft event. An organizer of another event becomes its organizer.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    request_body = EventInput,
+    responses((status = CREATED, body = AdminEvent))
+)]
+#[post("/admin/events")]
+pub async fn create_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    input: ValidJson<EventInput>,
+) -> ApiResult<HttpResponse> {
+    let event = state
+        .database
+        .write(move |connection| {
+            if !user.is_administrator && !queries::organizes_any_event(connection, user.id)? {
+                return Err(errors::event_creation_forbidden());
+            }
+            let row = queries::insert_event(connection, &input)?;
+            if !user.is_administrator {
+                queries::insert_organizer(connection, row.id, user.id)?;
+            }
+            build_admin_event(connection, &circle_counts, row)
+        })
+        .await?;
+    Ok(HttpResponse::Created().json(event))
+}
+
+/// Get an event of any status, with its bank account.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    responses((status = OK, body = AdminEvent))
+)]
+#[get("/admin/events/{eventId}")]
+pub async fn get_admin_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state.database.read(move |connection| {
+        let row = require_organizer(connection, &user, *event_id)?;
+        build_admin_event(connection, &circle_counts, row)
+    });
+    Ok(web::Json(event.await?))
+}
+
+/// Replace an event's settings.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    request_body = EventInput,
+    responses((status = OK, body = AdminEvent))
+)]
+#[put("/admin/events/{eventId}")]
+pub async fn update_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+    input: ValidJson<EventInput>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state.database.write(move |connection| {
+        require_organizer(connection, &user, *event_id)?;
+        let row = publishing::edit_event(connection, *event_id, &input)?;
+        build_admin_event(connection, &circle_counts, row)
+    });
+    Ok(web::Json(event.await?))
+}
+
+/// Set or remove an event's banner.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    request_body = BannerRequest,
+    responses((status = OK, body = AdminEvent))
+)]
+#[put("/admin/events/{eventId}/banner")]
+pub async fn update_event_banner(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+    body: ValidJson<BannerRequest>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state.database.write(move |connection| {
+        let stored_url = require_organizer(connection, &user, *event_id)?.banner_url;
+        if body.banner_url != stored_url {
+            require_owned_media(connection, user.id, &body.banner_url, MediaKind::Image)?;
+        }
+        let row = queries::update_event_banner(connection, *event_id, body.banner_url.as_deref())?;
+        build_admin_event(connection, &circle_counts, row)
+    });
+    Ok(web::Json(event.await?))
+}
+
+/// Publish a draft event, or reopen a finished one.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    responses((status = OK, body = AdminEvent))
+)]
+#[post("/admin/events/{eventId}/publish")]
+pub async fn publish_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state.database.write(move |connection| {
+        require_organizer(connection, &user, *event_id)?;
+        let row = publishing::publish_event(connection, *event_id)?;
+        build_admin_event(connection, &circle_counts, row)
+    });
+    Ok(web::Json(event.await?))
+}
+
+/// Mark a published event as finished. It stays browsable.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    responses((status = OK, body = AdminEvent))
+)]
+#[post("/admin/events/{eventId}/finish")]
+pub async fn finish_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state.database.write(move |connection| {
+        require_organizer(connection, &user, *event_id)?;
+        let row = publishing::finish_event(connection, *event_id)?;
+        build_admin_event(connection, &circle_counts, row)
+    });
+    Ok(web::Json(event.await?))
+}
+
+fn build_admin_event(
+    connection: &mut PgConnection,
+    circle_counts: &CircleCounts,
+    mut row: EventRow,
+) -> ApiResult<AdminEvent> {
+    Ok(AdminEvent {
+        bank_account: row.bank_account.take(),
+        event: circle_counts.build_event(connection, row)?,
+    })
+}
