@@ -1,0 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
+export function resolveRepositoryPath(relativePath) {
+  return fileURLToPath(new URL(`../../${relativePath}`, import.meta.url));
+}

@@ -1,0 +1,11 @@
+import getPort from 'get-port';
+
+const DEFAULT_PORTS = { MEGURI_API_PORT: 8080, MEGURI_APP_PORT: 8081, MEGURI_OIDC_PORT: 8083 };
+
+/** Resolves to the port that the environment variable `variableName` selects, if nothing listens on it. */
+export async function requireFreePort(variableName) {
+  const port = Number(process.env[variableName] ?? DEFAULT_PORTS[variableName]);
+  if ((await getPort({ port })) !== port)
+    throw new Error(`Port ${port} is in use. Set ${variableName} to another port.`);
+  return port;
+}

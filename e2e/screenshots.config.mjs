@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './support/baseConfig.mjs';
+
+const COLOR_SCHEMES = ['light', 'dark'];
+const LANGUAGES = ['en', 'ja'];
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+const projects = [];
+for (const colorScheme of COLOR_SCHEMES) {
+  for (const locale of LANGUAGES) {
+    for (const viewport of VIEWPORTS) {
+      projects.push({
+        name: `${colorScheme}-${locale}-${viewport.width}`,
+        use: { colorScheme, locale, viewport },
+      });
+    }
+  }
+}
+
+export default defineConfig(baseConfig, {
+  testMatch: 'screenshots/*.screenshots.mjs',
+  globalSetup: ['./setup/serveApp.mjs', './setup/createDemoTemplate.mjs'],
+  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  projects,
+});

@@ -1,0 +1,20 @@
+import { prepareDemo, removeDemo } from '../../dev/seed/demoDatabase.mjs';
+import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
+import { buildServer } from '../../dev/support/serverProcess.mjs';
+import { generateDatabaseUrl } from '../support/testServer.mjs';
+
+/** Seeds the database that each screenshot test copies, unless a running demo or a seeded template is given. */
+export default async function createDemoTemplate() {
+  if (process.env.E2E_API_URL) return undefined;
+  buildServer();
+  if (process.env.E2E_TEMPLATE_DATABASE_URL) return undefined;
+
+  const demo = {
+    databaseUrl: generateDatabaseUrl(),
+    dataDirectory: resolveRepositoryPath('e2e/.output/demo'),
+  };
+  await prepareDemo(demo);
+  process.env.E2E_TEMPLATE_DATABASE_URL = demo.databaseUrl;
+  process.env.E2E_MEDIA_DIRECTORY = `${demo.dataDirectory}/media`;
+  return () => removeDemo(demo);
+}

@@ -1,0 +1,17 @@
+import { drawCut } from '../../dev/art/cuts.mjs';
+import { renderJpeg } from '../../dev/art/render.mjs';
+import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
+
+export const SAMPLE_VIDEO_PATH = resolveRepositoryPath('dev/art/sample-video.mp4');
+
+/** Draws a JPEG of the given pixel size, in the form that Playwright's `setFiles` takes. */
+export async function createImageFile({ width = 635, height = 903, motifName = 'lantern' } = {}) {
+  const buffer = await renderJpeg(drawCut({ motifName, nameParts: ['星屑', 'ランプ'] }), { width, height });
+  return { name: `${motifName}.jpg`, mimeType: 'image/jpeg', buffer };
+}
+
+/** Presses `control` and answers the file picker that it opens. */
+export async function pickFiles(control, files) {
+  const [fileChooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
+  await fileChooser.setFiles(files);
+}

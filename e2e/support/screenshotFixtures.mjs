@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
+import { createBuilders } from './builders.mjs';
+import { test as base } from './fixtures.mjs';
+
+export { TEST_LOGINS } from '../../dev/testLogins.mjs';
+export { expect };
+
+/** Runs in the browser. Images outside the viewport may load lazily, so they are not awaited. */
+function areVisibleImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, bottom, left, right } = image.getBoundingClientRect();
+    return (
+      image.complete || bottom <= 0 || right <= 0 || top >= window.innerHeight || left >= window.innerWidth
+    );
+  });
+}
+
+/** Captures until two consecutive frames are equal, which means that animations have ended. */
+async function captureStableFrame(page, path) {
+  let previousFrame = Buffer.alloc(0);
+  async function isFrameUnchanged() {
+    await page.waitForFunction(areVisibleImagesLoaded);
+    const frame = await page.screenshot({ path, animations: 'disabled' });
+    const isUnchanged = frame.equals(previousFrame);
+    previousFrame = frame;
+    return isUnchanged;
+  }
+  await expect.poll(isFrameUnchanged, { message: `a stable frame for ${path}`, intervals: [150] }).toBe(true);
+}
+
+const runningDemo = process.env.E2E_API_URL && { url: process.env.E2E_API_URL };
+
+export const test = base.extend({
+  ...(runningDemo && { server: { ...runningDemo, ...createBuilders(runningDemo) } }),
+
+  /** `captureScreen(name)` writes screenshots/PROJECT/NAME.png. */
+  captureScreen: async ({ page }, provide, testInfo) => {
+    await provide((name) =>
+      captureStableFrame(page, resolveRepositoryPath(`screenshots/${testInfo.project.name}/${name}.png`)),
+    );
+  },
+});
