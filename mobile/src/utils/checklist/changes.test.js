@@ -1,0 +1,83 @@
+import { createChecksResponse } from '../../../test/catalogFixtures';
+import { planCheck, planCheckUpdate, planItemAddition, planItemUpdate, planReorder } from './changes';
+import { EMPTY_CHECKLIST } from './checklist';
+import { applyPull } from './syncRules';
+
+function createRecords(checks, items) {
+  return applyPull(EMPTY_CHECKLIST, createChecksResponse(checks, items)).synced;
+}
+
+test('a new check goes last and carries no memo or visited', () => {
+  expect(planCheck(createRecords([{ participationId: 1 }]), 2, { colorLabel: 'blue' })).toStrictEqual([
+    { participationId: 2, fields: { checked: true, colorLabel: 'blue', sortOrder: 20 } },
+  ]);
+});
+
+test('checking again leaves the memo and the color as they were', () => {
+  const records = createRecords([
+    { participationId: 1, checked: false, colorLabel: 'blue', memo: 'New book' },
+  ]);
+  expect(planCheck(records, 1)).toStrictEqual([{ participationId: 1, fields: { checked: true } }]);
+});
+
+test('check 1,001 is refused', () => {
+  const records = createRecords(Array.from({ length: 1000 }, (_, index) => ({ participationId: index + 1 })));
+  expect(() => planCheck(records, 1001)).toThrow('check_limit_reached');
+});
+
+test('an update carries only the fields that changed', () => {
+  const records = createRecords([{ participationId: 1, colorLabel: 'blue' }]);
+  expect(planCheckUpdate(records, 1, { colorLabel: 'blue', visited: true })).toStrictEqual([
+    { participationId: 1, fields: { visited: true } },
+  ]);
+});
+
+test('a memo of 200 code points is accepted', () => {
+  expect(planCheckUpdate(createRecords(), 1, { memo: '𠮷'.repeat(200) })).toHaveLength(1);
+});
+
+test('a memo of 201 code points is refused', () => {
+  expect(() => planCheckUpdate(createRecords(), 1, { memo: '𠮷'.repeat(201) })).toThrow('memo_too_long');
+});
+
+test('a reorder sends every sortOrder in steps of 10, changed or not', () => {
+  const records = createRecords([{ participationId: 1 }, { participationId: 2 }, { participationId: 3 }]);
+  expect(planReorder(records, [2, 1, 3])).toEqual([
+    { participationId: 2, fields: { sortOrder: 10 } },
+    { participationId: 1, fields: { sortOrder: 20 } },
+    { participationId: 3, fields: { sortOrder: 30 } },
+  ]);
+});
+
+test('a reorder of an outdated list adds new checks and omits unchecked ones', () => {
+  const records = createRecords([
+    { participationId: 1 },
+    { participationId: 2, checked: false },
+    { participationId: 3 },
+  ]);
+  expect(planReorder(records, [2, 3]).map((change) => change.participationId)).toEqual([3, 1]);
+});
+
+test('adding a shopping item checks its circle', () => {
+  expect(
+    planItemAddition(createRecords(), 'item-1', { participationId: 1, title: 'Zine', priceYen: 0 }),
+  ).toStrictEqual([
+    { participationId: 1, fields: { checked: true, sortOrder: 10 } },
+    {
+      participationId: 1,
+      itemId: 'item-1',
+      fields: { title: 'Zine', priceYen: 0, quantity: 1, deleted: false },
+    },
+  ]);
+});
+
+test.each([
+  { title: '' },
+  { title: 'x'.repeat(101) },
+  { priceYen: -1 },
+  { priceYen: 0.5 },
+  { quantity: 100 },
+])('the item update %j is refused', (fields) => {
+  const records = createRecords([], [{ participationId: 1, title: 'Zine' }]);
+  expect(() => planItemUpdate(records, 'item-1', fields)).toThrow('invalid_item');
+});
