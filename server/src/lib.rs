@@ -1,5 +1,6 @@
 //! HTTP API, background jobs and command line of Meguri.
 
+pub mod applications;
 pub mod artworks;
 pub mod auth;
 pub mod catalog;
@@ -9,9 +10,11 @@ pub mod circles;
 pub mod clock;
 pub mod commands;
 pub mod config;
+pub mod csv_export;
 pub mod database;
 pub mod error;
 pub mod events;
+pub mod formatting;
 pub mod health;
 pub mod ids;
 pub mod imports;
@@ -34,5 +37,6 @@ pub mod space_codes;
 pub mod spaces;
 pub mod state;
 pub mod tables;
+pub mod text_search;
 pub mod users;
 pub mod validation;

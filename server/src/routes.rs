@@ -19,6 +19,7 @@ const PREFLIGHT_MAX_AGE_SECONDS: usize = 2 * 60 * 60;
 
 /// Registers the operations of the API. The OpenAPI document is collected from the same list.
 pub fn configure_api(config: &mut ServiceConfig) {
+    config.configure(crate::applications::configure_routes);
     config.configure(crate::artworks::configure_routes);
     config.configure(crate::auth::configure_routes);
     config.configure(crate::catalog::configure_routes);

@@ -1,14 +1,17 @@
-use actix_web::{HttpResponse, put, web};
+use actix_web::{HttpResponse, get, put, web};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use validator::Validate;
 
+use super::admin_list::{AdminParticipationPage, ParticipationFilters, load_participation_page};
 use super::{queries, require_imported_participation};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::queries::find_event;
-use crate::ids::ParticipationId;
+use crate::events::require_organizer;
+use crate::ids::{EventId, ParticipationId};
 use crate::media::require_valid_cut;
+use crate::pagination::PageQuery;
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -17,6 +20,31 @@ use crate::validation::ValidJson;
 pub struct CutInput {
     /// Null removes the cut.
     cut_url: Option<String>,
+}
+
+/// List an event's participations, imported and accepted.
+#[utoipa::path(
+    tag = "admin",
+    params(("eventId" = EventId, Path), ParticipationFilters, PageQuery),
+    responses((status = OK, body = AdminParticipationPage)),
+    security(("bearer" = []))
+)]
+#[get("/admin/events/{eventId}/participations")]
+pub async fn list_event_participations(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+    filters: web::Query<ParticipationFilters>,
+    page: web::Query<PageQuery>,
+) -> ApiResult<web::Json<AdminParticipationPage>> {
+    let participation_page = state
+        .database
+        .read_snapshot(move |connection| {
+            let event = require_organizer(connection, &user, *event_id)?;
+            load_participation_page(connection, event.id, &filters, *page)
+        })
+        .await?;
+    Ok(web::Json(participation_page))
 }
 
 /// Set the cut of an imported circle's participation.

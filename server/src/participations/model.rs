@@ -1,4 +1,4 @@
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate, Utc};
 use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -17,6 +17,7 @@ pub struct ParticipationRow {
     pub day: i32,
     pub cut_url: Option<String>,
     pub published: bool,
+    pub withdrawn_at: Option<DateTime<Utc>>,
 }
 
 /// A participation that is in a public catalog.

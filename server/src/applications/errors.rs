@@ -1,0 +1,162 @@
+use super::ApplicationStatus;
+use crate::error::ApiError;
+use crate::formatting::format_yen;
+use crate::language::LocalizedText;
+
+pub fn action_not_allowed(status: ApplicationStatus) -> ApiError {
+    let (english, japanese) = match status {
+        ApplicationStatus::Draft => {
+            ("This application hasn't been submitted yet.", "この申込はまだ送信されていません。")
+        }
+        ApplicationStatus::SubmittedUnpaid => {
+            ("This application has already been submitted.", "この申込はすでに送信されています。")
+        }
+        ApplicationStatus::Paid => {
+            ("This application has already been paid.", "この申込はすでに入金済みです。")
+        }
+        ApplicationStatus::Accepted => {
+            ("This application has already been accepted.", "この申込はすでに当選しています。")
+        }
+        ApplicationStatus::Rejected => {
+            ("This application was not accepted.", "この申込は落選となっています。")
+        }
+        ApplicationStatus::Cancelled => {
+            ("This application has been cancelled.", "この申込はキャンセルされています。")
+        }
+    };
+    ApiError::conflict("action_not_allowed", LocalizedText::new(english, japanese))
+}
+
+pub fn applications_closed() -> ApiError {
+    ApiError::invalid(
+        "applications_closed",
+        LocalizedText::new("Applications have closed.", "申込の受付は終了しました。"),
+    )
+}
+
+pub fn applications_not_open() -> ApiError {
+    ApiError::invalid(
+        "applications_not_open",
+        LocalizedText::new("Applications haven't opened yet.", "申込の受付はまだ始まっていません。"),
+    )
+}
+
+pub fn deletion_requested() -> ApiError {
+    ApiError::forbidden(
+        "deletion_requested",
+        LocalizedText::new(
+            "You can't apply after requesting the deletion of your data.",
+            "データの削除を申請しているため、申し込みはできません。",
+        ),
+    )
+}
+
+pub fn invalid_days(day_count: i32) -> ApiError {
+    ApiError::invalid(
+        "invalid_days",
+        LocalizedText::new(
+            format!("Choose at least one day, each only once. The event's last day is day {day_count}."),
+            format!("参加日を重複なく1日以上選んでください。このイベントは{day_count}日目までです。"),
+        ),
+    )
+    .with_field("days")
+}
+
+pub fn cut_required() -> ApiError {
+    ApiError::invalid(
+        "cut_required",
+        LocalizedText::new("Add your circle cut.", "サークルカットを登録してください。"),
+    )
+    .with_field("cutUrl")
+}
+
+pub fn invalid_genre() -> ApiError {
+    ApiError::invalid(
+        "invalid_genre",
+        LocalizedText::new(
+            "Choose one of the event's genres.",
+            "このイベントのジャンルから1つ選んでください。",
+        ),
+    )
+    .with_field("genre")
+}
+
+pub fn terms_not_accepted() -> ApiError {
+    ApiError::invalid(
+        "terms_not_accepted",
+        LocalizedText::new(
+            "Agree to the event's terms to apply.",
+            "申し込むには、イベントの規約への同意が必要です。",
+        ),
+    )
+    .with_field("termsAccepted")
+}
+
+pub fn fee_changed(fee_yen: i32) -> ApiError {
+    let fee = format_yen(fee_yen);
+    ApiError::conflict(
+        "fee_changed",
+        LocalizedText::new(
+            format!("The fee is now {fee}. Review it and submit again."),
+            format!("参加費が{fee}に変わりました。ご確認のうえ、もう一度送信してください。"),
+        ),
+    )
+}
+
+pub fn bank_account_missing() -> ApiError {
+    ApiError::conflict(
+        "bank_account_missing",
+        LocalizedText::new(
+            "The organizer hasn't set up payment yet. Your draft is saved; try again later.",
+            "主催者が振込先をまだ登録していません。下書きは保存されています。時間をおいてお試しください。",
+        ),
+    )
+}
+
+pub fn transfer_not_reported() -> ApiError {
+    ApiError::conflict(
+        "transfer_not_reported",
+        LocalizedText::new(
+            "This circle hasn't reported a transfer.",
+            "このサークルからの振込連絡はありません。",
+        ),
+    )
+}
+
+pub fn no_refund_due() -> ApiError {
+    ApiError::conflict(
+        "no_refund_due",
+        LocalizedText::new(
+            "No refund is due for this application.",
+            "この申込に返金待ちの金額はありません。",
+        ),
+    )
+}
+
+pub fn not_decidable(circle_name: &str) -> ApiError {
+    ApiError::conflict(
+        "not_decidable",
+        LocalizedText::new(
+            format!(
+                "The application of {circle_name} is unpaid, cancelled or already decided. Nothing was changed."
+            ),
+            format!(
+                "「{circle_name}」の申込は未入金、キャンセル済み、または当落が確定済みです。変更は行われませんでした。"
+            ),
+        ),
+    )
+}
+
+pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
+    ApiError::conflict(
+        "applicant_requested_deletion",
+        LocalizedText::new(
+            format!(
+                "{circle_name} has asked for its data to be deleted and can only be rejected. Nothing was changed."
+            ),
+            format!(
+                "「{circle_name}」はデータの削除を申請しているため、当選にできません。変更は行われませんでした。"
+            ),
+        ),
+    )
+}

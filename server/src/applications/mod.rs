@@ -1,0 +1,43 @@
+//! Applications to take part in an event: draft, submission, payment and the organizer's decision.
+
+mod admin;
+mod draft_handlers;
+mod drafts;
+mod errors;
+mod handlers;
+mod mails;
+mod model;
+mod notifications;
+mod payment_handlers;
+mod payment_reference;
+mod payments;
+pub mod queries;
+mod reminders;
+mod response;
+mod rules;
+mod status;
+mod submission;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use self::model::{ApplicationRow, SpaceType};
+pub use self::payment_reference::{PAYMENT_REFERENCE_LENGTH, is_valid_payment_reference};
+pub use self::payments::confirm_payment;
+pub use self::reminders::send_payment_reminders;
+pub use self::response::{Application, list_own_applications};
+pub use self::status::ApplicationStatus;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(handlers::list_applications)
+        .service(handlers::get_application)
+        .service(handlers::submit_application)
+        .service(handlers::cancel_application)
+        .service(draft_handlers::create_application)
+        .service(draft_handlers::update_draft)
+        .service(draft_handlers::copy_past_application)
+        .service(payment_handlers::get_payment_instructions)
+        .service(payment_handlers::report_transfer)
+        .service(payment_handlers::retract_transfer_report)
+        .configure(admin::configure_routes);
+}

@@ -1,0 +1,76 @@
+//! Submitting and cancelling.
+
+use anyhow::anyhow;
+use chrono::Utc;
+use diesel::{Connection, PgConnection};
+
+use super::notifications::{notify_applicants, save_and_notify};
+use super::payment_reference::generate_payment_reference;
+use super::payments::record_payment;
+use super::rules::{check_choices, check_may_apply};
+use super::status::ApplicationAction;
+use super::{ApplicationRow, errors, mails, queries};
+use crate::database::is_unique_violation;
+use crate::error::ApiResult;
+use crate::events::queries::find_event;
+use crate::media::require_valid_cut;
+use crate::users::UserRow;
+
+const MAX_REFERENCE_ATTEMPTS: usize = 20;
+
+/// Submits a locked draft, freezing its fee and bank account. `expected_fee_yen` is the fee that the user saw.
+pub fn submit_application(
+    connection: &mut PgConnection,
+    user: &UserRow,
+    mut application: ApplicationRow,
+    expected_fee_yen: i32,
+) -> ApiResult<ApplicationRow> {
+    application.apply_action(ApplicationAction::Submit)?;
+    let event = find_event(connection, application.event_id)?;
+    check_may_apply(user, &event)?;
+    check_choices(&application, &event)?;
+    // The event's cut size may have changed since the cut was saved.
+    let cut_url = application.cut_url.as_deref().ok_or_else(errors::cut_required)?;
+    require_valid_cut(connection, user.id, cut_url, &event).map_err(|error| error.with_field("cutUrl"))?;
+
+    application.fee_yen = application.compute_fee_yen(&event);
+    if application.fee_yen != expected_fee_yen {
+        return Err(errors::fee_changed(application.fee_yen));
+    }
+    application.days.sort_unstable();
+    application.submitted_at = Some(Utc::now());
+    if application.fee_yen == 0 {
+        record_payment(&mut application, None)?;
+        return save_and_notify(connection, application, Some(mails::compose_submitted));
+    }
+
+    application.bank_account = Some(event.bank_account.ok_or_else(errors::bank_account_missing)?);
+    let application = save_with_payment_reference(connection, &application)?;
+    notify_applicants(connection, std::slice::from_ref(&application), Some(mails::compose_submitted))?;
+    Ok(application)
+}
+
+pub fn cancel_application(
+    connection: &mut PgConnection,
+    mut application: ApplicationRow,
+) -> ApiResult<ApplicationRow> {
+    application.apply_action(ApplicationAction::Cancel)?;
+    application.cancelled_at = Some(Utc::now());
+    save_and_notify(connection, application, None)
+}
+
+fn save_with_payment_reference(
+    connection: &mut PgConnection,
+    application: &ApplicationRow,
+) -> ApiResult<ApplicationRow> {
+    for _ in 0..MAX_REFERENCE_ATTEMPTS {
+        let candidate =
+            ApplicationRow { payment_ref: Some(generate_payment_reference()), ..application.clone() };
+        // The savepoint keeps the outer transaction usable after a collision.
+        match connection.transaction(|connection| queries::update_application(connection, candidate)) {
+            Err(error) if is_unique_violation(&error, "applications_payment_ref_key") => {}
+            result => return Ok(result?),
+        }
+    }
+    Err(anyhow!("no unused payment reference in {MAX_REFERENCE_ATTEMPTS} attempts").into())
+}
