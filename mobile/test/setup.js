@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -35,6 +35,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Query results arrive on timers, outside the act() scope of the test that started them.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 20_000 });
 

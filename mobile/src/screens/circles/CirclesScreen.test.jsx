@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+const CATALOG = createCatalogResponse([
+  { name: '星屑ランプ', repNameKana: 'やまだ', spaceCodes: ['East A-01a'] },
+  { name: '山と珈琲', genre: 'Poetry', spaceCodes: ['East B-02a', 'East B-02b'] },
+  { name: '海猫通信', day: 2, spaceCodes: ['West あ-01a'] },
+]);
+
+function renderCircles({ user, routes } = {}) {
+  return renderApp({
+    path: 'events/1/circles',
+    user,
+    routes: { 'GET /events/1/catalog': CATALOG, ...routes },
+  });
+}
+
+async function findOnlyResult() {
+  await screen.findByText('1 circle');
+  return screen.getByRole('checkbox');
+}
+
+test.each([
+  ['ヤマダ', '星屑ランプ'],
+  ['b2', '山と珈琲'],
+])('searching for %s finds %s', async (query, expectedName) => {
+  await renderCircles();
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), query);
+
+  expect(await findOnlyResult()).toHaveAccessibleName(`Check ${expectedName}`);
+});
+
+test.each([
+  ['Day', 'Day 2', '海猫通信'],
+  ['Hall', 'West', '海猫通信'],
+  ['Genre', 'Poetry', '山と珈琲'],
+])('the %s filter "%s" leaves %s', async (filterName, optionName, expectedName) => {
+  await renderCircles();
+
+  fireEvent.press(await screen.findByLabelText(filterName));
+  fireEvent.press(screen.getByRole('radio', { name: optionName }));
+
+  expect(await findOnlyResult()).toHaveAccessibleName(`Check ${expectedName}`);
+});
+
+test('the Checked filter leaves checked circles', async () => {
+  await renderCircles({
+    user: TEST_USER,
+    routes: { 'GET /checks': createChecksResponse([{ participationId: 2 }]) },
+  });
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Checked' }));
+
+  expect(await findOnlyResult()).toHaveAccessibleName('Check 山と珈琲');
+});
+
+test('a search without results names the query', async () => {
+  await renderCircles();
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
+
+  expect(await screen.findByText(/Nothing matches “ぬぬぬ”/)).toBeVisible();
+});
+
+test('"Clear filters" shows every circle again', async () => {
+  await renderCircles();
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(await screen.findByText('3 circles')).toBeVisible();
+});
+
+test('the grid groups cuts by block', async () => {
+  await renderCircles();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show as grid' }));
+
+  expect(await screen.findByText('East · Block B')).toBeOnTheScreen();
+});
+
+test('a star pressed while signed out is checked after signing in', async () => {
+  await renderCircles({ routes: { 'POST /auth/login': { token: 'new-token', user: TEST_USER } } });
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Check 星屑ランプ' }));
+
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'attendee@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'test password');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName('Check 星屑ランプ');
+});

@@ -1,0 +1,122 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
+
+const CATALOG = createCatalogResponse([
+  {
+    name: '星屑ランプ',
+    spaceCodes: ['East B-09a', 'East B-09b'],
+    products: [{ title: '夜灯り画集', priceYen: 1200, hasSample: true }],
+  },
+  { name: '山と珈琲', spaceCodes: ['East B-10a'] },
+]);
+const DETAIL = {
+  id: 1,
+  ownerUserId: null,
+  bio: '夜の街を描いています。',
+  links: ['https://example.com/lamp'],
+  iconUrl: null,
+  products: [{ id: 100, participationId: 1, imageUrl: '/media/cover.png', artworkId: 7 }],
+  artworks: [
+    {
+      id: 7,
+      title: '試し読み',
+      description: '',
+      imageUrls: ['/media/page.png'],
+      videoUrl: '/media/clip.mp4',
+      adult: false,
+    },
+  ],
+  withheldAdultCount: 0,
+};
+
+function renderDetail({ circleId = 1, checks = [], routes } = {}) {
+  return renderApp({
+    path: `events/1/circles/${circleId}`,
+    user: TEST_USER,
+    routes: { 'GET /events/1/catalog': CATALOG, 'GET /checks': createChecksResponse(checks), ...routes },
+  });
+}
+
+function listSentMemos(requests) {
+  const edits = requests.filter(({ route }) => route === 'PUT /checks').flatMap(({ body }) => body.edits);
+  return edits.map((edit) => edit.memo);
+}
+
+test('a link opens the circle', async () => {
+  await renderDetail();
+
+  expect(await screen.findByRole('heading', { name: '星屑ランプ' })).toBeVisible();
+});
+
+test('a link to a circle outside the catalog says so', async () => {
+  await renderDetail({ circleId: 99 });
+
+  expect(await screen.findByText('Not in the catalog')).toBeVisible();
+});
+
+test('product prices show without a connection', async () => {
+  await renderDetail();
+
+  await screen.findByText('The profile and images need a connection.');
+  expect(await screen.findByText('¥1,200')).toBeVisible();
+});
+
+test('an external link is shown as text', async () => {
+  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
+
+  expect(await screen.findByText('https://example.com/lamp')).toBeVisible();
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('choosing a color checks the circle in that color', async () => {
+  await renderDetail();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Blue' }));
+
+  expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Blue' })).toBeChecked();
+});
+
+test('a memo is saved when the user leaves right after typing', async () => {
+  const { requests } = await renderDetail({ checks: [{ participationId: 1 }] });
+
+  fireEvent.changeText(await screen.findByLabelText('Memo'), 'Sells out before noon');
+  fireEvent.press(screen.getByRole('button', { name: 'Next circle' }));
+
+  await waitFor(() => expect(listSentMemos(requests)).toContain('Sells out before noon'));
+});
+
+test('a memo of 201 characters is refused with the limit', async () => {
+  await renderDetail({ checks: [{ participationId: 1 }] });
+
+  fireEvent.changeText(await screen.findByLabelText('Memo'), '𠮷'.repeat(201));
+
+  expect(screen.getByText('Not saved yet. Shorten the memo to 200 characters.')).toBeVisible();
+});
+
+test('"Next circle" opens the next space', async () => {
+  await renderDetail();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Next circle' }));
+
+  expect(await screen.findByRole('heading', { name: '山と珈琲' })).toBeVisible();
+});
+
+test('a product opens its image followed by its sample pages', async () => {
+  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
+  await screen.findByText(DETAIL.bio);
+
+  fireEvent.press(await screen.findByText('夜灯り画集'));
+
+  expect(await screen.findByText('Page 1 of 2')).toBeVisible();
+});
+
+test('an artwork with a video offers the player', async () => {
+  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
+  fireEvent.press(await screen.findByRole('button', { name: '試し読み' }));
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Video sample' }));
+
+  expect(screen.getByTestId('video-sample')).toBeVisible();
+});

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TEST_EVENT } from '../../../test/catalogFixtures';
+import { renderApp } from '../../../test/renderApp';
+
+function createEventsResponse(events) {
+  return { serverTime: new Date().toISOString(), events };
+}
+
+function renderEvents(events) {
+  return renderApp({ routes: { 'GET /events': createEventsResponse(events) } });
+}
+
+test('shows "No events yet" when nothing is published', async () => {
+  await renderEvents([]);
+
+  expect(await screen.findByText('No events yet')).toBeVisible();
+});
+
+test('lists an event with its dates and venue', async () => {
+  await renderEvents([TEST_EVENT]);
+
+  expect(await screen.findByText('Fri 14 – Sat 15 August 2037 · Harbor Hall')).toBeVisible();
+});
+
+test('marks the card and the row of an event whose application window is open', async () => {
+  const applicationWindow = { applyOpensAt: '2020-01-01T00:00:00Z', applyClosesAt: '2037-01-01T00:00:00Z' };
+  await renderEvents([{ ...TEST_EVENT, applicationsEnabled: true, ...applicationWindow }]);
+
+  expect(await screen.findAllByText('Applications open')).toHaveLength(2);
+});
+
+test('lists a finished event under "Past events"', async () => {
+  await renderEvents([{ ...TEST_EVENT, status: 'finished' }]);
+
+  expect(await screen.findByText('Past events')).toBeVisible();
+  expect(screen.queryByText('Coming up')).toBeNull();
+});
+
+test('"Try again" loads the events after a failure', async () => {
+  const routes = {};
+  await renderApp({ routes });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  routes['GET /events'] = createEventsResponse([TEST_EVENT]);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Coming up')).toBeVisible();
+});
