@@ -1,7 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import { DataError } from '../dataError';
-import { createEntryTable, createPlacementLookup, createRow, readRow } from './entryTable';
+import { createEntryTable, createRow, readRow, replaceRows } from './entryTable';
 import { createLayout, serializeHalls } from './layout';
+import { createPlacementLookup } from './placement';
 
 /**
  * The part of a catalog that is held in memory. Products stay in SQLite.
@@ -28,14 +29,6 @@ function createResponseRows(response, getPlacement) {
   });
 }
 
-function listRowsExcept(entryTable, excludedIds) {
-  const rows = [];
-  entryTable.columns.participationId.forEach((participationId, rowIndex) => {
-    if (!excludedIds.has(participationId)) rows.push(readRow(entryTable, rowIndex));
-  });
-  return rows;
-}
-
 function hasRow(entryTable, row) {
   const rowIndex = entryTable.columns.participationId.indexOf(row.participationId);
   return rowIndex !== -1 && isDeepEqual(readRow(entryTable, rowIndex), row);
@@ -59,18 +52,20 @@ export function createCatalogContent(response) {
   };
 }
 
-function updateEntryTable(entryTable, delta, layoutSpaces) {
-  const getPlacement = createPlacementLookup(layoutSpaces);
-  const changedRows = createResponseRows(delta, getPlacement);
-  const changesOnlyProducts =
-    !delta.spaces &&
-    delta.removedParticipationIds.length === 0 &&
-    changedRows.every((row) => hasRow(entryTable, row));
-  if (changesOnlyProducts) return entryTable;
+function applyNewLayout(entryTable, layout) {
+  const rows = entryTable.columns.spaceIds.map((spaceIds, rowIndex) => ({
+    ...readRow(entryTable, rowIndex),
+    ...layout.getPlacement(spaceIds),
+  }));
+  return createEntryTable(rows);
+}
 
-  const otherRows = listRowsExcept(entryTable, new Set(listChangedParticipationIds(delta)));
-  if (delta.spaces) otherRows.forEach((row) => Object.assign(row, getPlacement(row.spaceIds)));
-  return createEntryTable(otherRows.concat(changedRows));
+function applyChangedRows(entryTable, delta, layout) {
+  const changedRows = createResponseRows(delta, layout.getPlacement);
+  const changesOnlyProducts =
+    delta.removedParticipationIds.length === 0 && changedRows.every((row) => hasRow(entryTable, row));
+  if (changesOnlyProducts) return entryTable;
+  return replaceRows(entryTable, new Set(listChangedParticipationIds(delta)), changedRows);
 }
 
 /**
@@ -82,7 +77,8 @@ function updateEntryTable(entryTable, delta, layoutSpaces) {
  */
 export function applyCatalogDelta(content, delta) {
   const layout = delta.spaces ? createResponseLayout(delta) : content.layout;
-  const entryTable = updateEntryTable(content.entryTable, delta, delta.spaces ?? layout.listSpaces());
+  const placedTable = delta.spaces ? applyNewLayout(content.entryTable, layout) : content.entryTable;
+  const entryTable = applyChangedRows(placedTable, delta, layout);
   const isSameEvent = isDeepEqual({ ...content.event, catalogVersion: delta.catalogVersion }, delta.event);
   if (isSameEvent && entryTable === content.entryTable) return content;
   return { event: delta.event, entryTable, layout };

@@ -1,7 +1,5 @@
-import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-import { createKeyIndex, getRowKeys, joinKeys } from '../search/keyIndex';
+import { createKeyIndex, getRowKeys, joinKeys, listRowKeys } from '../search/keyIndex';
 import { normalizeSearchText } from '../search/normalize';
-import { createSpaceKeys } from '../search/spaceSearch';
 
 /**
  * One row per participation, in space order. It is stored as columns, so opening a catalog parses a few
@@ -30,31 +28,6 @@ const COLUMN_NAMES = [
 ];
 
 /**
- * Returns a function from space IDs to the fields of a row that depend on the layout.
- * @param {import('@meguri/common/schema').Space[]} layoutSpaces Every space of the event, in space order.
- */
-export function createPlacementLookup(layoutSpaces) {
-  const spaceOrdersById = new Map();
-  layoutSpaces.forEach((space, spaceOrder) => spaceOrdersById.set(space.id, spaceOrder));
-
-  return function getPlacement(spaceIds) {
-    const spaceOrders = spaceIds
-      .map((spaceId) => spaceOrdersById.get(spaceId))
-      .filter((spaceOrder) => spaceOrder !== undefined)
-      .sort((first, second) => first - second);
-    const spaces = spaceOrders.map((spaceOrder) => layoutSpaces[spaceOrder]);
-    return {
-      hall: spaces[0]?.hall ?? null,
-      block: spaces[0]?.block ?? null,
-      spaceIds: spaces.map((space) => space.id),
-      shortSpaceCode: spaces.length > 0 ? formatShortSpaceCode(spaces) : null,
-      spaceOrder: spaceOrders[0] ?? layoutSpaces.length,
-      spaceKeys: createSpaceKeys(spaces),
-    };
-  };
-}
-
-/**
  * @param {import('@meguri/common/schema').CatalogParticipation} participation
  * @param {import('@meguri/common/schema').CatalogCircle} circle
  */
@@ -75,23 +48,44 @@ export function createRow(participation, circle, placement) {
   };
 }
 
-function compareRows(first, second) {
-  return (
-    first.spaceOrder - second.spaceOrder ||
-    first.day - second.day ||
-    first.participationId - second.participationId
-  );
+function createColumns(getColumn) {
+  return Object.fromEntries(COLUMN_NAMES.map((columnName) => [columnName, getColumn(columnName)]));
+}
+
+/**
+ * Returns a copy of `entryTable` without the participations `removedIds` and with `newRows`. It works column by
+ * column, so a small delta creates no object for an unchanged row.
+ * @param {EntryTable} entryTable
+ * @param {Set<number>} removedIds
+ * @returns {EntryTable}
+ */
+export function replaceRows(entryTable, removedIds, newRows) {
+  const appendNewValues = (values, fieldName) => values.concat(newRows.map((row) => row[fieldName]));
+  const columns = createColumns((columnName) => appendNewValues(entryTable.columns[columnName], columnName));
+
+  const { participationId, spaceOrder, day } = columns;
+  const firstNewIndex = entryTable.columns.participationId.length;
+  const rowIndexes = Array.from(participationId.keys())
+    .filter((index) => index >= firstNewIndex || !removedIds.has(participationId[index]))
+    .sort(
+      (first, second) =>
+        spaceOrder[first] - spaceOrder[second] ||
+        day[first] - day[second] ||
+        participationId[first] - participationId[second],
+    );
+  const selectRows = (values) => rowIndexes.map((index) => values[index]);
+
+  return {
+    columns: createColumns((columnName) => selectRows(columns[columnName])),
+    nameKeys: createKeyIndex(selectRows(appendNewValues(listRowKeys(entryTable.nameKeys), 'nameKeys'))),
+    spaceKeys: createKeyIndex(selectRows(appendNewValues(listRowKeys(entryTable.spaceKeys), 'spaceKeys'))),
+  };
 }
 
 /** @returns {EntryTable} */
-export function createEntryTable(unsortedRows) {
-  const rows = [...unsortedRows].sort(compareRows);
-  const getColumn = (columnName) => rows.map((row) => row[columnName]);
-  return {
-    columns: Object.fromEntries(COLUMN_NAMES.map((columnName) => [columnName, getColumn(columnName)])),
-    nameKeys: createKeyIndex(getColumn('nameKeys')),
-    spaceKeys: createKeyIndex(getColumn('spaceKeys')),
-  };
+export function createEntryTable(rows) {
+  const emptyTable = { columns: createColumns(() => []), nameKeys: createKeyIndex([]), spaceKeys: createKeyIndex([]) };
+  return replaceRows(emptyTable, new Set(), rows);
 }
 
 /** Returns the column values of one row, without its search keys. */

@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { createPlacementLookup } from './placement';
 
 /**
  * @typedef {import('@meguri/common/schema').Space} Space
@@ -35,6 +36,7 @@ export function createLayout(serializedHalls) {
   const halls = serializedHalls.map(({ hall }) => hall);
   const parsedHalls = new Map();
   const dayLayouts = new Map();
+  let placementLookup;
 
   function parseHall(hall) {
     if (!parsedHalls.has(hall)) {
@@ -60,5 +62,10 @@ export function createLayout(serializedHalls) {
     return halls.flatMap((hall) => parseHall(hall).spaces);
   }
 
-  return { halls, serializedHalls, getHallLayout, listSpaces };
+  function getPlacement(spaceIds) {
+    placementLookup ??= createPlacementLookup(listSpaces());
+    return placementLookup(spaceIds);
+  }
+
+  return { halls, serializedHalls, getHallLayout, listSpaces, getPlacement };
 }

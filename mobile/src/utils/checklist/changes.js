@@ -87,8 +87,8 @@ export function planItemAddition(
   { participationId, productId, title, priceYen, quantity = 1 },
 ) {
   validateItem({ title, priceYen, quantity });
-  const itemCount = Object.values(records.items).filter((item) => !item.deleted).length;
-  if (itemCount >= MAX_ITEMS_PER_EVENT) {
+  // Deleted items count, as on the server, because their rows remain.
+  if (Object.keys(records.items).length >= MAX_ITEMS_PER_EVENT) {
     throw new DataError('item_limit_reached', { values: { limit: MAX_ITEMS_PER_EVENT } });
   }
 

@@ -30,6 +30,10 @@ export function getRowKeys({ text, offsets }, rowIndex) {
   return text.slice(offsets[rowIndex], offsets[rowIndex + 1]);
 }
 
+export function listRowKeys({ text, offsets }) {
+  return offsets.slice(1).map((rowEnd, rowIndex) => text.slice(offsets[rowIndex], rowEnd));
+}
+
 /**
  * Returns the ascending indexes of the rows that contain `query`, grouped by each row's best match.
  * @param {KeyIndex} keyIndex
