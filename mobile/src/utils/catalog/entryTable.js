@@ -84,7 +84,11 @@ export function replaceRows(entryTable, removedIds, newRows) {
 
 /** @returns {EntryTable} */
 export function createEntryTable(rows) {
-  const emptyTable = { columns: createColumns(() => []), nameKeys: createKeyIndex([]), spaceKeys: createKeyIndex([]) };
+  const emptyTable = {
+    columns: createColumns(() => []),
+    nameKeys: createKeyIndex([]),
+    spaceKeys: createKeyIndex([]),
+  };
   return replaceRows(emptyTable, new Set(), rows);
 }
 
