@@ -8,6 +8,8 @@ use clap::{ArgGroup, Args, Parser, value_parser};
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::social::OidcConfig;
+
 #[derive(Args, Clone)]
 pub struct DatabaseConfig {
     /// PostgreSQL connection URL.
@@ -56,6 +58,9 @@ pub struct Config {
     /// Address at which users reach the operator.
     #[arg(long, env)]
     pub contact_email: String,
+
+    #[command(flatten)]
+    pub oidc: OidcConfig,
 
     /// Directory of the built back office, served under /console.
     #[arg(long, env)]

@@ -11,6 +11,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::language::{Language, LocalizedText};
+use crate::rate_limits::describe_retry_delay;
 use crate::tables::{RowError, RowErrors};
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -109,12 +110,10 @@ impl ApiError {
                 "Please sign in to continue.",
                 "続けるにはログインしてください。",
             ),
-            Self::RateLimited { .. } => (
-                StatusCode::TOO_MANY_REQUESTS,
-                "rate_limited",
-                "Too many attempts. Please wait a while and try again.",
-                "操作の回数が多すぎます。しばらく待ってからもう一度お試しください。",
-            ),
+            Self::RateLimited { retry_after } => {
+                let text = describe_retry_delay(*retry_after);
+                return Self::refused(StatusCode::TOO_MANY_REQUESTS, "rate_limited", text).to_details();
+            }
             Self::Unavailable => (
                 StatusCode::SERVICE_UNAVAILABLE,
                 "unavailable",

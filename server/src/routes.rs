@@ -22,17 +22,25 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(crate::applications::configure_routes);
     config.configure(crate::artworks::configure_routes);
     config.configure(crate::auth::configure_routes);
+    config.configure(crate::blocks::configure_routes);
     config.configure(crate::catalog::configure_routes);
     config.configure(crate::checks::configure_routes);
     config.configure(crate::circle_lists::configure_routes);
     config.configure(crate::circles::configure_routes);
+    config.configure(crate::data_export::configure_routes);
+    config.configure(crate::deletion::configure_routes);
     config.configure(crate::events::configure_routes);
     config.configure(crate::health::configure_routes);
     config.configure(crate::layouts::configure_routes);
     config.configure(crate::media::configure_routes);
+    config.configure(crate::messages::configure_routes);
     config.configure(crate::organizers::configure_routes);
     config.configure(crate::participations::configure_routes);
+    config.configure(crate::passwords::configure_routes);
     config.configure(crate::products::configure_routes);
+    config.configure(crate::reports::configure_routes);
+    config.configure(crate::service_info::configure_routes);
+    config.configure(crate::social::configure_routes);
     config.configure(crate::users::configure_routes);
 }
 

@@ -96,6 +96,17 @@ diesel::table! {
 }
 
 diesel::table! {
+    deletion_requests (id) {
+        id -> Int4,
+        user_id -> Nullable<Uuid>,
+        status -> Text,
+        requested_at -> Timestamptz,
+        completed_at -> Nullable<Timestamptz>,
+        completed_by -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
     event_organizers (event_id, user_id) {
         event_id -> Int4,
         user_id -> Uuid,
@@ -159,6 +170,19 @@ diesel::table! {
 }
 
 diesel::table! {
+    messages (id) {
+        id -> Int4,
+        circle_id -> Int4,
+        author_user_id -> Uuid,
+        body -> Text,
+        created_at -> Timestamptz,
+        is_read -> Bool,
+        reply_body -> Nullable<Text>,
+        replied_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     outgoing_mails (id) {
         id -> Int4,
         user_id -> Uuid,
@@ -186,6 +210,22 @@ diesel::table! {
 }
 
 diesel::table! {
+    password_reset_attempts (email_digest) {
+        email_digest -> Text,
+        attempt_count -> Int4,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    password_reset_codes (user_id) {
+        user_id -> Uuid,
+        code_digest -> Text,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     placements (space_id, day) {
         space_id -> Int4,
         day -> Int4,
@@ -204,6 +244,24 @@ diesel::table! {
         adult -> Bool,
         sold_out -> Bool,
         sort_order -> Int4,
+    }
+}
+
+diesel::table! {
+    reports (id) {
+        id -> Int4,
+        reporter_user_id -> Nullable<Uuid>,
+        target_type -> Text,
+        target_id -> Int4,
+        circle_id -> Int4,
+        author_user_id -> Nullable<Uuid>,
+        content -> Nullable<Jsonb>,
+        reason -> Text,
+        details -> Text,
+        status -> Text,
+        created_at -> Timestamptz,
+        resolved_at -> Nullable<Timestamptz>,
+        resolved_by -> Nullable<Uuid>,
     }
 }
 
@@ -234,6 +292,37 @@ diesel::table! {
         status_updated_at -> Nullable<Timestamptz>,
         deleted -> Bool,
         deleted_updated_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    social_authorizations (state_digest) {
+        state_digest -> Text,
+        provider_id -> Text,
+        nonce -> Text,
+        pkce_verifier -> Text,
+        app_redirect_uri -> Text,
+        app_code_challenge -> Text,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    social_identities (issuer, subject) {
+        issuer -> Text,
+        subject -> Text,
+        user_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    social_sign_in_codes (code_digest) {
+        code_digest -> Text,
+        app_code_challenge -> Text,
+        issuer -> Text,
+        subject -> Text,
+        email -> Nullable<Text>,
+        expires_at -> Timestamptz,
     }
 }
 
@@ -287,20 +376,25 @@ diesel::joinable!(event_organizers -> users (user_id));
 diesel::joinable!(events -> media (banner_url));
 diesel::joinable!(landmarks -> events (event_id));
 diesel::joinable!(media -> users (owner_user_id));
+diesel::joinable!(messages -> circles (circle_id));
+diesel::joinable!(messages -> users (author_user_id));
 diesel::joinable!(outgoing_mails -> users (user_id));
 diesel::joinable!(participations -> applications (application_id));
 diesel::joinable!(participations -> circles (circle_id));
 diesel::joinable!(participations -> events (event_id));
 diesel::joinable!(participations -> media (cut_url));
+diesel::joinable!(password_reset_codes -> users (user_id));
 diesel::joinable!(placements -> participations (participation_id));
 diesel::joinable!(placements -> spaces (space_id));
 diesel::joinable!(products -> artworks (artwork_id));
 diesel::joinable!(products -> media (image_url));
 diesel::joinable!(products -> participations (participation_id));
+diesel::joinable!(reports -> circles (circle_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(shopping_items -> events (event_id));
 diesel::joinable!(shopping_items -> participations (participation_id));
 diesel::joinable!(shopping_items -> users (user_id));
+diesel::joinable!(social_identities -> users (user_id));
 diesel::joinable!(spaces -> events (event_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
@@ -310,16 +404,24 @@ diesel::allow_tables_to_appear_in_same_query!(
     blocks,
     checks,
     circles,
+    deletion_requests,
     event_organizers,
     events,
     landmarks,
     media,
+    messages,
     outgoing_mails,
     participations,
+    password_reset_attempts,
+    password_reset_codes,
     placements,
     products,
+    reports,
     sessions,
     shopping_items,
+    social_authorizations,
+    social_identities,
+    social_sign_in_codes,
     spaces,
     users,
 );

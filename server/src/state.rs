@@ -9,6 +9,8 @@ use crate::database::Database;
 use crate::events::CircleCounts;
 use crate::mail::Mailer;
 use crate::media::ImageProcessor;
+use crate::rate_limits::RateLimiter;
+use crate::social::OidcClient;
 
 pub struct AppState {
     pub config: Config,
@@ -16,6 +18,7 @@ pub struct AppState {
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
     pub mailer: Mailer,
+    pub rate_limiter: RateLimiter,
 }
 
 /// Every `web::Data` that a handler can extract. A module with shared state of its own adds a field.
@@ -25,15 +28,18 @@ pub struct AppData {
     pub circle_counts: Data<CircleCounts>,
     pub state: Data<AppState>,
     pub image_processor: Data<ImageProcessor>,
+    pub oidc_client: Data<OidcClient>,
 }
 
 impl AppData {
     pub fn new(config: Config) -> anyhow::Result<Self> {
+        let oidc_client = Data::new(OidcClient::new(&config)?);
         let state = Data::new(AppState {
             database: Database::new(&config.database),
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
             mailer: Mailer::new(&config)?,
+            rate_limiter: RateLimiter::default(),
             config,
         });
         Ok(Self {
@@ -41,6 +47,7 @@ impl AppData {
             circle_counts: Data::default(),
             state,
             image_processor: Data::default(),
+            oidc_client,
         })
     }
 
@@ -49,5 +56,6 @@ impl AppData {
         config.app_data(self.circle_counts.clone());
         config.app_data(self.state.clone());
         config.app_data(self.image_processor.clone());
+        config.app_data(self.oidc_client.clone());
     }
 }

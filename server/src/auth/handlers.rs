@@ -7,8 +7,9 @@ use super::sessions::{self, Session};
 use super::{CurrentUser, errors};
 use crate::error::ApiResult;
 use crate::language::Language;
+use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
-use crate::users::{self, NewUser};
+use crate::users::{self, NewUser, UserRow};
 use crate::validation::{ValidJson, deserialize_trimmed};
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -34,13 +35,17 @@ pub struct LoginRequest {
 }
 
 /// Create an account and sign in to it.
+///
+/// Refusal: 409 `email_taken`.
 #[utoipa::path(tag = "auth", request_body = SignUpRequest, responses((status = CREATED, body = Session)))]
 #[post("/auth/signup")]
 pub async fn sign_up(
     state: web::Data<AppState>,
+    address: ClientAddress,
     language: Language,
     body: ValidJson<SignUpRequest>,
 ) -> ApiResult<HttpResponse> {
+    state.rate_limiter.check_limit(&RateLimit::Authentication(address)).await?;
     let request = body.into_inner();
     let new_user = NewUser {
         email: Some(request.email),
@@ -61,25 +66,50 @@ pub async fn sign_up(
 }
 
 /// Sign in with an email address and a password.
+///
+/// Refusals: 422 `invalid_credentials`; 429 after 10 failures for one account from one IP address.
 #[utoipa::path(tag = "auth", request_body = LoginRequest, responses((status = OK, body = Session)))]
 #[post("/auth/login")]
 pub async fn log_in(
     state: web::Data<AppState>,
+    address: ClientAddress,
     body: ValidJson<LoginRequest>,
 ) -> ApiResult<web::Json<Session>> {
-    let LoginRequest { email, password } = body.into_inner();
-    let user =
-        state.database.read(move |connection| users::queries::find_user_by_email(connection, &email)).await?;
-    let password_hash = user.as_ref().and_then(|user| user.password_hash.clone());
-    let is_password_correct = state.password_hasher.verify_password(password, password_hash).await?;
-    let user = user.filter(|_| is_password_correct).ok_or_else(errors::invalid_credentials)?;
+    state.rate_limiter.check_limit(&RateLimit::Authentication(address)).await?;
+    let user = verify_credentials(&state, address, body.into_inner()).await?;
 
     let token_keys = state.token_keys.clone();
     let session = state
         .database
-        .write(move |connection| sessions::create_session(connection, &token_keys, user))
+        .write(move |connection| {
+            // A reset during the verification revoked every session; this one must not outlive it.
+            if users::queries::lock_user(connection, user.id)?.password_hash != user.password_hash {
+                return Err(errors::invalid_credentials());
+            }
+            sessions::create_session(connection, &token_keys, user)
+        })
         .await?;
     Ok(web::Json(session))
+}
+
+async fn verify_credentials(
+    state: &AppState,
+    address: ClientAddress,
+    request: LoginRequest,
+) -> ApiResult<UserRow> {
+    let email = request.email.clone();
+    let user =
+        state.database.read(move |connection| users::queries::find_user_by_email(connection, &email)).await?;
+    // The stored address is the key, so that every spelling that finds the account shares its quota.
+    let stored_email = user.as_ref().and_then(|user| user.email.as_ref());
+    let limit = RateLimit::SignIn { email: stored_email.unwrap_or(&request.email).to_lowercase(), address };
+    state.rate_limiter.check_limit(&limit).await?;
+
+    let password_hash = user.as_ref().and_then(|user| user.password_hash.clone());
+    let is_password_correct = state.password_hasher.verify_password(request.password, password_hash).await?;
+    let user = user.filter(|_| is_password_correct).ok_or_else(errors::invalid_credentials)?;
+    state.rate_limiter.reset_limit(&limit).await;
+    Ok(user)
 }
 
 /// Revoke the current session.

@@ -3,7 +3,8 @@
 mod errors;
 mod extractors;
 mod handlers;
-mod passwords;
+mod password_hasher;
+pub mod secrets;
 pub mod sessions;
 mod tokens;
 
@@ -11,7 +12,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::extractors::{Administrator, CurrentUser, Viewer, authenticate_token};
 pub use self::handlers::SignUpRequest;
-pub use self::passwords::PasswordHasher;
+pub use self::password_hasher::PasswordHasher;
 pub use self::tokens::TokenKeys;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -6,10 +6,11 @@ use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::TokenKeys;
+use super::{CurrentUser, TokenKeys};
 use crate::error::ApiResult;
-use crate::ids::SessionId;
+use crate::ids::{SessionId, UserId};
 use crate::schema::{sessions, users};
+use crate::state::AppState;
 use crate::users::{User, UserRow};
 
 const SESSION_LIFETIME: TimeDelta = TimeDelta::days(90);
@@ -47,5 +48,24 @@ pub fn find_session_user(connection: &mut PgConnection, session_id: SessionId) -
 
 pub fn delete_session(connection: &mut PgConnection, session_id: SessionId) -> ApiResult<()> {
     diesel::delete(sessions::table.find(session_id)).execute(connection)?;
+    Ok(())
+}
+
+pub fn delete_user_sessions(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
+    diesel::delete(sessions::table.filter(sessions::user_id.eq(user_id))).execute(connection)?;
+    Ok(())
+}
+
+pub fn delete_other_sessions(connection: &mut PgConnection, user: &CurrentUser) -> ApiResult<()> {
+    diesel::delete(sessions::table)
+        .filter(sessions::user_id.eq(user.id))
+        .filter(sessions::id.ne(user.session_id))
+        .execute(connection)?;
+    Ok(())
+}
+
+pub async fn delete_expired_sessions(state: &AppState) -> ApiResult<()> {
+    let expired_rows = sessions::table.filter(sessions::expires_at.le(now));
+    state.database.write(move |connection| Ok(diesel::delete(expired_rows).execute(connection)?)).await?;
     Ok(())
 }

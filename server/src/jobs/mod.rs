@@ -10,6 +10,7 @@ use serde::{Deserialize, Serialize};
 pub use self::periodic::run_periodic_tasks;
 pub use self::queue::{create_queue_schema, delete_finished_jobs, enqueue, enqueue_all};
 pub use self::worker::JobWorker;
+use crate::deletion::{self, DeletionRequestId};
 use crate::error::ApiResult;
 use crate::mail::{self, MailId};
 use crate::state::AppState;
@@ -21,11 +22,13 @@ use crate::state::AppState;
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     SendMail { mail_id: MailId },
+    EraseAccount { request_id: DeletionRequestId },
 }
 
 async fn run_job(job: Job, state: Data<AppState>) -> ApiResult<()> {
     let result = match job {
         Job::SendMail { mail_id } => mail::deliver_mail(&state, mail_id).await,
+        Job::EraseAccount { request_id } => deletion::erase_account(&state, request_id).await,
     };
     result.inspect_err(|error| tracing::warn!("job {job:?} failed: {error:#}"))
 }

@@ -13,6 +13,9 @@ const INTERVAL: Duration = Duration::from_secs(10 * 60);
 /// Runs every task at startup and then after each `INTERVAL`. Never returns.
 pub async fn run_periodic_tasks(state: Data<AppState>) {
     loop {
+        run_task("delete_expired_resets", crate::passwords::delete_expired_resets(&state)).await;
+        run_task("delete_expired_sessions", crate::auth::sessions::delete_expired_sessions(&state)).await;
+        run_task("delete_expired_sign_ins", crate::social::delete_expired_sign_ins(&state)).await;
         run_task("delete_finished_jobs", super::delete_finished_jobs(&state)).await;
         run_task("delete_undelivered_mails", crate::mail::delete_undelivered_mails(&state)).await;
         run_task("delete_unused_media", crate::media::delete_unused_media(&state)).await;

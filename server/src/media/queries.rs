@@ -15,7 +15,7 @@ use crate::schema::media;
 const DELETE_UNREFERENCED_MEDIA: &str = "
     DELETE FROM media WHERE url IN (
         SELECT url FROM media
-        WHERE created_at < $1
+        WHERE (created_at < $1 OR owner_user_id IS NULL)
             AND NOT EXISTS (SELECT FROM applications WHERE cut_url = media.url)
             AND NOT EXISTS (SELECT FROM artwork_images WHERE url = media.url)
             AND NOT EXISTS (SELECT FROM artworks WHERE video_url = media.url)
@@ -97,7 +97,7 @@ pub fn require_valid_cut(
     Ok(())
 }
 
-/// Deletes up to `limit` rows that were created before `cutoff` and that nothing refers to. Returns their URLs.
+/// Deletes up to `limit` unreferenced rows that predate `cutoff` or whose owner was erased. Returns their URLs.
 pub fn delete_unreferenced_media(
     connection: &mut PgConnection,
     cutoff: DateTime<Utc>,

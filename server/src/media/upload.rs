@@ -18,6 +18,7 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{self, require_organizer};
 use crate::ids::EventId;
+use crate::rate_limits::check_upload_limit;
 use crate::state::AppState;
 
 /// An upper bound of the boundaries and part headers that `Content-Length` counts besides the file.
@@ -63,6 +64,7 @@ pub async fn upload_media(
     content_length: Option<web::Header<ContentLength>>,
     multipart: Multipart,
 ) -> ApiResult<HttpResponse> {
+    check_upload_limit(&state, &user).await?;
     let user_id = user.id;
     let rules = find_upload_rules(&state, user, &query).await?;
     if let Some(web::Header(ContentLength(body_length))) = content_length {

@@ -11,3 +11,13 @@ pub fn email_taken() -> ApiError {
     )
     .with_field("email")
 }
+
+pub fn deletion_pending() -> ApiError {
+    ApiError::forbidden(
+        "deletion_pending",
+        LocalizedText::new(
+            "You can't do this after requesting data deletion.",
+            "データ削除をリクエスト済みのため、この操作はできません。",
+        ),
+    )
+}

@@ -1,8 +1,11 @@
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
-use serde::Serialize;
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
+use validator::Validate;
 
+use super::errors;
+use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::language::Language;
 use crate::schema::users;
@@ -27,6 +30,13 @@ impl UserRow {
     pub fn get_mail_address(&self) -> Option<&str> {
         self.email.as_deref().or(self.provider_email.as_deref())
     }
+
+    pub fn require_no_deletion_request(&self) -> ApiResult<()> {
+        if self.deletion_requested_at.is_some() {
+            return Err(errors::deletion_pending());
+        }
+        Ok(())
+    }
 }
 
 #[derive(Insertable)]
@@ -37,6 +47,26 @@ pub struct NewUser {
     pub display_name: String,
     pub language: Language,
     pub is_administrator: bool,
+}
+
+/// An omitted field keeps its value.
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UserChanges {
+    #[serde(default, deserialize_with = "deserialize_display_name")]
+    #[validate(length(min = 1, max = 40))]
+    pub display_name: Option<String>,
+    /// True confirms that the user is 18 or older and wants to see adult content. False withdraws that.
+    pub adult_confirmed: Option<bool>,
+    /// The language of mail to this user.
+    pub language: Option<Language>,
+}
+
+/// Trims an optional display name, so that `length(min = 1)` refuses a blank one.
+pub fn deserialize_display_name<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<String>, D::Error> {
+    Ok(Option::<String>::deserialize(deserializer)?.map(|name| name.trim().to_owned()))
 }
 
 /// An account, as its owner sees it.

@@ -1,0 +1,1 @@
+DROP TABLE password_reset_attempts, password_reset_codes;

@@ -1,0 +1,1 @@
+DROP TABLE social_sign_in_codes, social_authorizations, social_identities;

@@ -1,0 +1,107 @@
+use chrono::{DateTime, Utc};
+use diesel::dsl::now;
+use diesel::prelude::*;
+
+use super::errors;
+use super::model::{Message, MessageId, MessageRow};
+use crate::error::{ApiError, ApiResult};
+use crate::ids::{CircleId, UserId};
+use crate::live::{self, LiveUpdate};
+use crate::schema::{circles, messages, users};
+
+pub fn find_message(connection: &mut PgConnection, message_id: MessageId) -> ApiResult<MessageRow> {
+    Ok(messages::table.find(message_id).select(MessageRow::as_select()).first(connection)?)
+}
+
+/// A message to another user's circle is `NotFound`.
+pub(super) fn require_representative(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    message_id: MessageId,
+) -> ApiResult<()> {
+    let circle_id = find_message(connection, message_id)?.circle_id;
+    if find_representative_id(connection, circle_id)? != Some(user_id) {
+        return Err(ApiError::NotFound);
+    }
+    Ok(())
+}
+
+pub(super) fn insert_message(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+    author_user_id: UserId,
+    body: &str,
+) -> ApiResult<Message> {
+    let row = diesel::insert_into(messages::table)
+        .values((
+            messages::circle_id.eq(circle_id),
+            messages::author_user_id.eq(author_user_id),
+            messages::body.eq(body),
+        ))
+        .returning(MessageRow::as_returning())
+        .get_result(connection)?;
+    notify_participants(connection, &row)?;
+    attach_author_name(connection, row)
+}
+
+pub(super) fn insert_reply(
+    connection: &mut PgConnection,
+    message_id: MessageId,
+    body: &str,
+) -> ApiResult<Message> {
+    let row = diesel::update(messages::table.find(message_id))
+        .filter(messages::reply_body.is_null())
+        .set((messages::reply_body.eq(body), messages::replied_at.eq(now), messages::is_read.eq(true)))
+        .returning(MessageRow::as_returning())
+        .get_result(connection)
+        .optional()?
+        .ok_or_else(errors::already_replied)?;
+    notify_participants(connection, &row)?;
+    attach_author_name(connection, row)
+}
+
+pub fn delete_message(connection: &mut PgConnection, message_id: MessageId) -> ApiResult<()> {
+    let row = diesel::delete(messages::table.find(message_id))
+        .returning(MessageRow::as_returning())
+        .get_result(connection)?;
+    notify_participants(connection, &row)
+}
+
+pub fn delete_reply(connection: &mut PgConnection, message_id: MessageId) -> ApiResult<()> {
+    let row = diesel::update(messages::table.find(message_id))
+        .set((messages::reply_body.eq(None::<String>), messages::replied_at.eq(None::<DateTime<Utc>>)))
+        .returning(MessageRow::as_returning())
+        .get_result(connection)?;
+    notify_participants(connection, &row)
+}
+
+/// Marks the messages up to `last_message_id` as read. Returns the number of changed rows.
+pub(super) fn mark_read(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+    last_message_id: MessageId,
+) -> ApiResult<usize> {
+    Ok(diesel::update(messages::table)
+        .filter(messages::circle_id.eq(circle_id))
+        .filter(messages::id.le(last_message_id))
+        .filter(messages::is_read.eq(false))
+        .set(messages::is_read.eq(true))
+        .execute(connection)?)
+}
+
+fn find_representative_id(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<Option<UserId>> {
+    Ok(circles::table.find(circle_id).select(circles::owner_user_id).first(connection)?)
+}
+
+fn attach_author_name(connection: &mut PgConnection, row: MessageRow) -> ApiResult<Message> {
+    let author_name: String =
+        users::table.find(row.author_user_id).select(users::display_name).first(connection)?;
+    Ok(Message::new(row, author_name))
+}
+
+fn notify_participants(connection: &mut PgConnection, message: &MessageRow) -> ApiResult<()> {
+    if let Some(user_id) = find_representative_id(connection, message.circle_id)? {
+        live::notify(connection, &LiveUpdate::Messages { user_id })?;
+    }
+    live::notify(connection, &LiveUpdate::Messages { user_id: message.author_user_id })
+}

@@ -1,0 +1,109 @@
+//! Request quotas. Each server process counts separately, in memory.
+
+mod client_address;
+
+use std::num::NonZeroU32;
+use std::sync::Arc;
+use std::time::Duration;
+
+use governor::clock::Clock;
+use governor::{DefaultDirectRateLimiter, Quota};
+use moka::future::Cache;
+use moka::policy::EvictionPolicy;
+
+pub use self::client_address::ClientAddress;
+use crate::error::{ApiError, ApiResult};
+use crate::ids::UserId;
+use crate::language::LocalizedText;
+use crate::state::AppState;
+use crate::users::{self, UserRow};
+
+const MAX_TRACKED_KEYS: u64 = 200_000;
+/// Every quota refills completely within this time, so a limiter that was idle for it can be dropped.
+const QUOTA_PERIOD: Duration = Duration::from_secs(60 * 60);
+
+/// An action, and the key under which it is counted.
+#[derive(Clone, PartialEq, Eq, Hash)]
+pub enum RateLimit {
+    /// Every request to sign up, sign in or reset a password. Attendees in a hall share an address.
+    Authentication(ClientAddress),
+    /// Counted per pair, so that a client at another address cannot lock the account's owner out.
+    SignIn {
+        email: String,
+        address: ClientAddress,
+    },
+    ResetMail {
+        email: String,
+    },
+    PasswordChange(UserId),
+    Message(UserId),
+    Report(UserId),
+    Export(UserId),
+    Upload(UserId),
+    /// Fits the cuts of the largest events, about 35,000.
+    OrganizerUpload(UserId),
+}
+
+impl RateLimit {
+    /// The hourly count is available at once and refills evenly.
+    fn get_quota(&self) -> Quota {
+        let count_per_hour = match self {
+            Self::Authentication(_) => 5000,
+            Self::SignIn { .. } | Self::PasswordChange(_) | Self::Export(_) => 10,
+            Self::ResetMail { .. } => 5,
+            Self::Message(_) | Self::Report(_) => 30,
+            Self::Upload(_) => 300,
+            Self::OrganizerUpload(_) => 50_000,
+        };
+        Quota::per_hour(NonZeroU32::new(count_per_hour).expect("count_per_hour is positive"))
+    }
+}
+
+pub struct RateLimiter {
+    limiters: Cache<RateLimit, Arc<DefaultDirectRateLimiter>>,
+}
+
+impl Default for RateLimiter {
+    fn default() -> Self {
+        // A full cache with moka's default policy rejects new keys, which would leave them unlimited.
+        let limiters = Cache::builder()
+            .max_capacity(MAX_TRACKED_KEYS)
+            .eviction_policy(EvictionPolicy::lru())
+            .time_to_idle(QUOTA_PERIOD)
+            .build();
+        Self { limiters }
+    }
+}
+
+impl RateLimiter {
+    /// Counts one action, or returns `RateLimited` if the quota is used up.
+    pub async fn check_limit(&self, limit: &RateLimit) -> ApiResult<()> {
+        let create_limiter = async { Arc::new(DefaultDirectRateLimiter::direct(limit.get_quota())) };
+        let limiter = self.limiters.get_with_by_ref(limit, create_limiter).await;
+        limiter.check().map_err(|refusal| ApiError::RateLimited {
+            retry_after: refusal.wait_time_from(limiter.clock().now()),
+        })
+    }
+
+    pub async fn reset_limit(&self, limit: &RateLimit) {
+        self.limiters.invalidate(limit).await;
+    }
+}
+
+pub async fn check_upload_limit(state: &AppState, user: &UserRow) -> ApiResult<()> {
+    let user_id = user.id;
+    let is_organizer = user.is_administrator
+        || state.database.read(move |connection| users::queries::is_organizer(connection, user_id)).await?;
+    let limit = if is_organizer { RateLimit::OrganizerUpload(user_id) } else { RateLimit::Upload(user_id) };
+    state.rate_limiter.check_limit(&limit).await
+}
+
+/// The user text of a 429 response, with `retry_after` rounded up to minutes.
+pub fn describe_retry_delay(retry_after: Duration) -> LocalizedText {
+    let minutes = retry_after.as_millis().div_ceil(60_000).max(1);
+    let unit = if minutes == 1 { "minute" } else { "minutes" };
+    LocalizedText::new(
+        format!("Too many attempts. Please try again in {minutes} {unit}."),
+        format!("操作の回数が多すぎます。{minutes}分後にもう一度お試しください。"),
+    )
+}
