@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { EventIdContext } from '../context/EventIdContext';
 import CirclesScreen from '../screens/circles/CirclesScreen';
+import MapScreen from '../screens/map/MapScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -22,6 +23,7 @@ export default function EventTabs({ route }) {
           component={CirclesScreen}
           options={{ title: t('tabs.circles'), iconName: 'grid' }}
         />
+        <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map'), iconName: 'map' }} />
       </Tab.Navigator>
     </EventIdContext>
   );

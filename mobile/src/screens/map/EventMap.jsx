@@ -1,0 +1,79 @@
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import EmptyView from '../../components/EmptyView';
+import { useStyles } from '../../context/ThemeContext';
+import { useStoredSetting } from '../../hooks/useStoredSetting';
+import { findFirstStop } from '../../utils/map/openingLocation';
+import { listRouteStops } from '../../utils/routeStops';
+import MapCard from './cards/MapCard';
+import HallView from './HallView';
+import MapFilters from './MapFilters';
+import MapToolbar from './MapToolbar';
+import MapSearch from './search/MapSearch';
+import { useMapLayout } from './useMapLayout';
+import { useMapState } from './useMapState';
+
+const NO_STOPS = [];
+
+/** The map of an event that has a layout, with its floating controls. */
+export default function EventMap({ catalog, checks }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const mapRef = useRef(null);
+  const layout = useMapLayout();
+  const [state, actions] = useMapState(catalog, checks);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [routeSetting, setRouteSetting] = useStoredSetting(`mapRoute.${catalog.event.id}`, 'off');
+  const { day, hall } = state;
+  const isRouteOn = routeSetting === 'on';
+  const stops = useMemo(() => listRouteStops(checks, catalog, day), [checks, catalog, day]);
+  const routeStops = isRouteOn ? stops : NO_STOPS;
+  const hasSpaces = catalog.getHallLayout(hall, day).spaces.length > 0;
+  const mapProps = { catalog, checks, stops: routeStops, state, actions };
+
+  function toggleRoute() {
+    setRouteSetting(isRouteOn ? 'off' : 'on');
+    if (isRouteOn) return;
+    const nextEntry = (stops[0] ?? findFirstStop(checks, catalog))?.entry ?? state;
+    if (nextEntry.day === day && nextEntry.hall === hall) actions.setSelection(null, state.focus);
+    else actions.showHall(nextEntry.day, nextEntry.hall);
+  }
+
+  return (
+    <View testID="map-viewport" style={styles.screen} onLayout={layout.measureViewport}>
+      <MapSearch {...mapProps} isOpen={isListOpen} onOpenChange={setIsListOpen} />
+      <View aria-hidden={isListOpen} style={styles.body}>
+        {hasSpaces && layout.isMeasured && (
+          <HallView key={hall} ref={mapRef} {...mapProps} viewport={layout.viewport} insets={layout.insets} />
+        )}
+        <MapFilters
+          {...mapProps}
+          isRouteOn={isRouteOn}
+          onToggleRoute={toggleRoute}
+          onLayout={layout.measureTop}
+        />
+        {hasSpaces ? (
+          <MapToolbar
+            onZoom={(factor) => mapRef.current?.zoomBy(factor)}
+            onOpenList={() => setIsListOpen(true)}
+            onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
+          />
+        ) : (
+          <EmptyView
+            icon="map"
+            title={t('map.hallUnusedTitle', { day })}
+            message={t('map.hallUnusedMessage')}
+          />
+        )}
+        <MapCard {...mapProps} isRouteOn={isRouteOn} onLayout={layout.measureBottom} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.mapFloor },
+    body: { flex: 1 },
+  });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import CatalogStatusView from '../../components/CatalogStatusView';
+import EmptyView from '../../components/EmptyView';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useEventId } from '../../context/EventIdContext';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useChecks } from '../../hooks/useChecks';
+import EventMap from './EventMap';
+
+export default function MapScreen({ navigation }) {
+  const { t } = useTranslation();
+  const eventId = useEventId();
+  const { catalog, error, progress, refetch } = useCatalog(eventId);
+  const checks = useChecks(eventId);
+  const isLoaded = catalog && checks;
+
+  if (isLoaded && catalog.halls.length > 0) return <EventMap catalog={catalog} checks={checks} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.map')} subtitle={catalog?.event.name} />
+      {isLoaded ? (
+        <EmptyView
+          icon="map"
+          title={t('map.noLayoutTitle')}
+          message={t('map.noLayoutMessage')}
+          actionLabel={t('map.browseCircles')}
+          onAction={() => navigation.navigate('Circles')}
+        />
+      ) : (
+        <CatalogStatusView error={catalog ? null : error} progress={progress} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
+import { radii, shadows, spacing } from '../../constants/theme';
+import { useStyles } from '../../context/ThemeContext';
+
+const ZOOM_FACTOR = 2;
+
+/** The buttons within reach of a thumb, above the card. */
+export default function MapToolbar({ onZoom, onOpenList, onShowNextStop }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.toolbar}>
+      <IconButton
+        variant="floating"
+        icon="list"
+        label={t('map.openList')}
+        style={styles.list}
+        onPress={onOpenList}
+      />
+      {onShowNextStop && (
+        <IconButton
+          variant="floating"
+          icon="crosshair"
+          color="action"
+          label={t('map.showNextStop')}
+          onPress={onShowNextStop}
+        />
+      )}
+      <View style={styles.zoom}>
+        <IconButton
+          variant="plain"
+          icon="minus"
+          label={t('map.zoomOut')}
+          onPress={() => onZoom(1 / ZOOM_FACTOR)}
+        />
+        <View style={styles.divider} />
+        <IconButton variant="plain" icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    toolbar: {
+      marginTop: 'auto',
+      flexDirection: 'row',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      pointerEvents: 'box-none',
+    },
+    list: { marginRight: 'auto' },
+    zoom: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: radii.full,
+      backgroundColor: colors.surface,
+      ...shadows.control,
+    },
+    divider: { width: 1, height: 20, backgroundColor: colors.border },
+  });

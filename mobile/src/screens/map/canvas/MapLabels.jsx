@@ -1,0 +1,23 @@
+import { useTheme } from '../../../context/ThemeContext';
+import { ON_LABEL_COLOR } from './labelColors';
+import SvgLabel from './SvgLabel';
+
+/** Block labels and table numbers. Keyed by index, a redraw updates the elements instead of replacing them. */
+export default function MapLabels({ scene }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      {scene.blockLabels.map((label, index) => (
+        <SvgLabel key={index} label={label} variant="heading" fill={colors.textSecondary} />
+      ))}
+      {scene.tableNumbers.map((label, index) => (
+        <SvgLabel
+          key={index}
+          label={label}
+          variant="label"
+          fill={label.isOnFill ? ON_LABEL_COLOR : colors.text}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../../context/ThemeContext';
+import { CANVAS_MARGIN } from '../../../utils/map/camera';
+import FloorPlanLayer from './FloorPlanLayer';
+import MapBadge from './MapBadge';
+import MapLabels from './MapLabels';
+import RouteLegs from './RouteLegs';
+import SpaceTile from './SpaceTile';
+import StopMarkers from './StopMarkers';
+
+/** Enough for the viewport of a large phone. The tiles beyond, in the canvas margin, are only outlined. */
+const MAX_TILE_COUNT = 130;
+
+/** Draws the result of `buildScene`. Tiles and badges are views, because SVG text cannot wrap or truncate. */
+function SceneCanvas({ scene }) {
+  const { colors } = useTheme();
+  const { minX, minY, maxX, maxY } = scene.canvasBounds;
+  const size = { width: maxX - minX, height: maxY - minY };
+
+  return (
+    <>
+      <Svg
+        testID={`map-level-${scene.level}`}
+        {...size}
+        viewBox={`${minX} ${minY} ${size.width} ${size.height}`}
+        style={styles.canvas}
+      >
+        <Rect x={minX} y={minY} {...size} fill={colors.mapFloor} />
+        <FloorPlanLayer scene={scene} />
+        <RouteLegs scene={scene} />
+        <MapLabels scene={scene} />
+        <StopMarkers scene={scene} />
+      </Svg>
+      {scene.tiles.slice(0, MAX_TILE_COUNT).map((tile) => (
+        <SpaceTile key={tile.key} tile={tile} />
+      ))}
+      {scene.badges.map((badge) => (
+        <MapBadge key={badge.key} badge={badge} />
+      ))}
+    </>
+  );
+}
+
+export default memo(SceneCanvas);
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', left: -CANVAS_MARGIN, top: -CANVAS_MARGIN },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CutImage from '../../../components/CutImage';
+import PressableScale from '../../../components/PressableScale';
+import { spacing } from '../../../constants/theme';
+import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+import { applyBlock } from '../../../utils/map/blockedCircles';
+
+const CUT_WIDTH = 60;
+
+/** A circle's cut, space code and name, which open its detail. `children` are further lines of text. */
+export default function CircleSummary({ event, entry, caption, memo, trailing, style, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { circleId, participationId, name, spaceCode, cutUrl, isBlocked } = applyBlock(
+    entry,
+    useBlockedCircleIds(),
+  );
+  const captionText = [caption, isBlocked && t('common.blocked')].filter(Boolean).join(' · ');
+
+  return (
+    <PressableScale
+      accessibilityHint={t('map.openDetail')}
+      style={[styles.summary, style]}
+      onPress={() => navigation.navigate('CircleDetail', { eventId: event.id, circleId, participationId })}
+    >
+      <CutImage url={cutUrl} name={name} width={CUT_WIDTH} event={event} style={isBlocked && styles.dimmed} />
+      <View style={styles.text}>
+        {captionText !== '' && (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+            {captionText}
+          </AppText>
+        )}
+        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.spaceCode}>
+          {spaceCode ?? t('common.unplaced')}
+        </AppText>
+        <AppText variant="bodyStrong" color={isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
+          {name}
+        </AppText>
+        {Boolean(memo) && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {memo}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  spaceCode: { fontSize: 26, lineHeight: 30 },
+  dimmed: { opacity: 0.45 },
+});

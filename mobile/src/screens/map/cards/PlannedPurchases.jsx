@@ -1,0 +1,42 @@
+import { formatYen } from '@meguri/common/yen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import { spacing } from '../../../constants/theme';
+import { useCatalogProducts } from '../../../hooks/useCatalog';
+import { useShoppingItems } from '../../../hooks/useShoppingItems';
+
+/** What is still to buy at one circle, and its total. */
+export default function PlannedPurchases({ eventId, participationId }) {
+  const { t } = useTranslation();
+  const products = useCatalogProducts(eventId, participationId);
+  const items = (useShoppingItems(eventId) ?? []).filter(
+    (item) => item.participationId === participationId && item.status === 'planned',
+  );
+
+  function describeItem({ title, quantity, productId }) {
+    const description = quantity > 1 ? `${title} × ${quantity}` : title;
+    const isSoldOut = products.some((product) => product.id === productId && product.soldOut);
+    return isSoldOut ? t('map.soldOutItem', { description }) : description;
+  }
+
+  if (items.length === 0) return null;
+  const totalYen = items.reduce((sum, item) => sum + item.priceYen * item.quantity, 0);
+  return (
+    <View style={styles.row}>
+      <Icon name="shopping-bag" size={13} color="action" />
+      <AppText variant="caption" numberOfLines={2} style={styles.titles}>
+        {items.map(describeItem).join(t('map.itemSeparator'))}
+      </AppText>
+      <AppText variant="code" color="action">
+        {formatYen(totalYen)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titles: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import { LABEL_COLORS } from '@meguri/common/colors';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CutImage from '../../../components/CutImage';
+import ListRow from '../../../components/ListRow';
+import PressableScale from '../../../components/PressableScale';
+import StarIcon from '../../../components/StarIcon';
+import { spacing } from '../../../constants/theme';
+import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+import { useCheck } from '../../../hooks/useChecks';
+import { applyBlock } from '../../../utils/map/blockedCircles';
+
+const CUT_WIDTH = 36;
+
+function CircleRow({ catalog, participationId, stopNumber, onPress }) {
+  const { t } = useTranslation();
+  const entry = applyBlock(catalog.getEntry(participationId), useBlockedCircleIds());
+  const check = useCheck(catalog.event.id, participationId);
+  const spaceCode = entry.spaceCode ?? t('common.unplaced');
+  const details = [
+    catalog.days.length > 1 && t('common.dayNumber', { day: entry.day }),
+    stopNumber && t('map.stopNumber', { stopNumber }),
+    check?.visited && t('map.visited'),
+    entry.isBlocked && t('common.blocked'),
+  ].filter(Boolean);
+  const label = [entry.name, spaceCode, ...details, check && t(`colors.${check.colorLabel}`)].filter(Boolean);
+
+  return (
+    <PressableScale aria-label={label.join(', ')} style={styles.row} onPress={onPress}>
+      <CutImage url={entry.cutUrl} name={[...entry.name][0]} width={CUT_WIDTH} event={catalog.event} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={entry.isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
+          {entry.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="code">{spaceCode}</AppText>
+          {details.map((detail) => ` · ${detail}`)}
+        </AppText>
+      </View>
+      {check && <StarIcon isFilled size={20} color={LABEL_COLORS[check.colorLabel]} />}
+    </PressableScale>
+  );
+}
+
+export default function MapListRow({ item, onPress, ...circleProps }) {
+  const { t } = useTranslation();
+  if (!item.vacantSpace)
+    return <CircleRow participationId={item.participationId} onPress={onPress} {...circleProps} />;
+  return (
+    <View style={styles.vacant}>
+      <ListRow icon="map-pin" label={item.vacantSpace.code} description={t('map.vacant')} onPress={onPress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+  vacant: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,93 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BackButton from '../../../components/BackButton';
+import IconButton from '../../../components/IconButton';
+import SearchBox from '../../../components/SearchBox';
+import { sizes, spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { searchMap } from '../../../utils/map/listItems';
+import MapList from './MapList';
+
+/** The search bar. While `isOpen`, a list covers the map: the results, or without a query the current hall. */
+export default function MapSearch({ catalog, checks, stops, state, actions, isOpen, onOpenChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [query, setQuery] = useState('');
+
+  function closeList() {
+    Keyboard.dismiss();
+    setQuery('');
+    onOpenChange(false);
+  }
+
+  function showItem({ participationId, vacantSpace }) {
+    if (vacantSpace) actions.showVacantSpace(vacantSpace);
+    else actions.showEntry(catalog.getEntry(participationId));
+    closeList();
+  }
+
+  function showFirstResult() {
+    const [firstResult] = searchMap(catalog, query, state.day);
+    if (firstResult) showItem(firstResult);
+  }
+
+  // Android's back button and the iOS swipe close the list instead of the event.
+  usePreventRemove(isOpen && isFocused, closeList);
+
+  return (
+    <View style={[styles.container, isOpen && styles.open, { paddingTop: insets.top }]}>
+      <View style={styles.bar}>
+        <BackButton variant={isOpen ? 'filled' : 'floating'} onPress={isOpen ? closeList : undefined} />
+        <SearchBox
+          isFloating={!isOpen}
+          placeholder={t('map.searchPlaceholder')}
+          value={query}
+          style={styles.searchBox}
+          onFocus={() => onOpenChange(true)}
+          onChangeText={setQuery}
+          onSubmitEditing={showFirstResult}
+        />
+        {!isOpen && (
+          <IconButton
+            variant="floating"
+            icon="maximize"
+            label={t('map.fitHall')}
+            onPress={() => actions.setFocus('hall')}
+          />
+        )}
+      </View>
+      {isOpen && (
+        <MapList
+          catalog={catalog}
+          checks={checks}
+          stops={stops}
+          day={state.day}
+          hall={state.hall}
+          query={query}
+          onClearQuery={() => setQuery('')}
+          onSelect={showItem}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    container: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'box-none' },
+    open: { backgroundColor: colors.background, pointerEvents: 'auto' },
+    bar: {
+      height: sizes.header,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      pointerEvents: 'box-none',
+    },
+    searchBox: { flex: 1 },
+  });

@@ -1,0 +1,59 @@
+import { getCurrentEventDay } from '@meguri/common/dates';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useServerClock } from '../../hooks/useEvents';
+import { getOpeningLocation } from '../../utils/map/openingLocation';
+
+/**
+ * @typedef {object} MapState
+ * @property {number} day
+ * @property {string} hall
+ * @property {{participationId: number} | {vacantSpace: import('@meguri/common/schema').Space} | null} selection
+ * @property {'hall' | 'selection' | 'route' | null} focus What the camera follows, until the user moves it.
+ */
+
+function createActions(setState) {
+  function updateState(changes) {
+    setState((state) => ({ ...state, ...changes }));
+  }
+  return {
+    showHall: (day, hall) => updateState({ day, hall, selection: null, focus: 'hall' }),
+    showStop: ({ entry }) =>
+      updateState({ day: entry.day, hall: entry.hall, selection: null, focus: 'route' }),
+    showVacantSpace: (space) =>
+      updateState({ hall: space.hall, selection: { vacantSpace: space }, focus: 'selection' }),
+    showEntry({ participationId, day, hall }) {
+      const location = hall === null ? {} : { day, hall };
+      updateState({ ...location, selection: { participationId }, focus: 'selection' });
+    },
+    setSelection: (selection, focus = null) => updateState({ selection, focus }),
+    // Every gesture calls this. Returning the same state skips the render.
+    setFocus: (focus) => setState((state) => (state.focus === focus ? state : { ...state, focus })),
+  };
+}
+
+/**
+ * Holds what the map shows, and applies the `participationId` route parameter of "Show on map".
+ * @returns {[MapState, ReturnType<typeof createActions>]} The actions are stable.
+ */
+export function useMapState(catalog, checks) {
+  const navigation = useNavigation();
+  const participationId = useRoute().params?.participationId;
+  const getServerNow = useServerClock();
+  const [state, setState] = useState(() => ({
+    ...getOpeningLocation(checks, catalog, getCurrentEventDay(catalog.event, getServerNow())),
+    selection: null,
+    focus: 'hall',
+  }));
+  const actions = useMemo(() => createActions(setState), []);
+
+  useEffect(() => {
+    if (participationId === undefined) return;
+    // A deep link supplies the parameter as a string.
+    const entry = catalog.getEntry(Number(participationId));
+    if (entry) actions.showEntry(entry);
+    navigation.setParams({ participationId: undefined });
+  }, [participationId, catalog, actions, navigation]);
+
+  return [state, actions];
+}
