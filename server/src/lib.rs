@@ -45,6 +45,7 @@ pub mod social;
 pub mod space_codes;
 pub mod spaces;
 pub mod state;
+pub mod statements;
 pub mod tables;
 pub mod text_search;
 pub mod users;

@@ -37,10 +37,12 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(crate::organizers::configure_routes);
     config.configure(crate::participations::configure_routes);
     config.configure(crate::passwords::configure_routes);
+    config.configure(crate::placements::configure_routes);
     config.configure(crate::products::configure_routes);
     config.configure(crate::reports::configure_routes);
     config.configure(crate::service_info::configure_routes);
     config.configure(crate::social::configure_routes);
+    config.configure(crate::statements::configure_routes);
     config.configure(crate::users::configure_routes);
 }
 

@@ -205,6 +205,7 @@ diesel::table! {
         cut_url -> Nullable<Text>,
         published -> Bool,
         withdrawn_at -> Nullable<Timestamptz>,
+        mailed_space_code -> Nullable<Text>,
         catalog_version -> Int4,
     }
 }
@@ -345,6 +346,34 @@ diesel::table! {
 }
 
 diesel::table! {
+    statement_mappings (organizer_user_id) {
+        organizer_user_id -> Uuid,
+        date_column -> Text,
+        amount_column -> Text,
+        payer_column -> Text,
+        balance_column -> Nullable<Text>,
+        row_id_column -> Nullable<Text>,
+        account_column -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
+    statement_rows (id) {
+        id -> Int4,
+        organizer_user_id -> Nullable<Uuid>,
+        fingerprint -> Bytea,
+        deposit_date -> Date,
+        amount_yen -> Int8,
+        payer -> Text,
+        status -> Text,
+        review_reason -> Nullable<Text>,
+        application_id -> Nullable<Int4>,
+        imported_at -> Timestamptz,
+        reviewed_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     users (id) {
         id -> Uuid,
         email -> Nullable<Text>,
@@ -396,6 +425,9 @@ diesel::joinable!(shopping_items -> participations (participation_id));
 diesel::joinable!(shopping_items -> users (user_id));
 diesel::joinable!(social_identities -> users (user_id));
 diesel::joinable!(spaces -> events (event_id));
+diesel::joinable!(statement_mappings -> users (organizer_user_id));
+diesel::joinable!(statement_rows -> applications (application_id));
+diesel::joinable!(statement_rows -> users (organizer_user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     applications,
@@ -423,5 +455,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     social_identities,
     social_sign_in_codes,
     spaces,
+    statement_mappings,
+    statement_rows,
     users,
 );

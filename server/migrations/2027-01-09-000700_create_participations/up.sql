@@ -9,6 +9,8 @@ CREATE TABLE participations (
     cut_url text REFERENCES media,
     published boolean NOT NULL DEFAULT false,
     withdrawn_at timestamptz,
+    -- The space code in the last placement mail, so that a later publication mails only the circles that moved.
+    mailed_space_code text,
     -- The event's catalog_version at the last public change of this row, its circle, spaces or products.
     catalog_version integer NOT NULL DEFAULT 0,
     UNIQUE (circle_id, event_id, day)

@@ -16,6 +16,8 @@ const NAME_KANA: Column = Column::optional(
     "name_kana",
     &[
         "circle_name_kana",
+        "circle_name_reading",
+        "サークル名の読み",
         "サークル名かな",
         "サークル名カナ",
         "サークル名よみ",
@@ -42,6 +44,8 @@ const REP_NAME_KANA: Column = Column::optional(
     "rep_name_kana",
     &[
         "representative_kana",
+        "representative_reading",
+        "代表者名の読み",
         "代表者名かな",
         "代表者名カナ",
         "代表者名よみ",
@@ -147,8 +151,7 @@ struct CircleListBuilder<'a> {
 impl CircleListBuilder<'_> {
     fn add_row(&mut self, row: &mut RowReader) -> Option<()> {
         let circle_index = parse_circle(row).map(|circle| self.add_circle(row, circle));
-        let day = row.parse_cell(DAY, |text| self.days.parse_day(text))?;
-        for day in self.days.expand_day(day) {
+        for day in row.parse_cell(DAY, |text| self.days.parse_day_list(text))? {
             let space_ids = self.claims.claim_spaces(row, day)?;
             let circle_index = circle_index?;
             if let Some(row_number) =

@@ -7,12 +7,15 @@ use utoipa::ToSchema;
 
 use super::changes::build_changes;
 use super::file::{CircleList, parse_circle_list};
-use super::matching::{Identity, Matching, build_name_key};
+use super::matching::{Identity, Matching};
 use super::queries::write_changes;
 use crate::error::ApiResult;
 use crate::events::EventRow;
 use crate::ids::ParticipationId;
-use crate::placements::{ParticipationRecord, ParticipationSummary, SpaceClaims, load_participation_records};
+use crate::imports::columns::build_name_key;
+use crate::placements::{
+    ParticipationRecord, ParticipationSummary, RecordScope, SpaceClaims, load_participation_records,
+};
 use crate::spaces::list_spaces;
 use crate::tables::TableFile;
 
@@ -54,7 +57,7 @@ pub fn import_circle_list(
 ) -> ApiResult<CircleListReport> {
     let spaces = list_spaces(connection, event.id)?;
     let (applied_records, imported_records): (Vec<_>, Vec<_>) =
-        load_participation_records(connection, event.id, None)?
+        load_participation_records(connection, event.id, RecordScope::IncludingWithdrawn)?
             .into_iter()
             .partition(|record| record.participation.application_id.is_some());
     let list = parse_circle_list(file, event.into(), SpaceClaims::new(&spaces, &applied_records))?;

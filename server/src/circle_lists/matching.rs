@@ -6,7 +6,6 @@ use std::hash::Hash;
 use itertools::Itertools;
 
 use crate::placements::SpaceIdSet;
-use crate::tables::values::fold_width;
 
 /// What identifies a listed or a stored participation.
 #[derive(Default)]
@@ -17,11 +16,6 @@ pub struct Identity<'a> {
     pub rep_name: &'a str,
     pub space_ids: SpaceIdSet,
     pub is_withdrawn: bool,
-}
-
-/// Ignores width and spaces, which change when a list is retyped or saved in another encoding.
-pub fn build_name_key(name: &str) -> String {
-    fold_width(name).replace(' ', "")
 }
 
 pub struct Matching<'a> {

@@ -1,15 +1,17 @@
 //! Columns that several kinds of file share.
 
-use std::ops::RangeInclusive;
+use std::collections::BTreeSet;
 
 use chrono::NaiveDate;
+use itertools::Itertools;
 
 use crate::events::EventRow;
 use crate::language::LocalizedText;
 use crate::tables::Column;
 use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer};
 
-pub const DAY: Column = Column::optional("day", &["日", "日目", "日程", "参加日", "開催日", "出展日"]);
+pub const DAY: Column =
+    Column::optional("day", &["days", "日", "日目", "日程", "参加日", "開催日", "出展日"]);
 pub const HALL: Column = Column::optional("hall", &["ホール", "ホール名", "地区"]);
 pub const SPACE_CODE: Column = Column::optional(
     "space_code",
@@ -22,6 +24,11 @@ pub const CIRCLE_NAME: Column = Column::optional(
 /// A plain `id` or `No.` is not an alias: such a column often numbers the rows and changes between files.
 pub const EXTERNAL_ID: Column =
     Column::optional("external_id", &["外部ID", "サークルID", "管理番号", "受付番号"]);
+
+/// Ignores width and spaces, which change when a list is retyped or saved in another encoding.
+pub fn build_name_key(name: &str) -> String {
+    fold_width(name).replace(' ', "")
+}
 
 #[derive(Clone, Copy)]
 pub struct EventDays {
@@ -59,7 +66,12 @@ impl EventDays {
         })
     }
 
-    pub fn expand_day(self, day: Option<i32>) -> RangeInclusive<i32> {
-        day.map_or(1..=self.day_count, |day| day..=day)
+    /// Accepts one or more days, as in `1, 2`. An empty cell means every day.
+    pub fn parse_day_list(self, text: &str) -> CellResult<BTreeSet<i32>> {
+        let folded_text = fold_width(text);
+        let parsed_days =
+            folded_text.split([',', '、', '・']).map(|day_text| self.parse_day(day_text.trim()));
+        let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
+        Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
     }
 }

@@ -1,15 +1,16 @@
 use actix_web::dev::Payload;
 use actix_web::{FromRequest, HttpRequest, web};
-use diesel::prelude::*;
+use diesel::PgConnection;
 use futures_util::future::LocalBoxFuture;
+use serde::Deserialize;
 
 use super::DryRunQuery;
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::ApiResult;
+use crate::events::queries::lock_event;
 use crate::events::{EventRow, require_organizer};
 use crate::ids::EventId;
-use crate::schema::events;
 use crate::state::AppState;
 
 /// Extracts an organizer's permission to change the event `{eventId}`, and the `dryRun` parameter.
@@ -38,6 +39,12 @@ impl EventEditor {
     }
 }
 
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct EventPath {
+    event_id: EventId,
+}
+
 impl FromRequest for EventEditor {
     type Error = actix_web::Error;
     type Future = LocalBoxFuture<'static, actix_web::Result<Self>>;
@@ -46,17 +53,11 @@ impl FromRequest for EventEditor {
         let request = request.clone();
         Box::pin(async move {
             let user = CurrentUser::extract(&request).await?;
-            let event_id = web::Path::<EventId>::extract(&request).await?.into_inner();
+            let EventPath { event_id } = web::Path::<EventPath>::extract(&request).await?.into_inner();
             let query = web::Query::<DryRunQuery>::extract(&request).await?.into_inner();
             let database = web::Data::<AppState>::extract(&request).await?.database.clone();
             database.read(move |connection| require_organizer(connection, &user, event_id)).await?;
             Ok(Self { database, event_id, query })
         })
     }
-}
-
-/// Serializes changes to one event's layout and placements. Unlike `FOR UPDATE`, this lock does not delay
-/// attendees' checks, whose foreign key refers to the event.
-pub fn lock_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
-    Ok(events::table.find(event_id).select(EventRow::as_select()).for_no_key_update().first(connection)?)
 }

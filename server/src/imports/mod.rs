@@ -7,5 +7,5 @@ mod event_editor;
 mod upload;
 
 pub use self::dry_run::DryRunQuery;
-pub use self::event_editor::{EventEditor, lock_event};
+pub use self::event_editor::EventEditor;
 pub use self::upload::{FileBytes, Upload, UploadQuery};

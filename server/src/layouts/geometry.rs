@@ -3,6 +3,8 @@ use crate::spaces::Space;
 /// Rounded coordinates make neighboring spaces intersect slightly. An intersection counts as an overlap only
 /// if it is deeper than this share of the shortest edge.
 const OVERLAP_TOLERANCE: f64 = 0.1;
+/// A gap between two tables of a row is an aisle if it is wider than this share of the shortest edge.
+const ADJACENCY_TOLERANCE: f64 = 0.25;
 
 #[derive(Clone, Copy)]
 pub struct Vector {
@@ -88,4 +90,20 @@ impl RotatedRectangle {
         let [width_axis, height_axis] = self.axes;
         (self.width * width_axis.dot(axis).abs() + self.height * height_axis.dot(axis).abs()) / 2.0
     }
+}
+
+/// Returns whether `second` continues the row of `first`, rather than standing behind it or across an aisle.
+pub fn are_end_to_end(first: &Space, second: &Space) -> bool {
+    let (first, second) = (RotatedRectangle::from(first), RotatedRectangle::from(second));
+    let offset = Vector { x: second.center.x - first.center.x, y: second.center.y - first.center.y };
+    let max_gap = first.width.min(first.height) * ADJACENCY_TOLERANCE;
+    let continues_along = |row_axis: Vector, cross_axis: Vector| {
+        let gap =
+            offset.dot(row_axis).abs() - first.project_radius(row_axis) - second.project_radius(row_axis);
+        gap <= max_gap && offset.dot(cross_axis).abs() <= max_gap
+    };
+    // A row runs along the longer edge of its tables.
+    let [width_axis, height_axis] = first.axes;
+    (first.width >= first.height && continues_along(width_axis, height_axis))
+        || (first.height >= first.width && continues_along(height_axis, width_axis))
 }

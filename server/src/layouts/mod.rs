@@ -14,6 +14,7 @@ mod replacement;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::files::parse_layout_file;
+pub use self::geometry::are_end_to_end;
 pub use self::overlaps::{SpaceOverlap, find_overlaps};
 pub use self::replacement::{HallScope, SpaceChanges, import_landmark_file, replace_spaces};
 

@@ -15,7 +15,7 @@ use crate::catalog::versions::{record_layout_change, record_participation_change
 use crate::error::ApiResult;
 use crate::ids::{EventId, SpaceId};
 use crate::imports::bulk::reserve_ids;
-use crate::placements::{ParticipationSummary, load_participation_records};
+use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
 use crate::tables::TableFile;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -120,7 +120,7 @@ fn remove_spaces(
     if space_ids.is_empty() {
         return Ok(Vec::new());
     }
-    let mut displaced_records = load_participation_records(connection, event_id, None)?;
+    let mut displaced_records = load_participation_records(connection, event_id, RecordScope::Active)?;
     displaced_records.retain(|record| record.spaces.iter().any(|space| space_ids.contains(&space.id)));
     let participation_ids = displaced_records.iter().map(|record| record.participation.id).collect_vec();
     record_participation_changes(connection, event_id, &participation_ids)?;

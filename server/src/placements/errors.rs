@@ -1,3 +1,4 @@
+use crate::error::ApiError;
 use crate::language::LocalizedText;
 
 pub fn describe_space_in_other_row(code: &str, day: i32, row_number: usize) -> LocalizedText {
@@ -23,4 +24,40 @@ pub fn describe_repeated_circle(day: i32, row_number: usize) -> LocalizedText {
             "このサークルの{day}日目は{row_number}行目と重複しています。複数のスペースは1つのセルにまとめてください。"
         ),
     )
+}
+
+pub fn describe_unknown_circle() -> LocalizedText {
+    LocalizedText::new(
+        "No such circle takes part on this day. Enter the application ID, external ID or name of an accepted or imported circle.",
+        "この日に参加するサークルが見つかりません。当選または取り込み済みのサークルの申込ID、外部ID、サークル名のいずれかを入力してください。",
+    )
+}
+
+pub fn describe_ambiguous_circle() -> LocalizedText {
+    LocalizedText::new(
+        "Several circles have this name. Add the day, the application ID or the external ID.",
+        "同じ名前のサークルが複数あります。参加日、申込ID、外部IDのいずれかも入力してください。",
+    )
+}
+
+pub fn describe_unknown_space_id(day: i32) -> LocalizedText {
+    LocalizedText::new(
+        format!("Choose spaces that the layout has on day {day}."),
+        format!("{day}日目の配置図にあるスペースを選んでください。"),
+    )
+}
+
+pub fn describe_unspecified_spaces() -> LocalizedText {
+    LocalizedText::new(
+        "Either choose spaces or enter a space code.",
+        "スペースの選択かスペース番号の入力の、どちらか一方を行ってください。",
+    )
+}
+
+pub fn invalid_spaces(reason: LocalizedText) -> ApiError {
+    ApiError::invalid("invalid_spaces", reason)
+}
+
+pub fn space_occupied(code: &str, day: i32, circle_name: &str) -> ApiError {
+    ApiError::conflict("space_occupied", describe_occupied_space(code, day, circle_name))
 }

@@ -1,10 +1,12 @@
 use diesel::prelude::*;
+use diesel::sql_types::{Array, Integer, Nullable, Text};
 use itertools::Itertools;
 
-use super::records::SpaceIdSet;
+use super::records::{ParticipationRecord, SpaceIdSet, StoredParticipation};
 use crate::ids::{EventId, ParticipationId, SpaceId};
 use crate::imports::bulk::INSERT_CHUNK_SIZE;
-use crate::schema::{participations, placements};
+use crate::schema::{circles, participations, placements, spaces};
+use crate::spaces::{Space, SpaceRow};
 
 /// All the spaces that one participation is to hold.
 pub struct Assignment {
@@ -46,4 +48,47 @@ pub fn write_assignments(
         diesel::insert_into(placements::table).values(chunk).execute(connection)?;
     }
     Ok(())
+}
+
+/// Finds one of `space_ids` that another circle holds on the day of `participation`, with that circle's name.
+pub fn find_other_holder(
+    connection: &mut PgConnection,
+    participation: &StoredParticipation,
+    space_ids: &SpaceIdSet,
+) -> QueryResult<Option<(Space, String)>> {
+    let row: Option<(SpaceRow, String)> = placements::table
+        .inner_join(spaces::table)
+        .inner_join(participations::table.inner_join(circles::table))
+        .filter(placements::space_id.eq_any(space_ids))
+        .filter(placements::day.eq(participation.day))
+        .filter(participations::id.ne(participation.id))
+        .filter(participations::withdrawn_at.is_null())
+        .select((SpaceRow::as_select(), circles::name))
+        .first(connection)
+        .optional()?;
+    Ok(row.map(|(space, circle_name)| (space.into(), circle_name)))
+}
+
+pub fn mark_published(
+    connection: &mut PgConnection,
+    participation_ids: &[ParticipationId],
+) -> QueryResult<usize> {
+    diesel::update(participations::table.filter(participations::id.eq_any(participation_ids)))
+        .set(participations::published.eq(true))
+        .execute(connection)
+}
+
+pub fn store_mailed_space_codes<'a>(
+    connection: &mut PgConnection,
+    records: impl Iterator<Item = &'a ParticipationRecord>,
+) -> QueryResult<usize> {
+    let (ids, space_codes): (Vec<_>, Vec<_>) =
+        records.map(|record| (record.participation.id, record.format_space_code())).unzip();
+    diesel::sql_query(
+        "UPDATE participations SET mailed_space_code = mailed.space_code \
+         FROM unnest($1, $2) AS mailed (id, space_code) WHERE participations.id = mailed.id",
+    )
+    .bind::<Array<Integer>, _>(ids)
+    .bind::<Array<Nullable<Text>>, _>(space_codes)
+    .execute(connection)
 }

@@ -8,9 +8,10 @@ use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::applications::SpaceType;
 use crate::error::ApiResult;
-use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId, SpaceId};
-use crate::schema::{circles, participations};
+use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId, SpaceId, UserId};
+use crate::schema::{applications, circles, participations};
 use crate::spaces::{Space, format_space_codes, list_placed_spaces};
 
 #[derive(Clone, Debug, PartialEq, Queryable, Selectable, Insertable)]
@@ -37,9 +38,20 @@ pub struct CircleListing {
     pub genre: String,
 }
 
+#[derive(Queryable, Selectable)]
+#[diesel(table_name = applications)]
+pub struct ApplicationChoices {
+    pub space_type: SpaceType,
+    pub genre: String,
+}
+
 pub struct ParticipationRecord {
     pub participation: StoredParticipation,
     pub circle: CircleListing,
+    /// `None` for an imported circle, as is `owner_user_id`.
+    pub application: Option<ApplicationChoices>,
+    pub owner_user_id: Option<UserId>,
+    pub mailed_space_code: Option<String>,
     /// In space order.
     pub spaces: Vec<Space>,
 }
@@ -47,6 +59,21 @@ pub struct ParticipationRecord {
 impl ParticipationRecord {
     pub fn is_active(&self) -> bool {
         self.participation.withdrawn_at.is_none()
+    }
+
+    pub fn get_genre(&self) -> &str {
+        let application_genre = self.application.as_ref().map(|application| &application.genre);
+        application_genre.filter(|genre| !genre.is_empty()).unwrap_or(&self.circle.genre)
+    }
+
+    pub fn needs_double_space(&self) -> bool {
+        self.application.as_ref().is_some_and(|application| application.space_type == SpaceType::Double)
+    }
+
+    pub fn is_mail_pending(&self) -> bool {
+        self.owner_user_id.is_some()
+            && !self.spaces.is_empty()
+            && self.format_space_code() != self.mailed_space_code
     }
 
     pub fn collect_space_ids(&self) -> SpaceIdSet {
@@ -80,27 +107,54 @@ impl From<&ParticipationRecord> for ParticipationSummary {
     }
 }
 
-/// Loads the participations of `day`, or of every day, in ID order. Withdrawn ones are included.
+pub enum RecordScope<'a> {
+    IncludingWithdrawn,
+    Active,
+    ActiveOnDay(i32),
+    ActiveWithIds(&'a [ParticipationId]),
+}
+
+/// Loads the event's participations within `scope`, in ID order.
 pub fn load_participation_records(
     connection: &mut PgConnection,
     event_id: EventId,
-    day: Option<i32>,
+    scope: RecordScope,
 ) -> ApiResult<Vec<ParticipationRecord>> {
-    let mut query = participations::table
+    let query = participations::table
         .inner_join(circles::table)
+        .left_join(applications::table)
         .filter(participations::event_id.eq(event_id))
         .order(participations::id)
-        .select((StoredParticipation::as_select(), CircleListing::as_select()))
+        .select((
+            StoredParticipation::as_select(),
+            CircleListing::as_select(),
+            Option::<ApplicationChoices>::as_select(),
+            circles::owner_user_id,
+            participations::mailed_space_code,
+        ))
         .into_boxed();
-    if let Some(day) = day {
-        query = query.filter(participations::day.eq(day));
-    }
-    let rows: Vec<(StoredParticipation, CircleListing)> = query.load(connection)?;
-    let participation_ids = rows.iter().map(|(participation, _)| participation.id).collect_vec();
-    let mut held_spaces = list_placed_spaces(connection, &participation_ids)?;
-    let build_record = |(participation, circle): (StoredParticipation, CircleListing)| {
-        let spaces = held_spaces.remove(&participation.id).unwrap_or_default();
-        ParticipationRecord { participation, circle, spaces }
+    let is_active = participations::withdrawn_at.is_null();
+    let query = match scope {
+        RecordScope::IncludingWithdrawn => query,
+        RecordScope::Active => query.filter(is_active),
+        RecordScope::ActiveOnDay(day) => query.filter(is_active).filter(participations::day.eq(day)),
+        RecordScope::ActiveWithIds(ids) => query.filter(is_active).filter(participations::id.eq_any(ids)),
     };
-    Ok(rows.into_iter().map(build_record).collect())
+    let rows: Vec<(StoredParticipation, _, _, _, _)> = query.load(connection)?;
+
+    let participation_ids = rows.iter().map(|(participation, ..)| participation.id).collect_vec();
+    let mut held_spaces = list_placed_spaces(connection, &participation_ids)?;
+    let records =
+        rows.into_iter().map(|(participation, circle, application, owner_user_id, mailed_space_code)| {
+            let spaces = held_spaces.remove(&participation.id).unwrap_or_default();
+            ParticipationRecord {
+                participation,
+                circle,
+                application,
+                owner_user_id,
+                mailed_space_code,
+                spaces,
+            }
+        });
+    Ok(records.collect())
 }

@@ -42,15 +42,10 @@ impl<'a> SpaceIndex<'a> {
         let mut spaces = Vec::new();
         for range in parse_space_code(code).ok_or_else(errors::describe_malformed_code)? {
             spaces.extend(self.find_block(&range.first, hall, &hall_key)?.resolve_range(&range, day)?);
-            if spaces.len() > MAX_HELD_SPACE_COUNT {
-                return Err(errors::describe_excess_spaces());
-            }
+            check_held_spaces(&spaces)?;
         }
         if spaces.is_empty() || !spaces.iter().map(|space| space.id).all_unique() {
             return Err(errors::describe_malformed_code());
-        }
-        if !spaces.iter().map(|space| &space.hall).all_equal() {
-            return Err(errors::describe_mixed_halls());
         }
         Ok(spaces)
     }
@@ -120,6 +115,17 @@ impl<'a> Block<'a> {
         };
         table.sides.chars().map(String::from).map(find_side).collect()
     }
+}
+
+/// Checks that one participation may hold all of `spaces`.
+pub fn check_held_spaces(spaces: &[&Space]) -> CellResult<()> {
+    if spaces.len() > MAX_HELD_SPACE_COUNT {
+        return Err(errors::describe_excess_spaces());
+    }
+    if !spaces.iter().map(|space| &space.hall).all_equal() {
+        return Err(errors::describe_mixed_halls());
+    }
+    Ok(())
 }
 
 fn get_position(space: &Space) -> (i32, Option<&str>) {

@@ -7,6 +7,8 @@ use super::rows::Row;
 use super::values::fold_width;
 use super::{HeaderScorer, errors};
 
+const SAMPLE_ROW_COUNT: usize = 5;
+
 /// A column that an importer reads. Header labels match regardless of case, width, spaces, `_` and `-`.
 #[derive(Clone, Copy, Debug)]
 pub struct Column<'a> {
@@ -65,6 +67,8 @@ pub struct Header {
     pub row_number: usize,
     pub labels: Vec<String>,
     pub score: usize,
+    /// The first non-empty rows below the header.
+    pub sample_rows: Vec<Vec<String>>,
 }
 
 impl Header {
@@ -73,9 +77,13 @@ impl Header {
 
     /// Chooses the first of `rows` with the highest score.
     pub fn choose_row(rows: impl IntoIterator<Item = Row>, score_header: HeaderScorer) -> Option<Self> {
-        rows.into_iter()
-            .map(|row| Self { row_number: row.number, score: score_header(&row.cells), labels: row.cells })
-            .min_by_key(|header| Reverse(header.score))
+        let rows = rows.into_iter().collect_vec();
+        let scores = rows.iter().map(|row| score_header(&row.cells));
+        let (header_index, score) = scores.enumerate().min_by_key(|&(_, score)| Reverse(score))?;
+        let mut rows = rows.into_iter().skip(header_index);
+        let Row { number, cells } = rows.next()?;
+        let sample_rows = rows.take(SAMPLE_ROW_COUNT).map(|row| row.cells).collect();
+        Some(Self { row_number: number, labels: cells, score, sample_rows })
     }
 
     pub fn locate_columns<'a>(&self, columns: &[Column<'a>]) -> Result<Vec<LocatedColumn<'a>>, FileError> {

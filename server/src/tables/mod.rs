@@ -17,8 +17,7 @@ use utoipa::ToSchema;
 
 use self::csv_source::CsvSource;
 pub use self::errors::describe_oversized_file;
-use self::header::Header;
-pub use self::header::{Column, count_known_columns};
+pub use self::header::{Column, Header, count_known_columns};
 use self::row_errors::FileError;
 pub use self::row_errors::{RowError, RowErrors};
 use self::rows::Row;
@@ -71,10 +70,10 @@ impl TableFile {
         self.read_columns(columns).map_err(|error| RowErrors::from_error(&self.name, error))
     }
 
-    /// Returns the cells of the row that `score_header` rates highest, for a file whose columns are unknown.
-    pub fn read_header_labels(&self, score_header: HeaderScorer) -> Result<Vec<String>, RowErrors> {
+    /// Finds the row that `score_header` rates highest, for a file whose columns are unknown.
+    pub fn find_header(&self, score_header: HeaderScorer) -> Result<Header, RowErrors> {
         let header = self.open_source().and_then(|mut source| source.find_header(score_header));
-        header.map(|header| header.labels).map_err(|error| RowErrors::from_error(&self.name, error))
+        header.map_err(|error| RowErrors::from_error(&self.name, error))
     }
 
     fn read_columns<'a>(&'a self, columns: &[Column<'a>]) -> Result<Table<'a>, FileError> {

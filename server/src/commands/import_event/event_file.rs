@@ -8,11 +8,12 @@ use validator::Validate;
 
 use super::directory::EVENT_FILE_NAME;
 use crate::error::ApiResult;
-use crate::events::queries::{find_event_input, insert_event, update_event, update_event_status};
+use crate::events::queries::{
+    find_event_input, find_last_used_day, insert_event, lock_event, update_event, update_event_status,
+};
 use crate::events::{EventInput, EventRow, EventStatus};
 use crate::ids::EventId;
-use crate::imports::lock_event;
-use crate::schema::{events, participations};
+use crate::schema::events;
 use crate::validation::parse_input;
 
 const STATUS_FIELD: &str = "status";
@@ -82,12 +83,7 @@ fn update_fields(
 
 /// Fails if the event was shortened while circles still take part on a removed day.
 pub fn check_participation_days(connection: &mut PgConnection, event: &EventRow) -> ApiResult<()> {
-    let last_day: Option<i32> = participations::table
-        .filter(participations::event_id.eq(event.id))
-        .filter(participations::withdrawn_at.is_null())
-        .select(diesel::dsl::max(participations::day))
-        .first(connection)?;
-    match last_day.filter(|&day| day > event.count_days()) {
+    match find_last_used_day(connection, event.id)?.filter(|&day| day > event.count_days()) {
         Some(day) => {
             Err(anyhow!("{EVENT_FILE_NAME}: endDate removes day {day}, which still has circles").into())
         }

@@ -1,0 +1,1 @@
+DROP TABLE statement_rows, statement_mappings;

@@ -1,0 +1,98 @@
+use std::collections::HashMap;
+
+use chrono::NaiveDate;
+use serde_json::json;
+use sha2::{Digest, Sha256};
+
+use super::errors;
+use super::mapping::{StatementMapping, build_column};
+use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer, parse_optional, parse_text};
+use crate::tables::{RowErrors, RowReader, TableFile};
+
+const MAX_TEXT_LENGTH: usize = 500;
+const MAX_YEN: i64 = 999_999_999_999;
+
+pub struct Deposit {
+    pub date: NaiveDate,
+    pub amount_yen: i64,
+    /// With width folded, so that a reference in it has ASCII digits.
+    pub payer: String,
+    /// Equal for the same transaction in overlapping statements.
+    pub fingerprint: Vec<u8>,
+}
+
+pub struct Statement {
+    pub deposits: Vec<Deposit>,
+    /// Withdrawals and other rows without a positive amount.
+    pub skipped_count: usize,
+}
+
+pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<Statement, RowErrors> {
+    let mut skipped_count = 0;
+    let mut occurrence_counts = HashMap::new();
+    let deposits = file.read_table(&mapping.list_columns())?.parse_rows(|row| {
+        let amount_yen =
+            parse_optional_cell(row, Some(&mapping.amount_column), parse_yen)?.unwrap_or_default();
+        if amount_yen <= 0 {
+            skipped_count += 1;
+            return None;
+        }
+        parse_deposit(row, mapping, amount_yen, &mut occurrence_counts)
+    })?;
+    Ok(Statement { deposits, skipped_count })
+}
+
+fn parse_deposit(
+    row: &mut RowReader,
+    mapping: &StatementMapping,
+    amount_yen: i64,
+    occurrence_counts: &mut HashMap<String, usize>,
+) -> Option<Deposit> {
+    let date = row.parse_cell(build_column(&mapping.date_column), parse_date);
+    let payer = row.parse_cell(build_column(&mapping.payer_column), parse_folded_text);
+    let balance_yen = parse_optional_cell(row, mapping.balance_column.as_ref(), parse_yen);
+    let row_id = parse_optional_cell(row, mapping.row_id_column.as_ref(), parse_row_id);
+    let account = parse_optional_cell(row, mapping.account_column.as_ref(), parse_folded_text);
+    let (date, payer, balance_yen, account) = (date?, payer?, balance_yen?, account?);
+
+    let identity = match row_id? {
+        // Banks number rows per account, and most files do not name the account. The other values keep
+        // equal IDs of two accounts apart.
+        Some(row_id) => json!([account, row_id, date, amount_yen, balance_yen]).to_string(),
+        None => {
+            let values = json!([account, date, amount_yen, payer, balance_yen]).to_string();
+            let occurrence_count = occurrence_counts.entry(values.clone()).or_default();
+            *occurrence_count += 1;
+            format!("{values}{occurrence_count}")
+        }
+    };
+    Some(Deposit { date, amount_yen, payer, fingerprint: Sha256::digest(identity).to_vec() })
+}
+
+/// Returns `Some(None)` for an unmapped column or an empty cell, and `None` after an error.
+fn parse_optional_cell<T>(
+    row: &mut RowReader,
+    label: Option<&String>,
+    parse_value: fn(&str) -> CellResult<T>,
+) -> Option<Option<T>> {
+    let Some(label) = label else { return Some(None) };
+    row.parse_cell(build_column(label), |text| parse_optional(text, parse_value))
+}
+
+fn parse_folded_text(text: &str) -> CellResult<String> {
+    parse_text(&fold_width(text), MAX_TEXT_LENGTH)
+}
+
+/// A spreadsheet saves a long numeric ID as `2.02706E+14`, which would make different rows equal.
+fn parse_row_id(text: &str) -> CellResult<String> {
+    if text.contains("E+") {
+        return Err(errors::describe_rounded_row_id());
+    }
+    parse_folded_text(text)
+}
+
+/// The yen sign of Shift_JIS decodes as a backslash, and Japanese accounting marks a negative amount with a triangle.
+fn parse_yen(text: &str) -> CellResult<i64> {
+    let number_text = fold_width(text).replace(['¥', '\\', '円', ' '], "").replace(['▲', '△'], "-");
+    if number_text == "-" { Ok(0) } else { parse_integer(&number_text, -MAX_YEN..=MAX_YEN) }
+}

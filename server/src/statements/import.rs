@@ -1,0 +1,75 @@
+use diesel::PgConnection;
+use itertools::Itertools;
+
+use super::decisions::{Decision, decide_deposit, find_references};
+use super::file::{Deposit, Statement};
+use super::model::{StatementReport, StatementRowStatus};
+use super::queries::{self, NewStatementRow};
+use super::review_queries::list_rows_by_id;
+use crate::applications::confirm_payment;
+use crate::error::ApiResult;
+use crate::ids::{EventId, UserId};
+
+const MAX_REPORTED_ROW_COUNT: usize = 200;
+
+/// Stores the new deposits of `statement`, and confirms the payments that they make for `event_ids`.
+pub fn record_deposits(
+    connection: &mut PgConnection,
+    organizer_id: UserId,
+    event_ids: &[EventId],
+    statement: Statement,
+) -> ApiResult<StatementReport> {
+    let Statement { deposits, skipped_count } = statement;
+    let deposit_count = deposits.len();
+    // Both locks precede the search for duplicates, so that it sees the rows of a concurrent import.
+    queries::lock_organizer(connection, organizer_id)?;
+    let references = deposits.iter().flat_map(|deposit| find_references(&deposit.payer)).collect_vec();
+    let mut applications = queries::lock_referenced_applications(connection, event_ids, &references)?;
+    let fingerprints = deposits.iter().map(|deposit| deposit.fingerprint.as_slice()).collect_vec();
+    let mut known_fingerprints =
+        queries::find_known_fingerprints(connection, organizer_id, event_ids, &fingerprints)?;
+
+    let mut new_rows = Vec::new();
+    let mut confirmed_amounts = Vec::new();
+    for deposit in
+        deposits.into_iter().filter(|deposit| known_fingerprints.insert(deposit.fingerprint.clone()))
+    {
+        let decision = decide_deposit(&deposit.payer, deposit.amount_yen, &mut applications);
+        if let Decision::Confirm(application_id) = decision {
+            confirm_payment(connection, application_id, Some(organizer_id))?;
+            confirmed_amounts.push(deposit.amount_yen);
+        }
+        new_rows.push(build_row(organizer_id, deposit, decision));
+    }
+    let mut row_ids = queries::insert_rows(connection, &new_rows)?;
+    row_ids.truncate(MAX_REPORTED_ROW_COUNT);
+
+    Ok(StatementReport {
+        confirmed_count: confirmed_amounts.len(),
+        confirmed_yen: confirmed_amounts.iter().sum(),
+        review_count: new_rows.len() - confirmed_amounts.len(),
+        duplicate_count: deposit_count - new_rows.len(),
+        skipped_count,
+        rows: list_rows_by_id(connection, &row_ids)?,
+    })
+}
+
+fn build_row(organizer_user_id: UserId, deposit: Deposit, decision: Decision) -> NewStatementRow {
+    let (status, review_reason, application_id) = match decision {
+        Decision::Confirm(application_id) => (StatementRowStatus::Confirmed, None, Some(application_id)),
+        Decision::Review(reason, application_id) => {
+            (StatementRowStatus::Review, Some(reason), application_id)
+        }
+    };
+    let Deposit { date: deposit_date, amount_yen, payer, fingerprint } = deposit;
+    NewStatementRow {
+        organizer_user_id,
+        fingerprint,
+        deposit_date,
+        amount_yen,
+        payer,
+        status,
+        review_reason,
+        application_id,
+    }
+}

@@ -1,0 +1,26 @@
+//! Bank statements: deposits confirm payments automatically or wait for the organizer's review.
+
+mod decisions;
+mod errors;
+mod file;
+mod guard;
+mod handlers;
+mod import;
+mod mapping;
+mod model;
+mod queries;
+mod review_handlers;
+mod review_queries;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use self::queries::erase_payer_names;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(handlers::preview_statement)
+        .service(handlers::import_statement)
+        .service(review_handlers::list_statement_rows)
+        .service(review_handlers::match_statement_row)
+        .service(review_handlers::dismiss_statement_row);
+}

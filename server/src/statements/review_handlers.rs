@@ -1,0 +1,102 @@
+use actix_web::{get, post, web};
+use diesel::PgConnection;
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
+use validator::Validate;
+
+use super::guard::require_organized_events;
+use super::model::{StatementRow, StatementRowId, StatementRowPage, StatementRowStatus};
+use super::review_queries::{list_row_page, lock_unmatched_row, store_review};
+use crate::applications::confirm_payment;
+use crate::applications::queries::lock_application;
+use crate::auth::CurrentUser;
+use crate::error::ApiResult;
+use crate::events::require_organizer;
+use crate::ids::ApplicationId;
+use crate::pagination::PageQuery;
+use crate::state::AppState;
+use crate::validation::ValidJson;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct StatementRowQuery {
+    /// By default, `review`.
+    status: Option<StatementRowStatus>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct MatchStatementRowRequest {
+    application_id: ApplicationId,
+}
+
+/// List the deposits that the caller imported, the latest first.
+#[utoipa::path(
+    tag = "statements",
+    security(("bearer" = [])),
+    params(StatementRowQuery, PageQuery),
+    responses((status = OK, body = StatementRowPage))
+)]
+#[get("/admin/statement-rows")]
+pub async fn list_statement_rows(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    query: web::Query<StatementRowQuery>,
+    page: web::Query<PageQuery>,
+) -> ApiResult<web::Json<StatementRowPage>> {
+    let load = move |connection: &mut PgConnection| {
+        require_organized_events(connection, &user)?;
+        list_row_page(connection, user.id, query.status.unwrap_or(StatementRowStatus::Review), *page)
+    };
+    state.database.read_snapshot(load).await.map(web::Json)
+}
+
+/// Match a deposit that is in review, or was dismissed, to an application.
+///
+/// An unpaid application becomes paid whatever the amount, and a cancelled one gets a refund due. If its payment is
+/// already recorded, the deposit is only linked to it.
+#[utoipa::path(
+    tag = "statements",
+    security(("bearer" = [])),
+    params(("rowId" = StatementRowId, Path)),
+    request_body = MatchStatementRowRequest,
+    responses((status = OK, body = StatementRow))
+)]
+#[post("/admin/statement-rows/{rowId}/match")]
+pub async fn match_statement_row(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    row_id: web::Path<StatementRowId>,
+    body: ValidJson<MatchStatementRowRequest>,
+) -> ApiResult<web::Json<StatementRow>> {
+    let match_row = move |connection: &mut PgConnection| {
+        lock_unmatched_row(connection, user.id, *row_id)?;
+        let application = lock_application(connection, body.application_id)?;
+        require_organizer(connection, &user, application.event_id)?;
+        if application.paid_at.is_none() {
+            confirm_payment(connection, application.id, Some(user.id))?;
+        }
+        store_review(connection, *row_id, StatementRowStatus::Matched, Some(application.id))
+    };
+    state.database.write(match_row).await.map(web::Json)
+}
+
+/// Dismiss a deposit that pays no application. It can still be matched later.
+#[utoipa::path(
+    tag = "statements",
+    security(("bearer" = [])),
+    params(("rowId" = StatementRowId, Path)),
+    responses((status = OK, body = StatementRow))
+)]
+#[post("/admin/statement-rows/{rowId}/dismiss")]
+pub async fn dismiss_statement_row(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    row_id: web::Path<StatementRowId>,
+) -> ApiResult<web::Json<StatementRow>> {
+    let dismiss_row = move |connection: &mut PgConnection| {
+        lock_unmatched_row(connection, user.id, *row_id)?;
+        store_review(connection, *row_id, StatementRowStatus::Dismissed, None)
+    };
+    state.database.write(dismiss_row).await.map(web::Json)
+}
