@@ -31,11 +31,8 @@ function createMemoryTokenStorage() {
   };
 }
 
-/**
- * Renders the whole app at the deep link `path`, signed in as `user` if given. `routes` is the HTTP stub's
- * table; a test may change it later. `adapters` overrides single adapters.
- */
-export async function renderApp({ path = '', routes = {}, user, adapters: overrides } = {}) {
+/** Creates the adapters of a test phone, with a stored session if `user` is given. */
+export async function createTestDevice({ routes = {}, user, adapters: overrides }) {
   const { httpAdapter, requests } = createHttpStub(routes);
   const { openSocket, sendLiveUpdate } = createSocketStub();
   const adapters = {
@@ -48,8 +45,17 @@ export async function renderApp({ path = '', routes = {}, user, adapters: overri
     ...overrides,
   };
   if (user) await saveSession(adapters.tokenStorage, { token: 'test-token', user });
+  return { adapters, requests, sendLiveUpdate };
+}
+
+/**
+ * Renders the whole app at the deep link `path`, signed in as `user` if given. `routes` is the HTTP stub's
+ * table; a test may change it later. `adapters` overrides single adapters.
+ */
+export async function renderApp({ path = '', ...options } = {}) {
+  const device = await createTestDevice(options);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`meguri://${path}`);
 
-  await renderAsync(<App adapters={adapters} />);
-  return { adapters, requests, sendLiveUpdate };
+  await renderAsync(<App adapters={device.adapters} />);
+  return device;
 }

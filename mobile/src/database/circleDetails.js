@@ -61,3 +61,13 @@ export function deleteCircleDetails(catalogDatabase, userId) {
     connection.runAsync('DELETE FROM circle_details WHERE viewer_id = ?', [userId ?? SIGNED_OUT_VIEWER_ID]),
   );
 }
+
+/** Marks the details of `circleIds` as stale in every event. */
+export function markCircleDetailsStale(catalogDatabase, userId, circleIds) {
+  return catalogDatabase.runTransaction((connection) =>
+    connection.runAsync(
+      'UPDATE circle_details SET is_stale = TRUE WHERE viewer_id = ? AND circle_id IN (SELECT value FROM json_each(?))',
+      [userId, JSON.stringify(circleIds)],
+    ),
+  );
+}

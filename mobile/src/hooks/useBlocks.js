@@ -5,10 +5,22 @@ import { readBlockedUsers, saveBlockedUsers } from '../database/userData';
 import { createBlock, deleteBlock, fetchBlockedUsers } from '../services/blocks';
 import { useOfflineQuery } from './useOfflineQuery';
 
-async function refreshBlockedUsers({ api, userId, userDatabase, queryClient }, signal) {
+function getCircleIds(blocks) {
+  return new Set(blocks?.flatMap((block) => block.circleId ?? []));
+}
+
+async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase, queryClient }, signal) {
   const blocks = await fetchBlockedUsers(api, signal);
+  const previousCircleIds = getCircleIds(queryClient.getQueryData(queryKeys.blockedUsers(userId)));
   queryClient.setQueryData(queryKeys.blockedUsers(userId), blocks);
   await saveBlockedUsers(userDatabase, userId, blocks);
+
+  // The server sends a blocked circle's detail without content, so unblocking needs a new download.
+  const circleIds = getCircleIds(blocks);
+  const unblockedCircleIds = Array.from(previousCircleIds).filter((circleId) => !circleIds.has(circleId));
+  if (unblockedCircleIds.length === 0) return;
+  await markCircleDetailsStale(catalogDatabase, userId, unblockedCircleIds);
+  queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKeys.circleDetails(userId)) });
 }
 
 /** `data` is undefined while loading and when signed out. */
@@ -27,7 +39,7 @@ export function useBlockedUsers() {
 /** @returns {Set<number>} */
 export function useBlockedCircleIds() {
   const { data: blocks } = useBlockedUsers();
-  return useMemo(() => new Set(blocks?.flatMap((block) => block.circleId ?? [])), [blocks]);
+  return useMemo(() => getCircleIds(blocks), [blocks]);
 }
 
 /** Both actions are stable and need a connection. They reject on failure, so they serve as a `mutationFn`. */

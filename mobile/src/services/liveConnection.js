@@ -1,7 +1,7 @@
 import mitt from 'mitt';
 import { getBackoffDelay } from '../utils/backoff';
 
-/** Emitted each time the socket opens: updates sent while it was closed are lost. */
+/** Emitted when a new socket's first subscription is confirmed: updates sent before that are lost. */
 export const LIVE_CONNECTED = 'connected';
 
 function parseUpdate(data) {
@@ -20,6 +20,7 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
   const emitter = mitt();
   let socket = null;
   let isOpen = false;
+  let isSubscribed = false;
   let eventIds = [];
   let failureCount = 0;
   let reconnectTimer = null;
@@ -30,14 +31,21 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
 
   function handleOpen() {
     isOpen = true;
-    failureCount = 0;
+    isSubscribed = false;
     sendSubscription();
+  }
+
+  function handleSubscribed() {
+    if (isSubscribed) return;
+    isSubscribed = true;
+    failureCount = 0;
     emitter.emit(LIVE_CONNECTED);
   }
 
   function handleMessage({ data }) {
     const update = parseUpdate(data);
-    if (update?.type) emitter.emit(update.type, update);
+    if (update?.type === 'subscribed') handleSubscribed();
+    else if (update?.type) emitter.emit(update.type, update);
   }
 
   function handleClose() {

@@ -1,0 +1,256 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { createCatalogResponse, createChecksResponse, createDeltaResponse } from '../../test/catalogFixtures';
+import { TEST_USER } from '../../test/renderApp';
+import { renderDataHook } from '../../test/renderDataHook';
+import { useBlockedCircleIds } from '../hooks/useBlocks';
+import { useCatalog, useCatalogProducts, useCatalogStorage } from '../hooks/useCatalog';
+import { useCheckActions } from '../hooks/useCheckActions';
+import { useCheck, useChecks } from '../hooks/useChecks';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useUserData } from '../hooks/useUserData';
+import { useDataServices } from './DataContext';
+
+// Otherwise a retry would send the queue, whichever trigger a test is about.
+jest.mock('../utils/backoff', () => ({ getBackoffDelay: () => 3_600_000 }));
+
+const EVENT_ID = 1;
+const APPLE = { name: 'Apple', spaceCodes: ['East A-01'], products: [{ title: 'Zine' }] };
+const BERRY = { name: 'Berry', spaceCodes: ['East A-02'] };
+const spaceCodes = ['East A-01', 'East A-02', 'East A-03'];
+
+function createRoutes() {
+  return {
+    'GET /events/1/catalog': createCatalogResponse([APPLE, BERRY, { name: 'Cherry' }], { spaceCodes }),
+    'GET /events/1/circle-details': { circles: [{ id: 1, bio: 'Hello' }] },
+    'GET /checks': () => createChecksResponse([{ participationId: 1, colorLabel: 'blue', memo: 'New book' }]),
+    'GET /blocks': { blocks: [{ userId: 'other-user', circleId: 3 }] },
+  };
+}
+
+const hangingRequests = [];
+
+function createHangingRoutes() {
+  const hangRequest = () => new Promise((_, reject) => hangingRequests.push({ reject }));
+  return Object.fromEntries(Object.keys(createRoutes()).map((route) => [route, hangRequest]));
+}
+
+// Their inactivity timers would keep the Jest process alive.
+afterEach(() => hangingRequests.splice(0).forEach(({ reject }) => reject(new Error('The test ended'))));
+
+function useEventData() {
+  return {
+    ...useCatalog(EVENT_ID),
+    ...useCheckActions(EVENT_ID),
+    ...useSyncStatus(EVENT_ID),
+    ...useCatalogStorage(),
+    ...useUserData(),
+    checks: useChecks(EVENT_ID),
+    products: useCatalogProducts(EVENT_ID, 1),
+    blockedCircleIds: useBlockedCircleIds(),
+    readDetail: useDataServices().circleDetailCache.readDetail,
+  };
+}
+
+/** Opens the event online and waits until everything is stored. */
+async function openEvent(options) {
+  const routes = createRoutes();
+  const app = await renderDataHook(useEventData, { routes, user: TEST_USER, ...options });
+  await waitFor(async () => {
+    expect(app.result.current.products).toHaveLength(1);
+    expect(await app.result.current.readDetail(EVENT_ID, 1)).not.toBeNull();
+  });
+  return { ...app, routes };
+}
+
+async function restartApp(app, routes = {}) {
+  await app.unmountAsync();
+  return renderDataHook(useEventData, { routes, user: TEST_USER, adapters: { sqlite: app.adapters.sqlite } });
+}
+
+function expectData({ result }, expectedData) {
+  return waitFor(() => expect(result.current).toMatchObject(expectedData));
+}
+
+describe('after a restart while every request hangs', () => {
+  test('search and the map work', async () => {
+    const { result } = await restartApp(await openEvent(), createHangingRoutes());
+
+    await waitFor(() => expect(result.current.catalog?.search({ query: 'ber' })).toEqual([2]));
+    expect(result.current.catalog.getHallLayout('East', 1).spaces).toHaveLength(3);
+  });
+
+  test('checks can be read and made', async () => {
+    const app = await restartApp(await openEvent(), createHangingRoutes());
+
+    await act(() => app.result.current.checkCircle(2));
+
+    await expectData(app, { checks: [{ memo: 'New book' }, { participationId: 2 }], pendingCount: 1 });
+  });
+
+  test('a blocked circle is still blocked', async () => {
+    await expectData(await restartApp(await openEvent(), createHangingRoutes()), {
+      blockedCircleIds: new Set([3]),
+    });
+  });
+});
+
+describe('a queued edit is sent', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openEvent();
+    await act(() => app.result.current.checkCircle(2));
+    await expectData(app, { isOffline: true, pendingCount: 1 });
+    app.routes['PUT /checks'] = { rejections: [] };
+  });
+
+  test('at the next launch, although its event is not open', async () => {
+    await app.unmountAsync();
+
+    const { requests } = await renderDataHook(useUserData, {
+      routes: app.routes,
+      user: TEST_USER,
+      adapters: { sqlite: app.adapters.sqlite },
+    });
+
+    await waitFor(() => expect(requests.map((request) => request.route)).toContain('PUT /checks'));
+  });
+
+  test('on returning to the foreground', async () => {
+    await act(async () => [false, true].forEach((isFocused) => focusManager.setFocused(isFocused)));
+
+    await expectData(app, { isOffline: false, pendingCount: 0 });
+  });
+
+  test('on reconnect', async () => {
+    const [reportState] = NetInfo.addEventListener.mock.lastCall;
+
+    await act(async () => [false, true].forEach((isConnected) => reportState({ isConnected })));
+
+    await expectData(app, { pendingCount: 0 });
+  });
+
+  test('before signing out', async () => {
+    expect(await act(() => app.result.current.syncAllEvents())).toBe(0);
+  });
+});
+
+test('an unreadable catalog.db is downloaded again, and checks and queue are kept', async () => {
+  const app = await openEvent();
+  await act(() => app.result.current.checkCircle(2));
+  await app.adapters.sqlite.corruptDatabase('catalog.db');
+
+  await expectData(await restartApp(app, createRoutes()), {
+    catalog: { participationCount: 3 },
+    products: [{ title: 'Zine' }],
+    checks: [{ participationId: 1 }, { participationId: 2 }],
+    pendingCount: 1,
+  });
+});
+
+test('a full disk gives a message and leaves the stored memo', async () => {
+  const app = await openEvent();
+  app.adapters.sqlite.setDiskFull(true);
+
+  const isStored = await act(() => app.result.current.updateCheck(1, { memo: 'Changed' }));
+
+  expect(isStored).toBe(false);
+  expect(screen.getByText(/This phone is out of storage/)).toBeOnTheScreen();
+  expect(app.result.current.checks).toMatchObject([{ memo: 'New book' }]);
+});
+
+test('removing a stored catalog keeps the checks', async () => {
+  const app = await openEvent();
+
+  await act(() => app.result.current.removeCatalog(EVENT_ID));
+
+  await expectData(await restartApp(app), {
+    catalog: undefined,
+    error: { code: 'network' },
+    checks: [{ memo: 'New book' }],
+  });
+});
+
+test("erasing a user's data removes checks, queue, blocks and circle details", async () => {
+  const app = await openEvent();
+  await act(() => app.result.current.checkCircle(2));
+  Object.assign(app.routes, createHangingRoutes());
+
+  await act(() => app.result.current.eraseUserData(TEST_USER.id));
+
+  const restartedApp = await restartApp(app);
+  await expectData(restartedApp, {
+    isOffline: true,
+    checks: [],
+    pendingCount: 0,
+    blockedCircleIds: new Set(),
+  });
+  expect(await act(() => restartedApp.result.current.readDetail(EVENT_ID, 1))).toBeNull();
+});
+
+test('Undo restores an unchecked circle at its position, with its color and memo', async () => {
+  const app = await openEvent();
+  await act(() => app.result.current.checkCircle(2));
+  await act(() => app.result.current.uncheckCircle(1));
+
+  await userEvent.press(await screen.findByText('Undo'));
+
+  await expectData(app, {
+    checks: [{ participationId: 1, colorLabel: 'blue', memo: 'New book' }, { participationId: 2 }],
+    pendingCount: 3,
+  });
+});
+
+test('a live update marks a product as sold out', async () => {
+  const app = await openEvent();
+  app.routes['GET /events/1/catalog'] = createDeltaResponse([
+    { ...APPLE, products: [{ title: 'Zine', soldOut: true }] },
+  ]);
+
+  app.sendLiveUpdate({ type: 'catalog', eventId: EVENT_ID });
+
+  await expectData(app, { products: [{ soldOut: true }] });
+});
+
+test('a checked circle that moves is flagged with its previous space', async () => {
+  const app = await openEvent();
+  app.routes['GET /events/1/catalog'] = createDeltaResponse([{ ...APPLE, spaceCodes: ['East A-03'] }], {
+    spaceCodes,
+  });
+
+  await act(() => app.result.current.refetch());
+
+  await expectData(app, { checks: [{ participationId: 1, previousSpaceCode: 'East A-01' }] });
+});
+
+test('toggling a check re-renders only its row', async () => {
+  function Row({ participationId }) {
+    useCheck(EVENT_ID, participationId);
+    useCheckActions(EVENT_ID);
+    return null;
+  }
+  const onRender = jest.fn();
+  const children = [1, 2, 3].map((participationId) => (
+    <Profiler key={participationId} id={`row ${participationId}`} onRender={onRender}>
+      <Row participationId={participationId} />
+    </Profiler>
+  ));
+  const app = await openEvent({ children });
+  onRender.mockClear();
+
+  await act(() => app.result.current.checkCircle(2));
+  await expectData(app, { isOffline: true, pendingCount: 1 });
+
+  expect(onRender.mock.calls.map(([profilerId]) => profilerId)).toEqual(['row 2']);
+});
+
+test("NetInfo probes the app's own server", async () => {
+  await openEvent();
+
+  expect(NetInfo.configure).toHaveBeenLastCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://api.example.com/health' }),
+  );
+});
