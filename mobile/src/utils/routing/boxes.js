@@ -1,5 +1,4 @@
 import { getCenter, getCorners, rotatePoint } from '@meguri/common/geometry';
-import Flatbush from 'flatbush';
 
 /**
  * @typedef {import('@meguri/common/geometry').Bounds & {angle: number}} Box
@@ -59,16 +58,3 @@ export function padBox({ angle, minX, minY, maxX, maxY }, margin) {
   return { angle, minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
-/** Returns a function that lists the `items` whose bounds intersect its argument. */
-export function createSpatialSearch(items, getItemBounds) {
-  if (items.length === 0) return () => [];
-
-  const index = new Flatbush(items.length);
-  for (const item of items) {
-    const { minX, minY, maxX, maxY } = getItemBounds(item);
-    index.add(minX, minY, maxX, maxY);
-  }
-  index.finish();
-  return ({ minX, minY, maxX, maxY }) =>
-    index.search(minX, minY, maxX, maxY).map((itemIndex) => items[itemIndex]);
-}

@@ -1,4 +1,6 @@
-import { createBox, createSpatialSearch, extendBox, getHeight, getWidth, padBox } from './boxes';
+import { createSpatialSearch } from '@meguri/common/spatialSearch';
+
+import { createBox, extendBox, getHeight, getWidth, padBox } from './boxes';
 import { findConnectedComponents } from './components';
 
 /**
@@ -13,6 +15,8 @@ const MAX_INTERIOR_DEPTHS = 3;
 const MAX_SHARED_INTERIOR_DEPTHS = 0.9;
 /** The share of an island's box that two rows cover when its interior is widest. */
 const MIN_ISLAND_COVERAGE = 2 / (2 + MAX_INTERIOR_DEPTHS);
+/** Fewer spaces can be one table, whose shape does not show the direction of a row. */
+const MIN_ROW_SPACE_COUNT = 3;
 
 function isRowContinuation(row, box, tolerance) {
   if (Math.abs(row.minX - box.minX) < tolerance && Math.abs(row.maxX - box.maxX) < tolerance) {
@@ -73,10 +77,11 @@ function getDepth({ box }) {
 }
 
 function isSingleRow(island) {
-  const { w, h } = island.rows[0].spaces[0];
-  const spaceBox = createBox(island.rows[0].spaces[0]);
+  const [space] = island.rows[0].spaces;
+  const spaceBox = createBox(space);
   const spaceDepth = isVertical(island) ? getWidth(spaceBox) : getHeight(spaceBox);
-  return Math.round(getDepth(island) / spaceDepth) === 1 && Math.round(getArea(island) / (w * h)) > 2;
+  const spaceCount = Math.round(getArea(island) / (space.w * space.h));
+  return Math.round(getDepth(island) / spaceDepth) === 1 && spaceCount >= MIN_ROW_SPACE_COUNT;
 }
 
 /** Returns the gap between two single rows that could stand back to back, else null. */

@@ -1,4 +1,5 @@
-import { createSpatialSearch } from './boxes';
+import { createSpatialSearch } from '@meguri/common/spatialSearch';
+
 import { findConnectedComponents } from './components';
 import { getPointAt, getSegmentBounds, intersectSegments, projectPoint } from './lines';
 

@@ -12,6 +12,10 @@ const WIDE_AISLE_CLEARANCE = 0.75;
 const CLEARANCE_TOLERANCE = 0.45;
 /** A side shorter than this many table widths is the end of a single row. */
 const MAX_ROW_END_LENGTH = 1.2;
+/** A lane ends this share of `minAisleWidth` before a barrier, so that no junction lies on a table's edge. */
+const END_GAP_RATIO = 0.1;
+/** Junctions grow with the square of the lane count, so a hall that needs more lanes gets none. */
+const MAX_LANE_COUNT = 1000;
 
 function getLength({ start, end }) {
   return end - start;
@@ -37,9 +41,10 @@ function extendSegment(floorPlan, segment, halfWidth) {
   }
 
   const middle = (segment.start + segment.end) / 2;
+  const endGap = floorPlan.minAisleWidth * END_GAP_RATIO;
   for (const collision of listCollisions(floorPlan, lane, halfWidth)) {
-    if (collision.start < middle) lane.start = Math.max(lane.start, collision.end);
-    if (collision.end > middle) lane.end = Math.min(lane.end, collision.start);
+    if (collision.start < middle) lane.start = Math.max(lane.start, collision.end + endGap);
+    if (collision.end > middle) lane.end = Math.min(lane.end, collision.start - endGap);
   }
   return lane.start < lane.end ? lane : null;
 }
@@ -115,6 +120,9 @@ export function createLanes(floorPlan) {
       if (!lane) continue;
       if (isWallRowEnd) lane = trimToJunctions(floorPlan, lane, segment, lanes);
       lanes.push(lane);
+    }
+    if (lanes.length > MAX_LANE_COUNT) {
+      return { lanes: [], entranceLane: null, frontagesByBarrier, laneByFrontage: new Map() };
     }
     laneByFrontage.set(frontage, lane);
   }

@@ -1,8 +1,10 @@
-import { getCenter } from '@meguri/common/geometry';
+import { getCenter, getCorners } from '@meguri/common/geometry';
 
 import { convertToBoxPoint, createBox, getHeight, getWidth, padBox } from './boxes';
 import { SIDE_DIRECTIONS } from './frontages';
 import { getNormal, projectPoint } from './lines';
+
+const MAX_SPACES_PER_TABLE = 2;
 
 /** Returns, for the top, right, bottom and left side of `space`, whether no table of `barrier` is in front. */
 function listExposedSides({ space, barrier }, tolerance) {
@@ -33,16 +35,41 @@ function isAlongside(segment, point) {
   return segment.start <= position && position <= segment.end;
 }
 
+function countSpaces(barrier) {
+  return barrier.rows.reduce((count, row) => count + row.spaces.length, 0);
+}
+
+/** Where tables are drawn apart, the gaps between them are passable, but no table is served from one. */
+function isGapBetweenTables({ barrier, aisleWidth }, tableWidth) {
+  return countSpaces(barrier) <= MAX_SPACES_PER_TABLE && aisleWidth < tableWidth;
+}
+
+function isAlongRow(location, { sideIndex }) {
+  const isSideHorizontal = SIDE_DIRECTIONS[sideIndex].y === 0;
+  return countSpaces(location.barrier) === 1 || isSideHorizontal === isRowHorizontal(location);
+}
+
+/** The end of an island's longer row is also exposed at the back, one row away from that side. */
+function isAdjacent({ space }, { segment }, tolerance) {
+  const normal = getNormal(segment.direction);
+  return getCorners(space).some((corner) => segment.offset - projectPoint(corner, normal) < tolerance);
+}
+
 /** Scores `frontage` as the front of a space. Earlier scores take precedence. */
 function scoreFrontage({ floorPlan, network, laneByFrontage }, location, frontage) {
-  const { segment, sideIndex, oppositeBarrier } = frontage;
+  const { segment, oppositeBarrier } = frontage;
   const component = network.componentByLane.get(laneByFrontage.get(frontage));
   const isInMainComponent = component.length * 2 >= network.componentByLane.size;
-  const isOnlySpace = location.barrier.rows.length === 1 && location.row.spaces.length === 1;
-  const isAlongRow = isOnlySpace || (SIDE_DIRECTIONS[sideIndex].y === 0) === isRowHorizontal(location);
   const isFacingTables = oppositeBarrier !== null && oppositeBarrier.rows.length > 0;
   const distanceToCenter = projectPoint(floorPlan.center, getNormal(segment.direction)) - segment.offset;
-  return [Number(isInMainComponent), Number(isAlongRow), Number(isFacingTables), distanceToCenter];
+  return [
+    isInMainComponent,
+    !isGapBetweenTables(frontage, floorPlan.tableWidth),
+    isAlongRow(location, frontage),
+    isAdjacent(location, frontage, floorPlan.minAisleWidth),
+    isFacingTables,
+    distanceToCenter,
+  ].map(Number);
 }
 
 function compareScores(left, right) {

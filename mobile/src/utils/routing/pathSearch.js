@@ -7,7 +7,7 @@ import { forEachLaneLink } from './junctions';
 /** The detour that is accepted to avoid one turn, in table widths. */
 const TURN_COST = 0.3;
 /** Among the many equally short paths of a rectilinear hall, makes A* finish one instead of exploring all. */
-const TIE_BREAK_FACTOR = 1.001;
+export const TIE_BREAK_FACTOR = 1.001;
 const START_ID = -1;
 const END_ID = -2;
 
@@ -15,8 +15,9 @@ function getManhattanDistance(from, to) {
   return Math.abs(to.x - from.x) + Math.abs(to.y - from.y);
 }
 
-function isMostlyAxisAligned({ barriers }) {
-  return barriers.filter((barrier) => barrier.box.angle === 0).length * 2 > barriers.length;
+/** Manhattan distance guides A* better, but overestimates a path that follows a rotated wall. */
+function selectDistanceEstimate({ barriers }) {
+  return barriers.every((barrier) => barrier.box.angle === 0) ? getManhattanDistance : getDistance;
 }
 
 /** A junction is two linked nodes, one on each lane, so that changing lanes has a cost. */
@@ -39,7 +40,7 @@ function buildGraph(network, turnCost) {
 export function createPathSearch(floorPlan, network) {
   const turnCost = floorPlan.tableWidth * TURN_COST;
   const graph = buildGraph(network, turnCost);
-  const estimateDistance = isMostlyAxisAligned(floorPlan) ? getManhattanDistance : getDistance;
+  const estimateDistance = selectDistanceEstimate(floorPlan);
   const pathFinder = aStar(graph, {
     distance: (from, to, link) => link.data,
     heuristic: ({ data: from }, { data: to }) =>
@@ -62,6 +63,7 @@ export function createPathSearch(floorPlan, network) {
     graph.removeNode(END_ID);
     return path
       .filter((node, index) => index > 0 && node.data.lane !== path[index - 1].data.lane)
-      .map((node) => node.data.point);
+      .map((node) => node.data.point)
+      .filter((point) => getDistance(point, from.point) > 0 && getDistance(point, to.point) > 0);
   };
 }

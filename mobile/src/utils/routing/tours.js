@@ -6,7 +6,7 @@
 /** A move must shorten the edges that it replaces by this factor, so that rounding cannot cause a cycle. */
 const IMPROVEMENT_FACTOR = 1 - 1e-9;
 const MAX_SEGMENT_SIZE = 3;
-const MAX_RESTART_COUNT = 40;
+const MAX_RESTART_COUNT = 100;
 /** Bounds the restart count times the squared tour size, and so the time spent on restarts. */
 const RESTART_BUDGET = 250_000;
 /** Multiples of irrational numbers spread the cuts evenly, and the same stops always give the same order. */
@@ -107,17 +107,14 @@ function* improveTour(matrix, tour, moves, progress) {
   }
 }
 
-/** The double-bridge move: returns `tour` with two adjacent segments swapped, to leave a local optimum. */
+/** Leaves a local optimum: swaps two adjacent segments of `tour`, and on even restarts reverses one. */
 function perturbTour(tour, restartNumber) {
   const [first, second, third] = CUT_STEPS.map(
     (step) => 1 + Math.floor(((restartNumber * step) % 1) * tour.length),
   ).sort((left, right) => left - right);
-  return [
-    ...tour.slice(0, first),
-    ...tour.slice(second, third),
-    ...tour.slice(first, second),
-    ...tour.slice(third),
-  ];
+  const movedSegment = tour.slice(second, third);
+  if (restartNumber % 2 === 0) movedSegment.reverse();
+  return [...tour.slice(0, first), ...movedSegment, ...tour.slice(first, second), ...tour.slice(third)];
 }
 
 function selectShorterTour(matrix, current, candidate) {
