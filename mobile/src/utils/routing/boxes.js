@@ -57,4 +57,3 @@ export function extendBox(box, other) {
 export function padBox({ angle, minX, minY, maxX, maxY }, margin) {
   return { angle, minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
-

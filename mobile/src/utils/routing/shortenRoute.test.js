@@ -16,14 +16,12 @@ const hallArbitrary = fc.record({
   // Some of these IDs are not in the hall.
   spaceIds: fc.uniqueArray(fc.integer({ min: 1, max: 40 }), { maxLength: 15 }),
 });
-const hallsArbitrary = fc
-  .array(hallArbitrary, { maxLength: 3 })
-  .map((halls) =>
-    halls.map(({ hallLayout, spaceIds }, index) => ({
-      hallLayout,
-      stops: createStops(spaceIds, index * HALL_ID_STEP),
-    })),
-  );
+const hallsArbitrary = fc.array(hallArbitrary, { maxLength: 3 }).map((halls) =>
+  halls.map(({ hallLayout, spaceIds }, index) => ({
+    hallLayout,
+    stops: createStops(spaceIds, index * HALL_ID_STEP),
+  })),
+);
 
 function createHall(spaceIds, idOffset) {
   return { hallLayout: createTwoIslandLayout(), stops: createStops(spaceIds, idOffset) };
