@@ -21,7 +21,7 @@ pub async fn render_errors(
     };
     let api_error = match error.as_error::<ApiError>() {
         Some(api_error) => api_error,
-        None => &convert_framework_error(error),
+        None => &convert_framework_error(error, response.status()),
     };
     if let ApiError::Internal(cause) = api_error {
         tracing::error!(path = response.request().path(), "request failed: {cause:#}");
@@ -41,8 +41,8 @@ pub async fn reject_nul_in_url(
     next.call(request).await
 }
 
-fn convert_framework_error(error: &actix_web::Error) -> ApiError {
-    let status = error.as_response_error().status_code();
+/// `status` is that of the response: some errors, such as a failed WebSocket handshake, always report 500.
+fn convert_framework_error(error: &actix_web::Error, status: StatusCode) -> ApiError {
     let (code, english, japanese) = match status {
         StatusCode::NOT_FOUND => return ApiError::NotFound,
         StatusCode::METHOD_NOT_ALLOWED => {

@@ -32,9 +32,12 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(crate::events::configure_routes);
     config.configure(crate::health::configure_routes);
     config.configure(crate::layouts::configure_routes);
+    config.configure(crate::live::configure_routes);
     config.configure(crate::media::configure_routes);
     config.configure(crate::messages::configure_routes);
+    config.configure(crate::offline_size::configure_routes);
     config.configure(crate::organizers::configure_routes);
+    config.configure(crate::overview::configure_routes);
     config.configure(crate::participations::configure_routes);
     config.configure(crate::passwords::configure_routes);
     config.configure(crate::placements::configure_routes);
@@ -61,6 +64,7 @@ pub fn build_app(
         .app_data(web::JsonConfig::default().limit(MAX_JSON_BODY_BYTES))
         .configure(|config| app_data.register_data(config))
         .configure(|config| configure_api(&mut ServiceConfig::new(config)))
+        .configure(|config| crate::console::configure_routes(config, &app_data.state.config))
         .default_service(web::to(refuse_unmatched_request))
         .wrap(from_fn(reject_nul_in_url))
         .wrap(from_fn(render_errors))

@@ -7,6 +7,7 @@ use crate::catalog::CatalogCache;
 use crate::config::Config;
 use crate::database::Database;
 use crate::events::CircleCounts;
+use crate::live::LiveHub;
 use crate::mail::Mailer;
 use crate::media::ImageProcessor;
 use crate::rate_limits::RateLimiter;
@@ -26,6 +27,7 @@ pub struct AppState {
 pub struct AppData {
     pub catalog_cache: Data<CatalogCache>,
     pub circle_counts: Data<CircleCounts>,
+    pub live_hub: Data<LiveHub>,
     pub state: Data<AppState>,
     pub image_processor: Data<ImageProcessor>,
     pub oidc_client: Data<OidcClient>,
@@ -45,6 +47,7 @@ impl AppData {
         Ok(Self {
             catalog_cache: Data::new(CatalogCache::new()?),
             circle_counts: Data::default(),
+            live_hub: Data::default(),
             state,
             image_processor: Data::default(),
             oidc_client,
@@ -54,6 +57,7 @@ impl AppData {
     pub fn register_data(&self, config: &mut ServiceConfig) {
         config.app_data(self.catalog_cache.clone());
         config.app_data(self.circle_counts.clone());
+        config.app_data(self.live_hub.clone());
         config.app_data(self.state.clone());
         config.app_data(self.image_processor.clone());
         config.app_data(self.oidc_client.clone());

@@ -6,20 +6,27 @@ use actix_web::dev::Server;
 use anyhow::Context;
 
 use crate::config::Config;
+use crate::console;
 use crate::database::migrations::require_current_schema;
 use crate::jobs::{JobWorker, run_periodic_tasks};
+use crate::live::LiveListener;
 use crate::routes::build_app;
 use crate::state::AppData;
 
 /// A client that reads only after sending its whole upload needs this time to receive an early refusal.
 const CLIENT_DISCONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+/// How long requests may continue after SIGTERM. An open WebSocket always uses all of it.
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
 pub async fn serve(config: Config) -> anyhow::Result<()> {
     require_current_schema(&config.database.database_url)?;
+    console::validate_directory(&config)?;
     let listener = TcpListener::bind(config.bind_address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
     let app_data = AppData::new(config)?;
 
+    let database_url = &app_data.state.config.database.database_url;
+    let _live_listener = LiveListener::start(database_url, app_data.live_hub.clone());
     let job_worker = JobWorker::start(app_data.state.clone())?;
     tokio::spawn(run_periodic_tasks(app_data.state.clone()));
     build_http_server(app_data, listener)?.await?;
@@ -30,6 +37,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
 pub fn build_http_server(app_data: AppData, listener: TcpListener) -> std::io::Result<Server> {
     let server = HttpServer::new(move || build_app(&app_data))
         .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?;
     Ok(server.run())
 }

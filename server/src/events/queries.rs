@@ -2,6 +2,7 @@ use diesel::dsl::{exists, max};
 use diesel::prelude::*;
 
 use super::{EventInput, EventRow, EventStatus};
+use crate::applications::ApplicationStatus;
 use crate::catalog::versions::increment_catalog_version;
 use crate::database::NonNullArray;
 use crate::error::ApiResult;
@@ -66,7 +67,7 @@ pub fn find_last_used_day(connection: &mut PgConnection, event_id: EventId) -> A
         .get_result(connection)?;
     let requested_days: Vec<NonNullArray<i32>> = applications::table
         .filter(applications::event_id.eq(event_id))
-        .filter(applications::status.eq_any(["submitted_unpaid", "paid"]))
+        .filter(applications::status.eq_any([ApplicationStatus::SubmittedUnpaid, ApplicationStatus::Paid]))
         .select(applications::days)
         .distinct()
         .load(connection)?;

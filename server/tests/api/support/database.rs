@@ -28,6 +28,19 @@ impl TestDatabase {
         Self::copy_template("template0")
     }
 
+    /// Simulates an outage: ends the open connections and refuses new ones.
+    pub fn refuse_connections(&self) {
+        let name = &self.name;
+        execute_on_server(&format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false"));
+        execute_on_server(&format!(
+            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity WHERE datname = '{name}'"
+        ));
+    }
+
+    pub fn allow_connections(&self) {
+        execute_on_server(&format!("ALTER DATABASE {} ALLOW_CONNECTIONS true", self.name));
+    }
+
     fn copy_template(template_name: &str) -> Self {
         let name = format!("meguri_test_{}", Uuid::new_v4().simple());
         execute_on_server(&format!("CREATE DATABASE {name} TEMPLATE {template_name} ENCODING 'UTF8'"));

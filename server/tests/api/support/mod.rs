@@ -7,9 +7,12 @@ mod client;
 mod database;
 mod jobs;
 mod json;
+mod live;
 pub mod smtp;
 
 pub use self::app::TestApp;
 pub use self::builders::build_event_input;
 pub use self::client::{TestClient, TestResponse, TestUser};
+pub use self::database::TestDatabase;
 pub use self::json::{collect_field, merge_json};
+pub use self::live::LiveClient;
