@@ -61,16 +61,23 @@ function trimToJunctions(floorPlan, lane, segment, lanes) {
   return { direction: lane.direction, offset: lane.offset, start, end };
 }
 
+function isSpanning(lane, { direction, start, end }, tolerance) {
+  const isSameDirection = lane.direction.x === direction.x && lane.direction.y === direction.y;
+  return isSameDirection && lane.start <= start + tolerance && lane.end >= end - tolerance;
+}
+
 /** Finds a lane that runs along the whole of `segment`, at most `maxDeviation` from it. */
 function findCoveringLane(lanes, segment, maxDeviation) {
-  const reversed = reverseSegment(segment);
-  const isCovering = (lane, { direction, offset, start, end }) =>
-    lane.direction.x === direction.x &&
-    lane.direction.y === direction.y &&
-    Math.abs(lane.offset - offset) <= maxDeviation &&
-    lane.start <= start + maxDeviation &&
-    lane.end >= end - maxDeviation;
-  return lanes.find((lane) => isCovering(lane, segment) || isCovering(lane, reversed));
+  for (const candidate of [segment, reverseSegment(segment)]) {
+    const minOffset = candidate.offset - maxDeviation;
+    const maxOffset = candidate.offset + maxDeviation;
+    const coveringLane = lanes.find(
+      (lane) =>
+        lane.offset >= minOffset && lane.offset <= maxOffset && isSpanning(lane, candidate, maxDeviation),
+    );
+    if (coveringLane) return coveringLane;
+  }
+  return null;
 }
 
 /** Orders frontages for lane creation: the longest define the aisles, and the ends of wall rows come last. */
