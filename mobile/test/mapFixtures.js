@@ -1,6 +1,7 @@
 import { COLOR_LABELS } from '@meguri/common/colors';
 import { getCenter } from '@meguri/common/geometry';
 import { formatSpaceCode } from '@meguri/common/spaceCodes';
+import fc from 'fast-check';
 
 const BLOCK_NAMES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZアイウエオカキクケコサシスセソ'];
 const SPACE_WIDTH = 10;
@@ -53,6 +54,14 @@ export function generateIslandHall({
     }));
   const entrance = { id: firstSpaceId, hall, kind: 'entrance', label: 'Entrance', x: 12, w: 30, h: 6 };
   return { spaces, landmarks: [{ ...entrance, y: spaces.at(-1).y + CROSS_AISLE_WIDTH * 2 }] };
+}
+
+/** Returns `count` distinct spaces in a seeded random order. */
+export function pickSpaces({ spaces }, count) {
+  return fc.sample(fc.shuffledSubarray(spaces, { minLength: count, maxLength: count }), {
+    seed: 1,
+    numRuns: 1,
+  })[0];
 }
 
 /** Returns the `content` of `buildScene` with a check on each of `checkedSpaces`, and straight legs between them. */

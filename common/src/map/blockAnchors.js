@@ -11,6 +11,9 @@ import { createRectangleSearch } from './rectangles.js';
 
 /** Island ends within this many table sizes of each other share one label in the aisle between them. */
 const MAX_CROSS_AISLE_WIDTH = 4;
+const MIN_LONG_ISLAND_LENGTH = 12;
+/** The cosine of the largest angle at which two ends still face each other. */
+const MIN_FACING_COSINE = 0.9;
 const ZERO_VECTOR = { x: 0, y: 0 };
 const HORIZONTAL_NORMALS = [
   { x: -1, y: 0 },
@@ -33,15 +36,34 @@ function listEndAnchors(island) {
   return normals.map((normal) => createEdgeAnchor(island, normal));
 }
 
+function listLongEdgeAnchors(island) {
+  const normals = island.w > island.h ? VERTICAL_NORMALS : HORIZONTAL_NORMALS;
+  return normals.map((normal) => createEdgeAnchor(island, normal));
+}
+
 /** Returns the anchor on the long edge that faces away from `hallCenter`: behind a row of wall tables. */
 function getWallAnchor(island, hallCenter) {
-  const normals = island.w > island.h ? VERTICAL_NORMALS : HORIZONTAL_NORMALS;
-  const [first, second] = normals.map((normal) => createEdgeAnchor(island, normal));
+  const [first, second] = listLongEdgeAnchors(island);
   return getDistance(first, hallCenter) > getDistance(second, hallCenter) ? first : second;
 }
 
+/** Zoomed in, both ends of a long island are off screen. A label beside it is unambiguous only in a wide aisle. */
+function listSideAnchors(island, { tableSize, findTables }) {
+  if (Math.max(island.w, island.h) < tableSize * MIN_LONG_ISLAND_LENGTH) return [];
+  const [anchor] = listLongEdgeAnchors(island);
+  const probeCenter = {
+    x: anchor.x + anchor.normal.x * tableSize * 1.25,
+    y: anchor.y + anchor.normal.y * tableSize * 1.25,
+  };
+  const isAisleWide = findTables(createBounds(probeCenter, tableSize * 1.5)).length === 0;
+  return isAisleWide ? [anchor] : [];
+}
+
 function isFacing(end, other) {
-  return (other.x - end.x) * end.normal.x + (other.y - end.y) * end.normal.y > getDistance(end, other) * 0.9;
+  return (
+    (other.x - end.x) * end.normal.x + (other.y - end.y) * end.normal.y >
+    getDistance(end, other) * MIN_FACING_COSINE
+  );
 }
 
 /** Replaces each pair of facing `ends` with one anchor between them. The widest aisles come first. */
@@ -76,12 +98,13 @@ function mergeFacingEnds(ends, tableSize) {
  * @param {import('./hallPlan.js').Island[]} islands
  * @returns {BlockAnchor[]}
  */
-export function listBlockAnchors(islands, hallBounds, tableSize) {
-  const hallCenter = getBoundsCenter(hallBounds);
+export function listBlockAnchors(islands, { bounds, tableSize, findTables }) {
+  const hallCenter = getBoundsCenter(bounds);
   const singleRows = islands.filter((island) => island.isSingleRow);
-  const islandEnds = islands.filter((island) => !island.isSingleRow).flatMap(listEndAnchors);
+  const doubleRows = islands.filter((island) => !island.isSingleRow);
   return [
-    ...mergeFacingEnds(islandEnds, tableSize),
+    ...mergeFacingEnds(doubleRows.flatMap(listEndAnchors), tableSize),
+    ...doubleRows.flatMap((island) => listSideAnchors(island, { tableSize, findTables })),
     ...singleRows.map((island) => getWallAnchor(island, hallCenter)),
     ...singleRows.flatMap(listEndAnchors),
   ];

@@ -83,7 +83,7 @@ function createHallPlan({ spaces, landmarks }) {
     tableSize,
     spaceSize: getMedianSize(spaces),
     spacesById: new Map(spaces.map((space) => [space.id, space])),
-    blockAnchors: listBlockAnchors(islands, bounds, tableSize),
+    blockAnchors: listBlockAnchors(islands, { bounds, tableSize, findTables }),
     findTables,
     findIslands: createRectangleSearch(islands),
   };

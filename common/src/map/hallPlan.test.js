@@ -113,6 +113,12 @@ describe('layOutBlockLabels', () => {
     ]);
   });
 
+  it('repeats the label beside the middle of a long island', () => {
+    const longIsland = [0, 1, 2, 3].flatMap((index) => createIsland('A', index * 8 + 1, 0, index * 40));
+
+    expect(layOutLabels(longIsland, 3).at(-1)).toMatchObject({ text: 'A', x: -9, y: 240 });
+  });
+
   it('puts the label of a wall block behind its tables', () => {
     const wall = [0, 1, 2, 3].map((index) => createSpace('W', index + 1, 0, index * 10));
 

@@ -8,14 +8,15 @@ import { projectPoint, unprojectBounds } from './projection.js';
  *   Text centered on `x, y`, in screen points.
  */
 
-const DIGIT_WIDTH_EM = 0.6;
+const NARROW_CHARACTER_PATTERN = /[\d a-z]/;
+const NARROW_WIDTH_EM = 0.58;
 const LATIN_WIDTH_EM = 0.72;
 const BLOCK_LABEL_GAP_EM = 0.25;
 /** A block's label repeats no closer than this many font sizes. */
-const BLOCK_LABEL_SPACING_EM = 15;
+const BLOCK_LABEL_SPACING_EM = 12;
 
 function estimateCharacterWidth(character) {
-  if (character >= '0' && character <= '9') return DIGIT_WIDTH_EM;
+  if (NARROW_CHARACTER_PATTERN.test(character)) return NARROW_WIDTH_EM;
   return character <= '~' ? LATIN_WIDTH_EM : 1;
 }
 

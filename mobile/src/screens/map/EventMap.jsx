@@ -8,6 +8,7 @@ import { findFirstStop } from '../../utils/map/openingLocation';
 import { listRouteStops } from '../../utils/routeStops';
 import MapCard from './cards/MapCard';
 import HallView from './HallView';
+import MapEdge from './MapEdge';
 import MapFilters from './MapFilters';
 import MapToolbar from './MapToolbar';
 import MapSearch from './search/MapSearch';
@@ -47,26 +48,24 @@ export default function EventMap({ catalog, checks }) {
         {hasSpaces && layout.isMeasured && (
           <HallView key={hall} ref={mapRef} {...mapProps} viewport={layout.viewport} insets={layout.insets} />
         )}
-        <MapFilters
-          {...mapProps}
-          isRouteOn={isRouteOn}
-          onToggleRoute={toggleRoute}
-          onLayout={layout.measureTop}
-        />
-        {hasSpaces ? (
-          <MapToolbar
-            onZoom={(factor) => mapRef.current?.zoomBy(factor)}
-            onOpenList={() => setIsListOpen(true)}
-            onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
-          />
-        ) : (
+        <MapEdge edge="top" onLayout={layout.measureTop}>
+          <MapFilters {...mapProps} isRouteOn={isRouteOn} onToggleRoute={toggleRoute} />
+        </MapEdge>
+        {!hasSpaces && (
           <EmptyView
             icon="map"
             title={t('map.hallUnusedTitle', { day })}
             message={t('map.hallUnusedMessage')}
           />
         )}
-        <MapCard {...mapProps} isRouteOn={isRouteOn} onLayout={layout.measureBottom} />
+        <MapEdge edge="bottom" onLayout={layout.measureBottom}>
+          <MapToolbar
+            onZoom={(factor) => mapRef.current?.zoomBy(factor)}
+            onOpenList={() => setIsListOpen(true)}
+            onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
+          />
+          <MapCard {...mapProps} isRouteOn={isRouteOn} />
+        </MapEdge>
       </View>
     </View>
   );
@@ -75,5 +74,5 @@ export default function EventMap({ catalog, checks }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.mapFloor },
-    body: { flex: 1 },
+    body: { flex: 1, justifyContent: 'space-between' },
   });

@@ -11,7 +11,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { listRouteStops } from '../../utils/routeStops';
 
 /** The day, hall and Route chips and the offline banner, below the search bar. */
-export default function MapFilters({ catalog, checks, state, actions, isRouteOn, onToggleRoute, onLayout }) {
+export default function MapFilters({ catalog, checks, state, actions, isRouteOn, onToggleRoute }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -25,11 +25,7 @@ export default function MapFilters({ catalog, checks, state, actions, isRouteOn,
   });
 
   return (
-    <View
-      testID="map-filters"
-      style={[styles.container, { paddingTop: insets.top + sizes.header - spacing.xs }]}
-      onLayout={onLayout}
-    >
+    <View style={[styles.container, { paddingTop: insets.top + sizes.header - spacing.xs }]}>
       <View style={styles.chips}>
         <DayChip isFloating event={event} value={day} onChange={(value) => actions.showHall(value, hall)} />
         <SelectChip
@@ -58,9 +54,14 @@ export default function MapFilters({ catalog, checks, state, actions, isRouteOn,
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    container: { gap: spacing.xs, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+    container: {
+      gap: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      paddingBottom: spacing.md,
+      pointerEvents: 'box-none',
+    },
     chips: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
     hall: { flexShrink: 1 },
     route: { marginLeft: 'auto' },
-    banner: { marginHorizontal: 0, backgroundColor: colors.surface, ...shadows.control },
+    banner: { backgroundColor: colors.surface, ...shadows.control },
   });

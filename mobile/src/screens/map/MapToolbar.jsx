@@ -17,7 +17,7 @@ export default function MapToolbar({ onZoom, onOpenList, onShowNextStop }) {
         variant="floating"
         icon="list"
         label={t('map.openList')}
-        style={styles.list}
+        style={[styles.outline, styles.list]}
         onPress={onOpenList}
       />
       {onShowNextStop && (
@@ -26,10 +26,11 @@ export default function MapToolbar({ onZoom, onOpenList, onShowNextStop }) {
           icon="crosshair"
           color="action"
           label={t('map.showNextStop')}
+          style={styles.outline}
           onPress={onShowNextStop}
         />
       )}
-      <View style={styles.zoom}>
+      <View style={[styles.outline, styles.zoom]}>
         <IconButton
           variant="plain"
           icon="minus"
@@ -46,12 +47,13 @@ export default function MapToolbar({ onZoom, onOpenList, onShowNextStop }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     toolbar: {
-      marginTop: 'auto',
       flexDirection: 'row',
+      alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
       pointerEvents: 'box-none',
     },
+    outline: { borderWidth: 1, borderColor: colors.border },
     list: { marginRight: 'auto' },
     zoom: {
       flexDirection: 'row',

@@ -1,5 +1,9 @@
-import { expandBounds } from '@meguri/common/map/bounds';
+import { getCenter } from '@meguri/common/geometry';
+import { expandBounds, getBoundsCenter, isInBounds } from '@meguri/common/map/bounds';
+import { sortByDistance } from '@meguri/common/map/distance';
+import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { fitCamera, getFitScale } from './camera';
+import { getSpaces } from './checkLayers';
 import { getFocusScale, getMaxScale } from './zoomLevels';
 
 /** Leaves room for the labels of wall blocks. */
@@ -35,4 +39,19 @@ export function getFocusCamera(plan, frame, focusBounds, currentScale) {
     minScale: getHallCamera(plan, frame).scale,
     maxScale: Math.max(currentScale, getFocusScale(plan)),
   });
+}
+
+/**
+ * Returns the screen point that the zoom buttons keep in place: the selection or the next stop if visible, else
+ * the most central table. The center of an L- or U-shaped hall has no tables.
+ */
+export function getZoomFocalPoint(plan, camera, frame, { selectedSpaceIds, routeSteps }) {
+  const visibleBounds = unprojectBounds(frame, camera);
+  const center = getBoundsCenter(visibleBounds);
+  const candidates = [
+    ...getSpaces(plan, selectedSpaceIds).map(getCenter),
+    ...routeSteps.slice(0, 1).map((step) => step.point),
+    ...sortByDistance(plan.findTables(visibleBounds), center, getCenter).slice(0, 1).map(getCenter),
+  ];
+  return projectPoint(candidates.find((point) => isInBounds(point, visibleBounds)) ?? center, camera);
 }

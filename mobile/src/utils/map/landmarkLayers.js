@@ -41,7 +41,8 @@ export function buildLandmarkPaths(context) {
     formatRectanglesPath(subset.map((landmark) => projectRectangle(landmark, context.camera)));
   return {
     obstaclePath: formatPath(landmarks.filter(({ kind }) => kind === 'obstacle')),
-    facilityPath: formatPath(landmarks.filter(({ kind }) => kind !== 'obstacle')),
+    entrancePath: formatPath(landmarks.filter(({ kind }) => kind === 'entrance')),
+    facilityPath: formatPath(landmarks.filter(({ kind }) => kind === 'restroom' || kind === 'desk')),
   };
 }
 

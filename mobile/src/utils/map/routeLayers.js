@@ -16,8 +16,9 @@ const MAX_STOP_MARKER_COUNT = 30;
 const MARKER_SIZES = {
   overview: { height: 18, fontSize: 11 },
   table: { height: 22, fontSize: 13 },
-  space: { height: 26, fontSize: 14 },
+  space: { height: 22, fontSize: 13 },
 };
+const CURRENT_MARKER_SIZE = { height: 26, fontSize: 15 };
 const MARKER_GAP = 3;
 
 function getLegTier(step, index) {
@@ -72,7 +73,6 @@ export function buildLegLayers({ camera, layoutBounds }, steps) {
  * @param {RouteStep[]} steps
  */
 export function layOutStopMarkers({ camera, level, viewportBounds, canvasBounds, reserveBounds }, steps) {
-  const { height, fontSize } = MARKER_SIZES[level];
   const candidates = steps
     .map((step, index) => ({ step, index, center: projectPoint(step.point, camera) }))
     .filter(({ center }) => isInBounds(center, canvasBounds));
@@ -84,11 +84,13 @@ export function layOutStopMarkers({ camera, level, viewportBounds, canvasBounds,
     ...candidates.filter((candidate) => !isOnScreen(candidate)),
   ]) {
     if (markers.length === MAX_STOP_MARKER_COUNT) break;
+    const tier = getLegTier(step, index);
+    const { height, fontSize } = tier === 'current' ? CURRENT_MARKER_SIZE : MARKER_SIZES[level];
     const text = String(step.stopNumber);
     const width = Math.max(height, estimateTextWidth(text, fontSize) + fontSize / 2.5);
     const bounds = createBounds(center, width + MARKER_GAP, height + MARKER_GAP);
     if (!reserveBounds(bounds)) continue;
-    markers.push({ text, ...center, fontSize, bounds, width, height, tier: getLegTier(step, index), step });
+    markers.push({ text, ...center, fontSize, bounds, width, height, tier, step });
   }
   return markers;
 }

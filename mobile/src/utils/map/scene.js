@@ -11,6 +11,8 @@ import { listSpaceTiles } from './spaceTiles';
 import { layOutTableNumbers } from './tableNumbers';
 import { getZoomLevel } from './zoomLevels';
 
+/** From this table size in points, the overview divides its islands into tables. */
+const MIN_GRID_TABLE_SIZE = 8;
 const MAX_BLOCK_LABEL_COUNT = 64;
 const BLOCK_FONT_SIZE_PER_TABLE_SIZE = 0.75;
 const MIN_BLOCK_FONT_SIZE = 11;
@@ -25,16 +27,21 @@ function formatSpacesPath({ plan, camera }, spaceIds) {
   return spaces.length > 0 ? formatProjectedPath(mergeRectangles(spaces), camera) : '';
 }
 
-/** A plate in the floor's color keeps a label legible where it covers the ends of islands. */
+/** A plate in the floor's color keeps a label legible where it covers a leg or the ends of islands. */
 function formatPlatesPath(labels) {
   return formatRectanglesPath(labels.map((label) => convertToRectangle(label.bounds)));
 }
 
 /** The overview draws islands, the table level tables with numbers, and the space level one tile per circle. */
-function buildLevelDetail(context, { checkMarks, findEntry }) {
+function buildLevelDetail(context, { checkMarks, selectedSpaceIds, findEntry }) {
   const { plan, camera, level, layoutBounds } = context;
-  if (level === 'overview')
-    return { floorPlanPath: formatProjectedPath(plan.findIslands(layoutBounds), camera) };
+  if (level === 'overview') {
+    const hasGrid = plan.tableSize * camera.scale >= MIN_GRID_TABLE_SIZE;
+    return {
+      floorPlanPath: formatProjectedPath(plan.findIslands(layoutBounds), camera),
+      tableGridPath: formatProjectedPath(hasGrid ? plan.findTables(layoutBounds) : [], camera),
+    };
+  }
 
   const tables = plan.findTables(layoutBounds);
   const filledSpaceIds = new Set(
@@ -43,7 +50,7 @@ function buildLevelDetail(context, { checkMarks, findEntry }) {
   if (level === 'table') {
     return {
       floorPlanPath: formatProjectedPath(tables, camera),
-      tableNumbers: layOutTableNumbers(context, tables, filledSpaceIds),
+      tableNumbers: layOutTableNumbers(context, tables, { filledSpaceIds, selectedSpaceIds }),
     };
   }
   const tiles = listSpaceTiles(context, tables, filledSpaceIds, findEntry);
@@ -87,14 +94,20 @@ export function buildScene(plan, camera, viewport, content) {
     canCoverIslandEnds: context.level === 'overview',
     maxCount: MAX_BLOCK_LABEL_COUNT,
   });
-  const { floorPlanPath, tableNumbers = [], tiles = [] } = buildLevelDetail(context, content);
+  const {
+    floorPlanPath,
+    tableGridPath = '',
+    tableNumbers = [],
+    tiles = [],
+  } = buildLevelDetail(context, content);
 
   return {
     level: context.level,
     canvasBounds,
     ...buildLandmarkPaths(context),
     floorPlanPath,
-    blockPlatePath: context.level === 'overview' ? formatPlatesPath(blockLabels) : '',
+    tableGridPath,
+    blockPlatePath: formatPlatesPath(blockLabels),
     blockedPath: formatProjectedPath(getSpaces(plan, blockedSpaceIds), camera),
     selectionPath: formatSpacesPath(context, selectedSpaceIds),
     checkLayers: buildCheckLayers(context, checkMarks),

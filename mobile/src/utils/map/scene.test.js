@@ -2,7 +2,7 @@ import { getCenter } from '@meguri/common/geometry';
 import { hasOverlap } from '@meguri/common/map/bounds';
 import { getHallPlan } from '@meguri/common/map/hallPlan';
 import fc from 'fast-check';
-import { createSceneContent, generateIslandHall, LARGEST_HALL } from '../../../test/mapFixtures';
+import { createSceneContent, generateIslandHall, LARGEST_HALL, pickSpaces } from '../../../test/mapFixtures';
 import { buildScene } from './scene';
 
 const viewport = { width: 390, height: 760 };
@@ -102,8 +102,7 @@ describe('buildScene', () => {
 describe('buildScene for the largest hall with 1,000 checks', () => {
   const hallLayout = generateIslandHall(LARGEST_HALL);
   const plan = getHallPlan(hallLayout);
-  const thousandSpaces = fc.shuffledSubarray(hallLayout.spaces, { minLength: 1000, maxLength: 1000 });
-  const content = createSceneContent(fc.sample(thousandSpaces, { seed: 1, numRuns: 1 })[0]);
+  const content = createSceneContent(pickSpaces(hallLayout, 1000));
 
   function buildSceneAt(space, scale) {
     const { x, y } = getCenter(space);

@@ -7,7 +7,8 @@ import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
 import { getSpaces } from './checkLayers';
 
 /**
- * @typedef {import('@meguri/common/geometry').Rectangle & {key: number, code: string, isOnFill: boolean, entry?: object}} SpaceTile
+ * @typedef {import('@meguri/common/geometry').Rectangle & {key: number, block: string, code: string,
+ *   isOnFill: boolean, entry?: object}} SpaceTile
  *   One circle's adjacent spaces, or one vacant space, in screen points.
  */
 
@@ -41,6 +42,7 @@ export function listSpaceTiles({ plan, camera, viewportBounds }, tables, filledS
       key,
       entry,
       isOnFill: filledSpaceIds.has(key),
+      block: space.block,
       code: formatShortSpaceCode(spaces),
       ...turnUpright(projectRectangle(outline, camera)),
     });

@@ -14,12 +14,15 @@ const MIN_FONT_SIZE = 10;
 const MAX_FONT_SIZE = 16;
 const DIGIT_HEIGHT_EM = 0.8;
 
-/** A number across the edge of a filled side is hard to read, so it moves onto that side if it fits there. */
-function getNumberArea(table, filledSpaceIds, minWidth, minHeight) {
+/** The edge of a filled or selected side would cross the number, so it moves onto that side if it fits there. */
+function getNumberArea(table, { filledSpaceIds, selectedSpaceIds }, minWidth, minHeight) {
   const filledSides = table.spaces.filter((space) => filledSpaceIds.has(space.id));
-  if (filledSides.length === table.spaces.length) return { area: table, isOnFill: true };
-  const side = filledSides.find(({ w, h }) => w >= minWidth && h >= minHeight);
-  return { area: side ?? table, isOnFill: side !== undefined };
+  const selectedSides = table.spaces.filter((space) => selectedSpaceIds.includes(space.id));
+  const side = [selectedSides, filledSides]
+    .flatMap((sides) => (sides.length < table.spaces.length ? sides : []))
+    .find(({ w, h }) => w >= minWidth && h >= minHeight);
+  if (side) return { area: side, isOnFill: filledSpaceIds.has(side.id) };
+  return { area: table, isOnFill: filledSides.length === table.spaces.length };
 }
 
 function listNumberedTables(tables, visibleBounds) {
@@ -40,7 +43,7 @@ function listNumberedTables(tables, visibleBounds) {
  * Positions the numbers of `tables`, those in the viewport before those in the canvas margin.
  * @returns {(import('@meguri/common/map/labels').Label & {isOnFill: boolean})[]}
  */
-export function layOutTableNumbers({ plan, camera, viewportBounds, reserveBounds }, tables, filledSpaceIds) {
+export function layOutTableNumbers({ plan, camera, viewportBounds, reserveBounds }, tables, highlights) {
   const { scale } = camera;
   const fontSize = clamp(
     Math.round(plan.tableSize * scale * FONT_SIZE_PER_TABLE_SIZE),
@@ -54,7 +57,7 @@ export function layOutTableNumbers({ plan, camera, viewportBounds, reserveBounds
     if (labels.length === MAX_TABLE_NUMBER_COUNT) break;
     const text = formatTableNumber(table.number);
     const width = estimateTextWidth(text, fontSize);
-    const { area, isOnFill } = getNumberArea(table, filledSpaceIds, width / scale, height / scale);
+    const { area, isOnFill } = getNumberArea(table, highlights, width / scale, height / scale);
     const center = projectPoint(getCenter(area), camera);
     const bounds = createBounds(center, width, height);
     if (reserveBounds(bounds)) labels.push({ text, ...center, fontSize, bounds, isOnFill });

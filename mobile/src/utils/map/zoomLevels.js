@@ -1,9 +1,9 @@
 // Each hall has its own units, so zoom is defined by the size of its median table or space in screen points.
 
 const TABLE_LEVEL_MIN_TABLE_SIZE = 16;
-const SPACE_LEVEL_MIN_SPACE_SIZE = 54;
+const SPACE_LEVEL_MIN_SPACE_SIZE = 45;
 /** Every table number is legible, and the neighboring blocks are still in view. */
-const FOCUS_TABLE_SIZE = 30;
+const FOCUS_TABLE_SIZE = 33;
 const MAX_SPACE_SIZE = 130;
 
 /** @returns {'overview' | 'table' | 'space'} */

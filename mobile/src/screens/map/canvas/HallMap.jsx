@@ -1,9 +1,14 @@
 import { useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { getBoundsCenter } from '@meguri/common/map/bounds';
 import { zoomCamera } from '../../../utils/map/camera';
-import { getCameraLimits, getFocusCamera, getFrame, getHallCamera } from '../../../utils/map/framing';
+import {
+  getCameraLimits,
+  getFocusCamera,
+  getFrame,
+  getHallCamera,
+  getZoomFocalPoint,
+} from '../../../utils/map/framing';
 import { findTappedSpace } from '../../../utils/map/hitTest';
 import { buildScene } from '../../../utils/map/scene';
 import { getFocusScale, getZoomLevel } from '../../../utils/map/zoomLevels';
@@ -52,7 +57,8 @@ export default function HallMap({
   useImperativeHandle(ref, () => ({
     zoomBy(factor) {
       onMoveStart();
-      animateCamera(zoomCamera(getCamera(), getBoundsCenter(frame), factor, limits));
+      const camera = getCamera();
+      animateCamera(zoomCamera(camera, getZoomFocalPoint(plan, camera, frame, content), factor, limits));
     },
   }));
 

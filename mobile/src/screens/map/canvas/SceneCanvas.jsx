@@ -3,33 +3,40 @@ import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import { CANVAS_MARGIN } from '../../../utils/map/camera';
+import CheckLayers from './CheckLayers';
 import FloorPlanLayer from './FloorPlanLayer';
 import MapBadge from './MapBadge';
 import MapLabels from './MapLabels';
-import RouteLegs from './RouteLegs';
+import { RoundedPath } from './MergedPath';
+import RouteLegs, { RouteStart } from './RouteLegs';
 import SpaceTile from './SpaceTile';
 import StopMarkers from './StopMarkers';
 
 /** Enough for the viewport of a large phone. The tiles beyond, in the canvas margin, are only outlined. */
-const MAX_TILE_COUNT = 130;
+const MAX_TILE_COUNT = 150;
 
 /** Draws the result of `buildScene`. Tiles and badges are views, because SVG text cannot wrap or truncate. */
 function SceneCanvas({ scene }) {
   const { colors } = useTheme();
+  const { level, legLayers, routeStart } = scene;
   const { minX, minY, maxX, maxY } = scene.canvasBounds;
   const size = { width: maxX - minX, height: maxY - minY };
 
   return (
     <>
       <Svg
-        testID={`map-level-${scene.level}`}
+        testID={`map-level-${level}`}
         {...size}
         viewBox={`${minX} ${minY} ${size.width} ${size.height}`}
         style={styles.canvas}
       >
         <Rect x={minX} y={minY} {...size} fill={colors.mapFloor} />
         <FloorPlanLayer scene={scene} />
-        <RouteLegs scene={scene} />
+        <RouteLegs legLayers={legLayers.filter(({ tier }) => tier !== 'current')} level={level} />
+        <RoundedPath d={scene.blockPlatePath} color={colors.mapFloor} />
+        <RouteLegs legLayers={legLayers.filter(({ tier }) => tier === 'current')} level={level} />
+        <CheckLayers scene={scene} />
+        {routeStart && <RouteStart point={routeStart} level={level} />}
         <MapLabels scene={scene} />
         <StopMarkers scene={scene} />
       </Svg>

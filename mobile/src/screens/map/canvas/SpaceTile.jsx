@@ -6,8 +6,17 @@ import { getTileLayout, TILE_PADDING } from '../../../utils/map/tileLayout';
 import { ON_LABEL_COLOR } from './labelColors';
 
 // Memoized on primitive values: after a pan only the tile's position changes.
-const TileContent = memo(function TileContent({ code, name, cutUrl, isBlocked, isOnFill, width, height }) {
-  const { isRow, cutSize, fontSize, lineHeight, nameLineCount } = getTileLayout(
+const TileContent = memo(function TileContent({
+  code,
+  block,
+  name,
+  cutUrl,
+  isBlocked,
+  isOnFill,
+  width,
+  height,
+}) {
+  const { isRow, isNarrow, cutSize, fontSize, lineHeight, nameLineCount } = getTileLayout(
     width,
     height,
     Boolean(cutUrl),
@@ -25,7 +34,7 @@ const TileContent = memo(function TileContent({ code, name, cutUrl, isBlocked, i
           allowFontScaling={false}
           style={textStyle}
         >
-          {code}
+          {isNarrow ? code.replace(`${block}-`, '') : code}
         </AppText>
         {Boolean(name) && nameLineCount > 0 && (
           <AppText
@@ -45,7 +54,7 @@ const TileContent = memo(function TileContent({ code, name, cutUrl, isBlocked, i
 
 /** The space code, name and cut of one circle, on its table. */
 export default function SpaceTile({ tile }) {
-  const { x, y, w, h, rotation, code, entry, isOnFill } = tile;
+  const { x, y, w, h, rotation, code, block, entry, isOnFill } = tile;
   return (
     <View
       style={[
@@ -55,6 +64,7 @@ export default function SpaceTile({ tile }) {
     >
       <TileContent
         code={code}
+        block={block}
         name={entry?.name}
         cutUrl={entry?.cutUrl}
         isBlocked={entry?.isBlocked}
@@ -72,7 +82,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: TILE_PADDING,
+    paddingHorizontal: TILE_PADDING,
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', gap: TILE_PADDING },

@@ -20,6 +20,8 @@ export function useMapGesture(cameraControls, limits, { onMoveStart, onTap }) {
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .averageTouches(true)
+      // A touch stops a fling.
+      .onBegin(() => setCamera(getCamera()))
       .onStart(() => scheduleOnRN(onMoveStart))
       .onChange((event) => setCamera(panCamera(getCamera(), { x: event.changeX, y: event.changeY }, limits)))
       .onEnd((event) => flingCamera({ x: event.velocityX, y: event.velocityY }, limits));

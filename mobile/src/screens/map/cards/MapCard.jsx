@@ -8,7 +8,7 @@ import RouteEndCard from './RouteEndCard';
 import VacantSpaceCard from './VacantSpaceCard';
 
 /** The card at the bottom of the map: the selection, else the state of the route. */
-export default function MapCard({ catalog, checks, stops, state, actions, isRouteOn, onLayout }) {
+export default function MapCard({ catalog, checks, stops, state, actions, isRouteOn }) {
   const styles = useStyles(createStyles);
   const { day, selection } = state;
   const selectedEntry = catalog.getEntry(selection?.participationId);
@@ -26,7 +26,7 @@ export default function MapCard({ catalog, checks, stops, state, actions, isRout
 
   const content = renderContent();
   return (
-    <View style={styles.container} onLayout={onLayout}>
+    <View style={styles.container}>
       {content && (
         <SlideIn testID="map-card" aria-live="polite" initialOffset={spacing.xxl} style={styles.card}>
           {content}
@@ -44,6 +44,8 @@ const createStyles = (colors) =>
       marginBottom: spacing.md,
       padding: spacing.md,
       borderRadius: radii.sheet,
+      borderWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
       ...shadows.card,
     },

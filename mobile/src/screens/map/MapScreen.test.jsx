@@ -1,0 +1,134 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createCatalogResponse } from '../../../test/catalogFixtures';
+import { renderApp } from '../../../test/renderApp';
+import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
+
+async function tapMap(point) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, ...point }]),
+  );
+}
+
+function typeQuery(query) {
+  const searchBox = screen.getByPlaceholderText('Find a circle or space');
+  fireEvent(searchBox, 'focus');
+  fireEvent.changeText(searchBox, query);
+}
+
+test('an event without a layout says that there is no map yet', async () => {
+  const routes = { 'GET /events/1/catalog': createCatalogResponse([{ name: 'Unplaced Press' }]) };
+
+  await renderApp({ path: 'events/1/map', routes });
+
+  expect(await screen.findByText('No map yet')).toBeVisible();
+});
+
+test('a checked space is filled in its label color', async () => {
+  await renderMap({ checks: [{ participationId: 1, colorLabel: 'blue' }] });
+
+  expect(await screen.findByTestId('map-checks-blue', IN_DRAWING)).toHaveProp(
+    'd',
+    'M86 400.9H158.7V459.1H86Z',
+  );
+});
+
+test('a visited space is faded', async () => {
+  await renderMap({ checks: [{ participationId: 1, colorLabel: 'blue', visited: true }] });
+
+  expect(await screen.findByTestId('map-checks-blue-dimmed', IN_DRAWING)).toHaveProp('fillOpacity', 0.32);
+});
+
+test('tapping a space shows its circle with the memo', async () => {
+  await renderMap({ checks: [{ participationId: 2, memo: 'Ask about the reprint' }] });
+
+  await tapMap({ x: 195, y: 430 });
+
+  expect(await screen.findByTestId('map-card')).toHaveTextContent(
+    /East A-14b.*Sakura Books.*Ask about the reprint/,
+  );
+});
+
+test('tapping a vacant space says that it has no circle', async () => {
+  await renderMap();
+
+  await tapMap({ x: 260, y: 430 });
+
+  expect(await findCardText('No circle here on this day')).toBeVisible();
+});
+
+test('tapping the floor closes the card', async () => {
+  await renderMap({ query: '?participationId=1' });
+  await findCardText('East A-14a');
+
+  await tapMap({ x: 195, y: 150 });
+
+  await waitFor(() => expect(screen.queryByTestId('map-card')).toBeNull());
+});
+
+test("the card's star checks the circle", async () => {
+  await renderMap({ query: '?participationId=1' });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Stardust Lamp/ }));
+
+  expect(await screen.findByRole('img', { name: 'Map of East, day 1, with 1 checked circle' })).toBeVisible();
+});
+
+test('"Show on map" switches to the day and hall of the circle', async () => {
+  await renderMap({ query: '?participationId=4' });
+
+  expect(await screen.findByRole('img', { name: /^Map of West, day 2/ })).toBeVisible();
+});
+
+test('"Show on map" highlights only the side of the circle', async () => {
+  await renderMap({ query: '?participationId=1' });
+
+  expect(await screen.findByTestId('map-selection', IN_DRAWING)).toHaveProp('d', 'M86 400.9H158.7V459.1H86Z');
+});
+
+test('choosing a search result jumps to its hall', async () => {
+  await renderMap();
+
+  typeQuery('coffee');
+  fireEvent.press(await screen.findByRole('button', { name: 'Mountain Coffee, West B-01a, Day 1' }));
+
+  expect(await screen.findByRole('img', { name: /^Map of West, day 1/ })).toBeVisible();
+});
+
+test('a search without results names the query', async () => {
+  await renderMap();
+
+  typeQuery('zebra');
+
+  expect(await screen.findByText('No match for “zebra”')).toBeVisible();
+});
+
+test('the list alternative reads the space, stop number and color of a check', async () => {
+  await renderMap({ checks: [{ participationId: 2, colorLabel: 'green' }] });
+  fireEvent.press(screen.getByRole('switch', { name: 'Route' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show this hall as a list' }));
+
+  const rows = await screen.findAllByRole('button', {
+    name: 'Sakura Books, East A-14b, Day 1, Stop 1, Green',
+  });
+  expect(rows[0]).toBeVisible();
+});
+
+test('a circle shows its cut on its table', async () => {
+  await renderMap();
+
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(
+    'https://api.example.com/media/thumbnails/lamp.jpg',
+  );
+});
+
+test('a blocked circle has no image on its table or card', async () => {
+  await renderMap({ query: '?participationId=1', blocks: [{ userId: 'blocked-user', circleId: 1 }] });
+
+  await findCardText('Comics · Blocked');
+
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+});
