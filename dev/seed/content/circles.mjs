@@ -53,6 +53,11 @@ function createCircle(theme, nameWords, representativeWords) {
   };
 }
 
+/** Returns the fields of `circle` that `PUT /me/circle` takes. */
+export function getProfileFields({ name, nameKana, repName, repNameKana, genre, bio, links }) {
+  return { name, nameKana, repName, repNameKana, genre, bio, links };
+}
+
 /** Returns `generateCircles(count, genres)`. No two circles from one generator share a name or a representative. */
 export function createCircleGenerator() {
   const random = createRandom('circles');

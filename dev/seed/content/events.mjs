@@ -37,7 +37,7 @@ function createApplicationSettings({ closesInDays, singleFeeYen, accountHolder }
 
 /**
  * Every event starts with an open window so that the seed can apply to it. `finalFields` and
- * `finalStatus` are set afterwards. `reservedTables` stay vacant for the circles that apply.
+ * `isFinished` apply afterwards. `reservedTables` stay vacant for the circles that apply.
  */
 export const DEMO_EVENTS = [
   {
@@ -58,7 +58,7 @@ export const DEMO_EVENTS = [
       { hall: 'East', blocks: ['A', 'B', 'C', 'D', 'E'], wallBlock: 'F', rowCount: 14 },
       { hall: 'West', blocks: ['あ', 'い', 'う'], wallBlock: 'え', rowCount: 10 },
     ],
-    reservedTables: ['A-1', 'C-8'],
+    reservedTables: ['A-1', 'C-8', 'D-20', 'E-9', 'E-24', 'う-12', 'う-13'],
   },
   {
     season: 'summer',
@@ -75,7 +75,7 @@ export const DEMO_EVENTS = [
       }),
     },
     halls: [{ hall: 'Main', blocks: ['A', 'B'], rowCount: 6 }],
-    reservedTables: [],
+    reservedTables: ['B-7', 'B-8'],
   },
   {
     season: 'autumn',
@@ -92,7 +92,7 @@ export const DEMO_EVENTS = [
       }),
     },
     halls: [{ hall: 'Arena', blocks: ['A', 'B'], rowCount: 4 }],
-    reservedTables: [],
+    reservedTables: ['B-7', 'B-8'],
     finalFields: { applyClosesAt: getTimestampInDays(0) },
   },
   {
@@ -112,6 +112,6 @@ export const DEMO_EVENTS = [
     halls: [{ hall: 'Main', blocks: ['A', 'B'], rowCount: 4 }],
     reservedTables: ['B-3'],
     finalFields: { applyClosesAt: getEndOfDayInJapan(-60), paymentDeadline: getEndOfDayInJapan(-53) },
-    finalStatus: 'finished',
+    isFinished: true,
   },
 ];
