@@ -1,5 +1,9 @@
 import sharp from 'sharp';
 
+// Every picture is small and rendered once, so libvips' cache and per-image threads only add overhead.
+sharp.cache(false);
+sharp.concurrency(1);
+
 /** @typedef {{width: number, height: number, content: string}} Picture SVG content and the size of its view box. */
 
 /** Rasterizes `picture` to exactly `width` by `height` pixels, cropping if the proportions differ. */
