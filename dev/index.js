@@ -9,14 +9,21 @@ import DevelopmentPanel from './panel/DevelopmentPanel';
 const usesFakeApi = process.env.EXPO_PUBLIC_FAKE_API === 'true';
 const networkSwitches = {};
 const baseAdapters = { ...developmentAdapters, ...(usesFakeApi && createFakeApiAdapters()) };
-const adapters = { ...baseAdapters, httpAdapter: applyNetworkSwitches(baseAdapters.httpAdapter, networkSwitches) };
+const adapters = {
+  ...baseAdapters,
+  httpAdapter: applyNetworkSwitches(baseAdapters.httpAdapter, networkSwitches),
+};
 
 function DevelopmentApp() {
   return (
     <View style={styles.root}>
       <App adapters={adapters} />
       {!globalThis.MEGURI_HIDE_DEVELOPMENT_PANEL && (
-        <DevelopmentPanel adapters={adapters} usesFakeApi={usesFakeApi} onSwitchesChange={(switches) => Object.assign(networkSwitches, switches)} />
+        <DevelopmentPanel
+          adapters={adapters}
+          usesFakeApi={usesFakeApi}
+          onSwitchesChange={(switches) => Object.assign(networkSwitches, switches)}
+        />
       )}
     </View>
   );

@@ -2,7 +2,13 @@ import { expect, test } from '@playwright/test';
 import { prepareDemo, removeDemo } from '../dev/seed/demoDatabase.mjs';
 import { createClient, signIn } from '../dev/support/apiClient.mjs';
 import { resolveRepositoryPath } from '../dev/support/paths.mjs';
-import { createDatabase, dropDatabase, getDatabaseName, replaceDatabaseName, setDatabaseComment } from '../dev/support/postgres.mjs';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseName,
+  replaceDatabaseName,
+  setDatabaseComment,
+} from '../dev/support/postgres.mjs';
 import { createAdministrator, runServerCommand, startServer } from '../dev/support/serverProcess.mjs';
 import { TEST_LOGINS } from '../dev/testLogins.mjs';
 import { generateDatabaseUrl } from './support/testServer.mjs';
@@ -10,7 +16,10 @@ import { generateDatabaseUrl } from './support/testServer.mjs';
 const SEED_TIMEOUT_MS = 900_000;
 const INTERRUPTED_SEED_ID = 'seed_interrupted';
 const databaseUrl = generateDatabaseUrl();
-const demo = { databaseUrl, dataDirectory: resolveRepositoryPath(`e2e/.output/${getDatabaseName(databaseUrl)}`) };
+const demo = {
+  databaseUrl,
+  dataDirectory: resolveRepositoryPath(`e2e/.output/${getDatabaseName(databaseUrl)}`),
+};
 let server;
 
 async function createInterruptedDemo() {
@@ -31,7 +40,9 @@ test.describe('the demo, prepared after an interrupted seed', () => {
   test.afterAll(async () => {
     await server?.stop();
     await removeDemo(demo);
-    await dropDatabase(replaceDatabaseName(databaseUrl, `${getDatabaseName(databaseUrl)}_${INTERRUPTED_SEED_ID}`));
+    await dropDatabase(
+      replaceDatabaseName(databaseUrl, `${getDatabaseName(databaseUrl)}_${INTERRUPTED_SEED_ID}`),
+    );
   });
 
   test('has at least 600 distinct circles in its main event', async () => {
@@ -47,7 +58,13 @@ test.describe('the demo, prepared after an interrupted seed', () => {
 
     const { applications } = await api.get('/applications');
 
-    expect(applications.map(({ status }) => status).sort()).toEqual(['accepted', 'accepted', 'cancelled', 'draft', 'submitted_unpaid']);
+    expect(applications.map(({ status }) => status).sort()).toEqual([
+      'accepted',
+      'accepted',
+      'cancelled',
+      'draft',
+      'submitted_unpaid',
+    ]);
   });
 
   test('keeps its data when it is prepared again', async () => {

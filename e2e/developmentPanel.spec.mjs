@@ -1,10 +1,17 @@
 import { createDraft, submitDraft } from '../dev/support/applicationSteps.mjs';
+import { TEST_LOGINS } from '../dev/testLogins.mjs';
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { createImageFile } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { waitForMail } from './support/mail.mjs';
 
-const CIRCLE = { name: 'くじら文庫', nameKana: 'くじらぶんこ', repName: '瀬戸凪', repNameKana: 'せとなぎ', genre: 'Manga' };
+const CIRCLE = {
+  name: 'くじら文庫',
+  nameKana: 'くじらぶんこ',
+  repName: '瀬戸凪',
+  repNameKana: 'せとなぎ',
+  genre: 'Manga',
+};
 
 async function submitApplication({ api }, eventId) {
   await api.put('/me/circle', { ...CIRCLE, bio: '', links: [] });
@@ -14,6 +21,7 @@ async function submitApplication({ api }, eventId) {
 
 test('the panel takes a submitted application to a published space', async ({ server, openApp, page }) => {
   const event = await server.importEvent({ event: OPEN_APPLICATIONS });
+  await server.createAdministrator(TEST_LOGINS.administrator);
   const account = await server.signUp();
   await submitApplication(account, event.id);
   await openApp({ account, showsDevelopmentPanel: true });

@@ -30,13 +30,15 @@ export function createAccounts() {
 }
 
 export function signUp({ accounts, body }) {
-  if (findAccount(accounts, body.email)) return createRefusal(409, 'email_taken', 'This email address already has an account.');
+  if (findAccount(accounts, body.email))
+    return createRefusal(409, 'email_taken', 'This email address already has an account.');
   const { token, user } = addAccount(accounts, body);
   return createSuccess({ token, user }, 201);
 }
 
 export function logIn({ accounts, body }) {
   const account = findAccount(accounts, body.email);
-  if (account?.password !== body.password) return createRefusal(422, 'invalid_credentials', 'The email address or password is incorrect.');
+  if (account?.password !== body.password)
+    return createRefusal(422, 'invalid_credentials', 'The email address or password is incorrect.');
   return createSuccess({ token: account.token, user: account.user });
 }

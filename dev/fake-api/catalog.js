@@ -39,7 +39,13 @@ export function getCatalog({ params }) {
     layoutVersion: event.layoutVersion,
     full: true,
     circles: circles.map(({ id, profile }) => ({ id, ...profile })),
-    participations: circles.map(({ id, spaceId, cutUrl }) => ({ id, circleId: id, day: 1, spaceIds: [spaceId], cutUrl })),
+    participations: circles.map(({ id, spaceId, cutUrl }) => ({
+      id,
+      circleId: id,
+      day: 1,
+      spaceIds: [spaceId],
+      cutUrl,
+    })),
     products: circles.map(({ id, product }) => ({ id, participationId: id, ...product, hasSample: false })),
     removedParticipationIds: [],
     spaces: SPACES,
@@ -54,5 +60,7 @@ export function getCircleDetail({ params }) {
 
 export function listCircleDetails({ params }) {
   const circleIds = params.circleIds.split(',').map(Number);
-  return createSuccess({ circles: CIRCLES.filter(({ id }) => circleIds.includes(id)).map(createCircleDetail) });
+  return createSuccess({
+    circles: CIRCLES.filter(({ id }) => circleIds.includes(id)).map(createCircleDetail),
+  });
 }

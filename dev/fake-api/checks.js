@@ -1,8 +1,23 @@
 import { CIRCLES } from './data.mjs';
 import { createSuccess } from './responses';
 
-const CHECK_DEFAULTS = { checked: false, colorLabel: 'red', memo: '', sortOrder: 0, visited: false, day: 1, withdrawnAt: null };
-const ITEM_DEFAULTS = { productId: null, title: '', priceYen: 0, quantity: 1, status: 'planned', deleted: false };
+const CHECK_DEFAULTS = {
+  checked: false,
+  colorLabel: 'red',
+  memo: '',
+  sortOrder: 0,
+  visited: false,
+  day: 1,
+  withdrawnAt: null,
+};
+const ITEM_DEFAULTS = {
+  productId: null,
+  title: '',
+  priceYen: 0,
+  quantity: 1,
+  status: 'planned',
+  deleted: false,
+};
 
 export function saveEdits({ account, body }) {
   account.edits.push(...body.edits);
@@ -19,7 +34,17 @@ export function listChecks({ account, params }) {
     if (circle?.eventId !== Number(params.eventId)) continue;
 
     if (itemId) items.set(itemId, { id: itemId, ...ITEM_DEFAULTS, ...items.get(itemId), ...edit });
-    else checks.set(circle.id, { circleName: circle.profile.name, ...CHECK_DEFAULTS, ...checks.get(circle.id), ...edit });
+    else
+      checks.set(circle.id, {
+        circleName: circle.profile.name,
+        ...CHECK_DEFAULTS,
+        ...checks.get(circle.id),
+        ...edit,
+      });
   }
-  return createSuccess({ serverTime: new Date().toISOString(), checks: [...checks.values()], items: [...items.values()] });
+  return createSuccess({
+    serverTime: new Date().toISOString(),
+    checks: [...checks.values()],
+    items: [...items.values()],
+  });
 }

@@ -28,17 +28,19 @@ const CIRCLE_ROWS = [
 const FIRST_EVENT_CIRCLE_COUNT = 6;
 
 /** Each circle has one participation and one product, which share its ID. */
-export const CIRCLES = CIRCLE_ROWS.map(([motifName, splitName, nameKana, repName, repNameKana, genre, title], index) => ({
-  id: FIRST_ID + index,
-  eventId: index < FIRST_EVENT_CIRCLE_COUNT ? FIRST_ID : FIRST_ID + 1,
-  spaceId: SPACES[index * 4].id,
-  motifName,
-  nameParts: splitName.split('|'),
-  profile: { name: splitName.replace('|', ''), nameKana, repName, repNameKana, genre },
-  product: { title, priceYen: 600 + index * 100, adult: false, soldOut: false },
-  cutUrl: `/media/cut-${motifName}.jpg`,
-  coverUrl: `/media/cover-${motifName}.jpg`,
-}));
+export const CIRCLES = CIRCLE_ROWS.map(
+  ([motifName, splitName, nameKana, repName, repNameKana, genre, title], index) => ({
+    id: FIRST_ID + index,
+    eventId: index < FIRST_EVENT_CIRCLE_COUNT ? FIRST_ID : FIRST_ID + 1,
+    spaceId: SPACES[index * 4].id,
+    motifName,
+    nameParts: splitName.split('|'),
+    profile: { name: splitName.replace('|', ''), nameKana, repName, repNameKana, genre },
+    product: { title, priceYen: 600 + index * 100, adult: false, soldOut: false },
+    cutUrl: `/media/cut-${motifName}.jpg`,
+    coverUrl: `/media/cover-${motifName}.jpg`,
+  }),
+);
 
 function createEvent({ id, startsInDays, ...fields }) {
   const circles = CIRCLES.filter((circle) => circle.eventId === id);
@@ -66,6 +68,18 @@ function createEvent({ id, startsInDays, ...fields }) {
 }
 
 export const EVENTS = [
-  createEvent({ id: FIRST_ID, startsInDays: 30, name: 'Sakura Mini Fair', venueName: 'Harbor Annex', bannerUrl: '/media/spring.jpg' }),
-  createEvent({ id: FIRST_ID + 1, startsInDays: 120, name: 'Seaside Zine Day', venueName: 'Minato Gallery', bannerUrl: '/media/summer.jpg' }),
+  createEvent({
+    id: FIRST_ID,
+    startsInDays: 30,
+    name: 'Sakura Mini Fair',
+    venueName: 'Harbor Annex',
+    bannerUrl: '/media/spring.jpg',
+  }),
+  createEvent({
+    id: FIRST_ID + 1,
+    startsInDays: 120,
+    name: 'Seaside Zine Day',
+    venueName: 'Minato Gallery',
+    bannerUrl: '/media/summer.jpg',
+  }),
 ];

@@ -8,7 +8,12 @@ import { ROUTES } from './routes';
 
 const ID = 900001;
 const CHECK_EDIT = { participationId: ID, updatedAt: '2027-04-10T01:00:00.000Z', checked: true };
-const ITEM_EDIT = { participationId: ID, updatedAt: '2027-04-10T01:00:00.000Z', itemId: '7b0e4a52-6f0b-4c57-9a55-0d3c8a1e2f64', title: 'New book' };
+const ITEM_EDIT = {
+  participationId: ID,
+  updatedAt: '2027-04-10T01:00:00.000Z',
+  itemId: '7b0e4a52-6f0b-4c57-9a55-0d3c8a1e2f64',
+  title: 'New book',
+};
 const BODY_BY_ROUTE = {
   'post /auth/signup': { email: 'new@example.com', password: 'long-password', displayName: 'Aoi' },
   'post /auth/login': TEST_LOGINS.attendee,
@@ -40,7 +45,12 @@ test.each(Object.keys(ROUTES))('%s answers as server/openapi.json describes', as
   const api = await createSignedInApi();
   await api.put('/checks', { edits: [CHECK_EDIT, ITEM_EDIT] });
 
-  const { status, data } = await api.request({ method, url: path.replace(/\{\w+\}/, ID), params: { eventId: ID, circleIds: `${ID}` }, data: BODY_BY_ROUTE[route] });
+  const { status, data } = await api.request({
+    method,
+    url: path.replace(/\{\w+\}/, ID),
+    params: { eventId: ID, circleIds: `${ID}` },
+    data: BODY_BY_ROUTE[route],
+  });
 
   const { responses } = openapi.paths[path][method];
   expect(Object.keys(responses)).toContain(String(status));
@@ -67,7 +77,9 @@ test('an endpoint that the fake lacks gets 404', async () => {
 test('the latest update of a field wins in any arrival order', async () => {
   const api = await createSignedInApi();
 
-  await api.put('/checks', { edits: [{ participationId: ID, updatedAt: '2027-04-10T02:00:00.000Z', memo: 'new' }] });
+  await api.put('/checks', {
+    edits: [{ participationId: ID, updatedAt: '2027-04-10T02:00:00.000Z', memo: 'new' }],
+  });
   await api.put('/checks', { edits: [{ ...CHECK_EDIT, memo: 'old' }] });
 
   const { data } = await api.get('/checks', { params: { eventId: ID } });

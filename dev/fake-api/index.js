@@ -8,7 +8,12 @@ function handleRequest(accounts, { method, url, headers, params, data }) {
     if (!match) continue;
 
     const account = accounts.find(({ token }) => headers.Authorization === `Bearer ${token}`);
-    return handleRoute({ accounts, account, params: { ...params, ...match.groups }, body: data && JSON.parse(data) });
+    return handleRoute({
+      accounts,
+      account,
+      params: { ...params, ...match.groups },
+      body: data && JSON.parse(data),
+    });
   }
   return NOT_FOUND;
 }

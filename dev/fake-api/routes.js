@@ -4,12 +4,14 @@ import { listChecks, saveEdits } from './checks';
 import { createRefusal, createSuccess } from './responses';
 
 function requireAccount(handleRequest) {
-  return (request) => (request.account ? handleRequest(request) : createRefusal(401, 'unauthorized', 'Sign in to continue.'));
+  return (request) =>
+    request.account ? handleRequest(request) : createRefusal(401, 'unauthorized', 'Sign in to continue.');
 }
 
 /** Keys are a method and a path of server/openapi.json. A handler takes `{accounts, account, params, body}`. */
 export const ROUTES = {
   'get /health': () => createSuccess({ status: 'ok' }),
+  'get /service-info': () => createSuccess({ contactEmail: 'support@example.com', socialProviders: [] }),
   'post /auth/signup': signUp,
   'post /auth/login': logIn,
   'post /auth/logout': requireAccount(() => createSuccess(undefined, 204)),
@@ -25,5 +27,6 @@ export const ROUTES = {
   'get /checks': requireAccount(listChecks),
   'get /blocks': requireAccount(() => createSuccess({ blocks: [] })),
   'get /me/circle': requireAccount(() => createSuccess({ circle: null })),
+  'get /me/messages': requireAccount(() => createSuccess({ messages: [], nextCursor: null, unreadCount: 0 })),
   'get /applications': requireAccount(() => createSuccess({ applications: [] })),
 };

@@ -24,6 +24,9 @@ export async function writeFakeMedia() {
   for (const circle of CIRCLES) {
     const { publication } = GENRES[circle.profile.genre];
     await writePicture(circle.cutUrl, drawCut(circle));
-    await writePicture(circle.coverUrl, drawProduct({ ...publication, ...circle.product, motifName: circle.motifName }));
+    await writePicture(
+      circle.coverUrl,
+      drawProduct({ ...publication, ...circle.product, motifName: circle.motifName }),
+    );
   }
 }

@@ -35,7 +35,12 @@ export default function DevelopmentPanel({ adapters, usesFakeApi, onSwitchesChan
 
   if (!isOpen) {
     return (
-      <Pressable role="button" aria-label="Development panel" style={styles.handle} onPress={() => setIsOpen(true)}>
+      <Pressable
+        role="button"
+        aria-label="Development panel"
+        style={styles.handle}
+        onPress={() => setIsOpen(true)}
+      >
         <View style={[styles.indicator, isAnySwitchOn && styles.activeIndicator]} />
       </Pressable>
     );
@@ -53,7 +58,22 @@ export default function DevelopmentPanel({ adapters, usesFakeApi, onSwitchesChan
 
 const styles = StyleSheet.create({
   // The handle stays within the 16 pt screen margin, so that it covers none of the app's controls.
-  handle: { position: 'absolute', top: '45%', right: 0, width: 16, height: 72, alignItems: 'flex-end', justifyContent: 'center' },
-  indicator: { width: 6, height: 44, borderTopLeftRadius: 6, borderBottomLeftRadius: 6, backgroundColor: darkColors.textSecondary, opacity: 0.6 },
+  handle: {
+    position: 'absolute',
+    top: '45%',
+    right: 0,
+    width: 16,
+    height: 72,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  indicator: {
+    width: 6,
+    height: 44,
+    borderTopLeftRadius: 6,
+    borderBottomLeftRadius: 6,
+    backgroundColor: darkColors.textSecondary,
+    opacity: 0.6,
+  },
   activeIndicator: { backgroundColor: darkColors.warning, opacity: 1 },
 });

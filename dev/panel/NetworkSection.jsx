@@ -12,7 +12,13 @@ export default function NetworkSection({ switches, onChange }) {
   return (
     <PanelSection title="Network" description="Applies to every API request of the app.">
       {SWITCHES.map(({ name, icon, label }) => (
-        <SwitchRow key={name} icon={icon} label={label} value={Boolean(switches[name])} onChange={(value) => onChange({ ...switches, [name]: value })} />
+        <SwitchRow
+          key={name}
+          icon={icon}
+          label={label}
+          value={Boolean(switches[name])}
+          onChange={(value) => onChange({ ...switches, [name]: value })}
+        />
       ))}
     </PanelSection>
   );

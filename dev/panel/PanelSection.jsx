@@ -5,8 +5,12 @@ import { StyleSheet, View } from 'react-native';
 export default function PanelSection({ title, description, children }) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="subheading">{title}</AppText>
-      <AppText selectable variant="caption" color="textSecondary">{description}</AppText>
+      <AppText role="heading" variant="subheading">
+        {title}
+      </AppText>
+      <AppText selectable variant="caption" color="textSecondary">
+        {description}
+      </AppText>
       {children}
     </View>
   );

@@ -6,7 +6,9 @@ export default function TestLoginSection() {
   return (
     <PanelSection title="Test logins" description={`Password: ${TEST_LOGINS.attendee.password}`}>
       {Object.values(TEST_LOGINS).map(({ email }) => (
-        <AppText key={email} selectable>{email}</AppText>
+        <AppText key={email} selectable>
+          {email}
+        </AppText>
       ))}
     </PanelSection>
   );

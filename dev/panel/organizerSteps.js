@@ -1,5 +1,10 @@
 import { createClient, signIn } from '../support/apiClient.mjs';
-import { assignSpacesAutomatically, confirmPayment, decideApplication, publishPlacements } from '../support/applicationSteps.mjs';
+import {
+  assignSpacesAutomatically,
+  confirmPayment,
+  decideApplication,
+  publishPlacements,
+} from '../support/applicationSteps.mjs';
 import { TEST_LOGINS } from '../testLogins.mjs';
 
 function hasUnplacedDay({ participations }) {
@@ -23,7 +28,8 @@ export function listNextSteps({ status, participations }) {
       { label: 'Reject', sendRequests: (api, application) => decideApplication(api, application, 'reject') },
     ];
   }
-  if (participations.some((participation) => !participation.published)) return [{ label: 'Place and publish', sendRequests: placeAndPublish }];
+  if (participations.some((participation) => !participation.published))
+    return [{ label: 'Place and publish', sendRequests: placeAndPublish }];
   return [];
 }
 

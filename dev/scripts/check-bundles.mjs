@@ -18,9 +18,11 @@ function listSources(platform) {
 for (const platform of PLATFORMS) {
   const sources = listSources(platform);
   // Without this check, a change in the form of the paths would let every bundle pass.
-  if (!sources.includes(APP_SOURCE)) throw new Error(`The ${platform} source map does not list ${APP_SOURCE}.`);
+  if (!sources.includes(APP_SOURCE))
+    throw new Error(`The ${platform} source map does not list ${APP_SOURCE}.`);
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle contains:\n${forbiddenSources.join('\n')}`);
+  if (forbiddenSources.length > 0)
+    throw new Error(`The ${platform} bundle contains:\n${forbiddenSources.join('\n')}`);
   console.log(`The ${platform} bundle has no development code among its ${sources.length} sources.`);
 }

@@ -1,5 +1,12 @@
 import { signUp } from '../support/apiClient.mjs';
-import { assignSpace, confirmPayment, createDraft, decideApplication, publishPlacements, submitDraft } from '../support/applicationSteps.mjs';
+import {
+  assignSpace,
+  confirmPayment,
+  createDraft,
+  decideApplication,
+  publishPlacements,
+  submitDraft,
+} from '../support/applicationSteps.mjs';
 import { TEST_LOGINS } from '../testLogins.mjs';
 import { getProfileFields } from './content/circles.mjs';
 import { createUploader } from './uploader.mjs';
@@ -21,6 +28,7 @@ const APPLICATIONS = [
   { outcome: 'paid', days: [1, 2] },
   { outcome: 'transferReported' },
   { outcome: 'transferReported', spaceType: 'double', days: [2] },
+  { outcome: 'transferReported', days: [2] },
   { outcome: 'unpaid', days: [1, 2] },
   { outcome: 'unpaid' },
 ];
@@ -48,10 +56,18 @@ export async function seedApplicants({ url, organizer, eventIds, generateCircles
   const applicants = [];
   for (const [index, { outcome, spaceCode, ...fields }] of APPLICATIONS.entries()) {
     const circle = circles[index];
-    const applicant = await signUp(url, { ...TEST_LOGINS.representative, email: `applicant${index + 1}@example.com`, displayName: circle.repName });
+    const applicant = await signUp(url, {
+      ...TEST_LOGINS.representative,
+      email: `applicant${index + 1}@example.com`,
+      displayName: circle.repName,
+    });
     await applicant.api.put('/me/circle', getProfileFields(circle));
     const cutUrl = await createUploader(applicant.api).uploadCut(circle, eventIds.spring);
-    const application = await createDraft(applicant.api, eventIds.spring, { ...fields, cutUrl, genre: circle.genre });
+    const application = await createDraft(applicant.api, eventIds.spring, {
+      ...fields,
+      cutUrl,
+      genre: circle.genre,
+    });
     await advanceApplication({ applicant, organizer }, application, { outcome, spaceCode });
     applicants.push(applicant);
   }

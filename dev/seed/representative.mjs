@@ -1,4 +1,11 @@
-import { assignSpace, confirmPayment, createDraft, decideApplication, publishPlacements, submitDraft } from '../support/applicationSteps.mjs';
+import {
+  assignSpace,
+  confirmPayment,
+  createDraft,
+  decideApplication,
+  publishPlacements,
+  submitDraft,
+} from '../support/applicationSteps.mjs';
 import { createProduct, getProfileFields } from './content/circles.mjs';
 import { GENRES, GOODS } from './content/genres.mjs';
 import { createUploader } from './uploader.mjs';
@@ -41,7 +48,10 @@ async function seedArtworks(api, uploader) {
 /** Gives the test representative a circle, artworks and five applications. Resolves to the circle's ID. */
 export async function seedRepresentative({ representative: { api }, organizer, eventIds }) {
   const uploader = createUploader(api);
-  const circle = await api.put('/me/circle', { ...getProfileFields(CIRCLE), iconUrl: await uploader.uploadIcon(CIRCLE) });
+  const circle = await api.put('/me/circle', {
+    ...getProfileFields(CIRCLE),
+    iconUrl: await uploader.uploadIcon(CIRCLE),
+  });
   const sampleArtworkId = await seedArtworks(api, uploader);
 
   async function submitApplication(eventId, spaceType) {
@@ -57,7 +67,9 @@ export async function seedRepresentative({ representative: { api }, organizer, e
     await assignSpace(organizer.api, application, spaceCode);
     await publishPlacements(organizer.api, application);
     const { participations } = await api.get(`/applications/${application.id}`);
-    await api.put(`/participations/${participations[0].id}/products`, { products: await uploader.uploadProducts(CIRCLE, sampleArtworkId) });
+    await api.put(`/participations/${participations[0].id}/products`, {
+      products: await uploader.uploadProducts(CIRCLE, sampleArtworkId),
+    });
   }
 
   await publishApplication(await submitApplication(eventIds.winter, 'single'), 'Main B-03a');

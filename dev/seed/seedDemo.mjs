@@ -3,6 +3,7 @@ import { createAdministrator } from '../support/serverProcess.mjs';
 import { TEST_LOGINS } from '../testLogins.mjs';
 import { seedApplicants } from './applicants.mjs';
 import { seedChecks } from './attendee.mjs';
+import { seedBankStatement } from './bankStatement.mjs';
 import { seedCatalog } from './catalogs.mjs';
 import { createCircleGenerator } from './content/circles.mjs';
 import { DEMO_EVENTS } from './content/events.mjs';
@@ -34,6 +35,7 @@ export async function seedDemo({ url, databaseUrl }) {
 
   const circleId = await seedRepresentative({ representative, organizer, eventIds });
   const applicants = await seedApplicants({ url, organizer, eventIds, generateCircles });
+  await seedBankStatement(organizer, eventIds.spring);
   await seedChecks(attendee, eventIds.spring);
   await seedMessages({ representative, attendee, applicants, circleId });
   for (const demoEvent of DEMO_EVENTS) await finalizeEvent(api, eventIds[demoEvent.season], demoEvent);

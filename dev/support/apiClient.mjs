@@ -18,11 +18,15 @@ export function createClient(apiUrl, token) {
     return sendRequest(method, path, request);
   }
 
+  function postFile(path, content) {
+    const body = new FormData();
+    body.append('file', new Blob([content]), 'upload');
+    return sendRequest('POST', path, { body });
+  }
+
   /** Resolves to the URL of the stored file. `query` is `{purpose}`, with `eventId` for a cut. */
   async function uploadMedia(bytes, query) {
-    const body = new FormData();
-    body.append('file', new Blob([bytes]), 'upload');
-    const { url } = await sendRequest('POST', `/media?${new URLSearchParams(query)}`, { body });
+    const { url } = await postFile(`/media?${new URLSearchParams(query)}`, bytes);
     return url;
   }
 
@@ -32,6 +36,7 @@ export function createClient(apiUrl, token) {
     put: (path, data) => sendJson('PUT', path, data),
     patch: (path, data) => sendJson('PATCH', path, data),
     delete: (path) => sendJson('DELETE', path),
+    postFile,
     uploadMedia,
   };
 }

@@ -78,8 +78,8 @@ export function createBuilders({ url, databaseUrl }) {
     signUp: (overrides) => signUp(url, generateCredentials(overrides)),
     signIn: (credentials) => signIn(url, credentials),
 
-    async createAdministrator() {
-      const credentials = generateCredentials({ displayName: 'Administrator' });
+    async createAdministrator(overrides) {
+      const credentials = generateCredentials({ displayName: 'Administrator', ...overrides });
       await createAdministrator(databaseUrl, credentials);
       return signIn(url, credentials);
     },
