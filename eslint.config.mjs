@@ -71,6 +71,7 @@ export default defineConfig([
   {
     files: ['**/*.test.{js,jsx}', 'mobile/test/**'],
     extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['warn', { assertFunctionNames: ['expect*'] }] },
     languageOptions: { globals: globals.node },
   },
 ]);

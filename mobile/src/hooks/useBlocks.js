@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { queryKeys } from '../context/data/queryKeys';
 import { useDataServices, useDataServicesGetter } from '../context/DataContext';
+import { markCircleDetailsStale } from '../database/circleDetails';
 import { readBlockedUsers, saveBlockedUsers } from '../database/userData';
 import { createBlock, deleteBlock, fetchBlockedUsers } from '../services/blocks';
 import { useOfflineQuery } from './useOfflineQuery';
