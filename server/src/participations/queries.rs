@@ -6,6 +6,7 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::{OwnParticipation, ParticipationRow, PublicParticipation};
+use crate::catalog::is_listed;
 use crate::catalog::versions::record_participation_changes;
 use crate::error::ApiResult;
 use crate::events::EventStatus;
@@ -34,8 +35,7 @@ pub fn list_public_participations(
         .inner_join(circles::table.left_join(users::table))
         .left_join(applications::table)
         .filter(participations::circle_id.eq_any(circle_ids))
-        .filter(participations::published)
-        .filter(participations::withdrawn_at.is_null())
+        .filter(is_listed())
         .filter(events::status.ne(EventStatus::Draft))
         .filter(users::deletion_requested_at.is_null())
         .select((participations::id, participations::circle_id, applications::genre.nullable()))

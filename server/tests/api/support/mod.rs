@@ -1,14 +1,20 @@
 //! `TestApp` and its builders. Each subject adds its builders in its own file, as `impl TestApp`.
 
 mod app;
+pub mod applications;
 mod builders;
 mod catalog;
+pub mod circles;
 mod client;
 mod database;
+pub mod images;
 mod jobs;
 mod json;
 mod live;
+mod media;
+mod refusals;
 pub mod smtp;
+pub mod videos;
 
 pub use self::app::TestApp;
 pub use self::builders::build_event_input;
