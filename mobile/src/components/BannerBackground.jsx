@@ -15,7 +15,7 @@ export default function BannerBackground({ url }) {
       <MediaImage url={url} isFullSize fallback={fallback} style={[StyleSheet.absoluteFill, styles.image]} />
       <LinearGradient
         colors={[colors.imageScrimStart, colors.imageScrimEnd]}
-        locations={[0.35, 1]}
+        locations={[0.3, 0.85]}
         style={StyleSheet.absoluteFill}
       />
     </>

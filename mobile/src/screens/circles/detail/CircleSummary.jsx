@@ -9,6 +9,9 @@ import PressableScale from '../../../components/PressableScale';
 import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 
+/** A longer name uses smaller type, so that the space code stays on the first screen. */
+const LONG_NAME_LENGTH = 20;
+
 export default function CircleSummary({ event, entry }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +30,11 @@ export default function CircleSummary({ event, entry }) {
       </PressableScale>
       <View style={styles.text}>
         {Boolean(entry.genre) && <Badge label={entry.genre} style={styles.genre} />}
-        <AppText role="heading" variant="title" selectable>
+        <AppText
+          role="heading"
+          variant={entry.name.length > LONG_NAME_LENGTH ? 'subheading' : 'title'}
+          selectable
+        >
           {entry.name}
         </AppText>
         {Boolean(entry.repName) && (

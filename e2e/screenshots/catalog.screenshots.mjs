@@ -1,0 +1,96 @@
+import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
+import { createTranslator } from '../support/translations.mjs';
+
+test('events', async ({ openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp();
+  await expect(page.getByText(t('events.featured'))).toBeVisible();
+  await captureScreen('events');
+});
+
+test('events states', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const pendingRoute = new Promise((resolve) => page.route(`${server.url}/events`, resolve));
+  await openApp();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen('events-loading');
+
+  await (await pendingRoute).abort();
+  await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
+  await captureScreen('events-error');
+
+  await page.route(`${server.url}/events`, (route) =>
+    route.fulfill({ json: { serverTime: new Date(), events: [] } }),
+  );
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('events.emptyTitle'))).toBeVisible();
+  await captureScreen('events-empty');
+});
+
+test('circles', async ({ server, openApp, captureScreen, context, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.attendee),
+    path: '/events/1/circles',
+  });
+  await expect(page.getByRole('checkbox', { checked: true }).first()).toBeVisible();
+  await captureScreen('circles');
+
+  await page.getByRole('button', { name: t('circles.viewModes.grid') }).click();
+  await page.mouse.move(160, 450);
+  await page.mouse.wheel(0, 156);
+  await captureScreen('circles-grid');
+
+  await page.getByRole('button', { name: t('circles.genre'), exact: true }).click();
+  await captureScreen('circles-genre-filter');
+  await page.getByRole('button', { name: t('common.close') }).click();
+
+  await context.setOffline(true);
+  await page.getByRole('searchbox').fill('ぬぬぬ');
+  await expect(page.getByText(t('circles.noResultsTitle'))).toBeVisible();
+  await captureScreen('circles-no-results-offline');
+});
+
+test('circle detail and samples', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.attendee),
+    path: '/events/1/circles',
+  });
+  await page.getByRole('searchbox').fill('星屑ランプ');
+  await page
+    .getByRole('button', { name: /星屑ランプ/ })
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: t('circleDetail.artworks'), exact: true })).toBeVisible();
+  await captureScreen('circle-detail');
+
+  await page.mouse.wheel(0, 560);
+  await captureScreen('circle-detail-artworks');
+
+  await page.getByText(t('circleDetail.sample'), { exact: true }).first().click();
+  await page.getByRole('button', { name: t('samples.next') }).click();
+  await captureScreen('sample-viewer');
+});
+
+test('longest names without images', async ({ server, openApp, captureScreen }) => {
+  const event = await server.importEvent({
+    event: { name: '全国創作同人誌即売会'.repeat(10), venueName: '国際総合展示場大ホール'.repeat(9) },
+    circles: [
+      {
+        name: '星屑ランプ'.repeat(12),
+        rep_name: '山田灯'.repeat(13),
+        genre: 'イラスト'.repeat(10),
+        space_code: 'A-01a',
+      },
+    ],
+  });
+  const page = await openApp({ path: `/events/${event.id}/circles` });
+  const row = page.getByRole('button', { name: /星屑ランプ/ });
+  await expect(row).toBeVisible();
+  await captureScreen('circles-longest');
+
+  await row.click();
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+  await captureScreen('circle-detail-longest');
+});
