@@ -15,6 +15,8 @@ use crate::state::AppData;
 
 /// A client that reads only after sending its whole upload needs this time to receive an early refusal.
 const CLIENT_DISCONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+/// Above the 60 s for which common reverse proxies reuse an idle connection. Actix's default is 5 s.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 /// How long requests may continue after SIGTERM. An open WebSocket always uses all of it.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
@@ -34,9 +36,10 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     Ok(())
 }
 
-pub fn build_http_server(app_data: AppData, listener: TcpListener) -> std::io::Result<Server> {
+fn build_http_server(app_data: AppData, listener: TcpListener) -> std::io::Result<Server> {
     let server = HttpServer::new(move || build_app(&app_data))
         .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?;
     Ok(server.run())
