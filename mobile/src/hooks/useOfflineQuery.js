@@ -3,6 +3,10 @@ import { queryKeys } from '../context/data/queryKeys';
 
 export const RETRY_INTERVAL_MS = 15_000;
 
+function isTransientError(error) {
+  return error?.isNetworkError || error?.status >= 500 || error?.code === 'invalid_response';
+}
+
 /**
  * Renders from the device, and refreshes from the server in the background: when the first caller mounts, on
  * reconnect, on returning to the foreground, and periodically after a failure.
@@ -39,7 +43,7 @@ export function useOfflineQuery({ queryKey, readStored, refresh, enabled = true,
     refetchOnMount: false,
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
-    refetchInterval: (query) => (query.state.error?.isNetworkError ? RETRY_INTERVAL_MS : false),
+    refetchInterval: (query) => (isTransientError(query.state.error) ? RETRY_INTERVAL_MS : false),
   });
 
   return { data: data ?? undefined, error: refreshQuery.error, refetch: refreshQuery.refetch, refreshQuery };

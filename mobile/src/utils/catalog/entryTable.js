@@ -1,5 +1,5 @@
 import { createKeyIndex, getRowKeys, joinKeys, listRowKeys } from '../search/keyIndex';
-import { normalizeSearchText } from '../search/normalize';
+import { normalizeSearchTexts } from '../search/normalize';
 
 /**
  * One row per participation, in space order. It is stored as columns, so opening a catalog parses a few
@@ -43,7 +43,7 @@ export function createRow(participation, circle, placement) {
     repNameKana,
     genre,
     cutUrl: participation.cutUrl ?? null,
-    nameKeys: joinKeys([name, nameKana, repName, repNameKana].map(normalizeSearchText)),
+    nameKeys: joinKeys(normalizeSearchTexts([name, nameKana, repName, repNameKana])),
     ...placement,
   };
 }

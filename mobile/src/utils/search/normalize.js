@@ -26,6 +26,11 @@ export function normalizeSearchText(text) {
     .replace(IGNORED_CHARACTERS, '');
 }
 
+/** Normalizes `texts` in one pass, which costs less than one each. The server's text never contains NUL. */
+export function normalizeSearchTexts(texts) {
+  return normalizeSearchText(texts.join('\0')).split('\0');
+}
+
 /** Reduces `Ａ－０１ａ` to `A1a`. Script and case stay: あ and ア, or A and a, are different blocks. */
 export function compactSpaceCode(text) {
   return text
