@@ -1,0 +1,54 @@
+import { checkCircles, DEFAULT_CIRCLES } from './support/builders.mjs';
+import { expect, test } from './support/fixtures.mjs';
+
+const [FIRST_CIRCLE, SECOND_CIRCLE, THIRD_CIRCLE] = DEFAULT_CIRCLES;
+
+function getStar(page, circle) {
+  return page.getByRole('checkbox', { name: `Check ${circle.name}` });
+}
+
+/** Opens the Circles tab with the first circle checked, and waits until both are stored. */
+async function openEvent({ server, openApp }) {
+  const event = await server.importEvent();
+  const account = await server.signUp();
+  await checkCircles(account, event, [{ name: FIRST_CIRCLE.name }]);
+  const page = await openApp({ account, path: `/events/${event.id}` });
+  await expect(getStar(page, FIRST_CIRCLE)).toBeChecked();
+  return { event, account, page };
+}
+
+test('search and checks work after a restart while every request hangs', async ({ server, openApp }) => {
+  const { page } = await openEvent({ server, openApp });
+  await page.route(`${server.url}/**`, () => {});
+  await page.reload();
+
+  await page.getByPlaceholder('Circle, name, reading or space').fill('ｂ－３');
+  await expect(getStar(page, FIRST_CIRCLE)).toBeHidden();
+  await getStar(page, THIRD_CIRCLE).click();
+
+  await expect(getStar(page, THIRD_CIRCLE)).toBeChecked();
+});
+
+test('a check made on another phone appears without a refresh', async ({ server, openApp }) => {
+  const { event, account, page } = await openEvent({ server, openApp });
+
+  await checkCircles(account, event, [{ name: SECOND_CIRCLE.name }]);
+
+  await expect(getStar(page, SECOND_CIRCLE)).toBeChecked();
+});
+
+test('a check follows its circle when the organizer swaps two spaces', async ({ server, openApp }) => {
+  const { page } = await openEvent({ server, openApp });
+
+  await server.importEvent({
+    circles: [
+      { ...FIRST_CIRCLE, space_code: SECOND_CIRCLE.space_code },
+      { ...SECOND_CIRCLE, space_code: FIRST_CIRCLE.space_code },
+      THIRD_CIRCLE,
+    ],
+  });
+  await page.getByPlaceholder('Circle, name, reading or space').fill(SECOND_CIRCLE.space_code);
+
+  await expect(getStar(page, SECOND_CIRCLE)).toBeHidden();
+  await expect(getStar(page, FIRST_CIRCLE)).toBeChecked();
+});
