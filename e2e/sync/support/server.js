@@ -1,6 +1,6 @@
 import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '../../../mobile/src/api/client';
+import { createApiClient } from '@meguri/common/api/client';
 import { fetchChecks } from '../../../mobile/src/services/checks';
 
 export const { url, databaseUrl, eventId, participationIds } = JSON.parse(process.env.SYNC_TEST_SERVER);

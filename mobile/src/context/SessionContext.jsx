@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { createApiClient } from '../api/client';
+import { createApiClient } from '@meguri/common/api/client';
 import { i18n } from '../locales';
 import { clearSession, loadSession, saveSession } from '../services/sessionStorage';
 import { useAdapters } from './AdaptersContext';

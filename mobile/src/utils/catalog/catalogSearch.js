@@ -1,5 +1,5 @@
 import { findMatchingRows } from '../search/keyIndex';
-import { normalizeSearchText } from '../search/normalize';
+import { normalizeSearchText } from '@meguri/common/searchText';
 import { findSpaceRows, isSpaceQuery } from '../search/spaceSearch';
 
 /**

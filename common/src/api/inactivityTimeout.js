@@ -1,4 +1,4 @@
-import { ApiError } from './errors';
+import { ApiError } from './errors.js';
 
 export const INACTIVITY_TIMEOUT_MS = 15_000;
 

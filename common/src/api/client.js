@@ -1,6 +1,6 @@
 import axios from 'axios';
-import { convertToApiError } from './errors';
-import { sendWithInactivityTimeout } from './inactivityTimeout';
+import { convertToApiError } from './errors.js';
+import { sendWithInactivityTimeout } from './inactivityTimeout.js';
 
 /**
  * Creates the HTTP client of one session. `token` is fixed, so work that began for one user can never be

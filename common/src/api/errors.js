@@ -1,12 +1,13 @@
 /** A failed request. `status` is null when no usable response arrived. */
 export class ApiError extends Error {
-  /** @param {{status?: number | null, code: string, message: string, field?: string | null}} details */
-  constructor({ status = null, code, message, field = null }) {
+  /** @param {import('../../schema').ErrorBody & {status?: number | null}} details */
+  constructor({ status = null, code, message, field = null, rowErrors = null }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.field = field;
+    this.rowErrors = rowErrors;
     this.isNetworkError = code === 'network' || code === 'timeout';
   }
 }
