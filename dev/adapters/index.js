@@ -7,6 +7,7 @@ import { tokenStorage } from './tokenStorage';
 const browserAdapters = {
   // Browser tests share one bundle and set MEGURI_API_URL to the address of their own server.
   apiUrl: globalThis.MEGURI_API_URL ?? deviceAdapters.apiUrl,
+  createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
   sqlite,
   tokenStorage,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),

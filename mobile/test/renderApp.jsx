@@ -38,6 +38,7 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
   const adapters = {
     apiUrl: 'https://api.example.com',
     httpAdapter,
+    createFilePart: async ({ uri }) => uri,
     openSocket,
     sqlite: createTestSqlite(),
     tokenStorage: createMemoryTokenStorage(),

@@ -8,6 +8,7 @@ export const deviceAdapters = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   // XMLHttpRequest reports progress and accepts `{uri, name, type}` form parts. The global fetch does not.
   httpAdapter: axios.getAdapter('xhr'),
+  createFilePart: async ({ uri, mimeType }) => ({ uri, name: 'upload', type: mimeType }),
   openSocket: (url) => new WebSocket(url),
   sqlite,
   tokenStorage,

@@ -3,6 +3,7 @@ import { queryKeys } from '../context/data/queryKeys';
 import { useDataServicesGetter } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
 import { deleteUserData } from '../database/userData';
+import { eraseUserDrafts } from '../services/draftStorage';
 
 async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
   await syncActiveEvents();
@@ -18,6 +19,7 @@ async function eraseUserData(services, userId) {
   await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
   await deleteUserData(services.userDatabase, userId);
   await services.circleDetailCache.eraseDetails(userId);
+  await eraseUserDrafts(userId);
   queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
 }
 

@@ -1,0 +1,71 @@
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../context/ToastContext';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
+import { useFormMutation } from '../hooks/useFormMutation';
+import Button from './Button';
+import ConnectionNotice from './ConnectionNotice';
+import DestructiveAction from './DestructiveAction';
+import ErrorNotice from './ErrorNotice';
+import Notice from './Notice';
+import ScreenContent from './ScreenContent';
+import ScreenFooter from './ScreenFooter';
+
+/**
+ * The body and Save footer of a screen that edits one record. It closes after saving, and asks before it discards
+ * input. `convertValues` maps the form's values to the variables of `saveMutation`. `deletion` holds the props of
+ * a `DestructiveAction`.
+ */
+export default function EditorForm({
+  form,
+  saveMutation,
+  convertValues = (values) => values,
+  savedMessage,
+  hasUploads = false,
+  deletion,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
+  const { discardPrompt, closeScreen } = useDiscardPrompt(isDirty || hasUploads);
+  const save = useFormMutation(form, saveMutation);
+  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
+
+  function closeWithToast(message) {
+    showToast({ message });
+    closeScreen();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    save.mutate(convertValues(values), { onSuccess: () => closeWithToast(savedMessage) }),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <ScreenContent>
+        <ConnectionNotice message={t('forms.offline')} />
+        {children}
+        {deletion && (
+          <DestructiveAction
+            confirmLabel={t('common.delete')}
+            onSuccess={() => closeWithToast(t('forms.deleted'))}
+            {...deletion}
+          />
+        )}
+      </ScreenContent>
+      <ScreenFooter>
+        <ErrorNotice error={save.error} />
+        {hasFieldErrors && <Notice tone="danger" icon="alert-circle" message={t('forms.checkFields')} />}
+        {hasUploads && <Notice icon="upload-cloud" message={t('uploads.unfinished')} />}
+        <Button
+          label={t('common.save')}
+          isLoading={save.isPending}
+          disabled={hasUploads}
+          onPress={submitForm}
+        />
+      </ScreenFooter>
+      {discardPrompt}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../context/SessionContext';
+import { createArtwork, deleteArtwork, fetchArtworks, updateArtwork } from '../services/artworks';
+import { removeById, upsertById } from '../utils/lists';
+import { useProductListsKey } from './useProducts';
+import { useUserQuery, useUserQueryKey } from './useUserQuery';
+
+function useArtworksKey() {
+  return useUserQueryKey('artworks');
+}
+
+export function useArtworks() {
+  return useUserQuery(useArtworksKey(), fetchArtworks);
+}
+
+function useArtworkCacheUpdater() {
+  const queryClient = useQueryClient();
+  const artworksKey = useArtworksKey();
+  const productListsKey = useProductListsKey();
+  return function updateCache(transformList) {
+    queryClient.setQueryData(artworksKey, (artworks) => artworks && transformList(artworks));
+    // A product's sample link and adult flag follow its artwork.
+    queryClient.invalidateQueries({ queryKey: productListsKey });
+  };
+}
+
+/** Creates an artwork if `artworkId` is undefined. */
+export function useSaveArtwork(artworkId) {
+  const api = useApi();
+  const updateCache = useArtworkCacheUpdater();
+  return useMutation({
+    mutationFn: (artwork) =>
+      artworkId ? updateArtwork(api, artworkId, artwork) : createArtwork(api, artwork),
+    onSuccess: (artwork) => updateCache((artworks) => upsertById(artworks, artwork)),
+  });
+}
+
+export function useDeleteArtwork(artworkId) {
+  const api = useApi();
+  const updateCache = useArtworkCacheUpdater();
+  return useMutation({
+    mutationFn: () => deleteArtwork(api, artworkId),
+    onSuccess: () => updateCache((artworks) => removeById(artworks, artworkId)),
+  });
+}

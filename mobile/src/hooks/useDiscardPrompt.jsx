@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import ConfirmSheet from '../components/ConfirmSheet';
+
+/**
+ * While `hasChanges`, asks before the screen closes by any means. Render `discardPrompt` in the screen.
+ * `closeScreen` goes back without the question, for use after saving.
+ */
+export function useDiscardPrompt(hasChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    if (isClosingRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function closeScreen() {
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  const discardPrompt = (
+    <ConfirmSheet
+      isVisible={blockedAction !== null}
+      title={t('forms.discardTitle')}
+      message={t('forms.discardMessage')}
+      confirmLabel={t('forms.discard')}
+      cancelLabel={t('forms.keepEditing')}
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+  return { discardPrompt, closeScreen };
+}

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { useEffect, useRef, useState } from 'react';
+import { useAdapters } from '../context/AdaptersContext';
+import { useApi } from '../context/SessionContext';
+import { uploadMedia } from '../services/media/upload';
+import { removeById } from '../utils/lists';
+
+/**
+ * An upload that is waiting, running or has failed.
+ * @typedef {{id: number, file: import('../services/media/pickers').LocalFile, progress: number,
+ *   error: Error | null}} Upload
+ */
+
+/**
+ * Uploads files one at a time, so `onUploaded(url)` is called in the order of selection. With `isSingle`, a new
+ * file replaces the unfinished one. Unmounting cancels every upload.
+ */
+export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
+  const api = useApi();
+  const { createFilePart } = useAdapters();
+  const [uploads, setUploads] = useState(/** @type {Upload[]} */ ([]));
+  const [mutex] = useState(() => new Mutex());
+  const [controllersById] = useState(() => new Map());
+  const lastIdRef = useRef(0);
+
+  useEffect(() => () => controllersById.forEach((controller) => controller.abort()), [controllersById]);
+
+  function updateUpload(id, fields) {
+    setUploads((current) => current.map((upload) => (upload.id === id ? { ...upload, ...fields } : upload)));
+  }
+
+  function removeUpload(id) {
+    controllersById.get(id)?.abort();
+    controllersById.delete(id);
+    setUploads((current) => removeById(current, id));
+  }
+
+  async function runUpload({ id, file }) {
+    const { signal } = controllersById.get(id);
+    const onProgress = (progress) => updateUpload(id, { progress });
+    updateUpload(id, { progress: 0, error: null });
+    try {
+      const options = { purpose, eventId, createFilePart, signal, onProgress };
+      const url = await mutex.runExclusive(() => uploadMedia(api, file, options));
+      if (!signal.aborted) onUploaded(url);
+      removeUpload(id);
+    } catch (error) {
+      updateUpload(id, { error });
+    }
+  }
+
+  function addFile(file) {
+    if (isSingle) [...controllersById.keys()].forEach(removeUpload);
+    lastIdRef.current += 1;
+    const upload = { id: lastIdRef.current, file, progress: 0, error: null };
+    controllersById.set(upload.id, new AbortController());
+    setUploads((current) => [...current, upload]);
+    runUpload(upload);
+  }
+
+  const picker = useMutation({ mutationFn: (pickFiles) => pickFiles() });
+
+  return {
+    uploads,
+    hasUploads: uploads.length > 0,
+    pickerError: picker.error,
+    isPicking: picker.isPending,
+    /** `pickFiles` is a function of services/media/pickers. */
+    pickAndUpload: (pickFiles) => picker.mutate(pickFiles, { onSuccess: (files) => files.forEach(addFile) }),
+    addFile,
+    retryUpload: runUpload,
+    removeUpload,
+  };
+}

@@ -1,0 +1,20 @@
+import { requireArrays } from './responseBody';
+
+/** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */
+export async function fetchArtworks(api) {
+  return requireArrays(await api.get('/me/artworks'), ['artworks']).artworks;
+}
+
+/** @param {import('@meguri/common/schema').ArtworkInput} artwork */
+export async function createArtwork(api, artwork) {
+  return (await api.post('/me/artworks', artwork)).data;
+}
+
+/** @param {import('@meguri/common/schema').ArtworkInput} artwork */
+export async function updateArtwork(api, artworkId, artwork) {
+  return (await api.put(`/artworks/${artworkId}`, artwork)).data;
+}
+
+export async function deleteArtwork(api, artworkId) {
+  await api.delete(`/artworks/${artworkId}`);
+}
