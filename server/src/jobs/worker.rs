@@ -18,7 +18,9 @@ use super::queue::{MAX_ATTEMPTS, QUEUE_NAME};
 use super::{Job, run_job};
 use crate::state::AppState;
 
-const MAX_CONCURRENT_JOBS: usize = 4;
+/// Jobs in backoff count only toward `MAX_CLAIMED_JOBS`, so that a few undeliverable mails delay no other job.
+const MAX_CLAIMED_JOBS: usize = 10_000;
+const MAX_CONCURRENT_ATTEMPTS: usize = 4;
 /// Without an interval of its own, apalis polls only on the heartbeat.
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 /// Another worker takes over the jobs of a killed process after `MAX_MISSED_HEARTBEATS` intervals.
@@ -85,12 +87,12 @@ async fn run_worker(
         Ok::<(), WorkerError>(())
     };
 
-    // Worker names have to be unique across processes. The concurrency limit is inside the retry layer,
-    // so that a job in backoff delays no other job.
+    // Worker names have to be unique across processes. Without `boxed`, rustc cannot prove the future `Send`.
     WorkerBuilder::new(format!("{QUEUE_NAME}-{}", Uuid::new_v4()))
         .backend(backend)
+        .concurrency(MAX_CLAIMED_JOBS)
         .retry(RetryPolicy::retries(usize::from(MAX_ATTEMPTS - 1)).with_backoff(backoff))
-        .concurrency(MAX_CONCURRENT_JOBS)
+        .concurrency(MAX_CONCURRENT_ATTEMPTS)
         .catch_panic()
         .build(move |job: Job| run_job(job, state.clone()))
         .run_until(shutdown_signal)
