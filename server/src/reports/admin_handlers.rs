@@ -4,7 +4,7 @@ use utoipa::IntoParams;
 
 use super::model::{ReportId, ReportPage, ReportStatus};
 use super::queries;
-use super::take_down::take_down_target;
+use super::take_down::{delete_reported_media, take_down_target};
 use crate::auth::Administrator;
 use crate::error::ApiResult;
 use crate::pagination::PageQuery;
@@ -64,7 +64,7 @@ pub async fn dismiss_report(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// Delete the reported content permanently, as an administrator.
+/// Delete the reported content and its media permanently, as an administrator.
 ///
 /// A circle loses its profile text, links, icon, cuts and products; its name, spaces and artworks stay. The
 /// author gets a mail, and every open report of the same content is resolved.
@@ -82,13 +82,15 @@ pub async fn take_down_reported_content(
     administrator: Administrator,
     path: web::Path<ReportId>,
 ) -> ApiResult<HttpResponse> {
+    let media_directory = state.config.media_directory.clone();
     state
         .database
         .write(move |connection| {
             let report = queries::find_report(connection, *path)?;
             let report_ids = queries::lock_open_reports(connection, &report)?;
             take_down_target(connection, &report)?;
-            queries::resolve_reports(connection, &report_ids, ReportStatus::TakenDown, administrator.0.id)
+            queries::resolve_reports(connection, &report_ids, ReportStatus::TakenDown, administrator.0.id)?;
+            delete_reported_media(connection, &media_directory, &report)
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

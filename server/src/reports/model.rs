@@ -102,6 +102,16 @@ pub struct ReportRow {
     pub resolved_by: Option<UserId>,
 }
 
+impl ReportRow {
+    pub fn list_media_urls(&self) -> Vec<String> {
+        self.content
+            .iter()
+            .flat_map(|content| content.image_urls.iter().chain(&content.video_url))
+            .cloned()
+            .collect()
+    }
+}
+
 /// A name is null once its user or circle is erased.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

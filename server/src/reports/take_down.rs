@@ -1,6 +1,9 @@
 //! Removes reported content and tells its author.
 
+use std::path::Path;
+
 use diesel::prelude::*;
+use diesel::result::{DatabaseErrorKind, Error as DieselError};
 
 use super::model::{ReportRow, ReportTargetType};
 use crate::artworks::queries::delete_artwork;
@@ -9,15 +12,16 @@ use crate::error::{ApiError, ApiResult};
 use crate::ids::{ArtworkId, CircleId};
 use crate::language::LocalizedText;
 use crate::mail::{MailContent, enqueue_mail};
+use crate::media::delete_media_files;
 use crate::messages::MessageId;
 use crate::messages::queries::{delete_message, delete_reply};
-use crate::schema::{circles, participations, products};
+use crate::schema::{circles, media, participations, products};
 
 pub fn take_down_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
     let result = match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
         ReportTargetType::Reply => delete_reply(connection, MessageId(report.target_id)),
-        ReportTargetType::Artwork => delete_artwork(connection, ArtworkId(report.target_id)),
+        ReportTargetType::Artwork => take_down_artwork(connection, report),
         ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
     };
     match (result, report.author_user_id) {
@@ -28,6 +32,34 @@ pub fn take_down_target(connection: &mut PgConnection, report: &ReportRow) -> Ap
         (Err(ApiError::NotFound), _) => Ok(()),
         (result, _) => result,
     }
+}
+
+/// Products would otherwise keep showing an image that they share with the artwork.
+fn take_down_artwork(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
+    record_circle_change(connection, report.circle_id)?;
+    diesel::update(products::table.filter(products::image_url.eq_any(report.list_media_urls())))
+        .set(products::image_url.eq(None::<String>))
+        .execute(connection)?;
+    delete_artwork(connection, ArtworkId(report.target_id))
+}
+
+/// Deletes the reported media now, rather than at the periodic cleanup. Media that another record uses stays.
+pub fn delete_reported_media(
+    connection: &mut PgConnection,
+    media_directory: &Path,
+    report: &ReportRow,
+) -> ApiResult<()> {
+    let mut deleted_urls = Vec::new();
+    for url in report.list_media_urls() {
+        // The savepoint keeps the outer transaction usable after a violation.
+        match connection.transaction(|connection| diesel::delete(media::table.find(&url)).execute(connection))
+        {
+            Ok(_) => deleted_urls.push(url),
+            Err(DieselError::DatabaseError(DatabaseErrorKind::ForeignKeyViolation, _)) => {}
+            Err(error) => return Err(error.into()),
+        }
+    }
+    Ok(delete_media_files(media_directory, &deleted_urls)?)
 }
 
 /// Removes the profile text, links, icon, cuts and products. The name and the spaces stay in the catalogs.
