@@ -108,7 +108,7 @@ pub async fn finish_social_sign_in(
         .write(move |connection| {
             let identity = queries::consume_sign_in_code(connection, &body.code, &body.code_verifier)?;
             let user = match (queries::find_social_user(connection, &identity)?, &body.display_name) {
-                (Some(user), _) => user,
+                (Some(user), _) => queries::update_provider_email(connection, user, identity)?,
                 (None, Some(name)) => queries::insert_social_user(connection, &identity, name, language)?,
                 // The rollback restores the code.
                 (None, None) => return Err(errors::display_name_required()),

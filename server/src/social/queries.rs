@@ -107,6 +107,18 @@ pub fn find_social_user(
         .optional()?)
 }
 
+/// Keeps the stored address if the provider sent none, which some do after the first sign-in.
+pub fn update_provider_email(
+    connection: &mut PgConnection,
+    user: UserRow,
+    identity: VerifiedIdentity,
+) -> ApiResult<UserRow> {
+    Ok(diesel::update(users::table.find(user.id))
+        .set(users::provider_email.eq(identity.email.or(user.provider_email)))
+        .returning(UserRow::as_returning())
+        .get_result(connection)?)
+}
+
 pub fn insert_social_user(
     connection: &mut PgConnection,
     identity: &VerifiedIdentity,
