@@ -3,6 +3,7 @@
 mod admin;
 mod draft_handlers;
 mod drafts;
+mod erasure;
 mod errors;
 mod handlers;
 mod mails;
@@ -20,6 +21,7 @@ mod submission;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType};
 pub use self::payment_reference::{PAYMENT_REFERENCE_LENGTH, is_valid_payment_reference};
 pub use self::payments::confirm_payment;

@@ -2,17 +2,18 @@
 
 use diesel::dsl::now;
 use diesel::prelude::*;
-use serde_json::json;
 
 use super::model::DeletionRequestId;
 use super::requests::{lock_request, withdraw_participations};
+use crate::applications::erase_applications;
 use crate::circles::queries::find_own_circle;
 use crate::error::ApiResult;
 use crate::ids::{CircleId, UserId};
 use crate::media::delete_unused_media;
 use crate::reports::{clear_circle_content, erase_report_texts};
-use crate::schema::{applications, artworks, circles, messages, users};
+use crate::schema::{artworks, circles, messages, users};
 use crate::state::AppState;
+use crate::statements::erase_payer_names;
 
 pub async fn erase_account(state: &AppState, request_id: DeletionRequestId) -> ApiResult<()> {
     state
@@ -30,6 +31,7 @@ pub async fn erase_account(state: &AppState, request_id: DeletionRequestId) -> A
 /// Foreign keys delete the sessions, identities, checks, shopping items, messages, blocks and unsent mail.
 fn erase_user(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
     erase_report_texts(connection, user_id)?;
+    erase_payer_names(connection, user_id)?;
     if let Some(circle) = find_own_circle(connection, user_id)? {
         erase_circle(connection, circle.id)?;
     }
@@ -53,18 +55,6 @@ fn erase_circle(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult
             circles::rep_name_kana.eq(""),
             circles::genre.eq(""),
             circles::erased_at.eq(now),
-        ))
-        .execute(connection)?;
-    Ok(())
-}
-
-/// Fees, payment references and refunds stay, so that the organizers' totals do not change.
-fn erase_applications(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<()> {
-    diesel::update(applications::table.filter(applications::circle_id.eq(circle_id)))
-        .set((
-            applications::snapshot.eq(json!({})),
-            applications::cut_url.eq(None::<String>),
-            applications::notes.eq(""),
         ))
         .execute(connection)?;
     Ok(())

@@ -38,7 +38,7 @@ pub async fn list_circle_messages(
 
 /// Leave a public message on a circle's page. An imported circle has no representative to reply.
 ///
-/// Refusals: 403 `message_not_accepted` and `deletion_pending`; 422 `message_to_own_circle`; 429 beyond
+/// Refusals: 403 `message_not_accepted` and `deletion_requested`; 422 `message_to_own_circle`; 429 beyond
 /// 30 messages an hour.
 #[utoipa::path(
     tag = "messages",

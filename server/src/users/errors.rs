@@ -12,9 +12,9 @@ pub fn email_taken() -> ApiError {
     .with_field("email")
 }
 
-pub fn deletion_pending() -> ApiError {
+pub fn deletion_requested() -> ApiError {
     ApiError::forbidden(
-        "deletion_pending",
+        "deletion_requested",
         LocalizedText::new(
             "You can't do this after requesting data deletion.",
             "データ削除をリクエスト済みのため、この操作はできません。",

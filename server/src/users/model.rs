@@ -33,7 +33,7 @@ impl UserRow {
 
     pub fn require_no_deletion_request(&self) -> ApiResult<()> {
         if self.deletion_requested_at.is_some() {
-            return Err(errors::deletion_pending());
+            return Err(errors::deletion_requested());
         }
         Ok(())
     }
