@@ -12,7 +12,6 @@ use crate::schema::{event_organizers, users};
 pub struct Organizer {
     #[diesel(column_name = id)]
     user_id: UserId,
-    email: Option<String>,
     display_name: String,
 }
 
@@ -20,7 +19,7 @@ pub fn list_organizers(connection: &mut PgConnection, event_id: EventId) -> ApiR
     Ok(event_organizers::table
         .inner_join(users::table)
         .filter(event_organizers::event_id.eq(event_id))
-        .order(users::email)
+        .order((users::display_name, users::id))
         .select(Organizer::as_select())
         .load(connection)?)
 }

@@ -107,3 +107,16 @@ pub fn describe_retry_delay(retry_after: Duration) -> LocalizedText {
         format!("操作の回数が多すぎます。{minutes}分後にもう一度お試しください。"),
     )
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn retry_delay_is_rounded_up_to_minutes() {
+        let describe_seconds = |seconds| describe_retry_delay(Duration::from_secs(seconds)).english;
+
+        assert_eq!(describe_seconds(12), "Too many attempts. Please try again in 1 minute.");
+        assert_eq!(describe_seconds(61), "Too many attempts. Please try again in 2 minutes.");
+    }
+}
