@@ -11,7 +11,7 @@ fn build_command(database_url: &str, arguments: &[&str]) -> Command {
     command
 }
 
-fn build_serve_command(app: &TestApp) -> Command {
+pub fn build_serve_command(app: &TestApp) -> Command {
     let mut command = build_command(&app.database.url, &["serve"]);
     command
         .env("JWT_SECRET", &app.data.state.config.jwt_secret)

@@ -106,10 +106,10 @@ async fn two_workers_deliver_each_mail_once() {
 }
 
 #[actix_web::test]
-async fn mail_arrives_when_the_smtp_server_starts_3_seconds_late() {
+async fn submission_mail_arrives_when_the_smtp_server_starts_3_seconds_late() {
     let socket = bind_smtp_socket();
     let app = create_app_with_smtp(&socket).await;
-    enqueue_test_mail(&app, app.create_user().await.id).await;
+    app.create_unpaid_application(app.create_event().await).await;
     let _worker = app.start_job_worker();
     app.wait_until_sql("EXISTS (SELECT FROM apalis.jobs WHERE status <> 'Pending')").await;
 
@@ -117,7 +117,7 @@ async fn mail_arrives_when_the_smtp_server_starts_3_seconds_late() {
     let listener = socket.listen(1).unwrap();
     let (message, ()) = tokio::join!(serve_smtp_session(&listener), app.wait_until_jobs_are_done());
 
-    assert!(message.unwrap().contains("Subject: Your space"));
+    assert!(message.unwrap().contains("Summer Fair"));
 }
 
 #[actix_web::test]

@@ -2,6 +2,8 @@
 
 #![allow(clippy::unwrap_used, reason = "a panic in a test helper fails the test")]
 
+mod access;
+mod account;
 mod admin_events;
 mod application_decisions;
 mod application_drafts;
@@ -10,24 +12,33 @@ mod application_submission;
 mod application_table;
 mod artworks;
 mod auth;
+mod blocks;
 mod catalog;
 mod checks;
 mod circle_details;
 mod circles;
 mod commands;
 mod console;
+mod deletion_requests;
+mod erasure;
 mod errors;
 mod events;
 mod health;
 mod imported_circles;
 mod live;
+mod logs;
 mod mail;
 mod media_images;
 mod media_storage;
 mod media_videos;
+mod messages;
 mod offline_size;
 mod openapi;
 mod organizers;
 mod overview;
+mod passwords;
 mod products;
+mod rate_limits;
+mod reports;
+mod social_sign_in;
 mod support;

@@ -1,5 +1,6 @@
 //! `TestApp` and its builders. Each subject adds its builders in its own file, as `impl TestApp`.
 
+mod accounts;
 mod app;
 pub mod applications;
 mod builders;
@@ -12,6 +13,7 @@ mod jobs;
 mod json;
 mod live;
 mod media;
+pub mod oidc;
 mod refusals;
 pub mod smtp;
 pub mod videos;

@@ -1,0 +1,74 @@
+//! Requests about accounts, messages, blocks and reports.
+
+use meguri_server::ids::{CircleId, UserId};
+use serde_json::{Value, json};
+
+use super::{TestApp, TestClient, TestResponse, TestUser, collect_field};
+
+impl TestClient {
+    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
+        self.post("/auth/login", json!({ "email": email, "password": password })).await
+    }
+
+    pub async fn post_message(&self, circle_id: CircleId, body: &str) -> TestResponse {
+        self.post(&format!("/circles/{circle_id}/messages"), json!({ "body": body })).await
+    }
+
+    /// Returns the ID of the new message.
+    pub async fn create_message(&self, circle_id: CircleId, body: &str) -> Value {
+        self.post_message(circle_id, body).await.expect_success()["id"].take()
+    }
+
+    pub async fn post_reply(&self, message_id: &Value, body: &str) -> TestResponse {
+        self.post(&format!("/messages/{message_id}/reply"), json!({ "body": body })).await
+    }
+
+    pub async fn list_messages(&self, circle_id: CircleId) -> Value {
+        self.get(&format!("/circles/{circle_id}/messages")).await.expect_success()["messages"].take()
+    }
+
+    pub async fn list_message_bodies(&self, circle_id: CircleId) -> Value {
+        collect_field(&self.list_messages(circle_id).await, "body")
+    }
+
+    pub async fn block_user(&self, user_id: UserId) -> TestResponse {
+        self.post("/blocks", json!({ "blockedUserId": user_id })).await
+    }
+
+    pub async fn post_report(&self, target_type: &str, target_id: &Value, details: &str) -> TestResponse {
+        let body =
+            json!({ "targetType": target_type, "targetId": target_id, "reason": "spam", "details": details });
+        self.post("/reports", body).await
+    }
+
+    /// Returns the user.
+    pub async fn request_deletion(&self) -> Value {
+        self.post("/deletion-requests", json!({})).await.expect_success()
+    }
+
+    /// Completes the oldest pending request, as an administrator.
+    pub async fn complete_deletion(&self) -> TestResponse {
+        let page = self.get("/admin/deletion-requests?status=pending").await.expect_success();
+        self.post(
+            &format!("/admin/deletion-requests/{}/complete", page["deletionRequests"][0]["id"]),
+            json!({}),
+        )
+        .await
+    }
+}
+
+impl TestApp {
+    /// Requests a password reset and returns the code from the mail.
+    pub async fn request_reset_code(&self, user: &TestUser) -> String {
+        self.anonymous.post("/auth/password-reset", json!({ "email": user.email })).await.expect_success();
+        let mail = self.list_mails(user.id).await.pop().unwrap();
+        mail.body.lines().find(|line| line.parse::<u32>().is_ok()).unwrap().to_owned()
+    }
+
+    /// Requests the deletion, completes it and runs the job.
+    pub async fn erase_user(&self, user: &TestUser) {
+        user.request_deletion().await;
+        self.create_administrator().await.complete_deletion().await.expect_success();
+        self.run_jobs().await;
+    }
+}
