@@ -25,6 +25,13 @@ export function useApplications() {
   return useUserQuery(queryKey, fetchApplications);
 }
 
+/** `data` is null if the user has no application with `applicationId`. */
+export function useApplication(applicationId) {
+  const { data: applications, error, refetch } = useApplications();
+  const data = applications && (applications.find(({ id }) => id === applicationId) ?? null);
+  return { data, error, refetch };
+}
+
 /** The request is idempotent: it returns the same transfer details each time and moves no money. */
 export function usePaymentInstructions(applicationId) {
   const queryKey = useUserQueryKey('paymentInstructions', applicationId);

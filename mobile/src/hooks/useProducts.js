@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import { fetchProducts, updateProductList, updateSoldOut } from '../services/products';
-import { removeById, sortByIds, upsertById } from '../utils/lists';
+import { fetchProducts, saveProduct, updateProductList, updateSoldOut } from '../services/products';
+import { removeById, sortByIds } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
 import { useApplicationsKey } from './useApplications';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
@@ -41,15 +41,11 @@ function useProductListMutation(participationId, options) {
   });
 }
 
-/** Appends the product if `productId` is undefined, or if another phone has deleted it. */
+/** Adds a product if `productId` is undefined. */
 export function useSaveProduct(participationId, productId) {
   const api = useApi();
   return useProductListMutation(participationId, {
-    mutationFn: (fields) =>
-      updateProductList(api, participationId, (products) => {
-        const isListed = products.some(({ id }) => id === productId);
-        return isListed ? upsertById(products, { ...fields, id: productId }) : [...products, fields];
-      }),
+    mutationFn: (fields) => saveProduct(api, participationId, { ...fields, id: productId }),
   });
 }
 

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import ApplicationsScreen from '../screens/applications/ApplicationsScreen';
 import EventsScreen from '../screens/events/EventsScreen';
+import MyCircleScreen from '../screens/profile/MyCircleScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -14,6 +16,16 @@ export default function HomeTabs() {
         name="Events"
         component={EventsScreen}
         options={{ title: t('tabs.events'), iconName: 'calendar' }}
+      />
+      <Tab.Screen
+        name="MyCircle"
+        component={MyCircleScreen}
+        options={{ title: t('tabs.myCircle'), iconName: 'edit-3' }}
+      />
+      <Tab.Screen
+        name="Applications"
+        component={ApplicationsScreen}
+        options={{ title: t('tabs.applications'), iconName: 'file-text' }}
       />
     </Tab.Navigator>
   );

@@ -2,8 +2,17 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTheme } from '../context/ThemeContext';
+import ApplicationScreen from '../screens/applications/ApplicationScreen';
+import ApplyScreen from '../screens/applications/form/ApplyScreen';
+import PaymentScreen from '../screens/applications/payment/PaymentScreen';
+import ProductEditorScreen from '../screens/applications/products/ProductEditorScreen';
+import ProductListScreen from '../screens/applications/products/ProductListScreen';
 import CircleDetailScreen from '../screens/circles/detail/CircleDetailScreen';
 import SampleViewerScreen from '../screens/circles/samples/SampleViewerScreen';
+import ArtworkEditorScreen from '../screens/profile/artworks/ArtworkEditorScreen';
+import ArtworksScreen from '../screens/profile/artworks/ArtworksScreen';
+import CircleEditorScreen from '../screens/profile/CircleEditorScreen';
+import CirclePreviewScreen from '../screens/profile/CirclePreviewScreen';
 import AuthNavigator from './AuthNavigator';
 import EventTabs from './EventTabs';
 import HomeTabs from './HomeTabs';
@@ -28,6 +37,15 @@ export default function RootNavigator({ onReady }) {
           component={SampleViewerScreen}
           options={{ animation: 'fade', gestureEnabled: false }}
         />
+        <Stack.Screen name="CircleEditor" component={CircleEditorScreen} />
+        <Stack.Screen name="CirclePreview" component={CirclePreviewScreen} />
+        <Stack.Screen name="Artworks" component={ArtworksScreen} />
+        <Stack.Screen name="ArtworkEditor" component={ArtworkEditorScreen} />
+        <Stack.Screen name="Apply" component={ApplyScreen} />
+        <Stack.Screen name="Application" component={ApplicationScreen} />
+        <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Screen name="ProductList" component={ProductListScreen} />
+        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
         <Stack.Screen name="Auth" component={AuthNavigator} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { upsertById } from '../utils/lists';
 import { requireArrays } from './responseBody';
 
 /** @returns {Promise<import('@meguri/common/schema').Product[]>} */
@@ -18,6 +19,24 @@ function convertToProductInput({ id, title, priceYen, imageUrl, artworkId, adult
 export async function updateProductList(api, participationId, transformList) {
   const products = transformList(await fetchProducts(api, participationId)).map(convertToProductInput);
   return (await api.put(`/participations/${participationId}/products`, { products })).data.products;
+}
+
+/**
+ * Replaces `product` in the list, or appends it if it is new or another phone has deleted it. In a refusal,
+ * `field` is relative to the product: `title`, not `products.2.title`.
+ */
+export async function saveProduct(api, participationId, product) {
+  function insertProduct(products) {
+    const isListed = products.some(({ id }) => id === product.id);
+    return isListed ? upsertById(products, product) : [...products, { ...product, id: undefined }];
+  }
+
+  try {
+    return await updateProductList(api, participationId, insertProduct);
+  } catch (error) {
+    error.field = error.field?.replace(/^products\.\d+\./, '');
+    throw error;
+  }
 }
 
 /** @returns {Promise<import('@meguri/common/schema').Product>} */

@@ -1,0 +1,75 @@
+import { formatEventDates } from '@meguri/common/dates';
+import { formatYen } from '@meguri/common/yen';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import MediaImage from '../../components/MediaImage';
+import PressableScale from '../../components/PressableScale';
+import { radii, spacing } from '../../constants/theme';
+import { useStyles } from '../../context/ThemeContext';
+import { isPaymentDue } from '../../utils/applications/stage';
+import StageBadge from './StageBadge';
+import { useNextAction } from './useNextAction';
+
+/** @param {{application: import('@meguri/common/schema').Application}} props */
+export default function ApplicationCard({ application }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const nextAction = useNextAction(application);
+  const { id, event, spaceType, days, feeYen, participations } = application;
+  const spaceCodes = [...new Set(participations.map(({ spaceCode }) => spaceCode).filter(Boolean))];
+
+  return (
+    <View style={styles.card}>
+      <PressableScale
+        style={styles.row}
+        onPress={() => navigation.navigate('Application', { applicationId: id })}
+      >
+        <MediaImage
+          url={event.bannerUrl}
+          fallback={<Icon name="calendar" size={28} color="action" />}
+          style={styles.image}
+        />
+        <View style={styles.text}>
+          <StageBadge application={application} style={styles.badge} />
+          <AppText variant="subheading" numberOfLines={2}>
+            {event.name}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {formatEventDates(event, i18n.language)}
+          </AppText>
+          {spaceCodes.length > 0 && <AppText variant="heading">{spaceCodes.join(' · ')}</AppText>}
+          {spaceCodes.length === 0 && days.length > 0 && (
+            <AppText variant="footnote" color="textSecondary">
+              {`${t(`applications.spaceSummary.${spaceType}`, { count: days.length })} · ${formatYen(feeYen)}`}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-right" size={18} color="textSecondary" />
+      </PressableScale>
+      {nextAction && (
+        <Button isCompact variant={isPaymentDue(application) ? 'primary' : 'secondary'} {...nextAction} />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: {
+      gap: spacing.md,
+      padding: spacing.md,
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    image: { width: '24%', minHeight: 84, alignSelf: 'stretch' },
+    text: { flex: 1, gap: 2 },
+    badge: { marginBottom: 2 },
+  });

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import ConnectionNotice from '../../components/ConnectionNotice';
+import DestructiveAction from '../../components/DestructiveAction';
+import ListRow from '../../components/ListRow';
+import MissingRecordView from '../../components/MissingRecordView';
+import Panel from '../../components/Panel';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import ScreenContent from '../../components/ScreenContent';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScreenHeader from '../../components/ScreenHeader';
+import { spacing } from '../../constants/theme';
+import { useToast } from '../../context/ToastContext';
+import { useApplication, useCancelApplication, useRetractTransferReport } from '../../hooks/useApplications';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { getApplicationStage, isCancellable } from '../../utils/applications/stage';
+import ApplicationDetails from './ApplicationDetails';
+import ApplicationTicket from './ApplicationTicket';
+import ApplicationTimeline from './ApplicationTimeline';
+import PaymentNotice from './payment/PaymentNotice';
+import { useNextAction } from './useNextAction';
+
+export default function ApplicationScreen({ route }) {
+  const { t } = useTranslation();
+  const applicationQuery = useApplication(route.params.applicationId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('applications.detailTitle')} />
+      <QueryView query={applicationQuery}>
+        {(application) =>
+          application ? (
+            <ApplicationView application={application} onRefresh={applicationQuery.refetch} />
+          ) : (
+            <MissingRecordView />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** @param {{application: import('@meguri/common/schema').Application}} props */
+function ApplicationView({ application, onRefresh }) {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const nextAction = useNextAction(application);
+  const cancelMutation = useCancelApplication();
+  const isDraft = application.status === 'draft';
+
+  return (
+    <>
+      <ScreenContent refreshControl={refreshControl}>
+        <ConnectionNotice message={t('applications.offline')} />
+        <ApplicationTicket application={application} />
+        <PaymentNotice application={application} />
+        <ApplicationTimeline application={application} />
+        <Panel style={styles.details}>
+          <ApplicationDetails application={application} />
+        </Panel>
+        <View>
+          {getApplicationStage(application) === 'waiting' && <RetractReportRow application={application} />}
+          {isCancellable(application) && (
+            <DestructiveAction
+              icon="x-circle"
+              label={t('applications.cancel')}
+              title={t('applications.cancelTitle', { name: application.event.name })}
+              message={t(isDraft ? 'applications.cancelDraftMessage' : 'applications.cancelMessage')}
+              confirmLabel={t('applications.confirmCancel')}
+              cancelLabel={t('applications.keep')}
+              mutation={cancelMutation}
+              variables={application}
+            />
+          )}
+        </View>
+      </ScreenContent>
+      {nextAction && (
+        <ScreenFooter>
+          <Button {...nextAction} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+function RetractReportRow({ application }) {
+  const { t } = useTranslation();
+  const { showErrorToast } = useToast();
+  const { mutate, isPending } = useRetractTransferReport();
+  return (
+    <ListRow
+      icon="rotate-ccw"
+      label={t('payment.retractReport')}
+      trailing={null}
+      disabled={isPending}
+      onPress={() => mutate(application, { onError: showErrorToast })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ details: { paddingVertical: spacing.sm } });

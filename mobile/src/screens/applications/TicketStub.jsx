@@ -1,0 +1,72 @@
+import { formatYen } from '@meguri/common/yen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import AppText from '../../components/AppText';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
+const NOTCH_RADIUS = 10;
+
+/** @param {{application: import('@meguri/common/schema').Application}} props */
+export default function TicketStub({
+  application: { spaceType, days, feeYen, paidAt, paymentRef, refundStatus },
+}) {
+  const { t } = useTranslation();
+  const amount = formatYen(feeYen);
+  const paidKey = refundStatus === 'refunded' ? 'applications.amountRefunded' : 'applications.amountPaid';
+
+  return (
+    <>
+      <Perforation />
+      <View style={styles.stub}>
+        {days.length === 0 ? (
+          <StubRow label={t('applications.daysNotChosen')} />
+        ) : (
+          <StubRow
+            label={t(`applications.spaceSummary.${spaceType}`, { count: days.length })}
+            value={paidAt && feeYen > 0 ? t(paidKey, { amount }) : amount}
+          />
+        )}
+        {paymentRef && <StubRow label={t('payment.reference')} value={paymentRef} valueVariant="label" />}
+      </View>
+    </>
+  );
+}
+
+function Perforation() {
+  const { colors, isDark } = useTheme();
+  // In the light theme, the notches continue the ticket's shadow.
+  const notchColor = isDark ? colors.background : colors.border;
+  return (
+    <Svg aria-hidden width="100%" height={NOTCH_RADIUS * 2}>
+      <Line x1="0" x2="100%" y1="50%" y2="50%" stroke={colors.border} strokeWidth={2} strokeDasharray="6 5" />
+      <Circle cx="0" cy="50%" r={NOTCH_RADIUS} fill={notchColor} />
+      <Circle cx="100%" cy="50%" r={NOTCH_RADIUS} fill={notchColor} />
+    </Svg>
+  );
+}
+
+function StubRow({ label, value, valueVariant = 'subheading' }) {
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant={valueVariant} selectable>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stub: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ConnectionNotice from '../../../components/ConnectionNotice';
+import MissingRecordView from '../../../components/MissingRecordView';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { spacing } from '../../../constants/theme';
+import { useStoredDraft } from '../../../hooks/useApplicationDraft';
+import { useApplications } from '../../../hooks/useApplications';
+import { useEvents } from '../../../hooks/useEvents';
+import { useOwnCircle } from '../../../hooks/useOwnCircle';
+import ApplicationFlow from './ApplicationFlow';
+
+/** Starts or resumes the user's application to an event, or opens the one that is already submitted. */
+export default function ApplyScreen({ route }) {
+  const { t } = useTranslation();
+  const { eventId } = route.params;
+  const query = useApplyData(eventId);
+
+  if (query.data?.event) return <ApplicationFlow key={eventId} {...query.data} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('events.apply')} />
+      <ConnectionNotice message={t('applications.offline')} style={styles.notice} />
+      <QueryView query={query}>{() => <MissingRecordView />}</QueryView>
+    </Screen>
+  );
+}
+
+/** Combines everything that the form starts from into one query result. */
+function useApplyData(eventId) {
+  const { events, error: eventsError, refetch: refetchEvents } = useEvents();
+  const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle();
+  const { data: applications, error, isFetchedAfterMount, refetch } = useApplications();
+  const { data: storedDraft } = useStoredDraft(eventId);
+  // A cached draft may be older than the one that another phone saved.
+  const isLoaded = isFetchedAfterMount && ![events, circle, applications, storedDraft].includes(undefined);
+  const event = events?.find(({ id }) => id === eventId);
+
+  return {
+    data: isLoaded ? { event, circle, applications, storedDraft } : undefined,
+    error: error ?? circleError ?? (events ? null : eventsError),
+    refetch: () => Promise.all([refetch(), refetchCircle(), refetchEvents()]),
+  };
+}
+
+const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg } });

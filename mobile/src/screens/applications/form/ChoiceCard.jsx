@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import PressableScale from '../../../components/PressableScale';
+import { radii, spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+
+/** An outlined card that acts as a `radio` or a `checkbox`, as given by `role`. */
+export default function ChoiceCard({ isSelected, style, ...pressableProps }) {
+  const styles = useStyles(createStyles);
+  return (
+    <PressableScale
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && styles.selected, style]}
+      {...pressableProps}
+    />
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: {
+      padding: spacing.md,
+      borderRadius: radii.card,
+      borderWidth: 2,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.action, backgroundColor: colors.tint },
+  });

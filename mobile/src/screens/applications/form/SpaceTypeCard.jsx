@@ -1,0 +1,50 @@
+import { formatYen } from '@meguri/common/yen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import { spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import ChoiceCard from './ChoiceCard';
+
+/** Draws a table as two halves, of which a single space takes one. */
+export default function SpaceTypeCard({ spaceType, dailyFeeYen, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const ownHalfStyle = isSelected ? styles.selectedHalf : styles.ownHalf;
+  const secondaryColor = isSelected ? 'text' : 'textSecondary';
+
+  return (
+    <ChoiceCard role="radio" isSelected={isSelected} style={styles.card} onPress={onPress}>
+      <View style={styles.table}>
+        <View style={[styles.half, ownHalfStyle]} />
+        <View style={[styles.half, spaceType === 'double' && ownHalfStyle]} />
+      </View>
+      <AppText variant="heading">{t(`apply.spaceTypes.${spaceType}.name`)}</AppText>
+      <AppText variant="footnote" color={secondaryColor}>
+        {t(`apply.spaceTypes.${spaceType}.description`)}
+      </AppText>
+      <View style={styles.fee}>
+        <AppText variant="subheading">{formatYen(dailyFeeYen)}</AppText>
+        <AppText variant="footnote" color={secondaryColor}>
+          {t('apply.perDay')}
+        </AppText>
+      </View>
+    </ChoiceCard>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: { flex: 1 },
+    table: { flexDirection: 'row', gap: 3, marginTop: 2, marginBottom: spacing.md },
+    half: { width: 44, height: 26, borderRadius: 5, backgroundColor: colors.mapSpaceEdge },
+    ownHalf: { backgroundColor: colors.textSecondary },
+    selectedHalf: { backgroundColor: colors.action },
+    fee: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.xs,
+      marginTop: spacing.sm,
+    },
+  });

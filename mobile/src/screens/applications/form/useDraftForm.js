@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useDraftPersistence, useSaveDraft } from '../../../hooks/useApplicationDraft';
+import { useSubmitApplication } from '../../../hooks/useApplications';
+import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useFormMutation } from '../../../hooks/useFormMutation';
+import { useUploads } from '../../../hooks/useUploads';
+import {
+  DRAFT_STEPS,
+  findStepIndex,
+  getResumeState,
+  getSavedValues,
+  getUnsavedChanges,
+} from '../../../utils/applications/draftForm';
+
+/** The state of the application form. The device stores every change, and the server each finished step. */
+export function useDraftForm({ event, circle, application, storedDraft }) {
+  const savedValues = getSavedValues({ event, circle, application });
+  const resumeState = getResumeState(storedDraft, application);
+  const form = useBlurValidatedForm({ ...savedValues, ...resumeState.changes });
+  const [requestedStepIndex, setStepIndex] = useState(resumeState.stepIndex);
+  // Only the first step can create the application, which another phone may have cancelled.
+  const stepIndex = application ? requestedStepIndex : 0;
+  const [invalidStepIndex, setInvalidStepIndex] = useState(null);
+  const { errors } = form.formState;
+
+  const changes = getUnsavedChanges(useWatch({ control: form.control }), savedValues);
+  const hasChanges = Object.keys(changes).length > 0;
+  const { hasWriteFailed } = useDraftPersistence(event.id, {
+    applicationId: application?.id ?? null,
+    stepIndex,
+    changes,
+  });
+
+  const saveMutation = useSaveDraft({ event, circle, application });
+  const submitMutation = useSubmitApplication();
+  const save = useFormMutation(form, saveMutation);
+  const submit = useFormMutation(form, submitMutation);
+  const cutUploader = useUploads({ purpose: 'cut', eventId: event.id, onUploaded: saveCut });
+
+  function saveCut(cutUrl) {
+    setFormValue(form, 'cutUrl', cutUrl);
+    // The server deletes an upload that no record refers to, so this does not wait for the end of the step.
+    save.mutate({ cutUrl });
+  }
+
+  function openStep(index) {
+    Keyboard.dismiss();
+    saveMutation.reset();
+    submitMutation.reset();
+    setStepIndex(index);
+  }
+
+  async function saveStep() {
+    const { fieldNames } = DRAFT_STEPS[stepIndex];
+    const isValid = await form.trigger(fieldNames, { shouldFocus: true });
+    setInvalidStepIndex(isValid ? null : stepIndex);
+    if (!isValid) return;
+
+    const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
+    save.mutate(stepValues, { onSuccess: () => openStep(stepIndex + 1) });
+  }
+
+  function submitDraft() {
+    submit.mutate(application, { onFieldError: (fieldPath) => openStep(findStepIndex(fieldPath)) });
+  }
+
+  return {
+    form,
+    stepIndex,
+    cutUploader,
+    hasContent: Boolean(application) || hasChanges,
+    isUnsaved: hasChanges && hasWriteFailed,
+    isUploading: cutUploader.uploads.some(({ error }) => !error),
+    hasFieldErrors:
+      invalidStepIndex === stepIndex && DRAFT_STEPS[stepIndex].fieldNames.some((name) => errors[name]),
+    isPending: save.isPending || submit.isPending,
+    error: save.error ?? submit.error,
+    openStep,
+    saveStep,
+    submitDraft,
+  };
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useApplication } from '../../../hooks/useApplications';
+import { isPaymentDue } from '../../../utils/applications/stage';
+import PaymentView from './PaymentView';
+
+export default function PaymentScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { applicationId } = route.params;
+  const applicationQuery = useApplication(applicationId);
+  const { data: application } = applicationQuery;
+  const hasNothingToPay = application === null || (Boolean(application) && !isPaymentDue(application));
+
+  // Once the transfer is reported or confirmed, its details would invite a second transfer.
+  useEffect(() => {
+    if (hasNothingToPay) navigation.popTo('Application', { applicationId });
+  }, [hasNothingToPay, navigation, applicationId]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('payment.screenTitle')} />
+      <QueryView query={applicationQuery}>
+        {() =>
+          !hasNothingToPay && <PaymentView application={application} onPostpone={() => navigation.goBack()} />
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,133 @@
+import { formatYen } from '@meguri/common/yen';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import ActionSheet from '../../../components/ActionSheet';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Chip from '../../../components/Chip';
+import IconButton from '../../../components/IconButton';
+import MediaImage from '../../../components/MediaImage';
+import PressableScale from '../../../components/PressableScale';
+import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { useSetSoldOut } from '../../../hooks/useProducts';
+
+export const DRAG_DELAY_MS = 250;
+
+/**
+ * A press opens the editor and a long press drags the row. The handle's menu moves it without dragging.
+ * @param {{product: import('@meguri/common/schema').Product}} props
+ */
+export default function EditableProductRow({ product, index, productCount, onMove }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const startDrag = useReorderableDrag();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { id, participationId, title, priceYen, imageUrl, artworkId, adult, soldOut } = product;
+  const dragProps = { delayLongPress: DRAG_DELAY_MS, onLongPress: startDrag };
+  const moveActions = [
+    {
+      icon: 'chevrons-up',
+      label: t('productList.moveToTop'),
+      disabled: index === 0,
+      onPress: () => onMove(0),
+    },
+    {
+      icon: 'arrow-up',
+      label: t('productList.moveUp'),
+      disabled: index === 0,
+      onPress: () => onMove(index - 1),
+    },
+    {
+      icon: 'arrow-down',
+      label: t('productList.moveDown'),
+      disabled: index === productCount - 1,
+      onPress: () => onMove(index + 1),
+    },
+  ];
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="menu"
+        variant="plain"
+        color="textSecondary"
+        label={t('productList.move', { title })}
+        onPress={() => setIsMenuOpen(true)}
+        {...dragProps}
+      />
+      <PressableScale
+        style={styles.product}
+        onPress={() => navigation.navigate('ProductEditor', { participationId, productId: id })}
+        {...dragProps}
+      >
+        <MediaImage url={imageUrl} style={[styles.image, soldOut && styles.dimmed]} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <View style={styles.facts}>
+            <AppText variant="subheading">
+              {priceYen === 0 ? t('circleDetail.free') : formatYen(priceYen)}
+            </AppText>
+            {artworkId !== null && <Badge label={t('circleDetail.sample')} />}
+            {adult && <Badge tone="danger" label={t('circleDetail.adult')} />}
+          </View>
+        </View>
+      </PressableScale>
+      <SoldOutToggle product={product} />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={title}
+        actions={moveActions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </View>
+  );
+}
+
+function SoldOutToggle({ product }) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useSetSoldOut(product);
+  return (
+    <Chip
+      role="switch"
+      label={t('common.soldOut')}
+      aria-label={t('productList.soldOutLabel', { title: product.title })}
+      aria-checked={product.soldOut}
+      aria-busy={isPending}
+      icon={product.soldOut ? 'check-circle' : 'circle'}
+      isSelected={product.soldOut}
+      disabled={isPending}
+      style={isPending && { opacity: DIMMED_OPACITY }}
+      onPress={() => mutate(!product.soldOut)}
+    />
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingVertical: spacing.sm,
+      paddingLeft: spacing.xs,
+      paddingRight: spacing.lg,
+      backgroundColor: colors.background,
+    },
+    product: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      marginRight: spacing.sm,
+    },
+    image: { width: 52, height: 74 },
+    dimmed: { opacity: DIMMED_OPACITY },
+    text: { flex: 1, gap: 2 },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  });

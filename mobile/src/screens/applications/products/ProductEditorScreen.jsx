@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import EditorForm from '../../../components/EditorForm';
+import FormTextField from '../../../components/FormTextField';
+import ImageField from '../../../components/ImageField';
+import MissingRecordView from '../../../components/MissingRecordView';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { MAX_PRODUCT_PRICE_YEN, MAX_PRODUCT_TITLE_LENGTH } from '../../../constants/limits';
+import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useDeleteProduct, useProducts, useSaveProduct } from '../../../hooks/useProducts';
+import { useUploads } from '../../../hooks/useUploads';
+import { createIntegerRules, createTextRules, parseInteger } from '../../../utils/validationRules';
+import SampleFields from './SampleFields';
+
+const NEW_PRODUCT = { title: '', priceYen: '', imageUrl: null, artworkId: null, adult: false };
+
+/** Without the route parameter `productId`, it adds a product. */
+export default function ProductEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const { participationId, productId } = route.params;
+  const productsQuery = useProducts(participationId);
+
+  function renderForm(products) {
+    const product = productId ? products.find(({ id }) => id === productId) : NEW_PRODUCT;
+    return product ? (
+      <ProductForm key={productId} participationId={participationId} product={product} />
+    ) : (
+      <MissingRecordView />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t(productId ? 'productList.editTitle' : 'productList.newTitle')} />
+      <QueryView query={productsQuery}>{renderForm}</QueryView>
+    </Screen>
+  );
+}
+
+function ProductForm({ participationId, product: { id, title, priceYen, imageUrl, artworkId, adult } }) {
+  const { t } = useTranslation();
+  const saveMutation = useSaveProduct(participationId, id);
+  const deleteMutation = useDeleteProduct(participationId, id);
+  const form = useBlurValidatedForm({ title, priceYen: String(priceYen), imageUrl, artworkId, adult });
+  const uploader = useUploads({
+    purpose: 'product',
+    onUploaded: (url) => setFormValue(form, 'imageUrl', url),
+  });
+  const deletion = {
+    label: t('productList.delete'),
+    title: t('forms.deleteTitle', { title }),
+    message: t('productList.deleteMessage'),
+    mutation: deleteMutation,
+  };
+
+  return (
+    <EditorForm
+      form={form}
+      saveMutation={saveMutation}
+      convertValues={(values) => ({ ...values, priceYen: parseInteger(values.priceYen) })}
+      savedMessage={t('productList.saved')}
+      hasUploads={uploader.hasUploads}
+      deletion={id ? deletion : undefined}
+    >
+      <ImageField
+        name="imageUrl"
+        label={t('productList.image')}
+        uploader={uploader}
+        imageStyle={styles.image}
+      />
+      <FormTextField
+        name="title"
+        label={t('forms.title')}
+        rules={createTextRules(t, { isRequired: true, maxLength: MAX_PRODUCT_TITLE_LENGTH })}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('priceYen')}
+      />
+      <FormTextField
+        name="priceYen"
+        label={t('productList.price')}
+        hint={t('productList.priceHint')}
+        rules={createIntegerRules(t, { max: MAX_PRODUCT_PRICE_YEN })}
+        inputMode="numeric"
+      />
+      <SampleFields />
+    </EditorForm>
+  );
+}
+
+const styles = StyleSheet.create({ image: { width: 80, height: 113 } });

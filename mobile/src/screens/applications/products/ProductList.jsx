@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import AppText from '../../../components/AppText';
+import { spacing } from '../../../constants/theme';
+import { useReorderProducts } from '../../../hooks/useProducts';
+import { moveElement } from '../../../utils/lists';
+import EditableProductRow, { DRAG_DELAY_MS } from './EditableProductRow';
+
+/** The pan starts just after a row's long press, which leaves scrolling and swipe-back to the system. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+/** @param {{participationId: number, products: import('@meguri/common/schema').Product[]}} props */
+export default function ProductList({ participationId, products }) {
+  const { t } = useTranslation();
+  const reorder = useReorderProducts(participationId);
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+
+  function moveProduct(fromIndex, toIndex) {
+    const previousIds = products.map(({ id }) => id);
+    reorder.mutate({ previousIds, productIds: moveElement(previousIds, fromIndex, toIndex) });
+  }
+
+  return (
+    <ReorderableList
+      data={products}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item, index }) => (
+        <EditableProductRow
+          product={item}
+          index={index}
+          productCount={products.length}
+          onMove={(toIndex) => moveProduct(index, toIndex)}
+        />
+      )}
+      ListFooterComponent={
+        <AppText variant="footnote" color="textSecondary" style={styles.hint}>
+          {t('productList.hint')}
+        </AppText>
+      }
+      panGesture={panGesture}
+      style={styles.list}
+      onReorder={({ from, to }) => moveProduct(from, to)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, hint: { padding: spacing.lg } });

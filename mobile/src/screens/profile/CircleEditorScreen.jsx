@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import CircleInfoFields from '../../components/CircleInfoFields';
+import EditorForm from '../../components/EditorForm';
+import ImageField from '../../components/ImageField';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { radii } from '../../constants/theme';
+import { setFormValue, useBlurValidatedForm } from '../../hooks/useFormField';
+import { useOwnCircle, useSaveOwnCircle } from '../../hooks/useOwnCircle';
+import { useUploads } from '../../hooks/useUploads';
+import { getCircleInfo } from '../../utils/circleInfo';
+
+export default function CircleEditorScreen() {
+  const { t } = useTranslation();
+  const circleQuery = useOwnCircle();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('circleForm.title')} />
+      <QueryView query={circleQuery}>{(circle) => <CircleForm circle={circle} />}</QueryView>
+    </Screen>
+  );
+}
+
+/** @param {{circle: import('@meguri/common/schema').Circle | null}} props */
+function CircleForm({ circle }) {
+  const { t } = useTranslation();
+  const saveMutation = useSaveOwnCircle();
+  const form = useBlurValidatedForm({ ...getCircleInfo(circle), iconUrl: circle?.iconUrl ?? null });
+  const uploader = useUploads({ purpose: 'icon', onUploaded: (url) => setFormValue(form, 'iconUrl', url) });
+
+  return (
+    <EditorForm
+      form={form}
+      saveMutation={saveMutation}
+      savedMessage={t('circleForm.saved')}
+      hasUploads={uploader.hasUploads}
+    >
+      <ImageField name="iconUrl" label={t('circleForm.icon')} uploader={uploader} imageStyle={styles.icon} />
+      <CircleInfoFields />
+    </EditorForm>
+  );
+}
+
+const styles = StyleSheet.create({ icon: { width: 72, height: 72, borderRadius: radii.full } });

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import MediaImage from '../../components/MediaImage';
+import { radii, spacing } from '../../constants/theme';
+
+/** @param {{circle: import('@meguri/common/schema').Circle}} props */
+export default function CircleIdentity({ circle }) {
+  const [initial] = circle.name;
+  const fallback = (
+    <AppText variant="display" color="action" allowFontScaling={false}>
+      {initial}
+    </AppText>
+  );
+
+  return (
+    <View style={styles.row}>
+      <MediaImage url={circle.iconUrl} fallback={fallback} style={styles.icon} />
+      <View style={styles.text}>
+        {circle.genre !== '' && <Badge label={circle.genre} />}
+        <AppText role="heading" variant="title">
+          {circle.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {circle.repName}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  icon: { width: 88, height: 88, borderRadius: radii.full },
+  text: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+});

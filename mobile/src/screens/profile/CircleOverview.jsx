@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import ConnectionNotice from '../../components/ConnectionNotice';
+import ListRow from '../../components/ListRow';
+import Panel from '../../components/Panel';
+import ScreenContent from '../../components/ScreenContent';
+import { spacing } from '../../constants/theme';
+import { useApplications } from '../../hooks/useApplications';
+import { useArtworks } from '../../hooks/useArtworks';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import ArtworkSection from '../circles/detail/ArtworkSection';
+import CircleIdentity from './CircleIdentity';
+import UpcomingProductLists from './UpcomingProductLists';
+
+/** @param {{circle: import('@meguri/common/schema').Circle}} props */
+export default function CircleOverview({ circle, onRefresh }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const artworks = useArtworks();
+  const applications = useApplications();
+  const refreshControl = usePullToRefresh(() =>
+    Promise.all([onRefresh(), artworks.refetch(), applications.refetch()]),
+  );
+
+  return (
+    <ScreenContent refreshControl={refreshControl}>
+      <ConnectionNotice message={t('forms.offline')} />
+      <CircleIdentity circle={circle} />
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="edit-2"
+          label={t('myCircle.edit')}
+          style={styles.action}
+          onPress={() => navigation.navigate('CircleEditor')}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          icon="eye"
+          label={t('myCircle.preview')}
+          style={styles.action}
+          onPress={() => navigation.navigate('CirclePreview')}
+        />
+      </View>
+      <Panel style={styles.menu}>
+        <ListRow
+          icon="image"
+          label={t('artworks.title')}
+          value={artworks.data?.length.toString()}
+          onPress={() => navigation.navigate('Artworks')}
+        />
+        <ListRow
+          icon="file-text"
+          label={t('tabs.applications')}
+          value={applications.data?.length.toString()}
+          onPress={() => navigation.navigate('Applications')}
+        />
+      </Panel>
+      <UpcomingProductLists applications={applications.data ?? []} />
+      <ArtworkSection artworks={artworks.data ?? []} />
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+  menu: { paddingVertical: spacing.xs },
+});

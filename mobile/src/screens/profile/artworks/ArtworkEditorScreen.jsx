@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import AdultField from '../../../components/AdultField';
+import EditorForm from '../../../components/EditorForm';
+import FormTextField from '../../../components/FormTextField';
+import MissingRecordView from '../../../components/MissingRecordView';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { MAX_ARTWORK_DESCRIPTION_LENGTH, MAX_ARTWORK_TITLE_LENGTH } from '../../../constants/limits';
+import { useArtworks, useDeleteArtwork, useSaveArtwork } from '../../../hooks/useArtworks';
+import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useUploads } from '../../../hooks/useUploads';
+import { createTextRules } from '../../../utils/validationRules';
+import ArtworkImagesField from './ArtworkImagesField';
+import ArtworkVideoField from './ArtworkVideoField';
+
+const NEW_ARTWORK = { title: '', description: '', imageUrls: [], videoUrl: null, adult: false };
+
+/** Without the route parameter `artworkId`, it adds an artwork. */
+export default function ArtworkEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const artworkId = route.params?.artworkId;
+  const artworksQuery = useArtworks();
+
+  function renderForm(artworks) {
+    const artwork = artworkId ? artworks.find(({ id }) => id === artworkId) : NEW_ARTWORK;
+    return artwork ? <ArtworkForm key={artworkId} artwork={artwork} /> : <MissingRecordView />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t(artworkId ? 'artworks.editTitle' : 'artworks.newTitle')} />
+      <QueryView query={artworksQuery}>{renderForm}</QueryView>
+    </Screen>
+  );
+}
+
+function ArtworkForm({ artwork: { id, title, description, imageUrls, videoUrl, adult } }) {
+  const { t } = useTranslation();
+  const saveMutation = useSaveArtwork(id);
+  const deleteMutation = useDeleteArtwork(id);
+  const form = useBlurValidatedForm({ title, description, imageUrls, videoUrl, adult });
+  const imageUploader = useUploads({
+    purpose: 'artwork',
+    isSingle: false,
+    onUploaded: (url) => setFormValue(form, 'imageUrls', [...form.getValues('imageUrls'), url]),
+  });
+  const videoUploader = useUploads({
+    purpose: 'video',
+    onUploaded: (url) => setFormValue(form, 'videoUrl', url),
+  });
+  const deletion = {
+    label: t('artworks.delete'),
+    title: t('forms.deleteTitle', { title }),
+    message: t('artworks.deleteMessage'),
+    mutation: deleteMutation,
+  };
+
+  return (
+    <EditorForm
+      form={form}
+      saveMutation={saveMutation}
+      savedMessage={t('artworks.saved')}
+      hasUploads={imageUploader.hasUploads || videoUploader.hasUploads}
+      deletion={id ? deletion : undefined}
+    >
+      <ArtworkImagesField uploader={imageUploader} />
+      <FormTextField
+        name="title"
+        label={t('forms.title')}
+        rules={createTextRules(t, { isRequired: true, maxLength: MAX_ARTWORK_TITLE_LENGTH })}
+      />
+      <FormTextField
+        name="description"
+        label={t('artworks.description')}
+        rules={createTextRules(t, { maxLength: MAX_ARTWORK_DESCRIPTION_LENGTH })}
+        counterLimit={MAX_ARTWORK_DESCRIPTION_LENGTH}
+        multiline
+      />
+      <ArtworkVideoField uploader={videoUploader} />
+      <AdultField />
+    </EditorForm>
+  );
+}

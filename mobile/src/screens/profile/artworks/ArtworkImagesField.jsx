@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import FieldGroup from '../../../components/FieldGroup';
+import Icon from '../../../components/Icon';
+import PressableScale from '../../../components/PressableScale';
+import UploadStatus from '../../../components/UploadStatus';
+import { MAX_ARTWORK_IMAGE_COUNT, MAX_MEGABYTES_BY_PURPOSE } from '../../../constants/limits';
+import { radii, spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { useFormField } from '../../../hooks/useFormField';
+import { pickPhotos } from '../../../services/media/pickers';
+import { moveElement } from '../../../utils/lists';
+import ArtworkImageTile from './ArtworkImageTile';
+
+/** The ordered images of an artwork. A press on one offers to move or remove it. */
+export default function ArtworkImagesField({ uploader }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const validate = (urls) => urls.length > 0 || t('artworks.imageRequired');
+  const { value: imageUrls, error, setValue } = useFormField('imageUrls', { validate });
+  const remainingCount = MAX_ARTWORK_IMAGE_COUNT - imageUrls.length - uploader.uploads.length;
+  const hint = t('artworks.imagesHint', {
+    maxCount: MAX_ARTWORK_IMAGE_COUNT,
+    maxMegabytes: MAX_MEGABYTES_BY_PURPOSE.artwork,
+  });
+
+  return (
+    <FieldGroup label={t('artworks.images')} hint={hint} error={error}>
+      <View style={styles.grid}>
+        {imageUrls.map((url, index) => (
+          <View key={index} style={styles.cell}>
+            <ArtworkImageTile
+              url={url}
+              index={index}
+              imageCount={imageUrls.length}
+              onMove={(toIndex) => setValue(moveElement(imageUrls, index, toIndex))}
+              onRemove={() => setValue(imageUrls.filter((_, otherIndex) => otherIndex !== index))}
+            />
+          </View>
+        ))}
+        {remainingCount > 0 && (
+          <View style={[styles.cell, imageUrls.length === 0 && styles.onlyCell]}>
+            <PressableScale
+              disabled={uploader.isPicking}
+              style={styles.add}
+              onPress={() => uploader.pickAndUpload(() => pickPhotos(remainingCount))}
+            >
+              <Icon name="plus" size={24} color="action" />
+              <AppText variant="badge" color="action" style={styles.addLabel}>
+                {t('artworks.addImages')}
+              </AppText>
+            </PressableScale>
+          </View>
+        )}
+      </View>
+      <UploadStatus uploader={uploader} />
+    </FieldGroup>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+    cell: { width: '25%', height: 116, padding: spacing.xs },
+    onlyCell: { width: '100%' },
+    add: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      borderRadius: radii.image,
+      borderWidth: 1.5,
+      borderStyle: 'dashed',
+      borderColor: colors.action,
+      backgroundColor: colors.fill,
+    },
+    addLabel: { textAlign: 'center' },
+  });
