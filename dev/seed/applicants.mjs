@@ -16,7 +16,7 @@ const APPLICANT_GENRES = ['Manga', 'Illustration', 'Fiction', 'Games', 'Crafts']
 /** One entry per applicant, so that every filter of the back office has rows. */
 const APPLICATIONS = [
   { outcome: 'published', spaceCode: 'East C-08a' },
-  { outcome: 'published', spaceCode: 'East C-08b', days: [1, 2] },
+  { outcome: 'published', spaceCode: 'East C-08b', days: [2] },
   { outcome: 'accepted', spaceType: 'double' },
   { outcome: 'accepted', days: [2] },
   { outcome: 'accepted', days: [1, 2], notes: '車いすを使うため、通路側を希望します。' },

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 const CHECKS = [
   {
     day: 1,
-    code: 'East A-24a',
+    code: 'East A-31a',
     colorLabel: 'red',
     memo: 'Postcard set',
     visited: true,
@@ -12,7 +12,7 @@ const CHECKS = [
   },
   {
     day: 1,
-    code: 'East A-10a',
+    code: 'East A-15a',
     colorLabel: 'red',
     memo: 'Ask about the reprint',
     visited: true,
@@ -20,27 +20,27 @@ const CHECKS = [
   },
   {
     day: 1,
-    code: 'East B-25a',
+    code: 'East B-33a',
     colorLabel: 'red',
     memo: 'One copy for Aoi',
     itemStatus: 'planned',
     quantity: 2,
   },
   { day: 1, code: 'East A-01a', colorLabel: 'blue', memo: 'Sells out before noon', itemStatus: 'planned' },
-  { day: 1, code: 'East B-12a', colorLabel: 'blue', memo: '' },
-  { day: 1, code: 'East F-07a', colorLabel: 'orange', memo: 'Expect a line', itemStatus: 'planned' },
+  { day: 1, code: 'East B-14a', colorLabel: 'blue', memo: '' },
+  { day: 1, code: 'East E-07a', colorLabel: 'orange', memo: 'Expect a line', itemStatus: 'planned' },
   {
     day: 1,
-    code: 'East D-10a',
+    code: 'East D-12a',
     colorLabel: 'yellow',
     memo: '新刊の取り置きをお願い済み',
     itemStatus: 'planned',
   },
-  { day: 1, code: 'East A-03a', colorLabel: 'purple', memo: 'Say hello' },
+  { day: 1, code: 'East C-03a', colorLabel: 'purple', memo: 'Say hello' },
   { day: 1, code: 'West い-04a', colorLabel: 'green', memo: 'If there is time' },
   { day: 1, code: 'West え-04a', colorLabel: 'green', memo: '' },
   { day: 2, code: 'East C-05a', colorLabel: 'red', memo: 'Volume 2 is out', itemStatus: 'planned' },
-  { day: 2, code: 'East E-17a', colorLabel: 'blue', memo: '' },
+  { day: 2, code: 'East D-23a', colorLabel: 'blue', memo: '' },
   { day: 2, code: 'West あ-09a', colorLabel: 'purple', memo: 'Bring the sketchbook' },
 ];
 

@@ -25,8 +25,8 @@ function listPlacements({ season, days, halls, reservedTables }, layout) {
       space_code: `${block}-${number}${sides}`,
     }));
   }
-  return days
-    .flatMap((day) => tables.flatMap((table) => listTablePlacements(day, table)))
+  return tables
+    .flatMap((table) => days.flatMap((day) => listTablePlacements(day, table)))
     .filter(() => !random.getBoolean(VACANCY_PROBABILITY));
 }
 

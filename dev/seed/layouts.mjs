@@ -73,6 +73,7 @@ export function createHall({ hall, blocks, wallBlock, rowCount }) {
   const islandLength = rowCount * TABLE_LENGTH + CROSS_AISLE_WIDTH;
   const width = 2 * FIRST_ISLAND.x + (blocks.length - 1) * ISLAND_PITCH + 2 * TABLE_DEPTH;
   const frontY = FIRST_ISLAND.y + islandLength + 44;
+  const facilityWidth = Math.round(width * 0.32);
   const islandSpaces = blocks.flatMap((block, index) =>
     createIsland({ hall, block, rowCount, x: FIRST_ISLAND.x + index * ISLAND_PITCH, y: FIRST_ISLAND.y }),
   );
@@ -82,9 +83,17 @@ export function createHall({ hall, blocks, wallBlock, rowCount }) {
   return {
     layout: [...islandSpaces, ...wallSpaces],
     landmarks: [
-      { hall, kind: 'entrance', label: 'Entrance', x: width / 2 - 40, y: frontY + 6, w: 80, h: 22 },
-      { hall, kind: 'desk', label: 'Information', x: 0, y: frontY, w: 84, h: 28 },
-      { hall, kind: 'restroom', label: 'Restrooms', x: width - 84, y: frontY, w: 84, h: 28 },
+      { hall, kind: 'entrance', label: 'Entrance', x: width / 2 - 40, y: frontY, w: 80, h: 28 },
+      { hall, kind: 'desk', label: 'Information', x: 0, y: frontY, w: facilityWidth, h: 28 },
+      {
+        hall,
+        kind: 'restroom',
+        label: 'Restrooms',
+        x: width - facilityWidth,
+        y: frontY,
+        w: facilityWidth,
+        h: 28,
+      },
       { hall, kind: 'obstacle', label: '', x: 2, y: frontY - 76, w: 16, h: 16 },
       { hall, kind: 'obstacle', label: '', x: width - 18, y: frontY - 76, w: 16, h: 16 },
     ],

@@ -55,10 +55,10 @@ export const DEMO_EVENTS = [
       }),
     },
     halls: [
-      { hall: 'East', blocks: ['A', 'B', 'C', 'D', 'E'], wallBlock: 'F', rowCount: 14 },
+      { hall: 'East', blocks: ['A', 'B', 'C', 'D'], wallBlock: 'E', rowCount: 18 },
       { hall: 'West', blocks: ['あ', 'い', 'う'], wallBlock: 'え', rowCount: 10 },
     ],
-    reservedTables: ['A-1', 'C-8', 'D-20', 'E-9', 'E-24', 'う-12', 'う-13'],
+    reservedTables: ['A-1', 'C-8', 'D-20', 'D-9', 'D-32', 'う-12', 'う-13'],
   },
   {
     season: 'summer',
