@@ -68,7 +68,6 @@ function isFacing(end, other) {
 
 /** Replaces each pair of facing `ends` with one anchor between them. The widest aisles come first. */
 function mergeFacingEnds(ends, tableSize) {
-  if (ends.length === 0) return [];
   const findEnds = createRectangleSearch(ends.map((end) => ({ x: end.x, y: end.y, w: 0, h: 0, end })));
   const unpaired = new Set(ends);
   const pairs = [];

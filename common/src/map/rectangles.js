@@ -1,5 +1,5 @@
-import Flatbush from 'flatbush';
 import { getBounds, getCenter, rotatePoint } from '../geometry.js';
+import { createSpatialSearch } from '../spatialSearch.js';
 import { convertToRectangle } from './bounds.js';
 
 /** @typedef {import('../geometry.js').Rectangle} Rectangle */
@@ -45,16 +45,9 @@ export function mergeRectangles(rectangles) {
 /**
  * Indexes `rectangles` and returns a function that finds those whose bounding box intersects given bounds.
  * @template {Rectangle} T
- * @param {T[]} rectangles At least one.
+ * @param {T[]} rectangles
  * @returns {(bounds: import('../geometry.js').Bounds) => T[]}
  */
 export function createRectangleSearch(rectangles) {
-  const tree = new Flatbush(rectangles.length);
-  for (const rectangle of rectangles) {
-    const { minX, minY, maxX, maxY } = getBounds([rectangle]);
-    tree.add(minX, minY, maxX, maxY);
-  }
-  tree.finish();
-  return ({ minX, minY, maxX, maxY }) =>
-    tree.search(minX, minY, maxX, maxY).map((index) => rectangles[index]);
+  return createSpatialSearch(rectangles, (rectangle) => getBounds([rectangle]));
 }

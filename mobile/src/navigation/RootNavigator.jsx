@@ -30,7 +30,8 @@ export default function RootNavigator({ onReady }) {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Event" component={EventTabs} />
+        {/* From iOS 26, a swipe anywhere goes back by default, which competes with panning the map. */}
+        <Stack.Screen name="Event" component={EventTabs} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="CircleDetail" component={CircleDetailScreen} />
         <Stack.Screen
           name="SampleViewer"

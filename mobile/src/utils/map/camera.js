@@ -45,7 +45,8 @@ export function panCamera(camera, offset, limits) {
 /** Multiplies the scale by `factor`. The layout point under the screen point `focalPoint` stays under it. */
 export function zoomCamera(camera, focalPoint, factor, limits) {
   'worklet';
-  const scale = clamp(camera.scale * factor, limits.minScale, limits.maxScale);
+  // `minScale` rises when a card closes, which must not make the next pinch jump.
+  const scale = clamp(camera.scale * factor, Math.min(limits.minScale, camera.scale), limits.maxScale);
   const growth = scale / camera.scale - 1;
   const offset = { x: (camera.x - focalPoint.x) * growth, y: (camera.y - focalPoint.y) * growth };
   return panCamera({ x: camera.x, y: camera.y, scale }, offset, limits);
@@ -64,7 +65,7 @@ export function isCanvasStale(drawnCamera, camera, viewport) {
 }
 
 /** Returns the largest scale at which `layoutBounds` fit in the screen area `frame`. */
-export function getFitScale(layoutBounds, frame) {
+function getFitScale(layoutBounds, frame) {
   return Math.min(
     (frame.maxX - frame.minX) / (layoutBounds.maxX - layoutBounds.minX),
     (frame.maxY - frame.minY) / (layoutBounds.maxY - layoutBounds.minY),

@@ -1,31 +1,30 @@
 import { getCenter } from '@meguri/common/geometry';
-import { expandBounds, getBoundsCenter, isInBounds } from '@meguri/common/map/bounds';
+import { createBounds, expandBounds, getBoundsCenter, isInBounds } from '@meguri/common/map/bounds';
 import { sortByDistance } from '@meguri/common/map/distance';
 import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
-import { fitCamera, getFitScale } from './camera';
+import { fitCamera } from './camera';
 import { getSpaces } from './checkLayers';
 import { getFocusScale, getMaxScale } from './zoomLevels';
 
 /** Leaves room for the labels of wall blocks. */
 const FRAME_PADDING = 18;
-/** The controls can cover more than this leaves, for example with large text on a small phone. */
-const MIN_FRAME_HEIGHT_RATIO = 0.3;
+/** The controls can leave less than this, for example with large text on a small phone. */
+const MIN_FRAME_HEIGHT = 90;
+/** The smallest scale, relative to the fitted hall. */
+const MIN_SCALE_RATIO = 0.8;
 const FOCUS_MARGIN_IN_TABLES = 1.5;
 
 /** Returns the part of the viewport between the floating controls, whose heights are `insets.top` and `.bottom`. */
 export function getFrame(viewport, insets) {
-  const minY = insets.top + FRAME_PADDING;
-  const maxY = Math.max(
-    viewport.height - insets.bottom - FRAME_PADDING,
-    minY + viewport.height * MIN_FRAME_HEIGHT_RATIO,
-  );
-  return { minX: FRAME_PADDING, minY, maxX: viewport.width - FRAME_PADDING, maxY };
+  const freeHeight = viewport.height - insets.top - insets.bottom;
+  const center = { x: viewport.width / 2, y: insets.top + freeHeight / 2 };
+  const height = Math.max(freeHeight - FRAME_PADDING * 2, MIN_FRAME_HEIGHT);
+  return createBounds(center, viewport.width - FRAME_PADDING * 2, height);
 }
 
 /** @returns {import('./camera').CameraLimits} */
-export function getCameraLimits(plan, viewport) {
-  const smallestFrame = getFrame(viewport, { top: 0, bottom: viewport.height });
-  const minScale = Math.min(getFitScale(plan.bounds, smallestFrame), getFocusScale(plan));
+export function getCameraLimits(plan, viewport, frame) {
+  const minScale = getHallCamera(plan, frame).scale * MIN_SCALE_RATIO;
   return { hallBounds: plan.bounds, viewport, minScale, maxScale: getMaxScale(plan) };
 }
 

@@ -38,7 +38,7 @@ export default function HallMap({
   onSpacePress,
 }) {
   const frame = useMemo(() => getFrame(viewport, insets), [viewport, insets]);
-  const limits = useMemo(() => getCameraLimits(plan, viewport), [plan, viewport]);
+  const limits = useMemo(() => getCameraLimits(plan, viewport, frame), [plan, viewport, frame]);
   const [initialCamera] = useState(() => getHallCamera(plan, frame));
   const [referenceScale] = useState(() => getFocusScale(plan));
   const cameraControls = useCamera(initialCamera);

@@ -22,10 +22,15 @@ const TileContent = memo(function TileContent({
     Boolean(cutUrl),
   );
   const textStyle = [{ fontSize, lineHeight }, !isRow && styles.centered, isOnFill && styles.onFill];
+  const initial = cutSize && (
+    <AppText variant="badge" color="action" allowFontScaling={false}>
+      {[...name][0]}
+    </AppText>
+  );
 
   return (
     <View style={[styles.content, isRow && styles.row]}>
-      {cutSize && <MediaImage url={cutUrl} fallback={null} style={[styles.cut, cutSize]} />}
+      {cutSize && <MediaImage url={cutUrl} fallback={initial} style={[styles.cut, cutSize]} />}
       <View style={isRow ? styles.rowText : styles.columnText}>
         <AppText
           variant="code"

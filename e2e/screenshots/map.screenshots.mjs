@@ -1,0 +1,66 @@
+import { checkCircles } from '../support/builders.mjs';
+import { jumpToResult, measureAtRest } from '../support/map.mjs';
+import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
+import { createTranslator } from '../support/translations.mjs';
+
+const LONGEST_NAME = '星屑ランプと真夜中の活版印刷研究会'.repeat(4).slice(0, 60);
+const LONGEST_MEMO = '新刊と既刊を一冊ずつ。'.repeat(19).slice(0, 200);
+
+test('map', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: '/events/1/map' });
+  await expect(page.getByTestId(/^map-checks-/).first()).toBeVisible();
+  await captureScreen('map');
+
+  await page.getByRole('switch', { name: t('map.route') }).click();
+  await page.getByRole('button', { name: t('map.showNextStop') }).click();
+  await measureAtRest(page.getByTestId('map-stop-1'));
+  await captureScreen('map-route');
+
+  await page.getByRole('button', { name: t('map.openList') }).click();
+  await captureScreen('map-list');
+
+  await page.getByRole('searchbox').fill('ぬぬぬ');
+  await expect(page.getByText(t('map.noResultsMessage'))).toBeVisible();
+  await captureScreen('map-no-results');
+
+  await jumpToResult(page, 'B-25a');
+  await measureAtRest(page.getByTestId('map-selection'));
+  await page.getByRole('button', { name: t('map.zoomIn') }).click();
+  await expect(page.getByTestId('map-level-space')).toBeVisible();
+  await captureScreen('map-spaces');
+});
+
+test('map route states', async ({ server, context, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const event = await server.importEvent({
+    event: { name: 'Harbor Zine Day' },
+    circles: [{ name: LONGEST_NAME, space_code: 'A-03ab' }],
+  });
+  const account = await server.signUp();
+  const page = await openApp({ account, path: `/events/${event.id}/map` });
+  await page.getByRole('switch', { name: t('map.route') }).click();
+  await expect(page.getByText(t('map.noChecksTitle'))).toBeVisible();
+  await captureScreen('map-no-checks');
+
+  await checkCircles(account, event, [{ name: LONGEST_NAME, memo: LONGEST_MEMO }]);
+  await page.reload();
+  await expect(page.getByTestId('map-stop-1')).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByTestId('map-viewport').getByText(t('offline.title'))).toBeVisible();
+  await captureScreen('map-longest-text-offline');
+
+  await page.getByRole('button', { name: t('map.visited') }).click();
+  await expect(page.getByText(t('map.finishedTitle'))).toBeVisible();
+  await captureScreen('map-route-finished');
+});
+
+test('map without a layout', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const catalog = await server.api.get('/events/1/catalog');
+  const json = { ...catalog, circles: [], participations: [], products: [], spaces: [], landmarks: [] };
+  await page.route(`${server.url}/events/1/catalog*`, (route) => route.fulfill({ json }));
+  await openApp({ path: '/events/1/map' });
+  await expect(page.getByText(t('map.noLayoutTitle'))).toBeVisible();
+  await captureScreen('map-no-layout');
+});
