@@ -1,4 +1,4 @@
-import { createApiClient } from '@meguri/mobile/src/api/client';
+import { createApiClient } from '@meguri/common/api/client';
 import { createFakeApiAdapters } from '.';
 import { applyNetworkSwitches } from './networkSwitches';
 
