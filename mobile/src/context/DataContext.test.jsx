@@ -65,8 +65,8 @@ async function openEvent(options) {
   return { ...app, routes };
 }
 
-async function restartApp(app, routes = {}) {
-  await app.unmountAsync();
+function restartApp(app, routes = {}) {
+  app.unmount();
   return renderDataHook(useEventData, { routes, user: TEST_USER, adapters: { sqlite: app.adapters.sqlite } });
 }
 
@@ -108,7 +108,7 @@ describe('a queued edit is sent', () => {
   });
 
   test('at the next launch, although its event is not open', async () => {
-    await app.unmountAsync();
+    app.unmount();
 
     const { requests } = await renderDataHook(useUserData, {
       routes: app.routes,
