@@ -1,5 +1,6 @@
 import { deviceAdapters } from '@meguri/mobile/src/adapters';
 import { Platform } from 'react-native';
+import { documents } from './documents';
 import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
@@ -10,6 +11,7 @@ const browserAdapters = {
   createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
   sqlite,
   tokenStorage,
+  documents,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };
 

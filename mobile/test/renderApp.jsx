@@ -42,6 +42,7 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
     openSocket,
     sqlite: createTestSqlite(),
     tokenStorage: createMemoryTokenStorage(),
+    documents: { printHtml: jest.fn(), sharePdf: jest.fn(), shareTextFile: jest.fn() },
     openSystemSettings: jest.fn(),
     ...overrides,
   };

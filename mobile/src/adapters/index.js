@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { Linking } from 'react-native';
+import { documents } from './documents';
 import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
@@ -12,5 +13,6 @@ export const deviceAdapters = {
   openSocket: (url) => new WebSocket(url),
   sqlite,
   tokenStorage,
+  documents,
   openSystemSettings: () => Linking.openSettings(),
 };
