@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useShoppingActions } from '../../hooks/useShoppingItems';
+import { parseInteger } from '../../utils/validationRules';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import Notice from '../Notice';
+import ShoppingItemFields from './ShoppingItemFields';
+
+/** An untouched field is left out, because another phone may have changed it while the sheet was open. */
+function pickChangedFields(fields, item) {
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== item[name]));
+}
+
+/** Edits `item`, or adds it if it has no `id`. */
+export default function ShoppingItemSheet({ eventId, item, onRemoved, onClose }) {
+  const { t } = useTranslation();
+  const { addItem, updateItem, removeItem } = useShoppingActions(eventId);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { title, priceYen, quantity, status = 'planned' } = item;
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { title, priceText: priceYen > 0 ? String(priceYen) : '', quantity, status },
+  });
+  const { isDirty, isSubmitting, errors } = formState;
+  const isNew = item.id === undefined;
+
+  async function saveItem({ priceText, ...values }) {
+    const fields = { ...values, title: values.title.trim(), priceYen: parseInteger(priceText || '0') };
+    const isStored = isNew
+      ? await addItem({ ...item, ...fields })
+      : await updateItem(item.id, pickChangedFields(fields, item));
+    if (isStored) onClose();
+    else setError('root', { message: t('shopping.saveFailed') });
+  }
+
+  async function removeAndClose() {
+    onClose();
+    if (await removeItem(item.id)) onRemoved?.(item);
+  }
+
+  const footer = (
+    <>
+      {errors.root && <Notice tone="danger" icon="alert-circle" message={errors.root.message} />}
+      {isConfirmingDiscard && (
+        <Notice
+          tone="warning"
+          message={t('shopping.unsaved')}
+          actionLabel={t('shopping.discard')}
+          onAction={onClose}
+        />
+      )}
+      <View style={styles.buttons}>
+        {!isNew && (
+          <IconButton
+            icon="trash-2"
+            color="danger"
+            label={t('shopping.removeItem')}
+            onPress={removeAndClose}
+          />
+        )}
+        <Button
+          label={t(isNew ? 'shopping.addToList' : 'common.save')}
+          isLoading={isSubmitting}
+          style={styles.saveButton}
+          onPress={handleSubmit(saveItem)}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(isNew ? 'shopping.addItem' : 'shopping.editItem')}
+      footer={footer}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <ShoppingItemFields control={control} isNew={isNew} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  saveButton: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { getCurrentEventDay } from '@meguri/common/dates';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DayChip from '../../components/DayChip';
+import EmptyView from '../../components/EmptyView';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SegmentedControl from '../../components/SegmentedControl';
+import { spacing } from '../../constants/theme';
+import { useServerClock } from '../../hooks/useEvents';
+import ChecksMenu from './ChecksMenu';
+import ChecksSummary from './ChecksSummary';
+import CheckList from './list/CheckList';
+import ShoppingOverview from './shopping/ShoppingOverview';
+
+const VIEW_MODES = ['color', 'route', 'shopping'];
+
+/** The My checks tab of a user who has at least one check. */
+export default function CheckBrowser({ catalog, checks, savedAt }) {
+  const { t } = useTranslation();
+  const { event } = catalog;
+  const getServerNow = useServerClock();
+  const [day, setDay] = useState(() => getCurrentEventDay(event, getServerNow()));
+  const [viewMode, setViewMode] = useState('color');
+  const dayChecks = useMemo(() => checks.filter((check) => day === null || check.day === day), [checks, day]);
+
+  function renderList() {
+    if (dayChecks.length === 0) {
+      return (
+        <EmptyView
+          icon="calendar"
+          title={t('checks.emptyDayTitle', { day })}
+          message={t('checks.emptyDayMessage')}
+          actionLabel={t('checks.showAllDays')}
+          onAction={() => setDay(null)}
+        />
+      );
+    }
+    const header = (
+      <View style={styles.listHeader}>
+        <ChecksSummary eventId={event.id} checks={dayChecks} />
+        <SegmentedControl
+          label={t('checks.viewMode')}
+          options={VIEW_MODES.map((value) => ({ value, label: t(`checks.viewModes.${value}`) }))}
+          value={viewMode}
+          onChange={setViewMode}
+        />
+      </View>
+    );
+    const listProps = { catalog, dayChecks, header, showsDay: day === null && catalog.days.length > 1 };
+    if (viewMode === 'shopping') return <ShoppingOverview {...listProps} />;
+    return (
+      <CheckList
+        key={`${viewMode} ${day}`}
+        checks={checks}
+        isGroupedByColor={viewMode === 'color'}
+        {...listProps}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.myChecks')} subtitle={event.name}>
+        <DayChip event={event} allowsAllDays value={day} onChange={setDay} />
+        <ChecksMenu
+          catalog={catalog}
+          checks={checks}
+          dayChecks={dayChecks}
+          days={day === null ? catalog.days : [day]}
+        />
+      </ScreenHeader>
+      <OfflineBanner eventId={event.id} savedAt={savedAt} style={styles.banner} />
+      {renderList()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  listHeader: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

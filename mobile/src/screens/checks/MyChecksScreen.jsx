@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import CatalogStatusView from '../../components/CatalogStatusView';
+import EmptyView from '../../components/EmptyView';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import ScreenContent from '../../components/ScreenContent';
+import ScreenHeader from '../../components/ScreenHeader';
+import SignedOutView from '../../components/SignedOutView';
+import { useEventId } from '../../context/EventIdContext';
+import { useSession } from '../../context/SessionContext';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useChecks } from '../../hooks/useChecks';
+import CheckBrowser from './CheckBrowser';
+
+export default function MyChecksScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const eventId = useEventId();
+  const { catalog, error, progress, savedAt, refetch } = useCatalog(eventId);
+  const checks = useChecks(eventId);
+
+  if (catalog && checks?.length > 0)
+    return <CheckBrowser catalog={catalog} checks={checks} savedAt={savedAt} />;
+
+  function renderState() {
+    if (!user) {
+      return (
+        <SignedOutView
+          icon="star"
+          title={t('checks.signedOutTitle')}
+          message={t('checks.signedOutMessage')}
+        />
+      );
+    }
+    if (!catalog || !checks) {
+      return <CatalogStatusView error={catalog ? null : error} progress={progress} onRetry={refetch} />;
+    }
+    return (
+      <ScreenContent>
+        <OfflineBanner eventId={eventId} savedAt={savedAt} />
+        <EmptyView
+          icon="star"
+          title={t('checks.emptyTitle')}
+          message={t('checks.emptyMessage')}
+          actionLabel={t('map.browseCircles')}
+          onAction={() => navigation.navigate('Circles')}
+        />
+      </ScreenContent>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.myChecks')} subtitle={catalog?.event.name} />
+      {renderState()}
+    </Screen>
+  );
+}

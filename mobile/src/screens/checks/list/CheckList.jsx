@@ -1,0 +1,83 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { spacing } from '../../../constants/theme';
+import {
+  getOrderAfterDrag,
+  getOrderAfterMove,
+  indexStopNumbers,
+  listMoveDirections,
+  listRowsByColor,
+} from '../../../utils/checkRows';
+import CheckSheet from '../sheet/CheckSheet';
+import { useReorder } from '../useReorder';
+import { StopNumbersContext } from './CheckLocation';
+import CheckRow from './CheckRow';
+import ColorHeading from './ColorHeading';
+
+/** Only vertical movement activates the drag gesture, which leaves the horizontal swipe-back to the navigator. */
+const DRAG_ACTIVATION_OFFSETS = [-4, 4];
+/** In screen heights. Each mounted row has its own animated values, so this is less than the default of 21. */
+const RENDER_WINDOW_SIZE = 7;
+
+function getRowKey(row) {
+  return row.isHeading ? row.colorLabel : String(row.participationId);
+}
+
+/** Shows `dayChecks`, a part of `checks`, as draggable rows. */
+export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor, showsDay, header }) {
+  const applyOrder = useReorder(catalog.event.id, checks);
+  const [selectedId, setSelectedId] = useState(null);
+  const [ignoredDropCount, setIgnoredDropCount] = useState(0);
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_ACTIVATION_OFFSETS), []);
+  const stopNumbers = useMemo(() => indexStopNumbers(checks, catalog), [checks, catalog]);
+  const rows = useMemo(
+    () => (isGroupedByColor ? listRowsByColor(dayChecks) : dayChecks),
+    [dayChecks, isGroupedByColor],
+  );
+  const selectedCheck = dayChecks.find((check) => check.participationId === selectedId);
+
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.isHeading) return <ColorHeading colorLabel={row.colorLabel} checkCount={row.checkCount} />;
+      return <CheckRow catalog={catalog} check={row} showsDay={showsDay} onSelect={setSelectedId} />;
+    },
+    [catalog, showsDay],
+  );
+
+  async function handleReorder(drag) {
+    const hasChanged = await applyOrder(getOrderAfterDrag(checks, rows, drag));
+    // The list keeps its cells displaced until they render again.
+    if (!hasChanged) setIgnoredDropCount((count) => count + 1);
+  }
+
+  return (
+    <StopNumbersContext value={stopNumbers}>
+      <ReorderableList
+        data={rows}
+        extraData={ignoredDropCount}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        // Without it, FlatList renders every cell whenever `data` changes.
+        strictMode
+        windowSize={RENDER_WINDOW_SIZE}
+        panGesture={panGesture}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+        onReorder={handleReorder}
+      />
+      {selectedCheck && (
+        <CheckSheet
+          catalog={catalog}
+          check={selectedCheck}
+          moveDirections={listMoveDirections(rows, selectedCheck)}
+          onMove={(direction) => applyOrder(getOrderAfterMove(checks, rows, selectedCheck, direction))}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </StopNumbersContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

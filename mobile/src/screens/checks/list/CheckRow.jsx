@@ -1,0 +1,123 @@
+import { LABEL_COLORS } from '@meguri/common/colors';
+import * as Haptics from 'expo-haptics';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import AppText from '../../../components/AppText';
+import CutImage from '../../../components/CutImage';
+import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
+import PressableScale from '../../../components/PressableScale';
+import RoundCheckbox from '../../../components/RoundCheckbox';
+import { DIMMED_OPACITY, radii, spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
+import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+import { useCheckActions } from '../../../hooks/useCheckActions';
+import { useCircleItems } from '../../../hooks/useCircleItems';
+import { getCircleName } from '../../../utils/checkText';
+import PlannedPurchases from '../../map/cards/PlannedPurchases';
+import CheckFlags from './CheckFlags';
+import CheckLocation from './CheckLocation';
+
+const LONG_PRESS_DELAY_MS = 250;
+
+function CheckRow({ catalog, check, showsDay, onSelect }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { event } = catalog;
+  const { participationId } = check;
+  const entry = catalog.getEntry(participationId);
+  const { updateCheck, retryCheck } = useCheckActions(event.id);
+  const beginDrag = useReorderableDrag();
+  const hasItems = useCircleItems(event.id, participationId).length > 0;
+  const isBlocked = useBlockedCircleIds().has(entry?.circleId);
+  const isDimmed = check.visited || isBlocked || !entry;
+  const color = isDimmed ? 'textSecondary' : 'text';
+  const name = getCircleName(check, t);
+
+  function startDrag() {
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    beginDrag();
+  }
+
+  return (
+    <View testID="check-row" style={styles.card}>
+      <View style={[styles.stripe, { backgroundColor: LABEL_COLORS[check.colorLabel] }]} />
+      <View style={styles.row}>
+        <RoundCheckbox
+          label={t('checks.markVisited', { name })}
+          isChecked={check.visited}
+          onChange={(visited) => updateCheck(participationId, { visited })}
+        />
+        <PressableScale
+          accessibilityHint={t('checks.rowHint', { color: t(`colors.${check.colorLabel}`) })}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          style={[styles.row, styles.summary]}
+          onPress={() => onSelect(participationId)}
+          onLongPress={startDrag}
+        >
+          <CutImage
+            url={isBlocked ? null : entry?.cutUrl}
+            name={name}
+            width={44}
+            event={event}
+            style={isDimmed && styles.dimmed}
+          />
+          <View style={styles.text}>
+            <AppText variant="subheading" color={color} numberOfLines={1}>
+              {name}
+            </AppText>
+            <CheckLocation check={check} entry={entry} showsDay={showsDay} color={color} />
+            {check.memo !== '' && (
+              <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+                {check.memo}
+              </AppText>
+            )}
+            {hasItems && <PlannedPurchases eventId={event.id} participationId={participationId} />}
+            <CheckFlags check={check} isWithdrawn={!entry} isBlocked={isBlocked} />
+          </View>
+        </PressableScale>
+        <IconButton
+          variant="plain"
+          icon="menu"
+          color="textSecondary"
+          label={t('checks.dragHandle', { name })}
+          onPressIn={startDrag}
+        />
+      </View>
+      {Boolean(check.syncError) && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          message={t('circleDetail.notSynced', { reason: check.syncError })}
+          actionLabel={t('checks.retry')}
+          style={styles.notice}
+          onAction={() => retryCheck(participationId)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(CheckRow);
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: {
+      marginHorizontal: spacing.lg,
+      marginVertical: spacing.xs,
+      paddingLeft: spacing.xs,
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      overflow: 'hidden',
+    },
+    stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    summary: { flex: 1, gap: 10, paddingVertical: spacing.sm },
+    dimmed: { opacity: DIMMED_OPACITY },
+    text: { flex: 1, gap: 2 },
+    notice: { margin: spacing.sm, marginTop: 0 },
+  });

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import isDeepEqual from 'fast-deep-equal';
+import { useEffect, useRef, useState } from 'react';
+import { useCheckActions } from '../../../hooks/useCheckActions';
+import { DataError } from '../../../utils/dataError';
+import { shortenDays } from '../../../utils/shortenDays';
+
+/** Computes and stores a shorter order. Unmounting cancels the computation. */
+export function useRouteShortening({ catalog, checks, days }) {
+  const { reorderChecks } = useCheckActions(catalog.event.id);
+  const [progress, setProgress] = useState(0);
+  const controllerRef = useRef(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function computeAndStoreOrder(priorityColors) {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setProgress(0);
+    const { participationIds, lengthRatio } = await shortenDays({
+      checks,
+      catalog,
+      days,
+      priorityColors,
+      signal,
+      onProgress: setProgress,
+    });
+
+    const previousIds = checks.map((check) => check.participationId);
+    const changePercent = Math.round((lengthRatio - 1) * 100);
+    // The user's own order is kept unless the new one is shorter or has to put colors first.
+    const isWorthStoring = changePercent < 0 || priorityColors.length > 0;
+    const hasChanged = isWorthStoring && !isDeepEqual(participationIds, previousIds);
+    if (hasChanged && !(await reorderChecks(participationIds))) throw new DataError('storage_failed');
+    return { previousIds, changePercent, hasChanged };
+  }
+
+  const { mutate, data: result, error, isPending } = useMutation({ mutationFn: computeAndStoreOrder });
+
+  return {
+    result,
+    progress,
+    isRunning: isPending,
+    error: error?.name === 'AbortError' ? null : error,
+    startShortening: mutate,
+    cancelShortening: () => controllerRef.current?.abort(),
+    restoreOrder: () => reorderChecks(result.previousIds),
+  };
+}

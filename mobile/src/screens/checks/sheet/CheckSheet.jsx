@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import BottomSheet from '../../../components/BottomSheet';
+import CheckPanel from '../../../components/CheckPanel';
+import ListRow from '../../../components/ListRow';
+import Notice from '../../../components/Notice';
+import ShoppingList from '../../../components/shopping/ShoppingList';
+import { useCheckActions } from '../../../hooks/useCheckActions';
+import { useOpenCircle } from '../../../hooks/useOpenCircle';
+import { useShoppingActions } from '../../../hooks/useShoppingItems';
+import { getCircleName } from '../../../utils/checkText';
+import CheckLocation from '../list/CheckLocation';
+import MoveButtons from './MoveButtons';
+
+/** Everything that can be done with one check. */
+export default function CheckSheet({ catalog, check, moveDirections, onMove, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const eventId = catalog.event.id;
+  const { participationId } = check;
+  const entry = catalog.getEntry(participationId);
+  const openCircle = useOpenCircle(eventId);
+  const { uncheckCircle, acknowledgeMove } = useCheckActions(eventId);
+  const { updateItem } = useShoppingActions(eventId);
+  // The sheet covers the Undo toast, so it offers its own.
+  const [removedItem, setRemovedItem] = useState(null);
+
+  function closeAndRun(action) {
+    onClose();
+    action();
+  }
+
+  async function restoreItem() {
+    if (await updateItem(removedItem.id, { deleted: false })) setRemovedItem(null);
+  }
+
+  return (
+    <BottomSheet isVisible title={getCircleName(check, t)} onClose={onClose}>
+      {entry ? (
+        <CheckLocation check={check} entry={entry} showsDay={catalog.days.length > 1} codeVariant="title" />
+      ) : (
+        <Notice tone="danger" icon="x-circle" message={t('checks.withdrawnMessage')} />
+      )}
+      {Boolean(check.previousSpaceCode) && (
+        <Notice
+          tone="warning"
+          icon="corner-up-right"
+          message={t('checks.movedMessage', { spaceCode: check.previousSpaceCode })}
+          actionLabel={t('checks.acknowledge')}
+          onAction={() => acknowledgeMove(participationId)}
+        />
+      )}
+      <CheckPanel eventId={eventId} participationId={participationId} />
+      <ShoppingList eventId={eventId} participationId={participationId} onItemRemoved={setRemovedItem} />
+      {removedItem && (
+        <Notice
+          icon="trash-2"
+          message={t('dataActions.itemRemoved', { title: removedItem.title })}
+          actionLabel={t('common.undo')}
+          onAction={restoreItem}
+        />
+      )}
+      <MoveButtons enabledDirections={moveDirections} onMove={onMove} />
+      <View>
+        {entry && (
+          <ListRow
+            icon="book-open"
+            label={t('checks.openCircle')}
+            onPress={() => closeAndRun(() => openCircle(entry))}
+          />
+        )}
+        {Boolean(entry?.spaceCode) && (
+          <ListRow
+            icon="map"
+            label={t('circleDetail.showOnMap')}
+            onPress={() => closeAndRun(() => navigation.navigate('Map', { participationId }))}
+          />
+        )}
+        <ListRow
+          icon="trash-2"
+          color="danger"
+          label={t('checks.uncheck')}
+          trailing={null}
+          onPress={() => closeAndRun(() => uncheckCircle(participationId))}
+        />
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { dropCheck, groupChecksByColor, moveCheckToTop } from './checkOrder';
+import { groupBy } from './groupBy';
+import { listRouteStops } from './routeStops';
+import { calculateTotals, listItemsOfChecks } from './shoppingTotals';
+
+/**
+ * @typedef {import('./checklist/checklistView').CheckView} CheckView
+ * @typedef {CheckView | {isHeading: true, colorLabel: string, checkCount: number}} CheckRow
+ * @typedef {'top' | 'up' | 'down'} MoveDirection
+ */
+
+/** @type {MoveDirection[]} */
+export const MOVE_DIRECTIONS = ['top', 'up', 'down'];
+
+function listChecks(rows) {
+  return rows.filter((row) => !row.isHeading);
+}
+
+/** @returns {CheckRow[]} Each color's heading, followed by its checks. */
+export function listRowsByColor(checks) {
+  return groupChecksByColor(checks).flatMap((group) => [
+    { isHeading: true, colorLabel: group.colorLabel, checkCount: group.checks.length },
+    ...group.checks,
+  ]);
+}
+
+function dropAtCheckIndex(checks, rows, check, toIndex) {
+  const visibleChecks = listChecks(rows);
+  return dropCheck(checks, {
+    rows: visibleChecks,
+    fromIndex: visibleChecks.indexOf(check),
+    toIndex,
+    isGroupedByColor: rows.some((row) => row.isHeading),
+  });
+}
+
+/** Returns the order of all `checks` after a drag. `from` and `to` index `rows`, including its headings. */
+export function getOrderAfterDrag(checks, rows, { from, to }) {
+  const rowsAbove = rows.filter((_, index) => index !== from).slice(0, to);
+  return dropAtCheckIndex(checks, rows, rows[from], listChecks(rowsAbove).length);
+}
+
+/** @returns {MoveDirection[]} The directions in which `check` has another check to pass. */
+export function listMoveDirections(rows, check) {
+  const visibleChecks = listChecks(rows);
+  return MOVE_DIRECTIONS.filter((direction) => check !== visibleChecks.at(direction === 'down' ? -1 : 0));
+}
+
+/** @param {MoveDirection} direction */
+export function getOrderAfterMove(checks, rows, check, direction) {
+  if (direction === 'top') return moveCheckToTop(checks, check.participationId);
+  const toIndex = listChecks(rows).indexOf(check) + (direction === 'up' ? -1 : 1);
+  return dropAtCheckIndex(checks, rows, check, toIndex);
+}
+
+/** @returns {Map<number, number>} Stop numbers by participation ID. Each day starts at 1. */
+export function indexStopNumbers(checks, catalog) {
+  const stops = catalog.days.flatMap((day) => listRouteStops(checks, catalog, day));
+  return new Map(stops.map((stop) => [stop.participationId, stop.stopNumber]));
+}
+
+/** Lists each day's heading with its totals, followed by that day's checks that have shopping items. */
+export function listShoppingRows(checks, items) {
+  const participationIds = new Set(items.map((item) => item.participationId));
+  const checksWithItems = checks.filter((check) => participationIds.has(check.participationId));
+  return Array.from(groupBy(checksWithItems, (check) => check.day))
+    .sort(([firstDay], [secondDay]) => firstDay - secondDay)
+    .flatMap(([day, dayChecks]) => [
+      { isHeading: true, day, totals: calculateTotals(listItemsOfChecks(items, dayChecks)) },
+      ...dayChecks,
+    ]);
+}
