@@ -6,7 +6,7 @@ import {
   MAX_GENRE_LENGTH,
   MAX_READING_LENGTH,
 } from '../constants/limits';
-import { createReadingRules, createTextRules } from '../utils/validationRules';
+import { createReadingRules, createTextRules } from '@meguri/common/validationRules';
 import FormTextField from './FormTextField';
 import LinksField from './LinksField';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
-import { parseInteger } from '../../utils/validationRules';
+import { parseInteger } from '@meguri/common/validationRules';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import IconButton from '../IconButton';

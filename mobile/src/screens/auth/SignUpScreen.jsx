@@ -5,7 +5,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useSignUp } from '../../hooks/useAuthentication';
-import { createTextRules } from '../../utils/validationRules';
+import { createTextRules } from '@meguri/common/validationRules';
 import AuthLayout from './AuthLayout';
 import EmailField from './EmailField';
 

@@ -9,7 +9,7 @@ import SelectField from '../../../components/SelectField';
 import { MAX_GENRE_LENGTH, MAX_NOTES_LENGTH } from '../../../constants/limits';
 import { sizes, spacing } from '../../../constants/theme';
 import { useFormField } from '../../../hooks/useFormField';
-import { createTextRules } from '../../../utils/validationRules';
+import { createTextRules } from '@meguri/common/validationRules';
 import ChoiceCard from './ChoiceCard';
 
 /** @param {{event: import('@meguri/common/schema').Event}} props */

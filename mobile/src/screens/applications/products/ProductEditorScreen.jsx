@@ -11,7 +11,7 @@ import { MAX_PRODUCT_PRICE_YEN, MAX_PRODUCT_TITLE_LENGTH } from '../../../consta
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useDeleteProduct, useProducts, useSaveProduct } from '../../../hooks/useProducts';
 import { useUploads } from '../../../hooks/useUploads';
-import { createIntegerRules, createTextRules, parseInteger } from '../../../utils/validationRules';
+import { createIntegerRules, createTextRules, parseInteger } from '@meguri/common/validationRules';
 import SampleFields from './SampleFields';
 
 const NEW_PRODUCT = { title: '', priceYen: '', imageUrl: null, artworkId: null, adult: false };

@@ -10,7 +10,7 @@ import { MAX_ARTWORK_DESCRIPTION_LENGTH, MAX_ARTWORK_TITLE_LENGTH } from '../../
 import { useArtworks, useDeleteArtwork, useSaveArtwork } from '../../../hooks/useArtworks';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useUploads } from '../../../hooks/useUploads';
-import { createTextRules } from '../../../utils/validationRules';
+import { createTextRules } from '@meguri/common/validationRules';
 import ArtworkImagesField from './ArtworkImagesField';
 import ArtworkVideoField from './ArtworkVideoField';
 

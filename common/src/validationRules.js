@@ -1,4 +1,4 @@
-import { countCodePoints } from '@meguri/common/text';
+import { countCodePoints } from './text.js';
 
 const KANA_LETTER = /[ぁ-ゖァ-ヺ]/;
 const READING_CHARACTERS = /^[\u3099\u309Aぁ-ゖァ-ヺー・ゝゞヽヾ ]+$/;
