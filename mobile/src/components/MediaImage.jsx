@@ -15,7 +15,9 @@ const DEFAULT_FALLBACK = <Icon name="image" color="action" />;
  */
 export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT_FALLBACK, style }) {
   const styles = useStyles(createStyles);
-  const uri = useMediaUri(url && !isFullSize ? getThumbnailUrl(url) : url);
+  const fullSizeUri = useMediaUri(isFullSize ? url : null);
+  const thumbnailUri = useMediaUri(url && getThumbnailUrl(url));
+  const uri = fullSizeUri ?? thumbnailUri;
   const [loadedUri, setLoadedUri] = useState(undefined);
 
   return (
@@ -24,6 +26,8 @@ export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT
       {uri && (
         <Image
           source={{ uri }}
+          placeholder={fullSizeUri && { uri: thumbnailUri }}
+          placeholderContentFit="cover"
           recyclingKey={uri}
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedUri(uri)}

@@ -18,6 +18,7 @@ import EventTabs from './EventTabs';
 import HomeTabs from './HomeTabs';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,7 +29,10 @@ export default function RootNavigator({ onReady }) {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <ScreenErrorBoundary {...props} />}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
         {/* From iOS 26, a swipe anywhere goes back by default, which competes with panning the map. */}
         <Stack.Screen name="Event" component={EventTabs} options={{ fullScreenGestureEnabled: false }} />
