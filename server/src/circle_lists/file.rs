@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use super::errors;
 use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, EventDays, HALL, SPACE_CODE};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
-use crate::tables::values::{fold_width, parse_optional, parse_required_text, parse_text};
+use crate::tables::values::{parse_identifier, parse_optional, parse_required_text, parse_text};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const MAX_NAME_LENGTH: usize = 60;
@@ -189,9 +189,7 @@ fn parse_circle(row: &mut RowReader) -> Option<ListedCircle> {
     let name = row.parse_cell(NAME, |text| parse_required_text(text, MAX_NAME_LENGTH));
     let [name_kana, rep_name, rep_name_kana, genre] =
         [NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE].map(|column| parse_detail(row, column));
-    let external_id = row.parse_cell(EXTERNAL_ID, |text| {
-        parse_optional(&fold_width(text), |id| parse_text(id, MAX_DETAIL_LENGTH))
-    });
+    let external_id = row.parse_cell(EXTERNAL_ID, |text| parse_optional(text, parse_identifier));
     Some(ListedCircle {
         external_id: external_id?,
         name: name?,

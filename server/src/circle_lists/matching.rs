@@ -110,3 +110,80 @@ impl<'a> Matching<'a> {
 fn has_other_id(listed: &Identity, stored: &Identity) -> bool {
     listed.external_id.zip(stored.external_id).is_some_and(|(listed_id, stored_id)| listed_id != stored_id)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::ids::SpaceId;
+    use crate::imports::columns::build_name_key;
+
+    fn build_identity(name: &str, space_id: i32) -> Identity<'static> {
+        Identity {
+            day: 1,
+            name_key: build_name_key(name),
+            space_ids: [SpaceId(space_id)].into(),
+            ..Identity::default()
+        }
+    }
+
+    fn match_identities(listed: &[Identity], stored: &[Identity]) -> Vec<Option<usize>> {
+        Matching::new(listed, stored).stored_indexes
+    }
+
+    #[test]
+    fn name_matches_despite_width_spaces_and_tilde_variants() {
+        let matches =
+            match_identities(&[build_identity("ＡＢＣ　ｹﾞｰﾑ～", 1)], &[build_identity("ABCゲーム〜", 2)]);
+
+        assert_eq!(matches, [Some(0)]);
+    }
+
+    #[test]
+    fn name_on_another_day_does_not_match() {
+        let listed = [Identity { day: 2, ..build_identity("Moon", 1) }];
+
+        assert_eq!(match_identities(&listed, &[build_identity("Moon", 1)]), [None]);
+    }
+
+    #[test]
+    fn equal_names_match_by_space() {
+        let stored = [build_identity("Moon", 1), build_identity("Moon", 2)];
+        let listed = [build_identity("Moon", 3), build_identity("Moon", 1)];
+
+        assert_eq!(match_identities(&listed, &stored), [Some(1), Some(0)]);
+    }
+
+    #[test]
+    fn equal_names_that_swap_spaces_match_by_representative() {
+        let build_moon = |rep_name, space_id| Identity { rep_name, ..build_identity("Moon", space_id) };
+        let stored = [build_moon("Aoi", 1), build_moon("Ren", 2)];
+        let listed = [build_moon("Ren", 1), build_moon("Aoi", 2)];
+
+        assert_eq!(match_identities(&listed, &stored), [Some(1), Some(0)]);
+    }
+
+    #[test]
+    fn external_id_takes_precedence_over_the_name() {
+        let stored =
+            [build_identity("Moon", 1), Identity { external_id: Some("C2"), ..build_identity("Sun", 2) }];
+        let listed = [Identity { external_id: Some("C2"), ..build_identity("Moon", 1) }];
+
+        assert_eq!(match_identities(&listed, &stored), [Some(1)]);
+    }
+
+    #[test]
+    fn equal_names_with_different_external_ids_do_not_match() {
+        let build_moon =
+            |external_id| Identity { external_id: Some(external_id), ..build_identity("Moon", 1) };
+
+        assert_eq!(match_identities(&[build_moon("C2")], &[build_moon("C1")]), [None]);
+    }
+
+    #[test]
+    fn active_participation_matches_before_a_withdrawn_one() {
+        let stored =
+            [Identity { is_withdrawn: true, ..build_identity("Moon", 1) }, build_identity("Moon", 2)];
+
+        assert_eq!(match_identities(&[build_identity("Moon", 3)], &stored), [Some(1)]);
+    }
+}

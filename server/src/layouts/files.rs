@@ -30,8 +30,12 @@ const LABEL: Column = Column::optional("label", &["ラベル", "名称", "名前
 pub fn parse_layout_file(file: &TableFile, days: EventDays) -> Result<Vec<SpaceDefinition>, RowErrors> {
     let table = file.read_table(&[HALL, BLOCK, NUMBER, SIDE, X, Y, WIDTH, HEIGHT, ROTATION, DAY])?;
     let mut occurrences_by_code: HashMap<_, Vec<(Option<i32>, usize)>> = HashMap::new();
+    let mut halls_by_lowercase_name = HashMap::new();
     table.parse_rows(|row| {
-        let space = parse_space(row, days)?;
+        let mut space = parse_space(row, days)?;
+        // Unlike block labels, hall names that differ only in case are one hall. The first spelling is kept.
+        space.hall =
+            halls_by_lowercase_name.entry(space.hall.to_ascii_lowercase()).or_insert(space.hall).clone();
         let code = (space.hall.clone(), space.block.clone(), space.number, space.side.clone());
         let occurrences = occurrences_by_code.entry(code).or_default();
         let shares_day = |day: Option<i32>| day.is_none() || space.day.is_none() || day == space.day;
@@ -81,9 +85,9 @@ fn parse_space(row: &mut RowReader, days: EventDays) -> Option<SpaceDefinition> 
 
 fn parse_landmark(row: &mut RowReader, halls: &[String]) -> Option<LandmarkDefinition> {
     let hall = row.parse_cell(HALL, |text| {
-        Some(fold_width(text))
-            .filter(|hall| halls.contains(hall))
-            .ok_or_else(|| errors::describe_unknown_hall(text))
+        let name = fold_width(text);
+        let hall = halls.iter().find(|hall| hall.eq_ignore_ascii_case(&name));
+        hall.cloned().ok_or_else(|| errors::describe_unknown_hall(text))
     });
     let kind = row.parse_cell(KIND, parse_landmark_kind);
     let label = row.parse_cell(LABEL, |text| parse_text(text, MAX_LANDMARK_LABEL_LENGTH as usize));

@@ -91,3 +91,78 @@ impl BoundsTree {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use itertools::Itertools;
+    use proptest::collection::vec;
+    use proptest::prelude::*;
+    use proptest::test_runner::RngSeed;
+
+    use super::*;
+    use crate::spaces::fixtures::build_spaces;
+
+    /// Builds one hall from `[x, y, w, h, rotation]`.
+    fn build_hall(rectangles: &[[f64; 5]]) -> Vec<Space> {
+        let spaces = build_spaces(&[("East", "A", rectangles.len() as i32, "")]).into_iter().zip(rectangles);
+        spaces.map(|(space, &[x, y, w, h, rotation])| Space { x, y, w, h, rotation, ..space }).collect()
+    }
+
+    fn count_overlaps(rectangles: &[[f64; 5]]) -> usize {
+        find_overlaps(&build_hall(rectangles)).len()
+    }
+
+    const SQUARE: [f64; 5] = [0.0, 0.0, 10.0, 10.0, 0.0];
+
+    #[test]
+    fn neighbors_with_a_rounding_error_do_not_overlap() {
+        assert_eq!(count_overlaps(&[SQUARE, [9.9, 0.0, 10.0, 10.0, 0.0]]), 0);
+    }
+
+    #[test]
+    fn rotation_can_cause_an_overlap() {
+        assert_eq!(count_overlaps(&[SQUARE, [-10.0, 15.0, 30.0, 4.0, 90.0]]), 1);
+    }
+
+    #[test]
+    fn rotation_is_clockwise() {
+        let count_at_angle = |rotation| count_overlaps(&[SQUARE, [0.0, 14.0, 30.0, 2.0, rotation]]);
+
+        assert_eq!([45.0, -45.0].map(count_at_angle), [1, 0]);
+    }
+
+    #[test]
+    fn spaces_in_different_halls_do_not_overlap() {
+        let mut spaces = build_hall(&[SQUARE, SQUARE]);
+        spaces[1].hall = "West".to_owned();
+
+        assert!(find_overlaps(&spaces).is_empty());
+    }
+
+    #[test]
+    fn spaces_on_different_days_do_not_overlap() {
+        let mut spaces = build_hall(&[SQUARE, SQUARE]);
+        (spaces[0].day, spaces[1].day) = (Some(1), Some(2));
+
+        assert!(find_overlaps(&spaces).is_empty());
+    }
+
+    #[test]
+    fn report_stops_at_200_overlaps() {
+        assert_eq!(count_overlaps(&[SQUARE; 100]), 200);
+    }
+
+    proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
+
+        #[test]
+        fn tree_finds_the_same_overlaps_as_comparing_every_pair(
+            rectangles in vec([0.0..100.0, 0.0..100.0, 1.0..30.0, 1.0..30.0, -180.0..180.0], 1..20)
+        ) {
+            let shapes = build_hall(&rectangles).iter().map(RotatedRectangle::from).collect_vec();
+            let expected_count = shapes.iter().combinations(2).filter(|pair| pair[0].overlaps(pair[1])).count();
+
+            prop_assert_eq!(count_overlaps(&rectangles), expected_count);
+        }
+    }
+}

@@ -54,7 +54,7 @@ impl<'a> SpaceIndex<'a> {
         let block_indexes = self.block_indexes_by_key.get(&table.block_key).into_iter().flatten();
         let candidates = block_indexes
             .map(|&block_index| &self.blocks[block_index])
-            .filter(|block| hall_key.is_empty() || block.list_hall_keys().contains(&hall_key))
+            .filter(|block| hall_key.is_empty() || block.is_in_hall(hall_key))
             .collect_vec();
         match candidates[..] {
             [] => Err(errors::describe_unknown_block(hall, &table.block_key)),
@@ -78,6 +78,10 @@ impl<'a> Block<'a> {
     /// Returns the hall's key in full and without its number: people write `東メ44b` for hall `東1-3`.
     fn list_hall_keys(&self) -> [&str; 2] {
         [&self.hall_key, self.hall_key.trim_end_matches(|character: char| character.is_ascii_digit())]
+    }
+
+    fn is_in_hall(&self, hall_key: &str) -> bool {
+        self.list_hall_keys().iter().any(|key| key.eq_ignore_ascii_case(hall_key))
     }
 
     fn list_keys(&self) -> Vec<String> {

@@ -90,6 +90,11 @@ fn block_in_two_halls_needs_the_hall() {
 }
 
 #[test]
+fn case_of_the_hall_column_is_ignored() {
+    assert_eq!(resolve_in_hall("M-01", "EAST"), "East M-01");
+}
+
+#[test]
 fn block_of_another_hall_is_refused() {
     assert_eq!(resolve_in_hall("A-01a", "西"), "The layout has no block \"A\" in a hall named \"西\".");
 }

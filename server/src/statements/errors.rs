@@ -24,10 +24,3 @@ pub fn row_already_matched() -> ApiError {
     );
     ApiError::conflict("statement_row_already_matched", text)
 }
-
-pub fn describe_rounded_row_id() -> LocalizedText {
-    LocalizedText::new(
-        "A spreadsheet has rounded this ID. Use the file as it was downloaded from the bank.",
-        "表計算ソフトによってIDが丸められています。銀行からダウンロードしたままのファイルを使ってください。",
-    )
-}

@@ -4,9 +4,10 @@ use chrono::NaiveDate;
 use serde_json::json;
 use sha2::{Digest, Sha256};
 
-use super::errors;
 use super::mapping::{StatementMapping, build_column};
-use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer, parse_optional, parse_text};
+use crate::tables::values::{
+    CellResult, fold_width, parse_date, parse_identifier, parse_integer, parse_optional, parse_text,
+};
 use crate::tables::{RowErrors, RowReader, TableFile};
 
 const MAX_TEXT_LENGTH: usize = 500;
@@ -51,7 +52,7 @@ fn parse_deposit(
     let date = row.parse_cell(build_column(&mapping.date_column), parse_date);
     let payer = row.parse_cell(build_column(&mapping.payer_column), parse_folded_text);
     let balance_yen = parse_optional_cell(row, mapping.balance_column.as_ref(), parse_yen);
-    let row_id = parse_optional_cell(row, mapping.row_id_column.as_ref(), parse_row_id);
+    let row_id = parse_optional_cell(row, mapping.row_id_column.as_ref(), parse_identifier);
     let account = parse_optional_cell(row, mapping.account_column.as_ref(), parse_folded_text);
     let (date, payer, balance_yen, account) = (date?, payer?, balance_yen?, account?);
 
@@ -81,14 +82,6 @@ fn parse_optional_cell<T>(
 
 fn parse_folded_text(text: &str) -> CellResult<String> {
     parse_text(&fold_width(text), MAX_TEXT_LENGTH)
-}
-
-/// A spreadsheet saves a long numeric ID as `2.02706E+14`, which would make different rows equal.
-fn parse_row_id(text: &str) -> CellResult<String> {
-    if text.contains("E+") {
-        return Err(errors::describe_rounded_row_id());
-    }
-    parse_folded_text(text)
 }
 
 /// The yen sign of Shift_JIS decodes as a backslash, and Japanese accounting marks a negative amount with a triangle.

@@ -9,6 +9,7 @@ use super::review_queries::list_rows_by_id;
 use crate::applications::confirm_payment;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
+use crate::users::queries::lock_user;
 
 const MAX_REPORTED_ROW_COUNT: usize = 200;
 
@@ -22,7 +23,7 @@ pub fn record_deposits(
     let Statement { deposits, skipped_count } = statement;
     let deposit_count = deposits.len();
     // Both locks precede the search for duplicates, so that it sees the rows of a concurrent import.
-    queries::lock_organizer(connection, organizer_id)?;
+    lock_user(connection, organizer_id)?;
     let references = deposits.iter().flat_map(|deposit| find_references(&deposit.payer)).collect_vec();
     let mut applications = queries::lock_referenced_applications(connection, event_ids, &references)?;
     let fingerprints = deposits.iter().map(|deposit| deposit.fingerprint.as_slice()).collect_vec();

@@ -10,7 +10,7 @@ use super::model::{ReviewReason, StatementRowId, StatementRowStatus};
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, EventId, UserId};
 use crate::imports::bulk::INSERT_CHUNK_SIZE;
-use crate::schema::{applications, circles, statement_mappings, statement_rows, users};
+use crate::schema::{applications, circles, statement_mappings, statement_rows};
 
 #[derive(Insertable)]
 #[diesel(table_name = statement_rows, treat_none_as_default_value = false)]
@@ -40,10 +40,6 @@ pub fn save_mapping(
         .do_update()
         .set(mapping)
         .execute(connection)
-}
-
-pub fn lock_organizer(connection: &mut PgConnection, user_id: UserId) -> QueryResult<UserId> {
-    users::table.find(user_id).select(users::id).for_no_key_update().get_result(connection)
 }
 
 /// Locks in ID order, so that two organizers' concurrent imports cannot deadlock.

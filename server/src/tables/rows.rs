@@ -1,4 +1,5 @@
 use itertools::Itertools;
+use unicode_normalization::UnicodeNormalization;
 
 use super::errors;
 use super::header::{Column, LocatedColumn};
@@ -17,14 +18,16 @@ impl Row {
     }
 }
 
-/// Trims `text`, and replaces each line break or tab inside it with one space.
+/// Trims `text`, replaces each line break, tab or no-break space inside it with one space, and composes accents
+/// and voicing marks, which macOS stores separately.
 pub fn clean_cell(text: &str) -> String {
     let is_padding =
         |character: char| character.is_whitespace() || matches!(character, '\u{200B}' | '\u{FEFF}');
-    text.split(['\n', '\r', '\t'])
-        .map(|line| line.trim_matches(is_padding))
-        .filter(|line| !line.is_empty())
-        .join(" ")
+    let is_combining_mark = |character| matches!(character, '\u{300}'..='\u{36F}' | '\u{3099}' | '\u{309A}');
+    let lines = text.split(['\n', '\r', '\t', '\u{A0}']).map(|line| line.trim_matches(is_padding));
+    let joined_text = lines.filter(|line| !line.is_empty()).join(" ");
+    // NFC is not applied to all text, because it also replaces the variant kanji that names use, such as U+FA19.
+    if joined_text.contains(is_combining_mark) { joined_text.nfc().collect() } else { joined_text }
 }
 
 pub struct Table<'a> {

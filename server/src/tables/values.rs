@@ -13,6 +13,7 @@ pub type CellResult<T> = Result<T, LocalizedText>;
 /// Only formats that start with the year: `01/02/2027` is ambiguous.
 const DATE_FORMATS: [&str; 5] = ["%Y-%m-%d", "%Y/%m/%d", "%Y.%m.%d", "%Y年%m月%d日", "%Y%m%d"];
 const PLAUSIBLE_YEARS: RangeInclusive<i32> = 2000..=2099;
+const MAX_IDENTIFIER_LENGTH: usize = 200;
 
 /// Applies NFKC, which folds full-width and half-width forms, and maps the remaining dashes and tildes to ASCII.
 pub fn fold_width(text: &str) -> String {
@@ -42,6 +43,22 @@ pub fn parse_required_text(text: &str, max_length: usize) -> CellResult<String> 
         return Err(LocalizedText::new("A value is required.", "値を入力してください。"));
     }
     parse_text(text, max_length)
+}
+
+/// Parses an ID that must stay equal between files. Spreadsheets save a numeric one as `1001.0`, or a long one
+/// rounded to `2.02706E+14`.
+pub fn parse_identifier(text: &str) -> CellResult<String> {
+    let folded_text = fold_width(text);
+    if folded_text.parse::<f64>().is_err() {
+        return parse_text(&folded_text, MAX_IDENTIFIER_LENGTH);
+    }
+    if folded_text.to_ascii_uppercase().contains("E+") {
+        return Err(LocalizedText::new(
+            "A spreadsheet has rounded this ID. Use the original file, or format the column as text.",
+            "表計算ソフトによってIDが丸められています。元のファイルを使うか、列の書式を文字列にしてください。",
+        ));
+    }
+    parse_text(folded_text.strip_suffix(".0").unwrap_or(&folded_text), MAX_IDENTIFIER_LENGTH)
 }
 
 /// Reads an empty cell as `None`.
@@ -123,6 +140,18 @@ mod tests {
 
     fn parse_coordinate(text: &str) -> Option<f64> {
         parse_decimal(text, -10_000.0..=10_000.0).ok()
+    }
+
+    #[test]
+    fn identifier_ignores_width_and_a_fraction_of_zero() {
+        for text in ["1001", "１００１", "1001.0"] {
+            assert_eq!(parse_identifier(text).as_deref(), Ok("1001"), "{text}");
+        }
+    }
+
+    #[test]
+    fn identifier_in_exponent_notation_is_refused() {
+        assert!(parse_identifier("1.001E+03").is_err());
     }
 
     #[test]

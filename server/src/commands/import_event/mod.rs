@@ -14,13 +14,15 @@ use diesel::PgConnection;
 use self::directory::EventDirectory;
 use self::event_file::{check_participation_days, upsert_event};
 use self::report::ImportReport;
-use crate::circle_lists::import_circle_list;
+use crate::circle_lists::{CircleListReport, import_circle_list};
 use crate::config::DatabaseConfig;
 use crate::database::Database;
 use crate::database::migrations::require_current_schema;
 use crate::error::ApiResult;
 use crate::ids::EventId;
+use crate::imports::columns::SPACE_CODE;
 use crate::layouts::{HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces};
+use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
 use crate::spaces::list_spaces;
 use crate::tables::TextEncoding;
 
@@ -82,6 +84,30 @@ fn import_directory(
     if let Some(file) = &directory.circles {
         report.circle_list = Some(import_circle_list(connection, &event, file, &HashSet::new())?);
     }
+    if let Some(changes) = &mut report.space_changes {
+        discard_relocated_circles(connection, event.id, &mut changes.displaced_circles, &report.circle_list)?;
+    }
     check_participation_days(connection, &event)?;
     Ok(report)
+}
+
+/// A circle whose space left the layout loses nothing if `circle_list` has given it another one.
+fn discard_relocated_circles(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    displaced_circles: &mut Vec<ParticipationSummary>,
+    circle_list: &Option<CircleListReport>,
+) -> ApiResult<()> {
+    if !circle_list.as_ref().is_some_and(|list| list.column_names.contains(&SPACE_CODE.name)) {
+        return Ok(());
+    }
+    let displaced_ids: Vec<_> = displaced_circles.iter().map(|circle| circle.participation_id).collect();
+    let relocated_ids: HashSet<_> =
+        load_participation_records(connection, event_id, RecordScope::ActiveWithIds(&displaced_ids))?
+            .into_iter()
+            .filter(|record| record.application.is_none() && !record.spaces.is_empty())
+            .map(|record| record.participation.id)
+            .collect();
+    displaced_circles.retain(|circle| !relocated_ids.contains(&circle.participation_id));
+    Ok(())
 }

@@ -81,6 +81,16 @@ fn trailing_delimiter_on_every_row_is_ignored() {
 }
 
 #[test]
+fn separate_voicing_mark_is_composed() {
+    assert_eq!(read_rows("name\nやまた\u{3099}"), ["やまだ|"]);
+}
+
+#[test]
+fn variant_kanji_is_kept() {
+    assert_eq!(read_rows("name\n\u{FA19}田"), ["\u{FA19}田|"]);
+}
+
+#[test]
 fn quotes_inside_values_are_kept() {
     let text = "name\n\"\"\"Moon\"\", \"\"Sun\"\"\"\n12\" Records\n";
 

@@ -9,6 +9,7 @@ pub mod circles;
 mod client;
 mod database;
 pub mod images;
+pub mod imports;
 mod jobs;
 mod json;
 mod live;

@@ -1,0 +1,7 @@
+mod access;
+mod circle_lists;
+mod command;
+mod halls;
+mod landmarks;
+mod layouts;
+mod reimports;

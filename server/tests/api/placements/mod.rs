@@ -1,0 +1,4 @@
+mod assignment;
+mod automatic;
+mod files;
+mod publishing;
