@@ -1,5 +1,6 @@
 import App from '@meguri/mobile/App';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { StyleSheet, View } from 'react-native';
 import { developmentAdapters } from './adapters';
 import { createFakeApiAdapters } from './fake-api';
@@ -31,4 +32,6 @@ function DevelopmentApp() {
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
-registerRootComponent(DevelopmentApp);
+// In a browser, social sign-in redirects its popup to this page, which passes the result to the opener.
+const isAuthPopup = maybeCompleteAuthSession().type === 'success';
+if (!isAuthPopup) registerRootComponent(DevelopmentApp);

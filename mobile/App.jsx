@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from './src/api/queryClient';
 import { FONT_FILES } from './src/constants/fonts';
+import AccountSync from './src/context/AccountSync';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { DataProvider } from './src/context/DataContext';
 import { LanguageProvider } from './src/context/LanguageContext';
@@ -35,6 +36,7 @@ export default function App({ adapters }) {
                 <ToastProvider>
                   <SessionProvider>
                     <DataProvider>
+                      <AccountSync />
                       <SignInPromptProvider onPrompt={openSignIn}>
                         <RootNavigator onReady={SplashScreen.hide} />
                       </SignInPromptProvider>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
+import Badge from './Badge';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 
@@ -12,6 +13,7 @@ export default function ListRow({
   label,
   description,
   value,
+  badge,
   color = 'text',
   trailing = CHEVRON,
   disabled,
@@ -35,6 +37,7 @@ export default function ListRow({
           {value}
         </AppText>
       )}
+      {Boolean(badge) && <Badge label={badge} style={styles.badge} />}
       {trailing}
     </PressableScale>
   );
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   value: { maxWidth: '45%' },
+  badge: { alignSelf: 'center' },
   disabled: { opacity: 0.45 },
 });

@@ -1,6 +1,9 @@
 // Limits that the app repeats for feedback before a request. Lengths count code points.
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MIN_PASSWORD_LENGTH = 8;
+export const RESET_CODE_LENGTH = 8;
+export const MAX_MESSAGE_LENGTH = 300;
+export const MAX_REPORT_DETAILS_LENGTH = 500;
 export const MAX_MEMO_LENGTH = 200;
 export const MAX_CHECKS_PER_EVENT = 1000;
 export const MAX_ITEMS_PER_EVENT = 5000;

@@ -1,7 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { createApiClient } from '@meguri/common/api/client';
 import { i18n } from '../locales';
-import { clearSession, loadSession, saveSession } from '../services/sessionStorage';
+import { clearSession, loadSession, saveSession, saveUser } from '../services/sessionStorage';
 import { useAdapters } from './AdaptersContext';
 import { useToast } from './ToastContext';
 
@@ -25,6 +26,7 @@ export function SessionProvider({ children }) {
 
   useEffect(() => {
     if (session === EXPIRED) clearSession(tokenStorage).catch(showErrorToast);
+    else if (session?.user) saveUser(session.user).catch(showErrorToast);
   }, [session, tokenStorage, showErrorToast]);
 
   const api = useMemo(() => {
@@ -44,9 +46,15 @@ export function SessionProvider({ children }) {
     await clearSession(tokenStorage);
     setSession(SIGNED_OUT);
   }, [tokenStorage]);
+  const updateUser = useCallback((user) => {
+    // A late response for an earlier user must not change the current session.
+    setSession((current) =>
+      current.user?.id === user.id && !isEqual(current.user, user) ? { ...current, user } : current,
+    );
+  }, []);
   const value = useMemo(
-    () => ({ ...session, startSession, endSession }),
-    [session, startSession, endSession],
+    () => ({ ...session, startSession, endSession, updateUser }),
+    [session, startSession, endSession, updateUser],
   );
 
   if (!session) return null;
@@ -64,10 +72,16 @@ export function SessionProvider({ children }) {
  *   hasExpired?: boolean,
  *   startSession: (session: import('@meguri/common/schema').Session) => Promise<void>,
  *   endSession: () => Promise<void>,
+ *   updateUser: (user: import('@meguri/common/schema').User) => void,
  * }}
  */
 export function useSession() {
   return useContext(SessionContext);
+}
+
+export function useIsCurrentUser(userId) {
+  const { user } = useSession();
+  return user !== null && user.id === userId;
 }
 
 /** @returns {import('axios').AxiosInstance} The client of the current session. It changes with the token. */

@@ -9,7 +9,14 @@ import { groupBy } from '../utils/groupBy';
  * @property {number} savedAt When the server last confirmed this version, in milliseconds.
  */
 
-const EVENT_TABLES = ['catalogs', 'catalog_entries', 'catalog_halls', 'catalog_products', 'circle_details'];
+const EVENT_TABLES = [
+  'catalogs',
+  'catalog_entries',
+  'catalog_halls',
+  'catalog_products',
+  'circle_details',
+  'circle_messages',
+];
 const PARTICIPATIONS_PER_INSERT = 2500;
 
 async function writeEntryTable(connection, eventId, entryTable) {
@@ -18,10 +25,13 @@ async function writeEntryTable(connection, eventId, entryTable) {
     JSON.stringify(entryTable),
   ]);
   // A circle also leaves the catalog when its owner requests deletion, so its profile must not stay cached.
-  await connection.runAsync(
-    'DELETE FROM circle_details WHERE event_id = ? AND circle_id NOT IN (SELECT value FROM json_each(?))',
-    [eventId, JSON.stringify(entryTable.columns.circleId)],
-  );
+  const circleIdsJson = JSON.stringify(entryTable.columns.circleId);
+  for (const table of ['circle_details', 'circle_messages']) {
+    await connection.runAsync(
+      `DELETE FROM ${table} WHERE event_id = ? AND circle_id NOT IN (SELECT value FROM json_each(?))`,
+      [eventId, circleIdsJson],
+    );
+  }
 }
 
 async function writeLayout(connection, eventId, layout) {

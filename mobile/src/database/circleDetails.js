@@ -5,7 +5,7 @@
 
 const SIGNED_OUT_VIEWER_ID = '';
 
-function getScopeParameters({ userId, eventId }) {
+export function getScopeParameters({ userId, eventId }) {
   return [userId ?? SIGNED_OUT_VIEWER_ID, eventId];
 }
 
@@ -56,10 +56,13 @@ export function replaceCircleDetails(catalogDatabase, scope, circleIds, details)
   });
 }
 
+/** Deletes the details and messages that are stored for the viewer `userId`. */
 export function deleteCircleDetails(catalogDatabase, userId) {
-  return catalogDatabase.runTransaction((connection) =>
-    connection.runAsync('DELETE FROM circle_details WHERE viewer_id = ?', [userId ?? SIGNED_OUT_VIEWER_ID]),
-  );
+  const viewerId = userId ?? SIGNED_OUT_VIEWER_ID;
+  return catalogDatabase.runTransaction(async (connection) => {
+    await connection.runAsync('DELETE FROM circle_details WHERE viewer_id = ?', [viewerId]);
+    await connection.runAsync('DELETE FROM circle_messages WHERE viewer_id = ?', [viewerId]);
+  });
 }
 
 /** Marks the details of `circleIds` as stale in every event. */

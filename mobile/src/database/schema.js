@@ -39,6 +39,13 @@ const CATALOG_MIGRATIONS = [
     is_stale INTEGER NOT NULL DEFAULT FALSE,
     PRIMARY KEY (viewer_id, event_id, circle_id)
   );
+  CREATE TABLE circle_messages (
+    viewer_id TEXT NOT NULL,
+    event_id INTEGER NOT NULL,
+    circle_id INTEGER NOT NULL,
+    messages_json TEXT NOT NULL,
+    PRIMARY KEY (viewer_id, event_id, circle_id)
+  );
   `,
 ];
 

@@ -1,6 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
+import { runInBackground } from '../context/data/createDataServices';
 import { useApi, useSession } from '../context/SessionContext';
-import { signIn, signUp } from '../services/authService';
+import {
+  confirmPasswordReset,
+  exchangeSocialCode,
+  requestPasswordReset,
+  revokeSession,
+  signIn,
+  signUp,
+} from '../services/authService';
+import { clearImageCaches } from '../services/imageCache';
+import { authorizeWithProvider } from '../services/socialAuthorization';
+import { useUserData } from './useUserData';
 
 function useSessionMutation(requestSession) {
   const api = useApi();
@@ -14,4 +25,38 @@ export function useSignIn() {
 
 export function useSignUp() {
   return useSessionMutation(signUp);
+}
+
+export function useSocialAuthorization() {
+  const api = useApi();
+  return useMutation({ mutationFn: (providerId) => authorizeWithProvider(api, providerId) });
+}
+
+export function useExchangeSocialCode() {
+  return useSessionMutation(exchangeSocialCode);
+}
+
+export function useRequestPasswordReset() {
+  const api = useApi();
+  return useMutation({ mutationFn: (values) => requestPasswordReset(api, values) });
+}
+
+export function useConfirmPasswordReset() {
+  return useSessionMutation(confirmPasswordReset);
+}
+
+/** Erases the user's data from the device, unsent changes included, and ends the session. It works offline. */
+export function useSignOut() {
+  const api = useApi();
+  const { user, endSession } = useSession();
+  const { eraseUserData } = useUserData();
+
+  async function signOut() {
+    await clearImageCaches();
+    await eraseUserData(user.id);
+    await endSession();
+    runInBackground(revokeSession(api));
+  }
+
+  return useMutation({ mutationFn: signOut });
 }

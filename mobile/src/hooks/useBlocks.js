@@ -43,6 +43,11 @@ export function useBlockedCircleIds() {
   return useMemo(() => getCircleIds(blocks), [blocks]);
 }
 
+/** @returns {import('@meguri/common/schema').Block | undefined} The block of the circle's representative. */
+export function useCircleBlock(circleId) {
+  return useBlockedUsers().data?.find((block) => block.circleId === circleId);
+}
+
 /** Both actions are stable and need a connection. They reject on failure, so they serve as a `mutationFn`. */
 export function useBlockActions() {
   const getServices = useDataServicesGetter();
@@ -51,6 +56,7 @@ export function useBlockActions() {
       const services = getServices();
       await sendRequest(services.api, blockedUserId);
       await refreshBlockedUsers(services);
+      services.queryClient.invalidateQueries({ queryKey: queryKeys.messages(services.userId) });
     }
     return {
       blockUser: (userId) => sendAndRefresh(createBlock, userId),

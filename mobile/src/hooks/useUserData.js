@@ -17,6 +17,7 @@ async function eraseUserData(services, userId) {
     await services.checklistStore.clearCache();
   }
   await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
+  await queryClient.cancelQueries({ queryKey: queryKeys.messages(userId) });
   await deleteUserData(services.userDatabase, userId);
   await services.circleDetailCache.eraseDetails(userId);
   await eraseUserDrafts(userId);

@@ -1,14 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useUnreadMessageCount } from '../hooks/useMessages';
 import ApplicationsScreen from '../screens/applications/ApplicationsScreen';
 import EventsScreen from '../screens/events/EventsScreen';
 import MyCircleScreen from '../screens/profile/MyCircleScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
 export default function HomeTabs() {
   const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
@@ -20,12 +23,17 @@ export default function HomeTabs() {
       <Tab.Screen
         name="MyCircle"
         component={MyCircleScreen}
-        options={{ title: t('tabs.myCircle'), iconName: 'edit-3' }}
+        options={{ title: t('tabs.myCircle'), iconName: 'edit-3', tabBarBadge: unreadCount }}
       />
       <Tab.Screen
         name="Applications"
         component={ApplicationsScreen}
         options={{ title: t('tabs.applications'), iconName: 'file-text' }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('tabs.settings'), iconName: 'settings' }}
       />
     </Tab.Navigator>
   );

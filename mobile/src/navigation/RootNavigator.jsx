@@ -9,10 +9,20 @@ import ProductEditorScreen from '../screens/applications/products/ProductEditorS
 import ProductListScreen from '../screens/applications/products/ProductListScreen';
 import CircleDetailScreen from '../screens/circles/detail/CircleDetailScreen';
 import SampleViewerScreen from '../screens/circles/samples/SampleViewerScreen';
+import CircleMessagesScreen from '../screens/messages/CircleMessagesScreen';
+import InboxScreen from '../screens/messages/InboxScreen';
+import MessageEditorScreen from '../screens/messages/MessageEditorScreen';
+import ReplyEditorScreen from '../screens/messages/ReplyEditorScreen';
 import ArtworkEditorScreen from '../screens/profile/artworks/ArtworkEditorScreen';
 import ArtworksScreen from '../screens/profile/artworks/ArtworksScreen';
 import CircleEditorScreen from '../screens/profile/CircleEditorScreen';
 import CirclePreviewScreen from '../screens/profile/CirclePreviewScreen';
+import ReportScreen from '../screens/reports/ReportScreen';
+import BlockedUsersScreen from '../screens/settings/BlockedUsersScreen';
+import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
+import DataDeletionScreen from '../screens/settings/DataDeletionScreen';
+import DisplayNameScreen from '../screens/settings/DisplayNameScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/settings/LegalScreens';
 import AuthNavigator from './AuthNavigator';
 import EventTabs from './EventTabs';
 import HomeTabs from './HomeTabs';
@@ -51,6 +61,17 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="ProductList" component={ProductListScreen} />
         <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
+        <Stack.Screen name="CircleMessages" component={CircleMessagesScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="MessageEditor" component={MessageEditorScreen} />
+        <Stack.Screen name="ReplyEditor" component={ReplyEditorScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Auth" component={AuthNavigator} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

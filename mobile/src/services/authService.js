@@ -12,6 +12,26 @@ export async function signIn(api, { email, password }) {
   return response.data;
 }
 
+/**
+ * @param {import('@meguri/common/schema').SocialSignInRequest} request
+ * @returns {Promise<Session>}
+ */
+export async function exchangeSocialCode(api, request) {
+  return (await api.post('/auth/social', request)).data;
+}
+
+export async function requestPasswordReset(api, { email }) {
+  await api.post('/auth/password-reset', { email: email.trim() });
+}
+
+/**
+ * @param {import('@meguri/common/schema').PasswordResetConfirmation} confirmation
+ * @returns {Promise<Session>}
+ */
+export async function confirmPasswordReset(api, confirmation) {
+  return (await api.post('/auth/password-reset/confirm', confirmation)).data;
+}
+
 export async function revokeSession(api) {
   await api.post('/auth/logout');
 }

@@ -13,9 +13,13 @@ export async function loadSession(tokenStorage) {
   return null;
 }
 
+export function saveUser(user) {
+  return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+}
+
 /** @param {Session} session */
 export async function saveSession(tokenStorage, { token, user }) {
-  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+  await saveUser(user);
   await tokenStorage.setToken(token);
 }
 

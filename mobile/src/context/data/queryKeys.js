@@ -10,6 +10,7 @@ export const queryKeys = {
   pendingCounts: (userId) => [...queryKeys.user(userId), 'pendingCounts'],
   blockedUsers: (userId) => [...queryKeys.user(userId), 'blockedUsers'],
   circleDetails: (userId) => [...queryKeys.user(userId), 'circleDetails'],
+  messages: (userId) => [...queryKeys.user(userId), 'messages'],
   /** The request that keeps the data of `deviceKey` current. */
   refresh: (deviceKey) => ['refresh', ...deviceKey],
 };

@@ -1,5 +1,8 @@
+import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
 import Logo from '../../components/Logo';
 import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
@@ -7,24 +10,31 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
 
-export default function AuthLayout({ title, message, footer, children }) {
+/** The frame of every sign-in step. `authForm` is the result of `useAuthForm`. */
+export default function AuthLayout({ authForm, illustration, title, message, submitLabel, children }) {
+  const { form, submission, onSubmit } = authForm;
+
   return (
     <Screen>
       <ScreenHeader>
         <Logo />
       </ScreenHeader>
       <ScreenContent>
+        {illustration}
         <View style={styles.introduction}>
           <AppText role="heading" variant="display">
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
         </View>
-        {children}
+        <FormProvider {...form}>{children}</FormProvider>
       </ScreenContent>
-      <ScreenFooter>{footer}</ScreenFooter>
+      <ScreenFooter>
+        <ErrorNotice error={submission.error} />
+        <Button label={submitLabel} isLoading={submission.isPending} onPress={onSubmit} />
+      </ScreenFooter>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: spacing.xs, marginVertical: spacing.sm } });
+const styles = StyleSheet.create({ introduction: { gap: spacing.xs, marginTop: spacing.xs } });

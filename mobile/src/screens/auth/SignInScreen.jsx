@@ -1,44 +1,56 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import ErrorNotice from '../../components/ErrorNotice';
-import FormTextField from '../../components/FormTextField';
+import { StyleSheet, View } from 'react-native';
 import Notice from '../../components/Notice';
+import PasswordField from '../../components/PasswordField';
+import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { useSignIn } from '../../hooks/useAuthentication';
 import AuthLayout from './AuthLayout';
 import EmailField from './EmailField';
+import RouteIllustration from './RouteIllustration';
+import SocialSignIn from './SocialSignIn';
+import TextLink from './TextLink';
+import { useAuthForm } from './useAuthForm';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
-  const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { email: '', password: '' } });
-  const submitForm = handleSubmit((values) => signIn.mutate(values));
+  const authForm = useAuthForm(useSignIn(), { email: '', password: '' });
 
-  const footer = (
-    <>
-      <ErrorNotice error={signIn.error} />
-      <Button label={t('common.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
-    </>
-  );
+  function openForgotPassword() {
+    navigation.navigate('ForgotPassword', { email: authForm.form.getValues('email') });
+  }
 
   return (
-    <AuthLayout title={t('auth.signInTitle')} message={t('auth.signInMessage')} footer={footer}>
+    <AuthLayout
+      authForm={authForm}
+      illustration={!hasExpired && <RouteIllustration />}
+      title={t('auth.signInTitle')}
+      message={t('auth.signInMessage')}
+      submitLabel={t('common.signIn')}
+    >
       {hasExpired && <Notice tone="warning" icon="clock" message={t('auth.sessionExpired')} />}
-      <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        icon="lock"
-        rules={{ required: t('validation.required') }}
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => authForm.form.setFocus('password')}
       />
-      <Button variant="ghost" label={t('auth.openSignUp')} onPress={() => navigation.navigate('SignUp')} />
+      <PasswordField returnKeyType="go" onSubmitEditing={authForm.onSubmit} />
+      <View style={styles.links}>
+        <TextLink label={t('auth.openSignUp')} onPress={() => navigation.navigate('SignUp')} />
+        <TextLink label={t('auth.forgotPassword')} onPress={openForgotPassword} />
+      </View>
+      <SocialSignIn />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.sm,
+  },
+});

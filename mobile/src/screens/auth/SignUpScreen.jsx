@@ -1,55 +1,34 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import ErrorNotice from '../../components/ErrorNotice';
-import FormTextField from '../../components/FormTextField';
-import { MAX_DISPLAY_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../constants/limits';
+import DisplayNameField from '../../components/DisplayNameField';
+import PasswordField from '../../components/PasswordField';
 import { useSignUp } from '../../hooks/useAuthentication';
-import { createTextRules } from '@meguri/common/validationRules';
 import AuthLayout from './AuthLayout';
 import EmailField from './EmailField';
+import LegalConsent from './LegalConsent';
+import SocialSignIn from './SocialSignIn';
+import { useAuthForm } from './useAuthForm';
 
 export default function SignUpScreen() {
   const { t } = useTranslation();
-  const signUp = useSignUp();
-  const { control, handleSubmit, setFocus } = useForm({
-    defaultValues: { displayName: '', email: '', password: '' },
-  });
-  const submitForm = handleSubmit((values) => signUp.mutate(values));
-
-  const footer = (
-    <>
-      <ErrorNotice error={signUp.error} />
-      <Button label={t('auth.signUp')} isLoading={signUp.isPending} onPress={submitForm} />
-    </>
-  );
+  const authForm = useAuthForm(useSignUp(), { displayName: '', email: '', password: '' });
+  const { setFocus } = authForm.form;
 
   return (
-    <AuthLayout title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} footer={footer}>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('auth.displayName')}
-        icon="user"
-        hint={t('auth.displayNameHint')}
-        rules={createTextRules(t, { isRequired: true, maxLength: MAX_DISPLAY_NAME_LENGTH })}
-        counterLimit={MAX_DISPLAY_NAME_LENGTH}
+    <AuthLayout
+      authForm={authForm}
+      title={t('auth.signUpTitle')}
+      message={t('auth.signUpMessage')}
+      submitLabel={t('auth.signUp')}
+    >
+      <DisplayNameField
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
-      <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        icon="lock"
-        hint={t('auth.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
-        rules={createTextRules(t, { minLength: MIN_PASSWORD_LENGTH })}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <EmailField returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('password')} />
+      <PasswordField isNew returnKeyType="go" onSubmitEditing={authForm.onSubmit} />
+      <LegalConsent />
+      <SocialSignIn />
     </AuthLayout>
   );
 }

@@ -11,6 +11,7 @@ import { useApplications } from '../../hooks/useApplications';
 import { useArtworks } from '../../hooks/useArtworks';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import ArtworkSection from '../circles/detail/ArtworkSection';
+import InboxRow from '../messages/InboxRow';
 import CircleIdentity from './CircleIdentity';
 import UpcomingProductLists from './UpcomingProductLists';
 
@@ -59,6 +60,7 @@ export default function CircleOverview({ circle, onRefresh }) {
           value={applications.data?.length.toString()}
           onPress={() => navigation.navigate('Applications')}
         />
+        <InboxRow />
       </Panel>
       <UpcomingProductLists applications={applications.data ?? []} />
       <ArtworkSection artworks={artworks.data ?? []} />

@@ -10,8 +10,8 @@ export default function ArtworkSection({ artworks }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function openArtwork({ title, description, imageUrls, videoUrl }) {
-    navigation.navigate('SampleViewer', { title, description, imageUrls, videoUrl });
+  function openArtwork({ id: artworkId, circleId, title, description, imageUrls, videoUrl }) {
+    navigation.navigate('SampleViewer', { artworkId, circleId, title, description, imageUrls, videoUrl });
   }
 
   if (artworks.length === 0) return null;

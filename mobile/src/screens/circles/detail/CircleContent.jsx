@@ -3,6 +3,7 @@ import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
 import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import { useCircleDetail } from '../../../hooks/useCircleDetail';
+import MessageSection from '../../messages/MessageSection';
 import ArtworkSection from './ArtworkSection';
 import ProductSection from './ProductSection';
 import ProfileSection from './ProfileSection';
@@ -18,6 +19,12 @@ export default function CircleContent({ eventId, entry }) {
       <ProductSection eventId={eventId} participationId={entry.participationId} detail={detail} />
       {detail && <ArtworkSection artworks={detail.artworks} />}
       {detail?.withheldAdultCount > 0 && <Notice icon="eye-off" message={t('circleDetail.adultWithheld')} />}
+      <MessageSection
+        eventId={eventId}
+        circleId={entry.circleId}
+        circleName={entry.name}
+        representativeId={detail?.ownerUserId}
+      />
     </>
   );
 }

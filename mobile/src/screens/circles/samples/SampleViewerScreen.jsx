@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +11,16 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../constants/theme';
 import { DarkThemeProvider } from '../../../context/ThemeContext';
 import ImageGallery from './ImageGallery';
+import ReportArtworkButton from './ReportArtworkButton';
 import VideoSample from './VideoSample';
 
 export default function SampleViewerScreen({ route }) {
   const { t } = useTranslation();
-  const { title, description, imageUrls, videoUrl } = route.params;
+  const { title, description, imageUrls, videoUrl, artworkId, circleId } = route.params;
+  const isFocused = useIsFocused();
   const [mediaKind, setMediaKind] = useState('images');
+  // The video must not keep playing behind the report form.
+  const isVideoShown = isFocused && mediaKind === 'video';
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const mediaKinds = [
     { value: 'images', label: t('samples.images') },
@@ -24,10 +29,12 @@ export default function SampleViewerScreen({ route }) {
 
   return (
     <DarkThemeProvider>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Screen>
-        <ScreenHeader title={title} />
-        {mediaKind === 'video' ? <VideoSample url={videoUrl} /> : <ImageGallery imageUrls={imageUrls} />}
+        <ScreenHeader title={title}>
+          {artworkId && <ReportArtworkButton artworkId={artworkId} circleId={circleId} title={title} />}
+        </ScreenHeader>
+        {isVideoShown ? <VideoSample url={videoUrl} /> : <ImageGallery imageUrls={imageUrls} />}
         <View style={[styles.footer, { paddingBottom }]}>
           {Boolean(description) && (
             <ScrollView style={styles.description}>

@@ -1,0 +1,25 @@
+import { getScopeParameters } from './circleDetails';
+
+/**
+ * @param {import('./circleDetails').DetailScope} scope
+ * @returns {Promise<import('@meguri/common/schema').Message[] | null>} The newest page, as last downloaded.
+ */
+export function readCircleMessages(catalogDatabase, scope, circleId) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    const row = await connection.getFirstAsync(
+      'SELECT messages_json FROM circle_messages WHERE viewer_id = ? AND event_id = ? AND circle_id = ?',
+      [...getScopeParameters(scope), circleId],
+    );
+    return row && JSON.parse(row.messages_json);
+  });
+}
+
+/** @param {import('./circleDetails').DetailScope} scope */
+export function saveCircleMessages(catalogDatabase, scope, circleId, messages) {
+  return catalogDatabase.runTransaction((connection) =>
+    connection.runAsync(
+      'REPLACE INTO circle_messages (viewer_id, event_id, circle_id, messages_json) VALUES (?, ?, ?, ?)',
+      [...getScopeParameters(scope), circleId, JSON.stringify(messages)],
+    ),
+  );
+}

@@ -1,0 +1,12 @@
+import { useForm } from 'react-hook-form';
+import { useFormMutation } from '../../hooks/useFormMutation';
+
+/** Creates a form that passes its values to `mutation`. The keyboard's return key cannot submit it twice. */
+export function useAuthForm(mutation, defaultValues, { onSuccess } = {}) {
+  const form = useForm({ defaultValues });
+  const submission = useFormMutation(form, mutation);
+  const onSubmit = form.handleSubmit((values) => {
+    if (!submission.isPending) submission.mutate(values, { onSuccess: () => onSuccess?.(values) });
+  });
+  return { form, submission, onSubmit };
+}

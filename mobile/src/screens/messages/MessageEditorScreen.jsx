@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import AccountScreen from '../../components/AccountScreen';
+import { useCreateMessage } from '../../hooks/useMessages';
+import MessageForm from './MessageForm';
+
+export default function MessageEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const { circleId, circleName } = route.params;
+  const createMessage = useCreateMessage();
+
+  return (
+    <AccountScreen title={t('messages.write')} subtitle={circleName}>
+      <MessageForm
+        mutation={createMessage}
+        target={{ circleId }}
+        label={t('messages.body')}
+        notice={t('messages.publicMessage')}
+        sentMessage={t('messages.sent')}
+      />
+    </AccountScreen>
+  );
+}

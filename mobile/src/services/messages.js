@@ -1,0 +1,32 @@
+import { requireArrays } from './responseBody';
+
+/** @returns {Promise<import('@meguri/common/schema').MessagePage>} */
+export async function fetchCircleMessages(api, circleId, { cursor, signal }) {
+  const response = await api.get(`/circles/${circleId}/messages`, { params: { cursor }, signal });
+  return requireArrays(response, ['messages']);
+}
+
+/** @returns {Promise<import('@meguri/common/schema').InboxPage>} */
+export async function fetchInbox(api, params) {
+  return requireArrays(await api.get('/me/messages', { params }), ['messages']);
+}
+
+export async function markInboxRead(api, lastMessageId) {
+  await api.post('/me/messages/read', { lastMessageId });
+}
+
+export async function createMessage(api, { circleId, body }) {
+  await api.post(`/circles/${circleId}/messages`, { body });
+}
+
+export async function deleteMessage(api, messageId) {
+  await api.delete(`/messages/${messageId}`);
+}
+
+export async function createReply(api, { messageId, body }) {
+  await api.post(`/messages/${messageId}/reply`, { body });
+}
+
+export async function deleteReply(api, messageId) {
+  await api.delete(`/messages/${messageId}/reply`);
+}
