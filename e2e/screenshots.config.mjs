@@ -11,6 +11,11 @@ const VIEWPORTS = [
 const projects = [];
 for (const colorScheme of COLOR_SCHEMES) {
   for (const locale of LANGUAGES) {
+    projects.push({
+      name: `console-${colorScheme}-${locale}`,
+      testMatch: 'screenshots/console/*.screenshots.mjs',
+      use: { colorScheme, locale, deviceScaleFactor: 1 },
+    });
     for (const viewport of VIEWPORTS) {
       projects.push({
         name: `${colorScheme}-${locale}-${viewport.width}`,

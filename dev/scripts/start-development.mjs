@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { prepareDemo } from '../seed/demoDatabase.mjs';
+import { createConsoleCommand } from '../support/console.mjs';
 import { createExpoCommand } from '../support/expo.mjs';
 import { resolveRepositoryPath } from '../support/paths.mjs';
 import { requireFreePort } from '../support/ports.mjs';
@@ -29,6 +30,7 @@ async function startDevelopment() {
   const host = isLan ? findLanAddress() : LOOPBACK_ADDRESS;
   const apiPort = await requireFreePort('MEGURI_API_PORT');
   const appPort = await requireFreePort('MEGURI_APP_PORT');
+  const consolePort = await requireFreePort('MEGURI_CONSOLE_PORT');
   const oidcPort = await requireFreePort('MEGURI_OIDC_PORT');
   const apiUrl = `http://${host}:${apiPort}`;
   const appUrl = `http://localhost:${appPort}`;
@@ -59,6 +61,7 @@ async function startDevelopment() {
   const { commands, result } = concurrently(
     [
       { name: 'server', command: `"${process.env.MEGURI_SERVER_BINARY}" serve`, env: serverEnvironment },
+      createConsoleCommand({ host: LOOPBACK_ADDRESS, port: consolePort, apiUrl }),
       createExpoCommand({
         port: appPort,
         lanAddress: isLan && host,
@@ -77,6 +80,7 @@ async function startDevelopment() {
     console.log(`
 Meguri is running. Press Ctrl-C to stop.
   App          ${appUrl}
+  Back office  http://${LOOPBACK_ADDRESS}:${consolePort}/console/
   API          ${apiUrl}
   Mail         ${serverEnvironment.MAIL_DIRECTORY}
   Test logins  dev/testLogins.mjs

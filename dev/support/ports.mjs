@@ -1,6 +1,11 @@
 import getPort from 'get-port';
 
-const DEFAULT_PORTS = { MEGURI_API_PORT: 8080, MEGURI_APP_PORT: 8081, MEGURI_OIDC_PORT: 8083 };
+const DEFAULT_PORTS = {
+  MEGURI_API_PORT: 8080,
+  MEGURI_APP_PORT: 8081,
+  MEGURI_CONSOLE_PORT: 8082,
+  MEGURI_OIDC_PORT: 8083,
+};
 
 /** Resolves to the port that the environment variable `variableName` selects, if nothing listens on it. */
 export async function requireFreePort(variableName) {

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../utils/errorMessages';
+import Notice from './Notice';
+import PreviewTable from './PreviewTable';
+
+/** Renders nothing without `error`. A refused file also gets a table of its row errors. */
+export default function ErrorNotice({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+
+  if (!error.rowErrors?.length) {
+    return (
+      <Notice tone="danger">
+        {getErrorMessage(error, t)}{' '}
+        {onRetry && (
+          <button type="button" className="font-semibold underline" onClick={() => onRetry()}>
+            {t('common.retry')}
+          </button>
+        )}
+      </Notice>
+    );
+  }
+
+  const columns = [
+    { header: t('imports.row'), render: ({ row }) => row ?? '–' },
+    { header: t('imports.column'), render: ({ column }) => column ?? '–' },
+    {
+      header: t('imports.value'),
+      render: ({ value }) => <span className="block max-w-48 truncate">{value || '–'}</span>,
+    },
+    { header: t('imports.problem'), canWrap: true, render: ({ message }) => message },
+  ];
+  return (
+    <div className="space-y-3">
+      <Notice tone="danger">{t('imports.fileRefused')}</Notice>
+      <PreviewTable label={t('imports.problems')} columns={columns} rows={error.rowErrors} />
+    </div>
+  );
+}

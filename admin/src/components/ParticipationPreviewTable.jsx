@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../hooks/useFormat';
+import PreviewTable from './PreviewTable';
+import SpaceCode from './SpaceCode';
+
+/** @param {{label: string, participations: import('@meguri/common/schema').ParticipationSummary[]}} props */
+export default function ParticipationPreviewTable({ label, participations }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const columns = [
+    { header: t('common.circle'), canWrap: true, render: ({ circleName }) => circleName },
+    { header: t('common.day'), render: ({ day }) => formatDay(day) },
+    { header: t('common.space'), render: ({ spaceCode }) => <SpaceCode code={spaceCode} /> },
+  ];
+  return <PreviewTable label={label} columns={columns} rows={participations} />;
+}

@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * @typedef {object} Column
+ * @property {import('react').ReactNode} [header] Omitted for a column of actions.
+ * @property {(row: object) => import('react').ReactNode} render
+ * @property {boolean} [canWrap] For free text. Other cells stay on one line.
+ * @property {boolean} [isNumeric]
+ * @property {boolean} [isNarrow]
+ */
+
+function getCellClasses({ header, isNumeric, isNarrow }) {
+  return clsx('px-4 py-2.5', isNumeric || !header ? 'text-right' : 'text-left', isNarrow && 'w-0 pr-0');
+}
+
+/** @param {{label: string, columns: Column[], rows: object[]}} props */
+export default function Table({ label, columns, rows, getRowKey = (row, index) => row.id ?? index }) {
+  const { t } = useTranslation();
+  return (
+    <div className="relative overflow-x-auto">
+      <table aria-label={label} className="w-full">
+        <thead className="caption bg-fill">
+          <tr>
+            {columns.map((column, columnIndex) => (
+              <th
+                key={columnIndex}
+                scope="col"
+                className={clsx(getCellClasses(column), 'font-semibold whitespace-nowrap')}
+              >
+                {column.header ?? <span className="sr-only">{t('common.actions')}</span>}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row, rowIndex) => (
+            <tr key={getRowKey(row, rowIndex)} className="border-t hover:bg-fill/60 has-checked:bg-tint/40">
+              {columns.map((column, columnIndex) => (
+                <td
+                  key={columnIndex}
+                  className={clsx(
+                    getCellClasses(column),
+                    column.canWrap ? 'min-w-52 wrap-anywhere' : 'whitespace-nowrap',
+                    column.isNumeric && 'font-display font-semibold tabular-nums',
+                  )}
+                >
+                  {column.render(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}

@@ -1,0 +1,34 @@
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { decideApplications } from '../../services/applications';
+import ConfirmButton from '../dialogs/ConfirmButton';
+
+/** Accepts or rejects the paid `applications` together. */
+export default function DecisionButtons({ applications, isSmall, onSuccess }) {
+  const event = useCurrentEvent();
+  const applicationIds = applications.map(({ id }) => id);
+  const sharedProps = {
+    isSmall,
+    onSuccess,
+    textValues: {
+      count: applications.length,
+      name: applications[0].snapshot.name,
+      context: applications.length === 1 ? 'named' : undefined,
+    },
+  };
+  return (
+    <>
+      <ConfirmButton
+        {...sharedProps}
+        isDestructive
+        textKey="applications.reject"
+        sendRequest={(api) => decideApplications(api, event.id, { applicationIds, decision: 'reject' })}
+      />
+      <ConfirmButton
+        {...sharedProps}
+        variant="primary"
+        textKey="applications.accept"
+        sendRequest={(api) => decideApplications(api, event.id, { applicationIds, decision: 'accept' })}
+      />
+    </>
+  );
+}

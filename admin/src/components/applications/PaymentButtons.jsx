@@ -1,0 +1,47 @@
+import { formatYen } from '@meguri/common/yen';
+import { confirmPayment, recordRefund, reportNotReceived } from '../../services/applications';
+import ConfirmButton from '../dialogs/ConfirmButton';
+
+/**
+ * The payment actions that the application's state allows.
+ * @param {{application: import('@meguri/common/schema').AdminApplication, isSmall?: boolean}} props
+ */
+export default function PaymentButtons({ application, isSmall }) {
+  const { id, status, snapshot, feeYen, paidAt, transferReportedAt, refundStatus, refundYen } = application;
+  const isUnpaid = status === 'submitted_unpaid';
+  const textValues = { name: snapshot.name, fee: formatYen(feeYen), refund: formatYen(refundYen) };
+  const sharedProps = { isSmall, textValues };
+  return (
+    <>
+      {isUnpaid && transferReportedAt && (
+        <ConfirmButton
+          {...sharedProps}
+          variant="plain"
+          textKey="payments.notReceived"
+          sendRequest={(api) => reportNotReceived(api, id)}
+        />
+      )}
+      {isUnpaid && (
+        <ConfirmButton
+          {...sharedProps}
+          textKey="payments.confirm"
+          sendRequest={(api) => confirmPayment(api, id)}
+        />
+      )}
+      {status === 'cancelled' && !paidAt && (
+        <ConfirmButton
+          {...sharedProps}
+          textKey="payments.confirmCancelled"
+          sendRequest={(api) => confirmPayment(api, id)}
+        />
+      )}
+      {refundStatus === 'due' && (
+        <ConfirmButton
+          {...sharedProps}
+          textKey="payments.refund"
+          sendRequest={(api) => recordRefund(api, id)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { clsx } from 'clsx';
+import { XIcon } from 'lucide-react';
+import { useId, useLayoutEffect, useRef } from 'react';
+import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../IconButton';
+
+const SIZE_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-4xl', wide: 'max-w-6xl' };
+
+/** A modal that is open while it is mounted. The browser traps the focus and restores it afterwards. */
+export default function Dialog({ title, description, size = 'medium', footer, onClose, children }) {
+  const { t } = useTranslation();
+  const dialogRef = useRef(null);
+  const id = useId();
+
+  useLayoutEffect(() => {
+    const dialog = dialogRef.current;
+    dialog.showModal();
+    dialog.querySelector('input.input')?.focus();
+    return () => dialog.close();
+  }, []);
+
+  function handleCancel(cancelEvent) {
+    // A nested dialog and a dismissed file picker also send `cancel` here.
+    if (cancelEvent.target !== dialogRef.current) return;
+    cancelEvent.preventDefault();
+    onClose();
+  }
+
+  // Browsers ignore `preventDefault` on a repeated Escape, which would hide a dialog that is still mounted.
+  function reopenDialog() {
+    if (dialogRef.current?.open === false) dialogRef.current.showModal();
+  }
+
+  return createPortal(
+    <dialog
+      ref={dialogRef}
+      aria-labelledby={`${id}-title`}
+      aria-describedby={`${id}-description`}
+      onCancel={handleCancel}
+      onClose={reopenDialog}
+      className={clsx(
+        'm-auto max-h-[calc(100dvh-2rem)] w-[calc(100%-1.5rem)] flex-col rounded-[1.25rem] border bg-surface text-text shadow-2xl backdrop:bg-black/50 open:flex',
+        SIZE_CLASSES[size],
+      )}
+    >
+      <header className="flex items-start gap-3 p-5 sm:px-6">
+        <div className="min-w-0 flex-1">
+          <h2 id={`${id}-title`} className="text-[1.375rem] leading-snug">
+            {title}
+          </h2>
+          <p id={`${id}-description`} className="mt-1 leading-relaxed wrap-anywhere text-text-secondary">
+            {description}
+          </p>
+        </div>
+        <IconButton icon={XIcon} label={t('common.close')} className="-mt-1 -mr-2" onClick={onClose} />
+      </header>
+      <div className="min-h-0 space-y-4 overflow-y-auto px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>
+      {footer && (
+        <footer className="flex flex-wrap items-center justify-end gap-2 border-t px-5 py-4 empty:hidden sm:px-6">
+          {footer}
+        </footer>
+      )}
+    </dialog>,
+    document.body,
+  );
+}

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { clsx } from 'clsx';
+import { ImageIcon, UploadIcon } from 'lucide-react';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BYTES_PER_MEGABYTE, MAX_CUT_MEGABYTES, MAX_IMAGE_MEGABYTES } from '../../constants/limits';
+import { useApi } from '../../context/SessionContext';
+import { IMAGE_UPLOAD_KEY } from '../../hooks/useApiForm';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { uploadImage } from '../../services/uploads';
+import Button from '../Button';
+import ErrorNotice from '../ErrorNotice';
+import Notice from '../Notice';
+import FileButton from './FileButton';
+
+/** Uploads a chosen image at once, and keeps its URL as the form value. */
+export default function ImageField({ name, label, hint, purpose, aspectRatio = 1, previewClassName }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const event = useCurrentEvent();
+  const {
+    field: { value: imageUrl, onChange },
+    fieldState,
+  } = useController({ name });
+  const [isTooLarge, setIsTooLarge] = useState(false);
+  const { mutate, isPending, error } = useMutation({
+    mutationKey: IMAGE_UPLOAD_KEY,
+    mutationFn: (file) => uploadImage(api, file, { purpose, eventId: event.id }),
+    onSuccess: (url) => onChange(url),
+  });
+  const maxMegabytes = purpose === 'cut' ? MAX_CUT_MEGABYTES : MAX_IMAGE_MEGABYTES;
+
+  function selectFile(file) {
+    const exceedsLimit = file.size > maxMegabytes * BYTES_PER_MEGABYTE;
+    setIsTooLarge(exceedsLimit);
+    if (!exceedsLimit) mutate(file);
+  }
+
+  return (
+    <fieldset className="min-w-0 space-y-2">
+      <legend className="mb-1.5 font-semibold">{label}</legend>
+      <div className="flex flex-wrap items-center gap-3">
+        <div
+          className={clsx(
+            'relative grid max-w-full place-items-center overflow-hidden rounded-lg border bg-fill text-text-secondary',
+            previewClassName,
+          )}
+          style={{ aspectRatio }}
+        >
+          {imageUrl ? (
+            <img src={imageUrl} alt={label} className="absolute size-full object-cover" />
+          ) : (
+            <ImageIcon size={22} />
+          )}
+        </div>
+        <div className="flex flex-wrap gap-1">
+          <FileButton
+            accept="image/png,image/jpeg"
+            icon={UploadIcon}
+            isLoading={isPending}
+            onSelect={selectFile}
+          >
+            {t('images.choose')}
+          </FileButton>
+          {imageUrl && (
+            <Button isSmall variant="plain" onClick={() => onChange(null)}>
+              {t('images.remove')}
+            </Button>
+          )}
+        </div>
+      </div>
+      {hint && <p className="caption">{hint}</p>}
+      {fieldState.error && <Notice tone="danger">{fieldState.error.message}</Notice>}
+      {isTooLarge ? (
+        <Notice tone="danger">{t('validation.fileTooLarge', { maxMegabytes })}</Notice>
+      ) : (
+        <ErrorNotice error={error} />
+      )}
+    </fieldset>
+  );
+}

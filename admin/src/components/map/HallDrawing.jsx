@@ -1,0 +1,113 @@
+import { getCenter } from '@meguri/common/geometry';
+import { estimateTextWidth, layOutBlockLabels } from '@meguri/common/map/labels';
+import { formatRectanglesPath } from '@meguri/common/map/paths';
+import { projectPoint, projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
+import { formatTableNumber } from '@meguri/common/spaceCodes';
+import { useTranslation } from 'react-i18next';
+import { LANDMARK_ICONS } from './landmarkIcons';
+import { SPACE_CLASSES } from './spaceStyles';
+
+const MIN_NUMBERED_SPACE_PX = 22;
+const MIN_NAMED_SPACE_PX = 52;
+const MIN_OUTLINED_SPACE_PX = 8;
+const BLOCK_FONT_SIZE = 14;
+const LABEL_FONT_SIZE = 11;
+const LANDMARK_ICON_SIZE = 14;
+
+function truncateLabel(text, width) {
+  if (estimateTextWidth(text, LABEL_FONT_SIZE) <= width) return text;
+  const characters = Array.from(text);
+  while (characters.length > 1 && estimateTextWidth(`${characters.join('')}…`, LABEL_FONT_SIZE) > width)
+    characters.pop();
+  return `${characters.join('')}…`;
+}
+
+function SpaceLabel({ space, camera, circleName }) {
+  const { x, y } = projectPoint(getCenter(space), camera);
+  const width = (space.rotation ? Math.min(space.w, space.h) : space.w) * camera.scale;
+  return (
+    <>
+      <text x={x} y={y} dy={circleName ? '-0.7em' : 0}>
+        {formatTableNumber(space.number) + (space.side ?? '')}
+      </text>
+      {circleName && (
+        <text x={x} y={y} dy="0.7em">
+          {truncateLabel(circleName, width)}
+        </text>
+      )}
+    </>
+  );
+}
+
+function LandmarkShape({ landmark, camera }) {
+  const { t } = useTranslation();
+  const rectangle = projectRectangle(landmark, camera);
+  const { x, y } = getCenter(rectangle);
+  const label = landmark.label || t(`landmarks.kinds.${landmark.kind}`);
+  const Icon = LANDMARK_ICONS[landmark.kind];
+  return (
+    <>
+      <rect
+        x={rectangle.x}
+        y={rectangle.y}
+        width={rectangle.w}
+        height={rectangle.h}
+        rx={4}
+        className={landmark.isSelected ? SPACE_CLASSES.selected : 'fill-map-space-edge/55'}
+      />
+      {estimateTextWidth(label, LABEL_FONT_SIZE) <= rectangle.w ? (
+        <text x={x} y={y}>
+          {label}
+        </text>
+      ) : (
+        <Icon x={x - LANDMARK_ICON_SIZE / 2} y={y - LANDMARK_ICON_SIZE / 2} size={LANDMARK_ICON_SIZE} />
+      )}
+    </>
+  );
+}
+
+/** Draws only what is in view, with one path per style, so the element count does not grow with the hall. */
+export default function HallDrawing({ plan, landmarks, camera, viewport, getSpaceStyle, getCircleName }) {
+  const canvasBounds = { minX: 0, minY: 0, maxX: viewport.width, maxY: viewport.height };
+  const spaces = plan.findTables(unprojectBounds(canvasBounds, camera)).flatMap((table) => table.spaces);
+  const spacesByStyle = Object.groupBy(spaces, getSpaceStyle);
+  const spaceSizePx = plan.spaceSize * camera.scale;
+  const blockLabels = layOutBlockLabels(plan, { camera, canvasBounds, fontSize: BLOCK_FONT_SIZE });
+
+  return (
+    <g
+      textAnchor="middle"
+      dominantBaseline="central"
+      fontSize={LABEL_FONT_SIZE}
+      strokeWidth={Math.min(1, spaceSizePx / MIN_OUTLINED_SPACE_PX)}
+      className="fill-text font-display font-medium"
+    >
+      {Object.entries(SPACE_CLASSES).map(([style, className]) => (
+        <path
+          key={style}
+          className={className}
+          d={formatRectanglesPath(
+            (spacesByStyle[style] ?? []).map((space) => projectRectangle(space, camera)),
+          )}
+        />
+      ))}
+      {landmarks.map((landmark, index) => (
+        <LandmarkShape key={index} landmark={landmark} camera={camera} />
+      ))}
+      {spaceSizePx >= MIN_NUMBERED_SPACE_PX &&
+        spaces.map((space) => (
+          <SpaceLabel
+            key={space.id}
+            space={space}
+            camera={camera}
+            circleName={spaceSizePx >= MIN_NAMED_SPACE_PX && getCircleName(space)}
+          />
+        ))}
+      {blockLabels.map(({ text, x, y }, index) => (
+        <text key={index} x={x} y={y} fontSize={BLOCK_FONT_SIZE} className="font-bold">
+          {text}
+        </text>
+      ))}
+    </g>
+  );
+}

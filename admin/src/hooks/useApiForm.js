@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import { useApiMutation } from './useApiMutation';
+
+export const IMAGE_UPLOAD_KEY = ['imageUpload'];
+
+/**
+ * A form that submits with `sendRequest(api, values)`. A refusal that names one of its text fields is shown at
+ * that field, and any other failure is returned as `error`.
+ */
+export function useApiForm({ sendRequest, onSuccess, ...formOptions }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const form = useForm(formOptions);
+  const isFieldError = ({ field }) => Boolean(field) && typeof form.getValues(field) === 'string';
+  const { mutate, isPending, error } = useApiMutation(sendRequest, {
+    onSuccess,
+    onError: (failure) => {
+      if (isFieldError(failure))
+        form.setError(failure.field, { message: failure.message }, { shouldFocus: true });
+    },
+  });
+
+  return {
+    form,
+    isPending,
+    error: error && !isFieldError(error) ? error : null,
+    submitForm: form.handleSubmit((values) => {
+      const isUploading = queryClient.isMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
+      if (isUploading) toast.info(t('images.stillUploading'));
+      else if (!isPending) mutate(values);
+    }),
+  };
+}

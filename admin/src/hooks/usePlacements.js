@@ -1,0 +1,37 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../context/SessionContext';
+import { assignSpaces, fetchPlacements } from '../services/placements';
+
+function createQueryKey(eventId, day) {
+  return ['placements', eventId, day];
+}
+
+export function usePlacements(eventId, day) {
+  const api = useApi();
+  return useQuery({
+    queryKey: createQueryKey(eventId, day),
+    queryFn: () => fetchPlacements(api, eventId, day),
+  });
+}
+
+/** Updates the one changed placement in the cache, because a day's list can be megabytes. */
+export function useSpaceAssignment(eventId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (assignment) => assignSpaces(api, eventId, assignment),
+    onSuccess: async (changed) => {
+      const queryKey = createQueryKey(eventId, changed.day);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, (placements) =>
+        placements?.map((placement) =>
+          placement.participationId === changed.participationId ? changed : placement,
+        ),
+      );
+    },
+    onError: (error) => {
+      // Another organizer may have assigned the space since the list was loaded.
+      if (error.code === 'space_occupied') queryClient.invalidateQueries({ queryKey: ['placements'] });
+    },
+  });
+}

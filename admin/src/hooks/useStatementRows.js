@@ -1,0 +1,6 @@
+import { fetchStatementRows } from '../services/statements';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useStatementRows(filters) {
+  return usePagedQuery(['statementRows'], fetchStatementRows, filters);
+}

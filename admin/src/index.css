@@ -1,0 +1,65 @@
+@import 'tailwindcss';
+@import '@fontsource-variable/outfit';
+@import '@fontsource-variable/plus-jakarta-sans';
+@config '../tailwind.config.js';
+
+@theme {
+  --font-sans: 'Plus Jakarta Sans Variable', 'Hiragino Sans', 'Yu Gothic UI', 'Noto Sans CJK JP', sans-serif;
+  --font-display: 'Outfit Variable', var(--font-sans);
+}
+
+@layer base {
+  :root {
+    color-scheme: light dark;
+    scroll-padding-block: 6rem;
+  }
+  :root[data-theme='light'] {
+    color-scheme: light;
+  }
+  :root[data-theme='dark'] {
+    color-scheme: dark;
+  }
+  :root:has(dialog[open]) {
+    overflow: hidden;
+  }
+  * {
+    @apply border-border;
+  }
+  body {
+    @apply bg-page text-sm text-text antialiased;
+  }
+  h1,
+  h2,
+  h3 {
+    @apply font-display font-semibold wrap-anywhere;
+  }
+  button:enabled,
+  select:enabled {
+    cursor: pointer;
+  }
+  input[type='checkbox'],
+  input[type='radio'] {
+    @apply size-4.5 shrink-0 cursor-pointer accent-action disabled:cursor-default;
+  }
+  :focus-visible {
+    @apply outline-2 outline-offset-2 outline-action;
+  }
+}
+
+@layer components {
+  .card {
+    @apply min-w-0 rounded-2xl border bg-surface shadow-xs;
+  }
+  .input {
+    @apply block min-h-11 w-full min-w-0 rounded-xl border border-map-space-edge bg-surface px-3.5 py-2 -outline-offset-1 placeholder:text-text-secondary aria-invalid:border-danger aria-invalid:outline-danger;
+  }
+  .link {
+    @apply rounded font-semibold text-action underline-offset-4 hover:underline;
+  }
+  .toolbar {
+    @apply flex flex-wrap items-center gap-2 border-b p-4;
+  }
+  .caption {
+    @apply text-xs text-text-secondary;
+  }
+}

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { XIcon } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import DecisionButtons from '../../components/applications/DecisionButtons';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import { useApi } from '../../context/SessionContext';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { fetchDecidableApplications } from '../../services/applications';
+import { getErrorMessage } from '../../utils/errorMessages';
+
+export default function SelectionBar({ selection: { applications, replaceSelection }, filters }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const event = useCurrentEvent();
+  const { mutate: selectAllPaid, isPending } = useMutation({
+    mutationFn: () => fetchDecidableApplications(api, event.id, filters),
+    onSuccess: (paidApplications) => replaceSelection(paidApplications),
+    onError: (error) => toast.error(getErrorMessage(error, t)),
+  });
+  const clearSelection = () => replaceSelection([]);
+
+  return (
+    <div
+      role="group"
+      aria-label={t('applications.selection')}
+      className="card sticky bottom-4 flex flex-wrap items-center gap-2 p-3 shadow-xl"
+    >
+      <IconButton icon={XIcon} label={t('common.clearSelection')} onClick={clearSelection} />
+      <p role="status" className="font-semibold">
+        {t('applications.selectedCount', { count: applications.length })}
+      </p>
+      <Button
+        isSmall
+        variant="plain"
+        className="mr-auto"
+        isLoading={isPending}
+        onClick={() => selectAllPaid()}
+      >
+        {t('applications.selectAll')}
+      </Button>
+      <DecisionButtons applications={applications} onSuccess={clearSelection} />
+    </div>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import EmailField from '../../components/forms/EmailField';
+import Form from '../../components/forms/Form';
+import RequiredField from '../../components/forms/RequiredField';
+import Page from '../../components/Page';
+import { useSession } from '../../context/SessionContext';
+import { useApiForm } from '../../hooks/useApiForm';
+import { confirmPasswordReset, requestPasswordReset } from '../../services/auth';
+
+function CodeRequestForm({ onSent }) {
+  const { t } = useTranslation();
+  const { form, submitForm, isPending, error } = useApiForm({
+    defaultValues: { email: '' },
+    sendRequest: requestPasswordReset,
+    onSuccess: (_, { email }) => onSent(email),
+  });
+  return (
+    <Form form={form} onSubmit={submitForm}>
+      <EmailField autoComplete="username" />
+      <ErrorNotice error={error} />
+      <Button type="submit" variant="primary" className="w-full" isLoading={isPending}>
+        {t('passwordReset.sendCode')}
+      </Button>
+    </Form>
+  );
+}
+
+function NewPasswordForm({ email, onRestart }) {
+  const { t } = useTranslation();
+  const { startSession } = useSession();
+  const { form, submitForm, isPending, error } = useApiForm({
+    defaultValues: { code: '', newPassword: '' },
+    sendRequest: (api, values) => confirmPasswordReset(api, { email, ...values }),
+    onSuccess: startSession,
+  });
+  return (
+    <Form form={form} onSubmit={submitForm}>
+      <RequiredField
+        name="code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        label={t('passwordReset.code')}
+      />
+      <RequiredField
+        name="newPassword"
+        type="password"
+        autoComplete="new-password"
+        label={t('passwordReset.newPassword')}
+        hint={t('passwordReset.passwordHint')}
+      />
+      <ErrorNotice error={error} />
+      <Button type="submit" variant="primary" className="w-full" isLoading={isPending}>
+        {t('passwordReset.submit')}
+      </Button>
+      <Button className="w-full" onClick={onRestart}>
+        {t('passwordReset.restart')}
+      </Button>
+    </Form>
+  );
+}
+
+export default function PasswordResetPage() {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState(null);
+  const description = email ? t('passwordReset.sent', { email }) : t('passwordReset.description');
+  return (
+    <Page title={t('passwordReset.title')} description={description}>
+      {email ? (
+        <NewPasswordForm email={email} onRestart={() => setEmail(null)} />
+      ) : (
+        <CodeRequestForm onSent={setEmail} />
+      )}
+      <Link to="/sign-in" className="link">
+        {t('passwordReset.back')}
+      </Link>
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ImportDialog from '../../components/dialogs/ImportDialog';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { importCircles } from '../../services/circles';
+import CircleListReport from './CircleListReport';
+
+export default function CircleImportDialog({ onClose }) {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const [upload, setUpload] = useState(null);
+  const [renamedIds, setRenamedIds] = useState([]);
+
+  function changeUpload(newUpload) {
+    setUpload(newUpload);
+    setRenamedIds([]);
+  }
+
+  function sendRequest(api, { dryRun, isConfirmed }) {
+    const confirmedRenames = renamedIds.join(',') || undefined;
+    return importCircles(api, event.id, upload, { dryRun, allowWithdrawals: isConfirmed, confirmedRenames });
+  }
+
+  return (
+    <ImportDialog
+      kind="circles"
+      upload={upload}
+      onUploadChange={changeUpload}
+      options={{ renamedIds }}
+      sendRequest={sendRequest}
+      getConfirmation={({ withdrawals }) =>
+        withdrawals.length > 0 && t('circles.confirmWithdrawals', { count: withdrawals.length })
+      }
+      renderReport={(report) => (
+        <CircleListReport report={report} renamedIds={renamedIds} onRenamedIdsChange={setRenamedIds} />
+      )}
+      onClose={onClose}
+    />
+  );
+}

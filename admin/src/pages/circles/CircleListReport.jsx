@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import CountList from '../../components/CountList';
+import Checkbox from '../../components/forms/Checkbox';
+import Notice from '../../components/Notice';
+import ParticipationPreviewTable from '../../components/ParticipationPreviewTable';
+import PreviewTable from '../../components/PreviewTable';
+import { useFormat } from '../../hooks/useFormat';
+import { joinCaption } from '../../utils/text';
+
+/** @param {{report: import('@meguri/common/schema').CircleListReport, renamedIds: number[]}} props */
+export default function CircleListReport({ report, renamedIds, onRenamedIdsChange }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+
+  function toggleRename(participationId) {
+    const otherIds = renamedIds.filter((id) => id !== participationId);
+    onRenamedIdsChange(renamedIds.includes(participationId) ? otherIds : [...otherIds, participationId]);
+  }
+
+  const renameColumns = [
+    { header: t('circles.previousName'), canWrap: true, render: ({ previous }) => previous.circleName },
+    { header: t('circles.newName'), canWrap: true, render: ({ newName }) => newName },
+    {
+      header: t('common.space'),
+      render: ({ previous }) => joinCaption(formatDay(previous.day), previous.spaceCode),
+    },
+    {
+      render: ({ previous: { participationId } }) => (
+        <Checkbox
+          label={t('circles.sameCircle')}
+          checked={renamedIds.includes(participationId)}
+          onChange={() => toggleRename(participationId)}
+        />
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <CountList
+        items={[
+          { label: t('circles.added'), count: report.addedCount },
+          { label: t('circles.updated'), count: report.updatedCount },
+          { label: t('circles.unchanged'), count: report.unchangedCount },
+          { label: t('circles.statuses.withdrawn'), count: report.withdrawals.length, isWarning: true },
+        ]}
+      />
+      <Notice>
+        <p>{t('circles.checkNames')}</p>
+        <p className="my-1 font-semibold text-text">{report.sampleNames.join(' / ')}</p>
+        <p className="caption">
+          {t('circles.columnsRead', {
+            columns: report.columnNames
+              .map((name) => t(`circles.columns.${name}`))
+              .join(t('common.listSeparator')),
+          })}
+        </p>
+      </Notice>
+      <PreviewTable label={t('circles.renames')} columns={renameColumns} rows={report.suspectedRenames} />
+      <ParticipationPreviewTable label={t('circles.withdrawals')} participations={report.withdrawals} />
+    </>
+  );
+}

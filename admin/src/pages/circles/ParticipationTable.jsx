@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
+import CircleCell from '../../components/CircleCell';
+import DialogButton from '../../components/dialogs/DialogButton';
+import SpaceCode from '../../components/SpaceCode';
+import Table from '../../components/Table';
+import { useFormat } from '../../hooks/useFormat';
+import { joinCaption } from '../../utils/text';
+import CutDialog from './CutDialog';
+import ProductsDialog from './ProductsDialog';
+import ProfileDialog from './ProfileDialog';
+
+function ParticipationBadge({ participation: { withdrawnAt, published } }) {
+  const { t } = useTranslation();
+  if (withdrawnAt) return <Badge tone="danger">{t('circles.statuses.withdrawn')}</Badge>;
+  return published ? (
+    <Badge tone="success">{t('circles.statuses.published')}</Badge>
+  ) : (
+    <Badge>{t('circles.statuses.unpublished')}</Badge>
+  );
+}
+
+function ContentButtons({ participation }) {
+  const { t } = useTranslation();
+  if (participation.applicationId) return <span className="caption px-3">{t('circles.selfManaged')}</span>;
+  if (participation.withdrawnAt) return null;
+  return (
+    <>
+      <DialogButton
+        isSmall
+        variant="plain"
+        renderDialog={(closeDialog) => <CutDialog participation={participation} onClose={closeDialog} />}
+      >
+        {t('circles.cut')}
+      </DialogButton>
+      <DialogButton
+        isSmall
+        variant="plain"
+        renderDialog={(closeDialog) => <ProfileDialog participation={participation} onClose={closeDialog} />}
+      >
+        {t('circles.profile')}
+      </DialogButton>
+      <DialogButton
+        isSmall
+        variant="plain"
+        renderDialog={(closeDialog) => <ProductsDialog participation={participation} onClose={closeDialog} />}
+      >
+        {t('products.title')}
+        <span className="min-w-3 text-text-secondary">{participation.productCount}</span>
+      </DialogButton>
+    </>
+  );
+}
+
+/** @param {{participations: import('@meguri/common/schema').AdminParticipation[]}} props */
+export default function ParticipationTable({ participations }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const columns = [
+    {
+      header: t('common.circle'),
+      canWrap: true,
+      render: ({ cutUrl, name, repName, genre }) => (
+        <CircleCell cutUrl={cutUrl} name={name || t('common.erased')} caption={joinCaption(repName, genre)} />
+      ),
+    },
+    { header: t('common.day'), render: ({ day }) => formatDay(day) },
+    {
+      header: t('common.space'),
+      render: ({ spaceCode, withdrawnAt }) => (withdrawnAt ? '–' : <SpaceCode code={spaceCode} />),
+    },
+    {
+      header: t('common.status'),
+      render: (participation) => <ParticipationBadge participation={participation} />,
+    },
+    { render: (participation) => <ContentButtons participation={participation} /> },
+  ];
+  return <Table label={t('circles.title')} columns={columns} rows={participations} />;
+}

@@ -1,0 +1,57 @@
+import { PlusIcon, Trash2Icon } from 'lucide-react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import CheckboxField from '../../components/forms/CheckboxField';
+import IntegerField from '../../components/forms/IntegerField';
+import RequiredField from '../../components/forms/RequiredField';
+import IconButton from '../../components/IconButton';
+import { AISLE_WIDTH_RANGE, BLOCKS_PER_ROW_RANGE, TABLE_COUNT_RANGE } from '../../constants/limits';
+import { DEFAULT_BLOCK_GROUP } from '../../utils/hallPlanForm';
+
+export default function HallPlanFields() {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ name: 'blockGroups' });
+  return (
+    <div className="space-y-4">
+      <RequiredField name="hall" label={t('generator.hall')} />
+      {fields.map(({ id }, index) => (
+        <div key={id} className="flex items-start gap-3">
+          <RequiredField
+            name={`blockGroups.${index}.labels`}
+            label={t('generator.labels')}
+            hint={t('generator.labelsHint')}
+            className="flex-1"
+          />
+          <IntegerField
+            name={`blockGroups.${index}.tableCount`}
+            range={TABLE_COUNT_RANGE}
+            label={t('generator.tableCount')}
+            className="w-24"
+          />
+          {fields.length > 1 && (
+            <IconButton
+              icon={Trash2Icon}
+              label={t('generator.removeGroup')}
+              className="mt-7 -ml-2"
+              onClick={() => remove(index)}
+            />
+          )}
+        </div>
+      ))}
+      <Button isSmall icon={PlusIcon} onClick={() => append(DEFAULT_BLOCK_GROUP)}>
+        {t('generator.addGroup')}
+      </Button>
+      <IntegerField name="blocksPerRow" range={BLOCKS_PER_ROW_RANGE} label={t('generator.blocksPerRow')} />
+      <div className="grid grid-cols-2 gap-3">
+        <IntegerField name="aisleWidth" range={AISLE_WIDTH_RANGE} label={t('generator.aisleWidth')} />
+        <IntegerField
+          name="crossAisleWidth"
+          range={AISLE_WIDTH_RANGE}
+          label={t('generator.crossAisleWidth')}
+        />
+      </div>
+      <CheckboxField name="hasSides" label={t('generator.hasSides')} />
+    </div>
+  );
+}

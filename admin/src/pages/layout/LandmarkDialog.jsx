@@ -1,0 +1,85 @@
+import { getHallPlan } from '@meguri/common/map/hallPlan';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import FormDialog from '../../components/dialogs/FormDialog';
+import Field from '../../components/forms/Field';
+import HallMap from '../../components/map/HallMap';
+import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { replaceLandmarks } from '../../services/layouts';
+import {
+  convertToLandmark,
+  createLandmarkValues,
+  formatCoordinate,
+  parseCoordinate,
+} from '../../utils/landmarkForm';
+
+function LandmarkPositionMap({ hallLayout, landmarkId }) {
+  const { setValue } = useFormContext();
+  const draft = { ...convertToLandmark(useWatch()), isSelected: true };
+  const isDrawable = Number.isFinite(draft.x + draft.y) && draft.w > 0 && draft.h > 0;
+  const otherLandmarks = hallLayout.landmarks.filter(({ id }) => id !== landmarkId);
+
+  function moveLandmark({ point }) {
+    const { tableSize } = getHallPlan(hallLayout);
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('x', formatCoordinate(point.x - (draft.w || 0) / 2, tableSize), options);
+    setValue('y', formatCoordinate(point.y - (draft.h || 0) / 2, tableSize), options);
+  }
+
+  return (
+    <HallMap
+      hallLayout={hallLayout}
+      landmarks={isDrawable ? [...otherLandmarks, draft] : otherLandmarks}
+      onClick={moveLandmark}
+      className="h-96 rounded-xl border"
+    />
+  );
+}
+
+/** Edits `landmark`, or without one, adds a landmark to the hall of `hallLayout`. */
+export default function LandmarkDialog({ layout, hallLayout, landmark, onClose }) {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const positionRules = {
+    validate: (text) => Number.isFinite(parseCoordinate(text)) || t('validation.number'),
+  };
+  const sizeRules = { validate: (text) => parseCoordinate(text) > 0 || t('validation.positiveNumber') };
+
+  function saveLandmark(api, values) {
+    const edited = convertToLandmark(values, hallLayout.spaces[0].hall);
+    const landmarks = landmark
+      ? layout.landmarks.map((other) => (other.id === landmark.id ? edited : other))
+      : [...layout.landmarks, edited];
+    return replaceLandmarks(api, event.id, landmarks);
+  }
+
+  return (
+    <FormDialog
+      size="large"
+      title={landmark ? t('landmarks.edit') : t('landmarks.add')}
+      description={t('landmarks.positionHint')}
+      defaultValues={createLandmarkValues(landmark, getHallPlan(hallLayout))}
+      sendRequest={saveLandmark}
+      onClose={onClose}
+    >
+      <div className="grid grid-cols-2 gap-3 sm:grid-cols-4 lg:grid-cols-8">
+        <Field
+          name="kind"
+          label={t('landmarks.kind')}
+          options={Object.keys(LANDMARK_ICONS).map((value) => ({
+            value,
+            label: t(`landmarks.kinds.${value}`),
+          }))}
+          className="col-span-2"
+        />
+        <Field name="label" label={t('landmarks.label')} className="col-span-2" />
+        <Field name="x" label="X" rules={positionRules} />
+        <Field name="y" label="Y" rules={positionRules} />
+        <Field name="w" label={t('landmarks.width')} inputMode="decimal" rules={sizeRules} />
+        <Field name="h" label={t('landmarks.height')} inputMode="decimal" rules={sizeRules} />
+      </div>
+      <LandmarkPositionMap hallLayout={hallLayout} landmarkId={landmark?.id} />
+    </FormDialog>
+  );
+}

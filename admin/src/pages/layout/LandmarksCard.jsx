@@ -1,0 +1,100 @@
+import { PencilIcon, PlusIcon, Trash2Icon, UploadIcon } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import CountList from '../../components/CountList';
+import ConfirmButton from '../../components/dialogs/ConfirmButton';
+import DialogButton from '../../components/dialogs/DialogButton';
+import ImportDialog from '../../components/dialogs/ImportDialog';
+import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { importLandmarks, replaceLandmarks } from '../../services/layouts';
+import LandmarkDialog from './LandmarkDialog';
+import LayoutPreview from './LayoutPreview';
+
+function LandmarkImportDialog({ onClose }) {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const [upload, setUpload] = useState(null);
+  return (
+    <ImportDialog
+      kind="landmarks"
+      upload={upload}
+      onUploadChange={setUpload}
+      sendRequest={(api, { dryRun }) => importLandmarks(api, event.id, upload, { dryRun })}
+      renderReport={(layout) => (
+        <>
+          <CountList items={[{ label: t('landmarks.title'), count: layout.landmarks.length }]} />
+          <LayoutPreview layout={layout} />
+        </>
+      )}
+      onClose={onClose}
+    />
+  );
+}
+
+function LandmarkRow({ layout, hallLayout, landmark }) {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const Icon = LANDMARK_ICONS[landmark.kind];
+  const name = landmark.label || t(`landmarks.kinds.${landmark.kind}`);
+  return (
+    <li className="flex items-center py-1">
+      <Icon size={18} className="mr-3 shrink-0 text-action" />
+      <span className="min-w-0 flex-1 font-medium wrap-anywhere">{name}</span>
+      <DialogButton
+        icon={PencilIcon}
+        label={t('landmarks.editNamed', { name })}
+        renderDialog={(closeDialog) => (
+          <LandmarkDialog layout={layout} hallLayout={hallLayout} landmark={landmark} onClose={closeDialog} />
+        )}
+      />
+      <ConfirmButton
+        isDestructive
+        icon={Trash2Icon}
+        label={t('landmarks.removeNamed', { name })}
+        textKey="landmarks.remove"
+        textValues={{ name }}
+        sendRequest={(api) =>
+          replaceLandmarks(
+            api,
+            event.id,
+            layout.landmarks.filter(({ id }) => id !== landmark.id),
+          )
+        }
+      />
+    </li>
+  );
+}
+
+export default function LandmarksCard({ layout, hallLayout }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('landmarks.title')} description={t('landmarks.description')}>
+      <ul className="max-h-96 divide-y overflow-y-auto border-y empty:hidden">
+        {hallLayout.landmarks.map((landmark) => (
+          <LandmarkRow key={landmark.id} layout={layout} hallLayout={hallLayout} landmark={landmark} />
+        ))}
+      </ul>
+      <div className="grid gap-2">
+        <DialogButton
+          isSmall
+          icon={PlusIcon}
+          renderDialog={(closeDialog) => (
+            <LandmarkDialog layout={layout} hallLayout={hallLayout} onClose={closeDialog} />
+          )}
+        >
+          {t('landmarks.add')}
+        </DialogButton>
+        <DialogButton
+          isSmall
+          variant="plain"
+          icon={UploadIcon}
+          renderDialog={(closeDialog) => <LandmarkImportDialog onClose={closeDialog} />}
+        >
+          {t('imports.kinds.landmarks.title')}
+        </DialogButton>
+      </div>
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import CountList from '../../components/CountList';
+import ParticipationPreviewTable from '../../components/ParticipationPreviewTable';
+
+/** Returns the label of the checkbox that allows a layout change to take spaces from circles, if it does. */
+export function getDisplacementConfirmation({ changes }, t) {
+  const count = changes.displacedCircles.length;
+  return count > 0 && t('layout.confirmDisplacement', { count });
+}
+
+/** @param {{changes: import('@meguri/common/schema').SpaceChanges}} props */
+export default function SpaceChangesReport({ changes }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <CountList
+        items={[
+          { label: t('layout.addedSpaces'), count: changes.addedCount },
+          { label: t('layout.movedSpaces'), count: changes.movedCount },
+          { label: t('layout.removedSpaces'), count: changes.removedCount, isWarning: true },
+        ]}
+      />
+      <ParticipationPreviewTable
+        label={t('layout.displacedCircles')}
+        participations={changes.displacedCircles}
+      />
+    </>
+  );
+}

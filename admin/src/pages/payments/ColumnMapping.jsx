@@ -1,0 +1,48 @@
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import PreviewTable from '../../components/PreviewTable';
+import Select from '../../components/Select';
+
+export const REQUIRED_STATEMENT_COLUMNS = ['dateColumn', 'amountColumn', 'payerColumn'];
+const OPTIONAL_COLUMNS = ['balanceColumn', 'rowIdColumn', 'accountColumn'];
+
+function getSummary({ bank, mapping }, t) {
+  if (bank) return t('deposits.bankRecognized', { bank: t(`deposits.banks.${bank}`) });
+  if (mapping) return t('deposits.savedMapping');
+  return t('deposits.chooseColumns');
+}
+
+/** @param {{preview: import('@meguri/common/schema').StatementPreview}} props */
+export default function ColumnMapping({ preview, mapping, onChange }) {
+  const { t } = useTranslation();
+  const id = useId();
+  const headers = [...new Set(preview.headers)].filter(Boolean);
+  const options = [{ value: '', label: '–' }, ...headers.map((header) => ({ value: header, label: header }))];
+  const sampleColumns = preview.headers.map((header, index) => ({ header, render: (cells) => cells[index] }));
+
+  return (
+    <details open={!preview.mapping} className="rounded-xl border">
+      <summary className="cursor-pointer rounded-xl px-4 py-3 font-semibold">
+        {getSummary(preview, t)}
+      </summary>
+      <div className="space-y-4 px-4 pb-4">
+        <div className="grid gap-3 sm:grid-cols-3">
+          {[...REQUIRED_STATEMENT_COLUMNS, ...OPTIONAL_COLUMNS].map((column) => (
+            <div key={column} className="min-w-0">
+              <label htmlFor={id + column} className="mb-1.5 block font-semibold">
+                {t(`deposits.columns.${column}`)}
+              </label>
+              <Select
+                id={id + column}
+                options={options}
+                value={mapping[column] ?? ''}
+                onChange={({ target }) => onChange({ ...mapping, [column]: target.value || null })}
+              />
+            </div>
+          ))}
+        </div>
+        <PreviewTable label={t('deposits.sampleRows')} columns={sampleColumns} rows={preview.sampleRows} />
+      </div>
+    </details>
+  );
+}

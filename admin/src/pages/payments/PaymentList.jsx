@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ApplicationBadges from '../../components/applications/ApplicationBadges';
+import ApplicationTable from '../../components/applications/ApplicationTable';
+import PaymentButtons from '../../components/applications/PaymentButtons';
+import NoResultsView from '../../components/NoResultsView';
+import SearchBox from '../../components/SearchBox';
+import { useApplications } from '../../hooks/useApplications';
+import { useCurrentEvent } from '../../hooks/useEvents';
+
+/** A searchable list of the applications that match `filters`, with their payment actions. */
+export default function PaymentList({ filters, amountColumn, emptyView, children }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [page, setPage] = useState(1);
+  const query = useApplications(useCurrentEvent().id, { ...filters, query: searchText, page });
+
+  function search(text) {
+    setSearchText(text);
+    setPage(1);
+  }
+
+  const columns = [
+    { header: t('applications.reference'), render: ({ paymentRef }) => paymentRef ?? '–' },
+    { ...amountColumn, isNumeric: true },
+    { header: t('common.status'), render: (application) => <ApplicationBadges application={application} /> },
+    {
+      render: (application) => (
+        <div className="flex justify-end gap-1">
+          <PaymentButtons isSmall application={application} />
+        </div>
+      ),
+    },
+  ];
+  return (
+    <>
+      <div className="toolbar">
+        <SearchBox label={t('applications.search')} value={searchText} onChange={search} />
+        {children}
+      </div>
+      <ApplicationTable
+        query={query}
+        columns={columns}
+        page={page}
+        onPageChange={setPage}
+        emptyView={searchText ? <NoResultsView query={searchText} onClear={() => search('')} /> : emptyView}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatYen } from '@meguri/common/yen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CountList from '../../components/CountList';
+import ImportDialog from '../../components/dialogs/ImportDialog';
+import ErrorNotice from '../../components/ErrorNotice';
+import PreviewTable from '../../components/PreviewTable';
+import Skeleton from '../../components/Skeleton';
+import { useDryRun } from '../../hooks/useDryRun';
+import { importStatement, previewStatement } from '../../services/statements';
+import ColumnMapping, { REQUIRED_STATEMENT_COLUMNS } from './ColumnMapping';
+import { useDepositColumns } from './useDepositColumns';
+
+function StatementReport({ report }) {
+  const { t } = useTranslation();
+  const columns = useDepositColumns();
+  return (
+    <>
+      <CountList
+        items={[
+          {
+            label: t('deposits.confirmedAmount', { amount: formatYen(report.confirmedYen) }),
+            count: report.confirmedCount,
+          },
+          { label: t('deposits.statuses.review'), count: report.reviewCount, isWarning: true },
+          { label: t('deposits.duplicates'), count: report.duplicateCount },
+          { label: t('deposits.skipped'), count: report.skippedCount },
+        ]}
+      />
+      <PreviewTable label={t('deposits.new')} columns={columns} rows={report.rows} />
+    </>
+  );
+}
+
+export default function StatementImportDialog({ onClose }) {
+  const [upload, setUpload] = useState(null);
+  const [editedMapping, setEditedMapping] = useState(null);
+  const detection = useDryRun(upload, (api) => previewStatement(api, upload));
+  const preview = detection.isPlaceholderData ? undefined : detection.data;
+  const mapping = editedMapping ?? preview?.mapping ?? {};
+  const isMappingComplete = REQUIRED_STATEMENT_COLUMNS.every((column) => mapping[column]);
+
+  function changeUpload(newUpload) {
+    setUpload(newUpload);
+    setEditedMapping(null);
+  }
+
+  return (
+    <ImportDialog
+      kind="statement"
+      defaultEncoding="shift_jis"
+      upload={upload}
+      onUploadChange={changeUpload}
+      options={isMappingComplete ? mapping : null}
+      // The server saves a mapping that it is sent, so a detected one is not sent back.
+      sendRequest={(api, { dryRun }) => importStatement(api, upload, { dryRun, ...editedMapping })}
+      renderReport={(report) => <StatementReport report={report} />}
+      onClose={onClose}
+    >
+      {detection.isFetching && <Skeleton count={2} />}
+      <ErrorNotice error={detection.error} onRetry={detection.refetch} />
+      {preview && <ColumnMapping preview={preview} mapping={mapping} onChange={setEditedMapping} />}
+    </ImportDialog>
+  );
+}

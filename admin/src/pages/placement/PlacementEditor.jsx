@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import DayFilter from '../../components/DayFilter';
+import HallSelect from '../../components/map/HallSelect';
+import QueryView from '../../components/QueryView';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { useHallSelection } from '../../hooks/useLayout';
+import { usePlacements } from '../../hooks/usePlacements';
+import { countRequiredSpaces, findSpacesToAssign, indexPlacementsBySpaceId } from '../../utils/placements';
+import AssignmentBar from './AssignmentBar';
+import MoveDialog from './MoveDialog';
+import PlacementLegend from './PlacementLegend';
+import PlacementList from './PlacementList';
+import PlacementMap from './PlacementMap';
+import { useUndoableAssignment } from './useUndoableAssignment';
+
+export default function PlacementEditor({ layout }) {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const [day, setDay] = useState(1);
+  const query = usePlacements(event.id, day);
+  const { halls, hall, hallLayout, selectHall } = useHallSelection(layout, day);
+  const [selectedId, setSelectedId] = useState(null);
+  const [focusedSpace, setFocusedSpace] = useState(undefined);
+  const [destinationSpaces, setDestinationSpaces] = useState(null);
+
+  const placementsBySpaceId = useMemo(() => indexPlacementsBySpaceId(query.data ?? []), [query.data]);
+  const selected = query.data?.find(({ participationId }) => participationId === selectedId);
+  const { assignPlacement, isPending } = useUndoableAssignment(() => setSelectedId(null));
+  const assignSelected = (spaces) => assignPlacement(selected, { spaceIds: spaces.map(({ id }) => id) });
+
+  function selectFromList({ participationId, spaceIds }) {
+    const space = layout.spaces.find(({ id }) => id === spaceIds[0]);
+    setSelectedId(participationId);
+    setFocusedSpace(space);
+    if (space) selectHall(space.hall);
+  }
+
+  function handleSpaceClick(space) {
+    const holder = placementsBySpaceId.get(space.id);
+    if (holder) return setSelectedId(holder.participationId);
+    if (!selected) return toast.info(t('placement.selectFirst'));
+
+    const spaces = findSpacesToAssign(selected, space, hallLayout.spaces, placementsBySpaceId);
+    if (!spaces) return toast.error(t('placement.doesNotFit', { spaceCount: countRequiredSpaces(selected) }));
+    // A click on a holder selects it, so a stray second click must not move it without a question.
+    return selected.spaceCode ? setDestinationSpaces(spaces) : assignSelected(spaces);
+  }
+
+  return (
+    <div className="grid grid-cols-1 gap-4 md:h-[max(34rem,calc(100dvh-9.5rem))] md:grid-cols-[18rem_minmax(0,1fr)] md:grid-rows-1 xl:grid-cols-[21rem_minmax(0,1fr)]">
+      <div className="card flex max-h-128 flex-col overflow-hidden md:max-h-none">
+        <QueryView query={query}>
+          {(placements) => (
+            <PlacementList placements={placements} selectedId={selectedId} onSelect={selectFromList} />
+          )}
+        </QueryView>
+      </div>
+      <div className="card flex flex-col overflow-hidden">
+        <div className="toolbar py-3">
+          <DayFilter isRequired value={day} onChange={(value) => setDay(Number(value))} />
+          <HallSelect halls={halls} hall={hall} onChange={selectHall} />
+          <PlacementLegend />
+        </div>
+        <PlacementMap
+          hallLayout={hallLayout}
+          placementsBySpaceId={placementsBySpaceId}
+          selectedId={selectedId}
+          focusedSpace={focusedSpace?.hall === hall ? focusedSpace : undefined}
+          onSpaceClick={handleSpaceClick}
+        />
+        <AssignmentBar
+          key={selectedId}
+          placement={selected}
+          isPending={isPending}
+          onAssign={(spaceCode) => assignPlacement(selected, { spaceCode })}
+          onDeselect={() => setSelectedId(null)}
+        />
+      </div>
+      {selected && destinationSpaces && (
+        <MoveDialog
+          placement={selected}
+          spaces={destinationSpaces}
+          onMove={() => assignSelected(destinationSpaces)}
+          onClose={() => setDestinationSpaces(null)}
+        />
+      )}
+    </div>
+  );
+}

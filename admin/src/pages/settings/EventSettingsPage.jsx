@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Form from '../../components/forms/Form';
+import Page from '../../components/Page';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useCurrentEvent } from '../../hooks/useEvents';
+import { updateBanner, updateEvent } from '../../services/events';
+import { convertToEventInput, convertToFormValues } from '../../utils/eventSettings';
+import ApplicationSettingsCard from './ApplicationSettingsCard';
+import DetailsCard from './DetailsCard';
+import PaymentSettingsCard from './PaymentSettingsCard';
+import UnsavedChangesGuard from './UnsavedChangesGuard';
+
+async function saveSettings(api, event, values) {
+  const savedEvent = await updateEvent(api, event.id, convertToEventInput(values, event));
+  return values.bannerUrl === savedEvent.bannerUrl
+    ? savedEvent
+    : updateBanner(api, event.id, values.bannerUrl);
+}
+
+export default function EventSettingsPage() {
+  const { t } = useTranslation();
+  const event = useCurrentEvent();
+  const { form, submitForm, isPending, error } = useApiForm({
+    // Saving replaces every field, so unedited fields follow another organizer's changes.
+    values: convertToFormValues(event),
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    sendRequest: (api, values) => saveSettings(api, event, values),
+    onSuccess: (savedEvent) => {
+      form.reset(convertToFormValues(savedEvent), { keepDirtyValues: false, keepDirty: false });
+      toast.success(t('common.saved'));
+    },
+  });
+  const { isDirty } = form.formState;
+
+  return (
+    <Page title={t('settings.title')} description={t('settings.description')}>
+      <Form form={form} onSubmit={submitForm}>
+        <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-2">
+          <DetailsCard />
+          <ApplicationSettingsCard />
+        </div>
+        <PaymentSettingsCard />
+        <div className="card sticky bottom-4 flex flex-wrap items-center gap-3 p-3 pl-5 shadow-lg">
+          <div className="min-w-0 flex-1 basis-28 text-text-secondary">
+            <ErrorNotice error={error} />
+            {!error && (isDirty ? t('settings.unsaved') : t('settings.upToDate'))}
+          </div>
+          <Button type="submit" variant="primary" isLoading={isPending}>
+            {t('common.save')}
+          </Button>
+        </div>
+      </Form>
+      <UnsavedChangesGuard isDirty={isDirty} />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { MAX_DECISION_COUNT, MAX_PAGE_SIZE } from '../constants/limits';
+
+/** @returns {Promise<import('@meguri/common/schema').AdminApplicationPage>} */
+export async function fetchApplications(api, eventId, params) {
+  return (await api.get(`/admin/events/${eventId}/applications`, { params })).data;
+}
+
+/** Lists the paid applications that match `filters`, up to the number that one decision can take. */
+export async function fetchDecidableApplications(api, eventId, filters) {
+  const decidable = [];
+  for (let page = 1; decidable.length < MAX_DECISION_COUNT; page += 1) {
+    const { applications } = await fetchApplications(api, eventId, {
+      ...filters,
+      status: 'paid',
+      page,
+      pageSize: MAX_PAGE_SIZE,
+    });
+    decidable.push(...applications);
+    if (applications.length < MAX_PAGE_SIZE) break;
+  }
+  return decidable;
+}
+
+/** @returns {Promise<import('@meguri/common/schema').AdminApplicationDetail>} */
+export async function fetchApplication(api, applicationId) {
+  return (await api.get(`/admin/applications/${applicationId}`)).data;
+}
+
+/** @returns {Promise<Blob>} */
+export async function exportApplications(api, eventId, params) {
+  return (await api.get(`/admin/events/${eventId}/applications/export`, { params, responseType: 'blob' }))
+    .data;
+}
+
+export async function decideApplications(api, eventId, { applicationIds, decision }) {
+  await api.post(`/admin/events/${eventId}/applications/decisions`, { applicationIds, decision });
+}
+
+export async function confirmPayment(api, applicationId) {
+  await api.post(`/admin/applications/${applicationId}/confirm-payment`);
+}
+
+export async function reportNotReceived(api, applicationId) {
+  await api.post(`/admin/applications/${applicationId}/not-received`);
+}
+
+export async function recordRefund(api, applicationId) {
+  await api.post(`/admin/applications/${applicationId}/refund`);
+}

@@ -1,0 +1,17 @@
+/** @typedef {import('@meguri/common/schema').Layout} Layout */
+
+/** @param {Layout} layout */
+export function listHalls({ spaces }) {
+  return [...new Set(spaces.map((space) => space.hall))];
+}
+
+/**
+ * @param {Layout} layout
+ * @returns {import('@meguri/common/map/hallPlan').HallLayout}
+ */
+export function getHallLayout({ spaces, landmarks }, hall, day) {
+  return {
+    spaces: spaces.filter((space) => space.hall === hall && (space.day === null || space.day === day)),
+    landmarks: landmarks.filter((landmark) => landmark.hall === hall),
+  };
+}

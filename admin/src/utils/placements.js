@@ -1,0 +1,53 @@
+import { normalizeSearchText } from '@meguri/common/searchText';
+
+/**
+ * @typedef {import('@meguri/common/schema').Placement} Placement
+ * @typedef {import('@meguri/common/schema').Space} Space
+ */
+
+/** @returns {Map<number, Placement>} */
+export function indexPlacementsBySpaceId(placements) {
+  return new Map(
+    placements.flatMap((placement) => placement.spaceIds.map((spaceId) => [spaceId, placement])),
+  );
+}
+
+/** Returns a function that lists the `placements` whose name, reading, genre or space code contains a query. */
+export function createPlacementSearch(placements) {
+  // A query has no NUL, so it never matches across two fields.
+  const searchKeys = placements.map(({ circleName, circleNameKana, genre, spaceCode }) =>
+    normalizeSearchText([circleName, circleNameKana, genre, spaceCode].join('\0')),
+  );
+  return function searchPlacements(query) {
+    const normalizedQuery = normalizeSearchText(query);
+    return placements.filter((_, index) => searchKeys[index].includes(normalizedQuery));
+  };
+}
+
+/** A circle keeps its number of spaces when it moves. An unplaced one needs what it applied for. */
+export function countRequiredSpaces({ spaceIds, spaceType }) {
+  if (spaceIds.length > 0) return spaceIds.length;
+  return spaceType === 'double' ? 2 : 1;
+}
+
+/**
+ * Returns the consecutive spaces that `placement` takes after a click on `clickedSpace`, or null if they are not
+ * all free. Several spaces start at the first side of the clicked table.
+ * @param {Placement} placement
+ * @param {Space} clickedSpace
+ * @param {Space[]} hallSpaces In space order.
+ * @param {Map<number, Placement>} placementsBySpaceId
+ */
+export function findSpacesToAssign(placement, clickedSpace, hallSpaces, placementsBySpaceId) {
+  const requiredCount = countRequiredSpaces(placement);
+  const followingSpaces = hallSpaces.filter(
+    ({ block, number }) => block === clickedSpace.block && number >= clickedSpace.number,
+  );
+  const spaces = requiredCount === 1 ? [clickedSpace] : followingSpaces.slice(0, requiredCount);
+
+  const isAvailable = ({ id }) => !placementsBySpaceId.has(id) || placement.spaceIds.includes(id);
+  const isConsecutive = ({ number }, index) => index === 0 || number - spaces[index - 1].number <= 1;
+  return spaces.length === requiredCount && spaces.every(isAvailable) && spaces.every(isConsecutive)
+    ? spaces
+    : null;
+}

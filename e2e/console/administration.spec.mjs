@@ -1,0 +1,60 @@
+import { decideApplication } from '../../dev/support/applicationSteps.mjs';
+import {
+  confirmAction,
+  createOrganizedEvent,
+  createPaidApplication,
+  getButton,
+} from '../support/console.mjs';
+import { expect, test } from '../support/consoleFixtures.mjs';
+
+async function createReportedCircle(server) {
+  const { event, administrator } = await createOrganizedEvent(server);
+  const { circleId } = event.findParticipation('星屑ランプ');
+  await administrator.api.put(`/admin/circles/${circleId}/profile`, { bio: 'Buy followers here' });
+  const reporter = await server.signUp();
+  await reporter.api.post('/reports', { targetType: 'circle', targetId: circleId, reason: 'spam' });
+  return { administrator, circleId };
+}
+
+test('taking reported content down removes it from the app', async ({ server, page, openConsole }) => {
+  const { administrator, circleId } = await createReportedCircle(server);
+  await openConsole({ account: administrator, path: '/reports' });
+
+  await confirmAction(page.getByRole('article').filter({ hasText: 'Buy followers here' }), 'Take down');
+
+  expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('');
+});
+
+test('dismissing a report keeps the content', async ({ server, page, openConsole }) => {
+  const { administrator, circleId } = await createReportedCircle(server);
+  await openConsole({ account: administrator, path: '/reports' });
+
+  await confirmAction(page.getByRole('article'), 'Dismiss');
+
+  await expect(page.getByText('No reports here')).toBeVisible();
+  expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('Buy followers here');
+});
+
+test('completing a deletion request ends the account', async ({ server, page, openConsole }) => {
+  const user = await server.signUp({ displayName: 'Mika' });
+  await user.api.post('/deletion-requests');
+  await openConsole({ account: await server.createAdministrator(), path: '/deletion-requests' });
+
+  await confirmAction(page.getByRole('row', { name: 'Mika' }), 'Erase account');
+
+  await expect(page.getByText('No requests here')).toBeVisible();
+  await expect(user.api.get('/me')).rejects.toThrow('returned 401');
+});
+
+test('a refund due prevents completing a deletion request', async ({ server, page, openConsole }) => {
+  const { event, organizer, administrator } = await createOrganizedEvent(server);
+  const application = await createPaidApplication(server, { event, organizer }, { name: '月夜工房' });
+  await decideApplication(organizer.api, application, 'reject');
+  await application.account.api.post('/deletion-requests');
+
+  await openConsole({ account: administrator, path: '/deletion-requests' });
+
+  await expect(
+    getButton(page.getByRole('row', { name: 'Refund ¥7,000 first' }), 'Erase account'),
+  ).toBeDisabled();
+});

@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+import {
+  confirmAction,
+  createOrganizedEvent,
+  createPaidApplication,
+  getButton,
+  getTopDialog,
+  submitApplication,
+} from '../support/console.mjs';
+import { expect, test } from '../support/consoleFixtures.mjs';
+
+test.beforeEach(async ({ server, openConsole }) => {
+  const { event, organizer } = await createOrganizedEvent(server);
+  await createPaidApplication(server, { event, organizer }, { name: 'ツキヨ工房' });
+  await createPaidApplication(server, { event, organizer }, { name: '海猫通信' });
+  await submitApplication(server, event, { name: '雨宿り文庫' });
+  await openConsole({ account: organizer, path: `/events/${event.id}/applications` });
+});
+
+test('the export has only the applications that the search found', async ({ page }) => {
+  await page.getByRole('searchbox').fill('海猫');
+  await expect(page.getByText('1–1 of 1')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export CSV').click(),
+  ]);
+
+  const csv = await readFile(await download.path(), 'utf8');
+  expect(csv).toMatch(/^\uFEFF.*海猫通信/s);
+  expect(csv).not.toContain('雨宿り文庫');
+});
+
+test('accepting all paid applications leaves the unpaid one alone', async ({ page }) => {
+  await page.getByRole('checkbox', { name: '海猫通信' }).check();
+  await getButton(page, 'Select the paid on every page').click();
+  await expect(page.getByText('2 selected')).toBeVisible();
+
+  await confirmAction(page.getByRole('main'), 'Accept');
+
+  await expect(page.getByRole('row', { name: 'Accepted' })).toHaveCount(2);
+  await expect(page.getByRole('row', { name: '雨宿り文庫' })).toContainText('Unpaid');
+});
+
+test('a decision is recorded with its organizer', async ({ page }) => {
+  await getButton(page, '海猫通信').click();
+
+  await confirmAction(getTopDialog(page), 'Reject');
+
+  await expect(getTopDialog(page).getByRole('listitem').last()).toContainText('RejectedFair Office');
+});
+
+test('Escape closes an application and returns the focus to its row', async ({ page }) => {
+  await getButton(page, '海猫通信').press('Enter');
+  await expect(page.getByRole('dialog', { name: '海猫通信' })).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, '海猫通信')).toBeFocused();
+});

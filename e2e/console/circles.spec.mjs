@@ -1,0 +1,124 @@
+import {
+  createCsvFile,
+  createOrganizedEvent,
+  getButton,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { createImageFile, pickFiles } from '../support/files.mjs';
+
+const FIRST_TWO_CIRCLES = ['name,day,space_code', '星屑ランプ,1,A-01a', 'さくら堂書房,1,A-06b'];
+const SAKURA_IN_SHIFT_JIS = Buffer.from('82b382ad82e7', 'hex');
+
+const test = base.extend({
+  event: [
+    async ({ server, openConsole }, provide) => {
+      const { event, organizer } = await createOrganizedEvent(server);
+      await openConsole({ account: organizer, path: `/events/${event.id}/circles` });
+      await provide(event);
+    },
+    { auto: true },
+  ],
+});
+
+function openEditor(page, name) {
+  return page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click();
+}
+
+function fetchPublicDetail(server, event) {
+  return server.api.get(`/circles/${event.findParticipation('星屑ランプ').circleId}?eventId=${event.id}`);
+}
+
+test('a circle missing from the list is withdrawn only after confirmation', async ({ page }) => {
+  await previewImport(page, 'Import circle list', createCsvFile(FIRST_TWO_CIRCLES));
+  await expect(getCount(page, 'Withdrawn')).toHaveText('1');
+  await expect(getButton(page, 'Import')).toBeDisabled();
+
+  await page.getByLabel('Withdraw 1 circle').check();
+  await submitDialog(page, 'Import');
+
+  await expect(page.getByRole('row', { name: '山と珈琲' })).toContainText('Withdrawn');
+});
+
+test('a confirmed rename keeps the circle’s ID', async ({ server, page, event }) => {
+  await previewImport(page, 'Import circle list', createCsvFile([...FIRST_TWO_CIRCLES, '山と紅茶,1,B-03ab']));
+
+  await page.getByRole('checkbox', { name: 'Same circle' }).check();
+  await expect(getCount(page, 'Withdrawn')).toHaveText('0');
+  await submitDialog(page, 'Import');
+
+  const circle = await server.api.get(`/circles/${event.findParticipation('山と珈琲').circleId}`);
+  expect(circle.name).toBe('山と紅茶');
+});
+
+test('a Shift_JIS file is read after switching the encoding', async ({ page }) => {
+  const buffer = Buffer.concat([Buffer.from('name\r\n'), SAKURA_IN_SHIFT_JIS]);
+  await previewImport(page, 'Import circle list', { name: 'circles.csv', mimeType: 'text/csv', buffer });
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByLabel('Text encoding').selectOption('Shift_JIS');
+
+  await expect(getTopDialog(page).getByText('さくら', { exact: true })).toBeVisible();
+});
+
+test('a cut of the wrong size is refused with the required size', async ({ page }) => {
+  await openEditor(page, 'Cut');
+
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile({ width: 636 }));
+
+  await expect(page.getByRole('alert')).toContainText(/635.+903/);
+});
+
+test('a saved cut reaches the catalog', async ({ server, page, event }) => {
+  await openEditor(page, 'Cut');
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+  const cutUrl = await page.getByRole('img', { name: 'Cut' }).getAttribute('src');
+
+  await submitDialog(page, 'Save');
+
+  const { participations } = await server.api.get(`/events/${event.id}/catalog`);
+  expect(participations).toContainEqual({ ...event.findParticipation('星屑ランプ'), cutUrl });
+});
+
+test('a saved profile is public', async ({ server, page, event }) => {
+  await openEditor(page, 'Profile');
+  await page.getByLabel('Profile text').fill('夜の街を描いています。');
+  await page.getByLabel('Links').fill('https://example.com/lamp\n');
+
+  await submitDialog(page, 'Save');
+
+  expect(await fetchPublicDetail(server, event)).toMatchObject({
+    bio: '夜の街を描いています。',
+    links: ['https://example.com/lamp'],
+  });
+});
+
+test('an edited product keeps its ID', async ({ server, page, event }) => {
+  await openEditor(page, 'Products');
+  await getButton(page, 'Add product').click();
+  await page.getByLabel('Title').fill('夜灯り画集');
+  await page.getByLabel('Price').fill('1,200');
+  await submitDialog(page, 'Save');
+  const [{ id }] = (await fetchPublicDetail(server, event)).products;
+
+  await openEditor(page, 'Products');
+  await page.getByLabel('Sold out').check();
+  await submitDialog(page, 'Save');
+
+  expect((await fetchPublicDetail(server, event)).products).toMatchObject([
+    { id, title: '夜灯り画集', priceYen: 1200, soldOut: true },
+  ]);
+});
+
+test('Escape asks before it discards typed text', async ({ page }) => {
+  await openEditor(page, 'Profile');
+  await page.getByLabel('Profile text').fill('書きかけ');
+
+  await page.keyboard.press('Escape');
+  await submitDialog(page, 'Keep editing');
+
+  await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
+});

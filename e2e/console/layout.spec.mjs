@@ -1,0 +1,96 @@
+import {
+  createCsvFile,
+  createOrganizedEvent,
+  getButton,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+
+const HEADER = 'hall,block,number,side,x,y,w,h';
+
+const test = base.extend({
+  fetchCatalog: [
+    async ({ server, openConsole }, provide) => {
+      const { event, organizer } = await createOrganizedEvent(server);
+      await openConsole({ account: organizer, path: `/events/${event.id}/layout` });
+      await provide(() => server.api.get(`/events/${event.id}/catalog`));
+    },
+    { auto: true },
+  ],
+});
+
+test('a bad file names the row, column and value, and cannot be imported', async ({ page }) => {
+  await previewImport(
+    page,
+    'Import layout',
+    createCsvFile([HEADER, 'West,C,1,a,0,0,90,45', 'West,C,1,b,left,0,90,45']),
+  );
+
+  await expect(page.getByRole('row', { name: '3 x left' })).toBeVisible();
+  await expect(getButton(page, 'Import')).toBeDisabled();
+});
+
+test('a file over 20 MB is refused at once', async ({ page }) => {
+  await previewImport(page, 'Import layout', {
+    name: 'large.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.alloc(20 * 1_048_576 + 1),
+  });
+
+  await expect(page.getByRole('alert')).toHaveText('Choose a file of at most 20 MB.');
+});
+
+test('overlapping spaces are reported before the import', async ({ page }) => {
+  await previewImport(
+    page,
+    'Import layout',
+    createCsvFile([HEADER, 'West,C,1,a,0,0,90,45', 'West,C,1,b,30,0,90,45']),
+  );
+
+  await expect(getTopDialog(page).getByText('West C-01a / West C-01b')).toBeVisible();
+});
+
+test('a layout that displaces circles is imported only after confirmation', async ({
+  page,
+  fetchCatalog,
+}) => {
+  await previewImport(page, 'Import layout', createCsvFile([HEADER, 'East,A,1,a,0,0,90,45']));
+  await expect(page.getByRole('row', { name: '山と珈琲 Day 1 East B-03ab' })).toBeVisible();
+  await expect(getButton(page, 'Import')).toBeDisabled();
+
+  await page.getByLabel('Take spaces away from 2 circles').check();
+  await submitDialog(page, 'Import');
+
+  expect((await fetchCatalog()).spaces).toHaveLength(1);
+});
+
+test('removing the only hall leaves an empty layout', async ({ page }) => {
+  await getButton(page, 'Remove hall').click();
+  await expect(getCount(page, 'Spaces removed')).toHaveText('32');
+
+  await page.getByLabel('Take spaces away from 3 circles').check();
+  await submitDialog(page, 'Remove hall');
+
+  await expect(page.getByText('No halls yet')).toBeVisible();
+});
+
+test('an added landmark reaches the catalog beside the existing ones', async ({ page, fetchCatalog }) => {
+  const previousLabels = (await fetchCatalog()).landmarks.map(({ label }) => label);
+
+  await getButton(page, 'Add landmark').click();
+  await page.getByLabel('Kind').selectOption('Desk');
+  await page.getByLabel('Label').fill('Lost and found');
+  await getTopDialog(page)
+    .getByRole('application')
+    .click({ position: { x: 60, y: 60 } });
+  await submitDialog(page, 'Save');
+
+  await expect(getButton(page, 'Edit Lost and found')).toBeVisible();
+  expect((await fetchCatalog()).landmarks.map(({ label }) => label)).toEqual([
+    ...previousLabels,
+    'Lost and found',
+  ]);
+});

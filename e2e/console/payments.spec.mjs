@@ -1,0 +1,116 @@
+import { decideApplication } from '../../dev/support/applicationSteps.mjs';
+import {
+  confirmAction,
+  createCsvFile,
+  createOrganizedEvent,
+  createPaidApplication,
+  getButton,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitApplication,
+  submitDialog,
+} from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+
+const RAKUTEN_HEADER = '取引日,入出金(円),残高(円),入出金先内容';
+const UNREFERENCED_DEPOSIT = createCsvFile([RAKUTEN_HEADER, '20270110,7000,7000,ヤマダ タロウ']);
+
+const test = base.extend({
+  scenario: [
+    async ({ server, openConsole }, provide) => {
+      const { event, organizer } = await createOrganizedEvent(server);
+      const application = await submitApplication(server, event, { name: '月夜工房' });
+      await openConsole({ account: organizer, path: `/events/${event.id}/payments` });
+      await provide({ event, organizer, application });
+    },
+    { auto: true },
+  ],
+});
+
+function fetchAsApplicant({ id, account }) {
+  return account.api.get(`/applications/${id}`);
+}
+
+test('a previewed statement confirms nothing until it is imported', async ({
+  page,
+  scenario: { application },
+}) => {
+  await previewImport(
+    page,
+    'Import statement',
+    createCsvFile([RAKUTEN_HEADER, `20270110,"7,000",7000,${application.paymentRef} ﾔﾏﾀﾞ`]),
+  );
+  await expect(getCount(page, 'Confirmed, ¥7,000')).toHaveText('1');
+
+  await submitDialog(page, 'Cancel');
+
+  expect((await fetchAsApplicant(application)).status).toBe('submitted_unpaid');
+});
+
+test('the columns chosen for an unknown bank are used again', async ({ page, scenario: { application } }) => {
+  const statement = createCsvFile([
+    'Booked,Sender,Credit',
+    `2027-01-10,${application.paymentRef} YAMADA,7000`,
+  ]);
+  await previewImport(page, 'Import statement', statement);
+  await page.getByLabel('Date', { exact: true }).selectOption('Booked');
+  await page.getByLabel('Amount').selectOption('Credit');
+  await page.getByLabel('Payer').selectOption('Sender');
+  await submitDialog(page, 'Import');
+
+  await previewImport(page, 'Import statement', statement);
+
+  await expect(page.getByText('Using your saved columns')).toBeVisible();
+  await expect(getCount(page, 'Imported before')).toHaveText('1');
+});
+
+test('a deposit without a reference is matched by hand', async ({ page, scenario: { application } }) => {
+  await previewImport(page, 'Import statement', UNREFERENCED_DEPOSIT);
+  await submitDialog(page, 'Import');
+
+  await getButton(page.getByRole('row', { name: 'No reference' }), 'Match').click();
+  await getTopDialog(page).getByRole('radio', { name: '月夜工房' }).check();
+  await submitDialog(page, 'Match');
+
+  expect((await fetchAsApplicant(application)).status).toBe('paid');
+});
+
+test('a dismissed deposit leaves the review list', async ({ page }) => {
+  await previewImport(page, 'Import statement', UNREFERENCED_DEPOSIT);
+  await submitDialog(page, 'Import');
+
+  await confirmAction(page.getByRole('row', { name: 'ヤマダ' }), 'Dismiss');
+
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+});
+
+test('a payment confirmed by hand counts as received', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+
+  await confirmAction(page.getByRole('row', { name: '月夜工房' }), 'Confirm payment');
+
+  await expect(page.getByRole('group', { name: 'Fees received' })).toContainText('¥7,000');
+});
+
+test('a reported transfer can be answered with "not received"', async ({
+  page,
+  scenario: { application },
+}) => {
+  await application.account.api.post(`/applications/${application.id}/transfer-report`);
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+
+  await confirmAction(page.getByRole('row', { name: 'Transfer reported' }), 'Not received');
+
+  expect((await fetchAsApplicant(application)).transferReportedAt).toBeNull();
+});
+
+test('the refund of a rejected application is recorded', async ({ server, page, scenario }) => {
+  const rejected = await createPaidApplication(server, scenario, { name: '海猫通信' });
+  await decideApplication(scenario.organizer.api, rejected, 'reject');
+  await page.getByRole('radio', { name: 'Refunds' }).click();
+
+  await confirmAction(page.getByRole('row', { name: '海猫通信' }), 'Mark as refunded');
+
+  await expect(page.getByText('¥7,000 of it refunded')).toBeVisible();
+});

@@ -1,0 +1,91 @@
+import { createHall } from '../../dev/seed/layouts.mjs';
+import { DEFAULT_CIRCLES } from '../support/builders.mjs';
+import {
+  clickSpace,
+  createAcceptedApplication,
+  createCsvFile,
+  createOrganizedEvent,
+  getButton,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+
+// The hall has tables A-01 to A-04. 星屑ランプ holds A-01a, and 月夜工房 needs a double space.
+const test = base.extend({
+  fetchSpaceCodes: [
+    async ({ server, openConsole }, provide) => {
+      const hall = createHall({ hall: 'East', blocks: ['A'], rowCount: 2 });
+      const { event, organizer } = await createOrganizedEvent(server, {
+        hall,
+        circles: DEFAULT_CIRCLES.slice(0, 1),
+      });
+      await createAcceptedApplication(
+        server,
+        { event, organizer },
+        { name: '月夜工房', spaceType: 'double' },
+      );
+      await openConsole({ account: organizer, path: `/events/${event.id}/placement` });
+      await provide(async () => {
+        const { placements } = await organizer.api.get(`/admin/events/${event.id}/placements?day=1`);
+        return Object.fromEntries(placements.map(({ circleName, spaceCode }) => [circleName, spaceCode]));
+      });
+    },
+    { auto: true },
+  ],
+});
+
+async function assignByKeyboard(page, spaceCode) {
+  await page.getByRole('button', { name: '月夜工房' }).press('Enter');
+  await expect(page.getByLabel('Space code')).toBeFocused();
+  await page.keyboard.type(spaceCode);
+  await page.keyboard.press('Enter');
+}
+
+test('a circle is placed with the keyboard alone', async ({ page, fetchSpaceCodes }) => {
+  await assignByKeyboard(page, 'A3ab');
+
+  await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: 'East A-03ab' });
+});
+
+test('Undo takes an assignment back', async ({ page, fetchSpaceCodes }) => {
+  await assignByKeyboard(page, 'A3ab');
+
+  await getButton(page, 'Undo').click();
+
+  await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: null });
+});
+
+test('a double space does not fit on a half-taken table', async ({ page }) => {
+  await page.getByRole('button', { name: '月夜工房' }).click();
+
+  await clickSpace(page, '01b');
+
+  await expect(page.getByText('This circle needs 2 free spaces in a row.')).toBeVisible();
+});
+
+test('a circle picked on the map moves after confirmation', async ({ page, fetchSpaceCodes }) => {
+  await expect(page.getByRole('button', { name: '月夜工房' })).toBeVisible();
+  await clickSpace(page, '01a');
+  await clickSpace(page, '04b');
+
+  await submitDialog(page, 'Move');
+
+  await expect.poll(fetchSpaceCodes).toMatchObject({ 星屑ランプ: 'East A-04b' });
+});
+
+test('automatic placement gives a double space the first whole table', async ({ page, fetchSpaceCodes }) => {
+  await getButton(page, 'Place automatically').click();
+
+  await submitDialog(page, 'Place circles');
+
+  expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-02ab' });
+});
+
+test('a file places the circles that it names', async ({ page, fetchSpaceCodes }) => {
+  await previewImport(page, 'Import file', createCsvFile(['サークル名,スペース', '月夜工房,Ａ－０４']));
+
+  await submitDialog(page, 'Import');
+
+  expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-04ab' });
+});

@@ -1,0 +1,70 @@
+import { confirmAction, createOrganizedEvent, followSidebarLink, getButton } from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { createImageFile, pickFiles } from '../support/files.mjs';
+
+const test = base.extend({
+  timezoneId: 'America/Los_Angeles',
+  event: [
+    async ({ server, openConsole }, provide) => {
+      const { event, organizer } = await createOrganizedEvent(server);
+      await openConsole({ account: organizer, path: `/events/${event.id}/settings` });
+      await provide(event);
+    },
+    { auto: true },
+  ],
+});
+
+async function saveSettings(page) {
+  await expect(page.getByText('You have unsaved changes.')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Everything is saved.')).toBeVisible();
+}
+
+test('times are read in the event’s zone, not the browser’s', async ({ server, page, event }) => {
+  await page.getByLabel('Applications close').fill('2099-07-01T00:00');
+  await saveSettings(page);
+
+  expect((await server.api.get(`/events/${event.id}`)).applyClosesAt).toBe('2099-06-30T15:00:00Z');
+});
+
+test('a chosen banner is saved with the settings', async ({ server, page, event }) => {
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile({ width: 1200, height: 600 }));
+  await saveSettings(page);
+
+  expect((await server.api.get(`/events/${event.id}`)).bannerUrl).toMatch(/^\/media\//);
+});
+
+test('the server’s refusal is shown at its field', async ({ page }) => {
+  await page.getByLabel('Applications close').fill('2020-01-01T00:00');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByLabel('Applications close')).toHaveAccessibleDescription(
+    'Applications must close after they open.',
+  );
+});
+
+test('a half-erased time is refused, not cleared', async ({ page }) => {
+  await page.getByLabel('Payment deadline').press('Backspace');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByLabel('Payment deadline')).toHaveAccessibleDescription(
+    'Enter both the date and the time.',
+  );
+});
+
+test('leaving with unsaved changes asks first and can keep them', async ({ page }) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+
+  await followSidebarLink(page, 'Circles');
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');
+});
+
+test('a published event can be finished', async ({ server, page, event }) => {
+  await followSidebarLink(page, 'Overview');
+
+  await confirmAction(page.getByRole('main'), 'Finish event');
+
+  expect((await server.api.get(`/events/${event.id}`)).status).toBe('finished');
+});

@@ -1,0 +1,189 @@
+import { createCsvFile, getButton, getTopDialog } from '../../support/console.mjs';
+import { consoleFixtures } from '../../support/consoleFixtures.mjs';
+import { pickFiles } from '../../support/files.mjs';
+import { expect, test as base, TEST_LOGINS } from '../../support/screenshotFixtures.mjs';
+import { createConsoleTranslator } from '../../support/translations.mjs';
+
+const EVENT_PAGES = ['applications', 'payments', 'layout', 'placement', 'circles', 'organizers', 'settings'];
+
+const test = base.extend(consoleFixtures).extend({
+  /** Steps that find controls by translation key. `capture` waits until nothing is loading. */
+  steps: async ({ server, page, openConsole, captureScreen, locale }, provide) => {
+    const t = createConsoleTranslator(locale);
+    await provide({
+      t,
+      openAs: async (login, path) => openConsole({ account: await server.signIn(login), path }),
+      openPath: (path) => openConsole({ path }),
+      pressButton: (key) => getButton(page, t(key)).first().click(),
+      closeDialog: () => page.keyboard.press('Escape'),
+      async chooseFile(lines, name) {
+        await pickFiles(getButton(page, t('imports.chooseFile')), createCsvFile(lines, name));
+        await expect(getTopDialog(page).getByText(name, { exact: true })).toBeVisible();
+      },
+      async capture(name) {
+        await expect(page.getByRole('heading').first()).toBeVisible();
+        await expect(page.locator('[role=progressbar], [aria-busy=true]')).toHaveCount(0);
+        await captureScreen(name);
+      },
+    });
+  },
+});
+
+async function captureEventPages(steps, eventId, suffix) {
+  await steps.capture(`overview${suffix}`);
+  for (const pageName of EVENT_PAGES) {
+    await steps.openPath(`/events/${eventId}/${pageName}`);
+    await steps.capture(pageName + suffix);
+  }
+}
+
+test('pages', async ({ steps }) => {
+  await steps.openPath('/');
+  await steps.capture('sign-in');
+  await steps.openPath('/reset-password');
+  await steps.pressButton('passwordReset.sendCode');
+  await steps.capture('reset-password');
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1');
+  await captureEventPages(steps, 1, '');
+});
+
+test('administration', async ({ steps }) => {
+  await steps.openAs(TEST_LOGINS.administrator, '/');
+  await steps.capture('events');
+  await steps.pressButton('events.new');
+  await steps.capture('new-event');
+  await steps.openPath('/reports');
+  await steps.capture('reports');
+  await steps.openPath('/deletion-requests');
+  await steps.capture('deletion-requests');
+  await steps.pressButton('deletionRequests.complete.action');
+  await steps.capture('deletion-confirmation');
+});
+
+test('applications and payments', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1/applications');
+  await page.getByRole('checkbox').first().check();
+  await steps.capture('applications-selected');
+  await page
+    .getByRole('row', { name: steps.t('applications.statuses.paid') })
+    .getByRole('button')
+    .first()
+    .click();
+  await steps.capture('application');
+
+  await steps.openPath('/events/1/payments?view=unpaid');
+  await steps.capture('payments-unpaid');
+  await steps.openPath('/events/1/payments?view=refunds');
+  await steps.capture('payments-refunds');
+  await steps.openPath('/events/1/payments');
+  await steps.pressButton('deposits.match');
+  await steps.capture('deposit-match');
+  await steps.closeDialog();
+  await steps.pressButton('payments.import');
+  await steps.capture('import-start');
+  await steps.chooseFile(
+    [
+      '取引日,入出金(円),残高(円),入出金先内容',
+      '20270110,7000,107000,ヤマモト アオイ',
+      '20270111,-3300,103700,インサツダイ',
+    ],
+    'rakuten.csv',
+  );
+  await steps.capture('statement-import');
+  await steps.chooseFile(['日付,金額,振込人', '2027/01/10,7000,ヤマモト アオイ'], 'other-bank.csv');
+  await steps.capture('statement-mapping');
+});
+
+test('layout and placement', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1/layout');
+  await steps.pressButton('landmarks.add');
+  await steps.capture('landmark');
+  await steps.closeDialog();
+  await steps.pressButton('layout.import');
+  await steps.chooseFile(
+    ['hall,block,number,x,y,w,h', 'South,A,one,0,0,90,45', 'South,A,2,90,0,0,45'],
+    'errors.csv',
+  );
+  await steps.capture('import-errors');
+  await steps.chooseFile(
+    ['hall,block,number,x,y,w,h', 'East,A,1,0,0,90,45', 'East,A,2,40,0,90,45'],
+    'layout.csv',
+  );
+  await steps.capture('layout-displacement');
+  await steps.closeDialog();
+  await steps.pressButton('generator.title');
+  await page.getByLabel(steps.t('generator.hall')).fill('South');
+  await expect(getTopDialog(page).getByRole('application')).toBeVisible();
+  await steps.capture('hall-generator');
+
+  await steps.openPath('/events/1/placement');
+  await page
+    .getByRole('radiogroup')
+    .first()
+    .getByRole('radio', { name: steps.t('placement.scopes.all').slice(0, 3) })
+    .check();
+  await page.getByRole('button', { name: 'East' }).nth(4).click();
+  await steps.capture('placement-selected');
+  await steps.pressButton('placement.automatic');
+  await steps.capture('placement-automatic');
+  await steps.closeDialog();
+  await steps.pressButton('placement.publish');
+  await steps.capture('placement-publication');
+});
+
+test('circles', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1/circles');
+  for (const [key, name] of [
+    ['circles.cut', 'cut'],
+    ['circles.profile', 'profile'],
+    ['products.title', 'products'],
+  ]) {
+    await page
+      .getByRole('button', { name: steps.t(key) })
+      .first()
+      .click();
+    await steps.capture(`circle-${name}`);
+    await steps.closeDialog();
+  }
+  await steps.pressButton('circles.import');
+  await steps.chooseFile(
+    ['name,day,hall,space_code', '月夜工房,1,East,C-01a', '海猫通信,1,East,C-02a'],
+    'circles.csv',
+  );
+  await steps.capture('circle-import');
+  await steps.openPath('/events/1/circles?query=zzz');
+  await steps.capture('no-results');
+});
+
+test('a new event with the longest name', async ({ server, steps }) => {
+  const { api } = await server.signIn(TEST_LOGINS.administrator);
+  const { id } = await api.post('/admin/events', {
+    name: '冬の創作同人誌即売会'.repeat(10),
+    venueName: 'W'.repeat(100),
+    startDate: '2099-12-05',
+    endDate: '2099-12-06',
+    applicationsEnabled: true,
+    singleFeeYen: 5000,
+  });
+  await steps.openAs(TEST_LOGINS.administrator, `/events/${id}`);
+  await captureEventPages(steps, id, '-empty');
+});
+
+test('narrow screen', async ({ page, steps }) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1');
+  await captureEventPages(steps, 1, '-narrow');
+  await steps.pressButton('navigation.menu');
+  await steps.capture('menu-narrow');
+});
+
+test('loading and errors', async ({ page, steps, captureScreen }) => {
+  const pendingRoute = new Promise((resolve) => page.route('**/admin/events', resolve));
+  await steps.openAs(TEST_LOGINS.organizer, '/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('loading');
+  await (await pendingRoute).abort();
+  await steps.capture('error');
+  await steps.openPath('/reports');
+  await steps.capture('not-found');
+});
