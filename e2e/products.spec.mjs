@@ -1,0 +1,96 @@
+import { OPEN_APPLICATIONS } from './support/builders.mjs';
+import { dragRow, getButton, getField, getVisibleText } from './support/controls.mjs';
+import { createImageFile, pickFiles, SAMPLE_VIDEO_PATH } from './support/files.mjs';
+import { expect, test } from './support/fixtures.mjs';
+import { createArtwork, createRepresentative, createSubmittedApplication, publishApplication, saveProducts } from './support/representative.mjs';
+
+/** Creates a circle that is in the catalog on both days. */
+async function createPublishedCircle(server) {
+  const account = await createRepresentative(server);
+  const event = await server.importEvent({ event: OPEN_APPLICATIONS });
+  const application = await createSubmittedApplication(account, event, { days: [1, 2] });
+  const [firstDay] = await publishApplication(server, application);
+  return {
+    account,
+    firstDay,
+    listPath: `/participations/${firstDay.id}/products`,
+    catalogPath: `/events/${event.id}/circles/${application.circleId}`,
+  };
+}
+
+test('an artwork is saved with its images in the chosen order and its video', async ({ server, openApp }) => {
+  const account = await createRepresentative(server);
+  const page = await openApp({ account, path: '/my-circle/artworks' });
+  const imageResponses = [];
+  page.on('response', (response) => response.url().includes('purpose=artwork') && imageResponses.push(response.json()));
+  await getButton(page, 'Add artwork').click();
+  await getField(page, 'Title').fill('星図ノート');
+  await pickFiles(getButton(page, 'Add images'), [await createImageFile(), await createImageFile({ motifName: 'owl' })]);
+  await getButton(page, 'Image 2 of 2').click();
+  await getButton(page, 'Use as cover').click();
+  await pickFiles(getButton(page, 'Add a video'), SAMPLE_VIDEO_PATH);
+  await expect(page.getByText('Video added')).toBeVisible();
+
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, '星図ノート')).toBeVisible();
+  const [lantern, owl] = await Promise.all(imageResponses);
+  expect((await account.api.get('/me/artworks')).artworks).toMatchObject([
+    { imageUrls: [owl.url, lantern.url], videoUrl: expect.stringMatching(/\.mp4$/) },
+  ]);
+});
+
+test('a deleted artwork is gone from the grid and from its product', async ({ server, openApp }) => {
+  const { account, firstDay } = await createPublishedCircle(server);
+  const artwork = await createArtwork(account, '星図ノート');
+  await saveProducts(account, firstDay, [{ title: '新刊', artworkId: artwork.id }]);
+  const page = await openApp({ account, path: '/my-circle' });
+  await getButton(page, /1 product/).click();
+  await expect(getButton(page, '新刊 ¥500 Sample')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Artworks/).click();
+
+  await getButton(page, '星図ノート').click();
+  await getButton(page, 'Delete artwork').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('No artworks yet')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /1 product/).click();
+  await expect(getButton(page, '新刊 ¥500')).toBeVisible();
+});
+
+test('one tap on "Sold out" reaches another phone live', async ({ server, openApp, openAppOnSecondPhone }) => {
+  const { account, firstDay, listPath, catalogPath } = await createPublishedCircle(server);
+  await saveProducts(account, firstDay, [{ title: '新刊' }]);
+  const attendeePage = await openAppOnSecondPhone({ path: catalogPath });
+  await expect(getButton(attendeePage, '新刊 ¥500')).toBeVisible();
+  const page = await openApp({ account, path: listPath });
+
+  await page.getByRole('switch', { name: 'Sold out: 新刊' }).click();
+
+  await expect(getVisibleText(attendeePage, 'Sold out')).toBeVisible();
+});
+
+test('dragging a product to the top saves the order', async ({ server, openApp }) => {
+  const { account, firstDay, listPath } = await createPublishedCircle(server);
+  await saveProducts(account, firstDay, [{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
+  const page = await openApp({ account, path: listPath });
+
+  await dragRow(getButton(page, 'Move C'), getButton(page, 'Move A'));
+
+  const fetchTitles = async () => (await account.api.get(listPath)).products.map(({ title }) => title);
+  await expect.poll(fetchTitles).toEqual(['C', 'A', 'B']);
+});
+
+test('a product copied from another day is not sold out', async ({ server, openApp }) => {
+  const { account, firstDay, listPath } = await createPublishedCircle(server);
+  await saveProducts(account, firstDay, [{ title: '新刊', soldOut: true }]);
+  const page = await openApp({ account, path: listPath });
+  await page.getByRole('radio', { name: 'Day 2' }).click();
+
+  await getButton(page, 'Copy from another list').click();
+  await getButton(page, /1 product/).click();
+
+  await expect(page.getByRole('switch', { name: 'Sold out: 新刊', checked: false })).toBeVisible();
+});

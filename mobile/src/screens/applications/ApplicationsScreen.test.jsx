@@ -1,0 +1,32 @@
+import { act, screen } from '@testing-library/react-native';
+import { createCircleRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+test('signed out, the tab explains what it is for', async () => {
+  await renderApp({ path: 'applications' });
+
+  expect(await screen.findByText('Take part as a circle')).toBeVisible();
+});
+
+test('an empty list shows "No applications yet"', async () => {
+  await renderApp({ path: 'applications', user: TEST_USER, routes: createCircleRoutes() });
+
+  expect(await screen.findByText('No applications yet')).toBeVisible();
+});
+
+test('offline, the tab says that it needs a connection', async () => {
+  await renderApp({ path: 'applications', user: TEST_USER });
+
+  expect(await screen.findByText('Offline. Applications and payments need a connection.')).toBeVisible();
+});
+
+test('a live update changes the status', async () => {
+  const routes = createCircleRoutes({ applications: [createSubmittedApplication()] });
+  const { sendLiveUpdate } = await renderApp({ path: 'applications', user: TEST_USER, routes });
+  await screen.findByText('Payment due');
+
+  routes['GET /applications'] = { applications: [createSubmittedApplication({ status: 'paid' })] };
+  await act(async () => sendLiveUpdate({ type: 'application', applicationId: 1 }));
+
+  expect(await screen.findByText('Paid')).toBeVisible();
+});

@@ -1,0 +1,121 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { TEST_EVENT } from '../../../../test/catalogFixtures';
+import { createApplication, createCircleRoutes, createSubmittedApplication } from '../../../../test/circleFixtures';
+import { refuseWith } from '../../../../test/httpStub';
+import { fillField, pressButton } from '../../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
+import { readStoredDraft, writeStoredDraft } from '../../../services/draftStorage';
+
+const STEP_INDEXES = { circle: 0, space: 1, cut: 2, details: 3, review: 4 };
+
+async function renderForm(data) {
+  const routes = createCircleRoutes(data);
+  await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+  return routes;
+}
+
+async function resumeDraft(stepName, fields) {
+  await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: STEP_INDEXES[stepName], changes: {} });
+  const routes = await renderForm({ applications: [createApplication(fields)] });
+  await screen.findByText('Draft saved');
+  return routes;
+}
+
+async function submitFreeApplication() {
+  const routes = await resumeDraft('review', { feeYen: 0 });
+  const paidApplication = createSubmittedApplication({ status: 'paid', feeYen: 0 });
+  routes['POST /applications/1/submit'] = paidApplication;
+  routes['GET /applications'] = { applications: [paidApplication] };
+  await pressButton('Submit application');
+  await screen.findByText('Application submitted');
+}
+
+test('step 1 is prefilled from the profile', async () => {
+  await renderForm();
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');
+});
+
+test('a submitted application opens in place of the form', async () => {
+  await renderForm({ applications: [createSubmittedApplication()] });
+
+  expect(await screen.findByText('Cancel application')).toBeVisible();
+});
+
+test('an event that takes no applications shows no form', async () => {
+  await renderForm({ event: TEST_EVENT });
+
+  expect(await screen.findByText('Applications are closed')).toBeVisible();
+});
+
+test('a step that cannot be saved stays open with its text', async () => {
+  await resumeDraft('details');
+  await fillField('Notes for the organizer (optional)', 'Near the wall');
+
+  await pressButton('Next: review');
+
+  await screen.findByText(/Check your connection and try again/);
+  expect(screen.getByDisplayValue('Near the wall')).toBeVisible();
+});
+
+test('the fee follows the space type', async () => {
+  await resumeDraft('space', { days: [1, 2] });
+
+  await fireEventAsync.press(screen.getByRole('radio', { name: /Double/ }));
+
+  expect(screen.getByText('¥28,000')).toBeVisible();
+});
+
+test.each([
+  ['space', { days: [] }, 'Choose at least one day.'],
+  ['cut', { cutUrl: null }, 'Add your circle cut.'],
+  ['details', { genre: 'Music' }, "Choose one of the event's genres."],
+  ['details', { termsAccepted: false }, "Agree to the event's terms to apply."],
+])('the %s step refuses %j', async (stepName, fields, expectedMessage) => {
+  await resumeDraft(stepName, fields);
+
+  await pressButton(/^Next/);
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test('a submit after the window closes shows the message of the server', async () => {
+  const routes = await resumeDraft('review');
+  routes['POST /applications/1/submit'] = refuseWith(422, { code: 'applications_closed', message: 'Applications have closed.' });
+
+  await pressButton('Submit application');
+
+  expect(await screen.findByText('Applications have closed.')).toBeVisible();
+});
+
+test('a submit refused for a changed fee shows the new fee', async () => {
+  const routes = await resumeDraft('review');
+  routes['POST /applications/1/submit'] = refuseWith(409, { code: 'fee_changed', message: 'The fee changed.' });
+  routes['GET /applications'] = { applications: [createApplication({ feeYen: 8000 })] };
+
+  await pressButton('Submit application');
+
+  expect(await screen.findByLabelText('Fee: ¥8,000')).toBeVisible();
+});
+
+test('a submit refused for a field opens the step of that field', async () => {
+  const routes = await resumeDraft('review');
+  routes['POST /applications/1/submit'] = refuseWith(422, { code: 'wrong_cut_size', field: 'cutUrl', message: 'The cut size changed.' });
+
+  await pressButton('Submit application');
+
+  await screen.findByText('Step 3 of 6');
+  expect(screen.getByText('The cut size changed.')).toBeVisible();
+});
+
+test('a free application skips payment', async () => {
+  await submitFreeApplication();
+
+  expect(screen.getByText('Step 6 of 6')).toBeVisible();
+});
+
+test('a submit removes the draft from the device', async () => {
+  await submitFreeApplication();
+
+  expect(await readStoredDraft(TEST_USER.id, 1)).toBeNull();
+});

@@ -1,0 +1,70 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { createCircleRoutes, createProduct } from '../../../../test/circleFixtures';
+import { refuseWith } from '../../../../test/httpStub';
+import { fillField, pressButton } from '../../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
+
+async function renderList(products) {
+  const saveList = jest.fn(() => ({ products }));
+  const routes = {
+    ...createCircleRoutes(),
+    'GET /participations/1/products': { products },
+    'PUT /participations/1/products': saveList,
+  };
+  await renderApp({ path: 'participations/1/products', user: TEST_USER, routes });
+  await screen.findByText('Add product');
+  return { routes, getSavedTitles: () => saveList.mock.lastCall[0].body.products.map(({ title }) => title) };
+}
+
+async function addProduct(title, price) {
+  await pressButton('Add product');
+  await fillField('Title', title);
+  await fillField('Price in yen', price);
+  await pressButton('Save');
+}
+
+test('an empty list shows "No products yet"', async () => {
+  await renderList([]);
+
+  expect(screen.getByText('No products yet')).toBeVisible();
+});
+
+test('a sold-out mark that fails to send is reverted', async () => {
+  await renderList([createProduct()]);
+
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'Sold out: New book' }));
+
+  await screen.findByText(/Check your connection and try again/);
+  expect(await screen.findByRole('switch', { busy: false })).not.toBeChecked();
+});
+
+test('adding a product keeps one that another phone has just added', async () => {
+  const { routes, getSavedTitles } = await renderList([]);
+  await pressButton('Add product');
+  await fillField('Title', 'Postcard');
+  await fillField('Price in yen', '100');
+  routes['GET /participations/1/products'] = { products: [createProduct()] };
+
+  await pressButton('Save');
+
+  await screen.findByText('Product saved');
+  expect(getSavedTitles()).toEqual(['New book', 'Postcard']);
+});
+
+test('a price over ¥100,000 is refused with the limit', async () => {
+  await renderList([]);
+
+  await addProduct('Original painting', '100001');
+
+  expect(await screen.findByText('Enter a whole number from 0 to 100,000.')).toBeVisible();
+});
+
+test('a refused sample replaces the hint of the sample field', async () => {
+  const { routes } = await renderList([]);
+  routes['PUT /participations/1/products'] = refuseWith(422, { code: 'unknown_artwork', field: 'products.0.artworkId', message: 'Choose your own artwork.' });
+
+  await addProduct('Postcard', '100');
+
+  expect(await screen.findByText('Choose your own artwork.')).toBeVisible();
+  expect(screen.queryByText('Link one of the artworks from My circle.')).toBeNull();
+});

@@ -1,0 +1,92 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { createCircleRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+const KANA_ERROR = 'Write the reading in hiragana or katakana.';
+
+function renderEditor(routes) {
+  const saveCircle = ({ body }) => ({ ...OWN_CIRCLE, ...body });
+  return renderApp({
+    path: 'my-circle/profile',
+    user: TEST_USER,
+    routes: { ...createCircleRoutes(), 'PUT /me/circle': saveCircle, ...routes },
+  });
+}
+
+async function expireSessionAndSignIn(user) {
+  await renderEditor({
+    'PUT /me/circle': refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' }),
+    'POST /auth/login': { token: 'new-token', user },
+  });
+  await fillField('Circle name', 'New name');
+  await pressButton('Save');
+  await fillField('Email', 'attendee@example.com');
+  await fillField('Password', 'test password');
+  await pressButton('Sign in');
+}
+
+test('a reading is validated on blur, not while typing', async () => {
+  await renderEditor();
+
+  await fillField('Circle name reading', 'やk');
+  expect(screen.queryByText(KANA_ERROR)).toBeNull();
+  await fireEventAsync(screen.getByLabelText('Circle name reading'), 'blur');
+
+  expect(await screen.findByText(KANA_ERROR)).toBeVisible();
+});
+
+test('a refusal that names a field replaces the hint of that field', async () => {
+  const refusal = { code: 'invalid_field', field: 'repName', message: 'Use another name.' };
+  await renderEditor({ 'PUT /me/circle': refuseWith(422, refusal) });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Use another name.')).toBeVisible();
+  expect(screen.queryByText(/A pen name is fine/)).toBeNull();
+});
+
+test('blank links are not sent', async () => {
+  const { requests } = await renderEditor();
+  await pressButton('Add a link');
+  await pressButton('Add a link');
+  await fillField('Link 2', ' @yakan ');
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(requests.find(({ route }) => route === 'PUT /me/circle').body.links).toEqual(['@yakan']);
+});
+
+test('"Keep editing" after Back keeps the typed text', async () => {
+  await renderEditor();
+  await fillField('Circle name', 'New name');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('New name');
+});
+
+test('"Discard" after Back closes the editor', async () => {
+  await renderEditor();
+  await fillField('Circle name', 'New name');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen.queryByLabelText('Circle name')).toBeNull();
+});
+
+test('typed text survives signing in again after the session expires', async () => {
+  await expireSessionAndSignIn(TEST_USER);
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
+});
+
+test('another user who signs in does not get the typed text', async () => {
+  await expireSessionAndSignIn({ ...TEST_USER, id: '00000000-0000-4000-8000-000000000002' });
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');
+});

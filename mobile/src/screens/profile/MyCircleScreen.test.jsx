@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { createCircleRoutes } from '../../../test/circleFixtures';
+import { pressButton } from '../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+test('signed out, the tab explains what it is for', async () => {
+  await renderApp({ path: 'my-circle' });
+
+  expect(await screen.findByText('Run your own circle')).toBeVisible();
+});
+
+test('a user without a circle is offered to set one up', async () => {
+  await renderApp({ path: 'my-circle', user: TEST_USER, routes: createCircleRoutes({ circle: null }) });
+
+  expect(await screen.findByText('Set up my circle')).toBeVisible();
+});
+
+test('after a failed load, "Try again" shows the circle', async () => {
+  const routes = {};
+  await renderApp({ path: 'my-circle', user: TEST_USER, routes });
+  await screen.findByText('No connection');
+
+  Object.assign(routes, createCircleRoutes());
+  await pressButton('Try again');
+
+  expect(await screen.findByText('夜間飛行社')).toBeVisible();
+});

@@ -1,0 +1,88 @@
+import { act, screen } from '@testing-library/react-native';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { createCircleRoutes } from '../../../../test/circleFixtures';
+import { failWithNetworkError } from '../../../../test/httpStub';
+import { fillField, pressButton } from '../../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const PHOTO = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg', fileSize: 1000 };
+
+function renderEditor({ granted = true, assets = [PHOTO], handleUpload = failWithNetworkError } = {}) {
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+  const routes = { ...createCircleRoutes(), 'POST /media': handleUpload };
+  return renderApp({ path: 'my-circle/artworks/edit', user: TEST_USER, routes });
+}
+
+test('a denied photo permission offers the system settings', async () => {
+  const { adapters } = await renderEditor({ granted: false });
+
+  await pressButton('Add images');
+  await pressButton('Open settings');
+
+  expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('an artwork needs an image', async () => {
+  await renderEditor();
+  await fillField('Title', 'Night sky');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Add at least one image.')).toBeVisible();
+});
+
+test('a failed upload keeps the typed text', async () => {
+  await renderEditor();
+  await fillField('Title', 'Night sky');
+
+  await pressButton('Add images');
+
+  await screen.findByText('Not uploaded');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Night sky');
+});
+
+test('Save is disabled during an upload', async () => {
+  await renderEditor({ handleUpload: () => new Promise(() => {}) });
+
+  await pressButton('Add images');
+
+  await screen.findByRole('progressbar', { name: 'Uploading' });
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a cancelled upload adds no image', async () => {
+  let finishUpload;
+  const response = new Promise((resolve) => {
+    finishUpload = resolve;
+  });
+  await renderEditor({ handleUpload: () => response });
+  await pressButton('Add images');
+
+  await pressButton('Cancel upload');
+  await act(async () => finishUpload({ url: '/media/photo.jpg' }));
+
+  expect(screen.queryByLabelText('Image 1 of 1')).toBeNull();
+});
+
+test('an image over 10 MB is refused with the limit', async () => {
+  await renderEditor({ assets: [{ ...PHOTO, fileSize: 10_485_761 }] });
+
+  await pressButton('Add images');
+
+  expect(await screen.findByText('This file is too large. The limit is 10 MB.')).toBeVisible();
+});
+
+test('eleven images are refused with the limit', async () => {
+  await renderEditor({ assets: Array(11).fill(PHOTO) });
+
+  await pressButton('Add images');
+
+  expect(await screen.findByText('That is too many images. Choose up to 10.')).toBeVisible();
+});

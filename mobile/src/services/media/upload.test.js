@@ -1,0 +1,47 @@
+import { uploadMedia } from './upload';
+
+jest.mock('expo-image-manipulator', () => {
+  const image = { width: 800, height: 600, saveAsync: async () => ({ uri: 'converted.jpg' }), release() {} };
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release() {} }) },
+  };
+});
+
+/** Uploads to a server that refuses `heic` content, and resolves to the URI of the file that it accepted. */
+function uploadFile(file, purpose) {
+  async function post(_path, body) {
+    const uri = body.get('file');
+    if (uri.includes('heic')) throw Object.assign(new Error(`${uri} is refused`), { code: 'unsupported_format' });
+    return { data: { url: uri } };
+  }
+  return uploadMedia({ post }, file, { purpose, createFilePart: ({ uri }) => uri });
+}
+
+test('a PNG is sent unchanged', async () => {
+  expect(await uploadFile({ uri: 'art.png', mimeType: 'image/png' }, 'artwork')).toBe('art.png');
+});
+
+test.each(['image/heic', 'image/jpeg'])('a HEIC photo labelled %s is converted to JPEG', async (mimeType) => {
+  expect(await uploadFile({ uri: 'heic-photo', mimeType }, 'artwork')).toBe('converted.jpg');
+});
+
+test('a cut is never converted', async () => {
+  await expect(uploadFile({ uri: 'heic-cut', mimeType: 'image/heic' }, 'cut')).rejects.toMatchObject({ code: 'unsupported_format' });
+});
+
+test('a cut of exactly 2 MB is sent', async () => {
+  expect(await uploadFile({ uri: 'cut.png', byteCount: 2_097_152 }, 'cut')).toBe('cut.png');
+});
+
+test('a cut of one byte over 2 MB is refused', async () => {
+  await expect(uploadFile({ uri: 'cut.png', byteCount: 2_097_153 }, 'cut')).rejects.toMatchObject({ code: 'file_too_large' });
+});
+
+test('a video of 60.09 seconds is sent', async () => {
+  expect(await uploadFile({ uri: 'clip.mp4', durationMs: 60_090 }, 'video')).toBe('clip.mp4');
+});
+
+test('a video of 61 seconds is refused', async () => {
+  await expect(uploadFile({ uri: 'clip.mp4', durationMs: 61_000 }, 'video')).rejects.toMatchObject({ code: 'video_too_long' });
+});
