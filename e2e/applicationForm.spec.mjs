@@ -2,7 +2,12 @@ import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { getButton, getField, getVisibleText } from './support/controls.mjs';
 import { createImageFile, pickFiles } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { createRepresentative, createSubmittedApplication, OWN_CIRCLE, publishApplication } from './support/representative.mjs';
+import {
+  createRepresentative,
+  createSubmittedApplication,
+  OWN_CIRCLE,
+  publishApplication,
+} from './support/representative.mjs';
 
 async function openForm({ server, openApp }) {
   const event = await server.importEvent({ event: OPEN_APPLICATIONS });
@@ -109,7 +114,11 @@ test('a failed upload succeeds on retry', async ({ server, openApp }) => {
   await expect(page.getByText('Cut added')).toBeVisible();
 });
 
-test('a new user applies and lists a product that another user sees', async ({ server, openApp, openAppOnSecondPhone }) => {
+test('a new user applies and lists a product that another user sees', async ({
+  server,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
   test.slow();
   const event = await server.importEvent({ event: OPEN_APPLICATIONS });
   const credentials = { email: 'yu@example.com', password: 'correct-password' };

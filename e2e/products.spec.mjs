@@ -2,7 +2,13 @@ import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { dragRow, getButton, getField, getVisibleText } from './support/controls.mjs';
 import { createImageFile, pickFiles, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { createArtwork, createRepresentative, createSubmittedApplication, publishApplication, saveProducts } from './support/representative.mjs';
+import {
+  createArtwork,
+  createRepresentative,
+  createSubmittedApplication,
+  publishApplication,
+  saveProducts,
+} from './support/representative.mjs';
 
 /** Creates a circle that is in the catalog on both days. */
 async function createPublishedCircle(server) {
@@ -22,10 +28,16 @@ test('an artwork is saved with its images in the chosen order and its video', as
   const account = await createRepresentative(server);
   const page = await openApp({ account, path: '/my-circle/artworks' });
   const imageResponses = [];
-  page.on('response', (response) => response.url().includes('purpose=artwork') && imageResponses.push(response.json()));
+  page.on(
+    'response',
+    (response) => response.url().includes('purpose=artwork') && imageResponses.push(response.json()),
+  );
   await getButton(page, 'Add artwork').click();
   await getField(page, 'Title').fill('星図ノート');
-  await pickFiles(getButton(page, 'Add images'), [await createImageFile(), await createImageFile({ motifName: 'owl' })]);
+  await pickFiles(getButton(page, 'Add images'), [
+    await createImageFile(),
+    await createImageFile({ motifName: 'owl' }),
+  ]);
   await getButton(page, 'Image 2 of 2').click();
   await getButton(page, 'Use as cover').click();
   await pickFiles(getButton(page, 'Add a video'), SAMPLE_VIDEO_PATH);
@@ -60,7 +72,11 @@ test('a deleted artwork is gone from the grid and from its product', async ({ se
   await expect(getButton(page, '新刊 ¥500')).toBeVisible();
 });
 
-test('one tap on "Sold out" reaches another phone live', async ({ server, openApp, openAppOnSecondPhone }) => {
+test('one tap on "Sold out" reaches another phone live', async ({
+  server,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
   const { account, firstDay, listPath, catalogPath } = await createPublishedCircle(server);
   await saveProducts(account, firstDay, [{ title: '新刊' }]);
   const attendeePage = await openAppOnSecondPhone({ path: catalogPath });

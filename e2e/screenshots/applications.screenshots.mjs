@@ -38,7 +38,10 @@ test('application form', async ({ server, openApp, captureScreen, locale }) => {
 
   await captureScreen('apply-3-cut');
   await pickFiles(getButton(page, t('apply.fromPhotos')), await createImageFile({ width: 600, height: 900 }));
-  const cropButton = getButton(page, t('apply.offerCrop', { width: event.cutWidth, height: event.cutHeight }));
+  const cropButton = getButton(
+    page,
+    t('apply.offerCrop', { width: event.cutWidth, height: event.cutHeight }),
+  );
   await expect(cropButton).toBeVisible();
   await captureScreen('apply-3-cut-rejected');
   await cropButton.click();
@@ -97,7 +100,9 @@ test('an application from payment to refund', async ({ server, openApp, captureS
   const page = await openApp({ account, path: `/applications/${application.id}` });
 
   async function captureStage(stage, name = stage) {
-    await getVisibleText(page, t(`applications.stages.${stage}`)).first().scrollIntoViewIfNeeded();
+    await getVisibleText(page, t(`applications.stages.${stage}`))
+      .first()
+      .scrollIntoViewIfNeeded();
     await captureScreen(`application-${name}`);
   }
 
@@ -119,7 +124,10 @@ test('an application with the longest text', async ({ server, openApp, captureSc
   const { account, event } = await findDemoApplication(server, 'draft');
   const { api } = await server.signIn(TEST_LOGINS.administrator);
   const snapshot = { ...OWN_CIRCLE, name: 'とても長い名前の見本'.repeat(6) };
-  const application = await createSubmittedApplication(account, event, { snapshot, notes: '連絡事項'.repeat(250) });
+  const application = await createSubmittedApplication(account, event, {
+    snapshot,
+    notes: '連絡事項'.repeat(250),
+  });
   await confirmPayment(api, application);
   await decideApplication(api, application, 'accept');
 

@@ -36,7 +36,8 @@ test('a new circle', async ({ server, openApp, captureScreen, locale }) => {
   await getButton(page, t('forms.keepEditing')).click();
   await expect(page.getByText(t('forms.discardTitle'))).toBeHidden();
 
-  for (const [name, value] of Object.entries(OWN_CIRCLE)) await getField(page, t(`circleForm.${name}`)).fill(value);
+  for (const [name, value] of Object.entries(OWN_CIRCLE))
+    await getField(page, t(`circleForm.${name}`)).fill(value);
   await getButton(page, t('common.save')).click();
   await expect(getButton(page, t('myCircle.preview'))).toBeVisible();
   await captureScreen('my-circle-new');
@@ -47,7 +48,10 @@ test('a new circle', async ({ server, openApp, captureScreen, locale }) => {
 
 test('profile and artworks', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const page = await openApp({ account: await server.signIn(TEST_LOGINS.representative), path: '/my-circle' });
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.representative),
+    path: '/my-circle',
+  });
   await expect(page.getByText(t('myCircle.productLists'))).toBeVisible();
   await captureScreen('my-circle');
   await getButton(page, t('myCircle.edit')).click();
@@ -82,7 +86,10 @@ test('profile and artworks', async ({ server, openApp, captureScreen, locale }) 
 
 test('product list', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const page = await openApp({ account: await server.signIn(TEST_LOGINS.representative), path: '/my-circle' });
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.representative),
+    path: '/my-circle',
+  });
   await openProductList(page, t);
   await captureScreen('product-list');
   await getButton(page, t('productList.copy')).click();
@@ -93,7 +100,9 @@ test('product list', async ({ server, openApp, captureScreen, locale }) => {
   await getButton(page, t('common.back')).click();
   await getButton(page, t('common.back')).click();
 
-  await page.route(`${server.url}/participations/*/products`, (route) => route.fulfill({ json: { products: [] } }));
+  await page.route(`${server.url}/participations/*/products`, (route) =>
+    route.fulfill({ json: { products: [] } }),
+  );
   await page.getByRole('button', { name: t('productList.count', { count: 4 }) }).click();
   await expect(page.getByText(t('productList.emptyTitle'))).toBeVisible();
   await captureScreen('product-list-empty');
@@ -104,10 +113,19 @@ test('the longest profile and product text', async ({ server, openApp, captureSc
   const account = await server.signIn(TEST_LOGINS.representative);
   const name = 'とても長い名前の見本'.repeat(6);
   const links = [`https://example.com/${'w'.repeat(280)}`];
-  await account.api.put('/me/circle', { ...OWN_CIRCLE, name, repName: name, genre: 'W'.repeat(60), bio: '紹介文。'.repeat(250), links });
+  await account.api.put('/me/circle', {
+    ...OWN_CIRCLE,
+    name,
+    repName: name,
+    genre: 'W'.repeat(60),
+    bio: '紹介文。'.repeat(250),
+    links,
+  });
   const { participations } = await account.api.get('/me/participations');
   const product = { title: '長い題名。'.repeat(20), priceYen: 100_000, adult: true };
-  await account.api.put(`/participations/${participations[0].id}/products`, { products: Array(4).fill(product) });
+  await account.api.put(`/participations/${participations[0].id}/products`, {
+    products: Array(4).fill(product),
+  });
 
   const page = await openApp({ account, path: '/my-circle' });
   await expect(page.getByText(t('myCircle.productLists'))).toBeVisible();

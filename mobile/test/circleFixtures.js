@@ -26,17 +26,46 @@ export const PAYMENT_INSTRUCTIONS = {
   amountYen: 7000,
   deadline: null,
   reference: '12345674',
-  bankAccount: { bankName: 'Harbor Bank', branchName: 'Main Branch', accountType: 'ordinary', accountNumber: '1234567', accountHolder: 'サマーマーケット' },
+  bankAccount: {
+    bankName: 'Harbor Bank',
+    branchName: 'Main Branch',
+    accountType: 'ordinary',
+    accountNumber: '1234567',
+    accountHolder: 'サマーマーケット',
+  },
 };
 
 /** @returns {import('@meguri/common/schema').Application} By default, a complete draft. */
 export function createApplication(fields) {
   return {
-    id: 1, circleId: 1, eventId: 1, event: OPEN_EVENT, status: 'draft', snapshot: CIRCLE_INFO, spaceType: 'single',
-    days: [1], cutUrl: '/media/cut.png', genre: 'Comics', notes: '', termsAccepted: true, feeYen: 7000,
-    payment: null, paymentRef: null, overdue: false, refundStatus: null, refundYen: 0, participations: [],
-    createdAt: '2027-01-01T00:00:00Z', updatedAt: '2027-01-01T00:00:00Z',
-    submittedAt: null, transferReportedAt: null, transferNotReceivedAt: null, paidAt: null, decidedAt: null, cancelledAt: null, refundedAt: null,
+    id: 1,
+    circleId: 1,
+    eventId: 1,
+    event: OPEN_EVENT,
+    status: 'draft',
+    snapshot: CIRCLE_INFO,
+    spaceType: 'single',
+    days: [1],
+    cutUrl: '/media/cut.png',
+    genre: 'Comics',
+    notes: '',
+    termsAccepted: true,
+    feeYen: 7000,
+    payment: null,
+    paymentRef: null,
+    overdue: false,
+    refundStatus: null,
+    refundYen: 0,
+    participations: [],
+    createdAt: '2027-01-01T00:00:00Z',
+    updatedAt: '2027-01-01T00:00:00Z',
+    submittedAt: null,
+    transferReportedAt: null,
+    transferNotReceivedAt: null,
+    paidAt: null,
+    decidedAt: null,
+    cancelledAt: null,
+    refundedAt: null,
     ...fields,
   };
 }
@@ -47,11 +76,27 @@ export function createSubmittedApplication(fields) {
 
 /** @returns {import('@meguri/common/schema').Product} */
 export function createProduct(fields) {
-  return { id: 1, participationId: 1, title: 'New book', priceYen: 500, imageUrl: null, artworkId: null, adult: false, soldOut: false, sortOrder: 10, ...fields };
+  return {
+    id: 1,
+    participationId: 1,
+    title: 'New book',
+    priceYen: 500,
+    imageUrl: null,
+    artworkId: null,
+    adult: false,
+    soldOut: false,
+    sortOrder: 10,
+    ...fields,
+  };
 }
 
 /** The routes of the HTTP stub for a representative. */
-export function createCircleRoutes({ event = OPEN_EVENT, circle = OWN_CIRCLE, applications = [], artworks = [] } = {}) {
+export function createCircleRoutes({
+  event = OPEN_EVENT,
+  circle = OWN_CIRCLE,
+  applications = [],
+  artworks = [],
+} = {}) {
   return {
     'GET /health': {},
     'GET /events': { serverTime: new Date().toISOString(), events: [event] },

@@ -22,11 +22,16 @@ test('a tall image keeps its full width', () => {
 test('the rectangle never leaves the image', () => {
   const side = fc.integer({ min: 1, max: 9000 });
   const size = fc.record({ width: side, height: side });
-  const property = fc.property(size, size, fc.constantFrom('start', 'center', 'end'), (source, target, alignment) => {
-    const { originX, originY, width, height } = getCropRectangle(source, target, alignment);
-    expect(Math.min(originX, originY)).toBeGreaterThanOrEqual(0);
-    expect(originX + width).toBeLessThanOrEqual(source.width);
-    expect(originY + height).toBeLessThanOrEqual(source.height);
-  });
+  const property = fc.property(
+    size,
+    size,
+    fc.constantFrom('start', 'center', 'end'),
+    (source, target, alignment) => {
+      const { originX, originY, width, height } = getCropRectangle(source, target, alignment);
+      expect(Math.min(originX, originY)).toBeGreaterThanOrEqual(0);
+      expect(originX + width).toBeLessThanOrEqual(source.width);
+      expect(originY + height).toBeLessThanOrEqual(source.height);
+    },
+  );
   fc.assert(property, { seed: 1 });
 });

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { createCircleRoutes, createSubmittedApplication, PAYMENT_INSTRUCTIONS } from '../../../test/circleFixtures';
+import {
+  createCircleRoutes,
+  createSubmittedApplication,
+  PAYMENT_INSTRUCTIONS,
+} from '../../../test/circleFixtures';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
@@ -62,7 +66,13 @@ test('a paid application cannot be cancelled', async () => {
 });
 
 test('a rejected application shows the refund that is due', async () => {
-  await renderApplication({ status: 'rejected', paidAt: PAID_AT, decidedAt: '2027-01-04T00:00:00Z', refundStatus: 'due', refundYen: 7000 });
+  await renderApplication({
+    status: 'rejected',
+    paidAt: PAID_AT,
+    decidedAt: '2027-01-04T00:00:00Z',
+    refundStatus: 'due',
+    refundYen: 7000,
+  });
 
   expect(screen.getByText('Refund of ¥7,000 due')).toBeVisible();
 });

@@ -51,12 +51,14 @@ export default function CircleOverview({ circle, onRefresh }) {
         <ListRow
           icon="image"
           label={t('artworks.title')}
+          description={t('myCircle.artworksHint')}
           value={artworks.data?.length.toString()}
           onPress={() => navigation.navigate('Artworks')}
         />
         <ListRow
           icon="file-text"
           label={t('tabs.applications')}
+          description={t('myCircle.applicationsHint')}
           value={applications.data?.length.toString()}
           onPress={() => navigation.navigate('Applications')}
         />

@@ -31,16 +31,13 @@ async function pickFromLibrary(options) {
   }));
 }
 
-export async function pickPhotos(maxCount = 1) {
-  const files = await pickFromLibrary({
+export function pickPhotos(maxCount = 1) {
+  return pickFromLibrary({
     mediaTypes: ['images'],
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
     orderedSelection: true,
   });
-  // The fallback picker of older Android versions ignores `selectionLimit`.
-  if (files.length > maxCount) throw new DataError('too_many_images', { values: { maxCount } });
-  return files;
 }
 
 export function pickVideo() {

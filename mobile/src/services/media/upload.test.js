@@ -12,7 +12,8 @@ jest.mock('expo-image-manipulator', () => {
 function uploadFile(file, purpose) {
   async function post(_path, body) {
     const uri = body.get('file');
-    if (uri.includes('heic')) throw Object.assign(new Error(`${uri} is refused`), { code: 'unsupported_format' });
+    if (uri.includes('heic'))
+      throw Object.assign(new Error(`${uri} is refused`), { code: 'unsupported_format' });
     return { data: { url: uri } };
   }
   return uploadMedia({ post }, file, { purpose, createFilePart: ({ uri }) => uri });
@@ -27,7 +28,9 @@ test.each(['image/heic', 'image/jpeg'])('a HEIC photo labelled %s is converted t
 });
 
 test('a cut is never converted', async () => {
-  await expect(uploadFile({ uri: 'heic-cut', mimeType: 'image/heic' }, 'cut')).rejects.toMatchObject({ code: 'unsupported_format' });
+  await expect(uploadFile({ uri: 'heic-cut', mimeType: 'image/heic' }, 'cut')).rejects.toMatchObject({
+    code: 'unsupported_format',
+  });
 });
 
 test('a cut of exactly 2 MB is sent', async () => {
@@ -35,7 +38,9 @@ test('a cut of exactly 2 MB is sent', async () => {
 });
 
 test('a cut of one byte over 2 MB is refused', async () => {
-  await expect(uploadFile({ uri: 'cut.png', byteCount: 2_097_153 }, 'cut')).rejects.toMatchObject({ code: 'file_too_large' });
+  await expect(uploadFile({ uri: 'cut.png', byteCount: 2_097_153 }, 'cut')).rejects.toMatchObject({
+    code: 'file_too_large',
+  });
 });
 
 test('a video of 60.09 seconds is sent', async () => {
@@ -43,5 +48,7 @@ test('a video of 60.09 seconds is sent', async () => {
 });
 
 test('a video of 61 seconds is refused', async () => {
-  await expect(uploadFile({ uri: 'clip.mp4', durationMs: 61_000 }, 'video')).rejects.toMatchObject({ code: 'video_too_long' });
+  await expect(uploadFile({ uri: 'clip.mp4', durationMs: 61_000 }, 'video')).rejects.toMatchObject({
+    code: 'video_too_long',
+  });
 });

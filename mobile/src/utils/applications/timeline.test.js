@@ -28,5 +28,8 @@ test('products stay pending until every day has one', () => {
     { spaceCode: 'East A-01a', productCount: 0 },
   ];
 
-  expect(describeMilestones({ status: 'accepted', participations }).slice(-2)).toEqual(['space done', 'products pending']);
+  expect(describeMilestones({ status: 'accepted', participations }).slice(-2)).toEqual([
+    'space done',
+    'products pending',
+  ]);
 });

@@ -1,6 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { TEST_EVENT } from '../../../../test/catalogFixtures';
-import { createApplication, createCircleRoutes, createSubmittedApplication } from '../../../../test/circleFixtures';
+import {
+  createApplication,
+  createCircleRoutes,
+  createSubmittedApplication,
+} from '../../../../test/circleFixtures';
 import { refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -15,7 +19,11 @@ async function renderForm(data) {
 }
 
 async function resumeDraft(stepName, fields) {
-  await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: STEP_INDEXES[stepName], changes: {} });
+  await writeStoredDraft(TEST_USER.id, 1, {
+    applicationId: 1,
+    stepIndex: STEP_INDEXES[stepName],
+    changes: {},
+  });
   const routes = await renderForm({ applications: [createApplication(fields)] });
   await screen.findByText('Draft saved');
   return routes;
@@ -81,7 +89,10 @@ test.each([
 
 test('a submit after the window closes shows the message of the server', async () => {
   const routes = await resumeDraft('review');
-  routes['POST /applications/1/submit'] = refuseWith(422, { code: 'applications_closed', message: 'Applications have closed.' });
+  routes['POST /applications/1/submit'] = refuseWith(422, {
+    code: 'applications_closed',
+    message: 'Applications have closed.',
+  });
 
   await pressButton('Submit application');
 
@@ -90,7 +101,10 @@ test('a submit after the window closes shows the message of the server', async (
 
 test('a submit refused for a changed fee shows the new fee', async () => {
   const routes = await resumeDraft('review');
-  routes['POST /applications/1/submit'] = refuseWith(409, { code: 'fee_changed', message: 'The fee changed.' });
+  routes['POST /applications/1/submit'] = refuseWith(409, {
+    code: 'fee_changed',
+    message: 'The fee changed.',
+  });
   routes['GET /applications'] = { applications: [createApplication({ feeYen: 8000 })] };
 
   await pressButton('Submit application');
@@ -100,7 +114,11 @@ test('a submit refused for a changed fee shows the new fee', async () => {
 
 test('a submit refused for a field opens the step of that field', async () => {
   const routes = await resumeDraft('review');
-  routes['POST /applications/1/submit'] = refuseWith(422, { code: 'wrong_cut_size', field: 'cutUrl', message: 'The cut size changed.' });
+  routes['POST /applications/1/submit'] = refuseWith(422, {
+    code: 'wrong_cut_size',
+    field: 'cutUrl',
+    message: 'The cut size changed.',
+  });
 
   await pressButton('Submit application');
 

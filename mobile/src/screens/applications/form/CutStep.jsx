@@ -39,6 +39,10 @@ export default function CutStep({ event, uploader }) {
 
   return (
     <>
+      <UploadStatus uploader={uploader} />
+      {refusedUpload && (
+        <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
+      )}
       <FieldGroup error={error}>
         <Panel style={styles.requirement}>
           <CutImage url={cutUrl} name={circleName} width={CUT_PREVIEW_WIDTH} event={event} isFullSize />
@@ -54,10 +58,6 @@ export default function CutStep({ event, uploader }) {
           </View>
         </Panel>
       </FieldGroup>
-      <UploadStatus uploader={uploader} />
-      {refusedUpload && (
-        <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
-      )}
       <View style={styles.sources}>
         {sources.map(({ icon, label, pickFiles }) => (
           <Button

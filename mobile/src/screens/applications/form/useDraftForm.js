@@ -52,6 +52,12 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     setStepIndex(index);
   }
 
+  function openNextStep(savedApplication) {
+    // A new application starts with the genre of the circle, which the first step may have just created.
+    if (form.getValues('genre') === '') form.setValue('genre', savedApplication.genre);
+    openStep(stepIndex + 1);
+  }
+
   async function saveStep() {
     const { fieldNames } = DRAFT_STEPS[stepIndex];
     const isValid = await form.trigger(fieldNames, { shouldFocus: true });
@@ -59,7 +65,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     if (!isValid) return;
 
     const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
-    save.mutate(stepValues, { onSuccess: () => openStep(stepIndex + 1) });
+    save.mutate(stepValues, { onSuccess: openNextStep });
   }
 
   function submitDraft() {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import EditedRecord from '../../../components/EditedRecord';
 import EditorForm from '../../../components/EditorForm';
 import FormTextField from '../../../components/FormTextField';
 import ImageField from '../../../components/ImageField';
-import MissingRecordView from '../../../components/MissingRecordView';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -22,19 +22,16 @@ export default function ProductEditorScreen({ route }) {
   const { participationId, productId } = route.params;
   const productsQuery = useProducts(participationId);
 
-  function renderForm(products) {
-    const product = productId ? products.find(({ id }) => id === productId) : NEW_PRODUCT;
-    return product ? (
-      <ProductForm key={productId} participationId={participationId} product={product} />
-    ) : (
-      <MissingRecordView />
-    );
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t(productId ? 'productList.editTitle' : 'productList.newTitle')} />
-      <QueryView query={productsQuery}>{renderForm}</QueryView>
+      <QueryView query={productsQuery}>
+        {(products) => (
+          <EditedRecord key={productId} records={products} recordId={productId} newRecord={NEW_PRODUCT}>
+            {(product) => <ProductForm participationId={participationId} product={product} />}
+          </EditedRecord>
+        )}
+      </QueryView>
     </Screen>
   );
 }

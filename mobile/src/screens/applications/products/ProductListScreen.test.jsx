@@ -61,7 +61,11 @@ test('a price over ¥100,000 is refused with the limit', async () => {
 
 test('a refused sample replaces the hint of the sample field', async () => {
   const { routes } = await renderList([]);
-  routes['PUT /participations/1/products'] = refuseWith(422, { code: 'unknown_artwork', field: 'products.0.artworkId', message: 'Choose your own artwork.' });
+  routes['PUT /participations/1/products'] = refuseWith(422, {
+    code: 'unknown_artwork',
+    field: 'products.0.artworkId',
+    message: 'Choose your own artwork.',
+  });
 
   await addProduct('Postcard', '100');
 

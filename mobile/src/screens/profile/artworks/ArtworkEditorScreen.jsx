@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import AdultField from '../../../components/AdultField';
+import EditedRecord from '../../../components/EditedRecord';
 import EditorForm from '../../../components/EditorForm';
 import FormTextField from '../../../components/FormTextField';
-import MissingRecordView from '../../../components/MissingRecordView';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -22,15 +22,16 @@ export default function ArtworkEditorScreen({ route }) {
   const artworkId = route.params?.artworkId;
   const artworksQuery = useArtworks();
 
-  function renderForm(artworks) {
-    const artwork = artworkId ? artworks.find(({ id }) => id === artworkId) : NEW_ARTWORK;
-    return artwork ? <ArtworkForm key={artworkId} artwork={artwork} /> : <MissingRecordView />;
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t(artworkId ? 'artworks.editTitle' : 'artworks.newTitle')} />
-      <QueryView query={artworksQuery}>{renderForm}</QueryView>
+      <QueryView query={artworksQuery}>
+        {(artworks) => (
+          <EditedRecord key={artworkId} records={artworks} recordId={artworkId} newRecord={NEW_ARTWORK}>
+            {(artwork) => <ArtworkForm artwork={artwork} />}
+          </EditedRecord>
+        )}
+      </QueryView>
     </Screen>
   );
 }

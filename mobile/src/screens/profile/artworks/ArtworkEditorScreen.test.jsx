@@ -79,10 +79,12 @@ test('an image over 10 MB is refused with the limit', async () => {
   expect(await screen.findByText('This file is too large. The limit is 10 MB.')).toBeVisible();
 });
 
-test('eleven images are refused with the limit', async () => {
-  await renderEditor({ assets: Array(11).fill(PHOTO) });
+test('the picker is limited to the number of images that still fit', async () => {
+  await renderEditor({ assets: [PHOTO, PHOTO, PHOTO], handleUpload: () => ({ url: '/media/photo.jpg' }) });
+  await pressButton('Add images');
+  await screen.findByLabelText('Image 3 of 3');
 
   await pressButton('Add images');
 
-  expect(await screen.findByText('That is too many images. Choose up to 10.')).toBeVisible();
+  expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(7);
 });
