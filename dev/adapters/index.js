@@ -1,6 +1,7 @@
 import { deviceAdapters } from '@meguri/mobile/src/adapters';
 import { Platform } from 'react-native';
 import { documents } from './documents';
+import { fileStorage } from './fileStorage';
 import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
@@ -11,6 +12,7 @@ const browserAdapters = {
   createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
   sqlite,
   tokenStorage,
+  fileStorage,
   documents,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

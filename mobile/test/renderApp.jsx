@@ -2,6 +2,7 @@ import { renderAsync } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../App';
 import { saveSession } from '../src/services/sessionStorage';
+import { createTestFileStorage } from './fileStorage';
 import { createHttpStub } from './httpStub';
 import { createSocketStub } from './socketStub';
 import { createTestSqlite } from './sqlite';
@@ -42,6 +43,7 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
     openSocket,
     sqlite: createTestSqlite(),
     tokenStorage: createMemoryTokenStorage(),
+    fileStorage: createTestFileStorage(),
     documents: { printHtml: jest.fn(), sharePdf: jest.fn(), shareTextFile: jest.fn() },
     openSystemSettings: jest.fn(),
     ...overrides,

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { Linking } from 'react-native';
 import { documents } from './documents';
+import { fileStorage } from './fileStorage';
 import { sqlite } from './sqlite';
 import { tokenStorage } from './tokenStorage';
 
@@ -13,6 +14,7 @@ export const deviceAdapters = {
   openSocket: (url) => new WebSocket(url),
   sqlite,
   tokenStorage,
+  fileStorage,
   documents,
   openSystemSettings: () => Linking.openSettings(),
 };

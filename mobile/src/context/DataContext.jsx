@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { createDatabases } from '../database/schema';
+import { createImageStore } from '../services/offline/imageStore';
 import { createServerClock } from '../services/sync/serverClock';
 import { useAdapters } from './AdaptersContext';
 import { startBackgroundSync } from './data/backgroundSync';
@@ -20,9 +21,13 @@ import { useApi, useSession } from './SessionContext';
 const ServicesContext = createContext(null);
 const ServicesGetterContext = createContext(null);
 
-function createDeviceStorage(sqlite) {
+function createDeviceStorage({ sqlite, fileStorage, apiUrl }) {
   const databases = createDatabases(sqlite);
-  return { ...databases, clock: createServerClock(databases.userDatabase) };
+  return {
+    ...databases,
+    clock: createServerClock(databases.userDatabase),
+    imageStore: createImageStore({ catalogDatabase: databases.catalogDatabase, fileStorage, apiUrl }),
+  };
 }
 
 /** Provides the device's databases, and syncs them for the current session. */
@@ -33,7 +38,7 @@ export function DataProvider({ children }) {
   const { user, token } = useSession();
   const userId = user?.id ?? null;
 
-  const [deviceStorage] = useState(() => createDeviceStorage(adapters.sqlite));
+  const [deviceStorage] = useState(() => createDeviceStorage(adapters));
   const services = useMemo(
     () => createDataServices({ api, token, userId, adapters, deviceStorage, queryClient }),
     [api, token, userId, adapters, deviceStorage, queryClient],

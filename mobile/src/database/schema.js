@@ -47,6 +47,21 @@ const CATALOG_MIGRATIONS = [
     PRIMARY KEY (viewer_id, event_id, circle_id)
   );
   `,
+  `
+  CREATE TABLE saved_events (
+    event_id INTEGER PRIMARY KEY,
+    status TEXT NOT NULL CHECK (status IN ('pending', 'paused', 'complete'))
+  );
+  CREATE TABLE saved_images (
+    url TEXT NOT NULL,
+    event_id INTEGER NOT NULL,
+    kind TEXT NOT NULL CHECK (kind IN ('catalog', 'product')),
+    byte_count INTEGER,
+    PRIMARY KEY (url, event_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX saved_images_by_kind ON saved_images (kind, event_id);
+  CREATE INDEX pending_images ON saved_images (event_id) WHERE byte_count IS NULL;
+  `,
 ];
 
 /** The user's own data. Queued edits exist nowhere else, so a migration must keep them. */

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { runInBackground } from '../context/data/createDataServices';
 import { queryKeys } from '../context/data/queryKeys';
 import { useDataServicesGetter } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
@@ -14,19 +15,23 @@ async function eraseUserData(services, userId) {
   const { queryClient } = services;
   if (userId === services.userId) {
     services.syncEngine.stop();
+    services.offlineCopies.stop();
     await services.checklistStore.clearCache();
   }
   await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
   await queryClient.cancelQueries({ queryKey: queryKeys.messages(userId) });
   await deleteUserData(services.userDatabase, userId);
   await services.circleDetailCache.eraseDetails(userId);
+  await services.offlineCopies.eraseProductImages();
   await eraseUserDrafts(userId);
   queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
 }
 
-async function eraseCircleDetails({ userId, circleDetailCache, queryClient }) {
+async function eraseCircleDetails({ userId, circleDetailCache, offlineCopies, queryClient }) {
   const queryKey = queryKeys.circleDetails(userId);
   await circleDetailCache.eraseDetails(userId);
+  await offlineCopies.eraseProductImages();
+  runInBackground(offlineCopies.resumePendingEvents());
   await queryClient.resetQueries({ queryKey });
   queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKey) });
 }

@@ -17,6 +17,7 @@ import ArtworkEditorScreen from '../screens/profile/artworks/ArtworkEditorScreen
 import ArtworksScreen from '../screens/profile/artworks/ArtworksScreen';
 import CircleEditorScreen from '../screens/profile/CircleEditorScreen';
 import CirclePreviewScreen from '../screens/profile/CirclePreviewScreen';
+import SavedEventsScreen from '../screens/offline/SavedEventsScreen';
 import ReportScreen from '../screens/reports/ReportScreen';
 import BlockedUsersScreen from '../screens/settings/BlockedUsersScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
@@ -72,6 +73,7 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="SavedEvents" component={SavedEventsScreen} />
         <Stack.Screen name="Auth" component={AuthNavigator} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -37,6 +37,7 @@ export const linking = {
       ChangePassword: 'settings/password',
       BlockedUsers: 'settings/blocked-users',
       DataDeletion: 'settings/data-deletion',
+      SavedEvents: 'settings/saved-events',
       Terms: 'terms',
       Privacy: 'privacy',
       Auth: { screens: { SignIn: 'sign-in', SignUp: 'sign-up', ForgotPassword: 'forgot-password' } },

@@ -8,7 +8,7 @@ import { runInBackground } from './createDataServices';
  * @returns {() => void} A function that stops all of it.
  */
 export function startBackgroundSync(services) {
-  const { liveConnection, catalogUpdater, syncEngine } = services;
+  const { liveConnection, catalogUpdater, syncEngine, offlineCopies } = services;
 
   function setActive(isActive) {
     // A socket can stay half open after a network change, so it is replaced even if it reports no error.
@@ -16,11 +16,13 @@ export function startBackgroundSync(services) {
     if (!isActive) return;
     liveConnection.connect();
     runInBackground(services.syncActiveEvents());
+    runInBackground(offlineCopies.resumePendingEvents());
   }
 
   function recoverMissedUpdates() {
     services.listWatchedEventIds().forEach(catalogUpdater.scheduleRefresh);
     runInBackground(services.syncActiveEvents());
+    runInBackground(offlineCopies.resumePendingEvents());
   }
 
   const unsubscribeFunctions = [
@@ -32,6 +34,7 @@ export function startBackgroundSync(services) {
     onlineManager.subscribe((isOnline) => isOnline && setActive(true)),
   ];
   syncEngine.start();
+  offlineCopies.start();
   setActive(true);
 
   return function stopBackgroundSync() {
@@ -39,5 +42,6 @@ export function startBackgroundSync(services) {
     liveConnection.disconnect();
     catalogUpdater.cancelScheduledRefreshes();
     syncEngine.stop();
+    offlineCopies.stop();
   };
 }

@@ -4,6 +4,7 @@ import { createLiveConnection } from '../../services/liveConnection';
 import { createChecklistStore } from '../../services/sync/checklistStore';
 import { createSyncEngine } from '../../services/sync/syncEngine';
 import { createCatalogUpdater } from './catalogUpdater';
+import { createOfflineCopies } from './offlineCopies';
 import { queryKeys } from './queryKeys';
 
 /** @typedef {ReturnType<typeof createDataServices>} DataServices */
@@ -20,7 +21,7 @@ export function runInBackground(promise) {
  * when signed out. Nothing runs until `startBackgroundSync`.
  */
 export function createDataServices({ api, token, userId, adapters, deviceStorage, queryClient }) {
-  const { catalogDatabase, userDatabase, clock } = deviceStorage;
+  const { catalogDatabase, userDatabase, clock, imageStore } = deviceStorage;
   const watcherCounts = new Map();
   const liveConnection = createLiveConnection({
     openSocket: adapters.openSocket,
@@ -47,14 +48,22 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     clock,
     onSynced: (eventId) => runInBackground(updateCircleDetails(eventId)),
   });
+  const offlineCopies = createOfflineCopies({
+    userId,
+    catalogDatabase,
+    imageStore,
+    queryClient,
+    circleDetailCache,
+    getCatalog: catalogUpdater.getCatalog,
+    listCheckedCircleIds,
+  });
 
   function publishChecklist(eventId, view) {
     queryClient.setQueryData(queryKeys.checklist(userId, eventId), view);
     queryClient.invalidateQueries({ queryKey: queryKeys.pendingCounts(userId) });
   }
 
-  async function listCheckedCircleIds(eventId) {
-    const catalog = catalogUpdater.getCatalog(eventId);
+  async function listCheckedCircleIds(eventId, catalog = catalogUpdater.getCatalog(eventId)) {
     if (!userId || !catalog) return [];
     const { checksById } = await checklistStore.getView(eventId);
     return Object.values(checksById).flatMap(
@@ -72,6 +81,7 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     for (const detail of await circleDetailCache.downloadStaleDetails(eventId, circleIds)) {
       queryClient.setQueriesData({ queryKey: [...queryKey, detail.id] }, detail);
     }
+    await offlineCopies.updateEvent(eventId);
   }
 
   async function handleCatalogChange(eventId) {
@@ -118,6 +128,7 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     circleDetailCache,
     checklistStore,
     syncEngine,
+    offlineCopies,
     listWatchedEventIds,
     watchEvent,
     syncActiveEvents,

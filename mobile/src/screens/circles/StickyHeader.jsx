@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import BackButton from '../../components/BackButton';
 import { sizes, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
+import SaveOfflineButton from '../offline/SaveOfflineButton';
 
 /** The compact title fades in over this last part of the collapse. */
 const FADE_DISTANCE = 60;
@@ -45,6 +46,7 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
       </Animated.View>
       <View style={[styles.layer, styles.buttons, { top: insetTop }]}>
         <BackButton />
+        <SaveOfflineButton eventId={event.id} />
       </View>
       <Animated.View style={[styles.layer, { top: headerHeight }, controlsStyle]}>{children}</Animated.View>
     </>

@@ -7,6 +7,7 @@ import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import MediaImage from '../../components/MediaImage';
 import PressableScale from '../../components/PressableScale';
+import SavedOfflineBadge from '../../components/SavedOfflineBadge';
 import { radii, spacing } from '../../constants/theme';
 
 /** @param {{event: import('@meguri/common/schema').Event, nowMs: number}} props */
@@ -30,6 +31,7 @@ export default function EventRow({ event, nowMs }) {
         </AppText>
         <View style={styles.badges}>
           {isApplicationWindowOpen(event, nowMs) && <Badge label={t('events.applicationsOpen')} />}
+          <SavedOfflineBadge eventId={event.id} />
         </View>
       </View>
     </PressableScale>

@@ -138,6 +138,8 @@ export function createCatalog(content) {
     genres: listGenres(event, columns.genre),
     days: listDays(event),
     participationCount: columns.participationId.length,
+    /** @type {(string | null)[]} One per participation. */
+    cutUrls: columns.cutUrl,
     getEntry,
     /** @param {import('./catalogSearch').SearchOptions} [options] */
     search: (options) => searchCatalog(content, options),

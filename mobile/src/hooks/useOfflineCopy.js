@@ -1,0 +1,45 @@
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useAdapters } from '../context/AdaptersContext';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices } from '../context/DataContext';
+import { RESERVED_BYTE_COUNT } from '../services/offline/imageStore';
+import { fetchOfflineSize } from '../services/offline/offlineSize';
+
+/** @returns {import('../database/savedEvents').SavedEventStatus | undefined} Undefined unless the event is saved. */
+export function useSavedStatus(eventId) {
+  const { offlineCopies } = useDataServices();
+  return useQuery(offlineCopies.statusesQuery).data?.[eventId];
+}
+
+/** The state and the actions of one event's offline copy. The download continues after the caller unmounts. */
+export function useOfflineCopy(eventId) {
+  const { offlineCopies } = useDataServices();
+  const status = useSavedStatus(eventId);
+  const { data: download } = useQuery({ queryKey: queryKeys.offlineDownload(eventId), queryFn: skipToken });
+  const saving = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
+  const pausing = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
+
+  return {
+    status,
+    progress: download?.progress,
+    error: saving.error ?? pausing.error ?? (status === 'pending' ? download?.error : null),
+    isPausing: pausing.isPending,
+    startDownload: () => saving.mutate(),
+    pauseDownload: () => pausing.mutate(),
+  };
+}
+
+/** The server's `OfflineSize`, its total, and how many more bytes of storage it needs. */
+export function useOfflineSize(eventId) {
+  const { api, userId } = useDataServices();
+  const { fileStorage } = useAdapters();
+
+  async function loadSize({ signal }) {
+    const size = await fetchOfflineSize(api, eventId, signal);
+    const byteCount = size.cutThumbnailBytes + size.checkedImageBytes;
+    const usableByteCount = (await fileStorage.getFreeByteCount()) - RESERVED_BYTE_COUNT;
+    return { ...size, byteCount, missingByteCount: Math.max(0, byteCount - usableByteCount) };
+  }
+
+  return useQuery({ queryKey: ['offlineSize', userId, eventId], queryFn: loadSize, gcTime: 0 });
+}
