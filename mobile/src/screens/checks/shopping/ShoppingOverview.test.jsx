@@ -1,0 +1,103 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, renderMyChecks } from '../../../../test/renderMyChecks';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+const CHECKS = [{ participationId: 1 }, { participationId: 4 }];
+const ITEMS = [
+  { participationId: 1, productId: 100, title: 'Postcard', priceYen: 300, quantity: 2 },
+  { participationId: 4, title: 'Album', priceYen: 1500, status: 'bought' },
+];
+
+async function renderShoppingView() {
+  const app = await renderMyChecks({ checks: CHECKS, items: ITEMS });
+  await pressControl('radio', 'Shopping');
+  return app;
+}
+
+async function startNewItem(title) {
+  const app = await renderMyChecks({ checks: CHECKS });
+  await pressControl('button', 'Lamp');
+  await pressControl('button', 'Add an item');
+  fireEvent.changeText(await screen.findByLabelText('Item'), title);
+  return app;
+}
+
+test('shows the totals of each day', async () => {
+  await renderShoppingView();
+
+  expect(await screen.findByText('¥600 planned · ¥0 spent · ¥600 to buy')).toBeOnTheScreen();
+  expect(screen.getByText('¥1,500 planned · ¥1,500 spent · ¥0 to buy')).toBeOnTheScreen();
+});
+
+test('marks an item whose product is sold out', async () => {
+  await renderShoppingView();
+
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+});
+
+test('a missed item is no longer to buy', async () => {
+  await renderShoppingView();
+
+  await pressControl('checkbox', 'Missed Postcard');
+
+  expect(await screen.findByLabelText('Still to buy: ¥0')).toBeOnTheScreen();
+});
+
+test('a changed quantity changes the total', async () => {
+  await renderShoppingView();
+
+  await pressControl('button', 'Postcard');
+  await pressControl('button', 'One more');
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByLabelText('Still to buy: ¥900')).toBeOnTheScreen();
+});
+
+test('a removed item can be restored', async () => {
+  await renderShoppingView();
+  await pressControl('button', 'Postcard');
+  await pressControl('button', 'Remove item');
+  await screen.findByLabelText('Still to buy: ¥0');
+
+  await pressControl('button', 'Undo');
+
+  expect(await screen.findByLabelText('Still to buy: ¥600')).toBeOnTheScreen();
+});
+
+test('an item needs no price', async () => {
+  await startNewItem('Free paper');
+
+  await pressControl('button', 'Add to list');
+
+  expect(await screen.findByRole('checkbox', { name: 'Bought Free paper' })).toBeOnTheScreen();
+});
+
+test('a price above the limit is refused', async () => {
+  await startNewItem('Painting');
+  fireEvent.changeText(screen.getByLabelText('Price (¥)'), '100001');
+
+  await pressControl('button', 'Add to list');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/100,000/);
+});
+
+test('closing the form asks before it discards typed text', async () => {
+  await renderShoppingView();
+  await pressControl('button', 'Postcard');
+  fireEvent.changeText(await screen.findByLabelText('Item'), 'Postcard set');
+
+  await pressControl('button', 'Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+test('a failed save keeps the typed text', async () => {
+  const { adapters } = await startNewItem('Sticker');
+  adapters.sqlite.setDiskFull(true);
+
+  await pressControl('button', 'Add to list');
+
+  await screen.findByText(/^Not saved/);
+  expect(screen.getByLabelText('Item')).toHaveDisplayValue('Sticker');
+});

@@ -1,0 +1,161 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCatalogResponse, createChecksResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import { createTestFileStorage } from '../../../test/fileStorage';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderMyChecks';
+
+const MEGABYTE = 1024 ** 2;
+const LISTINGS = [
+  { name: 'Lamp', cutUrl: '/media/cut1.png' },
+  { name: 'Books', cutUrl: '/media/cut2.png' },
+];
+const COMPLETE_COPY = [
+  'product1.png',
+  'thumbnails-cut1.jpg',
+  'thumbnails-cut2.jpg',
+  'thumbnails-product1.jpg',
+];
+
+function listDetails({ params }) {
+  const circleIds = params.circleIds.split(',').map(Number);
+  return {
+    circles: circleIds.map((id) => ({
+      id,
+      artworks: [],
+      products: [{ imageUrl: `/media/product${id}.png` }, { imageUrl: null }],
+    })),
+  };
+}
+
+function createRoutes() {
+  return {
+    'GET /events': { serverTime: new Date().toISOString(), events: [TEST_EVENT] },
+    'GET /events/1/catalog': createCatalogResponse(LISTINGS),
+    'GET /events/1/circle-details': listDetails,
+    'GET /events/1/offline-size': {
+      cutThumbnailCount: 2,
+      cutThumbnailBytes: 2 * MEGABYTE,
+      checkedImageCount: 2,
+      checkedImageBytes: 2 * MEGABYTE,
+    },
+    'GET /checks': createChecksResponse([{ participationId: 1 }]),
+  };
+}
+
+async function openOffer(fileStorage = createTestFileStorage()) {
+  const routes = createRoutes();
+  const app = await renderApp({
+    path: 'events/1/circles',
+    routes,
+    user: TEST_USER,
+    adapters: { fileStorage },
+  });
+  await screen.findByRole('checkbox', { name: 'Check Lamp', checked: true });
+  await pressControl('button', 'Save for offline');
+  return { ...app, routes, fileStorage };
+}
+
+async function saveEvent() {
+  const app = await openOffer();
+  await pressControl('button', 'Download 4.0 MB');
+  await screen.findByRole('heading', { name: 'Saved offline' });
+  return app;
+}
+
+async function restartApp(adapters, options) {
+  await screen.unmountAsync();
+  await renderApp({
+    user: TEST_USER,
+    adapters: { sqlite: adapters.sqlite, fileStorage: adapters.fileStorage },
+    ...options,
+  });
+}
+
+function waitUntilAborted({ signal }) {
+  return new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
+}
+
+test('saves every cut thumbnail and the product images of checked circles', async () => {
+  const { fileStorage } = await saveEvent();
+
+  expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY);
+});
+
+test('adds the product images of a circle that is checked later', async () => {
+  const { fileStorage, routes, sendLiveUpdate } = await saveEvent();
+
+  routes['GET /checks'] = createChecksResponse([{ participationId: 1 }, { participationId: 2 }]);
+  sendLiveUpdate({ type: 'checks', eventId: 1 });
+
+  await waitFor(() => expect(fileStorage.listFileNames()).toContain('product2.png'));
+});
+
+test('says how much storage is missing before it downloads', async () => {
+  const fileStorage = createTestFileStorage();
+  fileStorage.getFreeByteCount.mockResolvedValue(51 * MEGABYTE);
+
+  await openOffer(fileStorage);
+
+  expect(await screen.findByText(/Free up 3\.0 MB/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Download 4.0 MB' })).toBeDisabled();
+});
+
+test('a cancelled download can be resumed', async () => {
+  const { fileStorage } = await openOffer();
+  fileStorage.downloadFile.mockImplementationOnce(waitUntilAborted);
+  await pressControl('button', 'Download 4.0 MB');
+  await screen.findByText('0 of 4');
+  await pressControl('button', 'Cancel download');
+
+  await pressControl('button', 'Resume download');
+
+  await waitFor(() => expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY));
+});
+
+test('an interrupted download finishes after a restart without the event being opened', async () => {
+  const { adapters, fileStorage } = await openOffer();
+  fileStorage.downloadFile.mockRejectedValueOnce(new Error('Connection lost'));
+  await pressControl('button', 'Download 4.0 MB');
+  await screen.findByRole('heading', { name: 'Download stopped' });
+
+  await restartApp(adapters, { routes: createRoutes() });
+
+  expect(await screen.findByText('Saved offline')).toBeOnTheScreen();
+  expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY);
+});
+
+describe('Saved events', () => {
+  async function saveAndRemoveEvent() {
+    const app = await saveEvent();
+    await pressControl('button', 'Manage saved events');
+    await pressControl('button', 'Remove Summer Market');
+    await pressControl('button', 'Remove from this phone');
+    await screen.findByText('No saved events');
+    return app;
+  }
+
+  test('lists an event with its size', async () => {
+    await saveEvent();
+
+    await pressControl('button', 'Manage saved events');
+
+    expect(await screen.findByText('4.0 MB · 4 images')).toBeOnTheScreen();
+  });
+
+  test('removing an event deletes its files', async () => {
+    const { fileStorage } = await saveAndRemoveEvent();
+
+    expect(fileStorage.listFileNames()).toEqual([]);
+  });
+
+  test('removing an event keeps its checks on the device', async () => {
+    const { adapters } = await saveAndRemoveEvent();
+
+    await restartApp(adapters, {
+      path: 'events/1/checks',
+      routes: { 'GET /events/1/catalog': createCatalogResponse(LISTINGS) },
+    });
+
+    expect(await screen.findByRole('checkbox', { name: 'Visited Lamp' })).toBeOnTheScreen();
+  });
+});

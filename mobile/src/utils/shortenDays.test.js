@@ -1,0 +1,30 @@
+import { createTestCatalog } from '../../test/catalogFixtures';
+import { shortenDays } from './shortenDays';
+
+/** Circles 1 to 4 stand in one row on day 1, and circle 5 on day 2. */
+const catalog = createTestCatalog(
+  [1, 1, 1, 1, 2].map((day, index) => ({ day, spaceCodes: [`East A-0${index + 1}a`] })),
+);
+
+test('visited checks and those of other days keep their indexes', async () => {
+  const checks = [
+    { participationId: 2 },
+    { participationId: 5 },
+    { participationId: 1, visited: true },
+    { participationId: 4, colorLabel: 'red' },
+    { participationId: 3 },
+  ];
+
+  const { participationIds } = await shortenDays({ checks, catalog, days: [1], priorityColors: ['red'] });
+
+  expect(participationIds).toEqual([4, 5, 1, 3, 2]);
+});
+
+test('the length ratio is 1 without any stop', async () => {
+  const checks = [{ participationId: 1, visited: true }];
+
+  expect(await shortenDays({ checks, catalog, days: [1, 2] })).toEqual({
+    participationIds: [1],
+    lengthRatio: 1,
+  });
+});
