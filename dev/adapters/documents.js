@@ -23,4 +23,5 @@ export const documents = {
   sharePdf: async ({ fileName, html }) =>
     downloadTextFile({ fileName: `${fileName}.html`, mimeType: 'text/html', text: html }),
   shareTextFile: async (file) => downloadTextFile(file),
+  deleteSharedFiles: async () => {},
 };

@@ -44,7 +44,12 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
     sqlite: createTestSqlite(),
     tokenStorage: createMemoryTokenStorage(),
     fileStorage: createTestFileStorage(),
-    documents: { printHtml: jest.fn(), sharePdf: jest.fn(), shareTextFile: jest.fn() },
+    documents: {
+      printHtml: jest.fn(),
+      sharePdf: jest.fn(),
+      shareTextFile: jest.fn(),
+      deleteSharedFiles: jest.fn(),
+    },
     openSystemSettings: jest.fn(),
     ...overrides,
   };

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PAGE_HEIGHT_PT, PAGE_MARGIN_PT, PAGE_WIDTH_PT } from '../constants/paper';
@@ -13,6 +13,16 @@ const PAGE_OPTIONS = {
 /** iOS rejects with this code when the user closes the print dialog. Android resolves. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
+function getSharedDirectory() {
+  return new Directory(Paths.cache, 'shared-documents');
+}
+
+function prepareSharedFile(fileName) {
+  const directory = getSharedDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
 /** Opens the system's print or share dialog. Closing a dialog is not an error. */
 export const documents = {
   async printHtml({ html }) {
@@ -25,15 +35,21 @@ export const documents = {
 
   async sharePdf({ fileName, html }) {
     const { uri } = await Print.printToFileAsync({ html, ...PAGE_OPTIONS });
-    const file = new File(Paths.cache, fileName);
+    const file = prepareSharedFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
 
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareSharedFile(fileName);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  /** A shared file outlives its dialog, because on Android the receiving app may read it later. */
+  async deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -18,7 +18,8 @@ export const fileStorage = {
   /** Must resolve before any other function is called. */
   openDirectory: async () => getDirectory().create({ idempotent: true }),
 
-  getFreeByteCount: async () => Paths.availableDiskSpace,
+  // iOS reports null when it cannot read the file system's attributes.
+  getFreeByteCount: async () => Paths.availableDiskSpace ?? Infinity,
 
   /** @returns {string | null} */
   findFileUri(fileName) {

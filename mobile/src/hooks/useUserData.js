@@ -24,6 +24,7 @@ async function eraseUserData(services, userId) {
   await services.circleDetailCache.eraseDetails(userId);
   await services.offlineCopies.eraseProductImages();
   await eraseUserDrafts(userId);
+  await services.documents.deleteSharedFiles();
   queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
 }
 

@@ -120,6 +120,7 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
 
   return {
     ...deviceStorage,
+    documents: adapters.documents,
     api,
     userId,
     queryClient,

@@ -118,7 +118,8 @@ export function createOfflineCopies({
         await downloadCopy(eventId, signal);
         publishDownloadState(eventId, {});
       } catch (error) {
-        publishDownloadState(eventId, signal.aborted ? {} : { error });
+        const progress = queryClient.getQueryData(queryKeys.offlineDownload(eventId))?.progress;
+        publishDownloadState(eventId, signal.aborted ? {} : { progress, error });
       }
     });
   }

@@ -45,6 +45,6 @@ function Figure({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm },
+  panel: { gap: spacing.sm, paddingVertical: 14 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
 });

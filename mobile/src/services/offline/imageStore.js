@@ -14,7 +14,8 @@ import { DataError } from '../../utils/dataError';
 
 /** Downloads leave this much storage free, so that checks can still be written. */
 export const RESERVED_BYTE_COUNT = 50 * 1024 ** 2;
-const CONCURRENT_DOWNLOAD_COUNT = 6;
+/** Android runs 5 requests per host. Further ones would wait without progress and time out. */
+const CONCURRENT_DOWNLOAD_COUNT = 4;
 /** Files per transaction. At most this many are downloaded twice if the process is killed. */
 const BATCH_SIZE = 48;
 

@@ -32,6 +32,13 @@ function renderHeader({ catalog: { event }, t, language }, day, rows) {
   </header>`;
 }
 
+function renderFigures(hall, subtitle, strips) {
+  return strips.map((strip, index) => {
+    const title = strips.length > 1 ? `${hall} (${index + 1}/${strips.length})` : hall;
+    return `<figure><h2>${escapeHtml(title)} <small>${subtitle}</small></h2>${strip}</figure>`;
+  });
+}
+
 async function renderHallMaps({ catalog, t }, day, rows) {
   const stops = rows.filter((row) => row.stopNumber);
   const placedRows = rows.filter((row) => row.entry?.hall);
@@ -39,10 +46,8 @@ async function renderHallMaps({ catalog, t }, day, rows) {
   for (const [hall, hallRows] of groupBy(placedRows, (row) => row.entry.hall)) {
     const hallLayout = catalog.getHallLayout(hall, day);
     const steps = await computeRouteSteps({ hallLayout, hall, stops, startSpaceIds: null });
-    figures.push(`<figure>
-      <h2>${escapeHtml(hall)} <small>${t('circles.count', { count: hallRows.length })}</small></h2>
-      ${renderHallDrawing(hallLayout, hallRows, steps)}
-    </figure>`);
+    const circleCountText = t('circles.count', { count: hallRows.length });
+    figures.push(...renderFigures(hall, circleCountText, renderHallDrawing(hallLayout, hallRows, steps)));
   }
   return figures.join('');
 }

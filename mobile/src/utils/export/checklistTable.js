@@ -4,7 +4,7 @@ import { describeSpace, getCircleName } from '../checkText';
 import { sumPrices } from '../shoppingTotals';
 import { renderMarker } from './svgElements';
 
-const COLUMN_WIDTHS = { stop: '14%', space: '20%', circleAndMemo: '33%', shopping: '33%' };
+const COLUMN_WIDTHS = { stop: '16%', space: '18%', circleAndMemo: '33%', shopping: '33%' };
 
 function renderCheckbox(isChecked) {
   const checkMark = isChecked ? '<path d="M3 6l2 2.5 4-5" stroke-width="1.5"/>' : '';

@@ -27,6 +27,7 @@ export const DOCUMENT_STYLES = `
   text { fill: ${colors.text}; font-weight: bold; text-anchor: middle; }
   .tables { fill: none; stroke: ${colors.textSecondary}; stroke-width: 0.35; }
   .table-numbers text { fill: ${colors.textSecondary}; font-weight: normal; }
+  .block-labels { stroke: ${colors.background}; stroke-width: 2.5; stroke-linejoin: round; paint-order: stroke; }
   .landmark { fill: ${colors.border}; }
   .entrance { fill: ${colors.tint}; stroke: ${colors.action}; stroke-width: 0.5; }
   .route { fill: none; stroke: ${colors.brand}; stroke-width: 1.6; stroke-linejoin: round; stroke-linecap: round; }

@@ -9,9 +9,9 @@ import { clamp } from '../map/camera';
 import { fitHallToPage, reserveMarkerCenter } from './paperLayout';
 import { renderMarker, renderPath, renderText } from './svgElements';
 
-const NUMBER_SIZE_PER_TABLE_SIZE = 0.52;
+const NUMBER_SIZE_PER_TABLE_SIZE = 0.55;
 const MIN_NUMBER_FONT_SIZE = 3.5;
-const MAX_NUMBER_FONT_SIZE = 7;
+const MAX_NUMBER_FONT_SIZE = 8;
 const MIN_BLOCK_FONT_SIZE = 7;
 const MAX_BLOCK_FONT_SIZE = 13;
 const LANDMARK_FONT_SIZE = 7;
@@ -46,7 +46,8 @@ function renderTableNumbers({ plan, camera }) {
 
 function renderBlockLabels({ plan, camera, canvasBounds, reserveBounds }) {
   const fontSize = clamp(plan.tableSize * camera.scale, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE);
-  return layOutBlockLabels(plan, { camera, canvasBounds, fontSize, reserveBounds }).map(renderText);
+  const labels = layOutBlockLabels(plan, { camera, canvasBounds, fontSize, reserveBounds });
+  return `<g class="block-labels">${labels.map(renderText).join('')}</g>`;
 }
 
 function renderRoute(steps, camera) {
@@ -99,15 +100,13 @@ export function renderHallDrawing(hallLayout, rows, steps) {
   const projectedChecks = rows.map((row) => projectCheck(row, context));
 
   const drawing = [
+    ...renderRoute(steps, camera),
     ...plan.landmarks.map((landmark) => renderLandmark(landmark, camera)),
     ...projectedChecks.map(renderCheckFill),
     renderPath('tables', formatProjectedPath(plan.tables, camera)),
     renderTableNumbers(context),
-    ...renderRoute(steps, camera),
-    ...renderBlockLabels(context),
+    renderBlockLabels(context),
     ...renderStops(steps, projectedChecks, context),
   ].join('');
-  return strips
-    .map(({ x, y, w, h }) => `<svg class="map" viewBox="${x} ${y} ${w} ${h}">${drawing}</svg>`)
-    .join('');
+  return strips.map(({ x, y, w, h }) => `<svg class="map" viewBox="${x} ${y} ${w} ${h}">${drawing}</svg>`);
 }

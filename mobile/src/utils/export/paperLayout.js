@@ -11,27 +11,32 @@ const MAP_PADDING = 20;
 /** Exceeds a marker's diameter, so that each marker is whole in one strip. */
 const STRIP_OVERLAP = 24;
 const STRIP_COUNTS = [1, 2, 3];
-const LEGIBLE_TABLE_SIZE = 9;
-const MAX_TABLE_SIZE = 18;
+const LEGIBLE_TABLE_SIZE = 7;
+const MAX_TABLE_SIZE = 20;
 
 const MARKER_DISTANCES = [0, 4, 8, 14, 22, 32, 44];
 const MARKER_ANGLES = [0, 180, 90, 270, 45, 135, 225, 315];
 
-function getStripScale({ w, h }, stripCount) {
+function getWidthLimitedScale(hall, stripCount) {
   const width = MAP_WIDTH * stripCount - STRIP_OVERLAP * (stripCount - 1);
-  return Math.min((width - 2 * MAP_PADDING) / w, (MAX_MAP_HEIGHT / stripCount - 2 * MAP_PADDING) / h);
+  return (width - 2 * MAP_PADDING) / hall.w;
 }
 
 /**
- * Fits a hall on one page. A wide hall whose tables would be illegible is cut into strips, left to right.
+ * Fits a hall to the page's width. A wide hall whose tables would be illegible is cut into strips, left to right.
  * @param {Pick<import('@meguri/common/map/hallPlan').HallPlan, 'bounds' | 'tableSize'>} plan
  */
 export function fitHallToPage({ bounds, tableSize }) {
   const hall = convertToRectangle(bounds);
-  const scales = STRIP_COUNTS.map((count) => getStripScale(hall, count));
-  const requiredScale = Math.min(LEGIBLE_TABLE_SIZE / tableSize, Math.max(...scales));
-  const stripCount = STRIP_COUNTS.find((count) => getStripScale(hall, count) >= requiredScale);
-  const scale = Math.min(getStripScale(hall, stripCount), MAX_TABLE_SIZE / tableSize);
+  const heightLimitedScale = (MAX_MAP_HEIGHT - 2 * MAP_PADDING) / hall.h;
+  const requiredScale = Math.min(LEGIBLE_TABLE_SIZE / tableSize, heightLimitedScale);
+  const stripCount =
+    STRIP_COUNTS.find((count) => getWidthLimitedScale(hall, count) >= requiredScale) ?? STRIP_COUNTS.at(-1);
+  const scale = Math.min(
+    getWidthLimitedScale(hall, stripCount),
+    heightLimitedScale,
+    MAX_TABLE_SIZE / tableSize,
+  );
 
   const height = hall.h * scale + 2 * MAP_PADDING;
   const strips = Array.from({ length: stripCount }, (_, index) => ({

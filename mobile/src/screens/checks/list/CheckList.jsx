@@ -17,7 +17,7 @@ import CheckRow from './CheckRow';
 import ColorHeading from './ColorHeading';
 
 /** Only vertical movement activates the drag gesture, which leaves the horizontal swipe-back to the navigator. */
-const DRAG_ACTIVATION_OFFSETS = [-4, 4];
+const DRAG_ACTIVATION_OFFSETS = [-10, 10];
 /** In screen heights. Each mounted row has its own animated values, so this is less than the default of 21. */
 const RENDER_WINDOW_SIZE = 7;
 

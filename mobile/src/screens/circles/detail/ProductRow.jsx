@@ -24,6 +24,8 @@ export default function ProductRow({ product, imageUrl, artwork, children }) {
       description: artwork?.description,
       imageUrls,
       videoUrl: artwork?.videoUrl,
+      artworkId: artwork?.id,
+      circleId: artwork?.circleId,
     });
   }
 
