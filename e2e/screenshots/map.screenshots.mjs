@@ -24,7 +24,7 @@ test('map', async ({ server, openApp, captureScreen, locale }) => {
   await expect(page.getByText(t('map.noResultsMessage'))).toBeVisible();
   await captureScreen('map-no-results');
 
-  await jumpToResult(page, 'B-25a');
+  await jumpToResult(page, 'B-33a');
   await measureAtRest(page.getByTestId('map-selection'));
   await page.getByRole('button', { name: t('map.zoomIn') }).click();
   await expect(page.getByTestId('map-level-space')).toBeVisible();

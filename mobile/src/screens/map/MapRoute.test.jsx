@@ -67,6 +67,16 @@ test.each(['Visited', 'Later'])('Undo after %s restores the stop', async (button
   expect(await findCardText('East A-14a')).toBeVisible();
 });
 
+test('turning Route off removes the stop numbers', async () => {
+  await renderRoute(TWO_EAST_STOPS);
+  await screen.findByTestId('map-stop-1', IN_DRAWING);
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Route' }));
+
+  await screen.findByRole('switch', { name: 'Route', checked: false });
+  expect(screen.queryByTestId('map-stop-1', IN_DRAWING)).toBeNull();
+});
+
 test('Later is disabled for the only stop', async () => {
   await renderRoute([{ participationId: 1 }]);
 

@@ -88,6 +88,17 @@ test('"Show on map" highlights only the side of the circle', async () => {
   expect(await screen.findByTestId('map-selection', IN_DRAWING)).toHaveProp('d', 'M86 400.9H158.7V459.1H86Z');
 });
 
+test('the map shows only the checks of the chosen day', async () => {
+  await renderMap({ checks: [{ participationId: 1 }, { participationId: 5, day: 2, colorLabel: 'purple' }] });
+  await screen.findByTestId('map-checks-red', IN_DRAWING);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Day: Day 1' }));
+  fireEvent.press(await screen.findByRole('radio', { name: /Day 2/ }));
+
+  await screen.findByTestId('map-checks-purple', IN_DRAWING);
+  expect(screen.queryByTestId('map-checks-red', IN_DRAWING)).toBeNull();
+});
+
 test('choosing a search result jumps to its hall', async () => {
   await renderMap();
 

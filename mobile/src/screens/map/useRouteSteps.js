@@ -11,15 +11,16 @@ export function useRouteSteps({ catalog, checks, stops, hall, hallLayout }) {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
+    if (stops.length === 0) return undefined;
     const controller = new AbortController();
-    const startSpaceIds = stops.length > 0 ? findStartSpaceIds(checks, catalog, stops[0]) : null;
+    const startSpaceIds = findStartSpaceIds(checks, catalog, stops[0]);
     computeRouteSteps({ hallLayout, hall, stops, startSpaceIds }, controller.signal)
-      .then((steps) => setResult(steps.length > 0 ? { hallLayout, steps } : null))
+      .then((steps) => setResult({ hallLayout, steps }))
       .catch((error) => {
         if (error.name !== 'AbortError') showErrorToast(error);
       });
     return () => controller.abort();
   }, [catalog, checks, stops, hall, hallLayout, showErrorToast]);
 
-  return result?.hallLayout === hallLayout ? result.steps : NO_STEPS;
+  return stops.length > 0 && result?.hallLayout === hallLayout ? result.steps : NO_STEPS;
 }

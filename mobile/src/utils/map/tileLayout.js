@@ -1,7 +1,7 @@
 import { clamp } from './camera';
 
 export const TILE_PADDING = 3;
-const EDGE_WIDTH = 1;
+
 /** Tiles crop every cut to the most common proportions. */
 const CUT_ASPECT_RATIO = 0.7;
 const FONT_SIZE_PER_TILE_SIZE = 0.14;
@@ -21,10 +21,16 @@ function fitCut(maxWidth, maxHeight) {
   return { width: Math.round(width), height: Math.round(width / CUT_ASPECT_RATIO) };
 }
 
+/** A name is worth more than padding, so the first two lines may take the full height. */
+function countLines(height, lineHeight) {
+  const minLineCount = height >= lineHeight * 2 ? 2 : 1;
+  return Math.max(minLineCount, Math.floor((height - TILE_PADDING) / lineHeight));
+}
+
 function divideTile(width, height, hasCut, lineHeight) {
   const innerWidth = width - TILE_PADDING * 2;
   const innerHeight = height - TILE_PADDING * 2;
-  const lineCount = Math.floor((height - EDGE_WIDTH * 2) / lineHeight);
+  const lineCount = countLines(height, lineHeight);
   if (!hasCut) return { isRow: false, cutSize: null, textWidth: innerWidth, lineCount };
 
   if (width >= height * MIN_ROW_ASPECT_RATIO) {

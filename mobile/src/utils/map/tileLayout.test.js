@@ -15,3 +15,7 @@ test('without a cut the name takes the whole tile', () => {
 test('a small tile keeps its cut and drops the name', () => {
   expect(getTileLayout(60, 36, true)).toMatchObject({ cutSize: { width: 21, height: 30 }, nameLineCount: 0 });
 });
+
+test('a tile as high as two lines still shows the name', () => {
+  expect(getTileLayout(77, 26, false).nameLineCount).toBe(1);
+});

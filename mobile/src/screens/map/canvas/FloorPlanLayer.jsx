@@ -6,7 +6,13 @@ export default function FloorPlanLayer({ scene }) {
   const { colors } = useTheme();
   return (
     <>
-      <MergedPath d={scene.obstaclePath} fill={colors.mapSpaceEdge} fillOpacity={0.25} />
+      <MergedPath
+        d={scene.obstaclePath}
+        fill={colors.mapSpaceEdge}
+        fillOpacity={0.16}
+        stroke={colors.mapSpaceEdge}
+        strokeDasharray={[3, 3]}
+      />
       <RoundedPath d={scene.entrancePath} color={colors.tint} />
       <RoundedPath d={scene.facilityPath} color={colors.surface} />
       <MergedPath
