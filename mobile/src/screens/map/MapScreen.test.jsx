@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -131,7 +131,7 @@ test('the list alternative reads the space, stop number and color of a check', a
 test('a circle shows its cut on its table', async () => {
   await renderMap();
 
-  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(
+  expect(within(screen.getByTestId('map-viewport')).UNSAFE_getByType(Image).props.source.uri).toBe(
     'https://api.example.com/media/thumbnails/lamp.jpg',
   );
 });
@@ -141,5 +141,5 @@ test('a blocked circle has no image on its table or card', async () => {
 
   await findCardText('Comics · Blocked');
 
-  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+  expect(within(screen.getByTestId('map-viewport')).UNSAFE_queryAllByType(Image)).toHaveLength(0);
 });
