@@ -20,7 +20,9 @@ export default function EditorForm({
   form,
   saveMutation,
   convertValues = (values) => values,
+  submitLabel,
   savedMessage,
+  offlineMessage,
   hasUploads = false,
   deletion,
   children,
@@ -44,7 +46,7 @@ export default function EditorForm({
   return (
     <FormProvider {...form}>
       <ScreenContent>
-        <ConnectionNotice message={t('forms.offline')} />
+        <ConnectionNotice message={offlineMessage ?? t('forms.offline')} />
         {children}
         {deletion && (
           <DestructiveAction
@@ -59,7 +61,7 @@ export default function EditorForm({
         {hasFieldErrors && <Notice tone="danger" icon="alert-circle" message={t('forms.checkFields')} />}
         {hasUploads && <Notice icon="upload-cloud" message={t('uploads.unfinished')} />}
         <Button
-          label={t('common.save')}
+          label={submitLabel ?? t('common.save')}
           isLoading={save.isPending}
           disabled={hasUploads}
           onPress={submitForm}
