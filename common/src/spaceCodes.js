@@ -5,16 +5,21 @@ export function formatTableNumber(number) {
   return String(number).padStart(2, '0');
 }
 
-/** Splits `spaces` into runs on one table, or on consecutive tables of one block. */
+/** Returns whether `space` follows `previous` with no other space between them. */
+function isAdjacent(previous, space) {
+  if (previous.hall !== space.hall || previous.block !== space.block) return false;
+  if (previous.number === space.number) return true;
+  const skipsSide = previous.side === 'a' || (space.side ?? '') > 'a';
+  return space.number === previous.number + 1 && !skipsSide;
+}
+
+/** Splits `spaces` into runs of adjacent spaces. */
 function splitIntoRuns(spaces) {
   const runs = [];
-  let previous;
   for (const space of spaces) {
-    const isAdjacent =
-      previous?.hall === space.hall && previous.block === space.block && space.number - previous.number <= 1;
-    if (isAdjacent) runs.at(-1).push(space);
+    const run = runs.at(-1);
+    if (run && isAdjacent(run.at(-1), space)) run.push(space);
     else runs.push([space]);
-    previous = space;
   }
   return runs;
 }

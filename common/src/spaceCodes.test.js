@@ -11,6 +11,8 @@ test.each([
   [['19', '20'], 'East A-19〜20'],
   [['19a', '19b', '20a', '20b'], 'East A-19〜20'],
   [['19b', '20a'], 'East A-19b〜20a'],
+  [['1a', '2a'], 'East A-01a, A-02a'],
+  [['1b', '2b'], 'East A-01b, A-02b'],
   [['3', '7'], 'East A-03, A-07'],
 ])('formats %j as %s', (labels, expected) => {
   expect(formatSpaceCode(labels.map(createSpace))).toBe(expected);
