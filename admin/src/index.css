@@ -27,6 +27,15 @@
   }
   body {
     @apply bg-page text-sm text-text antialiased;
+    text-rendering: geometricPrecision;
+    word-spacing: 0.06em;
+  }
+  button,
+  input,
+  select,
+  textarea {
+    text-rendering: inherit;
+    word-spacing: inherit;
   }
   h1,
   h2,

@@ -33,7 +33,7 @@ test('the export has only the applications that the search found', async ({ page
 
 test('accepting all paid applications leaves the unpaid one alone', async ({ page }) => {
   await page.getByRole('checkbox', { name: '海猫通信' }).check();
-  await getButton(page, 'Select the paid on every page').click();
+  await getButton(page, 'Select all paid, on every page').click();
   await expect(page.getByText('2 selected')).toBeVisible();
 
   await confirmAction(page.getByRole('main'), 'Accept');

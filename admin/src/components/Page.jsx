@@ -7,7 +7,7 @@ export default function Page({ title, description, actions, children }) {
           <h1 className="text-[1.75rem] leading-tight font-bold">{title}</h1>
           <p className="mt-1 wrap-anywhere text-text-secondary">{description}</p>
         </div>
-        {actions && <div className="flex flex-wrap gap-2">{actions}</div>}
+        {actions && <div className="flex flex-wrap gap-2 max-sm:w-full max-sm:*:grow">{actions}</div>}
       </header>
       {children}
     </div>

@@ -10,18 +10,28 @@ import { useTranslation } from 'react-i18next';
  * @property {boolean} [isNarrow]
  */
 
+const ROW_CLASSES = 'flex-wrap items-center gap-x-4 gap-y-2 max-sm:flex max-sm:px-4 max-sm:py-3';
+
 function getCellClasses({ header, isNumeric, isNarrow }) {
-  return clsx('px-4 py-2.5', isNumeric || !header ? 'text-right' : 'text-left', isNarrow && 'w-0 pr-0');
+  return clsx(
+    'sm:px-4 sm:py-2.5',
+    isNumeric || !header ? 'text-right' : 'text-left',
+    !header && 'ml-auto',
+    isNarrow && 'w-4.5 sm:w-0 sm:pr-0',
+  );
 }
 
-/** @param {{label: string, columns: Column[], rows: object[]}} props */
+/**
+ * Below the `sm` breakpoint the cells of a row wrap, so that its status and actions stay in view.
+ * @param {{label: string, columns: Column[], rows: object[]}} props
+ */
 export default function Table({ label, columns, rows, getRowKey = (row, index) => row.id ?? index }) {
   const { t } = useTranslation();
   return (
     <div className="relative overflow-x-auto">
       <table aria-label={label} className="w-full">
         <thead className="caption bg-fill">
-          <tr>
+          <tr className={ROW_CLASSES}>
             {columns.map((column, columnIndex) => (
               <th
                 key={columnIndex}
@@ -35,13 +45,16 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
         </thead>
         <tbody>
           {rows.map((row, rowIndex) => (
-            <tr key={getRowKey(row, rowIndex)} className="border-t hover:bg-fill/60 has-checked:bg-tint/40">
+            <tr
+              key={getRowKey(row, rowIndex)}
+              className={clsx(ROW_CLASSES, 'border-t hover:bg-fill/60 has-checked:bg-tint/40')}
+            >
               {columns.map((column, columnIndex) => (
                 <td
                   key={columnIndex}
                   className={clsx(
                     getCellClasses(column),
-                    column.canWrap ? 'min-w-52 wrap-anywhere' : 'whitespace-nowrap',
+                    column.canWrap ? 'grow basis-5/6 wrap-anywhere sm:min-w-52' : 'whitespace-nowrap',
                     column.isNumeric && 'font-display font-semibold tabular-nums',
                   )}
                 >

@@ -1,5 +1,8 @@
 /** @typedef {{fileName: string, content: Blob, encoding: 'utf-8' | 'shift_jis', selectedAt: number}} TableUpload */
 
+/** The server sends nothing while it processes a table, which can have 100,000 rows. */
+const IMPORT_TIMEOUT_MS = 120_000;
+
 /**
  * Copies the bytes of `file`, so that the import sends what was previewed even if the file changes on disk.
  * @returns {Promise<TableUpload>}
@@ -18,8 +21,12 @@ export async function readTableUpload(file, encoding) {
  * @param {TableUpload} upload
  */
 export async function postTable(api, path, { fileName, content, encoding }, params) {
-  const headers = { 'Content-Type': 'application/octet-stream' };
-  return (await api.post(path, content, { headers, params: { fileName, encoding, ...params } })).data;
+  const response = await api.post(path, content, {
+    headers: { 'Content-Type': 'application/octet-stream' },
+    params: { fileName, encoding, ...params },
+    inactivityTimeoutMs: IMPORT_TIMEOUT_MS,
+  });
+  return response.data;
 }
 
 /** Resolves to the URL of the stored image. A cut needs `eventId`. */

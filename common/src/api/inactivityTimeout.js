@@ -3,10 +3,11 @@ import { ApiError } from './errors.js';
 export const INACTIVITY_TIMEOUT_MS = 15_000;
 
 /**
- * Sends a request through `httpAdapter` and aborts it after `INACTIVITY_TIMEOUT_MS` without progress.
+ * Sends a request through `httpAdapter` and aborts it after `config.inactivityTimeoutMs` without progress.
  * The `timeout` option of axios limits the total duration, which would abort a slow but steady transfer.
  */
 export async function sendWithInactivityTimeout(httpAdapter, config) {
+  const { inactivityTimeoutMs = INACTIVITY_TIMEOUT_MS } = config;
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   let timer;
@@ -14,7 +15,7 @@ export async function sendWithInactivityTimeout(httpAdapter, config) {
 
   function restartTimer() {
     clearTimeout(timer);
-    if (!isSettled) timer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
+    if (!isSettled) timer = setTimeout(abortRequest, inactivityTimeoutMs);
   }
 
   function observeProgress(listener) {
@@ -36,7 +37,7 @@ export async function sendWithInactivityTimeout(httpAdapter, config) {
   } catch (error) {
     const hasTimedOut = controller.signal.aborted && !config.signal?.aborted;
     if (!hasTimedOut) throw error;
-    const message = `${config.url} made no progress for ${INACTIVITY_TIMEOUT_MS} ms`;
+    const message = `${config.url} made no progress for ${inactivityTimeoutMs} ms`;
     throw new ApiError({ code: 'timeout', message });
   } finally {
     isSettled = true;

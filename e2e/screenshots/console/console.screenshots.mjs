@@ -65,7 +65,8 @@ test('applications and payments', async ({ page, steps }) => {
   await page.getByRole('checkbox').first().check();
   await steps.capture('applications-selected');
   await page
-    .getByRole('row', { name: steps.t('applications.statuses.paid') })
+    .getByRole('row')
+    .filter({ has: page.getByRole('checkbox') })
     .getByRole('button')
     .first()
     .click();

@@ -48,14 +48,16 @@ function ApplicationFacts({ application }) {
   );
 }
 
-export default function ApplicationDialog({ applicationId, onClose }) {
+export default function ApplicationDialog({ applicationId, onDecided, onClose }) {
   const { t } = useTranslation();
   const query = useApplication(applicationId);
   const application = query.data;
   const footer = application && (
     <>
       <PaymentButtons application={application} />
-      {application.status === 'paid' && <DecisionButtons applications={[application]} />}
+      {application.status === 'paid' && (
+        <DecisionButtons applications={[application]} onSuccess={() => onDecided?.(application)} />
+      )}
     </>
   );
 

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinCaption } from '../../utils/text';
 import CircleCell from '../CircleCell';
-import Pagination from '../Pagination';
-import QueryView from '../QueryView';
+import PagedView from '../PagedView';
 import Table from '../Table';
 import ApplicationDialog from './ApplicationDialog';
 
@@ -18,6 +17,7 @@ export default function ApplicationTable({
   emptyView,
   page,
   onPageChange,
+  onDecided,
 }) {
   const { t } = useTranslation();
   const [openApplicationId, setOpenApplicationId] = useState(null);
@@ -36,24 +36,21 @@ export default function ApplicationTable({
 
   return (
     <>
-      <QueryView query={query}>
-        {({ applications, totalCount }) =>
-          totalCount === 0 ? (
-            emptyView
-          ) : (
-            <>
-              <Table
-                label={t('applications.title')}
-                columns={[...leadingColumns, circleColumn, ...columns]}
-                rows={applications}
-              />
-              <Pagination page={page} totalCount={totalCount} onChange={onPageChange} />
-            </>
-          )
-        }
-      </QueryView>
+      <PagedView query={query} page={page} onPageChange={onPageChange} emptyView={emptyView}>
+        {({ applications }) => (
+          <Table
+            label={t('applications.title')}
+            columns={[...leadingColumns, circleColumn, ...columns]}
+            rows={applications}
+          />
+        )}
+      </PagedView>
       {openApplicationId && (
-        <ApplicationDialog applicationId={openApplicationId} onClose={() => setOpenApplicationId(null)} />
+        <ApplicationDialog
+          applicationId={openApplicationId}
+          onDecided={onDecided}
+          onClose={() => setOpenApplicationId(null)}
+        />
       )}
     </>
   );

@@ -11,6 +11,7 @@ export default function ImportDialog({
   upload,
   onUploadChange,
   defaultEncoding,
+  fileHint,
   options = {},
   children,
   ...dialogProps
@@ -28,6 +29,7 @@ export default function ImportDialog({
     >
       <TableFileField
         templateName={kind}
+        hint={fileHint}
         upload={upload}
         defaultEncoding={defaultEncoding}
         onChange={onUploadChange}

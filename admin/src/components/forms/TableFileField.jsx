@@ -11,7 +11,7 @@ import FileButton from './FileButton';
 const ENCODING_NAMES = { 'utf-8': 'UTF-8', shift_jis: 'Shift_JIS' };
 
 /** Chooses a CSV or XLSX file and its text encoding. `onChange` receives a `TableUpload`, or null. */
-export default function TableFileField({ templateName, upload, defaultEncoding = 'utf-8', onChange }) {
+export default function TableFileField({ templateName, hint, upload, defaultEncoding = 'utf-8', onChange }) {
   const {
     t,
     i18n: { language },
@@ -74,7 +74,7 @@ export default function TableFileField({ templateName, upload, defaultEncoding =
       </div>
       {errorMessage && <Notice tone="danger">{errorMessage}</Notice>}
       <div className="flex flex-wrap items-center justify-between gap-2">
-        <p className="caption">{t('imports.formatHint')}</p>
+        <p className="caption">{hint ?? t('imports.formatHint')}</p>
         <a
           download
           href={`${import.meta.env.BASE_URL}templates/${language}/${templateName}.csv`}

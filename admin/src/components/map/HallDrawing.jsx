@@ -1,15 +1,14 @@
 import { getCenter } from '@meguri/common/geometry';
 import { estimateTextWidth, layOutBlockLabels } from '@meguri/common/map/labels';
-import { formatRectanglesPath } from '@meguri/common/map/paths';
 import { projectPoint, projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
 import { formatTableNumber } from '@meguri/common/spaceCodes';
 import { useTranslation } from 'react-i18next';
 import { LANDMARK_ICONS } from './landmarkIcons';
+import SpaceShapes from './SpaceShapes';
 import { SPACE_CLASSES } from './spaceStyles';
 
 const MIN_NUMBERED_SPACE_PX = 22;
 const MIN_NAMED_SPACE_PX = 52;
-const MIN_OUTLINED_SPACE_PX = 8;
 const BLOCK_FONT_SIZE = 14;
 const LABEL_FONT_SIZE = 11;
 const LANDMARK_ICON_SIZE = 14;
@@ -66,12 +65,12 @@ function LandmarkShape({ landmark, camera }) {
   );
 }
 
-/** Draws only what is in view, with one path per style, so the element count does not grow with the hall. */
+/** Only the spaces in view get labels, so the element count does not grow with the hall. */
 export default function HallDrawing({ plan, landmarks, camera, viewport, getSpaceStyle, getCircleName }) {
   const canvasBounds = { minX: 0, minY: 0, maxX: viewport.width, maxY: viewport.height };
-  const spaces = plan.findTables(unprojectBounds(canvasBounds, camera)).flatMap((table) => table.spaces);
-  const spacesByStyle = Object.groupBy(spaces, getSpaceStyle);
+  const visibleBounds = unprojectBounds(canvasBounds, camera);
   const spaceSizePx = plan.spaceSize * camera.scale;
+  const labeledTables = spaceSizePx >= MIN_NUMBERED_SPACE_PX ? plan.findTables(visibleBounds) : [];
   const blockLabels = layOutBlockLabels(plan, { camera, canvasBounds, fontSize: BLOCK_FONT_SIZE });
 
   return (
@@ -79,23 +78,15 @@ export default function HallDrawing({ plan, landmarks, camera, viewport, getSpac
       textAnchor="middle"
       dominantBaseline="central"
       fontSize={LABEL_FONT_SIZE}
-      strokeWidth={Math.min(1, spaceSizePx / MIN_OUTLINED_SPACE_PX)}
       className="fill-text font-display font-medium"
     >
-      {Object.entries(SPACE_CLASSES).map(([style, className]) => (
-        <path
-          key={style}
-          className={className}
-          d={formatRectanglesPath(
-            (spacesByStyle[style] ?? []).map((space) => projectRectangle(space, camera)),
-          )}
-        />
-      ))}
+      <SpaceShapes plan={plan} camera={camera} getSpaceStyle={getSpaceStyle} />
       {landmarks.map((landmark, index) => (
         <LandmarkShape key={index} landmark={landmark} camera={camera} />
       ))}
-      {spaceSizePx >= MIN_NUMBERED_SPACE_PX &&
-        spaces.map((space) => (
+      {labeledTables
+        .flatMap((table) => table.spaces)
+        .map((space) => (
           <SpaceLabel
             key={space.id}
             space={space}

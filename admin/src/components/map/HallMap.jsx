@@ -89,7 +89,7 @@ function InteractiveMap({
           {joinCaption(hoveredSpace.code, getCircleName(hoveredSpace))}
         </p>
       )}
-      <div className="card absolute right-3 bottom-3 flex rounded-xl">
+      <div className="card absolute right-3 bottom-3 grid rounded-xl">
         <IconButton icon={PlusIcon} label={t('map.zoomIn')} onClick={() => zoomBy(ZOOM_STEP)} />
         <IconButton icon={MinusIcon} label={t('map.zoomOut')} onClick={() => zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon={MaximizeIcon} label={t('map.fit')} onClick={fitHall} />

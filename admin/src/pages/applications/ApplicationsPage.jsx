@@ -82,6 +82,7 @@ export default function ApplicationsPage() {
           emptyView={emptyView}
           page={page}
           onPageChange={setPage}
+          onDecided={(application) => selection.setSelected([application], false)}
         />
       </div>
       {selection.applications.length > 0 && <SelectionBar selection={selection} filters={filters} />}

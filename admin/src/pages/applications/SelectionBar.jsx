@@ -5,6 +5,7 @@ import { toast } from 'sonner';
 import DecisionButtons from '../../components/applications/DecisionButtons';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import StickyBar from '../../components/StickyBar';
 import { useApi } from '../../context/SessionContext';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { fetchDecidableApplications } from '../../services/applications';
@@ -22,11 +23,7 @@ export default function SelectionBar({ selection: { applications, replaceSelecti
   const clearSelection = () => replaceSelection([]);
 
   return (
-    <div
-      role="group"
-      aria-label={t('applications.selection')}
-      className="card sticky bottom-4 flex flex-wrap items-center gap-2 p-3 shadow-xl"
-    >
+    <StickyBar role="group" aria-label={t('applications.selection')}>
       <IconButton icon={XIcon} label={t('common.clearSelection')} onClick={clearSelection} />
       <p role="status" className="font-semibold">
         {t('applications.selectedCount', { count: applications.length })}
@@ -41,6 +38,6 @@ export default function SelectionBar({ selection: { applications, replaceSelecti
         {t('applications.selectAll')}
       </Button>
       <DecisionButtons applications={applications} onSuccess={clearSelection} />
-    </div>
+    </StickyBar>
   );
 }

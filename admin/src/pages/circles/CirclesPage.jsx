@@ -6,8 +6,7 @@ import EmptyView from '../../components/EmptyView';
 import FilterSelect from '../../components/FilterSelect';
 import NoResultsView from '../../components/NoResultsView';
 import Page from '../../components/Page';
-import Pagination from '../../components/Pagination';
-import QueryView from '../../components/QueryView';
+import PagedView from '../../components/PagedView';
 import SearchBox from '../../components/SearchBox';
 import { useParticipations } from '../../hooks/useCircles';
 import { useCurrentEvent } from '../../hooks/useEvents';
@@ -67,18 +66,9 @@ export default function CirclesPage() {
           />
           <DayFilter value={filters.day} onChange={(day) => updateFilters({ day })} />
         </div>
-        <QueryView query={query}>
-          {({ participations, totalCount }) =>
-            totalCount === 0 ? (
-              emptyView
-            ) : (
-              <>
-                <ParticipationTable participations={participations} />
-                <Pagination page={page} totalCount={totalCount} onChange={setPage} />
-              </>
-            )
-          }
-        </QueryView>
+        <PagedView query={query} page={page} onPageChange={setPage} emptyView={emptyView}>
+          {({ participations }) => <ParticipationTable participations={participations} />}
+        </PagedView>
       </div>
     </Page>
   );

@@ -2,8 +2,7 @@ import { ShieldCheckIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
 import Page from '../../components/Page';
-import Pagination from '../../components/Pagination';
-import QueryView from '../../components/QueryView';
+import PagedView from '../../components/PagedView';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useDeletionRequests } from '../../hooks/useDeletionRequests';
 import { useFilters } from '../../hooks/useFilters';
@@ -32,22 +31,22 @@ export default function DeletionRequestsPage() {
             onChange={(name) => updateFilters({ status: name })}
           />
         </div>
-        <QueryView query={query}>
-          {({ deletionRequests, totalCount }) =>
-            totalCount === 0 ? (
-              <EmptyView
-                icon={ShieldCheckIcon}
-                title={t('deletionRequests.emptyTitle')}
-                message={t('deletionRequests.emptyMessage')}
-              />
-            ) : (
-              <>
-                <DeletionRequestTable requests={deletionRequests} nowMs={query.dataUpdatedAt} />
-                <Pagination page={page} totalCount={totalCount} onChange={setPage} />
-              </>
-            )
+        <PagedView
+          query={query}
+          page={page}
+          onPageChange={setPage}
+          emptyView={
+            <EmptyView
+              icon={ShieldCheckIcon}
+              title={t('deletionRequests.emptyTitle')}
+              message={t('deletionRequests.emptyMessage')}
+            />
           }
-        </QueryView>
+        >
+          {({ deletionRequests }) => (
+            <DeletionRequestTable requests={deletionRequests} nowMs={query.dataUpdatedAt} />
+          )}
+        </PagedView>
       </div>
     </Page>
   );

@@ -21,7 +21,7 @@ export default function EventCard({ event }) {
         </div>
       )}
       <div className="space-y-1.5 p-5">
-        <h2 className="text-lg leading-snug">{event.name}</h2>
+        <h3 className="text-lg leading-snug">{event.name}</h3>
         <p className="flex items-center gap-2 text-text-secondary">
           <CalendarDaysIcon size={15} className="shrink-0" />
           {formatDateRange(event)}

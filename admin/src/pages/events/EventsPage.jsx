@@ -7,7 +7,7 @@ import QueryView from '../../components/QueryView';
 import Skeleton from '../../components/Skeleton';
 import { useSession } from '../../context/SessionContext';
 import { useEvents } from '../../hooks/useEvents';
-import EventCard from './EventCard';
+import EventSections from './EventSections';
 import NewEventDialog from './NewEventDialog';
 
 export default function EventsPage() {
@@ -38,13 +38,7 @@ export default function EventsPage() {
               <EmptyView icon={CalendarDaysIcon} title={t('events.emptyTitle')} message={emptyMessage} />
             </div>
           ) : (
-            <ul className="grid grid-cols-1 gap-5 sm:grid-cols-2 xl:grid-cols-3">
-              {events.map((event) => (
-                <li key={event.id}>
-                  <EventCard event={event} />
-                </li>
-              ))}
-            </ul>
+            <EventSections events={events} nowMs={query.dataUpdatedAt} />
           )
         }
       </QueryView>

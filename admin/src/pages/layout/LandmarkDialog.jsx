@@ -32,7 +32,7 @@ function LandmarkPositionMap({ hallLayout, landmarkId }) {
       hallLayout={hallLayout}
       landmarks={isDrawable ? [...otherLandmarks, draft] : otherLandmarks}
       onClick={moveLandmark}
-      className="h-96 rounded-xl border"
+      className="h-120 rounded-xl border"
     />
   );
 }

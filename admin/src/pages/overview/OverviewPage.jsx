@@ -23,7 +23,7 @@ function OverviewStats({ overview }) {
   const { formatCount } = useFormat();
   const { submittedUnpaid, paid, accepted, rejected } = overview.applications;
   return (
-    <div className="grid gap-4 sm:grid-cols-2 xl:grid-cols-4">
+    <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
       <StatCard
         icon={ClipboardListIcon}
         label={t('applications.title')}

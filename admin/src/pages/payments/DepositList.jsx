@@ -6,8 +6,7 @@ import ConfirmButton from '../../components/dialogs/ConfirmButton';
 import DialogButton from '../../components/dialogs/DialogButton';
 import EmptyView from '../../components/EmptyView';
 import FilterSelect from '../../components/FilterSelect';
-import Pagination from '../../components/Pagination';
-import QueryView from '../../components/QueryView';
+import PagedView from '../../components/PagedView';
 import Table from '../../components/Table';
 import { useStatementRows } from '../../hooks/useStatementRows';
 import { dismissStatementRow } from '../../services/statements';
@@ -60,22 +59,16 @@ export default function DepositList() {
           onChange={(status) => setFilters({ status, page: 1 })}
         />
       </div>
-      <QueryView query={query}>
-        {({ rows, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyView icon={CircleCheckIcon} title={emptyTitle} message={t('deposits.emptyMessage')} />
-          ) : (
-            <>
-              <Table label={t('payments.views.deposits')} columns={columns} rows={rows} />
-              <Pagination
-                page={filters.page}
-                totalCount={totalCount}
-                onChange={(page) => setFilters({ ...filters, page })}
-              />
-            </>
-          )
+      <PagedView
+        query={query}
+        page={filters.page}
+        onPageChange={(page) => setFilters({ ...filters, page })}
+        emptyView={
+          <EmptyView icon={CircleCheckIcon} title={emptyTitle} message={t('deposits.emptyMessage')} />
         }
-      </QueryView>
+      >
+        {({ rows }) => <Table label={t('payments.views.deposits')} columns={columns} rows={rows} />}
+      </PagedView>
     </>
   );
 }

@@ -34,7 +34,7 @@ export default function PaymentsPage() {
   return (
     <Page title={t('payments.title')} description={t('payments.description')} actions={importButton}>
       {overview && (
-        <div className="grid gap-4 md:grid-cols-3">
+        <div className="grid grid-cols-2 gap-4 max-md:*:last:col-span-2 md:grid-cols-3">
           <FeeStatCards overview={overview} />
           <StatCard
             icon={Undo2Icon}

@@ -33,6 +33,7 @@ function StatementReport({ report }) {
 }
 
 export default function StatementImportDialog({ onClose }) {
+  const { t } = useTranslation();
   const [upload, setUpload] = useState(null);
   const [editedMapping, setEditedMapping] = useState(null);
   const detection = useDryRun(upload, (api) => previewStatement(api, upload));
@@ -49,6 +50,7 @@ export default function StatementImportDialog({ onClose }) {
     <ImportDialog
       kind="statement"
       defaultEncoding="shift_jis"
+      fileHint={t('deposits.fileHint')}
       upload={upload}
       onUploadChange={changeUpload}
       options={isMappingComplete ? mapping : null}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import DayFilter from '../../components/DayFilter';
@@ -18,6 +18,7 @@ import { useUndoableAssignment } from './useUndoableAssignment';
 export default function PlacementEditor({ layout }) {
   const { t } = useTranslation();
   const event = useCurrentEvent();
+  const listRef = useRef(null);
   const [day, setDay] = useState(1);
   const query = usePlacements(event.id, day);
   const { halls, hall, hallLayout, selectHall } = useHallSelection(layout, day);
@@ -27,8 +28,14 @@ export default function PlacementEditor({ layout }) {
 
   const placementsBySpaceId = useMemo(() => indexPlacementsBySpaceId(query.data ?? []), [query.data]);
   const selected = query.data?.find(({ participationId }) => participationId === selectedId);
-  const { assignPlacement, isPending } = useUndoableAssignment(() => setSelectedId(null));
+  const { assignPlacement, isPending } = useUndoableAssignment(clearSelection);
   const assignSelected = (spaces) => assignPlacement(selected, { spaceIds: spaces.map(({ id }) => id) });
+
+  function clearSelection() {
+    setSelectedId(null);
+    // The focused control disappears with the selection.
+    listRef.current?.focus({ preventScroll: true });
+  }
 
   function selectFromList({ participationId, spaceIds }) {
     const space = layout.spaces.find(({ id }) => id === spaceIds[0]);
@@ -50,7 +57,7 @@ export default function PlacementEditor({ layout }) {
 
   return (
     <div className="grid grid-cols-1 gap-4 md:h-[max(34rem,calc(100dvh-9.5rem))] md:grid-cols-[18rem_minmax(0,1fr)] md:grid-rows-1 xl:grid-cols-[21rem_minmax(0,1fr)]">
-      <div className="card flex max-h-128 flex-col overflow-hidden md:max-h-none">
+      <div ref={listRef} tabIndex={-1} className="card flex max-h-128 flex-col overflow-hidden md:max-h-none">
         <QueryView query={query}>
           {(placements) => (
             <PlacementList placements={placements} selectedId={selectedId} onSelect={selectFromList} />
@@ -75,7 +82,7 @@ export default function PlacementEditor({ layout }) {
           placement={selected}
           isPending={isPending}
           onAssign={(spaceCode) => assignPlacement(selected, { spaceCode })}
-          onDeselect={() => setSelectedId(null)}
+          onDeselect={clearSelection}
         />
       </div>
       {selected && destinationSpaces && (

@@ -2,8 +2,7 @@ import { ShieldCheckIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
 import Page from '../../components/Page';
-import Pagination from '../../components/Pagination';
-import QueryView from '../../components/QueryView';
+import PagedView from '../../components/PagedView';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useFilters } from '../../hooks/useFilters';
 import { useReports } from '../../hooks/useReports';
@@ -32,26 +31,26 @@ export default function ReportsPage() {
             onChange={(name) => updateFilters({ status: name })}
           />
         </div>
-        <QueryView query={query}>
-          {({ reports, totalCount }) =>
-            totalCount === 0 ? (
-              <EmptyView
-                icon={ShieldCheckIcon}
-                title={t('reports.emptyTitle')}
-                message={t('reports.emptyMessage')}
-              />
-            ) : (
-              <>
-                <div className="divide-y">
-                  {reports.map((report) => (
-                    <ReportItem key={report.id} report={report} />
-                  ))}
-                </div>
-                <Pagination page={page} totalCount={totalCount} onChange={setPage} />
-              </>
-            )
+        <PagedView
+          query={query}
+          page={page}
+          onPageChange={setPage}
+          emptyView={
+            <EmptyView
+              icon={ShieldCheckIcon}
+              title={t('reports.emptyTitle')}
+              message={t('reports.emptyMessage')}
+            />
           }
-        </QueryView>
+        >
+          {({ reports }) => (
+            <div className="divide-y">
+              {reports.map((report) => (
+                <ReportItem key={report.id} report={report} />
+              ))}
+            </div>
+          )}
+        </PagedView>
       </div>
     </Page>
   );

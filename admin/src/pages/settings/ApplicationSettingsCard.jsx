@@ -17,7 +17,7 @@ export default function ApplicationSettingsCard() {
         <IntegerField name="cutWidth" range={CUT_SIZE_RANGE} label={t('settings.cutWidth')} />
         <IntegerField name="cutHeight" range={CUT_SIZE_RANGE} label={t('settings.cutHeight')} />
       </div>
-      <Field name="genres" rows={5} label={t('settings.genres')} hint={t('settings.genresHint')} />
+      <Field name="genres" rows={7} label={t('settings.genres')} hint={t('settings.genresHint')} />
       <Field name="terms" rows={5} label={t('settings.terms')} />
     </Card>
   );

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Form from '../../components/forms/Form';
 import Page from '../../components/Page';
+import StickyBar from '../../components/StickyBar';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { updateBanner, updateEvent } from '../../services/events';
@@ -38,20 +39,20 @@ export default function EventSettingsPage() {
   return (
     <Page title={t('settings.title')} description={t('settings.description')}>
       <Form form={form} onSubmit={submitForm}>
-        <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-2">
+        <div className="grid grid-cols-1 gap-4 xl:grid-cols-2">
           <DetailsCard />
           <ApplicationSettingsCard />
         </div>
         <PaymentSettingsCard />
-        <div className="card sticky bottom-4 flex flex-wrap items-center gap-3 p-3 pl-5 shadow-lg">
-          <div className="min-w-0 flex-1 basis-28 text-text-secondary">
+        <StickyBar>
+          <div className="min-w-0 flex-1 basis-28 pl-2 text-text-secondary">
             <ErrorNotice error={error} />
             {!error && (isDirty ? t('settings.unsaved') : t('settings.upToDate'))}
           </div>
           <Button type="submit" variant="primary" isLoading={isPending}>
             {t('common.save')}
           </Button>
-        </div>
+        </StickyBar>
       </Form>
       <UnsavedChangesGuard isDirty={isDirty} />
     </Page>
