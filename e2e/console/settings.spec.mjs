@@ -61,6 +61,23 @@ test('leaving with unsaved changes asks first and can keep them', async ({ page 
   await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');
 });
 
+test('saving keeps what another organizer changed while the tab was in the background', async ({
+  server,
+  page,
+  event,
+}) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+  const { api } = await server.createAdministrator();
+  const path = `/admin/events/${event.id}`;
+  await api.put(path, { ...(await api.get(path)), name: 'Sakura Comic Fair 13' });
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByLabel('Event name')).toHaveValue('Sakura Comic Fair 13');
+
+  await saveSettings(page);
+
+  expect(await api.get(path)).toMatchObject({ name: 'Sakura Comic Fair 13', venueName: 'Lakeside Hall' });
+});
+
 test('a published event can be finished', async ({ server, page, event }) => {
   await followSidebarLink(page, 'Overview');
 
