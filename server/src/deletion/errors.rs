@@ -10,3 +10,15 @@ pub fn refund_due() -> ApiError {
         ),
     )
 }
+
+pub fn application_undecided() -> ApiError {
+    ApiError::conflict(
+        "application_undecided",
+        LocalizedText::new(
+            "This user has paid for an application that has no result yet. Complete the request after the \
+             organizer rejects it and records the refund.",
+            "このユーザーには、入金済みで当落が未定の申込があります。\
+             主催者が落選にして返金を記録してから完了してください。",
+        ),
+    )
+}

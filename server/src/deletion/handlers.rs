@@ -55,7 +55,7 @@ pub async fn list_deletion_requests(
 /// The user is signed out at once, and a job erases the account and its media. Payment amounts and references
 /// remain. Repeating the request changes nothing.
 ///
-/// Refusal: 409 `refund_due`.
+/// Refusals: 409 `application_undecided` (a fee is paid and the result is open) and `refund_due`.
 #[utoipa::path(
     tag = "deletion",
     params(("requestId" = DeletionRequestId, Path)),

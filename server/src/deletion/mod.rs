@@ -4,6 +4,7 @@ mod erasure;
 mod errors;
 mod handlers;
 mod listing;
+mod mails;
 mod model;
 mod requests;
 

@@ -2,20 +2,21 @@
 
 use std::collections::HashMap;
 
-use diesel::dsl::now;
+use diesel::dsl::{exists, now};
 use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::errors;
+use super::mails::build_confirmation_mail;
 use super::model::{DeletionRequestId, DeletionRequestRow, DeletionStatus};
+use crate::applications::ApplicationStatus;
 use crate::auth::sessions::delete_user_sessions;
 use crate::catalog::versions::record_circle_change;
 use crate::circles::queries::find_own_circle;
 use crate::error::ApiResult;
 use crate::ids::{CircleId, UserId};
 use crate::jobs::{self, Job};
-use crate::language::LocalizedText;
-use crate::mail::{MailContent, enqueue_mail};
+use crate::mail::enqueue_mail;
 use crate::schema::{applications, circles, deletion_requests, participations, users};
 use crate::users::UserRow;
 use crate::users::queries::lock_user;
@@ -59,6 +60,10 @@ pub fn complete_request(
     let (DeletionStatus::Pending, Some(user_id)) = (request.status, request.user_id) else {
         return Ok(());
     };
+    // In this order, a concurrent rejection cannot hide the fee from both queries.
+    if has_undecided_payment(connection, user_id)? {
+        return Err(errors::application_undecided());
+    }
     if sum_refunds_due(connection, &[user_id])?.contains_key(&user_id) {
         return Err(errors::refund_due());
     }
@@ -84,6 +89,15 @@ pub fn lock_request(
         .first(connection)?)
 }
 
+fn has_undecided_payment(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
+    let paid_applications = applications::table
+        .inner_join(circles::table)
+        .filter(circles::owner_user_id.eq(user_id))
+        .filter(applications::status.eq(ApplicationStatus::Paid))
+        .filter(applications::fee_yen.gt(0));
+    Ok(diesel::select(exists(paid_applications)).get_result(connection)?)
+}
+
 /// Returns the amounts in yen. A user to whom no refund is due has no entry.
 pub fn sum_refunds_due(
     connection: &mut PgConnection,
@@ -97,25 +111,4 @@ pub fn sum_refunds_due(
         .select((circles::owner_user_id.assume_not_null(), applications::refund_yen))
         .load(connection)?;
     Ok(refunds.into_iter().map(|(user_id, yen)| (user_id, i64::from(yen))).into_grouping_map().sum())
-}
-
-fn build_confirmation_mail() -> MailContent {
-    MailContent {
-        subject: LocalizedText::new(
-            "We received your data deletion request",
-            "【Meguri】データ削除リクエストを受け付けました",
-        ),
-        body: LocalizedText::new(
-            "We received your request to delete your data. Your profile, artworks, products and messages are \
-             now hidden, and your circle, if you have one, has been withdrawn from its events.\n\n\
-             We will erase your account and its data once any refund owed to you has been paid. Only payment \
-             amounts and references are kept.\n\n\
-             If you didn't make this request, please contact us right away.",
-            "データ削除のリクエストを受け付けました。プロフィール・作品・お品書き・メッセージは非表示になり、\
-             サークルのイベント参加は取り下げられました。\n\n\
-             返金がある場合はその完了後に、アカウントとデータを消去します。\
-             お支払いの金額と照合番号のみ記録として残ります。\n\n\
-             お心当たりがない場合は、至急お問い合わせください。",
-        ),
-    }
 }
