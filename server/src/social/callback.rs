@@ -1,4 +1,4 @@
-use actix_web::http::header;
+use actix_web::http::header::{self, ContentType};
 use actix_web::{HttpResponse, get, web};
 use anyhow::Context;
 use chrono::Utc;
@@ -6,13 +6,16 @@ use serde::Deserialize;
 use url::Url;
 use utoipa::IntoParams;
 
+use super::errors;
 use super::oidc::{OidcClient, OidcError};
 use super::queries::{self, Authorization, VerifiedIdentity};
 use crate::error::ApiResult;
+use crate::language::{Language, LocalizedText};
 use crate::state::AppState;
 
 #[derive(Deserialize, IntoParams)]
 pub struct CallbackQuery {
+    #[serde(default)]
     state: String,
     code: Option<String>,
     error: Option<String>,
@@ -37,12 +40,17 @@ enum SignInFailure {
 #[utoipa::path(
     tag = "auth",
     params(CallbackQuery),
-    responses((status = SEE_OTHER, description = "The app's `redirectUri`, with `code` or `error`."))
+    responses(
+        (status = SEE_OTHER, description = "The app's `redirectUri`, with `code` or `error`."),
+        (status = UNPROCESSABLE_ENTITY, body = String, content_type = "text/html",
+            description = "A page for the user: `state` is unknown or was already used."),
+    )
 )]
 #[get("/auth/social/callback")]
 pub async fn handle_provider_callback(
     state: web::Data<AppState>,
     oidc_client: web::Data<OidcClient>,
+    language: Language,
     query: web::Query<CallbackQuery>,
 ) -> ApiResult<HttpResponse> {
     let flow_state = query.state.clone();
@@ -50,6 +58,9 @@ pub async fn handle_provider_callback(
         .database
         .write(move |connection| queries::consume_authorization(connection, &flow_state))
         .await?;
+    let Some(authorization) = authorization else {
+        return Ok(build_expired_page(language));
+    };
     let mut location =
         Url::parse(&authorization.app_redirect_uri).context("app_redirect_uri is not a URL")?;
 
@@ -67,6 +78,17 @@ pub async fn handle_provider_callback(
         }
     }
     Ok(HttpResponse::SeeOther().insert_header((header::LOCATION, location.as_str())).finish())
+}
+
+/// Without its authorization, a callback has no redirect URI to return the error to.
+fn build_expired_page(language: Language) -> HttpResponse {
+    let language_tag = LocalizedText::new("en", "ja");
+    let page = format!(
+        include_str!("expired_page.html"),
+        language_tag = language_tag.get(language),
+        message = errors::invalid_sign_in_code().to_body(language).message,
+    );
+    HttpResponse::UnprocessableEntity().content_type(ContentType::html()).body(page)
 }
 
 async fn verify_callback(

@@ -55,12 +55,11 @@ pub fn insert_authorization(
     Ok(())
 }
 
-pub fn consume_authorization(connection: &mut PgConnection, state: &str) -> ApiResult<Authorization> {
-    diesel::delete(social_authorizations::table.find(compute_digest(state)))
+pub fn consume_authorization(connection: &mut PgConnection, state: &str) -> ApiResult<Option<Authorization>> {
+    Ok(diesel::delete(social_authorizations::table.find(compute_digest(state)))
         .returning(Authorization::as_returning())
         .get_result(connection)
-        .optional()?
-        .ok_or_else(errors::invalid_sign_in_code)
+        .optional()?)
 }
 
 pub fn issue_sign_in_code(
