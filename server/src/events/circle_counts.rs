@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 use std::sync::{Mutex, MutexGuard, PoisonError};
 
-use diesel::dsl::count;
+use diesel::dsl::count_star;
 use diesel::prelude::*;
 
 use super::{Event, EventRow};
@@ -63,6 +63,6 @@ fn count_circles(connection: &mut PgConnection, event_ids: &[EventId]) -> ApiRes
         .filter(participations::event_id.eq_any(event_ids))
         .filter(is_listed())
         .group_by(participations::event_id)
-        .select((participations::event_id, count(participations::circle_id).aggregate_distinct()))
+        .select((participations::event_id, count_star()))
         .load(connection)?)
 }

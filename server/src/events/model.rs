@@ -83,7 +83,7 @@ pub struct Event {
     pub payment_deadline: Option<DateTime<Utc>>,
     pub layout_version: i32,
     pub catalog_version: i32,
-    /// The number of distinct circles in the catalog.
+    /// The number of participations in the catalog: a circle counts once per day.
     pub circle_count: i64,
 }
 
