@@ -95,7 +95,13 @@ fn build_cors() -> Cors {
         .send_wildcard()
         .allow_any_method()
         .allow_any_header()
-        .expose_headers(["ETag", "Retry-After", "Content-Disposition", "X-Uncompressed-Length"])
+        .expose_headers([
+            "ETag",
+            "Retry-After",
+            "Content-Disposition",
+            "X-Current-Version",
+            "X-Uncompressed-Length",
+        ])
         .max_age(PREFLIGHT_MAX_AGE_SECONDS)
 }
 

@@ -10,6 +10,7 @@ use crate::events::CircleCounts;
 use crate::live::LiveHub;
 use crate::mail::Mailer;
 use crate::media::ImageProcessor;
+use crate::offline_size::CutTotalsCache;
 use crate::rate_limits::RateLimiter;
 use crate::social::OidcClient;
 
@@ -27,6 +28,7 @@ pub struct AppState {
 pub struct AppData {
     pub catalog_cache: Data<CatalogCache>,
     pub circle_counts: Data<CircleCounts>,
+    pub cut_totals: Data<CutTotalsCache>,
     pub live_hub: Data<LiveHub>,
     pub state: Data<AppState>,
     pub image_processor: Data<ImageProcessor>,
@@ -47,6 +49,7 @@ impl AppData {
         Ok(Self {
             catalog_cache: Data::new(CatalogCache::new()?),
             circle_counts: Data::default(),
+            cut_totals: Data::default(),
             live_hub: Data::default(),
             state,
             image_processor: Data::default(),
@@ -57,6 +60,7 @@ impl AppData {
     pub fn register_data(&self, config: &mut ServiceConfig) {
         config.app_data(self.catalog_cache.clone());
         config.app_data(self.circle_counts.clone());
+        config.app_data(self.cut_totals.clone());
         config.app_data(self.live_hub.clone());
         config.app_data(self.state.clone());
         config.app_data(self.image_processor.clone());

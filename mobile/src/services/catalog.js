@@ -19,20 +19,27 @@ function getTransferredFraction({ progress, loaded, event }) {
   return progress ?? (byteCount > 0 ? Math.min(loaded / byteCount, 1) : null);
 }
 
-/** @returns {Promise<import('@meguri/common/schema').Catalog | null>} Null if `sinceVersion` is current. */
-async function fetchCatalog(api, eventId, { sinceVersion, onProgress }) {
+/**
+ * @returns {Promise<{body: import('@meguri/common/schema').Catalog | null, isStale: boolean}>} `body` is null if
+ *   `sinceVersion` is current. `isStale` means that the server has a later version than `body`.
+ */
+async function fetchCatalog(api, eventId, { sinceVersion, allowStale, onProgress }) {
   const response = await api.get(`/events/${eventId}/catalog`, {
-    params: { sinceVersion },
+    params: { sinceVersion, allowStale },
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
     onDownloadProgress: (progressEvent) => {
       const fraction = getTransferredFraction(progressEvent);
       if (fraction) onProgress?.(fraction * TRANSFER_SHARE);
     },
   });
-  if (response.status === NOT_MODIFIED && sinceVersion !== undefined) return null;
+  if (response.status === NOT_MODIFIED && sinceVersion !== undefined) return { body: null, isStale: false };
 
   const hasLayout = response.data?.full || response.data?.spaces;
-  return requireArrays(response, hasLayout ? [...CATALOG_ARRAYS, 'spaces', 'landmarks'] : CATALOG_ARRAYS);
+  const body = requireArrays(
+    response,
+    hasLayout ? [...CATALOG_ARRAYS, 'spaces', 'landmarks'] : CATALOG_ARRAYS,
+  );
+  return { body, isStale: Number(response.headers['x-current-version']) > body.catalogVersion };
 }
 
 /** @returns {Promise<OpenCatalog | null>} Null if the event is not stored. */
@@ -67,13 +74,22 @@ export async function storeCatalogDelta(catalogDatabase, current, delta) {
 
 /**
  * Downloads and stores what changed since `current`, or everything. A failure leaves the stored catalog whole.
- * @param {{current?: OpenCatalog | null, onProgress?: (fraction: number) => void}} [options]
+ * @param {{current?: OpenCatalog | null, allowStale?: boolean, onProgress?: (fraction: number) => void}} [options]
  * @returns {Promise<OpenCatalog>}
  */
-export async function downloadCatalog(api, catalogDatabase, eventId, { current, onProgress } = {}) {
-  const response = await fetchCatalog(api, eventId, { sinceVersion: current?.catalogVersion, onProgress });
-  if (!current || response?.full) return storeFullCatalog(catalogDatabase, response, onProgress);
+export async function downloadCatalog(api, catalogDatabase, eventId, options = {}) {
+  const { current, allowStale = true, onProgress } = options;
+  const sinceVersion = current?.catalogVersion;
+  const { body, isStale } = await fetchCatalog(api, eventId, { sinceVersion, allowStale, onProgress });
+  if (current && !body?.full) {
+    const next = await storeCatalogDelta(catalogDatabase, current, body);
+    return next ?? downloadCatalog(api, catalogDatabase, eventId, { allowStale, onProgress });
+  }
 
-  const next = await storeCatalogDelta(catalogDatabase, current, response);
-  return next ?? downloadCatalog(api, catalogDatabase, eventId, { onProgress });
+  const stored = await storeFullCatalog(catalogDatabase, body, onProgress);
+  if (!isStale) return stored;
+  // `stored` is at most a minute old, so it is usable if this request fails. The next refresh repeats it.
+  return downloadCatalog(api, catalogDatabase, eventId, { current: stored, allowStale: false }).catch(
+    () => stored,
+  );
 }

@@ -13,6 +13,10 @@ const spaceCodes = ['East A-1', 'East A-2', 'West B-1'];
 const APPLE = { id: 1, name: 'Apple', spaceCodes: ['East A-1'], products: [{ title: 'Zine' }] };
 const BERRY = { id: 2, name: 'Berry', spaceCodes: ['East A-2'] };
 const FULL_RESPONSE = createCatalogResponse([APPLE, BERRY], { spaceCodes });
+const STALE_RESPONSE = {
+  data: createCatalogResponse([BERRY], { spaceCodes, catalogVersion: 9 }),
+  headers: { 'x-current-version': '10' },
+};
 
 let sqlite;
 let catalogDatabase;
@@ -64,6 +68,21 @@ describe('a refresh', () => {
 
     expect(await listStoredEntries()).toEqual(['Berry East A-02']);
     expect(await readProducts(catalogDatabase, EVENT_ID, APPLE.id)).toEqual([]);
+  });
+
+  test('follows a stale full catalog with the changes since its version', async () => {
+    const { catalogVersion, sinceVersions } = await refreshCatalog(STALE_RESPONSE, {
+      data: createDeltaResponse([APPLE], { spaceCodes, catalogVersion: 10 }),
+    });
+
+    expect(sinceVersions).toEqual([1, 9]);
+    expect(catalogVersion).toBe(10);
+  });
+
+  test('keeps a stale full catalog when the request for its changes fails', async () => {
+    const { catalogVersion } = await refreshCatalog(STALE_RESPONSE, { data: '<html>' });
+
+    expect(catalogVersion).toBe(9);
   });
 
   test('downloads everything when the open catalog is no longer stored', async () => {

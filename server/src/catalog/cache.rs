@@ -1,7 +1,7 @@
-//! Keeps each event's full catalog serialized and compressed, and builds it once per change.
+//! Keeps full catalogs and deltas serialized and compressed, and builds each once per change.
 
 use std::io::Write;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use actix_web::web;
 use anyhow::Context;
@@ -18,6 +18,9 @@ use crate::error::ApiResult;
 use crate::ids::EventId;
 
 const MAX_CACHE_BYTES: u64 = 128 * 1024 * 1024;
+const MAX_DELTA_CACHE_BYTES: u64 = 16 * 1024 * 1024;
+/// Approximates the size of a cache entry without content, so that such entries are bounded too.
+const EMPTY_ENTRY_BYTES: u32 = 256;
 const BUILD_THREAD_COUNT: usize = 2;
 const BUILD_THREAD_IDLE_TIMEOUT: Duration = Duration::from_hours(24);
 
@@ -26,6 +29,7 @@ pub struct EncodedCatalog {
     pub version: i32,
     pub json: Bytes,
     pub gzip: Bytes,
+    pub built_at: Instant,
 }
 
 impl EncodedCatalog {
@@ -35,7 +39,12 @@ impl EncodedCatalog {
             json.shrink_to_fit();
             let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
             encoder.write_all(&json)?;
-            Ok(Self { version: catalog.catalog_version, json: json.into(), gzip: encoder.finish()?.into() })
+            Ok(Self {
+                version: catalog.catalog_version,
+                json: json.into(),
+                gzip: encoder.finish()?.into(),
+                built_at: Instant::now(),
+            })
         })
         .await?
     }
@@ -45,9 +54,18 @@ impl EncodedCatalog {
     }
 }
 
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+pub struct DeltaKey {
+    pub event_id: EventId,
+    pub since_version: i32,
+    pub minimum_version: i32,
+}
+
 pub struct CatalogCache {
     /// Keyed by event rather than by version, so that frequent changes cause one build at a time.
     entries: Cache<EventId, EncodedCatalog>,
+    /// `None` records that the changes are too many for a delta.
+    deltas: Cache<DeltaKey, Option<EncodedCatalog>>,
     build_runtime: BuildRuntime,
 }
 
@@ -58,7 +76,34 @@ impl CatalogCache {
             .weigher(|_, catalog: &EncodedCatalog| catalog.count_bytes())
             .eviction_policy(EvictionPolicy::lru())
             .build();
-        Ok(Self { entries, build_runtime: BuildRuntime::new()? })
+        let deltas = Cache::builder()
+            .max_capacity(MAX_DELTA_CACHE_BYTES)
+            .weigher(|_, delta: &Option<EncodedCatalog>| {
+                delta.as_ref().map_or(EMPTY_ENTRY_BYTES, EncodedCatalog::count_bytes)
+            })
+            .eviction_policy(EvictionPolicy::lru())
+            .build();
+        Ok(Self { entries, deltas, build_runtime: BuildRuntime::new()? })
+    }
+
+    /// Returns the event's last built catalog, whatever its version, if it is younger than `max_age`.
+    pub(super) async fn get_recent(&self, event_id: EventId, max_age: Duration) -> Option<EncodedCatalog> {
+        self.entries.get(&event_id).await.filter(|catalog| catalog.built_at.elapsed() < max_age)
+    }
+
+    /// After a live update, many clients request the same delta at once. Only the first awaits `build`.
+    pub(super) async fn get_or_build_delta(
+        &self,
+        key: DeltaKey,
+        build: impl Future<Output = ApiResult<Option<EncodedCatalog>>>,
+    ) -> ApiResult<Option<EncodedCatalog>> {
+        if let Some(delta) = self.deltas.get(&key).await {
+            return Ok(delta);
+        }
+        let computation = self.deltas.entry(key).and_try_compute_with(|entry| async move {
+            if entry.is_some() { Ok(Op::Nop) } else { build.await.map(Op::Put) }
+        });
+        Ok(computation.await?.into_entry().context("the delta build left no cache entry")?.into_value())
     }
 
     /// Returns the event's catalog at `minimum_version` or later. Awaits `build` only if no earlier or
@@ -135,7 +180,7 @@ mod tests {
 
     async fn build_version(version: i32) -> ApiResult<EncodedCatalog> {
         tokio::task::yield_now().await;
-        Ok(EncodedCatalog { version, json: Bytes::new(), gzip: Bytes::new() })
+        Ok(EncodedCatalog { version, json: Bytes::new(), gzip: Bytes::new(), built_at: Instant::now() })
     }
 
     #[actix_web::test]
@@ -155,6 +200,31 @@ mod tests {
 
         assert_eq!(build_count.load(Ordering::SeqCst), 1);
         assert!(catalogs.iter().all(|catalog| catalog.version == 2));
+    }
+
+    #[actix_web::test]
+    async fn concurrent_requests_for_one_delta_build_it_once() {
+        let cache = CatalogCache::new().unwrap();
+        let key = DeltaKey { event_id: EVENT_ID, since_version: 1, minimum_version: 2 };
+        let build_count = AtomicUsize::new(0);
+
+        let requests = (0..200).map(|_| {
+            cache.get_or_build_delta(key, async {
+                build_count.fetch_add(1, Ordering::SeqCst);
+                build_version(2).await.map(Some)
+            })
+        });
+        try_join_all(requests).await.unwrap();
+
+        assert_eq!(build_count.load(Ordering::SeqCst), 1);
+    }
+
+    #[actix_web::test]
+    async fn catalog_older_than_max_age_is_not_recent() {
+        let cache = CatalogCache::new().unwrap();
+        cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap();
+
+        assert!(cache.get_recent(EVENT_ID, Duration::ZERO).await.is_none());
     }
 
     #[actix_web::test]

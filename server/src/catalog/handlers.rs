@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use actix_web::http::StatusCode;
 use actix_web::http::header::{
     self, AcceptEncoding, ContentEncoding, ContentType, ETag, Encoding, EntityTag, IfNoneMatch,
@@ -6,7 +8,7 @@ use actix_web::{HttpMessage, HttpRequest, HttpResponse, HttpResponseBuilder, get
 use serde::Deserialize;
 use utoipa::IntoParams;
 
-use super::cache::{CatalogCache, EncodedCatalog};
+use super::cache::{CatalogCache, DeltaKey, EncodedCatalog};
 use super::model::Catalog;
 use super::queries::{find_catalog_version, load_catalog_delta, load_full_catalog};
 use crate::error::ApiResult;
@@ -14,22 +16,32 @@ use crate::events::CircleCounts;
 use crate::ids::EventId;
 use crate::state::AppState;
 
+const MAX_STALE_AGE: Duration = Duration::from_secs(60);
+/// A client that is further behind gets the full catalog. After restoring a backup, an operator relies on this.
+const MAX_DELTA_VERSION_GAP: i32 = 1000;
+
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct CatalogQuery {
     /// The `catalogVersion` that the client has stored.
     since_version: Option<i32>,
+    /// Accept a full catalog that was built up to 60 s ago, instead of waiting for a new one. If
+    /// `X-Current-Version` is above its `catalogVersion`, request the changes since that version next.
+    #[serde(default)]
+    allow_stale: bool,
 }
 
 /// Get an event's catalog, or its changes since a version.
 ///
-/// The response is the full catalog if `sinceVersion` is unknown or more than 1,000 rows changed.
+/// The response is the full catalog if `sinceVersion` is unknown or more than 1,000 versions old, or if more
+/// than 1,000 rows changed.
 #[utoipa::path(
     tag = "catalog",
     params(("eventId" = EventId, Path), CatalogQuery),
     responses(
         (status = OK, body = Catalog, headers(
             ("ETag" = String, description = "The quoted `catalogVersion`."),
+            ("X-Current-Version" = i32, description = "The event's `catalogVersion` when the request arrived."),
             ("X-Uncompressed-Length" = u64, description = "The length of the JSON in bytes."),
         )),
         (status = NOT_MODIFIED, description = "`sinceVersion` or `If-None-Match` is current."),
@@ -50,30 +62,66 @@ pub async fn get_catalog(
         return Ok(start_response(StatusCode::NOT_MODIFIED, version).finish());
     }
 
+    let delta_versions = (version - MAX_DELTA_VERSION_GAP).max(1)..version;
     if let Some(since_version) =
-        query.since_version.filter(|since_version| (1..version).contains(since_version))
+        query.since_version.filter(|since_version| delta_versions.contains(since_version))
     {
-        let circle_counts = circle_counts.clone();
-        let delta = state.database.read_snapshot(move |connection| {
-            load_catalog_delta(connection, &circle_counts, event_id, since_version)
-        });
-        if let Some(delta) = delta.await? {
-            return Ok(build_catalog_response(&request, EncodedCatalog::encode(delta).await?));
+        let key = DeltaKey { event_id, since_version, minimum_version: version };
+        let build = build_delta(&state, circle_counts.clone(), key);
+        if let Some(delta) = cache.get_or_build_delta(key, build).await? {
+            return Ok(build_catalog_response(&request, delta, version));
         }
     }
 
-    let build = async move {
-        let catalog = state
-            .database
-            .read_snapshot(move |connection| load_full_catalog(connection, &circle_counts, event_id));
-        EncodedCatalog::encode(catalog.await?).await
-    };
-    Ok(build_catalog_response(&request, cache.get_or_build(event_id, version, build).await?))
+    // During an event, sold-out changes can arrive faster than a large catalog builds.
+    if query.allow_stale
+        && let Some(catalog) = cache.get_recent(event_id, MAX_STALE_AGE).await
+        && query.since_version.is_none_or(|since_version| catalog.version > since_version)
+    {
+        return Ok(build_catalog_response(&request, catalog, version));
+    }
+
+    let build = build_full_catalog(state, circle_counts, event_id);
+    Ok(build_catalog_response(&request, cache.get_or_build(event_id, version, build).await?, version))
 }
 
-fn build_catalog_response(request: &HttpRequest, catalog: EncodedCatalog) -> HttpResponse {
+async fn build_delta(
+    state: &AppState,
+    circle_counts: web::Data<CircleCounts>,
+    key: DeltaKey,
+) -> ApiResult<Option<EncodedCatalog>> {
+    let delta = state.database.read_snapshot(move |connection| {
+        load_catalog_delta(connection, &circle_counts, key.event_id, key.since_version)
+    });
+    match delta.await? {
+        Some(delta) => EncodedCatalog::encode(delta).await.map(Some),
+        None => Ok(None),
+    }
+}
+
+async fn build_full_catalog(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    event_id: EventId,
+) -> ApiResult<EncodedCatalog> {
+    let catalog = state
+        .database
+        .read_snapshot(move |connection| load_full_catalog(connection, &circle_counts, event_id));
+    let catalog = EncodedCatalog::encode(catalog.await?).await?;
+    tracing::info!(%event_id, version = catalog.version, "built the full catalog");
+    Ok(catalog)
+}
+
+fn build_catalog_response(
+    request: &HttpRequest,
+    catalog: EncodedCatalog,
+    current_version: i32,
+) -> HttpResponse {
     let mut response = start_response(StatusCode::OK, catalog.version);
-    response.content_type(ContentType::json()).insert_header(("X-Uncompressed-Length", catalog.json.len()));
+    response
+        .content_type(ContentType::json())
+        .insert_header(("X-Current-Version", current_version))
+        .insert_header(("X-Uncompressed-Length", catalog.json.len()));
     if accepts_gzip(request) {
         return response.insert_header(ContentEncoding::Gzip).body(catalog.gzip);
     }

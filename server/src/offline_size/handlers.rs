@@ -2,7 +2,8 @@ use actix_web::{get, web};
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::queries::{FileTotals, sum_checked_images, sum_cut_thumbnails};
+use super::CutTotalsCache;
+use super::queries::{FileTotals, sum_checked_images};
 use crate::auth::Viewer;
 use crate::error::ApiResult;
 use crate::events::queries::find_public_event;
@@ -29,22 +30,27 @@ pub struct OfflineSize {
 #[get("/events/{eventId}/offline-size")]
 pub async fn get_offline_size(
     state: web::Data<AppState>,
+    cut_totals: web::Data<CutTotalsCache>,
     viewer: Viewer,
     event_id: web::Path<EventId>,
 ) -> ApiResult<web::Json<OfflineSize>> {
-    let size = state.database.read(move |connection| {
-        let event = find_public_event(connection, *event_id)?;
-        let cut_thumbnails = sum_cut_thumbnails(connection, event.id)?;
-        let checked_images = match &viewer.0 {
-            Some(user) => sum_checked_images(connection, user, event.id)?,
-            None => FileTotals::default(),
-        };
-        Ok(OfflineSize {
-            cut_thumbnail_count: cut_thumbnails.file_count,
-            cut_thumbnail_bytes: cut_thumbnails.byte_count,
-            checked_image_count: checked_images.file_count,
-            checked_image_bytes: checked_images.byte_count,
+    let event_id = event_id.into_inner();
+    let (catalog_version, checked_images) = state
+        .database
+        .read(move |connection| {
+            let event = find_public_event(connection, event_id)?;
+            let checked_images = match &viewer.0 {
+                Some(user) => sum_checked_images(connection, user, event_id)?,
+                None => FileTotals::default(),
+            };
+            Ok((event.catalog_version, checked_images))
         })
-    });
-    Ok(web::Json(size.await?))
+        .await?;
+    let cut_thumbnails = cut_totals.get_or_load(&state.database, event_id, catalog_version).await?;
+    Ok(web::Json(OfflineSize {
+        cut_thumbnail_count: cut_thumbnails.file_count,
+        cut_thumbnail_bytes: cut_thumbnails.byte_count,
+        checked_image_count: checked_images.file_count,
+        checked_image_bytes: checked_images.byte_count,
+    }))
 }

@@ -10,7 +10,7 @@ use crate::users::UserRow;
 /// An image and its thumbnail.
 const FILES_PER_PRODUCT_IMAGE: i64 = 2;
 
-#[derive(Default)]
+#[derive(Clone, Copy, Default)]
 pub struct FileTotals {
     pub file_count: i64,
     pub byte_count: i64,

@@ -142,3 +142,23 @@ async fn rows_match_the_version_while_a_writer_commits() {
         assert_eq!(delta["products"][0]["priceYen"], delta["catalogVersion"]);
     }
 }
+
+#[actix_web::test]
+async fn gap_of_1000_versions_returns_a_delta() {
+    let fixture = CatalogFixture::new().await;
+    let catalog = fixture.get_catalog().await;
+
+    fixture.app.execute_sql("UPDATE events SET catalog_version = catalog_version + 1000").await;
+
+    assert_eq!(fixture.get_changes_since(&catalog).await.body["full"], false);
+}
+
+#[actix_web::test]
+async fn gap_of_1001_versions_returns_the_full_catalog() {
+    let fixture = CatalogFixture::new().await;
+    let catalog = fixture.get_catalog().await;
+
+    fixture.app.execute_sql("UPDATE events SET catalog_version = catalog_version + 1001").await;
+
+    assert_eq!(fixture.get_changes_since(&catalog).await.body["full"], true);
+}

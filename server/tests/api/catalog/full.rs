@@ -129,3 +129,29 @@ async fn stale_entity_tag_returns_the_changed_catalog() {
 
     assert_eq!(client.get(&fixture.path).await.body["circles"][0]["name"], "Sun Press");
 }
+
+#[actix_web::test]
+async fn allow_stale_returns_the_last_built_catalog_with_the_current_version() {
+    let fixture = CatalogFixture::new().await;
+    let first_catalog = fixture.get_catalog().await;
+    fixture.insert_product("Book", 10).await;
+
+    let response = fixture.app.anonymous.get(&format!("{}?allowStale=true", fixture.path)).await;
+
+    assert_eq!(response.body, first_catalog);
+    assert_eq!(
+        response.get_header("X-Current-Version"),
+        fixture.get_catalog().await["catalogVersion"].to_string()
+    );
+}
+
+#[actix_web::test]
+async fn allow_stale_never_returns_the_version_that_the_client_has() {
+    let fixture = CatalogFixture::new().await;
+    let version = fixture.get_catalog().await["catalogVersion"].take();
+    fixture.app.insert_listed_circles(fixture.event_id, 1001).await;
+
+    let path = format!("{}?allowStale=true&sinceVersion={version}", fixture.path);
+
+    assert_eq!(fixture.app.anonymous.get(&path).await.body["event"]["circleCount"], 1002);
+}
