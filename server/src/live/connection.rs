@@ -52,6 +52,7 @@ pub async fn serve_connection(
     let now = Instant::now();
     let mut heartbeat = interval_at(now + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     let (update_sender, mut updates) = mpsc::channel(MAX_QUEUED_MESSAGES);
+    let mut lost_updates = hub.watch_lost_updates();
     let mut connection = Connection {
         state,
         hub,
@@ -71,6 +72,8 @@ pub async fn serve_connection(
                 None => Err(CloseCode::Normal),
             },
             Some(update) = updates.recv() => connection.send_message(update).await,
+            // A client refreshes everything when it reconnects.
+            _ = lost_updates.changed() => Err(CloseCode::Restart),
             _ = heartbeat.tick() => connection.handle_heartbeat().await,
         };
         if let Err(close_code) = result {

@@ -12,7 +12,7 @@ const MAX_MESSAGE_BYTES: usize = 4 * 1024;
 /// `eventIds` has at most 100 elements. The server answers `{type: "subscribed"}`, then sends
 /// `{type: "catalog", eventId}` for those events. With a valid token it also sends `{type: "checks", eventId}`,
 /// `{type: "application", applicationId}` and `{type: "messages"}`. Any other client message closes the socket
-/// with code 1008.
+/// with code 1008. Code 1012 means that updates may have been lost: reconnect, then refresh.
 #[utoipa::path(tag = "live", responses((status = SWITCHING_PROTOCOLS)))]
 #[get("/live")]
 pub async fn open_live_connection(

@@ -5,6 +5,7 @@ use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 
 use serde::Serialize;
 use tokio::sync::mpsc::Sender;
+use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::LiveUpdate;
@@ -32,6 +33,7 @@ type Subscribers = HashMap<Topic, HashMap<Uuid, Sender<ServerMessage>>>;
 #[derive(Default)]
 pub struct LiveHub {
     subscribers: Mutex<Subscribers>,
+    lost_updates: watch::Sender<()>,
 }
 
 /// Unsubscribes when dropped.
@@ -55,7 +57,8 @@ impl LiveHub {
         Subscription { hub: self.clone(), id, topics }
     }
 
-    pub(super) fn publish_update(&self, update: LiveUpdate) {
+    /// Returns the number of subscribers.
+    pub(super) fn publish_update(&self, update: LiveUpdate) -> usize {
         let (topic, message) = match update {
             LiveUpdate::Catalog { event_id } => (Topic::Event(event_id), ServerMessage::Catalog { event_id }),
             LiveUpdate::Checks { user_id, event_id } => {
@@ -66,10 +69,21 @@ impl LiveHub {
             }
             LiveUpdate::Messages { user_id } => (Topic::User(user_id), ServerMessage::Messages),
         };
-        for sender in self.lock_subscribers().get(&topic).into_iter().flat_map(HashMap::values) {
+        let subscribers = self.lock_subscribers();
+        let Some(senders) = subscribers.get(&topic) else { return 0 };
+        for sender in senders.values() {
             // A client whose queue is full misses the message and delays nobody else.
             let _ = sender.try_send(message);
         }
+        senders.len()
+    }
+
+    pub(super) fn report_lost_updates(&self) {
+        self.lost_updates.send_replace(());
+    }
+
+    pub(super) fn watch_lost_updates(&self) -> watch::Receiver<()> {
+        self.lost_updates.subscribe()
     }
 
     fn lock_subscribers(&self) -> MutexGuard<'_, Subscribers> {

@@ -3,6 +3,7 @@
 //! A writer calls `notify`. In each server process, the `LiveListener` receives the update from PostgreSQL
 //! and the `LiveHub` forwards it to the connections that subscribed to its topic.
 
+mod catalog_pacer;
 mod connection;
 mod handlers;
 mod hub;
