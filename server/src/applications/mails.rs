@@ -10,7 +10,7 @@ use crate::mail::MailContent;
 pub fn compose_submitted(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let body = if application.fee_yen == 0 {
         LocalizedText::new(
-            "Your application has been submitted. There is no fee to pay.\nYou will get the result by mail.",
+            "Your application has been submitted. There is no fee to pay.\nYou will get the result by email.",
             "お申し込みを受け付けました。参加費のお支払いは不要です。\n当落はメールでお知らせします。",
         )
     } else {
@@ -61,7 +61,7 @@ pub fn compose_payment_received(application: &ApplicationRow, event: &EventRow) 
     let fee = format_yen(application.fee_yen);
     let body = LocalizedText::new(
         format!(
-            "Your payment of {fee} has arrived. The receipt is in the app.\nYou will get the result by mail."
+            "Your payment of {fee} has arrived. The receipt is in the app.\nYou will get the result by email."
         ),
         format!(
             "参加費{fee}のご入金を確認しました。控えはアプリでご覧いただけます。\n当落はメールでお知らせします。"
@@ -86,7 +86,7 @@ pub fn compose_payment_after_cancellation(application: &ApplicationRow, event: &
 pub fn compose_accepted(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let body = LocalizedText::new(
         "Your application has been accepted. You can now add your product list in the app.\n\
-         You will get another mail when your space is announced.",
+         You will get another email when your space is announced.",
         "当選おめでとうございます。アプリからお品書きを登録できます。\n\
          スペースは、配置の発表時にあらためてお知らせします。",
     );
@@ -104,8 +104,14 @@ pub fn compose_rejected(application: &ApplicationRow, event: &EventRow) -> MailC
 pub fn compose_refunded(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let refund = format_yen(application.refund_yen);
     let body = LocalizedText::new(
-        format!("The organizer has refunded {refund}."),
-        format!("主催者が{refund}を返金しました。"),
+        format!(
+            "The organizer has refunded {refund}.\n\
+             If it hasn't reached your account within a few business days, write to the contact address below."
+        ),
+        format!(
+            "主催者が{refund}を返金しました。\n\
+             数営業日たっても入金がない場合は、末尾のお問い合わせ先までご連絡ください。"
+        ),
     );
     build_mail(application, event, LocalizedText::new("Refund sent", "返金のお知らせ"), body)
 }
@@ -164,12 +170,22 @@ fn describe_transfer(payment: PaymentInstructions, event: &EventRow) -> Localize
     append_paragraph(details, deadline_notice)
 }
 
+/// `CONTACT_EMAIL` is the Reply-To address of every mail, and is in its signature.
 fn describe_refund_due(application: &ApplicationRow) -> Option<LocalizedText> {
+    let reference = application.payment_ref.as_deref().unwrap_or_default();
     let refund = format_yen(application.refund_yen);
     (application.get_refund_status() == Some(RefundStatus::Due)).then(|| {
         LocalizedText::new(
-            format!("The organizer will refund {refund}."),
-            format!("参加費{refund}は主催者から返金されます。"),
+            format!(
+                "The organizer will refund {refund}.\n\
+                 To receive it, reply to this email or write to the contact address below. Give the reference \
+                 {reference} and your bank, branch, account type, account number and account holder."
+            ),
+            format!(
+                "参加費{refund}は主催者から返金されます。\n\
+                 このメールへの返信、または末尾のお問い合わせ先へのメールで、振込番号（{reference}）と\
+                 返金先の口座（金融機関名・支店名・口座種別・口座番号・口座名義）をお知らせください。"
+            ),
         )
     })
 }

@@ -2,9 +2,10 @@
 
 use chrono::Utc;
 use diesel::PgConnection;
+use itertools::Itertools;
 
 use super::model::RefundStatus;
-use super::notifications::{ComposeMail, save_and_notify};
+use super::notifications::{ComposeMail, notify_applicants, save_and_notify};
 use super::status::{ApplicationAction, ApplicationStatus};
 use super::{ApplicationRow, errors, mails, queries};
 use crate::error::ApiResult;
@@ -19,13 +20,30 @@ pub fn confirm_payment(
     application_id: ApplicationId,
     confirmed_by: Option<UserId>,
 ) -> ApiResult<ApplicationRow> {
-    let mut application = queries::lock_application(connection, application_id)?;
-    record_payment(&mut application, confirmed_by)?;
-    let compose_mail: ComposeMail = match application.status {
-        ApplicationStatus::Cancelled => mails::compose_payment_after_cancellation,
-        _ => mails::compose_payment_received,
+    confirm_payments(connection, &[application_id], confirmed_by)?;
+    queries::lock_application(connection, application_id)
+}
+
+/// The bulk form of `confirm_payment`, without a query per application. One refusal fails all of them.
+pub fn confirm_payments(
+    connection: &mut PgConnection,
+    application_ids: &[ApplicationId],
+    confirmed_by: Option<UserId>,
+) -> ApiResult<()> {
+    let mut applications = queries::lock_applications(connection, application_ids)?;
+    for application in &mut applications {
+        record_payment(application, confirmed_by)?;
+    }
+    queries::update_payments(connection, &applications)?;
+
+    let compose_mail: ComposeMail = |application, event| match application.status {
+        ApplicationStatus::Cancelled => mails::compose_payment_after_cancellation(application, event),
+        _ => mails::compose_payment_received(application, event),
     };
-    save_and_notify(connection, application, Some(compose_mail))
+    for event_applications in applications.into_iter().into_group_map_by(|row| row.event_id).values() {
+        notify_applicants(connection, event_applications, Some(compose_mail))?;
+    }
+    Ok(())
 }
 
 /// The only code that sets the status `paid` or `paid_at`.

@@ -1,5 +1,7 @@
 use chrono::Utc;
 use diesel::prelude::*;
+use diesel::sql_types::{Array, Integer, Nullable, Text, Timestamptz, Uuid};
+use itertools::Itertools;
 
 use super::{ApplicationRow, ApplicationStatus};
 use crate::circles::{Circle, CircleInfo};
@@ -42,6 +44,19 @@ pub fn lock_application(
         .select(ApplicationRow::as_select())
         .for_no_key_update()
         .first(connection)?)
+}
+
+/// Locks in ID order, so that concurrent callers cannot deadlock.
+pub(super) fn lock_applications(
+    connection: &mut PgConnection,
+    application_ids: &[ApplicationId],
+) -> ApiResult<Vec<ApplicationRow>> {
+    Ok(applications::table
+        .filter(applications::id.eq_any(application_ids))
+        .order(applications::id)
+        .select(ApplicationRow::as_select())
+        .for_no_key_update()
+        .load(connection)?)
 }
 
 pub(super) fn find_active_application(
@@ -99,6 +114,28 @@ pub(super) fn update_application(
         .set(&application)
         .returning(ApplicationRow::as_returning())
         .get_result(connection)
+}
+
+/// Writes the columns that `payments::record_payment` changes, for locked `rows`, with one statement.
+pub(super) fn update_payments(connection: &mut PgConnection, rows: &[ApplicationRow]) -> QueryResult<usize> {
+    const STATEMENT: &str = "
+        UPDATE applications
+        SET status = payment.status, refund_yen = payment.refund_yen, paid_at = payment.paid_at,
+            payment_confirmed_by = payment.confirmed_by, transfer_not_received_at = payment.not_received_at,
+            updated_at = payment.paid_at
+        FROM unnest($1, $2, $3, $4, $5, $6)
+            AS payment (id, status, refund_yen, paid_at, confirmed_by, not_received_at)
+        WHERE applications.id = payment.id";
+    diesel::sql_query(STATEMENT)
+        .bind::<Array<Integer>, _>(rows.iter().map(|row| row.id).collect_vec())
+        .bind::<Array<Text>, _>(rows.iter().map(|row| row.status).collect_vec())
+        .bind::<Array<Integer>, _>(rows.iter().map(|row| row.refund_yen).collect_vec())
+        .bind::<Array<Nullable<Timestamptz>>, _>(rows.iter().map(|row| row.paid_at).collect_vec())
+        .bind::<Array<Nullable<Uuid>>, _>(rows.iter().map(|row| row.payment_confirmed_by).collect_vec())
+        .bind::<Array<Nullable<Timestamptz>>, _>(
+            rows.iter().map(|row| row.transfer_not_received_at).collect_vec(),
+        )
+        .execute(connection)
 }
 
 /// Lists the owners of `circle_ids`. An erased circle has none.
