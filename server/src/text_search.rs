@@ -22,12 +22,18 @@ pub fn build_search_condition<Source: 'static>(
         return Box::new(sql::<Bool>("false"));
     }
     // A pattern never matches the newline, so no match spans two columns.
-    let comparison = format!("normalize(concat_ws(chr(10), {}), NFKC) ~* ", columns.join(", "));
+    let text = format!("concat_ws(chr(10), {})", columns.join(", "));
+    // Most names are already normalized, and the test is much faster than `normalize`.
+    let comparison =
+        format!("(CASE WHEN {text} IS NFKC NORMALIZED THEN {text} ELSE normalize({text}, NFKC) END) ~* ");
     Box::new(sql::<Bool>(&comparison).bind::<Text, _>(build_pattern(query)))
 }
 
 fn build_pattern(query: &str) -> String {
+    // NFKC turns a spacing voicing mark into a space and a combining mark, which then does not compose.
     query
+        .replace('゛', "\u{3099}")
+        .replace('゜', "\u{309A}")
         .nfkc()
         .filter(|character| !character.is_whitespace() && *character != '・')
         .map(build_atom)
@@ -57,6 +63,11 @@ mod tests {
     #[test]
     fn matches_kana_in_both_scripts() {
         assert_eq!(build_pattern("ﾔ ﾀﾞ"), "[ヤや][ ・]*[ダだ]");
+    }
+
+    #[test]
+    fn composes_a_spacing_voicing_mark() {
+        assert_eq!(build_pattern("た゛"), "[だダ]");
     }
 
     #[test]

@@ -66,7 +66,10 @@ pub fn assign_requested_spaces(
             .pop()
             .ok_or(ApiError::NotFound)?;
     let day = record.participation.day;
-    let layout = list_spaces(connection, event_id)?;
+    let layout = match &request.space_ids {
+        Some(space_ids) => queries::list_spaces_by_id(connection, event_id, space_ids)?,
+        None => list_spaces(connection, event_id)?,
+    };
     let spaces = match (&request.space_ids, request.space_code.as_deref().map(str::trim)) {
         (None, Some("")) => Vec::new(),
         (None, Some(code)) => SpaceIndex::new(&layout)

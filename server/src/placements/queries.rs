@@ -50,6 +50,21 @@ pub fn write_assignments(
     Ok(())
 }
 
+/// Lists those of `space_ids` that belong to the event, in space order.
+pub fn list_spaces_by_id(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    space_ids: &[SpaceId],
+) -> QueryResult<Vec<Space>> {
+    let rows = spaces::table
+        .filter(spaces::event_id.eq(event_id))
+        .filter(spaces::id.eq_any(space_ids))
+        .order((spaces::sort_order, spaces::id))
+        .select(SpaceRow::as_select())
+        .load(connection)?;
+    Ok(rows.into_iter().map(Space::from).collect())
+}
+
 /// Finds one of `space_ids` that another circle holds on the day of `participation`, with that circle's name.
 pub fn find_other_holder(
     connection: &mut PgConnection,
