@@ -6,7 +6,7 @@ use std::time::Duration;
 use actix_web::error::BlockingError;
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
-use diesel::result::Error as DieselError;
+use diesel::result::{Error as DieselError, SqlStateClass};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -176,6 +176,15 @@ impl From<DieselError> for ApiError {
     fn from(error: DieselError) -> Self {
         match error {
             DieselError::NotFound => Self::NotFound,
+            // PostgreSQL ends one transaction of a deadlock. Repeating its request succeeds.
+            DieselError::DatabaseError(_, information)
+                if information
+                    .sqlstate()
+                    .is_some_and(|code| code.class() == SqlStateClass::TRANSACTION_ROLLBACK) =>
+            {
+                tracing::warn!("transaction rolled back: {}", information.message());
+                Self::Unavailable
+            }
             _ => Self::Internal(error.into()),
         }
     }

@@ -10,7 +10,8 @@ use crate::error::ApiResult;
 use crate::events::EventStatus;
 use crate::ids::{EventId, ParticipationId, UserId};
 use crate::live::{self, LiveUpdate};
-use crate::schema::{checks, circles, events, participations, shopping_items, users};
+use crate::schema::{checks, circles, events, participations, shopping_items};
+use crate::users::queries::lock_user;
 
 /// Includes unchecked rows.
 pub fn list_checks(
@@ -50,7 +51,7 @@ pub fn lock_stored_state(
     user_id: UserId,
     edits: &[&CheckEdit],
 ) -> ApiResult<StoredState> {
-    users::table.find(user_id).for_no_key_update().select(users::id).get_result::<UserId>(connection)?;
+    lock_user(connection, user_id)?;
 
     let mut state = StoredState::default();
     let participation_ids = edits.iter().map(|edit| edit.participation_id).collect_vec();

@@ -1,28 +1,10 @@
 use std::io::Write;
-use std::process::{Command, Output, Stdio};
+use std::process::{Output, Stdio};
 
 use serde_json::json;
 
+use crate::support::process::{build_command, build_serve_command};
 use crate::support::{TestApp, TestDatabase};
-
-fn build_command(database_url: &str, arguments: &[&str]) -> Command {
-    let mut command = Command::new(env!("CARGO_BIN_EXE_meguri-server"));
-    command.env("DATABASE_URL", database_url).args(arguments);
-    command
-}
-
-pub fn build_serve_command(app: &TestApp) -> Command {
-    let mut command = build_command(&app.database.url, &["serve"]);
-    command
-        .env("JWT_SECRET", &app.data.state.config.jwt_secret)
-        .env("BIND_ADDRESS", "127.0.0.1:0")
-        .env("PUBLIC_URL", "http://127.0.0.1")
-        .env("MEDIA_DIRECTORY", app.directory.path())
-        .env("MAIL_DIRECTORY", app.directory.path())
-        .env("MAIL_FROM", "no-reply@example.com")
-        .env("CONTACT_EMAIL", "support@example.com");
-    command
-}
 
 fn run_create_admin(app: &TestApp, standard_input: &str) -> Output {
     let arguments = ["create-admin", "--email", "admin@example.com", "--display-name", "Admin"];

@@ -23,6 +23,8 @@ mod deletion_requests;
 mod erasure;
 mod errors;
 mod events;
+mod faults;
+mod generated_requests;
 mod health;
 mod imported_circles;
 mod imports;

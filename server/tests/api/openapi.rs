@@ -1,22 +1,35 @@
+use std::fs;
+use std::path::Path;
+
 use actix_web::http::Method;
 use itertools::Itertools;
 use meguri_server::openapi::render_openapi;
 use serde_json::{Value, json};
 
+use crate::support::media::list_files;
+
 pub struct Operation {
     pub method: Method,
     pub path: String,
-    definition: Value,
+    pub definition: Value,
 }
 
 impl Operation {
+    pub fn get_id(&self) -> &str {
+        self.definition["operationId"].as_str().unwrap()
+    }
+
     pub fn requires_token(&self) -> bool {
         self.definition["security"] == json!([{ "bearer": [] }])
     }
 }
 
+pub fn build_document() -> Value {
+    serde_json::from_str(&render_openapi().unwrap()).unwrap()
+}
+
 pub fn list_operations() -> Vec<Operation> {
-    let document: Value = serde_json::from_str(&render_openapi().unwrap()).unwrap();
+    let document = build_document();
     let mut operations = Vec::new();
     for (path, path_item) in document["paths"].as_object().unwrap() {
         for (method, definition) in path_item.as_object().unwrap() {
@@ -27,10 +40,52 @@ pub fn list_operations() -> Vec<Operation> {
     operations
 }
 
+/// Reads the source, because utoipa keeps only one of the schemas that share a name.
+fn list_declared_schema_names() -> Vec<String> {
+    let mut names = Vec::new();
+    for path in list_files(&Path::new(env!("CARGO_MANIFEST_DIR")).join("src")) {
+        let source = fs::read_to_string(path).unwrap();
+        names.extend(source.split("define_id!(").skip(1).map(read_identifier));
+        names.extend(source.split("#[derive(").skip(1).filter_map(find_derived_schema_name));
+    }
+    // The definition of `define_id!` has `$name` in place of an identifier.
+    names.retain(|name| !name.is_empty());
+    names
+}
+
+/// `item` is the source after `#[derive(`.
+fn find_derived_schema_name(item: &str) -> Option<String> {
+    let (_, definition) = item.split_once(')').filter(|(traits, _)| traits.contains("ToSchema"))?;
+    let mut code_lines = definition.lines().filter(|line| !line.trim_start().starts_with("//"));
+    code_lines.find_map(|line| {
+        let (_, rest) =
+            ["#[schema(as = ", "struct ", "enum "].iter().find_map(|prefix| line.split_once(prefix))?;
+        Some(read_identifier(rest))
+    })
+}
+
+fn read_identifier(text: &str) -> String {
+    text.chars().take_while(char::is_ascii_alphanumeric).collect()
+}
+
+#[test]
+fn schema_names_are_unique() {
+    assert_eq!(list_declared_schema_names().into_iter().duplicates().collect_vec(), Vec::<String>::new());
+}
+
+#[test]
+fn uniqueness_check_finds_every_schema_of_the_document() {
+    let (document, declared_names) = (build_document(), list_declared_schema_names());
+
+    let names = document["components"]["schemas"].as_object().unwrap().keys();
+
+    assert_eq!(names.filter(|name| !declared_names.contains(name)).collect_vec(), Vec::<&String>::new());
+}
+
 #[test]
 fn committed_document_is_current() {
     let committed_document =
-        std::fs::read_to_string(concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json")).unwrap();
+        fs::read_to_string(concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json")).unwrap();
 
     assert!(
         committed_document == render_openapi().unwrap(),
@@ -42,8 +97,7 @@ fn committed_document_is_current() {
 fn operation_ids_are_unique() {
     let operations = list_operations();
 
-    let operation_ids =
-        operations.iter().map(|operation| operation.definition["operationId"].as_str().unwrap());
+    let operation_ids = operations.iter().map(Operation::get_id);
 
     assert_eq!(operation_ids.duplicates().collect_vec(), Vec::<&str>::new());
 }
@@ -77,7 +131,7 @@ fn every_admin_operation_declares_a_token() {
 
 #[test]
 fn nullable_field_is_required_in_responses_only() {
-    let document: Value = serde_json::from_str(&render_openapi().unwrap()).unwrap();
+    let document = build_document();
     let requires_deadline = |name: &str| {
         document["components"]["schemas"][name]["required"]
             .as_array()

@@ -23,6 +23,12 @@ impl TestApplication {
         self.applicant.patch(&format!("/applications/{}", self.id), changes).await
     }
 
+    pub async fn complete_draft(&self) {
+        let cut_url = self.applicant.upload_cut(self.event_id).await;
+        let changes = json!({ "days": [1], "cutUrl": cut_url, "genre": "Manga", "termsAccepted": true });
+        self.patch_draft(changes).await.expect_success();
+    }
+
     /// Posts to `/applications/{id}/{action}` as the applicant.
     pub async fn post_action(&self, action: &str, body: Value) -> TestResponse {
         self.applicant.post(&format!("/applications/{}/{action}", self.id), body).await
@@ -68,9 +74,7 @@ impl TestApp {
     /// Creates a new representative's draft for a single space on day 1, ready to submit.
     pub async fn create_complete_draft(&self, event_id: EventId) -> TestApplication {
         let draft = self.create_empty_draft(event_id, self.create_representative().await).await;
-        let cut_url = draft.applicant.upload_cut(event_id).await;
-        let changes = json!({ "days": [1], "cutUrl": cut_url, "genre": "Manga", "termsAccepted": true });
-        draft.patch_draft(changes).await.expect_success();
+        draft.complete_draft().await;
         draft
     }
 

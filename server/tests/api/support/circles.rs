@@ -21,6 +21,7 @@ pub fn build_circle_input(overrides: Value) -> Value {
 }
 
 /// A user who owns a circle. Dereferences to the user.
+#[derive(Clone)]
 pub struct TestRepresentative {
     pub user: TestUser,
     pub circle_id: CircleId,

@@ -41,6 +41,11 @@ impl TestDatabase {
         execute_on_server(&format!("ALTER DATABASE {} ALLOW_CONNECTIONS true", self.name));
     }
 
+    /// Speeds up a test with thousands of transactions. Applies to new connections.
+    pub fn disable_synchronous_commit(&self) {
+        execute_on_server(&format!("ALTER DATABASE {} SET synchronous_commit = off", self.name));
+    }
+
     fn copy_template(template_name: &str) -> Self {
         let name = format!("meguri_test_{}", Uuid::new_v4().simple());
         execute_on_server(&format!("CREATE DATABASE {name} TEMPLATE {template_name} ENCODING 'UTF8'"));

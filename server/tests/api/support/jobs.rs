@@ -1,19 +1,17 @@
 //! The job queue and the mail outbox. No job runs until a test starts a worker.
 
-use std::time::Duration;
+use std::fs;
 
 use diesel::dsl::sql;
 use diesel::prelude::*;
 use diesel::sql_types::Bool;
+use itertools::Itertools;
+use mail_parser::{Message, MessageParser};
 use meguri_server::ids::UserId;
 use meguri_server::jobs::JobWorker;
 use meguri_server::schema::outgoing_mails;
-use tokio::time::{sleep, timeout};
 
-use super::TestApp;
-
-const WAIT_TIMEOUT: Duration = Duration::from_secs(120);
-const POLL_INTERVAL: Duration = Duration::from_millis(25);
+use super::{TestApp, wait_until};
 
 #[derive(Debug, Queryable)]
 pub struct TestMail {
@@ -35,6 +33,19 @@ impl TestApp {
         .await
     }
 
+    pub fn read_sent_mails(&self) -> Vec<Message<'static>> {
+        fs::read_dir(self.directory.path().join("mail"))
+            .unwrap()
+            .map(|entry| fs::read(entry.unwrap().path()).unwrap())
+            .map(|bytes| MessageParser::default().parse(&bytes).unwrap().into_owned())
+            .collect()
+    }
+
+    /// In alphabetical order.
+    pub fn list_sent_subjects(&self) -> Vec<String> {
+        self.read_sent_mails().iter().map(|mail| mail.subject().unwrap().to_owned()).sorted().collect()
+    }
+
     pub fn start_job_worker(&self) -> JobWorker {
         JobWorker::start(self.data.state.clone()).unwrap()
     }
@@ -51,15 +62,12 @@ impl TestApp {
     }
 
     /// Polls until the SQL expression `condition` is true.
-    pub async fn wait_until_sql(&self, condition: &'static str) {
-        let query = move |connection: &mut PgConnection| {
-            Ok(diesel::select(sql::<Bool>(condition)).get_result::<bool>(connection)?)
-        };
-        let polling = async {
-            while !self.run_query(query).await {
-                sleep(POLL_INTERVAL).await;
-            }
-        };
-        timeout(WAIT_TIMEOUT, polling).await.unwrap_or_else(|_| panic!("timeout waiting for: {condition}"));
+    pub async fn wait_until_sql(&self, condition: &str) {
+        wait_until(condition, async || self.evaluate_sql(condition).await).await;
+    }
+
+    pub async fn evaluate_sql(&self, condition: &str) -> bool {
+        let query = diesel::select(sql::<Bool>(condition));
+        self.run_query(move |connection| Ok(query.get_result(connection)?)).await
     }
 }

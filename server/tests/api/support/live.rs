@@ -37,27 +37,20 @@ impl TestApp {
             .unwrap();
         let address = server.addrs()[0];
         tokio::spawn(server.run());
-        self.wait_until_listening().await;
+        self.wait_for_live_listeners(1).await;
         LiveServer { address, _listener: listener }
     }
 
-    pub async fn wait_until_listening(&self) {
-        let condition = "EXISTS (
-            SELECT FROM pg_stat_activity
-            WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN%live_updates%')";
-        self.wait_until_sql(condition).await;
+    pub async fn wait_for_live_listeners(&self, listener_count: usize) {
+        let listeners = "pg_stat_activity
+            WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN%live_updates%'";
+        self.wait_until_sql(&format!("(SELECT count(*) FROM {listeners}) = {listener_count}")).await;
     }
 }
 
 impl LiveServer {
     pub async fn connect(&self) -> LiveClient {
-        let address = self.address;
-        let socket = web::block(move || {
-            let stream = TcpStream::connect(address).unwrap();
-            stream.set_read_timeout(Some(READ_TIMEOUT)).unwrap();
-            tungstenite::client(format!("ws://{address}/live"), stream).unwrap().0
-        });
-        LiveClient { socket: Arc::new(Mutex::new(socket.await.unwrap())) }
+        LiveClient::connect(self.address.to_string()).await
     }
 
     pub async fn connect_and_subscribe(&self, request: Value) -> LiveClient {
@@ -68,6 +61,15 @@ impl LiveServer {
 }
 
 impl LiveClient {
+    pub async fn connect(address: String) -> Self {
+        let socket = web::block(move || {
+            let stream = TcpStream::connect(&address).unwrap();
+            stream.set_read_timeout(Some(READ_TIMEOUT)).unwrap();
+            tungstenite::client(format!("ws://{address}/live"), stream).unwrap().0
+        });
+        Self { socket: Arc::new(Mutex::new(socket.await.unwrap())) }
+    }
+
     pub async fn subscribe(&self, request: Value) {
         self.send_message(Message::text(request.to_string()));
         assert_eq!(self.receive_json().await, json!({ "type": "subscribed" }));
@@ -91,6 +93,13 @@ impl LiveClient {
             }
         });
         message.await.unwrap()
+    }
+
+    pub async fn receive_close_code(&self) -> u16 {
+        let Message::Close(Some(frame)) = self.receive_message().await else {
+            panic!("expected a close frame")
+        };
+        frame.code.into()
     }
 
     pub async fn receive_json(&self) -> Value {

@@ -8,18 +8,25 @@ use meguri_server::ids::EventId;
 use super::images::build_png;
 use super::{TestApp, TestClient, TestResponse};
 
+pub const FORM_CONTENT_TYPE: &str = "multipart/form-data; boundary=boundary";
+
+/// The file is always declared as a JPEG, whatever it is.
+pub fn build_file_form(bytes: &[u8]) -> Vec<u8> {
+    let part_header = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"photo.jpg\"\r\n\
+                       Content-Type: image/jpeg\r\n\r\n";
+    [part_header.as_bytes(), bytes, b"\r\n--boundary--\r\n"].concat()
+}
+
 impl TestClient {
-    /// `query` is the query string of `POST /media`. The file is always declared as a JPEG, whatever it is.
+    /// `query` is the query string of `POST /media`.
     pub async fn upload_media(&self, query: &str, bytes: &[u8]) -> TestResponse {
-        let part_header = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"photo.jpg\"\r\n\
-                           Content-Type: image/jpeg\r\n\r\n";
-        self.post_media_form(query, [part_header.as_bytes(), bytes, b"\r\n--boundary--\r\n"].concat()).await
+        self.post_media_form(query, build_file_form(bytes)).await
     }
 
     pub async fn post_media_form(&self, query: &str, body: Vec<u8>) -> TestResponse {
         let request = TestRequest::post()
             .uri(&format!("/media?{query}"))
-            .insert_header(("Content-Type", "multipart/form-data; boundary=boundary"))
+            .insert_header(("Content-Type", FORM_CONTENT_TYPE))
             .set_payload(body);
         self.send(request).await
     }
@@ -46,7 +53,7 @@ impl TestApp {
     }
 }
 
-fn list_files(path: &Path) -> Vec<PathBuf> {
+pub fn list_files(path: &Path) -> Vec<PathBuf> {
     if path.is_file() {
         return vec![path.to_owned()];
     }
