@@ -11,9 +11,15 @@ export const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 50;
 
 /** Compiles the server, unless MEGURI_SERVER_BINARY names one, and stores its path in that variable. */
-export function buildServer() {
+export function buildServer({ profile = 'dev' } = {}) {
   if (process.env.MEGURI_SERVER_BINARY) return;
-  const output = execFileSync('cargo', ['build', '--locked', '--message-format=json-render-diagnostics'], {
+  const cargoArguments = [
+    'build',
+    '--locked',
+    `--profile=${profile}`,
+    '--message-format=json-render-diagnostics',
+  ];
+  const output = execFileSync('cargo', cargoArguments, {
     cwd: resolveRepositoryPath('server'),
     encoding: 'utf8',
     maxBuffer: Infinity,
@@ -103,5 +109,12 @@ export async function startServer({ databaseUrl, dataDirectory, port, environmen
     child.kill('SIGINT');
     await closed;
   }
-  return { url: env.PUBLIC_URL, databaseUrl, mailDirectory: env.MAIL_DIRECTORY, getLog: () => log, stop };
+  return {
+    url: env.PUBLIC_URL,
+    processId: child.pid,
+    databaseUrl,
+    mailDirectory: env.MAIL_DIRECTORY,
+    getLog: () => log,
+    stop,
+  };
 }
