@@ -6,7 +6,7 @@ use super::file::{Deposit, Statement};
 use super::model::{StatementReport, StatementRowStatus};
 use super::queries::{self, NewStatementRow};
 use super::review_queries::list_rows_by_id;
-use crate::applications::confirm_payment;
+use crate::applications::confirm_payments;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
 use crate::users::queries::lock_user;
@@ -31,17 +31,19 @@ pub fn record_deposits(
         queries::find_known_fingerprints(connection, organizer_id, event_ids, &fingerprints)?;
 
     let mut new_rows = Vec::new();
+    let mut confirmed_ids = Vec::new();
     let mut confirmed_amounts = Vec::new();
     for deposit in
         deposits.into_iter().filter(|deposit| known_fingerprints.insert(deposit.fingerprint.clone()))
     {
         let decision = decide_deposit(&deposit.payer, deposit.amount_yen, &mut applications);
         if let Decision::Confirm(application_id) = decision {
-            confirm_payment(connection, application_id, Some(organizer_id))?;
+            confirmed_ids.push(application_id);
             confirmed_amounts.push(deposit.amount_yen);
         }
         new_rows.push(build_row(organizer_id, deposit, decision));
     }
+    confirm_payments(connection, &confirmed_ids, Some(organizer_id))?;
     let mut row_ids = queries::insert_rows(connection, &new_rows)?;
     row_ids.truncate(MAX_REPORTED_ROW_COUNT);
 

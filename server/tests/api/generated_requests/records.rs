@@ -1,7 +1,6 @@
 //! The users and records that the examples refer to. Every request finds them in the same state.
 
 use actix_web::http::Method;
-use actix_web::test::TestRequest;
 use meguri_server::ids::EventId;
 use meguri_server::rate_limits::RateLimit;
 use serde_json::{Value, json};
@@ -12,6 +11,7 @@ use super::request::GeneratedRequest;
 use crate::openapi::build_document;
 use crate::support::applications::TestApplication;
 use crate::support::circles::TestExhibitor;
+use crate::support::imports::build_layout_csv;
 use crate::support::videos::build_video;
 use crate::support::{TestApp, TestResponse, TestUser};
 
@@ -83,12 +83,10 @@ async fn create_shared_values(
     let message_id = attendee.create_message(owner.circle_id, "Hello").await;
     owner.post_report("message", &message_id, "").await.expect_success();
     app.create_user().await.request_deletion().await;
-    let hall = json!({ "hall": "East", "blocks": [{ "label": "A", "tableCount": 2 }], "aisleWidth": 200, "hasSides": true });
-    organizer.post(&format!("/admin/events/{}/halls", exhibitor.event_id), hall).await.expect_success();
-    let statement_request = TestRequest::post()
-        .uri("/admin/statements/import?dateColumn=date&amountColumn=amount&payerColumn=payer")
-        .set_payload("date,amount,payer\n2027-01-04,7000,SATO");
-    organizer.send(statement_request).await.expect_success();
+    let layout_path = format!("/admin/events/{}/layout/import", exhibitor.event_id);
+    organizer.post_file(&layout_path, build_layout_csv("East", 2)).await.expect_success();
+    let statement_path = "/admin/statements/import?dateColumn=date&amountColumn=amount&payerColumn=payer";
+    organizer.post_file(statement_path, "date,amount,payer\n2027-01-04,7000,SATO").await.expect_success();
     let image_url = owner.upload_cut(exhibitor.event_id).await;
 
     json!({
