@@ -46,14 +46,15 @@ fn list_declared_schema_names() -> Vec<String> {
     for path in list_files(&Path::new(env!("CARGO_MANIFEST_DIR")).join("src")) {
         let source = fs::read_to_string(path).unwrap();
         names.extend(source.split("define_id!(").skip(1).map(read_identifier));
-        names.extend(source.split("#[derive(").skip(1).filter_map(find_derived_schema_name));
+        let derived_items = source.match_indices("#[derive(").map(|(index, _)| source.split_at(index).1);
+        names.extend(derived_items.filter_map(find_derived_schema_name));
     }
     // The definition of `define_id!` has `$name` in place of an identifier.
     names.retain(|name| !name.is_empty());
     names
 }
 
-/// `item` is the source after `#[derive(`.
+/// `item` is the source from a `#[derive(` to the end of its file.
 fn find_derived_schema_name(item: &str) -> Option<String> {
     let (_, definition) = item.split_once(')').filter(|(traits, _)| traits.contains("ToSchema"))?;
     let mut code_lines = definition.lines().filter(|line| !line.trim_start().starts_with("//"));
