@@ -127,7 +127,7 @@ test('a new user applies and lists a product that another user sees', async ({
 
   await test.step('sign up', async () => {
     await getButton(page, 'Apply as circle').click();
-    await getButton(page, /create an account/i).click();
+    await page.getByRole('link', { name: 'Create an account' }).click();
     await getField(page, 'Display name').fill('Yu');
     await getField(page, 'Email').fill(credentials.email);
     await getField(page, 'Password').fill(credentials.password);

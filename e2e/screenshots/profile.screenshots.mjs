@@ -133,3 +133,15 @@ test('the longest profile and product text', async ({ server, openApp, captureSc
   await openProductList(page, t);
   await captureScreen('product-list-long-text');
 });
+
+test('artworks that fail to load', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const pendingRoute = new Promise((resolve) => page.route(`${server.url}/me/artworks`, resolve));
+  await openApp({ account: await server.signIn(TEST_LOGINS.representative), path: '/my-circle/artworks' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('artworks-loading');
+
+  await (await pendingRoute).abort();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await captureScreen('artworks-error');
+});

@@ -137,3 +137,17 @@ test('a submit removes the draft from the device', async () => {
 
   expect(await readStoredDraft(TEST_USER.id, 1)).toBeNull();
 });
+
+test('a past cut of another size is left out with the reason', async () => {
+  const pastApplication = createSubmittedApplication({ id: 2, eventId: 2 });
+  const routes = await renderForm({ applications: [createApplication(), pastApplication] });
+  routes['POST /applications/1/copy'] = {
+    application: createApplication(),
+    cutRefusal: { code: 'wrong_cut_size', message: 'It must be 635 × 903 pixels.' },
+  };
+
+  await pressButton('Copy from past application');
+  await pressButton(/Summer Market/);
+
+  expect(await screen.findByText('The cut was not copied. It must be 635 × 903 pixels.')).toBeVisible();
+});
