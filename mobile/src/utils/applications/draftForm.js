@@ -36,7 +36,7 @@ export function getSavedValues({ event, circle, application }) {
     termsAccepted = false,
   } = application ?? {};
   const snapshot = getCircleInfo(application?.snapshot ?? circle);
-  const genre = application?.genre ?? snapshot.genre;
+  const genre = application?.genre || snapshot.genre;
   const eventDays = listEventDays(event);
   // A day that the organizer has removed could not be deselected.
   const validDays = eventDays.length === 1 ? eventDays : eventDays.filter((day) => days.includes(day));

@@ -22,3 +22,9 @@ test('the stored draft of a cancelled application is not resumed', () => {
 
   expect(getResumeState(storedDraft, undefined)).toEqual({ stepIndex: 0, changes: {} });
 });
+
+test("a draft without a genre starts with the circle's", () => {
+  const application = createApplication({ genre: '' });
+
+  expect(getSavedValues({ event: OPEN_EVENT, application }).genre).toBe('Comics');
+});

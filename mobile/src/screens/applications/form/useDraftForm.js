@@ -53,8 +53,10 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   }
 
   function openNextStep(savedApplication) {
-    // A new application starts with the genre of the circle, which the first step may have just created.
-    if (form.getValues('genre') === '') form.setValue('genre', savedApplication.genre);
+    // The genre defaults to the circle's, which the first step may have just set.
+    if (stepIndex === 0 && form.getValues('genre') === '') {
+      form.setValue('genre', savedApplication.snapshot.genre);
+    }
     openStep(stepIndex + 1);
   }
 
