@@ -1,5 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import { baseConfig } from './support/baseConfig.mjs';
+import {
+  baseConfig,
+  BROWSER_COMMANDS,
+  createLaunchOptions,
+  HEADLESS_SHELL_COMMAND,
+} from './support/baseConfig.mjs';
 
 const COLOR_SCHEMES = ['light', 'dark'];
 const LANGUAGES = ['en', 'ja'];
@@ -28,6 +33,11 @@ for (const colorScheme of COLOR_SCHEMES) {
 export default defineConfig(baseConfig, {
   testMatch: 'screenshots/*.screenshots.mjs',
   globalSetup: ['./setup/serveApp.mjs', './setup/createDemoTemplate.mjs'],
-  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    // The headless shell comes last, because it draws Japanese text without bold.
+    launchOptions: createLaunchOptions([...BROWSER_COMMANDS, HEADLESS_SHELL_COMMAND]),
+    deviceScaleFactor: 2,
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   projects,
 });

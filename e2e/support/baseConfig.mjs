@@ -1,14 +1,15 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+export const HEADLESS_SHELL_COMMAND = 'chromium-headless-shell';
+export const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+/** Launches CHROMIUM_PATH, or else the first of `commands` that is on PATH. */
+export function createLaunchOptions(commands) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
-  return executablePath;
+    commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error(`None of ${commands.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+  return { executablePath, args: ['--disable-gpu'] };
 }
 
 /** What the browser tests and the screenshots share. The timeouts allow for a slow, busy machine. */
@@ -27,6 +28,5 @@ export const baseConfig = {
     actionTimeout: 30_000,
     navigationTimeout: 120_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 };

@@ -40,7 +40,7 @@ const createStyles = (colors) =>
     adult: { position: 'absolute', top: 6, left: 6 },
     contents: {
       position: 'absolute',
-      top: 6,
+      bottom: 6,
       right: 6,
       flexDirection: 'row',
       alignItems: 'center',

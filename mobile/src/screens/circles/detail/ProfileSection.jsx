@@ -31,6 +31,6 @@ export default function ProfileSection({ circle: { bio, links, iconUrl } }) {
 const styles = StyleSheet.create({
   profile: { flexDirection: 'row', gap: spacing.md },
   icon: { width: 40, height: 40, borderRadius: radii.full },
-  text: { flex: 1, gap: 6 },
+  text: { flex: 1, minWidth: 0, gap: 6 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
