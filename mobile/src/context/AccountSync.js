@@ -1,9 +1,10 @@
-import { useAccountRefresh } from '../hooks/useAccount';
+import { useAccountRefresh, useEraseAdultContentOnExpiry } from '../hooks/useAccount';
 import { useLiveMessages } from '../hooks/useMessages';
 
 /** Keeps the signed-in user's account and messages current on every screen. */
 export default function AccountSync() {
   useAccountRefresh();
+  useEraseAdultContentOnExpiry();
   useLiveMessages();
   return null;
 }

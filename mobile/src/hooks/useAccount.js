@@ -1,5 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
+import { runInBackground } from '../context/data/createDataServices';
 import { queryKeys } from '../context/data/queryKeys';
 import { useLanguage } from '../context/LanguageContext';
 import { useApi, useSession } from '../context/SessionContext';
@@ -27,7 +29,7 @@ function useStoreUser() {
   return async function storeUser(newUser) {
     // Erasing comes first: after a failure the stored user still differs, so the next refresh erases again.
     if (newUser.adultConfirmed !== user.adultConfirmed) {
-      await eraseCircleDetails();
+      await eraseCircleDetails(newUser.id);
       if (!newUser.adultConfirmed) await clearImageCaches();
     }
     updateUser(newUser);
@@ -53,6 +55,21 @@ export function useAccountRefresh() {
     queryFn: refreshAccount,
     enabled: Boolean(user),
   });
+}
+
+/** An expired session keeps the user's checks on the device, but not their adult content. */
+export function useEraseAdultContentOnExpiry() {
+  const { user, hasExpired } = useSession();
+  const { eraseCircleDetails } = useUserData();
+  const previousUserRef = useRef(user);
+
+  useEffect(() => {
+    const previousUser = previousUserRef.current;
+    previousUserRef.current = user;
+    if (hasExpired && previousUser?.adultConfirmed) {
+      runInBackground(eraseCircleDetails(previousUser.id).then(clearImageCaches));
+    }
+  }, [user, hasExpired, eraseCircleDetails]);
 }
 
 function useAccountMutation(sendRequest) {

@@ -47,7 +47,7 @@ export function useUserData() {
       /** Also stops that user's sync, so end the session with it. */
       eraseUserData: (userId) => eraseUserData(getServices(), userId),
       /** Call it after the adult content setting changes: details are then downloaded again. */
-      eraseCircleDetails: () => eraseCircleDetails(getServices()),
+      eraseCircleDetails: (userId = getServices().userId) => eraseCircleDetails({ ...getServices(), userId }),
     }),
     [getServices],
   );

@@ -1,30 +1,34 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
+const WRONG_PASSWORD = refuseWith(422, { code: 'invalid_credentials', message: 'Wrong email or password.' });
+const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Sign in to continue.' });
+const SESSION = { token: 'new-token', user: TEST_USER };
+
 async function submitCredentials() {
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'attendee@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'test password');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Email', 'attendee@example.com');
+  await fillField('Password', 'test password');
+  await pressButton('Sign in');
 }
 
 test('signing in stores the token', async () => {
-  const routes = { 'POST /auth/login': { token: 'new-token', user: TEST_USER } };
-  const { adapters } = await renderApp({ path: 'sign-in', routes });
+  const { adapters } = await renderApp({ path: 'sign-in', routes: { 'POST /auth/login': SESSION } });
 
   await submitCredentials();
 
-  await waitFor(() => expect(screen.queryByText('Welcome back')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
   expect(await adapters.tokenStorage.getToken()).toBe('new-token');
 });
 
-test('a wrong password shows the message of the server', async () => {
-  const refusal = refuseWith(422, { code: 'invalid_credentials', message: 'Wrong email or password.' });
-  await renderApp({ path: 'sign-in', routes: { 'POST /auth/login': refusal } });
+test('a wrong password is a form error, not an expired session', async () => {
+  await renderApp({ path: 'sign-in', routes: { 'POST /auth/login': WRONG_PASSWORD } });
 
   await submitCredentials();
 
   expect(await screen.findByText('Wrong email or password.')).toBeVisible();
+  expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen();
 });
 
 test('an unreachable server shows a retry message', async () => {
@@ -33,4 +37,22 @@ test('an unreachable server shows a retry message', async () => {
   await submitCredentials();
 
   expect(await screen.findByText(/Check your connection and try again/)).toBeVisible();
+});
+
+test('a 401 clears the token and opens Sign in', async () => {
+  const { adapters } = await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+
+  expect(await screen.findByText(/Your session has ended/)).toBeVisible();
+  expect(await adapters.tokenStorage.getToken()).toBeNull();
+});
+
+test('a form keeps its input while an expired session is renewed', async () => {
+  const routes = { 'PATCH /me': UNAUTHORIZED, 'POST /auth/login': SESSION };
+  await renderApp({ path: 'settings/display-name', user: TEST_USER, routes });
+  await fillField('Display name', 'Haruka');
+  await pressButton('Save');
+
+  await submitCredentials();
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Haruka');
 });

@@ -1,0 +1,29 @@
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens below the current one keep their fields, so only a visible field matches. */
+export function fillField(page, label, text) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** Presses `control`, and resolves to the window in which the identity provider opens. */
+export async function openProviderWindow(control) {
+  const [popup] = await Promise.all([control.page().waitForEvent('popup'), control.click()]);
+  return popup;
+}
+
+export async function signInAtProvider(control, email) {
+  const popup = await openProviderWindow(control);
+  await popup.getByLabel('Email address').fill(email);
+  await getButton(popup, 'Continue').click({ noWaitAfter: true });
+}
+
+export async function cancelAtProvider(control) {
+  const popup = await openProviderWindow(control);
+  await getButton(popup, 'Cancel').click({ noWaitAfter: true });
+}

@@ -1,0 +1,123 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, listRequestBodies, pressButton } from '../../../../test/interactions';
+import { CIRCLE_DETAIL, createCircleRoutes, REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../../test/messageFixtures';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
+
+const CIRCLE_PATH = 'events/1/circles/1';
+const BLOCKED_TITLE = 'You blocked this circle’s representative';
+const CIRCLE_CONTENT = /We draw cities|Art book|Lanterns|postcards/;
+
+async function renderCircle(routes, user = TEST_USER) {
+  return renderApp({ path: CIRCLE_PATH, user, routes: createCircleRoutes(routes) });
+}
+
+async function openMenu() {
+  await screen.findByText('We draw cities at night.');
+  await pressButton('More');
+}
+
+async function sendReport(reasonName) {
+  fireEvent.press(await screen.findByRole('radio', { name: reasonName }));
+  await pressButton('Send report');
+  await screen.findByText('Report sent. Thank you.');
+}
+
+test('blocking the representative hides the content of the circle', async () => {
+  const blocks = [];
+  const addBlock = ({ body }) => blocks.push({ ...REPRESENTATIVE_BLOCK, userId: body.blockedUserId });
+  await renderCircle({ 'GET /blocks': { blocks }, 'POST /blocks': addBlock });
+  await openMenu();
+
+  await pressButton('Block the representative');
+  await pressButton('Block');
+
+  await screen.findByText(BLOCKED_TITLE);
+  expect(screen.queryAllByText(CIRCLE_CONTENT)).toHaveLength(0);
+});
+
+test('the confirmation says that the public listing stays visible', async () => {
+  await renderCircle();
+  await openMenu();
+
+  await pressButton('Block the representative');
+
+  expect(await screen.findByText(/public catalog listing stays visible/)).toBeOnTheScreen();
+});
+
+describe('a blocked circle after an offline restart', () => {
+  beforeEach(async () => {
+    const { adapters } = await renderCircle({ 'GET /blocks': { blocks: [REPRESENTATIVE_BLOCK] } });
+    await screen.findByText(BLOCKED_TITLE);
+    await screen.findByRole('checkbox', { name: 'Checked' });
+    await screen.unmountAsync();
+    await renderApp({ path: CIRCLE_PATH, user: TEST_USER, adapters: { sqlite: adapters.sqlite } });
+    await screen.findByText(BLOCKED_TITLE);
+  });
+
+  test('shows none of its content', () => {
+    expect(screen.queryAllByText(CIRCLE_CONTENT)).toHaveLength(0);
+  });
+
+  test('keeps its check', async () => {
+    expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeChecked();
+  });
+});
+
+test('unblocking downloads the content that the server withheld', async () => {
+  const blocks = [REPRESENTATIVE_BLOCK];
+  await renderCircle({
+    'GET /blocks': { blocks },
+    'GET /circles/1': () => (blocks.length > 0 ? { ...CIRCLE_DETAIL, bio: '' } : CIRCLE_DETAIL),
+    [`DELETE /blocks/${REPRESENTATIVE_ID}`]: () => blocks.pop(),
+  });
+
+  await pressButton('Unblock Yamada');
+
+  expect(await screen.findByText('We draw cities at night.')).toBeVisible();
+});
+
+test('a circle without an account cannot be blocked', async () => {
+  await renderCircle({ 'GET /circles/1': { ...CIRCLE_DETAIL, ownerUserId: null } });
+
+  await openMenu();
+
+  expect(await screen.findByRole('button', { name: /Block the representative/ })).toBeDisabled();
+});
+
+test('a representative has no menu to block their own circle', async () => {
+  await renderCircle({}, { ...TEST_USER, id: REPRESENTATIVE_ID });
+
+  await screen.findByText('We draw cities at night.');
+  expect(screen.queryByRole('button', { name: 'More' })).not.toBeOnTheScreen();
+});
+
+test('a circle is reported with its reason and details', async () => {
+  const { requests } = await renderCircle({ 'POST /reports': null });
+  await openMenu();
+  await pressButton('Report circle');
+
+  await fillField('Details (optional)', 'The cut is traced.');
+  await sendReport('Copyright infringement');
+
+  expect(listRequestBodies(requests, 'POST /reports')).toEqual([{ targetType: 'circle', targetId: 1, reason: 'copyright', details: 'The cut is traced.' }]);
+});
+
+test('a report needs a reason', async () => {
+  await renderCircle();
+  await openMenu();
+  await pressButton('Report circle');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Choose a reason.')).toBeVisible();
+});
+
+test('an artwork is reported from the sample viewer', async () => {
+  const { requests } = await renderCircle({ 'POST /reports': null });
+  await pressButton('Lanterns');
+  await pressButton('Report artwork');
+
+  await sendReport('Inappropriate content');
+
+  expect(listRequestBodies(requests, 'POST /reports')).toMatchObject([{ targetType: 'artwork', targetId: 7 }]);
+});

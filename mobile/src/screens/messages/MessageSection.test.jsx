@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { refuseWith } from '../../../test/httpStub';
+import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { AUTHOR_ID, createCircleRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+const CIRCLE_PATH = 'events/1/circles/1';
+
+function renderCircle(routes, user = TEST_USER) {
+  return renderApp({ path: CIRCLE_PATH, user, routes: createCircleRoutes(routes) });
+}
+
+async function sendMessage(body) {
+  await pressButton('Write a message');
+  await fillField('Your message', body);
+  await pressButton('Send');
+}
+
+test('a sent message of 300 characters shows on the page', async () => {
+  const messages = [];
+  await renderCircle({
+    'GET /circles/1/messages': () => createMessagePage(messages),
+    'POST /circles/1/messages': ({ body }) => messages.push(createMessage(body)),
+  });
+
+  await sendMessage('𠮷'.repeat(300));
+
+  expect(await screen.findByText('𠮷'.repeat(300))).toBeVisible();
+});
+
+test('a message of 301 characters is refused with the limit', async () => {
+  await renderCircle();
+
+  await sendMessage('𠮷'.repeat(301));
+
+  expect(await screen.findByText('Use at most 300 characters.')).toBeVisible();
+});
+
+test('a refused message keeps its text', async () => {
+  const refusal = refuseWith(403, { code: 'message_not_accepted', message: 'Not accepted.' });
+  await renderCircle({ 'POST /circles/1/messages': refusal });
+
+  await sendMessage('Hello');
+
+  await screen.findByText('Not accepted.');
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Hello');
+});
+
+test('writing while signed out continues after Sign in', async () => {
+  await renderCircle({ 'POST /auth/login': { token: 'new-token', user: TEST_USER } }, null);
+  await pressButton('Write a message');
+
+  await fillField('Email', 'attendee@example.com');
+  await fillField('Password', 'test password');
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('Your message')).toBeVisible();
+});
+
+test('the messages of an opened circle show after an offline restart', async () => {
+  const { adapters } = await renderCircle();
+  await screen.findByText('Will you bring postcards?');
+  await screen.unmountAsync();
+
+  await renderApp({ path: CIRCLE_PATH, user: TEST_USER, adapters: { sqlite: adapters.sqlite } });
+
+  expect(await screen.findByText('Will you bring postcards?')).toBeVisible();
+});
+
+test('the author can delete a message', async () => {
+  const messages = [createMessage()];
+  const routes = { 'GET /circles/1/messages': () => createMessagePage(messages), 'DELETE /messages/1': () => messages.pop() };
+  await renderCircle(routes, { ...TEST_USER, id: AUTHOR_ID });
+  await pressButton('Options for the message from Aoi');
+
+  await pressButton('Delete message');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No messages yet.')).toBeVisible();
+});
+
+test('another attendee cannot delete a message', async () => {
+  await renderCircle();
+
+  await pressButton('Options for the message from Aoi');
+
+  await screen.findByText('Report message');
+  expect(screen.queryByText('Delete message')).not.toBeOnTheScreen();
+});
+
+test('blocking an author hides their downloaded messages', async () => {
+  const blocks = [];
+  await renderCircle({ 'GET /blocks': { blocks }, 'POST /blocks': ({ body }) => blocks.push({ userId: body.blockedUserId, circleId: null }) });
+  await pressButton('Options for the message from Aoi');
+
+  await pressButton('Block Aoi');
+  await pressButton('Block');
+
+  expect(await screen.findByText('No messages yet.')).toBeVisible();
+});
+
+test('a reply is reported by the ID of its message', async () => {
+  const message = createMessage({ id: 5, reply: { body: 'Buy it.', createdAt: '2027-01-06T03:00:00Z' } });
+  const { requests } = await renderCircle({ 'GET /circles/1/messages': createMessagePage([message]), 'POST /reports': null });
+  await pressButton('Options for the message from Aoi');
+  await pressButton('Report reply');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent. Thank you.');
+  expect(listRequestBodies(requests, 'POST /reports')).toMatchObject([{ targetType: 'reply', targetId: 5 }]);
+});
+
+test('older messages load from the cursor of the previous page', async () => {
+  const firstPage = createMessagePage([createMessage({ id: 9 })], 9);
+  const secondPage = createMessagePage([createMessage({ id: 4, body: 'See you in spring.' })]);
+  const routes = createCircleRoutes({ 'GET /circles/1/messages': ({ params }) => (params.cursor === 9 ? secondPage : firstPage) });
+  await renderApp({ path: `${CIRCLE_PATH}/messages`, routes });
+
+  await pressButton('Show older messages');
+
+  expect(await screen.findByText('See you in spring.')).toBeVisible();
+});

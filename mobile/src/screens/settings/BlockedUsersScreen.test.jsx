@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
+import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../test/messageFixtures';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+function renderBlockedUsers(routes) {
+  return renderApp({ path: 'settings/blocked-users', user: TEST_USER, routes });
+}
+
+test('unblocking removes the user from the list', async () => {
+  const blocks = [REPRESENTATIVE_BLOCK];
+  await renderBlockedUsers({ 'GET /blocks': { blocks }, [`DELETE /blocks/${REPRESENTATIVE_ID}`]: () => blocks.pop() });
+
+  await pressButton('Unblock Yamada');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
+
+test('unblocking offline keeps the block', async () => {
+  await renderBlockedUsers({ 'GET /blocks': { blocks: [REPRESENTATIVE_BLOCK] } });
+
+  await pressButton('Unblock Yamada');
+
+  await screen.findByText(/Check your connection and try again/);
+  expect(screen.getByText('Yamada')).toBeVisible();
+});

@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createChecksResponse } from '../../../test/catalogFixtures';
+import { listRequestBodies, pressButton } from '../../../test/interactions';
+import { createCircleRoutes } from '../../../test/messageFixtures';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
+
+const CIRCLE_PATH = 'events/1/circles/1';
+
+async function confirmSignOut() {
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
+}
+
+async function restartApp({ adapters }, path, routes) {
+  await screen.unmountAsync();
+  return renderApp({ path, user: TEST_USER, routes, adapters: { sqlite: adapters.sqlite } });
+}
+
+/** Opens Settings on a phone whose queue holds one check. */
+async function renderWithUnsentCheck(routes) {
+  const circleRoutes = createCircleRoutes({ 'GET /checks': createChecksResponse() });
+  const device = await renderApp({ path: CIRCLE_PATH, user: TEST_USER, routes: circleRoutes });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Blue' }));
+  await screen.findByRole('checkbox', { name: 'Checked' });
+  return restartApp(device, 'settings', routes);
+}
+
+async function expectSignedOut({ adapters }) {
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(await adapters.tokenStorage.getToken()).toBeNull();
+}
+
+beforeEach(() => {
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearDiskCache').mockReset().mockResolvedValue(true);
+});
+
+test('signing out works offline', async () => {
+  const device = await renderApp({ path: 'settings', user: TEST_USER });
+
+  await confirmSignOut();
+
+  await expectSignedOut(device);
+});
+
+test('signing out revokes the session on the server', async () => {
+  const { requests } = await renderApp({ path: 'settings', user: TEST_USER, routes: { 'POST /auth/logout': null } });
+
+  await confirmSignOut();
+
+  const findRevocation = () => requests.find(({ route }) => route === 'POST /auth/logout');
+  await waitFor(() => expect(findRevocation()?.headers.Authorization).toBe('Bearer test-token'));
+});
+
+test('signing out clears the image cache', async () => {
+  await renderApp({ path: 'settings', user: TEST_USER });
+
+  await confirmSignOut();
+
+  await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalledTimes(1));
+});
+
+test('queued changes are sent before signing out', async () => {
+  const routes = {};
+  const device = await renderWithUnsentCheck(routes);
+  await pressButton('Sign out');
+  Object.assign(routes, {
+    'GET /checks': createChecksResponse(),
+    'PUT /checks': { serverTime: new Date().toISOString(), rejections: [] },
+  });
+
+  await pressButton('Sign out now');
+
+  await expectSignedOut(device);
+  expect(listRequestBodies(device.requests, 'PUT /checks')).toMatchObject([{ edits: [{ colorLabel: 'blue' }] }]);
+});
+
+test('an unsent change keeps the session until the user discards it', async () => {
+  const { adapters } = await renderWithUnsentCheck();
+
+  await confirmSignOut();
+
+  expect(await screen.findByText('Discard 1 unsent change?')).toBeOnTheScreen();
+  expect(await adapters.tokenStorage.getToken()).toBe('test-token');
+});
+
+test('a discarded change is gone when the same user returns', async () => {
+  const device = await renderWithUnsentCheck();
+  await confirmSignOut();
+  await pressButton('Discard and sign out');
+  await expectSignedOut(device);
+
+  const restartedDevice = await restartApp(device, 'settings');
+  await confirmSignOut();
+
+  await expectSignedOut(restartedDevice);
+});

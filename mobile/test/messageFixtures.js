@@ -1,0 +1,57 @@
+import { createCatalogResponse, createChecksResponse } from './catalogFixtures';
+
+export const REPRESENTATIVE_ID = '00000000-0000-4000-8000-000000000002';
+export const AUTHOR_ID = '00000000-0000-4000-8000-000000000003';
+
+export const CIRCLE_DETAIL = {
+  id: 1,
+  ownerUserId: REPRESENTATIVE_ID,
+  name: '星屑ランプ',
+  bio: 'We draw cities at night.',
+  links: [],
+  iconUrl: null,
+  products: [],
+  artworks: [{ id: 7, circleId: 1, title: 'Lanterns', imageUrls: ['/media/page.png'], videoUrl: null }],
+  withheldAdultCount: 0,
+};
+
+/** @type {import('@meguri/common/schema').Block} */
+export const REPRESENTATIVE_BLOCK = {
+  userId: REPRESENTATIVE_ID,
+  displayName: 'Yamada',
+  circleId: 1,
+  circleName: '星屑ランプ',
+  createdAt: '2027-01-05T03:00:00Z',
+};
+
+/** @returns {import('@meguri/common/schema').Message} */
+export function createMessage(overrides) {
+  return {
+    id: 1,
+    circleId: 1,
+    authorUserId: AUTHOR_ID,
+    authorName: 'Aoi',
+    body: 'Will you bring postcards?',
+    createdAt: '2027-01-05T03:00:00Z',
+    isUnread: false,
+    reply: null,
+    ...overrides,
+  };
+}
+
+export function createMessagePage(messages, nextCursor = null) {
+  return { messages, nextCursor, unreadCount: messages.filter(({ isUnread }) => isUnread).length };
+}
+
+/** Creates the routes of `events/1/circles/1`: a checked circle with a representative and one message. */
+export function createCircleRoutes(overrides) {
+  const listing = { name: '星屑ランプ', repName: 'Yamada', spaceCodes: ['East B-09a'], products: [{ title: 'Art book' }] };
+  return {
+    'GET /events/1/catalog': createCatalogResponse([listing]),
+    'GET /checks': createChecksResponse([{ participationId: 1 }]),
+    'GET /circles/1': CIRCLE_DETAIL,
+    'GET /circles/1/messages': createMessagePage([createMessage()]),
+    'GET /blocks': { blocks: [] },
+    ...overrides,
+  };
+}
