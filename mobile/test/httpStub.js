@@ -36,3 +36,8 @@ export function createHttpStub(routes) {
 
   return { httpAdapter: sendRequest, requests };
 }
+
+/** Lists the bodies of the `requests` to `route`, such as `PATCH /me`. */
+export function listRequestBodies(requests, route) {
+  return requests.filter((request) => request.route === route).map(({ body }) => body);
+}

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { refuseWith } from '../../../test/httpStub';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const CONFIRM_ROUTE = 'POST /auth/password-reset/confirm';

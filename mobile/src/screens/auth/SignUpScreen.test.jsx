@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { refuseWith } from '../../../test/httpStub';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function submitForm({ displayName = 'Haruka', password = 'test password' } = {}) {

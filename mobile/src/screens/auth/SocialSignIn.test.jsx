@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { failWithNetworkError, refuseWith } from '../../../test/httpStub';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));

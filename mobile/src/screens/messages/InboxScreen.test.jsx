@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { CIRCLE_DETAIL, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 

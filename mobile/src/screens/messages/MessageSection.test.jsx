@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { refuseWith } from '../../../test/httpStub';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { AUTHOR_ID, createCircleRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 

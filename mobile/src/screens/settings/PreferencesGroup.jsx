@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
@@ -8,6 +9,7 @@ import SettingsGroup from './SettingsGroup';
 
 export default function PreferencesGroup() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { themeSetting, setThemeSetting } = useTheme();
   const { languageSetting, setLanguageSetting } = useLanguage();
   const themes = [
@@ -38,6 +40,7 @@ export default function PreferencesGroup() {
         value={languageSetting}
         onChange={setLanguageSetting}
       />
+      <ListRow icon="hard-drive" label={t('savedEvents.title')} onPress={() => navigation.navigate('SavedEvents')} />
     </SettingsGroup>
   );
 }

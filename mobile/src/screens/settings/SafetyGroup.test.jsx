@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { refuseWith } from '../../../test/httpStub';
-import { listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { pressButton } from '../../../test/interactions';
 import { createCircleRoutes } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { refuseWith } from '../../../test/httpStub';
-import { fillField, listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-constants', () => jest.requireActual('../../../test/mocks/expoConstants'));

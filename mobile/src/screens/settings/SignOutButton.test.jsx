@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createChecksResponse } from '../../../test/catalogFixtures';
-import { listRequestBodies, pressButton } from '../../../test/interactions';
+import { listRequestBodies } from '../../../test/httpStub';
+import { pressButton } from '../../../test/interactions';
 import { createCircleRoutes } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
