@@ -1,7 +1,12 @@
 import { fillField, getButton, getVisibleText } from './support/account.mjs';
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { test as base, expect } from './support/fixtures.mjs';
-import { createArtwork, createRepresentative, createSubmittedApplication, publishApplication } from './support/representative.mjs';
+import {
+  createArtwork,
+  createRepresentative,
+  createSubmittedApplication,
+  publishApplication,
+} from './support/representative.mjs';
 
 const test = base.extend({
   /** The circle 夜間飛行社 of `representative`, published at an event with one artwork. */
@@ -11,21 +16,33 @@ const test = base.extend({
     await publishApplication(server, await createSubmittedApplication(representative, event));
     const artwork = await createArtwork(representative, 'Night flight');
     const { circleId } = artwork;
-    await provide({ event, representative, artwork, circleId, path: `/events/${event.id}/circles/${circleId}` });
+    await provide({
+      event,
+      representative,
+      artwork,
+      circleId,
+      path: `/events/${event.id}/circles/${circleId}`,
+    });
   },
 });
 
-async function openSettingsFromCircle(page) {
+async function returnToSettings(page) {
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
 }
 
 async function openEvent(page) {
   await page.getByRole('tab', { name: 'Events' }).click();
-  await getButton(page, /Sakura Comic Fair 12/).first().click();
+  await getButton(page, /Sakura Comic Fair 12/)
+    .first()
+    .click();
 }
 
-test('acceptance 11: a blocked circle is dimmed and listed in Settings until it is unblocked', async ({ server, listing, openApp }) => {
+test('a blocked circle is dimmed and listed in Settings until it is unblocked', async ({
+  server,
+  listing,
+  openApp,
+}) => {
   const page = await openApp({ account: await server.signUp({ displayName: 'Aoi' }) });
   const circleRow = getButton(page, /夜間飛行社/);
   await openEvent(page);
@@ -39,7 +56,7 @@ test('acceptance 11: a blocked circle is dimmed and listed in Settings until it 
   await getButton(page, 'Back').click();
   await expect(circleRow).toHaveCSS('opacity', '0.5');
 
-  await openSettingsFromCircle(page);
+  await returnToSettings(page);
   await getButton(page, /Blocked users/).click();
   await expect(getVisibleText(page, '夜間飛行社')).toBeVisible();
   await getButton(page, 'Unblock Haruka').click();
@@ -52,8 +69,16 @@ test('acceptance 11: a blocked circle is dimmed and listed in Settings until it 
   await expect(getButton(page, 'Night flight')).toBeVisible();
 });
 
-test('a message and its reply arrive live on the other phone', async ({ server, listing, openApp, openAppOnSecondPhone }) => {
-  const attendeePage = await openApp({ account: await server.signUp({ displayName: 'Aoi' }), path: listing.path });
+test('a message and its reply arrive live on the other phone', async ({
+  server,
+  listing,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
+  const attendeePage = await openApp({
+    account: await server.signUp({ displayName: 'Aoi' }),
+    path: listing.path,
+  });
   const circlePage = await openAppOnSecondPhone({ account: listing.representative, path: '/my-circle' });
   await expect(getButton(circlePage, 'Messages')).toBeVisible();
 
@@ -89,7 +114,9 @@ test('a reported artwork reaches the administrators', async ({ server, listing, 
   await getButton(page, 'Send report').click();
 
   const { api } = await server.createAdministrator();
-  await expect.poll(() => api.get('/admin/reports')).toMatchObject({ reports: [{ targetType: 'artwork', reason: 'copyright' }] });
+  await expect
+    .poll(() => api.get('/admin/reports'))
+    .toMatchObject({ reports: [{ targetType: 'artwork', reason: 'copyright' }] });
 });
 
 test.describe('an adult artwork', () => {
@@ -102,7 +129,7 @@ test.describe('an adult artwork', () => {
     const page = await openApp({ account: await server.signUp(), path: listing.path });
     await expect(page.getByText('Adult content is hidden.')).toBeVisible();
 
-    await openSettingsFromCircle(page);
+    await returnToSettings(page);
     await page.getByRole('switch', { name: /Show adult content/ }).click();
     await getButton(page, 'I am 18 or older').click();
 
@@ -117,7 +144,7 @@ test.describe('an adult artwork', () => {
     const page = await openApp({ account, path: listing.path });
     await expect(getButton(page, /Night flight/)).toBeVisible();
 
-    await openSettingsFromCircle(page);
+    await returnToSettings(page);
     await page.getByRole('switch', { name: /Show adult content/ }).click();
     await expect(page.getByRole('switch', { checked: false })).toBeVisible();
 
@@ -128,7 +155,11 @@ test.describe('an adult artwork', () => {
   });
 });
 
-test('a deletion request removes the circle from the catalog at once', async ({ listing, openApp, openAppOnSecondPhone }) => {
+test('a deletion request removes the circle from the catalog at once', async ({
+  listing,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
   const attendeePage = await openAppOnSecondPhone({ path: listing.path });
   await expect(getButton(attendeePage, 'Night flight')).toBeVisible();
   const page = await openApp({ account: listing.representative, path: '/settings/data-deletion' });

@@ -13,7 +13,10 @@ test('"Download my data" contains the memos of the user', async ({ server, openA
   await checkCircles(account, await server.importEvent(), [{ name: '星屑ランプ', memo: '新刊2冊' }]);
   const page = await openApp({ account, path: '/settings' });
 
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, /Download my data/).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /Download my data/).click(),
+  ]);
 
   const { records } = await json(await download.createReadStream());
   expect(records.checks).toMatchObject([{ memo: '新刊2冊' }]);
@@ -32,7 +35,10 @@ test('signing out revokes the token', async ({ server, openApp }) => {
 test('signing out offline asks before it discards a check', async ({ server, openApp, context }) => {
   const event = await server.importEvent();
   const { circleId } = event.findParticipation('星屑ランプ');
-  const page = await openApp({ account: await server.signUp(), path: `/events/${event.id}/circles/${circleId}` });
+  const page = await openApp({
+    account: await server.signUp(),
+    path: `/events/${event.id}/circles/${circleId}`,
+  });
   await expect(page.getByText('No messages yet.')).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Blue' }).click();

@@ -1,4 +1,4 @@
-import { cancelAtProvider, fillField, getButton, getVisibleText, signInAtProvider } from './support/account.mjs';
+import { cancelAtProvider, fillField, getButton, signInAtProvider } from './support/account.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { waitForMail } from './support/mail.mjs';
 
@@ -36,7 +36,11 @@ test('a mailed code sets a new password', async ({ server, openApp }) => {
   expect((await server.signIn({ email, password: 'another-password' })).user.email).toBe(email);
 });
 
-test('changing the password sends another phone to Sign in', async ({ server, openApp, openAppOnSecondPhone }) => {
+test('changing the password sends another phone to Sign in', async ({
+  server,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
   const account = await server.signUp();
   const secondSession = await server.signIn(account);
   const page = await openApp({ account, path: '/settings/password' });
@@ -58,7 +62,7 @@ test.describe('social sign-in', () => {
     await signInAtProvider(getButton(page, 'Continue with Local ID'), 'aoi@example.com');
     await fillField(page, 'Display name', 'あおい');
     await getButton(page, 'Sign up').click();
-    await expect(getVisibleText(page, 'Social account')).toBeVisible();
+    await expect(getButton(page, 'Sign out')).toBeVisible();
 
     const secondPage = await openSignIn(openAppOnSecondPhone);
     await signInAtProvider(getButton(secondPage, 'Continue with Local ID'), 'aoi@example.com');

@@ -1,4 +1,10 @@
-import { cancelAtProvider, fillField, getButton, getVisibleText, signInAtProvider } from '../support/account.mjs';
+import {
+  cancelAtProvider,
+  fillField,
+  getButton,
+  getVisibleText,
+  signInAtProvider,
+} from '../support/account.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
@@ -105,7 +111,10 @@ test('longest account and unsent changes', async ({ server, openApp, captureScre
   const t = createTranslator(locale);
   const account = await server.signUp({ displayName: '星屑ランプ'.repeat(8) });
   const page = await openApp({ account, path: '/events/1/circles' });
-  await getButton(page, /星屑ランプ/).first().click();
+  await getButton(page, /星屑ランプ/)
+    .first()
+    .click();
+  await expect(getButton(page, t('messages.seeAll'))).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('radio', { name: t('colors.blue') }).click();
   await expect(page.getByRole('radio', { checked: true })).toBeVisible();

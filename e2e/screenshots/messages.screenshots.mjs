@@ -13,7 +13,10 @@ async function signInRepresentative(server) {
 test('messages, reports and blocks', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const { circleId } = await signInRepresentative(server);
-  const page = await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: `/events/1/circles/${circleId}` });
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.attendee),
+    path: `/events/1/circles/${circleId}`,
+  });
   await getButton(page, t('messages.seeAll')).scrollIntoViewIfNeeded();
   await captureScreen('circle-detail-messages');
 
@@ -43,7 +46,10 @@ test('messages, reports and blocks', async ({ server, openApp, captureScreen, lo
 test('blocked users', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const account = await server.signIn(TEST_LOGINS.attendee);
-  const blockedAccounts = [await server.signUp({ displayName: LONGEST_NAME }), await server.signIn(TEST_LOGINS.representative)];
+  const blockedAccounts = [
+    await server.signUp({ displayName: LONGEST_NAME }),
+    await server.signIn(TEST_LOGINS.representative),
+  ];
   for (const { user } of blockedAccounts) await account.api.post('/blocks', { blockedUserId: user.id });
   const page = await openApp({ account, path: '/settings/blocked-users' });
   await expect(page.getByText(t('blocks.explanation'))).toBeVisible();

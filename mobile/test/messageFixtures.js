@@ -45,7 +45,12 @@ export function createMessagePage(messages, nextCursor = null) {
 
 /** Creates the routes of `events/1/circles/1`: a checked circle with a representative and one message. */
 export function createCircleRoutes(overrides) {
-  const listing = { name: '星屑ランプ', repName: 'Yamada', spaceCodes: ['East B-09a'], products: [{ title: 'Art book' }] };
+  const listing = {
+    name: '星屑ランプ',
+    repName: 'Yamada',
+    spaceCodes: ['East B-09a'],
+    products: [{ title: 'Art book' }],
+  };
   return {
     'GET /events/1/catalog': createCatalogResponse([listing]),
     'GET /checks': createChecksResponse([{ participationId: 1 }]),

@@ -6,7 +6,10 @@ import { renderApp, TEST_USER } from '../../../test/renderApp';
 const CONFIRM_ROUTE = 'POST /auth/password-reset/confirm';
 
 async function requestCode(routes) {
-  const device = await renderApp({ path: 'forgot-password', routes: { 'POST /auth/password-reset': null, ...routes } });
+  const device = await renderApp({
+    path: 'forgot-password',
+    routes: { 'POST /auth/password-reset': null, ...routes },
+  });
   await fillField('Email', ' attendee@example.com');
   await pressButton('Send code');
   return device;

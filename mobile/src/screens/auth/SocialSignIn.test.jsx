@@ -10,7 +10,11 @@ jest.mock('expo-crypto', () => jest.requireActual('../../../test/mocks/expoCrypt
 jest.mock('expo-constants', () => jest.requireActual('../../../test/mocks/expoConstants'));
 
 const SESSION = { token: 'social-token', user: TEST_USER };
-const refuseWithoutName = refuseWith(422, { code: 'display_name_required', message: 'Choose a name.', field: 'displayName' });
+const refuseWithoutName = refuseWith(422, {
+  code: 'display_name_required',
+  message: 'Choose a name.',
+  field: 'displayName',
+});
 
 function createRedirect(query) {
   return { type: 'success', url: `meguri://social-sign-in?${query}` };
@@ -20,7 +24,10 @@ async function continueWithProvider(routes) {
   const device = await renderApp({
     path: 'sign-in',
     routes: {
-      'GET /service-info': { contactEmail: 'support@example.com', socialProviders: [{ id: 'local', name: 'Local ID' }] },
+      'GET /service-info': {
+        contactEmail: 'support@example.com',
+        socialProviders: [{ id: 'local', name: 'Local ID' }],
+      },
       'POST /auth/social/start': { authorizationUrl: 'https://id.example.com/authorize' },
       'POST /auth/social': SESSION,
       ...routes,
@@ -41,7 +48,10 @@ beforeEach(() => {
 test('the browser opens the page of the provider and returns to the app scheme', async () => {
   await expectSignedIn(await continueWithProvider());
 
-  expect(openAuthSessionAsync).toHaveBeenCalledWith('https://id.example.com/authorize', 'meguri://social-sign-in');
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(
+    'https://id.example.com/authorize',
+    'meguri://social-sign-in',
+  );
 });
 
 test('the challenge is the base64url SHA-256 of the verifier', async () => {
@@ -54,7 +64,9 @@ test('the challenge is the base64url SHA-256 of the verifier', async () => {
 });
 
 test('the first use asks for a display name and exchanges the same code', async () => {
-  const device = await continueWithProvider({ 'POST /auth/social': ({ body }) => (body.displayName ? SESSION : refuseWithoutName()) });
+  const device = await continueWithProvider({
+    'POST /auth/social': ({ body }) => (body.displayName ? SESSION : refuseWithoutName()),
+  });
 
   await fillField('Display name', 'Haruka');
   await pressButton('Sign up');

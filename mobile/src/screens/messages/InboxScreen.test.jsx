@@ -8,12 +8,20 @@ const REPLIED_AT = '2027-01-06T03:00:00Z';
 
 /** The stub answers with the current content of `messages`. */
 function renderInbox(messages, routes, path = 'my-circle/messages') {
-  return renderApp({ path, user: TEST_USER, routes: { 'GET /me/messages': () => createMessagePage(messages), ...routes } });
+  return renderApp({
+    path,
+    user: TEST_USER,
+    routes: { 'GET /me/messages': () => createMessagePage(messages), ...routes },
+  });
 }
 
 test('My circle counts a message that arrives live', async () => {
   const messages = [createMessage({ isUnread: true })];
-  const { sendLiveUpdate } = await renderInbox(messages, { 'GET /me/circle': { circle: CIRCLE_DETAIL } }, 'my-circle');
+  const { sendLiveUpdate } = await renderInbox(
+    messages,
+    { 'GET /me/circle': { circle: CIRCLE_DETAIL } },
+    'my-circle',
+  );
   await screen.findByText('1 unread');
 
   messages.unshift(createMessage({ id: 2, isUnread: true }));
@@ -27,7 +35,9 @@ test('opening the inbox marks messages as read up to the newest one', async () =
 
   const { requests } = await renderInbox(messages, { 'POST /me/messages/read': null });
 
-  await waitFor(() => expect(listRequestBodies(requests, 'POST /me/messages/read')).toEqual([{ lastMessageId: 8 }]));
+  await waitFor(() =>
+    expect(listRequestBodies(requests, 'POST /me/messages/read')).toEqual([{ lastMessageId: 8 }]),
+  );
 });
 
 test('a message keeps its badge after it is marked as read', async () => {

@@ -7,7 +7,7 @@ import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import { radii, spacing } from '../../constants/theme';
-import { useSession } from '../../context/SessionContext';
+import { useIsCurrentUser } from '../../context/SessionContext';
 import { useStyles } from '../../context/ThemeContext';
 import MessageMenu from './MessageMenu';
 
@@ -19,9 +19,8 @@ export default function MessageCard({ message, representativeId, isNew = message
   const { t, i18n } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { user } = useSession();
   const { id: messageId, authorName, body, createdAt, reply } = message;
-  const isRepresentative = user !== null && user.id === representativeId;
+  const isRepresentative = useIsCurrentUser(representativeId);
 
   return (
     <View style={[styles.card, isNew && styles.newCard]}>

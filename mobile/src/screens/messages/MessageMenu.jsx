@@ -4,21 +4,20 @@ import ActionSheet from '../../components/ActionSheet';
 import BlockSheet from '../../components/BlockSheet';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
-import { useSession } from '../../context/SessionContext';
+import { useIsCurrentUser } from '../../context/SessionContext';
 import { useRequireSignIn } from '../../context/SignInPromptContext';
 import { useDeleteMessage, useDeleteReply } from '../../hooks/useMessages';
 import { useOpenReport } from '../../hooks/useReports';
 
 export default function MessageMenu({ message, isRepresentative, style }) {
   const { t } = useTranslation();
-  const { user } = useSession();
   const requireSignIn = useRequireSignIn();
   const openReport = useOpenReport();
   const deleteMessage = useDeleteMessage();
   const deleteReply = useDeleteReply();
   const [sheetName, setSheetName] = useState(null);
   const { id, authorUserId, authorName: name, reply } = message;
-  const isAuthor = user?.id === authorUserId;
+  const isAuthor = useIsCurrentUser(authorUserId);
   const deletion = { deleteMessage, deleteReply }[sheetName];
 
   async function openBlockSheet() {

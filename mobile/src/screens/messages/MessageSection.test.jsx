@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
-import { AUTHOR_ID, createCircleRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import {
+  AUTHOR_ID,
+  createCircleRoutes,
+  createMessage,
+  createMessagePage,
+} from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const CIRCLE_PATH = 'events/1/circles/1';
@@ -48,7 +53,8 @@ test('a refused message keeps its text', async () => {
 
 test('writing while signed out continues after Sign in', async () => {
   await renderCircle({ 'POST /auth/login': { token: 'new-token', user: TEST_USER } }, null);
-  await pressButton('Write a message');
+  // `pressButton` would await the handler, which resolves only after Sign in.
+  fireEvent.press(await screen.findByRole('button', { name: 'Write a message' }));
 
   await fillField('Email', 'attendee@example.com');
   await fillField('Password', 'test password');
@@ -69,7 +75,10 @@ test('the messages of an opened circle show after an offline restart', async () 
 
 test('the author can delete a message', async () => {
   const messages = [createMessage()];
-  const routes = { 'GET /circles/1/messages': () => createMessagePage(messages), 'DELETE /messages/1': () => messages.pop() };
+  const routes = {
+    'GET /circles/1/messages': () => createMessagePage(messages),
+    'DELETE /messages/1': () => messages.pop(),
+  };
   await renderCircle(routes, { ...TEST_USER, id: AUTHOR_ID });
   await pressButton('Options for the message from Aoi');
 
@@ -90,7 +99,10 @@ test('another attendee cannot delete a message', async () => {
 
 test('blocking an author hides their downloaded messages', async () => {
   const blocks = [];
-  await renderCircle({ 'GET /blocks': { blocks }, 'POST /blocks': ({ body }) => blocks.push({ userId: body.blockedUserId, circleId: null }) });
+  await renderCircle({
+    'GET /blocks': { blocks },
+    'POST /blocks': ({ body }) => blocks.push({ userId: body.blockedUserId, circleId: null }),
+  });
   await pressButton('Options for the message from Aoi');
 
   await pressButton('Block Aoi');
@@ -101,7 +113,10 @@ test('blocking an author hides their downloaded messages', async () => {
 
 test('a reply is reported by the ID of its message', async () => {
   const message = createMessage({ id: 5, reply: { body: 'Buy it.', createdAt: '2027-01-06T03:00:00Z' } });
-  const { requests } = await renderCircle({ 'GET /circles/1/messages': createMessagePage([message]), 'POST /reports': null });
+  const { requests } = await renderCircle({
+    'GET /circles/1/messages': createMessagePage([message]),
+    'POST /reports': null,
+  });
   await pressButton('Options for the message from Aoi');
   await pressButton('Report reply');
 
@@ -115,7 +130,9 @@ test('a reply is reported by the ID of its message', async () => {
 test('older messages load from the cursor of the previous page', async () => {
   const firstPage = createMessagePage([createMessage({ id: 9 })], 9);
   const secondPage = createMessagePage([createMessage({ id: 4, body: 'See you in spring.' })]);
-  const routes = createCircleRoutes({ 'GET /circles/1/messages': ({ params }) => (params.cursor === 9 ? secondPage : firstPage) });
+  const routes = createCircleRoutes({
+    'GET /circles/1/messages': ({ params }) => (params.cursor === 9 ? secondPage : firstPage),
+  });
   await renderApp({ path: `${CIRCLE_PATH}/messages`, routes });
 
   await pressButton('Show older messages');

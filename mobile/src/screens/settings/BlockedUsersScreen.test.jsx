@@ -9,7 +9,10 @@ function renderBlockedUsers(routes) {
 
 test('unblocking removes the user from the list', async () => {
   const blocks = [REPRESENTATIVE_BLOCK];
-  await renderBlockedUsers({ 'GET /blocks': { blocks }, [`DELETE /blocks/${REPRESENTATIVE_ID}`]: () => blocks.pop() });
+  await renderBlockedUsers({
+    'GET /blocks': { blocks },
+    [`DELETE /blocks/${REPRESENTATIVE_ID}`]: () => blocks.pop(),
+  });
 
   await pressButton('Unblock Yamada');
 

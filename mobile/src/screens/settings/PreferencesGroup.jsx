@@ -40,7 +40,11 @@ export default function PreferencesGroup() {
         value={languageSetting}
         onChange={setLanguageSetting}
       />
-      <ListRow icon="hard-drive" label={t('savedEvents.title')} onPress={() => navigation.navigate('SavedEvents')} />
+      <ListRow
+        icon="hard-drive"
+        label={t('savedEvents.title')}
+        onPress={() => navigation.navigate('SavedEvents')}
+      />
     </SettingsGroup>
   );
 }

@@ -21,7 +21,9 @@ test('the theme can be changed without an account', async () => {
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
 
-  await waitFor(() => expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F5F9' }));
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F5F9' }),
+  );
 });
 
 test('the chosen language becomes the mail language', async () => {
@@ -61,7 +63,11 @@ test('a saved display name shows on the account card', async () => {
 });
 
 test('a wrong current password keeps the session', async () => {
-  const refusal = refuseWith(422, { code: 'wrong_current_password', message: 'Incorrect.', field: 'currentPassword' });
+  const refusal = refuseWith(422, {
+    code: 'wrong_current_password',
+    message: 'Incorrect.',
+    field: 'currentPassword',
+  });
   const { adapters } = await renderSettings({ 'PUT /me/password': refusal });
   await pressButton('Change password');
 
@@ -85,7 +91,11 @@ test('"Download my data" shares the export as a JSON file', async () => {
 
   await pressButton(/Download my data/);
 
-  const expectedFile = { fileName: 'meguri-data.json', mimeType: 'application/json', text: '{\n  "records": {}\n}' };
+  const expectedFile = {
+    fileName: 'meguri-data.json',
+    mimeType: 'application/json',
+    text: '{\n  "records": {}\n}',
+  };
   await waitFor(() => expect(adapters.documents.shareTextFile).toHaveBeenCalledWith(expectedFile));
 });
 

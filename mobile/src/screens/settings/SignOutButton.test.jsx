@@ -46,7 +46,11 @@ test('signing out works offline', async () => {
 });
 
 test('signing out revokes the session on the server', async () => {
-  const { requests } = await renderApp({ path: 'settings', user: TEST_USER, routes: { 'POST /auth/logout': null } });
+  const { requests } = await renderApp({
+    path: 'settings',
+    user: TEST_USER,
+    routes: { 'POST /auth/logout': null },
+  });
 
   await confirmSignOut();
 
@@ -74,7 +78,9 @@ test('queued changes are sent before signing out', async () => {
   await pressButton('Sign out now');
 
   await expectSignedOut(device);
-  expect(listRequestBodies(device.requests, 'PUT /checks')).toMatchObject([{ edits: [{ colorLabel: 'blue' }] }]);
+  expect(listRequestBodies(device.requests, 'PUT /checks')).toMatchObject([
+    { edits: [{ colorLabel: 'blue' }] },
+  ]);
 });
 
 test('an unsent change keeps the session until the user discards it', async () => {

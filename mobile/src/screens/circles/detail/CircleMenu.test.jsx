@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
-import { CIRCLE_DETAIL, createCircleRoutes, REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../../test/messageFixtures';
+import {
+  CIRCLE_DETAIL,
+  createCircleRoutes,
+  REPRESENTATIVE_BLOCK,
+  REPRESENTATIVE_ID,
+} from '../../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 const CIRCLE_PATH = 'events/1/circles/1';
@@ -100,7 +105,9 @@ test('a circle is reported with its reason and details', async () => {
   await fillField('Details (optional)', 'The cut is traced.');
   await sendReport('Copyright infringement');
 
-  expect(listRequestBodies(requests, 'POST /reports')).toEqual([{ targetType: 'circle', targetId: 1, reason: 'copyright', details: 'The cut is traced.' }]);
+  expect(listRequestBodies(requests, 'POST /reports')).toEqual([
+    { targetType: 'circle', targetId: 1, reason: 'copyright', details: 'The cut is traced.' },
+  ]);
 });
 
 test('a report needs a reason', async () => {
@@ -120,5 +127,7 @@ test('an artwork is reported from the sample viewer', async () => {
 
   await sendReport('Inappropriate content');
 
-  expect(listRequestBodies(requests, 'POST /reports')).toMatchObject([{ targetType: 'artwork', targetId: 7 }]);
+  expect(listRequestBodies(requests, 'POST /reports')).toMatchObject([
+    { targetType: 'artwork', targetId: 7 },
+  ]);
 });
