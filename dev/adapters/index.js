@@ -15,6 +15,7 @@ const browserAdapters = {
   fileStorage,
   documents,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  setNativeColorScheme: () => {},
 };
 
 export const developmentAdapters =

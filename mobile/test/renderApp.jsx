@@ -51,6 +51,7 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
       deleteSharedFiles: jest.fn(),
     },
     openSystemSettings: jest.fn(),
+    setNativeColorScheme: jest.fn(),
     ...overrides,
   };
   if (user) await saveSession(adapters.tokenStorage, { token: 'test-token', user });

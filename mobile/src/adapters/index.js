@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { documents } from './documents';
 import { fileStorage } from './fileStorage';
 import { sqlite } from './sqlite';
@@ -17,4 +17,5 @@ export const deviceAdapters = {
   fileStorage,
   documents,
   openSystemSettings: () => Linking.openSettings(),
+  setNativeColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
 };

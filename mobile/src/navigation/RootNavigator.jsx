@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
+import SystemBars from '../components/SystemBars';
 import { useTheme } from '../context/ThemeContext';
+import { useNativeColorScheme } from '../hooks/useNativeColorScheme';
 import ApplicationScreen from '../screens/applications/ApplicationScreen';
 import ApplyScreen from '../screens/applications/form/ApplyScreen';
 import PaymentScreen from '../screens/applications/payment/PaymentScreen';
@@ -36,10 +37,11 @@ const Stack = createNativeStackNavigator();
 export default function RootNavigator({ onReady }) {
   const { colors, isDark } = useTheme();
   const theme = createNavigationTheme(colors, isDark);
+  useNativeColorScheme();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <SystemBars />
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={(props) => <ScreenErrorBoundary {...props} />}

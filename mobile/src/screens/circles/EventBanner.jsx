@@ -1,12 +1,15 @@
 import { formatEventDates, isApplicationWindowOpen } from '@meguri/common/dates';
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import BannerBackground from '../../components/BannerBackground';
 import Button from '../../components/Button';
 import { spacing } from '../../constants/theme';
 import { useRequireSignIn } from '../../context/SignInPromptContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useNow';
 
 /** @param {{event: import('@meguri/common/schema').Event}} props */
@@ -23,6 +26,7 @@ export default function EventBanner({ event }) {
   return (
     <View style={styles.banner}>
       <BannerBackground url={event.bannerUrl} />
+      <StatusBarScrim />
       <View style={styles.text}>
         <AppText role="heading" variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {event.name}
@@ -44,8 +48,16 @@ export default function EventBanner({ event }) {
   );
 }
 
+/** Keeps the status bar's light icons legible on a bright banner. */
+function StatusBarScrim() {
+  const { colors } = useTheme();
+  const height = useSafeAreaInsets().top * 2;
+  return <LinearGradient colors={[colors.imageOverlay, colors.imageScrimStart]} style={[styles.scrim, { height }]} />;
+}
+
 const styles = StyleSheet.create({
   banner: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, padding: spacing.lg },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   text: { flex: 1, gap: 2 },
   apply: { maxWidth: '50%' },
 });

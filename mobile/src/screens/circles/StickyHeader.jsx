@@ -8,6 +8,7 @@ import BackButton from '../../components/BackButton';
 import { sizes, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 import SaveOfflineButton from '../offline/SaveOfflineButton';
+import BannerStatusBar from './BannerStatusBar';
 
 /** The compact title fades in over this last part of the collapse. */
 const FADE_DISTANCE = 60;
@@ -18,6 +19,7 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
   const styles = useStyles(createStyles);
   const { top: insetTop } = useSafeAreaInsets();
   const headerHeight = insetTop + sizes.header;
+  const hasBanner = collapseDistance > 0;
 
   const titleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
@@ -28,11 +30,12 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
     ),
   }));
   const controlsStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(collapseDistance - scrollOffset.get(), 0) }],
+    transform: [{ translateY: hasBanner ? Math.max(collapseDistance - scrollOffset.get(), 0) : 0 }],
   }));
 
   return (
     <>
+      {hasBanner && <BannerStatusBar scrollOffset={scrollOffset} maxOffset={collapseDistance - FADE_DISTANCE / 2} />}
       <Animated.View
         aria-hidden
         style={[styles.layer, styles.title, { height: headerHeight, paddingTop: insetTop }, titleStyle]}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import AppText from '../../../components/AppText';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SegmentedControl from '../../../components/SegmentedControl';
+import SystemBars from '../../../components/SystemBars';
 import { spacing } from '../../../constants/theme';
 import { DarkThemeProvider } from '../../../context/ThemeContext';
 import ImageGallery from './ImageGallery';
@@ -29,7 +29,7 @@ export default function SampleViewerScreen({ route }) {
 
   return (
     <DarkThemeProvider>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <SystemBars />}
       <Screen>
         <ScreenHeader title={title}>
           {artworkId && <ReportArtworkButton artworkId={artworkId} circleId={circleId} title={title} />}
