@@ -29,6 +29,8 @@ export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT
           placeholder={fullSizeUri && { uri: thumbnailUri }}
           placeholderContentFit="cover"
           recyclingKey={uri}
+          // The default policy decodes a thumbnail again each time its row scrolls into view.
+          cachePolicy={isFullSize ? 'disk' : 'memory-disk'}
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedUri(uri)}
         />

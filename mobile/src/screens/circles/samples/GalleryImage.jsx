@@ -9,6 +9,26 @@ import { spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useMediaUri } from '../../../hooks/useMediaUri';
 
+/**
+ * expo-image decodes to the layout size of its view, so a view this many times larger keeps text sharp when zoomed.
+ * `allowDownscaling={false}` has no bound: Android crashes on drawing a bitmap of more than 26 megapixels.
+ */
+const OVERSAMPLING_FACTOR = 2;
+
+/** Returns the style of an oversampled view that appears at `viewportSize`, centered on a page of `pageSize`. */
+function getOversampledStyle(viewportSize, pageSize) {
+  const width = viewportSize.width * OVERSAMPLING_FACTOR;
+  const height = viewportSize.height * OVERSAMPLING_FACTOR;
+  return {
+    position: 'absolute',
+    left: (pageSize.width - width) / 2,
+    top: (pageSize.height - height) / 2,
+    width,
+    height,
+    transform: [{ scale: 1 / OVERSAMPLING_FACTOR }],
+  };
+}
+
 /** One full-size page. Its thumbnail, usually cached already, shows while it loads. */
 export default function GalleryImage({ url, viewportSize }) {
   const { t } = useTranslation();
@@ -21,18 +41,20 @@ export default function GalleryImage({ url, viewportSize }) {
 
   return (
     <View style={[styles.page, { width, height }]}>
+      <View style={getOversampledStyle(viewportSize, { width, height })}>
       <Image
+        accessible
         accessibilityLabel={t('circleDetail.sample')}
         source={{ uri }}
         placeholder={{ uri: thumbnailUri }}
         contentFit="contain"
         placeholderContentFit="contain"
-        // Downscaling to the view's size would blur small text when zoomed.
-        allowDownscaling={false}
+        enforceEarlyResizing
         style={StyleSheet.absoluteFill}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={() => setHasFailed(true)}
       />
+</View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}
       {!hasFailed && !aspectRatio && <ActivityIndicator size="large" color={colors.action} />}
     </View>
