@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { focusManager, notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { connectDeviceEvents, resetKeyboard } from './deviceEvents';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -40,6 +41,9 @@ timeoutManager.setTimeoutProvider({
 // Query results arrive on timers, outside the act() scope of the test that started them.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+connectDeviceEvents();
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(resetKeyboard);
+beforeEach(() => focusManager.setFocused(true));

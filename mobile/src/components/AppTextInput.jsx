@@ -8,6 +8,8 @@ export default function AppTextInput({ style, ...inputProps }) {
   return (
     <TextInput
       maxFontSizeMultiplier={2}
+      // A multiline input grows with its text. iOS then scrolls the enclosing view to follow the caret.
+      scrollEnabled={false}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.brand}
       keyboardAppearance={isDark ? 'dark' : 'light'}

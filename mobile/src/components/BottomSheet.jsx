@@ -1,25 +1,47 @@
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
-import AppText from './AppText';
-import IconButton from './IconButton';
-import SlideIn from './SlideIn';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import SheetPanel from './SheetPanel';
+
+/** Inside a sheet, its value sets the props of a panel that replaces the sheet's own. */
+const NestedPanelContext = createContext(null);
 
 /**
- * A modal sheet with scrolling content and a fixed `footer`. The backdrop, the close button and Android's back
- * button call `onClose`. It covers toasts, so show errors inside it. `onDismiss` fires on iOS only.
+ * A modal sheet with a `title`, scrolling `children` and a fixed `footer`. The backdrop, the close button and
+ * Android's back button call `onClose`. It covers toasts, so show errors inside it. `onDismiss` fires on iOS only,
+ * and not for a sheet inside another sheet.
  */
-export default function BottomSheet({ isVisible, title, footer, onClose, onDismiss, children }) {
-  const { t } = useTranslation();
+export default function BottomSheet({ isVisible, onDismiss, ...panelProps }) {
+  const isNested = useContext(NestedPanelContext) !== null;
+  if (!isNested) return <ModalSheet isVisible={isVisible} panelProps={panelProps} onDismiss={onDismiss} />;
+  return isVisible ? <NestedSheet panelProps={panelProps} /> : null;
+}
+
+/** Uses the enclosing sheet's modal. If two nested modals close at once, iOS dismisses only the inner one. */
+function NestedSheet({ panelProps }) {
+  const setNestedPanelProps = useContext(NestedPanelContext);
+
+  useLayoutEffect(() => {
+    setNestedPanelProps(panelProps);
+    return () => setNestedPanelProps(null);
+  }, [setNestedPanelProps, panelProps]);
+
+  return null;
+}
+
+function ModalSheet({ isVisible, panelProps, onDismiss }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const safeArea = { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.lg };
+  // A modal would also cover a screen that a deep link or an expired session opens.
+  const isScreenFocused = useIsScreenFocused();
+  const [nestedPanelProps, setNestedPanelProps] = useState(null);
+  const { onClose } = nestedPanelProps ?? panelProps;
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -27,24 +49,12 @@ export default function BottomSheet({ isVisible, title, footer, onClose, onDismi
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <SlideIn initialOffset={240} style={[styles.sheet, safeArea]} onAccessibilityEscape={onClose}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </SlideIn>
+        <NestedPanelContext value={setNestedPanelProps}>
+          <SheetPanel {...panelProps} isHidden={nestedPanelProps !== null} />
+        </NestedPanelContext>
+        {nestedPanelProps && <SheetPanel {...nestedPanelProps} />}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -58,22 +68,4 @@ const createStyles = (colors) =>
       justifyContent: 'flex-end',
       backgroundColor: colors.backdrop,
     },
-    sheet: {
-      width: '100%',
-      maxWidth: 480,
-      flexShrink: 1,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      backgroundColor: colors.surface,
-    },
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      padding: spacing.lg,
-      paddingBottom: spacing.sm,
-    },
-    title: { flex: 1 },
-    content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   });

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 
 /**
@@ -9,8 +10,11 @@ import { useStyles } from '../context/ThemeContext';
 export default function Screen({ children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // The keyboard may cover the padding that keeps a `ScreenFooter` above the home indicator.
+  const keyboardOffset = Math.min(spacing.md - insets.bottom, 0);
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
       <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>
     </KeyboardAvoidingView>
   );

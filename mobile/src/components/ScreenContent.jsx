@@ -1,12 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/theme';
+import KeyboardAwareScrollView from './KeyboardAwareScrollView';
 
 /** The scrolling body of a screen, with the standard margins and a gap between its children. */
 export default function ScreenContent({ contentContainerStyle, ...scrollProps }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.lg, spacing.xxl);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+    <KeyboardAwareScrollView
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...scrollProps}
     />
   );
@@ -18,6 +20,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xxl,
   },
 });

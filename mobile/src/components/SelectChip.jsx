@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import Chip from './Chip';
 import OptionSheet from './OptionSheet';
 
@@ -6,6 +7,11 @@ import OptionSheet from './OptionSheet';
 export default function SelectChip({ title, options, value, onChange, isFloating = false, style }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = value === null ? undefined : options.find((option) => option.value === value);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   return (
     <>
@@ -17,7 +23,7 @@ export default function SelectChip({ title, options, value, onChange, isFloating
         isSelected={Boolean(selectedOption) && !isFloating}
         isFloating={isFloating}
         style={style}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionSheet
         isVisible={isOpen}

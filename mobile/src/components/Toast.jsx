@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadows, sizes, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
@@ -13,7 +13,7 @@ const BOTTOM_OFFSET = 88;
 export default function Toast({ message, isError, actionLabel, onAction, edge = 'bottom', onClose }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isAtTop = edge === 'top';
+  const isAtTop = edge === 'top' || Keyboard.isVisible();
   const position = isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function runAction() {

@@ -1,9 +1,12 @@
 import { useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 
+/** iOS draws the spinner behind the list's content. On Android this style would apply to the whole list. */
+const SPINNER_STYLE = Platform.select({ ios: { zIndex: 1 } });
+
 /** Returns a list's `refreshControl`. It spins only for the user's own pull, not for a background refetch. */
-export function usePullToRefresh(refetch) {
+export function usePullToRefresh(refetch, { topOffset } = {}) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -19,6 +22,8 @@ export function usePullToRefresh(refetch) {
       tintColor={colors.action}
       colors={[colors.action]}
       progressBackgroundColor={colors.surface}
+      progressViewOffset={topOffset}
+      style={SPINNER_STYLE}
       onRefresh={handleRefresh}
     />
   );

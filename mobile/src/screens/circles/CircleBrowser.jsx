@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -20,7 +20,7 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
   const { event } = catalog;
   const { filters, appliedFilters, updateFilters, clearFilters } = useCircleFilters(event);
   const [viewMode, setViewMode] = useStoredSetting('circleViewMode', 'list');
-  const refreshControl = usePullToRefresh(onRefresh);
+  const insets = useSafeAreaInsets();
   const [width, setWidth] = useState(useSafeAreaFrame().width);
   const listRef = useRef(null);
   const scrollOffset = useSharedValue(0);
@@ -29,7 +29,11 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
   // During a search the banner gives its room to the results, which share the screen with the keyboard.
   const hasBanner = filters.query === '';
   const collapseDistance = hasBanner ? BANNER_COLLAPSE_DISTANCE : 0;
-  const bannerHeight = useSafeAreaInsets().top + sizes.header + collapseDistance;
+  const bannerHeight = insets.top + sizes.header + collapseDistance;
+  // The list starts at the top of the screen, where the status bar and the floating header would hide the spinner.
+  const refreshControl = usePullToRefresh(onRefresh, {
+    topOffset: hasBanner ? insets.top : bannerHeight + SEARCH_CONTROLS_HEIGHT,
+  });
 
   function changeFilters(changes) {
     updateFilters(changes);
@@ -47,7 +51,7 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
   );
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <StickyHeader event={event} scrollOffset={scrollOffset} collapseDistance={collapseDistance}>
         <SearchControls
           catalog={catalog}
@@ -68,7 +72,7 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
         onScroll={handleScroll}
         onClearFilters={clearFilters}
       />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

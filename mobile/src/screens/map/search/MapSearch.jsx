@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackButton from '../../../components/BackButton';
 import IconButton from '../../../components/IconButton';
@@ -40,7 +40,7 @@ export default function MapSearch({ catalog, checks, stops, state, actions, isOp
   usePreventRemove(isOpen && isFocused, closeList);
 
   return (
-    <View style={[styles.container, isOpen && styles.open, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, isOpen && styles.open, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
         <BackButton variant={isOpen ? 'filled' : 'floating'} onPress={isOpen ? closeList : undefined} />
         <SearchBox
@@ -73,7 +73,7 @@ export default function MapSearch({ catalog, checks, stops, state, actions, isOp
           onSelect={showItem}
         />
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

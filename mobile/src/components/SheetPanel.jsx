@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../constants/theme';
+import { useStyles } from '../context/ThemeContext';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import KeyboardAwareScrollView from './KeyboardAwareScrollView';
+import SlideIn from './SlideIn';
+
+/** The title, content and footer of a `BottomSheet`. While `isHidden`, the content keeps its state. */
+export default function SheetPanel({ title, footer, isHidden = false, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const safeArea = { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.lg };
+
+  return (
+    <SlideIn initialOffset={240} style={[styles.sheet, safeArea, isHidden && styles.hidden]} onAccessibilityEscape={onClose}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+      </View>
+      <KeyboardAwareScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </SlideIn>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    sheet: {
+      width: '100%',
+      maxWidth: 480,
+      flexShrink: 1,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    hidden: { display: 'none' },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      padding: spacing.lg,
+      paddingBottom: spacing.sm,
+    },
+    title: { flex: 1 },
+    content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  });

@@ -1,0 +1,20 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, but true outside a navigator, where that hook throws. */
+export function useIsScreenFocused() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const removeBlurListener = navigation?.addListener('blur', onChange);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
