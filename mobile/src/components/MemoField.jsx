@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { MAX_MEMO_LENGTH } from '../constants/limits';
 import { sizes, spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
 import CharacterCounter from './CharacterCounter';
@@ -23,6 +24,8 @@ export default function MemoField({ memo, onSave }) {
   const [draft, setDraft] = useState(null);
   const text = draft ?? memo;
   const saveText = useDebouncedCallback((newText) => !isTooLong(newText) && onSave(newText), SAVE_DELAY_MS);
+  const error = isTooLong(text) && t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH });
+  useAnnouncement(error);
 
   useEffect(() => () => void saveText.flush(), [saveText]);
 
@@ -53,9 +56,9 @@ export default function MemoField({ memo, onSave }) {
         />
         <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />
       </View>
-      {isTooLong(text) && (
+      {error && (
         <AppText role="alert" variant="footnote" color="danger">
-          {t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH })}
+          {error}
         </AppText>
       )}
     </View>

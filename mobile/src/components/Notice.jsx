@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, TONES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
+
+const ANNOUNCED_TONES = ['warning', 'danger'];
 
 /** An inline message with an optional action. `tone` is a key of `TONES`. */
 export default function Notice({ message, tone = 'neutral', icon = 'info', actionLabel, onAction, style }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(ANNOUNCED_TONES.includes(tone) && message);
 
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} size={16} color={foreground} />

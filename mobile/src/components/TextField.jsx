@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
 import CharacterCounter from './CharacterCounter';
@@ -25,6 +26,7 @@ export default function TextField({
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -40,6 +42,7 @@ export default function TextField({
         {icon && <Icon name={icon} size={18} color="textSecondary" style={styles.icon} />}
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
           style={[styles.input, inputProps.multiline && styles.multiline]}

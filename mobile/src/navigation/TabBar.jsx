@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import PressableScale from '../components/PressableScale';
@@ -7,6 +8,7 @@ import { useStyles } from '../context/ThemeContext';
 
 /** Draws the tabs from each screen's options: `title`, `iconName` and optionally `tabBarBadge`. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   function selectTab(route) {
@@ -20,12 +22,15 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
         const { title, iconName, tabBarBadge } = descriptors[route.key].options;
         const isSelected = state.index === index;
         const color = isSelected ? 'action' : 'textSecondary';
+        const position = t('tabs.position', { number: index + 1, total: state.routes.length });
         return (
           <PressableScale
             key={route.key}
             role="tab"
             aria-label={title}
             aria-selected={isSelected}
+            // React Native gives the tab role no trait on iOS, so VoiceOver would read it as plain text.
+            accessibilityValue={Platform.select({ ios: { text: position } })}
             style={styles.tab}
             onPress={() => selectTab(route)}
           >

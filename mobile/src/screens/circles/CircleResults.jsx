@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCheckedParticipationIds } from '../../hooks/useChecks';
 import CircleGridRow from './CircleGridRow';
 import CircleRow from './CircleRow';
@@ -34,6 +35,8 @@ export default function CircleResults({
     [catalog, participationIds, isGrid, isRanked],
   );
   const showsDay = filters.day === null && catalog.days.length > 1;
+  const countText = t('circles.count', { count: participationIds.length });
+  useAnnouncement(isRanked && countText);
 
   const renderItem = useCallback(
     ({ item }) => {
@@ -56,8 +59,8 @@ export default function CircleResults({
       ListHeaderComponent={
         <>
           {header}
-          <AppText aria-live="polite" variant="footnote" color="textSecondary" style={styles.count}>
-            {t('circles.count', { count: participationIds.length })}
+          <AppText variant="footnote" color="textSecondary" style={styles.count}>
+            {countText}
           </AppText>
         </>
       }

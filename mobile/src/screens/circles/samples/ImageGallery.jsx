@@ -5,6 +5,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import GalleryImage from './GalleryImage';
 
 /** Pages through `imageUrls` by swipe or by button. Pinch and double tap zoom. */
@@ -13,6 +14,8 @@ export default function ImageGallery({ imageUrls }) {
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewportSize, setViewportSize] = useState(null);
+  const pageText = t('samples.page', { number: pageIndex + 1, total: imageUrls.length });
+  useAnnouncement(imageUrls.length > 1 && pageText);
   const renderImage = useCallback(
     (url) => <GalleryImage url={url} viewportSize={viewportSize} />,
     [viewportSize],
@@ -40,8 +43,8 @@ export default function ImageGallery({ imageUrls }) {
             disabled={pageIndex === 0}
             onPress={() => galleryRef.current.setIndex(pageIndex - 1)}
           />
-          <AppText aria-live="polite" variant="label">
-            {t('samples.page', { number: pageIndex + 1, total: imageUrls.length })}
+          <AppText variant="label">
+            {pageText}
           </AppText>
           <IconButton
             icon="chevron-right"
