@@ -5,7 +5,8 @@ const KEYBOARD_EVENT = { endCoordinates: { screenX: 0, screenY: 508, width: 390,
 
 /** React Native's mocks of `AppState` and `Linking` never call a listener. */
 export function connectDeviceEvents() {
-  AppState.addEventListener = (type, listener) => DeviceEventEmitter.addListener(`appState.${type}`, listener);
+  AppState.addEventListener = (type, listener) =>
+    DeviceEventEmitter.addListener(`appState.${type}`, listener);
   Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
 }
 

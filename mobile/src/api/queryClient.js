@@ -2,7 +2,8 @@ import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  // iOS reports `inactive` during a permission prompt or Control Center, which must not restart every request.
+  const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
   return () => subscription.remove();
 });
 

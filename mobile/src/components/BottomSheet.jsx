@@ -49,7 +49,11 @@ function ModalSheet({ isVisible, panelProps, onDismiss }) {
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <NestedPanelContext value={setNestedPanelProps}>
           <SheetPanel {...panelProps} isHidden={nestedPanelProps !== null} />

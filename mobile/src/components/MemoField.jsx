@@ -1,7 +1,7 @@
 import { countCodePoints } from '@meguri/common/text';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { MAX_MEMO_LENGTH } from '../constants/limits';
 import { sizes, spacing } from '../constants/theme';
@@ -27,7 +27,14 @@ export default function MemoField({ memo, onSave }) {
   const error = isTooLong(text) && t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH });
   useAnnouncement(error);
 
-  useEffect(() => () => void saveText.flush(), [saveText]);
+  useEffect(() => {
+    // Timers stop in the background, where the system may terminate the app.
+    const subscription = AppState.addEventListener('change', () => saveText.flush());
+    return () => {
+      subscription.remove();
+      saveText.flush();
+    };
+  }, [saveText]);
 
   function changeText(newText) {
     setDraft(newText);

@@ -16,7 +16,11 @@ export default function SheetPanel({ title, footer, isHidden = false, onClose, c
   const safeArea = { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.lg };
 
   return (
-    <SlideIn initialOffset={240} style={[styles.sheet, safeArea, isHidden && styles.hidden]} onAccessibilityEscape={onClose}>
+    <SlideIn
+      initialOffset={240}
+      style={[styles.sheet, safeArea, isHidden && styles.hidden]}
+      onAccessibilityEscape={onClose}
+    >
       <View style={styles.header}>
         <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
           {title}

@@ -14,7 +14,10 @@ export function useAnnouncement(message) {
 
   useEffect(() => {
     if (!message || !isScreenFocused) return undefined;
-    const timer = setTimeout(() => AccessibilityInfo.announceForAccessibility(message), ANNOUNCEMENT_DELAY_MS);
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(message),
+      ANNOUNCEMENT_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [message, isScreenFocused]);
 }

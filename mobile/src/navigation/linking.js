@@ -1,6 +1,29 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { Linking } from 'react-native';
+
+/** Nine digits always fit the server's integer IDs. */
+const ID_PATTERN = /^[1-9]\d{0,8}$/;
+
+function parseId(text) {
+  return ID_PATTERN.test(text) ? Number(text) : NaN;
+}
+
+function hasMalformedId({ params = {} }) {
+  return Object.values(params).some(Number.isNaN);
+}
+
+/** A link with a malformed ID is ignored, like one with an unknown path. */
+function parseLinkPath(path, config) {
+  const state = getStateFromPath(path, config);
+  return state?.routes.some(hasMalformedId) ? undefined : state;
+}
+
 /** Deep links, such as meguri://events/1/circles/2. Back from a linked screen leads to Events. */
 export const linking = {
   prefixes: ['meguri://'],
+  // The default has a timeout of 150 ms, which drops the link when the launch is slow.
+  getInitialURL: () => Linking.getInitialURL(),
+  getStateFromPath: parseLinkPath,
   config: {
     initialRouteName: 'Home',
     screens: {
@@ -9,28 +32,28 @@ export const linking = {
       },
       Event: {
         path: 'events/:eventId',
-        parse: { eventId: Number },
+        parse: { eventId: parseId },
         screens: { Circles: 'circles', Map: 'map', MyChecks: 'checks' },
       },
       CircleDetail: {
         path: 'events/:eventId/circles/:circleId',
-        parse: { eventId: Number, circleId: Number, participationId: Number },
+        parse: { eventId: parseId, circleId: parseId, participationId: parseId },
       },
       CircleEditor: 'my-circle/profile',
       CirclePreview: 'my-circle/preview',
       Artworks: 'my-circle/artworks',
-      ArtworkEditor: { path: 'my-circle/artworks/edit/:artworkId?', parse: { artworkId: Number } },
-      Apply: { path: 'events/:eventId/apply', parse: { eventId: Number } },
-      Application: { path: 'applications/:applicationId', parse: { applicationId: Number } },
-      Payment: { path: 'applications/:applicationId/payment', parse: { applicationId: Number } },
-      ProductList: { path: 'participations/:participationId/products', parse: { participationId: Number } },
+      ArtworkEditor: { path: 'my-circle/artworks/edit/:artworkId?', parse: { artworkId: parseId } },
+      Apply: { path: 'events/:eventId/apply', parse: { eventId: parseId } },
+      Application: { path: 'applications/:applicationId', parse: { applicationId: parseId } },
+      Payment: { path: 'applications/:applicationId/payment', parse: { applicationId: parseId } },
+      ProductList: { path: 'participations/:participationId/products', parse: { participationId: parseId } },
       ProductEditor: {
         path: 'participations/:participationId/products/edit/:productId?',
-        parse: { participationId: Number, productId: Number },
+        parse: { participationId: parseId, productId: parseId },
       },
       CircleMessages: {
         path: 'events/:eventId/circles/:circleId/messages',
-        parse: { eventId: Number, circleId: Number },
+        parse: { eventId: parseId, circleId: parseId },
       },
       Inbox: 'my-circle/messages',
       DisplayName: 'settings/display-name',

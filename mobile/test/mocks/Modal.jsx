@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 
 /** Unlike React Native's own mock, this one calls `onDismiss` after closing, on iOS only, as a device does. */
-export default function Modal({ visible, onDismiss, children }) {
+export default function Modal({ visible, onDismiss, onRequestClose, children }) {
   const wasVisibleRef = useRef(visible);
 
   useEffect(() => {
@@ -10,5 +10,9 @@ export default function Modal({ visible, onDismiss, children }) {
     wasVisibleRef.current = visible;
   });
 
-  return visible ? <View testID="modal">{children}</View> : null;
+  return visible ? (
+    <View testID="modal" onRequestClose={onRequestClose}>
+      {children}
+    </View>
+  ) : null;
 }

@@ -51,7 +51,11 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <StickyHeader event={event} scrollOffset={scrollOffset} collapseDistance={collapseDistance}>
         <SearchControls
           catalog={catalog}

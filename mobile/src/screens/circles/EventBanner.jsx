@@ -52,7 +52,12 @@ export default function EventBanner({ event }) {
 function StatusBarScrim() {
   const { colors } = useTheme();
   const height = useSafeAreaInsets().top * 2;
-  return <LinearGradient colors={[colors.imageOverlay, colors.imageScrimStart]} style={[styles.scrim, { height }]} />;
+  return (
+    <LinearGradient
+      colors={[colors.imageOverlay, colors.imageScrimStart]}
+      style={[styles.scrim, { height }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -35,7 +35,9 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
 
   return (
     <>
-      {hasBanner && <BannerStatusBar scrollOffset={scrollOffset} maxOffset={collapseDistance - FADE_DISTANCE / 2} />}
+      {hasBanner && (
+        <BannerStatusBar scrollOffset={scrollOffset} maxOffset={collapseDistance - FADE_DISTANCE / 2} />
+      )}
       <Animated.View
         aria-hidden
         style={[styles.layer, styles.title, { height: headerHeight, paddingTop: insetTop }, titleStyle]}

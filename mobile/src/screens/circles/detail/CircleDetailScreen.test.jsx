@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -93,6 +94,18 @@ test('a memo of 201 characters is refused with the limit', async () => {
   fireEvent.changeText(await screen.findByLabelText('Memo'), '𠮷'.repeat(201));
 
   expect(screen.getByText('Not saved yet. Shorten the memo to 200 characters.')).toBeVisible();
+});
+
+test('a refused memo is announced to the screen reader', async () => {
+  await renderDetail({ checks: [{ participationId: 1 }] });
+
+  fireEvent.changeText(await screen.findByLabelText('Memo'), 'a'.repeat(201));
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Not saved yet. Shorten the memo to 200 characters.',
+    ),
+  );
 });
 
 test('"Next circle" opens the next space', async () => {

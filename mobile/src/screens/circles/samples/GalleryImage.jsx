@@ -42,19 +42,19 @@ export default function GalleryImage({ url, viewportSize }) {
   return (
     <View style={[styles.page, { width, height }]}>
       <View style={getOversampledStyle(viewportSize, { width, height })}>
-      <Image
-        accessible
-        accessibilityLabel={t('circleDetail.sample')}
-        source={{ uri }}
-        placeholder={{ uri: thumbnailUri }}
-        contentFit="contain"
-        placeholderContentFit="contain"
-        enforceEarlyResizing
-        style={StyleSheet.absoluteFill}
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={() => setHasFailed(true)}
-      />
-</View>
+        <Image
+          accessible
+          accessibilityLabel={t('circleDetail.sample')}
+          source={{ uri }}
+          placeholder={{ uri: thumbnailUri }}
+          contentFit="contain"
+          placeholderContentFit="contain"
+          enforceEarlyResizing
+          style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onError={() => setHasFailed(true)}
+        />
+      </View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}
       {!hasFailed && !aspectRatio && <ActivityIndicator size="large" color={colors.action} />}
     </View>

@@ -43,9 +43,7 @@ export default function ImageGallery({ imageUrls }) {
             disabled={pageIndex === 0}
             onPress={() => galleryRef.current.setIndex(pageIndex - 1)}
           />
-          <AppText variant="label">
-            {pageText}
-          </AppText>
+          <AppText variant="label">{pageText}</AppText>
           <IconButton
             icon="chevron-right"
             label={t('samples.next')}

@@ -40,7 +40,10 @@ export default function MapSearch({ catalog, checks, stops, state, actions, isOp
   usePreventRemove(isOpen && isFocused, closeList);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.container, isOpen && styles.open, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, isOpen && styles.open, { paddingTop: insets.top }]}
+    >
       <View style={styles.bar}>
         <BackButton variant={isOpen ? 'filled' : 'floating'} onPress={isOpen ? closeList : undefined} />
         <SearchBox

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { createCatalogResponse } from '../../test/catalogFixtures';
+import { openDeepLink } from '../../test/deviceEvents';
+import { pressButton } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
+
+const ROUTES = {
+  'GET /events': { serverTime: '2027-01-01T00:00:00Z', events: [] },
+  'GET /events/1/catalog': createCatalogResponse([{ name: '星屑ランプ', spaceCodes: ['East A-01a'] }]),
+};
+
+test('a link opens the circle while the app is running', async () => {
+  await renderApp({ routes: ROUTES });
+  await screen.findByText('No events yet');
+
+  await openDeepLink('events/1/circles/1');
+
+  expect(await screen.findByRole('heading', { name: '星屑ランプ' })).toBeVisible();
+});
+
+test('Back leads to Events after a link has launched the app', async () => {
+  await renderApp({ path: 'events/1/circles/1', routes: ROUTES });
+  await screen.findByRole('heading', { name: '星屑ランプ' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('No events yet')).toBeVisible();
+});
+
+test.each([
+  'events/abc/circles/1',
+  'events/1/circles/1.5',
+  'events/-1/map',
+  'events/99999999999999999999/map',
+  'events/%E0/circles',
+])('the malformed link %s launches the app at Events', async (path) => {
+  await renderApp({ path, routes: ROUTES });
+
+  expect(await screen.findByText('No events yet')).toBeVisible();
+});
+
+test.each(['events/abc/circles/1', 'social-sign-in?code=abc'])(
+  'the link %s leaves the current screen open',
+  async (path) => {
+    await renderApp({ path: 'events/1/circles/1', routes: ROUTES });
+    await screen.findByRole('heading', { name: '星屑ランプ' });
+
+    await openDeepLink(path);
+
+    expect(screen.getByRole('heading', { name: '星屑ランプ' })).toBeVisible();
+  },
+);
+
+test('an open sheet does not cover the screen that a link opens', async () => {
+  await renderApp({ path: 'events/1/circles', routes: ROUTES });
+  await pressButton('Day');
+  await screen.findByTestId('modal');
+
+  await openDeepLink('events/1/circles/1');
+
+  expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
+});
