@@ -29,6 +29,7 @@
     @apply bg-page text-sm text-text antialiased;
     text-rendering: geometricPrecision;
     word-spacing: 0.06em;
+    line-break: strict;
   }
   button,
   input,

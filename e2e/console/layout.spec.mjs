@@ -53,6 +53,12 @@ test('overlapping spaces are reported before the import', async ({ page }) => {
   await expect(getTopDialog(page).getByText('West C-01a / West C-01b')).toBeVisible();
 });
 
+test('the preview opens on the hall that the file adds', async ({ page }) => {
+  await previewImport(page, 'Import layout', createCsvFile([HEADER, 'West,C,1,a,0,0,90,45']));
+
+  await expect(getTopDialog(page).getByRole('application', { name: 'Map of West' })).toBeVisible();
+});
+
 test('a layout that displaces circles is imported only after confirmation', async ({
   page,
   fetchCatalog,

@@ -17,7 +17,7 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
     'sm:px-4 sm:py-2.5',
     isNumeric || !header ? 'text-right' : 'text-left',
     !header && 'ml-auto',
-    isNarrow && 'w-4.5 sm:w-0 sm:pr-0',
+    isNarrow && 'max-sm:empty:hidden sm:w-0 sm:pr-0',
   );
 }
 

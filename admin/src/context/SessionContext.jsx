@@ -1,10 +1,10 @@
+import { revokeSession } from '@meguri/common/api/auth';
 import { createApiClient } from '@meguri/common/api/client';
 import { useQueryClient } from '@tanstack/react-query';
 import { getAdapter } from 'axios';
 import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'react';
 import { useStoredState } from '../hooks/useStoredState';
 import { i18n } from '../locales';
-import { revokeSession } from '../services/auth';
 
 const SessionContext = createContext(null);
 

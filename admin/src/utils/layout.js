@@ -15,3 +15,11 @@ export function getHallLayout({ spaces, landmarks }, hall, day) {
     landmarks: landmarks.filter((landmark) => landmark.hall === hall),
   };
 }
+
+/**
+ * Returns the hall of the most recently added space, which has the highest ID.
+ * @param {Layout} layout
+ */
+export function findNewestHall({ spaces }) {
+  return spaces.reduce((newest, space) => (space.id > newest.id ? space : newest), spaces[0])?.hall;
+}

@@ -8,7 +8,7 @@ import {
   revokeSession,
   signIn,
   signUp,
-} from '../services/authService';
+} from '@meguri/common/api/auth';
 import { clearImageCaches } from '../services/imageCache';
 import { authorizeWithProvider } from '../services/socialAuthorization';
 import { useUserData } from './useUserData';

@@ -7,7 +7,7 @@ const FIT_MARGIN_PX = 44;
 const MIN_FIT_RATIO = 0.5;
 const MAX_SPACE_SIZE_PX = 140;
 const MAX_FITTED_SPACE_SIZE_PX = 64;
-const FOCUSED_SPACE_SIZE_PX = 36;
+const FOCUSED_SPACE_SIZE_PX = 56;
 
 function useElementSize(element) {
   const [size, setSize] = useState(null);

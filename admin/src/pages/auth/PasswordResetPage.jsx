@@ -1,3 +1,4 @@
+import { confirmPasswordReset, requestPasswordReset } from '@meguri/common/api/auth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -9,7 +10,6 @@ import RequiredField from '../../components/forms/RequiredField';
 import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
-import { confirmPasswordReset, requestPasswordReset } from '../../services/auth';
 
 function CodeRequestForm({ onSent }) {
   const { t } = useTranslation();

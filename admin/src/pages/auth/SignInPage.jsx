@@ -1,3 +1,4 @@
+import { signIn } from '@meguri/common/api/auth';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Button from '../../components/Button';
@@ -9,7 +10,6 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
-import { signIn } from '../../services/auth';
 
 export default function SignInPage() {
   const { t } = useTranslation();

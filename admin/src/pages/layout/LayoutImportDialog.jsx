@@ -4,6 +4,7 @@ import ImportDialog from '../../components/dialogs/ImportDialog';
 import Checkbox from '../../components/forms/Checkbox';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { importLayout } from '../../services/layouts';
+import { findNewestHall } from '../../utils/layout';
 import LayoutPreview from './LayoutPreview';
 import SpaceChangesReport, { getDisplacementConfirmation } from './SpaceChangesReport';
 
@@ -25,7 +26,7 @@ export default function LayoutImportDialog({ onClose }) {
       renderReport={({ changes, layout }) => (
         <>
           <SpaceChangesReport changes={changes} />
-          <LayoutPreview layout={layout} />
+          <LayoutPreview layout={layout} preferredHall={findNewestHall(layout)} />
         </>
       )}
       onClose={onClose}

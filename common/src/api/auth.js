@@ -1,4 +1,4 @@
-/** @typedef {import('@meguri/common/schema').Session} Session */
+/** @typedef {import('../../schema').Session} Session */
 
 /** @returns {Promise<Session>} */
 export async function signUp(api, { email, password, displayName }) {
@@ -13,7 +13,7 @@ export async function signIn(api, { email, password }) {
 }
 
 /**
- * @param {import('@meguri/common/schema').SocialSignInRequest} request
+ * @param {import('../../schema').SocialSignInRequest} request
  * @returns {Promise<Session>}
  */
 export async function exchangeSocialCode(api, request) {
@@ -25,7 +25,7 @@ export async function requestPasswordReset(api, { email }) {
 }
 
 /**
- * @param {import('@meguri/common/schema').PasswordResetConfirmation} confirmation
+ * @param {import('../../schema').PasswordResetConfirmation} confirmation
  * @returns {Promise<Session>}
  */
 export async function confirmPasswordReset(api, confirmation) {
