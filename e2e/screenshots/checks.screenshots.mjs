@@ -140,8 +140,24 @@ test('flags and the longest text', async ({ server, openApp, captureScreen, cont
   await captureScreen('checks-longest-sheet');
 
   await pressButton(page, t('common.close'));
+  await page.unrouteAll();
   await context.setOffline(true);
   await page.getByRole('radio', { name: t('checks.viewModes.shopping') }).click();
+  await page.getByRole('checkbox', { name: t('shopping.markMissed', item) }).click();
   await expect(page.getByText(t('offline.title')).last()).toBeVisible();
   await captureScreen('checks-longest-shopping-offline');
+});
+
+test('a blocked circle and a withdrawn one', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const account = await server.signIn(TEST_LOGINS.attendee);
+  const representative = await server.signIn(TEST_LOGINS.representative);
+  await account.api.post('/blocks', { blockedUserId: representative.user.id });
+  const page = await openApp({ account, path: CHECKS_PATH });
+  await page.getByText(t('common.blocked')).scrollIntoViewIfNeeded();
+  await captureScreen('checks-blocked');
+
+  await representative.api.post('/deletion-requests', {});
+  await page.getByText(t('checks.withdrawn')).click();
+  await captureScreen('checks-withdrawn');
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from './catalogFixtures';
 import { renderApp, TEST_USER } from './renderApp';
 
@@ -25,6 +25,7 @@ export function listRowNames() {
     .map((checkbox) => checkbox.props.accessibilityLabel.replace('Visited ', ''));
 }
 
+/** `userEvent` holds a press for real time, which a busy machine can stretch into a long press. */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }

@@ -63,7 +63,7 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('tabs.myChecks')} subtitle={event.name}>
+      <ScreenHeader title={t('checks.title')} subtitle={event.name}>
         <DayChip event={event} allowsAllDays value={day} onChange={setDay} />
         <ChecksMenu
           catalog={catalog}

@@ -72,7 +72,7 @@ export default function ChecksMenu({ catalog, checks, dayChecks, days }) {
       <ActionSheet
         isVisible={isMenuOpen}
         title={
-          days.length < catalog.days.length ? t('checks.dayMenuTitle', { day: days[0] }) : t('tabs.myChecks')
+          days.length < catalog.days.length ? t('checks.dayMenuTitle', { day: days[0] }) : t('checks.title')
         }
         actions={actions}
         onClose={() => setIsMenuOpen(false)}

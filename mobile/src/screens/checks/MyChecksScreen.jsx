@@ -51,7 +51,7 @@ export default function MyChecksScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('tabs.myChecks')} subtitle={catalog?.event.name} />
+      <ScreenHeader title={t('checks.title')} subtitle={catalog?.event.name} />
       {renderState()}
     </Screen>
   );

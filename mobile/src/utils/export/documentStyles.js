@@ -23,7 +23,7 @@ export const DOCUMENT_STYLES = `
   .total b { display: block; font-size: 13pt; line-height: 1.2; }
   figure, tr { break-inside: avoid; }
 
-  .map { display: block; width: 100%; margin-bottom: 4pt; border: 0.75pt solid ${colors.mapSpaceEdge}; border-radius: 6pt; }
+  .map { display: block; width: calc(100% - 1pt); margin-bottom: 4pt; border: 0.75pt solid ${colors.mapSpaceEdge}; border-radius: 6pt; }
   text { fill: ${colors.text}; font-weight: bold; text-anchor: middle; }
   .tables { fill: none; stroke: ${colors.textSecondary}; stroke-width: 0.35; }
   .table-numbers text { fill: ${colors.textSecondary}; font-weight: normal; }

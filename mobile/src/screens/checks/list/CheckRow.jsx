@@ -10,17 +10,19 @@ import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
 import PressableScale from '../../../components/PressableScale';
 import RoundCheckbox from '../../../components/RoundCheckbox';
+import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
 import { DIMMED_OPACITY, radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { useCircleItems } from '../../../hooks/useCircleItems';
 import { getCircleName } from '../../../utils/checkText';
-import PlannedPurchases from '../../map/cards/PlannedPurchases';
 import CheckFlags from './CheckFlags';
 import CheckLocation from './CheckLocation';
 
-const LONG_PRESS_DELAY_MS = 250;
+const ROW_DRAG_DELAY_MS = 250;
+/** A drag that starts after a quick tap has already ended would leave the list unable to scroll. */
+const HANDLE_DRAG_DELAY_MS = 80;
 
 function CheckRow({ catalog, check, showsDay, onSelect }) {
   const { t } = useTranslation();
@@ -52,7 +54,7 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
         />
         <PressableScale
           accessibilityHint={t('checks.rowHint', { color: t(`colors.${check.colorLabel}`) })}
-          delayLongPress={LONG_PRESS_DELAY_MS}
+          delayLongPress={ROW_DRAG_DELAY_MS}
           style={[styles.row, styles.summary]}
           onPress={() => onSelect(participationId)}
           onLongPress={startDrag}
@@ -83,7 +85,9 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
           icon="menu"
           color="textSecondary"
           label={t('checks.dragHandle', { name })}
-          onPressIn={startDrag}
+          delayLongPress={HANDLE_DRAG_DELAY_MS}
+          onPress={() => onSelect(participationId)}
+          onLongPress={startDrag}
         />
       </View>
       {Boolean(check.syncError) && (

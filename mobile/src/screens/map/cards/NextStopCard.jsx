@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
+import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
 import { spacing } from '../../../constants/theme';
 import CircleSummary from './CircleSummary';
-import PlannedPurchases from './PlannedPurchases';
 import { useNextStopActions } from './useNextStopActions';
 
 export default function NextStopCard({ event, checks, stops, onShowStop }) {

@@ -1,19 +1,18 @@
 import { formatYen } from '@meguri/common/yen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import { spacing } from '../../../constants/theme';
-import { useCatalogProducts } from '../../../hooks/useCatalog';
-import { useShoppingItems } from '../../../hooks/useShoppingItems';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import { spacing } from '../../constants/theme';
+import { useCatalogProducts } from '../../hooks/useCatalog';
+import { useCircleItems } from '../../hooks/useCircleItems';
+import { sumPrices } from '../../utils/shoppingTotals';
 
 /** What is still to buy at one circle, and its total. */
 export default function PlannedPurchases({ eventId, participationId }) {
   const { t } = useTranslation();
   const products = useCatalogProducts(eventId, participationId);
-  const items = (useShoppingItems(eventId) ?? []).filter(
-    (item) => item.participationId === participationId && item.status === 'planned',
-  );
+  const items = useCircleItems(eventId, participationId).filter((item) => item.status === 'planned');
 
   function describeItem({ title, quantity, productId }) {
     const description = quantity > 1 ? `${title} ×\u00A0${quantity}` : title;
@@ -22,7 +21,6 @@ export default function PlannedPurchases({ eventId, participationId }) {
   }
 
   if (items.length === 0) return null;
-  const totalYen = items.reduce((sum, item) => sum + item.priceYen * item.quantity, 0);
   return (
     <View style={styles.row}>
       <Icon name="shopping-bag" size={13} color="action" />
@@ -30,7 +28,7 @@ export default function PlannedPurchases({ eventId, participationId }) {
         {items.map(describeItem).join(t('map.itemSeparator'))}
       </AppText>
       <AppText variant="code" color="action">
-        {formatYen(totalYen)}
+        {formatYen(sumPrices(items))}
       </AppText>
     </View>
   );

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { listRowNames, pressControl, renderMyChecks } from '../../../../test/renderMyChecks';
+import { shortenDays } from '../../../utils/shortenDays';
+
+jest.mock('../../../utils/shortenDays', () => ({ shortenDays: jest.fn() }));
+
+function stallAtHalf({ signal, onProgress }) {
+  onProgress(0.5);
+  const abortError = Object.assign(new Error('Aborted'), { name: 'AbortError' });
+  return new Promise((_, reject) => signal.addEventListener('abort', () => reject(abortError)));
+}
+
+async function startShortening() {
+  await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 2 }] });
+  await pressControl('button', 'More');
+  await pressControl('button', 'Shorten my route');
+  await pressControl('button', 'Reorder 2 stops');
+}
+
+test('shows the progress of a long computation', async () => {
+  shortenDays.mockImplementation(stallAtHalf);
+
+  await startShortening();
+
+  expect(await screen.findByRole('progressbar', { value: { now: 50 } })).toBeOnTheScreen();
+});
+
+test('Cancel returns to the options without an error', async () => {
+  shortenDays.mockImplementation(stallAtHalf);
+  await startShortening();
+
+  await pressControl('button', 'Cancel');
+
+  await screen.findByRole('button', { name: 'Reorder 2 stops' });
+  expect(screen.queryByText(/^Something went wrong/)).toBeNull();
+});
+
+test('keeps the order when the new one is no shorter', async () => {
+  shortenDays.mockResolvedValue({ participationIds: [2, 1], lengthRatio: 1 });
+
+  await startShortening();
+  await screen.findByText('Your route is already short');
+  await pressControl('button', 'Done');
+
+  expect(listRowNames()).toEqual(['Lamp', 'Books']);
+});
