@@ -5,11 +5,14 @@ import AppText from '../../../components/AppText';
 import Panel from '../../../components/Panel';
 import { spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 export default function FeeSummary({ spaceType, dayCount, dailyFeeYen }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const fee = formatYen(dailyFeeYen * dayCount);
+  const feeLabel = `${t('apply.fee')}: ${fee}`;
+  useAnnouncement(dayCount > 0 && feeLabel);
 
   return (
     <Panel style={styles.panel}>
@@ -19,8 +22,7 @@ export default function FeeSummary({ spaceType, dayCount, dailyFeeYen }) {
       </View>
       <View
         accessible
-        aria-label={`${t('apply.fee')}: ${fee}`}
-        aria-live="polite"
+        aria-label={feeLabel}
         style={[styles.row, styles.total]}
       >
         <AppText variant="subheading">{t('apply.fee')}</AppText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import SlideIn from '../../../components/SlideIn';
 import { radii, shadows, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import CircleCard from './CircleCard';
 import NextStopCard from './NextStopCard';
 import RouteEndCard from './RouteEndCard';
@@ -13,6 +14,7 @@ export default function MapCard({ catalog, checks, stops, state, actions, isRout
   const { day, selection } = state;
   const selectedEntry = catalog.getEntry(selection?.participationId);
   const clearSelection = () => actions.setSelection(null);
+  useAnnouncement(selectedEntry?.name ?? selection?.vacantSpace?.code);
 
   function renderContent() {
     if (selectedEntry)
@@ -28,7 +30,7 @@ export default function MapCard({ catalog, checks, stops, state, actions, isRout
   return (
     <View style={styles.container}>
       {content && (
-        <SlideIn testID="map-card" aria-live="polite" initialOffset={spacing.xxl} style={styles.card}>
+        <SlideIn testID="map-card" initialOffset={spacing.xxl} style={styles.card}>
           {content}
         </SlideIn>
       )}
