@@ -20,11 +20,7 @@ export default function FeeSummary({ spaceType, dayCount, dailyFeeYen }) {
         <AppText>{t(`applications.spaceSummary.${spaceType}`, { count: dayCount })}</AppText>
         <AppText>{`${formatYen(dailyFeeYen)} × ${dayCount}`}</AppText>
       </View>
-      <View
-        accessible
-        aria-label={feeLabel}
-        style={[styles.row, styles.total]}
-      >
+      <View accessible aria-label={feeLabel} style={[styles.row, styles.total]}>
         <AppText variant="subheading">{t('apply.fee')}</AppText>
         <AppText variant="display">{fee}</AppText>
       </View>
