@@ -80,7 +80,7 @@ test('a message and its reply arrive live on the other phone', async ({
     path: listing.path,
   });
   const circlePage = await openAppOnSecondPhone({ account: listing.representative, path: '/my-circle' });
-  await expect(getButton(circlePage, 'Messages')).toBeVisible();
+  await expect(getButton(circlePage, /^Messages/)).toBeVisible();
 
   await getButton(attendeePage, 'Write a message').click();
   await fillField(attendeePage, 'Your message', '取り置きできますか？');

@@ -93,6 +93,7 @@ test('settings', async ({ server, openApp, captureScreen, locale }) => {
     await expect(getButton(page, t(exitKey))).toBeVisible();
     await captureScreen(name);
     await getButton(page, t(exitKey)).click();
+    await expect(getButton(page, t(exitKey))).toBeHidden();
   }
   await captureScreen('settings-end');
 
@@ -111,6 +112,7 @@ test('longest account and unsent changes', async ({ server, openApp, captureScre
   const t = createTranslator(locale);
   const account = await server.signUp({ displayName: '星屑ランプ'.repeat(8) });
   const page = await openApp({ account, path: '/events/1/circles' });
+  await page.getByRole('searchbox').fill('星屑ランプ');
   await getButton(page, /星屑ランプ/)
     .first()
     .click();

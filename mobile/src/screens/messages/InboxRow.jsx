@@ -12,6 +12,7 @@ export default function InboxRow() {
     <ListRow
       icon="message-circle"
       label={t('messages.title')}
+      description={t('inbox.description')}
       badge={unreadCount > 0 && t('inbox.unreadCount', { unreadCount })}
       onPress={() => navigation.navigate('Inbox')}
     />
