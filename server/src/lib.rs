@@ -3,6 +3,7 @@
 pub mod applications;
 pub mod artworks;
 pub mod auth;
+pub mod blocking;
 pub mod blocks;
 pub mod catalog;
 pub mod checks;

@@ -1,15 +1,17 @@
 //! State that all workers of one server process share.
 
+use std::thread::available_parallelism;
+
 use actix_web::web::{Data, ServiceConfig};
 
 use crate::auth::{PasswordHasher, TokenKeys};
+use crate::blocking::BlockingLimiter;
 use crate::catalog::CatalogCache;
 use crate::config::Config;
 use crate::database::Database;
 use crate::events::CircleCounts;
 use crate::live::LiveHub;
 use crate::mail::Mailer;
-use crate::media::ImageProcessor;
 use crate::offline_size::CutTotalsCache;
 use crate::rate_limits::RateLimiter;
 use crate::social::OidcClient;
@@ -19,6 +21,8 @@ pub struct AppState {
     pub database: Database,
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
+    /// One task per core, because decoding a large photo takes hundreds of megabytes.
+    pub image_limiter: BlockingLimiter,
     pub mailer: Mailer,
     pub rate_limiter: RateLimiter,
 }
@@ -31,7 +35,6 @@ pub struct AppData {
     pub cut_totals: Data<CutTotalsCache>,
     pub live_hub: Data<LiveHub>,
     pub state: Data<AppState>,
-    pub image_processor: Data<ImageProcessor>,
     pub oidc_client: Data<OidcClient>,
 }
 
@@ -42,6 +45,7 @@ impl AppData {
             database: Database::new(&config.database),
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
+            image_limiter: BlockingLimiter::new(available_parallelism().map_or(1, usize::from)),
             mailer: Mailer::new(&config)?,
             rate_limiter: RateLimiter::default(),
             config,
@@ -52,7 +56,6 @@ impl AppData {
             cut_totals: Data::default(),
             live_hub: Data::default(),
             state,
-            image_processor: Data::default(),
             oidc_client,
         })
     }
@@ -63,7 +66,6 @@ impl AppData {
         config.app_data(self.cut_totals.clone());
         config.app_data(self.live_hub.clone());
         config.app_data(self.state.clone());
-        config.app_data(self.image_processor.clone());
         config.app_data(self.oidc_client.clone());
     }
 }

@@ -41,16 +41,6 @@ pub fn applications_not_open() -> ApiError {
     )
 }
 
-pub fn deletion_requested() -> ApiError {
-    ApiError::forbidden(
-        "deletion_requested",
-        LocalizedText::new(
-            "You can't apply after requesting the deletion of your data.",
-            "データの削除を申請しているため、申し込みはできません。",
-        ),
-    )
-}
-
 pub fn invalid_days(day_count: i32) -> ApiError {
     ApiError::invalid(
         "invalid_days",
@@ -155,7 +145,7 @@ pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
                 "{circle_name} has asked for its data to be deleted and can only be rejected. Nothing was changed."
             ),
             format!(
-                "「{circle_name}」はデータの削除を申請しているため、当選にできません。変更は行われませんでした。"
+                "「{circle_name}」はデータ削除をリクエスト済みのため、当選にできません。変更は行われませんでした。"
             ),
         ),
     )

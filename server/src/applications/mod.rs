@@ -22,11 +22,10 @@ mod submission;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::erasure::erase_applications;
-pub use self::model::{ApplicationRow, SpaceType};
-pub use self::payment_reference::{PAYMENT_REFERENCE_LENGTH, is_valid_payment_reference};
-pub use self::payments::{confirm_payment, confirm_payments};
+pub use self::model::{ApplicationRow, SpaceType, is_refund_due};
+pub use self::payment_reference::is_valid_payment_reference;
+pub use self::payments::confirm_payments;
 pub use self::reminders::send_payment_reminders;
-pub use self::response::{Application, list_own_applications};
 pub use self::status::ApplicationStatus;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

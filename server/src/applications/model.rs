@@ -1,4 +1,5 @@
 use chrono::{DateTime, Utc};
+use diesel::dsl::auto_type;
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -99,6 +100,12 @@ impl ApplicationRow {
     pub fn is_overdue(&self, event: &EventRow) -> bool {
         self.status == ApplicationStatus::SubmittedUnpaid && has_payment_deadline_passed(event)
     }
+}
+
+/// The SQL form of `RefundStatus::Due`.
+#[auto_type]
+pub fn is_refund_due() -> _ {
+    applications::refund_yen.gt(0_i32).and(applications::refunded_at.is_null())
 }
 
 pub fn has_payment_deadline_passed(event: &EventRow) -> bool {

@@ -1,6 +1,6 @@
 //! The number that a payer types before their name: seven random digits and a Luhn check digit.
 
-pub const PAYMENT_REFERENCE_LENGTH: usize = 8;
+const PAYMENT_REFERENCE_LENGTH: usize = 8;
 
 /// The first digit is never zero, because spreadsheets drop leading zeros.
 pub fn generate_payment_reference() -> String {

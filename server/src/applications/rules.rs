@@ -9,9 +9,7 @@ use crate::events::{EventRow, EventStatus};
 use crate::users::UserRow;
 
 pub fn check_may_apply(user: &UserRow, event: &EventRow) -> ApiResult<()> {
-    if user.deletion_requested_at.is_some() {
-        return Err(errors::deletion_requested());
-    }
+    user.require_no_deletion_request()?;
     if !event.applications_enabled || event.status != EventStatus::Published {
         return Err(errors::applications_closed());
     }

@@ -20,7 +20,7 @@ pub enum ApplicationAction {
     Edit,
     Submit,
     Cancel,
-    /// Reading the transfer details, reporting a transfer, or clearing that report.
+    /// Reporting a transfer, or clearing that report.
     ArrangeTransfer,
     ConfirmPayment,
     Accept,

@@ -63,8 +63,11 @@ pub async fn block_user(
 pub async fn unblock_user(
     state: web::Data<AppState>,
     user: CurrentUser,
-    path: web::Path<UserId>,
+    blocked_user_id: web::Path<UserId>,
 ) -> ApiResult<HttpResponse> {
-    state.database.write(move |connection| queries::delete_block(connection, user.id, *path)).await?;
+    state
+        .database
+        .write(move |connection| queries::delete_block(connection, user.id, *blocked_user_id))
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -1,7 +1,6 @@
 use std::collections::HashSet;
 
 use chrono::{DateTime, Utc};
-use diesel::dsl::exists;
 use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -54,15 +53,17 @@ pub fn list_blocks(connection: &mut PgConnection, blocker_user_id: UserId) -> Ap
     Ok(blocks)
 }
 
-/// Returns whether either user has blocked the other.
-pub fn has_block_between(
+/// Lists the blocks, as (blocker, blocked) pairs, between `user_id` and any of `other_user_ids`.
+pub fn list_blocks_between(
     connection: &mut PgConnection,
     user_id: UserId,
-    other_user_id: UserId,
-) -> ApiResult<bool> {
-    let is_blocking = exists(blocks::table.find((user_id, other_user_id)));
-    let is_blocked = exists(blocks::table.find((other_user_id, user_id)));
-    Ok(diesel::select(is_blocking.or(is_blocked)).get_result(connection)?)
+    other_user_ids: &[UserId],
+) -> ApiResult<Vec<(UserId, UserId)>> {
+    Ok(blocks::table
+        .filter(blocks::blocker_user_id.eq(user_id).and(blocks::blocked_user_id.eq_any(other_user_ids)))
+        .or_filter(blocks::blocked_user_id.eq(user_id).and(blocks::blocker_user_id.eq_any(other_user_ids)))
+        .select((blocks::blocker_user_id, blocks::blocked_user_id))
+        .load(connection)?)
 }
 
 /// Does nothing if the block exists. An unknown `blocked_user_id` is `NotFound`.

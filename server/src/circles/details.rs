@@ -7,10 +7,11 @@ use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::{Circle, queries};
+use super::{Circle, choose_event_genre, queries};
 use crate::artworks::Artwork;
 use crate::artworks::queries::list_artworks;
 use crate::auth::Viewer;
+use crate::blocks::queries::list_blocks_between;
 use crate::error::ApiResult;
 use crate::ids::{CircleId, EventId, UserId};
 use crate::participations::PublicParticipation;
@@ -28,7 +29,7 @@ pub struct CircleDetail {
     pub products: Vec<Product>,
     /// Newest first.
     pub artworks: Vec<Artwork>,
-    /// The number of adult artworks and product images that were left out.
+    /// The number of adult artworks and product images that were omitted.
     pub withheld_adult_count: usize,
 }
 
@@ -54,7 +55,8 @@ pub fn load_circle_details(
     let blocks = load_blocks(connection, viewer, &circles)?;
 
     let details = circles.into_iter().map(|mut circle| {
-        apply_application_genre(&mut circle, event_participations);
+        circle.genre =
+            choose_event_genre(find_application_genre(circle.id, event_participations), circle.genre);
         let mut detail = CircleDetail {
             products: products_by_circle_id.remove(&circle.id).unwrap_or_default(),
             artworks: artworks_by_circle_id.remove(&circle.id).unwrap_or_default(),
@@ -83,21 +85,13 @@ fn load_blocks(
 ) -> ApiResult<Vec<(UserId, UserId)>> {
     let owner_ids: Vec<UserId> = circles.iter().filter_map(|circle| circle.owner_user_id).collect();
     match viewer.user_id() {
-        Some(user_id) if !owner_ids.is_empty() => {
-            queries::list_blocks_between(connection, user_id, &owner_ids)
-        }
+        Some(user_id) if !owner_ids.is_empty() => list_blocks_between(connection, user_id, &owner_ids),
         _ => Ok(Vec::new()),
     }
 }
 
-/// As in the catalog, the genre chosen for the event replaces the profile's.
-fn apply_application_genre(circle: &mut Circle, participations: &[PublicParticipation]) {
-    let participation = participations.iter().find(|row| row.circle_id == circle.id);
-    if let Some(genre) = participation.and_then(|row| row.application_genre.clone())
-        && !genre.is_empty()
-    {
-        circle.genre = genre;
-    }
+fn find_application_genre(circle_id: CircleId, participations: &[PublicParticipation]) -> Option<String> {
+    participations.iter().find(|row| row.circle_id == circle_id)?.application_genre.clone()
 }
 
 impl CircleDetail {

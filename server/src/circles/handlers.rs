@@ -82,7 +82,8 @@ pub async fn save_own_circle(
 #[utoipa::path(
     tag = "circles",
     params(("circleId" = CircleId, Path), CircleDetailQuery),
-    responses((status = OK, body = CircleDetail))
+    responses((status = OK, body = CircleDetail)),
+    security((), ("bearer" = []))
 )]
 #[get("/circles/{circleId}")]
 pub async fn get_circle_detail(
@@ -101,11 +102,12 @@ pub async fn get_circle_detail(
     Ok(HttpResponse::Ok().insert_header(DETAIL_CACHE_CONTROL).json(detail))
 }
 
-/// Get the details of several circles of an event. Unknown and hidden circles are left out.
+/// Get the details of several circles of an event. Unknown and hidden circles are omitted.
 #[utoipa::path(
     tag = "circles",
     params(("eventId" = EventId, Path), CircleDetailsQuery),
-    responses((status = OK, body = CircleDetailList))
+    responses((status = OK, body = CircleDetailList)),
+    security((), ("bearer" = []))
 )]
 #[get("/events/{eventId}/circle-details")]
 pub async fn list_circle_details(

@@ -14,7 +14,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::guard::{require_imported_circle, require_own_circle};
 pub use self::input::CircleInfo;
-pub use self::model::Circle;
+pub use self::model::{Circle, choose_event_genre};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

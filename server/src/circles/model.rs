@@ -30,3 +30,9 @@ impl Circle {
         user_id.is_some() && self.owner_user_id == user_id
     }
 }
+
+/// The genre of a circle's application to an event replaces that of its profile. It is empty if the event lists
+/// no genres.
+pub fn choose_event_genre<T: AsRef<str>>(application_genre: Option<T>, profile_genre: T) -> T {
+    application_genre.filter(|genre| !genre.as_ref().is_empty()).unwrap_or(profile_genre)
+}

@@ -6,7 +6,7 @@ use crate::catalog::versions::record_circle_change;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::{CircleId, EventId, UserId};
 use crate::participations::queries::list_public_participations;
-use crate::schema::{blocks, circles, participations};
+use crate::schema::{circles, participations, products};
 
 pub fn find_own_circle(connection: &mut PgConnection, user_id: UserId) -> ApiResult<Option<Circle>> {
     Ok(circles::table
@@ -61,19 +61,6 @@ pub(super) fn find_first_event_id(connection: &mut PgConnection, circle_id: Circ
         .first(connection)?)
 }
 
-/// Lists the blocks, as (blocker, blocked) pairs, between `user_id` and any of `other_user_ids`.
-pub(super) fn list_blocks_between(
-    connection: &mut PgConnection,
-    user_id: UserId,
-    other_user_ids: &[UserId],
-) -> ApiResult<Vec<(UserId, UserId)>> {
-    Ok(blocks::table
-        .filter(blocks::blocker_user_id.eq(user_id).and(blocks::blocked_user_id.eq_any(other_user_ids)))
-        .or_filter(blocks::blocked_user_id.eq(user_id).and(blocks::blocker_user_id.eq_any(other_user_ids)))
-        .select((blocks::blocker_user_id, blocks::blocked_user_id))
-        .load(connection)?)
-}
-
 pub(super) fn upsert_own_circle(
     connection: &mut PgConnection,
     user_id: UserId,
@@ -101,4 +88,24 @@ pub(super) fn update_imported_profile(
         .set(input)
         .returning(Circle::as_returning())
         .get_result(connection)?)
+}
+
+/// Removes the profile text, links, icon, cuts and products. The name and the spaces stay in the catalogs.
+pub fn clear_circle_content(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<()> {
+    record_circle_change(connection, circle_id)?;
+    let circle_participations = participations::table.filter(participations::circle_id.eq(circle_id));
+    diesel::delete(products::table)
+        .filter(products::participation_id.eq_any(circle_participations.select(participations::id)))
+        .execute(connection)?;
+    diesel::update(circle_participations)
+        .set(participations::cut_url.eq(None::<String>))
+        .execute(connection)?;
+    diesel::update(circles::table.find(circle_id))
+        .set((
+            circles::bio.eq(""),
+            circles::links.eq(Vec::<String>::new()),
+            circles::icon_url.eq(None::<String>),
+        ))
+        .execute(connection)?;
+    Ok(())
 }

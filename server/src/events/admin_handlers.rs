@@ -11,6 +11,7 @@ use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::ids::EventId;
 use crate::media::{MediaKind, require_owned_media};
+use crate::organizers::queries::{insert_organizer, organizes_any_event};
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -70,12 +71,12 @@ pub async fn create_event(
     let event = state
         .database
         .write(move |connection| {
-            if !user.is_administrator && !queries::organizes_any_event(connection, user.id)? {
+            if !user.is_administrator && !organizes_any_event(connection, user.id)? {
                 return Err(errors::event_creation_forbidden());
             }
             let row = queries::insert_event(connection, &input)?;
             if !user.is_administrator {
-                queries::insert_organizer(connection, row.id, user.id)?;
+                insert_organizer(connection, row.id, user.id)?;
             }
             build_admin_event(connection, &circle_counts, row)
         })
@@ -120,12 +121,10 @@ pub async fn update_event(
     event_id: web::Path<EventId>,
     input: ValidJson<EventInput>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    let event = state.database.write(move |connection| {
-        require_organizer(connection, &user, *event_id)?;
-        let row = publishing::edit_event(connection, *event_id, &input)?;
-        build_admin_event(connection, &circle_counts, row)
-    });
-    Ok(web::Json(event.await?))
+    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
+        publishing::edit_event(connection, event.id, &input)
+    })
+    .await
 }
 
 /// Set or remove an event's banner.
@@ -144,15 +143,16 @@ pub async fn update_event_banner(
     event_id: web::Path<EventId>,
     body: ValidJson<BannerRequest>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    let event = state.database.write(move |connection| {
-        let stored_url = require_organizer(connection, &user, *event_id)?.banner_url;
-        if body.banner_url != stored_url {
-            require_owned_media(connection, user.id, &body.banner_url, MediaKind::Image)?;
+    let user_id = user.id;
+    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
+        // The current banner may be another organizer's upload.
+        if body.banner_url != event.banner_url {
+            require_owned_media(connection, user_id, &body.banner_url, MediaKind::Image)
+                .map_err(|error| error.with_field("bannerUrl"))?;
         }
-        let row = queries::update_event_banner(connection, *event_id, body.banner_url.as_deref())?;
-        build_admin_event(connection, &circle_counts, row)
-    });
-    Ok(web::Json(event.await?))
+        queries::update_event_banner(connection, event.id, body.banner_url.as_deref())
+    })
+    .await
 }
 
 /// Publish a draft event, or reopen a finished one.
@@ -169,12 +169,10 @@ pub async fn publish_event(
     user: CurrentUser,
     event_id: web::Path<EventId>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    let event = state.database.write(move |connection| {
-        require_organizer(connection, &user, *event_id)?;
-        let row = publishing::publish_event(connection, *event_id)?;
-        build_admin_event(connection, &circle_counts, row)
-    });
-    Ok(web::Json(event.await?))
+    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
+        publishing::publish_event(connection, event.id)
+    })
+    .await
 }
 
 /// Mark a published event as finished. It stays browsable.
@@ -191,12 +189,29 @@ pub async fn finish_event(
     user: CurrentUser,
     event_id: web::Path<EventId>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    let event = state.database.write(move |connection| {
-        require_organizer(connection, &user, *event_id)?;
-        let row = publishing::finish_event(connection, *event_id)?;
-        build_admin_event(connection, &circle_counts, row)
-    });
-    Ok(web::Json(event.await?))
+    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
+        publishing::finish_event(connection, event.id)
+    })
+    .await
+}
+
+/// Runs `change` on an event that `user` organizes and responds with the result.
+async fn change_event(
+    state: &AppState,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: EventId,
+    change: impl FnOnce(&mut PgConnection, EventRow) -> ApiResult<EventRow> + Send + 'static,
+) -> ApiResult<web::Json<AdminEvent>> {
+    let event = state
+        .database
+        .write(move |connection| {
+            let row = require_organizer(connection, &user, event_id)?;
+            let changed_row = change(connection, row)?;
+            build_admin_event(connection, &circle_counts, changed_row)
+        })
+        .await?;
+    Ok(web::Json(event))
 }
 
 fn build_admin_event(

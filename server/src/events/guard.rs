@@ -4,6 +4,7 @@ use super::{EventRow, errors, queries};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::ids::EventId;
+use crate::organizers::queries::is_organizer;
 
 /// Returns the event if `user` organizes it or is an administrator.
 ///
@@ -13,7 +14,7 @@ pub fn require_organizer(
     user: &CurrentUser,
     event_id: EventId,
 ) -> ApiResult<EventRow> {
-    if !user.is_administrator && !queries::is_organizer(connection, user.id, event_id)? {
+    if !user.is_administrator && !is_organizer(connection, user.id, event_id)? {
         return Err(errors::organizer_required());
     }
     queries::find_event(connection, event_id)

@@ -17,8 +17,9 @@ pub use self::bank_account::{BankAccount, BankAccountType};
 pub use self::circle_counts::CircleCounts;
 pub use self::guard::require_organizer;
 pub use self::input::EventInput;
-pub use self::model::{Event, EventRow, EventStatus};
+pub use self::model::{Event, EventRow, EventStatus, compute_day_date};
 pub use self::publishing::{PublishBlocker, list_publish_blockers};
+pub use self::queries::is_public;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -1,4 +1,4 @@
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -55,6 +55,11 @@ impl EventRow {
 /// Counts both `start_date` and `end_date`.
 pub(super) fn count_days(start_date: NaiveDate, end_date: NaiveDate) -> i32 {
     (end_date - start_date).num_days() as i32 + 1
+}
+
+/// Day 1 is `start_date`.
+pub fn compute_day_date(start_date: NaiveDate, day: i32) -> NaiveDate {
+    start_date + TimeDelta::days(i64::from(day) - 1)
 }
 
 /// An event, as everyone sees it.

@@ -1,4 +1,4 @@
-use diesel::dsl::{exists, max};
+use diesel::dsl::{NotEq, max};
 use diesel::prelude::*;
 
 use super::{EventInput, EventRow, EventStatus};
@@ -6,11 +6,16 @@ use crate::applications::ApplicationStatus;
 use crate::catalog::versions::increment_catalog_version;
 use crate::database::NonNullArray;
 use crate::error::ApiResult;
-use crate::ids::{EventId, UserId};
+use crate::ids::EventId;
 use crate::schema::{applications, event_organizers, events, participations};
 use crate::users::UserRow;
 
 const MAX_LISTED_EVENTS: i64 = 500;
+
+/// Matches published and finished events.
+pub fn is_public() -> NotEq<events::status, EventStatus> {
+    events::status.ne(EventStatus::Draft)
+}
 
 /// Finds an event of any status.
 pub fn find_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
@@ -19,11 +24,7 @@ pub fn find_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult
 
 /// Finds a published or finished event. A draft is `NotFound`.
 pub fn find_public_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
-    Ok(events::table
-        .find(event_id)
-        .filter(events::status.ne(EventStatus::Draft))
-        .select(EventRow::as_select())
-        .first(connection)?)
+    Ok(events::table.find(event_id).filter(is_public()).select(EventRow::as_select()).first(connection)?)
 }
 
 /// Finds an event and excludes its other writers until the transaction ends.
@@ -34,7 +35,7 @@ pub fn lock_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult
 /// Lists the latest published and finished events, earliest first.
 pub fn list_public_events(connection: &mut PgConnection) -> ApiResult<Vec<EventRow>> {
     let mut rows = events::table
-        .filter(events::status.ne(EventStatus::Draft))
+        .filter(is_public())
         .order((events::start_date.desc(), events::id.desc()))
         .limit(MAX_LISTED_EVENTS)
         .select(EventRow::as_select())
@@ -122,22 +123,4 @@ pub fn update_event_banner(
         .set(events::banner_url.eq(banner_url))
         .returning(EventRow::as_returning())
         .get_result(connection)?)
-}
-
-pub fn organizes_any_event(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
-    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user_id));
-    Ok(diesel::select(exists(appointments)).get_result(connection)?)
-}
-
-pub fn is_organizer(connection: &mut PgConnection, user_id: UserId, event_id: EventId) -> ApiResult<bool> {
-    Ok(diesel::select(exists(event_organizers::table.find((event_id, user_id)))).get_result(connection)?)
-}
-
-/// Does nothing if the user already organizes the event.
-pub fn insert_organizer(connection: &mut PgConnection, event_id: EventId, user_id: UserId) -> ApiResult<()> {
-    diesel::insert_into(event_organizers::table)
-        .values((event_organizers::event_id.eq(event_id), event_organizers::user_id.eq(user_id)))
-        .on_conflict_do_nothing()
-        .execute(connection)?;
-    Ok(())
 }

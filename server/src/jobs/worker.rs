@@ -26,7 +26,7 @@ const POLL_INTERVAL: Duration = Duration::from_millis(500);
 /// Another worker takes over the jobs of a killed process after `MAX_MISSED_HEARTBEATS` intervals.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(10);
 const MAX_MISSED_HEARTBEATS: usize = 6;
-/// Without a delay, an SMTP outage of one second would use up every attempt.
+/// Without a delay, an SMTP outage of one second would exhaust every attempt.
 const MIN_RETRY_DELAY: Duration = Duration::from_secs(1);
 const MAX_RETRY_DELAY: Duration = Duration::from_secs(5 * 60);
 const RETRY_JITTER: f64 = 0.25;

@@ -88,7 +88,7 @@ pub async fn deliver_mail(state: &AppState, mail_id: MailId) -> ApiResult<()> {
     Ok(())
 }
 
-/// Deletes mail whose job has used up its attempts.
+/// Deletes mail whose job has exhausted its attempts.
 pub async fn delete_undelivered_mails(state: &AppState) -> ApiResult<()> {
     let expired_rows =
         outgoing_mails::table.filter(outgoing_mails::created_at.lt(Utc::now() - UNDELIVERED_MAIL_RETENTION));

@@ -1,7 +1,9 @@
+use std::path::Path;
 use std::time::Duration;
 
 use actix_web::web;
 use chrono::{TimeDelta, Utc};
+use diesel::PgConnection;
 
 use super::{queries, storage};
 use crate::error::ApiResult;
@@ -33,4 +35,19 @@ async fn delete_media_batch(state: &AppState) -> ApiResult<i64> {
             Ok(urls.len() as i64)
         })
         .await
+}
+
+/// Deletes `urls` now, rather than at the periodic cleanup. Media that a record refers to stays.
+pub fn delete_media_unless_referenced(
+    connection: &mut PgConnection,
+    media_directory: &Path,
+    urls: Vec<String>,
+) -> ApiResult<()> {
+    let mut deleted_urls = Vec::new();
+    for url in urls {
+        if queries::try_delete_media(connection, &url)? {
+            deleted_urls.push(url);
+        }
+    }
+    Ok(storage::delete_media_files(media_directory, &deleted_urls)?)
 }

@@ -1,16 +1,11 @@
 //! Turns an uploaded image into the files that are served: an upright copy without metadata, and a thumbnail.
 
 use std::io::Cursor;
-use std::sync::Arc;
-use std::thread::available_parallelism;
 
-use actix_web::web;
-use anyhow::Context;
 use bytes::Bytes;
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageFormat};
 use img_parts::{DynImage, ImageICC};
-use tokio::sync::Semaphore;
 
 use super::errors;
 use super::image_metadata::{StrippedImage, strip_jpeg, strip_png, strip_webp};
@@ -22,31 +17,6 @@ const THUMBNAIL_QUALITY: u8 = 82;
 /// Rotation copies the pixels, so a larger photo is shrunk first. A cut has at most 4000 pixels a side.
 const ROTATED_IMAGE_LONG_SIDE: u32 = 4096;
 const ROTATED_IMAGE_QUALITY: u8 = 92;
-
-/// Limits concurrent image decoding to one task per core, because a large photo takes hundreds of megabytes.
-pub struct ImageProcessor {
-    permits: Arc<Semaphore>,
-}
-
-impl Default for ImageProcessor {
-    fn default() -> Self {
-        Self { permits: Arc::new(Semaphore::new(available_parallelism().map_or(1, usize::from))) }
-    }
-}
-
-impl ImageProcessor {
-    pub async fn run_task<T: Send + 'static>(
-        &self,
-        task: impl FnOnce() -> ApiResult<T> + Send + 'static,
-    ) -> ApiResult<T> {
-        let permit = self.permits.clone().acquire_owned().await.context("image semaphore is closed")?;
-        web::block(move || {
-            let _permit = permit;
-            task()
-        })
-        .await?
-    }
-}
 
 pub struct ProcessedImage {
     pub bytes: Bytes,

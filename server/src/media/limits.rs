@@ -67,7 +67,7 @@ impl PixelSize {
         Self { width: width.unsigned_abs(), height: height.unsigned_abs() }
     }
 
-    pub fn of_cut(event: &EventRow) -> Self {
+    pub fn from_cut_settings(event: &EventRow) -> Self {
         Self::from_columns(event.cut_width, event.cut_height)
     }
 }

@@ -15,11 +15,9 @@ mod video;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use self::cleanup::delete_unused_media;
-pub use self::images::ImageProcessor;
+pub use self::cleanup::{delete_media_unless_referenced, delete_unused_media};
 pub use self::model::MediaKind;
 pub use self::queries::{require_owned_media, require_valid_cut};
-pub use self::storage::delete_media_files;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(upload::upload_media).service(download::get_media_file).service(download::get_thumbnail);

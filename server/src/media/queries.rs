@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
+use diesel::result::{DatabaseErrorKind, Error as DieselError};
 use diesel::sql_types::{BigInt, Timestamptz};
 use itertools::Itertools;
 
@@ -83,7 +84,7 @@ pub fn require_valid_cut(
         .find(url)
         .select((media::width, media::height, media::uploaded_byte_count))
         .first(connection)?;
-    let required = PixelSize::of_cut(event);
+    let required = PixelSize::from_cut_settings(event);
     let actual = PixelSize::from_columns(width.unwrap_or_default(), height.unwrap_or_default());
     if !url.ends_with(".png") && !url.ends_with(".jpg") {
         return Err(errors::unsupported_cut_format(required));
@@ -108,4 +109,14 @@ pub fn delete_unreferenced_media(
         .bind::<BigInt, _>(limit)
         .load(connection)?;
     Ok(rows.into_iter().map(|row| row.url).collect())
+}
+
+/// Returns false, and keeps the row, if a record refers to `url`.
+pub fn try_delete_media(connection: &mut PgConnection, url: &str) -> ApiResult<bool> {
+    // The savepoint keeps the outer transaction usable after a violation.
+    match connection.transaction(|connection| diesel::delete(media::table.find(url)).execute(connection)) {
+        Ok(_) => Ok(true),
+        Err(DieselError::DatabaseError(DatabaseErrorKind::ForeignKeyViolation, _)) => Ok(false),
+        Err(error) => Err(error.into()),
+    }
 }

@@ -8,7 +8,7 @@ use serde::Deserialize;
 use tempfile::NamedTempFile;
 use utoipa::{IntoParams, ToSchema};
 
-use super::images::{ImageProcessor, process_image};
+use super::images::process_image;
 use super::limits::{MediaPurpose, PixelSize, UploadRules};
 use super::model::{MediaKind, NewMedia, UploadedMedia};
 use super::multipart::receive_file;
@@ -58,7 +58,6 @@ struct PreparedMedia {
 #[post("/media")]
 pub async fn upload_media(
     state: web::Data<AppState>,
-    image_processor: web::Data<ImageProcessor>,
     user: CurrentUser,
     query: web::Query<UploadQuery>,
     content_length: Option<web::Header<ContentLength>>,
@@ -76,7 +75,7 @@ pub async fn upload_media(
     let byte_count = receive_file(multipart, rules, file.as_file().try_clone()?.into()).await?;
     let media = match rules.purpose {
         MediaPurpose::Video => web::block(move || prepare_video(file, byte_count)).await??,
-        _ => image_processor.run_task(move || prepare_image(file, rules.cut_size)).await?,
+        _ => state.image_limiter.run_task(move || prepare_image(file, rules.cut_size)).await?,
     };
 
     // The row is committed first, so that cleanup finds every stored file even if this process is killed.
@@ -102,7 +101,10 @@ async fn find_upload_rules(
                 Err(ApiError::NotFound) => require_organizer(connection, &user, event_id)?,
                 result => result?,
             };
-            Ok(UploadRules { purpose: MediaPurpose::Cut, cut_size: Some(PixelSize::of_cut(&event)) })
+            Ok(UploadRules {
+                purpose: MediaPurpose::Cut,
+                cut_size: Some(PixelSize::from_cut_settings(&event)),
+            })
         })
         .await
 }

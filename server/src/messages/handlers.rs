@@ -17,19 +17,20 @@ use crate::validation::ValidJson;
 #[utoipa::path(
     tag = "messages",
     params(("circleId" = CircleId, Path), MessagePageQuery),
-    responses((status = OK, body = MessagePage))
+    responses((status = OK, body = MessagePage)),
+    security((), ("bearer" = []))
 )]
 #[get("/circles/{circleId}/messages")]
 pub async fn list_circle_messages(
     state: web::Data<AppState>,
     viewer: Viewer,
-    path: web::Path<CircleId>,
+    circle_id: web::Path<CircleId>,
     page: web::Query<MessagePageQuery>,
 ) -> ApiResult<web::Json<MessagePage>> {
     let messages = state
         .database
         .read(move |connection| {
-            let circle = find_visible_circle(connection, viewer.user_id(), *path)?;
+            let circle = find_visible_circle(connection, viewer.user_id(), *circle_id)?;
             list_visible_messages(connection, &circle, viewer.user_id(), &page)
         })
         .await?;
@@ -51,7 +52,7 @@ pub async fn list_circle_messages(
 pub async fn create_message(
     state: web::Data<AppState>,
     user: CurrentUser,
-    path: web::Path<CircleId>,
+    circle_id: web::Path<CircleId>,
     input: ValidJson<MessageInput>,
 ) -> ApiResult<HttpResponse> {
     user.require_no_deletion_request()?;
@@ -59,7 +60,7 @@ pub async fn create_message(
     let message = state
         .database
         .write(move |connection| {
-            let circle = find_visible_circle(connection, Some(user.id), *path)?;
+            let circle = find_visible_circle(connection, Some(user.id), *circle_id)?;
             if circle.is_owned_by(Some(user.id)) {
                 return Err(errors::message_to_own_circle());
             }
@@ -83,12 +84,12 @@ pub async fn create_message(
 pub async fn delete_message(
     state: web::Data<AppState>,
     user: CurrentUser,
-    path: web::Path<MessageId>,
+    message_id: web::Path<MessageId>,
 ) -> ApiResult<HttpResponse> {
     state
         .database
         .write(move |connection| {
-            let message = queries::find_message(connection, *path)?;
+            let message = queries::find_message(connection, *message_id)?;
             if message.author_user_id != user.id {
                 queries::require_representative(connection, user.id, message.id)?;
             }

@@ -99,14 +99,14 @@ pub async fn mark_messages_read(
 pub async fn create_reply(
     state: web::Data<AppState>,
     user: CurrentUser,
-    path: web::Path<MessageId>,
+    message_id: web::Path<MessageId>,
     input: ValidJson<MessageInput>,
 ) -> ApiResult<HttpResponse> {
     let message = state
         .database
         .write(move |connection| {
-            queries::require_representative(connection, user.id, *path)?;
-            queries::insert_reply(connection, *path, &input.body)
+            queries::require_representative(connection, user.id, *message_id)?;
+            queries::insert_reply(connection, *message_id, &input.body)
         })
         .await?;
     Ok(HttpResponse::Created().json(message))
@@ -123,13 +123,13 @@ pub async fn create_reply(
 pub async fn delete_reply(
     state: web::Data<AppState>,
     user: CurrentUser,
-    path: web::Path<MessageId>,
+    message_id: web::Path<MessageId>,
 ) -> ApiResult<HttpResponse> {
     state
         .database
         .write(move |connection| {
-            queries::require_representative(connection, user.id, *path)?;
-            queries::delete_reply(connection, *path)
+            queries::require_representative(connection, user.id, *message_id)?;
+            queries::delete_reply(connection, *message_id)
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

@@ -5,7 +5,7 @@ use diesel::pg::Pg;
 use diesel::prelude::*;
 
 use super::model::{Message, MessagePage, MessagePageQuery, MessageRow};
-use crate::blocks::queries::has_block_between;
+use crate::blocks::queries::list_blocks_between;
 use crate::circles::Circle;
 use crate::error::ApiResult;
 use crate::ids::UserId;
@@ -52,7 +52,9 @@ pub fn has_block_with_representative(
     user_id: Option<UserId>,
 ) -> ApiResult<bool> {
     match (circle.owner_user_id, user_id) {
-        (Some(owner_user_id), Some(user_id)) => has_block_between(connection, owner_user_id, user_id),
+        (Some(owner_user_id), Some(user_id)) => {
+            Ok(!list_blocks_between(connection, user_id, &[owner_user_id])?.is_empty())
+        }
         _ => Ok(false),
     }
 }

@@ -7,7 +7,7 @@ use super::errors;
 use super::queries::{self, Organizer};
 use crate::auth::{Administrator, CurrentUser};
 use crate::error::ApiResult;
-use crate::events::queries::{find_event, insert_organizer};
+use crate::events::queries::find_event;
 use crate::events::require_organizer;
 use crate::ids::{EventId, UserId};
 use crate::state::AppState;
@@ -69,7 +69,7 @@ pub async fn appoint_organizer(
         .write(move |connection| {
             let event = find_event(connection, *event_id)?;
             let user = find_user_by_email(connection, &body.email)?.ok_or_else(errors::account_not_found)?;
-            insert_organizer(connection, event.id, user.id)?;
+            queries::insert_organizer(connection, event.id, user.id)?;
             queries::list_organizers(connection, event.id)
         })
         .await?;

@@ -2,7 +2,7 @@
 
 mod errors;
 mod handlers;
-mod queries;
+pub mod queries;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -1,3 +1,4 @@
+use diesel::dsl::exists;
 use diesel::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -15,7 +16,7 @@ pub struct Organizer {
     display_name: String,
 }
 
-pub fn list_organizers(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Vec<Organizer>> {
+pub(super) fn list_organizers(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Vec<Organizer>> {
     Ok(event_organizers::table
         .inner_join(users::table)
         .filter(event_organizers::event_id.eq(event_id))
@@ -24,7 +25,29 @@ pub fn list_organizers(connection: &mut PgConnection, event_id: EventId) -> ApiR
         .load(connection)?)
 }
 
-pub fn delete_organizer(connection: &mut PgConnection, event_id: EventId, user_id: UserId) -> ApiResult<()> {
+pub fn organizes_any_event(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
+    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user_id));
+    Ok(diesel::select(exists(appointments)).get_result(connection)?)
+}
+
+pub fn is_organizer(connection: &mut PgConnection, user_id: UserId, event_id: EventId) -> ApiResult<bool> {
+    Ok(diesel::select(exists(event_organizers::table.find((event_id, user_id)))).get_result(connection)?)
+}
+
+/// Does nothing if the user already organizes the event.
+pub fn insert_organizer(connection: &mut PgConnection, event_id: EventId, user_id: UserId) -> ApiResult<()> {
+    diesel::insert_into(event_organizers::table)
+        .values((event_organizers::event_id.eq(event_id), event_organizers::user_id.eq(user_id)))
+        .on_conflict_do_nothing()
+        .execute(connection)?;
+    Ok(())
+}
+
+pub(super) fn delete_organizer(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    user_id: UserId,
+) -> ApiResult<()> {
     diesel::delete(event_organizers::table.find((event_id, user_id))).execute(connection)?;
     Ok(())
 }

@@ -4,7 +4,7 @@ use diesel::dsl::{count, count_star, not, sum};
 use diesel::prelude::*;
 
 use super::model::{OverviewApplications, OverviewDay, OverviewFees};
-use crate::applications::ApplicationStatus;
+use crate::applications::{ApplicationStatus, is_refund_due};
 use crate::error::ApiResult;
 use crate::events::EventRow;
 use crate::ids::EventId;
@@ -53,14 +53,13 @@ pub fn count_applications(
 
 pub fn sum_fees(connection: &mut PgConnection, event_id: EventId) -> ApiResult<OverviewFees> {
     let is_unpaid = applications::status.eq(ApplicationStatus::SubmittedUnpaid);
-    let is_refund_due = applications::refund_yen.gt(0).and(applications::refunded_at.is_null());
     let sums: FeeSums = applications::table
         .filter(applications::event_id.eq(event_id))
         .select((
             sum(applications::fee_yen).aggregate_filter(applications::paid_at.is_not_null()),
             sum(applications::fee_yen).aggregate_filter(is_unpaid),
-            count(applications::id).aggregate_filter(is_refund_due),
-            sum(applications::refund_yen).aggregate_filter(is_refund_due),
+            count(applications::id).aggregate_filter(is_refund_due()),
+            sum(applications::refund_yen).aggregate_filter(is_refund_due()),
             sum(applications::refund_yen).aggregate_filter(applications::refunded_at.is_not_null()),
         ))
         .get_result(connection)?;

@@ -1,6 +1,6 @@
 use std::collections::HashMap;
 
-use chrono::{NaiveDate, TimeDelta};
+use chrono::NaiveDate;
 use diesel::dsl::count_star;
 use diesel::prelude::*;
 use itertools::Itertools;
@@ -9,7 +9,7 @@ use super::{OwnParticipation, ParticipationRow, PublicParticipation};
 use crate::catalog::is_listed;
 use crate::catalog::versions::record_participation_changes;
 use crate::error::ApiResult;
-use crate::events::EventStatus;
+use crate::events::{compute_day_date, is_public};
 use crate::ids::{CircleId, EventId, ParticipationId};
 use crate::schema::{applications, circles, events, participations, products, users};
 use crate::spaces::{format_space_codes, list_placed_spaces};
@@ -36,7 +36,7 @@ pub fn list_public_participations(
         .left_join(applications::table)
         .filter(participations::circle_id.eq_any(circle_ids))
         .filter(is_listed())
-        .filter(events::status.ne(EventStatus::Draft))
+        .filter(is_public())
         .filter(users::deletion_requested_at.is_null())
         .select((participations::id, participations::circle_id, applications::genre.nullable()))
         .into_boxed();
@@ -55,7 +55,7 @@ pub fn list_own_participations(
         .inner_join(events::table)
         .filter(participations::circle_id.eq(circle_id))
         .filter(participations::withdrawn_at.is_null())
-        .filter(events::status.ne(EventStatus::Draft))
+        .filter(is_public())
         .order((events::start_date.desc(), events::id, participations::day))
         .select((ParticipationRow::as_select(), events::name, events::start_date))
         .load(connection)?;
@@ -71,7 +71,7 @@ pub fn list_own_participations(
             event_id: row.event_id,
             event_name,
             day: row.day,
-            date: start_date + TimeDelta::days(i64::from(row.day) - 1),
+            date: compute_day_date(start_date, row.day),
             published: row.published,
             product_count: product_counts.get(&row.id).copied().unwrap_or(0),
             space_code: spaces.as_deref().map(format_space_codes),

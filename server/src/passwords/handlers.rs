@@ -93,7 +93,7 @@ pub async fn request_password_reset(
                 return Ok(());
             };
             let code = queries::issue_reset_code(connection, user.id)?;
-            enqueue_mail(connection, user.id, mails::build_reset_code_mail(&code))
+            enqueue_mail(connection, user.id, mails::compose_reset_code(&code))
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

@@ -2,7 +2,7 @@ use super::queries::CODE_LIFETIME;
 use crate::language::LocalizedText;
 use crate::mail::MailContent;
 
-pub fn build_reset_code_mail(code: &str) -> MailContent {
+pub fn compose_reset_code(code: &str) -> MailContent {
     let minutes = CODE_LIFETIME.num_minutes();
     MailContent {
         subject: LocalizedText::new("Your Meguri password reset code", "【Meguri】パスワード再設定コード"),
@@ -21,7 +21,7 @@ pub fn build_reset_code_mail(code: &str) -> MailContent {
     }
 }
 
-pub fn build_password_changed_mail() -> MailContent {
+pub fn compose_password_changed() -> MailContent {
     MailContent {
         subject: LocalizedText::new("Your Meguri password was changed", "【Meguri】パスワード変更のお知らせ"),
         body: LocalizedText::new(

@@ -80,7 +80,7 @@ pub fn replace_password(
     diesel::update(users::table.find(user_id))
         .set(users::password_hash.eq(password_hash))
         .execute(connection)?;
-    enqueue_mail(connection, user_id, mails::build_password_changed_mail())
+    enqueue_mail(connection, user_id, mails::compose_password_changed())
 }
 
 pub async fn delete_expired_resets(state: &AppState) -> ApiResult<()> {

@@ -63,7 +63,7 @@ pub struct ProductInput {
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct ProductListInput {
-    /// The whole list, in order. A product that is left out is deleted.
+    /// The whole list, in order. An omitted product is deleted.
     #[validate(length(max = 100), nested)]
     pub products: Vec<ProductInput>,
 }

@@ -15,8 +15,9 @@ pub use self::client_address::ClientAddress;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::UserId;
 use crate::language::LocalizedText;
+use crate::organizers::queries::organizes_any_event;
 use crate::state::AppState;
-use crate::users::{self, UserRow};
+use crate::users::UserRow;
 
 const MAX_TRACKED_KEYS: u64 = 200_000;
 /// Every quota refills completely within this time, so a limiter that was idle for it can be dropped.
@@ -76,7 +77,7 @@ impl Default for RateLimiter {
 }
 
 impl RateLimiter {
-    /// Counts one action, or returns `RateLimited` if the quota is used up.
+    /// Counts one action, or returns `RateLimited` if the quota is exhausted.
     pub async fn check_limit(&self, limit: &RateLimit) -> ApiResult<()> {
         let create_limiter = async { Arc::new(DefaultDirectRateLimiter::direct(limit.get_quota())) };
         let limiter = self.limiters.get_with_by_ref(limit, create_limiter).await;
@@ -93,7 +94,7 @@ impl RateLimiter {
 pub async fn check_upload_limit(state: &AppState, user: &UserRow) -> ApiResult<()> {
     let user_id = user.id;
     let is_organizer = user.is_administrator
-        || state.database.read(move |connection| users::queries::is_organizer(connection, user_id)).await?;
+        || state.database.read(move |connection| organizes_any_event(connection, user_id)).await?;
     let limit = if is_organizer { RateLimit::OrganizerUpload(user_id) } else { RateLimit::Upload(user_id) };
     state.rate_limiter.check_limit(&limit).await
 }

@@ -4,9 +4,10 @@ use utoipa::IntoParams;
 
 use super::model::{ReportId, ReportPage, ReportStatus};
 use super::queries;
-use super::take_down::{delete_reported_media, take_down_target};
+use super::take_down::take_down_target;
 use crate::auth::Administrator;
 use crate::error::ApiResult;
+use crate::media::delete_media_unless_referenced;
 use crate::pagination::PageQuery;
 use crate::state::AppState;
 
@@ -51,12 +52,12 @@ pub async fn list_reports(
 pub async fn dismiss_report(
     state: web::Data<AppState>,
     administrator: Administrator,
-    path: web::Path<ReportId>,
+    report_id: web::Path<ReportId>,
 ) -> ApiResult<HttpResponse> {
     state
         .database
         .write(move |connection| {
-            let report = queries::find_report(connection, *path)?;
+            let report = queries::find_report(connection, *report_id)?;
             queries::lock_open_reports(connection, &report)?;
             queries::resolve_reports(connection, &[report.id], ReportStatus::Dismissed, administrator.0.id)
         })
@@ -80,17 +81,17 @@ pub async fn dismiss_report(
 pub async fn take_down_reported_content(
     state: web::Data<AppState>,
     administrator: Administrator,
-    path: web::Path<ReportId>,
+    report_id: web::Path<ReportId>,
 ) -> ApiResult<HttpResponse> {
     let media_directory = state.config.media_directory.clone();
     state
         .database
         .write(move |connection| {
-            let report = queries::find_report(connection, *path)?;
+            let report = queries::find_report(connection, *report_id)?;
             let report_ids = queries::lock_open_reports(connection, &report)?;
             take_down_target(connection, &report)?;
             queries::resolve_reports(connection, &report_ids, ReportStatus::TakenDown, administrator.0.id)?;
-            delete_reported_media(connection, &media_directory, &report)
+            delete_media_unless_referenced(connection, &media_directory, report.list_media_urls())
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

@@ -3,6 +3,7 @@
 mod admin_handlers;
 mod errors;
 mod handlers;
+mod mails;
 mod model;
 mod queries;
 mod take_down;
@@ -11,7 +12,6 @@ mod targets;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::queries::erase_report_texts;
-pub use self::take_down::clear_circle_content;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -12,8 +12,7 @@ use crate::error::ApiResult;
 use crate::language::Language;
 use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
-use crate::users::deserialize_display_name;
-use crate::validation::ValidJson;
+use crate::validation::{ValidJson, deserialize_optional_trimmed};
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -43,7 +42,7 @@ pub struct SocialSignInRequest {
     #[validate(length(min = 43, max = 128))]
     code_verifier: String,
     /// Required on first use, and ignored afterwards.
-    #[serde(default, deserialize_with = "deserialize_display_name")]
+    #[serde(default, deserialize_with = "deserialize_optional_trimmed")]
     #[validate(length(min = 1, max = 40))]
     display_name: Option<String>,
 }

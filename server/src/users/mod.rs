@@ -7,7 +7,7 @@ pub mod queries;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use self::model::{NewUser, User, UserRow, deserialize_display_name};
+pub use self::model::{NewUser, User, UserRow};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(handlers::get_current_user).service(handlers::update_current_user);

@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
-use serde::{Deserialize, Deserializer, Serialize};
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use validator::Validate;
 
@@ -9,6 +9,7 @@ use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::language::Language;
 use crate::schema::users;
+use crate::validation::deserialize_optional_trimmed;
 
 #[derive(Clone, Queryable, Selectable)]
 #[diesel(table_name = users)]
@@ -53,20 +54,13 @@ pub struct NewUser {
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UserChanges {
-    #[serde(default, deserialize_with = "deserialize_display_name")]
+    #[serde(default, deserialize_with = "deserialize_optional_trimmed")]
     #[validate(length(min = 1, max = 40))]
     pub display_name: Option<String>,
     /// True confirms that the user is 18 or older and wants to see adult content. False withdraws that.
     pub adult_confirmed: Option<bool>,
     /// The language of mail to this user.
     pub language: Option<Language>,
-}
-
-/// Trims an optional display name, so that `length(min = 1)` refuses a blank one.
-pub fn deserialize_display_name<'de, D: Deserializer<'de>>(
-    deserializer: D,
-) -> Result<Option<String>, D::Error> {
-    Ok(Option::<String>::deserialize(deserializer)?.map(|name| name.trim().to_owned()))
 }
 
 /// An account, as its owner sees it.

@@ -1,7 +1,6 @@
 use std::collections::HashMap;
 
 use chrono::Utc;
-use diesel::dsl::exists;
 use diesel::prelude::*;
 use diesel::sql_types::{Nullable, Text};
 
@@ -10,7 +9,7 @@ use super::{NewUser, UserRow, errors};
 use crate::database::is_unique_violation;
 use crate::error::ApiResult;
 use crate::ids::UserId;
-use crate::schema::{event_organizers, users};
+use crate::schema::users;
 
 define_sql_function!(fn lower(text: Nullable<Text>) -> Nullable<Text>);
 
@@ -58,12 +57,6 @@ pub(super) fn update_user(
         ))
         .returning(UserRow::as_returning())
         .get_result(connection)?)
-}
-
-/// Returns whether the user organizes any event.
-pub fn is_organizer(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
-    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user_id));
-    Ok(diesel::select(exists(appointments)).get_result(connection)?)
 }
 
 pub fn load_display_names(

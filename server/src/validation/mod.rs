@@ -87,6 +87,13 @@ pub fn deserialize_trimmed<'de, D: Deserializer<'de>>(deserializer: D) -> Result
     Ok(String::deserialize(deserializer)?.trim().to_owned())
 }
 
+/// Like `deserialize_trimmed`, for a field that may be null.
+pub fn deserialize_optional_trimmed<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<String>, D::Error> {
+    Ok(Option::<String>::deserialize(deserializer)?.map(|text| text.trim().to_owned()))
+}
+
 /// Returns the path of the first string that contains NUL, which PostgreSQL cannot store.
 fn find_nul(json: &Value) -> Option<Vec<String>> {
     let (segment, mut path) = match json {

@@ -3,10 +3,11 @@
 use diesel::prelude::*;
 use meguri_server::auth::sessions::create_session;
 use meguri_server::catalog::versions::{increment_catalog_version, record_layout_change};
-use meguri_server::events::queries::{insert_event, insert_organizer, update_event_status};
+use meguri_server::events::queries::{insert_event, update_event_status};
 use meguri_server::events::{EventInput, EventStatus};
 use meguri_server::ids::{CircleId, EventId, ParticipationId, SpaceId, UserId};
 use meguri_server::language::Language;
+use meguri_server::organizers::queries::insert_organizer;
 use meguri_server::schema::{circles, participations, spaces};
 use meguri_server::users::NewUser;
 use meguri_server::users::queries::insert_user;
