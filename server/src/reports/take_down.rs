@@ -12,14 +12,14 @@ use crate::ids::ArtworkId;
 use crate::mail::enqueue_mail;
 use crate::messages::MessageId;
 use crate::messages::queries::{delete_message, delete_reply};
-use crate::schema::products;
+use crate::schema::{applications, products};
 
 pub fn take_down_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
     let result = match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
         ReportTargetType::Reply => delete_reply(connection, MessageId(report.target_id)),
         ReportTargetType::Artwork => take_down_artwork(connection, report),
-        ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
+        ReportTargetType::Circle => take_down_circle(connection, report),
     };
     match (result, report.author_user_id) {
         (Ok(()), Some(author_user_id)) => {
@@ -38,4 +38,13 @@ fn take_down_artwork(connection: &mut PgConnection, report: &ReportRow) -> ApiRe
         .set(products::image_url.eq(None::<String>))
         .execute(connection)?;
     delete_artwork(connection, ArtworkId(report.target_id))
+}
+
+/// An application would otherwise keep the cut's file online, and its acceptance would publish the cut again.
+fn take_down_circle(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
+    clear_circle_content(connection, report.circle_id)?;
+    diesel::update(applications::table.filter(applications::cut_url.eq_any(report.list_media_urls())))
+        .set(applications::cut_url.eq(None::<String>))
+        .execute(connection)?;
+    Ok(())
 }
