@@ -32,8 +32,12 @@ pub fn count_applications(
     connection: &mut PgConnection,
     event_id: EventId,
 ) -> ApiResult<OverviewApplications> {
+    // Omitted so that each count equals that of the organizers' table, which lists submitted applications only.
+    let is_cancelled_draft =
+        applications::status.eq(ApplicationStatus::Cancelled).and(applications::submitted_at.is_null());
     let rows: Vec<(ApplicationStatus, i64)> = applications::table
         .filter(applications::event_id.eq(event_id))
+        .filter(not(is_cancelled_draft))
         .group_by(applications::status)
         .select((applications::status, count_star()))
         .load(connection)?;
