@@ -7,6 +7,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::ids::{CircleId, EventId, UserId};
 use crate::participations::queries::list_public_participations;
 use crate::schema::{circles, participations, products};
+use crate::users::queries::lock_user;
 
 pub fn find_own_circle(connection: &mut PgConnection, user_id: UserId) -> ApiResult<Option<Circle>> {
     Ok(circles::table
@@ -66,6 +67,9 @@ pub(super) fn upsert_own_circle(
     user_id: UserId,
     input: &CircleInput,
 ) -> ApiResult<Circle> {
+    // An acceptance waits for this lock. Otherwise it could add a participation that `record_circle_change`
+    // misses, and that event's catalog would keep the previous names.
+    lock_user(connection, user_id)?;
     if let Some(circle) = find_own_circle(connection, user_id)? {
         record_circle_change(connection, circle.id)?;
     }

@@ -11,7 +11,7 @@ use crate::error::ApiResult;
 use crate::mail::enqueue_mail;
 use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
-use crate::users::queries::find_user_by_email;
+use crate::users::queries::{find_user_by_email, lock_user};
 use crate::validation::{ValidJson, deserialize_trimmed};
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -67,6 +67,10 @@ pub async fn change_password(
     state
         .database
         .write(move |connection| {
+            // A reset during the verification made `current_password` obsolete, and must not be overwritten.
+            if lock_user(connection, user.id)?.password_hash != user.password_hash {
+                return Err(errors::wrong_current_password());
+            }
             queries::replace_password(connection, user.id, &password_hash)?;
             sessions::delete_other_sessions(connection, &user)
         })

@@ -13,6 +13,7 @@ pub mod imports;
 mod jobs;
 mod json;
 mod live;
+mod locks;
 pub mod media;
 pub mod oidc;
 mod polling;

@@ -1,0 +1,33 @@
+//! Holds row locks, so that a test can order concurrent requests.
+
+use diesel::connection::SimpleConnection;
+use diesel::{Connection, PgConnection};
+
+use super::TestApp;
+
+/// A transaction outside the application's pool.
+pub struct OpenTransaction(PgConnection);
+
+impl OpenTransaction {
+    pub fn commit(mut self) {
+        self.0.batch_execute("COMMIT").unwrap();
+    }
+}
+
+impl TestApp {
+    /// Runs `statement` and keeps its locks until the commit.
+    pub fn begin_transaction(&self, statement: &str) -> OpenTransaction {
+        let mut connection = PgConnection::establish(&self.database.url).unwrap();
+        connection.batch_execute(&format!("BEGIN; {statement}")).unwrap();
+        OpenTransaction(connection)
+    }
+
+    /// Waits until `transaction_count` transactions wait for a lock.
+    pub async fn wait_until_blocked(&self, transaction_count: usize) {
+        let condition = format!(
+            "(SELECT count(*) >= {transaction_count} FROM pg_stat_activity
+              WHERE datname = current_database() AND wait_event_type = 'Lock')"
+        );
+        self.wait_until_sql(&condition).await;
+    }
+}
