@@ -8,13 +8,16 @@ use validator::Validate;
 use super::notifications::save_and_notify;
 use super::rules::check_may_apply;
 use super::status::ApplicationAction;
-use super::{ApplicationRow, SpaceType, queries};
+use super::{ApplicationRow, SpaceType, errors, queries};
 use crate::circles::{CircleInfo, require_own_circle};
 use crate::error::{ApiError, ApiResult};
 use crate::events::queries::{find_event, find_public_event};
 use crate::ids::{ApplicationId, EventId, UserId};
 use crate::media::require_valid_cut;
 use crate::users::UserRow;
+
+/// Cancelled applications are kept, so this bounds a circle's list and its submission mails.
+const MAX_APPLICATIONS_PER_EVENT: i64 = 20;
 
 /// An omitted field keeps its value.
 #[derive(Deserialize, Validate, ToSchema)]
@@ -62,6 +65,9 @@ pub fn start_application(
         return Ok(StartedApplication::Existing(application));
     }
     check_may_apply(user, &event)?;
+    if queries::count_circle_applications(connection, event_id, circle_id)? >= MAX_APPLICATIONS_PER_EVENT {
+        return Err(errors::application_limit_reached(MAX_APPLICATIONS_PER_EVENT));
+    }
     if let Some(draft) = queries::insert_draft(connection, event_id, circle)? {
         return Ok(StartedApplication::Created(draft));
     }

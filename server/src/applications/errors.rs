@@ -41,6 +41,16 @@ pub fn applications_not_open() -> ApiError {
     )
 }
 
+pub fn application_limit_reached(limit: i64) -> ApiError {
+    ApiError::invalid(
+        "application_limit_reached",
+        LocalizedText::new(
+            format!("You can start up to {limit} applications to one event, including cancelled ones."),
+            format!("1つのイベントへの申込は、キャンセルしたものを含めて{limit}件までです。"),
+        ),
+    )
+}
+
 pub fn invalid_days(day_count: i32) -> ApiError {
     ApiError::invalid(
         "invalid_days",
@@ -145,7 +155,7 @@ pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
                 "{circle_name} has asked for its data to be deleted and can only be rejected. Nothing was changed."
             ),
             format!(
-                "「{circle_name}」はデータ削除をリクエスト済みのため、当選にできません。変更は行われませんでした。"
+                "「{circle_name}」はデータの削除を申請しているため、当選にできません。変更は行われませんでした。"
             ),
         ),
     )

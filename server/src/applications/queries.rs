@@ -73,6 +73,18 @@ pub(super) fn find_active_application(
         .optional()?)
 }
 
+pub(super) fn count_circle_applications(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    circle_id: CircleId,
+) -> ApiResult<i64> {
+    Ok(applications::table
+        .filter(applications::event_id.eq(event_id))
+        .filter(applications::circle_id.eq(circle_id))
+        .count()
+        .get_result(connection)?)
+}
+
 /// Lists a circle's applications with their events, newest first.
 pub(super) fn list_circle_applications(
     connection: &mut PgConnection,

@@ -17,7 +17,7 @@ pub fn deletion_requested() -> ApiError {
         "deletion_requested",
         LocalizedText::new(
             "You can't do this after requesting data deletion.",
-            "データ削除をリクエスト済みのため、この操作はできません。",
+            "データの削除を申請しているため、この操作はできません。",
         ),
     )
 }
