@@ -19,7 +19,12 @@ pub fn format_space_codes(spaces: &[Space]) -> String {
 }
 
 fn are_adjacent(previous: &Space, next: &Space) -> bool {
-    previous.hall == next.hall && previous.block == next.block && next.number - previous.number <= 1
+    if previous.hall != next.hall || previous.block != next.block {
+        return false;
+    }
+    // A range names every space in it: 01a and 02a are not one, because 01b lies between them.
+    let skips_side = get_side(previous) == "a" || get_side(next) > "a";
+    next.number == previous.number || (next.number == previous.number + 1 && !skips_side)
 }
 
 /// Formats a non-empty `run` of spaces on one table, or on consecutive tables of one block.
@@ -93,6 +98,12 @@ mod tests {
     #[test]
     fn range_of_partial_tables_keeps_sides() {
         assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("a"))]), "East A-01b〜02a");
+    }
+
+    #[test]
+    fn range_never_includes_a_side_that_is_not_held() {
+        assert_eq!(format_block_a(&[(1, Some("a")), (2, Some("a"))]), "East A-01a, A-02a");
+        assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("b"))]), "East A-01b, A-02b");
     }
 
     #[test]
