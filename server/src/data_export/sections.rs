@@ -69,6 +69,15 @@ const SECTION_QUERIES: &[(&str, &str)] = &[
          WHERE owner_user_id = $1 ORDER BY applications.id",
     ),
     (
+        "deposits",
+        "SELECT deposit_date, amount_yen, payer
+         FROM statement_rows
+         JOIN applications ON applications.id = application_id
+         JOIN circles ON circles.id = circle_id
+         WHERE owner_user_id = $1 AND statement_rows.status IN ('confirmed', 'matched')
+         ORDER BY statement_rows.id",
+    ),
+    (
         "messages",
         "SELECT circles.name AS circle_name, body, created_at
          FROM messages JOIN circles ON circles.id = circle_id
