@@ -23,9 +23,7 @@ impl OfflineFixture {
             INSERT INTO products (participation_id, title, price_yen, image_url, sort_order)
                 SELECT id, 'Book', 500, '/media/book.png', 10 FROM participations";
         app.execute_sql(statements).await;
-        let edit =
-            json!({ "participationId": checked_id, "updatedAt": "2026-04-10T01:00:00Z", "checked": true });
-        user.put("/checks", json!({ "edits": [edit] })).await.expect_success();
+        user.check_circle(checked_id, "").await;
         Self { app, user, path: format!("/events/{event_id}/offline-size") }
     }
 

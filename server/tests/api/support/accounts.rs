@@ -1,6 +1,7 @@
-//! Requests about accounts, messages, blocks and reports.
+//! Requests about accounts, checks, messages, blocks and reports.
 
 use meguri_server::ids::{CircleId, UserId};
+use serde::Serialize;
 use serde_json::{Value, json};
 
 use super::{TestApp, TestClient, TestResponse, TestUser, collect_field};
@@ -8,6 +9,14 @@ use super::{TestApp, TestClient, TestResponse, TestUser, collect_field};
 impl TestClient {
     pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
         self.post("/auth/login", json!({ "email": email, "password": password })).await
+    }
+
+    pub async fn check_circle(&self, participation_id: impl Serialize, memo: &str) {
+        let edit = json!({
+            "participationId": participation_id, "updatedAt": "2026-01-01T00:00:00Z", "checked": true, "memo": memo,
+        });
+        let result = self.put("/checks", json!({ "edits": [edit] })).await.expect_success();
+        assert_eq!(result["rejections"], json!([]));
     }
 
     pub async fn post_message(&self, circle_id: CircleId, body: &str) -> TestResponse {
