@@ -133,6 +133,17 @@ pub fn no_refund_due() -> ApiError {
     )
 }
 
+pub fn refund_too_large() -> ApiError {
+    let limit = format_yen(i32::MAX);
+    ApiError::invalid(
+        "refund_too_large",
+        LocalizedText::new(
+            format!("A refund can be at most {limit}."),
+            format!("返金として記録できるのは{limit}までです。"),
+        ),
+    )
+}
+
 pub fn not_decidable(circle_name: &str) -> ApiError {
     ApiError::conflict(
         "not_decidable",

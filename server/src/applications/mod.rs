@@ -1,6 +1,7 @@
 //! Applications to take part in an event: draft, submission, payment and the organizer's decision.
 
 mod admin;
+mod deposits;
 mod draft_handlers;
 mod drafts;
 mod erasure;
@@ -12,7 +13,7 @@ mod notifications;
 mod payment_handlers;
 mod payment_reference;
 mod payments;
-pub mod queries;
+mod queries;
 mod reminders;
 mod response;
 mod rules;
@@ -21,6 +22,8 @@ mod submission;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use self::admin::find_submitted_application;
+pub use self::deposits::confirm_deposit;
 pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType, is_refund_due};
 pub use self::payment_reference::is_valid_payment_reference;

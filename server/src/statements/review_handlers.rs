@@ -6,9 +6,8 @@ use validator::Validate;
 
 use super::guard::require_organized_events;
 use super::model::{StatementRow, StatementRowId, StatementRowPage, StatementRowStatus};
-use super::review_queries::{list_row_page, lock_unmatched_row, store_review};
-use crate::applications::confirm_payment;
-use crate::applications::queries::lock_application;
+use super::review_queries::{list_row_page, lock_unmatched_row, require_no_matched_copy, store_review};
+use crate::applications::{confirm_deposit, find_submitted_application};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::require_organizer;
@@ -30,7 +29,10 @@ pub struct MatchStatementRowRequest {
     application_id: ApplicationId,
 }
 
-/// List the deposits that the caller imported, the latest first.
+/// List deposits, the latest first.
+///
+/// An organizer gets those that they imported or that name an application to one of their events. An
+/// administrator gets all of them.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),
@@ -46,15 +48,15 @@ pub async fn list_statement_rows(
 ) -> ApiResult<web::Json<StatementRowPage>> {
     let load = move |connection: &mut PgConnection| {
         require_organized_events(connection, &user)?;
-        list_row_page(connection, user.id, query.status.unwrap_or(StatementRowStatus::Review), *page)
+        list_row_page(connection, &user, query.status.unwrap_or(StatementRowStatus::Review), *page)
     };
     state.database.read_snapshot(load).await.map(web::Json)
 }
 
 /// Match a deposit that is in review, or was dismissed, to an application.
 ///
-/// An unpaid application becomes paid whatever the amount, and a cancelled one gets a refund due. If its payment is
-/// already recorded, the deposit is only linked to it.
+/// An unpaid application becomes paid whatever the amount, and a cancelled one gets that amount as a refund due. If
+/// its payment is already recorded, the deposit is only linked to it.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),
@@ -70,12 +72,12 @@ pub async fn match_statement_row(
     body: ValidJson<MatchStatementRowRequest>,
 ) -> ApiResult<web::Json<StatementRow>> {
     let match_row = move |connection: &mut PgConnection| {
-        lock_unmatched_row(connection, user.id, *row_id)?;
-        let application = lock_application(connection, body.application_id)?;
+        let event_ids = require_organized_events(connection, &user)?;
+        let row = lock_unmatched_row(connection, &user, *row_id)?;
+        require_no_matched_copy(connection, &row, &event_ids)?;
+        let application = find_submitted_application(connection, body.application_id)?;
         require_organizer(connection, &user, application.event_id)?;
-        if application.paid_at.is_none() {
-            confirm_payment(connection, application.id, Some(user.id))?;
-        }
+        confirm_deposit(connection, application.id, row.amount_yen, user.id)?;
         store_review(connection, *row_id, StatementRowStatus::Matched, Some(application.id))
     };
     state.database.write(match_row).await.map(web::Json)
@@ -95,7 +97,8 @@ pub async fn dismiss_statement_row(
     row_id: web::Path<StatementRowId>,
 ) -> ApiResult<web::Json<StatementRow>> {
     let dismiss_row = move |connection: &mut PgConnection| {
-        lock_unmatched_row(connection, user.id, *row_id)?;
+        require_organized_events(connection, &user)?;
+        lock_unmatched_row(connection, &user, *row_id)?;
         store_review(connection, *row_id, StatementRowStatus::Dismissed, None)
     };
     state.database.write(dismiss_row).await.map(web::Json)

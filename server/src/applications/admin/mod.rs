@@ -9,6 +9,8 @@ mod queries;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use self::queries::find_submitted_application;
+
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(handlers::list_event_applications)
