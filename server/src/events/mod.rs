@@ -18,7 +18,7 @@ pub use self::circle_counts::CircleCounts;
 pub use self::guard::require_organizer;
 pub use self::input::EventInput;
 pub use self::model::{Event, EventRow, EventStatus, compute_day_date};
-pub use self::publishing::{PublishBlocker, list_publish_blockers};
+pub use self::publishing::{PublishBlocker, list_publish_blockers, require_publishable};
 pub use self::queries::is_public;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

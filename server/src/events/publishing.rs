@@ -61,7 +61,7 @@ pub fn edit_event(
     queries::update_event(connection, event_id, input)
 }
 
-fn require_publishable(input: &EventInput) -> ApiResult<()> {
+pub fn require_publishable(input: &EventInput) -> ApiResult<()> {
     match list_publish_blockers(input).first() {
         Some(PublishBlocker::ApplicationWindowMissing) => Err(errors::application_window_missing()),
         Some(PublishBlocker::BankAccountMissing) => Err(errors::bank_account_missing()),

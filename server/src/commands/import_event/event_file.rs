@@ -7,11 +7,11 @@ use serde_json::{Map, Value, json};
 use validator::Validate;
 
 use super::directory::EVENT_FILE_NAME;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::events::queries::{
     find_event_input, find_last_used_day, insert_event, lock_event, update_event, update_event_status,
 };
-use crate::events::{EventInput, EventRow, EventStatus};
+use crate::events::{EventInput, EventRow, EventStatus, require_publishable};
 use crate::ids::EventId;
 use crate::schema::events;
 use crate::validation::parse_input;
@@ -37,7 +37,10 @@ pub fn upsert_event(
         None => insert_event(connection, &input)?,
     };
     if let Some(status) = status.filter(|&status| status != event.status) {
-        event = update_event_status(connection, event.id, status)?;
+        event = change_status(connection, event.id, status)?;
+    }
+    if event.status == EventStatus::Published {
+        require_publishable(&find_event_input(connection, event.id)?).map_err(add_file_name)?;
     }
     let known_fields = json!(input);
     let unknown_fields =
@@ -46,7 +49,26 @@ pub fn upsert_event(
 }
 
 fn parse_fields<T: DeserializeOwned + Validate>(fields: Value) -> anyhow::Result<T> {
-    parse_input(fields).map_err(|error| anyhow!("{EVENT_FILE_NAME}: {error}"))
+    parse_input(fields).map_err(add_file_name)
+}
+
+fn add_file_name(error: ApiError) -> anyhow::Error {
+    anyhow!("{EVENT_FILE_NAME}: {error}")
+}
+
+/// As in the back office, an event never returns to draft: attendees' checks and applications refer to it.
+fn change_status(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    status: EventStatus,
+) -> ApiResult<EventRow> {
+    if status == EventStatus::Draft {
+        return Err(anyhow!(
+            "{EVENT_FILE_NAME}: status: event {event_id} is public and cannot become a draft"
+        )
+        .into());
+    }
+    update_event_status(connection, event_id, status)
 }
 
 fn find_event_id(connection: &mut PgConnection, input: &EventInput) -> ApiResult<Option<EventId>> {
