@@ -11,11 +11,13 @@ use super::definitions::{LandmarkDefinition, SpaceDefinition};
 use super::errors;
 use super::files::parse_landmark_file;
 use super::queries::{self, StoredSpace};
-use crate::catalog::versions::{record_layout_change, record_participation_changes};
+use crate::catalog::versions::record_layout_change;
 use crate::error::ApiResult;
 use crate::ids::{EventId, SpaceId};
 use crate::imports::bulk::reserve_ids;
-use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
+use crate::placements::{
+    ParticipationSummary, RecordScope, load_participation_records, record_public_changes,
+};
 use crate::tables::TableFile;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -122,8 +124,9 @@ fn remove_spaces(
     }
     let mut displaced_records = load_participation_records(connection, event_id, RecordScope::Active)?;
     displaced_records.retain(|record| record.spaces.iter().any(|space| space_ids.contains(&space.id)));
-    let participation_ids = displaced_records.iter().map(|record| record.participation.id).collect_vec();
-    record_participation_changes(connection, event_id, &participation_ids)?;
+    let published_records =
+        displaced_records.iter().filter(|record| record.participation.published).collect_vec();
+    record_public_changes(connection, event_id, &published_records)?;
     queries::delete_spaces(connection, event_id, &space_ids.iter().copied().collect_vec())?;
     Ok(displaced_records.iter().map(ParticipationSummary::from).collect())
 }

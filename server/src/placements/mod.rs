@@ -13,6 +13,7 @@ mod records;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use self::assignment::record_public_changes;
 pub use self::claims::SpaceClaims;
 pub use self::errors::describe_repeated_circle;
 pub use self::queries::{Assignment, write_assignments};
