@@ -5,6 +5,7 @@ pub mod artworks;
 pub mod auth;
 pub mod blocking;
 pub mod blocks;
+pub mod bulk_insert;
 pub mod catalog;
 pub mod checks;
 pub mod circle_lists;

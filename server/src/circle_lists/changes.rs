@@ -6,8 +6,8 @@ use diesel::{PgConnection, QueryResult};
 use itertools::Itertools;
 
 use super::file::{CircleList, ListedParticipation};
+use crate::bulk_insert::reserve_ids;
 use crate::ids::{CircleId, EventId, ParticipationId};
-use crate::imports::bulk::reserve_ids;
 use crate::placements::{Assignment, CircleListing, ParticipationRecord, SpaceIdSet, StoredParticipation};
 
 #[derive(Default)]

@@ -31,7 +31,7 @@ pub struct CircleListReport {
     pub unchanged_count: usize,
     /// The columns that were recognized, by their English names. Other columns were ignored.
     pub column_names: Vec<&'static str>,
-    /// Five names to check by eye, because a wrong encoding does not always fail.
+    /// Five names for the organizer to verify, because a wrong encoding does not always fail.
     pub sample_names: Vec<String>,
     /// Each is also in `withdrawals` unless its rename was confirmed.
     pub suspected_renames: Vec<SuspectedRename>,

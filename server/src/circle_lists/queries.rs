@@ -3,10 +3,10 @@ use diesel::upsert::excluded;
 use itertools::Itertools;
 
 use super::changes::CircleListChanges;
+use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::catalog::versions::increment_catalog_version;
 use crate::error::ApiResult;
 use crate::ids::{CircleId, EventId, ParticipationId};
-use crate::imports::bulk::INSERT_CHUNK_SIZE;
 use crate::placements::{CircleListing, StoredParticipation, write_assignments};
 use crate::schema::{circles, participations};
 

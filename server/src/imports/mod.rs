@@ -1,6 +1,5 @@
 //! What the imports of layouts, circle lists, placements and statements share.
 
-pub mod bulk;
 pub mod columns;
 mod dry_run;
 mod event_editor;

@@ -2,8 +2,8 @@ use diesel::prelude::*;
 use diesel::upsert::excluded;
 
 use super::definitions::{LandmarkDefinition, SpaceDefinition};
+use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::ids::{EventId, SpaceId};
-use crate::imports::bulk::INSERT_CHUNK_SIZE;
 use crate::schema::{landmarks, placements, spaces};
 
 #[derive(PartialEq, Queryable, Selectable, Insertable)]

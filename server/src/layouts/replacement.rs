@@ -11,10 +11,10 @@ use super::definitions::{LandmarkDefinition, SpaceDefinition};
 use super::errors;
 use super::files::parse_landmark_file;
 use super::queries::{self, StoredSpace};
+use crate::bulk_insert::reserve_ids;
 use crate::catalog::versions::record_layout_change;
 use crate::error::ApiResult;
 use crate::ids::{EventId, SpaceId};
-use crate::imports::bulk::reserve_ids;
 use crate::placements::{
     ParticipationSummary, RecordScope, load_participation_records, record_public_changes,
 };

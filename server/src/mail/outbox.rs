@@ -7,6 +7,7 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::{MailContent, MailId};
+use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::jobs::{self, Job};
@@ -15,8 +16,6 @@ use crate::schema::{outgoing_mails, users};
 use crate::state::AppState;
 use crate::users::UserRow;
 
-/// Keeps a statement below PostgreSQL's limit of 65,535 bind parameters.
-const INSERT_CHUNK_SIZE: usize = 5000;
 const UNDELIVERED_MAIL_RETENTION: TimeDelta = TimeDelta::days(30);
 
 #[derive(Insertable, Queryable, Selectable)]

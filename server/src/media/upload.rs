@@ -26,7 +26,7 @@ const MAX_MULTIPART_OVERHEAD_BYTES: u64 = 64 * 1024;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
-pub struct UploadQuery {
+pub struct MediaUploadQuery {
     #[param(inline)]
     purpose: MediaPurpose,
     /// Required for a cut, which must have this event's pixel size.
@@ -50,7 +50,7 @@ struct PreparedMedia {
 /// Upload an image or a video. Its location metadata is removed.
 #[utoipa::path(
     tag = "media",
-    params(UploadQuery),
+    params(MediaUploadQuery),
     request_body(content = MediaUploadForm, content_type = "multipart/form-data"),
     responses((status = CREATED, body = UploadedMedia)),
     security(("bearer" = []))
@@ -59,7 +59,7 @@ struct PreparedMedia {
 pub async fn upload_media(
     state: web::Data<AppState>,
     user: CurrentUser,
-    query: web::Query<UploadQuery>,
+    query: web::Query<MediaUploadQuery>,
     content_length: Option<web::Header<ContentLength>>,
     multipart: Multipart,
 ) -> ApiResult<HttpResponse> {
@@ -88,7 +88,7 @@ pub async fn upload_media(
 async fn find_upload_rules(
     state: &AppState,
     user: CurrentUser,
-    query: &UploadQuery,
+    query: &MediaUploadQuery,
 ) -> ApiResult<UploadRules> {
     if query.purpose != MediaPurpose::Cut {
         return Ok(UploadRules { purpose: query.purpose, cut_size: None });

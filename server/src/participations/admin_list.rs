@@ -10,7 +10,7 @@ use utoipa::{IntoParams, ToSchema};
 
 use super::ParticipationRow;
 use super::queries::count_products;
-use crate::circles::Circle;
+use crate::circles::{Circle, choose_event_genre};
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId, SpaceId};
 use crate::pagination::PageQuery;
@@ -140,7 +140,7 @@ fn load_participations(
             name: circle.name,
             name_kana: circle.name_kana,
             rep_name: circle.rep_name,
-            genre: application_genre.filter(|genre| !genre.is_empty()).unwrap_or(circle.genre),
+            genre: choose_event_genre(application_genre, circle.genre),
             day: row.day,
             cut_url: row.cut_url,
             published: row.published,

@@ -36,8 +36,11 @@ pub fn place_automatically(
             .retain(|record| record.spaces.is_empty() && is_selected(&request.genres, record.get_genre()));
         sort_for_placement(&mut day_records, &event.genres);
         for record in day_records {
-            let space_ids =
-                if record.needs_double_space() { allocator.take_pair() } else { allocator.take_space() };
+            let space_ids = if record.needs_double_space() {
+                allocator.allocate_pair()
+            } else {
+                allocator.allocate_space()
+            };
             match space_ids {
                 Some(space_ids) => new_placements.push((record, space_ids)),
                 None => unplaced_count += 1,
@@ -64,7 +67,7 @@ fn sort_for_placement(records: &mut [&ParticipationRecord], event_genres: &[Stri
     });
 }
 
-/// Hands out the first free space, or the first free pair, in space order.
+/// Allocates the first free space, or the first free pair, in space order.
 struct SpaceAllocator<'a> {
     spaces: Vec<&'a Space>,
     free_indexes: BTreeSet<usize>,
@@ -77,11 +80,11 @@ impl<'a> SpaceAllocator<'a> {
         Self { free_indexes: (0..spaces.len()).collect(), spaces, pair_search_index: 0 }
     }
 
-    fn take_space(&mut self) -> Option<SpaceIdSet> {
+    fn allocate_space(&mut self) -> Option<SpaceIdSet> {
         self.free_indexes.pop_first().map(|index| [self.spaces[index].id].into())
     }
 
-    fn take_pair(&mut self) -> Option<SpaceIdSet> {
+    fn allocate_pair(&mut self) -> Option<SpaceIdSet> {
         let mut candidates = self.free_indexes.range(self.pair_search_index..).copied().tuple_windows();
         let pair =
             candidates.find(|&(first, second)| is_double_space(self.spaces[first], self.spaces[second]));
@@ -117,19 +120,19 @@ mod tests {
     fn pair_skips_a_half_occupied_table() {
         let spaces = build_spaces(&[("East", "A", 2, "ab")]);
         let mut allocator = SpaceAllocator::new(spaces.iter().collect());
-        allocator.take_space();
+        allocator.allocate_space();
 
-        assert_eq!(list_codes(&spaces, allocator.take_pair()), ["East A-02a", "East A-02b"]);
+        assert_eq!(list_codes(&spaces, allocator.allocate_pair()), ["East A-02a", "East A-02b"]);
     }
 
     #[test]
     fn single_space_fills_a_skipped_half_table() {
         let spaces = build_spaces(&[("East", "A", 3, "ab")]);
         let mut allocator = SpaceAllocator::new(spaces.iter().collect());
-        allocator.take_space();
-        allocator.take_pair();
+        allocator.allocate_space();
+        allocator.allocate_pair();
 
-        assert_eq!(list_codes(&spaces, allocator.take_space()), ["East A-01b"]);
+        assert_eq!(list_codes(&spaces, allocator.allocate_space()), ["East A-01b"]);
     }
 
     #[test]
@@ -137,7 +140,7 @@ mod tests {
         let spaces = build_spaces(&[("East", "A", 1, ""), ("East", "B", 2, "")]);
         let mut allocator = SpaceAllocator::new(spaces.iter().collect());
 
-        assert_eq!(list_codes(&spaces, allocator.take_pair()), ["East B-01", "East B-02"]);
+        assert_eq!(list_codes(&spaces, allocator.allocate_pair()), ["East B-01", "East B-02"]);
     }
 
     #[test]
@@ -146,7 +149,7 @@ mod tests {
         spaces[0].x -= 20.0;
         let mut allocator = SpaceAllocator::new(spaces.iter().collect());
 
-        assert_eq!(list_codes(&spaces, allocator.take_pair()), ["East A-02", "East A-03"]);
+        assert_eq!(list_codes(&spaces, allocator.allocate_pair()), ["East A-02", "East A-03"]);
     }
 
     #[test]
@@ -154,6 +157,6 @@ mod tests {
         let mut spaces = build_spaces(&[("East", "A", 2, "")]);
         spaces.iter_mut().for_each(|space| space.h = 18.0);
 
-        assert_eq!(SpaceAllocator::new(spaces.iter().collect()).take_pair(), None);
+        assert_eq!(SpaceAllocator::new(spaces.iter().collect()).allocate_pair(), None);
     }
 }

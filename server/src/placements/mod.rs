@@ -6,6 +6,7 @@ mod claims;
 mod errors;
 mod file;
 mod handlers;
+mod mails;
 mod model;
 mod publishing;
 mod queries;

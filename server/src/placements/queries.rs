@@ -3,8 +3,8 @@ use diesel::sql_types::{Array, Integer, Nullable, Text};
 use itertools::Itertools;
 
 use super::records::{ParticipationRecord, SpaceIdSet, StoredParticipation};
+use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::ids::{EventId, ParticipationId, SpaceId};
-use crate::imports::bulk::INSERT_CHUNK_SIZE;
 use crate::schema::{circles, participations, placements, spaces};
 use crate::spaces::{Space, SpaceRow};
 

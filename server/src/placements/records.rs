@@ -9,6 +9,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::applications::SpaceType;
+use crate::circles::choose_event_genre;
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId, SpaceId, UserId};
 use crate::schema::{applications, circles, participations};
@@ -62,8 +63,8 @@ impl ParticipationRecord {
     }
 
     pub fn get_genre(&self) -> &str {
-        let application_genre = self.application.as_ref().map(|application| &application.genre);
-        application_genre.filter(|genre| !genre.is_empty()).unwrap_or(&self.circle.genre)
+        let application_genre = self.application.as_ref().map(|application| application.genre.as_str());
+        choose_event_genre(application_genre, &self.circle.genre)
     }
 
     pub fn needs_double_space(&self) -> bool {

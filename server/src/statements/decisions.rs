@@ -77,7 +77,7 @@ mod tests {
     }
 
     #[test]
-    fn reference_confirms_wherever_it_stands() {
+    fn reference_confirms_at_any_position_in_the_payer_text() {
         for payer in
             ["12345674 ヤマダ", "12345674ヤマダ", "ヤマダ 12345674", "普通 7654321 ヤマダ(依頼人名:12345674)"]
         {

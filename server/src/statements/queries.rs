@@ -7,9 +7,9 @@ use itertools::Itertools;
 use super::decisions::ReferencedApplication;
 use super::mapping::StatementMapping;
 use super::model::{ReviewReason, StatementRowId, StatementRowStatus};
+use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, EventId, UserId};
-use crate::imports::bulk::INSERT_CHUNK_SIZE;
 use crate::schema::{applications, circles, statement_mappings, statement_rows};
 
 #[derive(Insertable)]

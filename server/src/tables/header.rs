@@ -35,23 +35,23 @@ impl<'a> Column<'a> {
     fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
         std::iter::once(&self.name)
             .chain(self.aliases)
-            .map(|label| build_label_key(label))
+            .map(|label| build_header_key(label))
             .map(|key| label_keys.iter().positions(|label_key| *label_key == key).collect_vec())
             .find(|indexes| !indexes.is_empty())
             .unwrap_or_default()
     }
 }
 
-fn build_label_key(label: &str) -> String {
+fn build_header_key(label: &str) -> String {
     fold_width(label).to_lowercase().replace([' ', '_', '-'], "")
 }
 
-fn build_label_keys(labels: &[String]) -> Vec<String> {
-    labels.iter().map(|label| build_label_key(label)).collect()
+fn build_header_keys(labels: &[String]) -> Vec<String> {
+    labels.iter().map(|label| build_header_key(label)).collect()
 }
 
 pub fn count_known_columns(labels: &[String], columns: &[Column]) -> usize {
-    let label_keys = build_label_keys(labels);
+    let label_keys = build_header_keys(labels);
     columns.iter().filter(|column| !column.find_indexes(&label_keys).is_empty()).count()
 }
 
@@ -87,7 +87,7 @@ impl Header {
     }
 
     pub fn locate_columns<'a>(&self, columns: &[Column<'a>]) -> Result<Vec<LocatedColumn<'a>>, FileError> {
-        let label_keys = build_label_keys(&self.labels);
+        let label_keys = build_header_keys(&self.labels);
         let mut located_columns = Vec::new();
         let mut missing_names = Vec::new();
         for column in columns {

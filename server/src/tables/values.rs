@@ -7,6 +7,7 @@ use itertools::Itertools;
 use unicode_normalization::UnicodeNormalization;
 
 use crate::language::LocalizedText;
+use crate::validation::{describe_maximum_length, describe_range};
 
 pub type CellResult<T> = Result<T, LocalizedText>;
 
@@ -30,10 +31,7 @@ pub fn fold_width(text: &str) -> String {
 
 pub fn parse_text(text: &str, max_length: usize) -> CellResult<String> {
     if text.chars().count() > max_length {
-        return Err(LocalizedText::new(
-            format!("Use at most {max_length} characters."),
-            format!("{max_length}文字以内で入力してください。"),
-        ));
+        return Err(describe_maximum_length(max_length));
     }
     Ok(text.to_owned())
 }
@@ -104,13 +102,7 @@ pub fn parse_decimal(text: &str, range: RangeInclusive<f64>) -> CellResult<f64> 
         None => Some(folded_text.replace(',', ".")),
     };
     let value = plain_text.and_then(|plain_text| plain_text.parse().ok());
-    value.filter(|value| range.contains(value)).ok_or_else(|| {
-        let (min, max) = (range.start(), range.end());
-        LocalizedText::new(
-            format!("Enter a number from {min} to {max}."),
-            format!("{min}〜{max}の数値を入力してください。"),
-        )
-    })
+    value.filter(|value| range.contains(value)).ok_or_else(|| describe_range(range.start(), range.end()))
 }
 
 /// Returns `None` unless exactly three characters follow each comma.

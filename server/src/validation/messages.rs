@@ -1,5 +1,7 @@
 //! User text for the rules of the `validator` crate.
 
+use std::fmt::Display;
+
 use serde::Deserialize;
 use serde_json::Value;
 use validator::ValidationError;
@@ -13,7 +15,7 @@ pub fn describe_validation_error(error: &ValidationError) -> LocalizedText {
         ("length", Some(Value::String(value))) if value.is_empty() => Some(describe_missing_value()),
         ("length", Some(Value::String(value))) => describe_text_length(value, minimum, maximum),
         ("length", _) => describe_item_count(minimum, maximum),
-        ("range", _) => describe_range(minimum, maximum),
+        ("range", _) => minimum.zip(maximum).map(|(minimum, maximum)| describe_range(minimum, maximum)),
         ("email", _) => Some(LocalizedText::new(
             "Enter a valid email address.",
             "正しいメールアドレスを入力してください。",
@@ -35,11 +37,7 @@ fn describe_text_length(
             format!("{minimum}文字以上で入力してください。"),
         ));
     }
-    let maximum = maximum?;
-    Some(LocalizedText::new(
-        format!("Use at most {maximum} characters."),
-        format!("{maximum}文字以内で入力してください。"),
-    ))
+    maximum.map(describe_maximum_length)
 }
 
 fn describe_item_count(minimum: Option<&Value>, maximum: Option<&Value>) -> Option<LocalizedText> {
@@ -56,12 +54,18 @@ fn describe_item_count(minimum: Option<&Value>, maximum: Option<&Value>) -> Opti
     })
 }
 
-fn describe_range(minimum: Option<&Value>, maximum: Option<&Value>) -> Option<LocalizedText> {
-    let (minimum, maximum) = (minimum?, maximum?);
-    Some(LocalizedText::new(
+pub fn describe_maximum_length(maximum: impl Display) -> LocalizedText {
+    LocalizedText::new(
+        format!("Use at most {maximum} characters."),
+        format!("{maximum}文字以内で入力してください。"),
+    )
+}
+
+pub fn describe_range(minimum: impl Display, maximum: impl Display) -> LocalizedText {
+    LocalizedText::new(
         format!("Enter a number from {minimum} to {maximum}."),
         format!("{minimum}〜{maximum}の数値を入力してください。"),
-    ))
+    )
 }
 
 pub fn describe_missing_value() -> LocalizedText {

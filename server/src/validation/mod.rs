@@ -15,6 +15,7 @@ use serde_path_to_error::Segment;
 use validator::{Validate, ValidationError, ValidationErrors, ValidationErrorsKind};
 
 use self::messages::{describe_invalid_value, describe_missing_value, describe_validation_error};
+pub use self::messages::{describe_maximum_length, describe_range};
 use crate::error::{ApiError, ApiResult};
 use crate::language::LocalizedText;
 

@@ -6,7 +6,7 @@ use super::model::{
     AdminApplication, AdminApplicationDetail, ApplicationActor, ApplicationFilters, PaymentFilter,
 };
 use crate::applications::model::has_payment_deadline_passed;
-use crate::applications::{ApplicationRow, ApplicationStatus};
+use crate::applications::{ApplicationRow, ApplicationStatus, is_refund_due};
 use crate::error::ApiResult;
 use crate::events::EventRow;
 use crate::ids::{ApplicationId, UserId};
@@ -110,9 +110,7 @@ fn filter_applications<'a>(
         Some(PaymentFilter::Overdue) => {
             query.filter(is_unpaid).filter(has_payment_deadline_passed(event).into_sql::<Bool>())
         }
-        Some(PaymentFilter::RefundDue) => {
-            query.filter(applications::refund_yen.gt(0)).filter(applications::refunded_at.is_null())
-        }
+        Some(PaymentFilter::RefundDue) => query.filter(is_refund_due()),
         Some(PaymentFilter::Refunded) => query.filter(applications::refunded_at.is_not_null()),
     }
 }

@@ -53,10 +53,10 @@ pub async fn import_event(arguments: ImportEventArguments) -> anyhow::Result<()>
     require_current_schema(&database.database_url)?;
     let import = move |connection: &mut PgConnection| {
         let report = import_directory(connection, &directory, event_id)?;
-        let losses = report.describe_losses();
-        if !losses.is_empty() && !allow_withdrawals {
+        let destructive_changes = report.describe_destructive_changes();
+        if !destructive_changes.is_empty() && !allow_withdrawals {
             let hint = "nothing was imported; pass --allow-withdrawals to apply these changes";
-            return Err(anyhow!("{hint}:\n{}", losses.join("\n")).into());
+            return Err(anyhow!("{hint}:\n{}", destructive_changes.join("\n")).into());
         }
         Ok(report)
     };

@@ -27,7 +27,7 @@ impl ImportReport {
     }
 
     /// Returns one line for each change that needs `--allow-withdrawals`.
-    pub fn describe_losses(&self) -> Vec<String> {
+    pub fn describe_destructive_changes(&self) -> Vec<String> {
         let mut lines = Vec::new();
         for circle in self.space_changes.iter().flat_map(|changes| &changes.displaced_circles) {
             lines.push(format!("Space removed: {}", describe_participation(circle)));
@@ -58,7 +58,7 @@ impl ImportReport {
         lines.extend(
             self.circle_list.iter().map(|list| format!("Sample names: {}", list.sample_names.join(", "))),
         );
-        lines.extend(self.describe_losses());
+        lines.extend(self.describe_destructive_changes());
         lines.extend(
             self.overlaps.iter().map(|overlap| format!("Overlap: {}", overlap.space_codes.join(" and "))),
         );

@@ -136,7 +136,7 @@ async fn removing_a_held_space_without_confirmation_returns_409() {
 
     let response = event.post_file("layout/import", build_layout_csv("East", 1)).await;
 
-    assert_eq!((response.status, &response.body["code"]), (409, &json!("displacement_not_allowed")));
+    assert_eq!(response.get_refusal(), (409, "displacement_not_allowed"));
     assert_eq!(event.describe_placements(1).await, ["Sun: East A-02a"]);
 }
 

@@ -1,3 +1,5 @@
+//! Helpers for inserting many rows with few statements.
+
 use diesel::prelude::*;
 use diesel::sql_types::{BigInt, Integer, Text};
 

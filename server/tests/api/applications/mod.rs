@@ -1,0 +1,5 @@
+mod decisions;
+mod drafts;
+mod payments;
+mod submission;
+mod table;
