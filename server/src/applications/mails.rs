@@ -1,5 +1,6 @@
 //! The text of the mails about an application.
 
+use super::ApplicationStatus;
 use super::model::{ApplicationRow, RefundStatus};
 use super::response::PaymentInstructions;
 use crate::events::{BankAccount, BankAccountType, EventRow};
@@ -57,7 +58,14 @@ pub fn compose_transfer_not_received(application: &ApplicationRow, event: &Event
     )
 }
 
-pub fn compose_payment_received(application: &ApplicationRow, event: &EventRow) -> MailContent {
+pub fn compose_payment_recorded(application: &ApplicationRow, event: &EventRow) -> MailContent {
+    match application.status {
+        ApplicationStatus::Cancelled => compose_payment_after_cancellation(application, event),
+        _ => compose_payment_received(application, event),
+    }
+}
+
+fn compose_payment_received(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let fee = format_yen(application.fee_yen);
     let body = LocalizedText::new(
         format!(
@@ -70,7 +78,7 @@ pub fn compose_payment_received(application: &ApplicationRow, event: &EventRow) 
     build_mail(application, event, LocalizedText::new("Payment received", "ご入金を確認しました"), body)
 }
 
-pub fn compose_payment_after_cancellation(application: &ApplicationRow, event: &EventRow) -> MailContent {
+fn compose_payment_after_cancellation(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let body = LocalizedText::new(
         "A payment has arrived for an application that you cancelled.",
         "キャンセル済みのお申し込みについて、ご入金を確認しました。",

@@ -1,7 +1,6 @@
 //! Applications to take part in an event: draft, submission, payment and the organizer's decision.
 
 mod admin;
-mod deposits;
 mod draft_handlers;
 mod drafts;
 mod erasure;
@@ -23,11 +22,10 @@ mod submission;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::admin::find_submitted_application;
-pub use self::deposits::confirm_deposit;
 pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType, is_refund_due};
 pub use self::payment_reference::is_valid_payment_reference;
-pub use self::payments::confirm_payments;
+pub use self::payments::{confirm_deposit, confirm_payments};
 pub use self::reminders::send_payment_reminders;
 pub use self::status::ApplicationStatus;
 

@@ -3,6 +3,7 @@
 use std::collections::HashMap;
 
 use diesel::PgConnection;
+use itertools::Itertools;
 
 use super::{ApplicationRow, queries};
 use crate::error::ApiResult;
@@ -45,6 +46,18 @@ pub fn notify_applicants(
     let mails =
         recipients.into_iter().map(|(user_id, application)| (user_id, compose_mail(application, &event)));
     enqueue_mails(connection, mails.collect())
+}
+
+/// Like `notify_applicants`, for `applications` to any number of events.
+pub fn notify_applicants_across_events(
+    connection: &mut PgConnection,
+    applications: Vec<ApplicationRow>,
+    compose_mail: ComposeMail,
+) -> ApiResult<()> {
+    for event_applications in applications.into_iter().into_group_map_by(|row| row.event_id).values() {
+        notify_applicants(connection, event_applications, Some(compose_mail))?;
+    }
+    Ok(())
 }
 
 fn list_recipients<'a>(

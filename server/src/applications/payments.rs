@@ -2,10 +2,9 @@
 
 use chrono::Utc;
 use diesel::PgConnection;
-use itertools::Itertools;
 
 use super::model::RefundStatus;
-use super::notifications::{ComposeMail, notify_applicants, save_and_notify};
+use super::notifications::{notify_applicants_across_events, save_and_notify};
 use super::status::{ApplicationAction, ApplicationStatus};
 use super::{ApplicationRow, errors, mails, queries};
 use crate::error::ApiResult;
@@ -18,7 +17,7 @@ use crate::ids::{ApplicationId, UserId};
 pub fn confirm_payment(
     connection: &mut PgConnection,
     application_id: ApplicationId,
-    confirmed_by: Option<UserId>,
+    confirmed_by: UserId,
 ) -> ApiResult<ApplicationRow> {
     confirm_payments(connection, &[application_id], confirmed_by)?;
     queries::lock_application(connection, application_id)
@@ -28,25 +27,37 @@ pub fn confirm_payment(
 pub fn confirm_payments(
     connection: &mut PgConnection,
     application_ids: &[ApplicationId],
-    confirmed_by: Option<UserId>,
+    confirmed_by: UserId,
 ) -> ApiResult<()> {
     let mut applications = queries::lock_applications(connection, application_ids)?;
     for application in &mut applications {
-        record_payment(application, confirmed_by)?;
+        record_payment(application, Some(confirmed_by))?;
     }
     queries::update_payments(connection, &applications)?;
 
-    let compose_mail: ComposeMail = |application, event| match application.status {
-        ApplicationStatus::Cancelled => mails::compose_payment_after_cancellation(application, event),
-        _ => mails::compose_payment_received(application, event),
-    };
-    for event_applications in applications.into_iter().into_group_map_by(|row| row.event_id).values() {
-        notify_applicants(connection, event_applications, Some(compose_mail))?;
-    }
-    Ok(())
+    notify_applicants_across_events(connection, applications, mails::compose_payment_recorded)
 }
 
-/// The only code that sets the status `paid` or `paid_at`.
+/// Like `confirm_payment`, for a deposit that an organizer matched: its `amount_yen` can differ from the fee, and
+/// is the refund due to a cancelled application. Does nothing if the payment is already recorded.
+pub fn confirm_deposit(
+    connection: &mut PgConnection,
+    application_id: ApplicationId,
+    amount_yen: i64,
+    confirmed_by: UserId,
+) -> ApiResult<ApplicationRow> {
+    let mut application = queries::lock_application(connection, application_id)?;
+    if application.paid_at.is_some() {
+        return Ok(application);
+    }
+    record_payment(&mut application, Some(confirmed_by))?;
+    if application.status == ApplicationStatus::Cancelled {
+        application.refund_yen = amount_yen.try_into().map_err(|_| errors::refund_too_large())?;
+    }
+    save_and_notify(connection, application, Some(mails::compose_payment_recorded))
+}
+
+/// The only code that sets the status `paid` or `paid_at`. `confirmed_by` is `None` for a fee of zero.
 pub(super) fn record_payment(
     application: &mut ApplicationRow,
     confirmed_by: Option<UserId>,

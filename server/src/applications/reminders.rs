@@ -1,8 +1,7 @@
 use chrono::{TimeDelta, Utc};
 use diesel::prelude::*;
-use itertools::Itertools;
 
-use super::notifications::notify_applicants;
+use super::notifications::notify_applicants_across_events;
 use super::{ApplicationRow, ApplicationStatus, mails};
 use crate::error::ApiResult;
 use crate::events::EventStatus;
@@ -19,11 +18,7 @@ pub async fn send_payment_reminders(state: &AppState) -> ApiResult<()> {
         .database
         .write(|connection| {
             let applications = claim_due_reminders(connection)?;
-            for event_applications in applications.into_iter().into_group_map_by(|row| row.event_id).values()
-            {
-                notify_applicants(connection, event_applications, Some(mails::compose_reminder))?;
-            }
-            Ok(())
+            notify_applicants_across_events(connection, applications, mails::compose_reminder)
         })
         .await
 }

@@ -66,11 +66,11 @@ pub async fn list_deletion_requests(
 pub async fn complete_deletion_request(
     state: web::Data<AppState>,
     administrator: Administrator,
-    path: web::Path<DeletionRequestId>,
+    request_id: web::Path<DeletionRequestId>,
 ) -> ApiResult<HttpResponse> {
     state
         .database
-        .write(move |connection| requests::complete_request(connection, *path, administrator.0.id))
+        .write(move |connection| requests::complete_request(connection, *request_id, administrator.0.id))
         .await?;
     Ok(HttpResponse::NoContent().finish())
 }

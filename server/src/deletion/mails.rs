@@ -1,7 +1,7 @@
 use crate::language::LocalizedText;
 use crate::mail::MailContent;
 
-pub fn build_confirmation_mail() -> MailContent {
+pub fn compose_request_received() -> MailContent {
     MailContent {
         subject: LocalizedText::new(
             "We received your data deletion request",

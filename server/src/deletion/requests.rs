@@ -7,9 +7,9 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::errors;
-use super::mails::build_confirmation_mail;
+use super::mails::compose_request_received;
 use super::model::{DeletionRequestId, DeletionRequestRow, DeletionStatus};
-use crate::applications::ApplicationStatus;
+use crate::applications::{ApplicationStatus, is_refund_due};
 use crate::auth::sessions::delete_user_sessions;
 use crate::catalog::versions::record_circle_change;
 use crate::circles::queries::find_own_circle;
@@ -33,7 +33,7 @@ pub fn record_request(connection: &mut PgConnection, user_id: UserId) -> ApiResu
     diesel::insert_into(deletion_requests::table)
         .values(deletion_requests::user_id.eq(user_id))
         .execute(connection)?;
-    enqueue_mail(connection, user_id, build_confirmation_mail())?;
+    enqueue_mail(connection, user_id, compose_request_received())?;
     Ok(diesel::update(users::table.find(user_id))
         .set(users::deletion_requested_at.eq(now))
         .returning(UserRow::as_returning())
@@ -106,8 +106,7 @@ pub fn sum_refunds_due(
     let refunds: Vec<(UserId, i32)> = applications::table
         .inner_join(circles::table)
         .filter(circles::owner_user_id.eq_any(user_ids))
-        .filter(applications::refund_yen.gt(0))
-        .filter(applications::refunded_at.is_null())
+        .filter(is_refund_due())
         .select((circles::owner_user_id.assume_not_null(), applications::refund_yen))
         .load(connection)?;
     Ok(refunds.into_iter().map(|(user_id, yen)| (user_id, i64::from(yen))).into_grouping_map().sum())

@@ -43,7 +43,7 @@ pub fn record_deposits(
         }
         new_rows.push(build_row(organizer_id, deposit, decision));
     }
-    confirm_payments(connection, &confirmed_ids, Some(organizer_id))?;
+    confirm_payments(connection, &confirmed_ids, organizer_id)?;
     let mut row_ids = queries::insert_rows(connection, &new_rows)?;
     row_ids.truncate(MAX_REPORTED_ROW_COUNT);
 

@@ -36,9 +36,7 @@ async fn check_reaches_the_other_phone_of_its_user() {
     let server = app.start_live_server().await;
     let client = server.connect_and_subscribe(json!({ "token": user.token, "eventIds": [] })).await;
 
-    let edit =
-        json!({ "participationId": participation_id, "updatedAt": "2026-04-10T01:00:00Z", "checked": true });
-    user.put("/checks", json!({ "edits": [edit] })).await.expect_success();
+    user.check_circle(participation_id, "").await;
 
     assert_eq!(client.receive_json().await, json!({ "type": "checks", "eventId": event_id }));
 }

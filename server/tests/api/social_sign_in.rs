@@ -133,7 +133,7 @@ async fn id_token_signed_with_another_key_is_refused() {
 }
 
 #[actix_web::test]
-async fn state_works_once() {
+async fn state_is_single_use() {
     let social = SocialTestApp::new().await;
     let authorization = social.start_sign_in().await;
     let parameter = format!("code={}", social.build_id_token(&authorization, json!({}), CLIENT_SECRET));
@@ -177,7 +177,7 @@ async fn late_callback_returns_to_the_app_as_expired() {
 }
 
 #[actix_web::test]
-async fn code_works_once() {
+async fn code_is_single_use() {
     let social = SocialTestApp::new().await;
     let app_uri = social.authorize_with(json!({})).await;
     social.exchange_code(&app_uri, json!({})).await.expect_success();

@@ -24,7 +24,7 @@ pub async fn confirm_application_payment(
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
 ) -> ApiResult<web::Json<AdminApplicationDetail>> {
-    let confirmed_by = Some(user.id);
+    let confirmed_by = user.id;
     change_application(&state, user, *application_id, move |connection, row| {
         payments::confirm_payment(connection, row.id, confirmed_by)
     })

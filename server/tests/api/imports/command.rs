@@ -1,9 +1,8 @@
-use std::process::Command;
-
 use serde_json::{Value, json};
 use tempfile::TempDir;
 
 use crate::support::imports::build_layout_csv;
+use crate::support::process::build_command;
 use crate::support::{TestApp, collect_field, merge_json};
 
 const CIRCLES_CSV: &str = "name,space_code\n月光堂,A-01a\n星の栞,A-01b\n";
@@ -42,9 +41,8 @@ impl EventDirectory {
     }
 
     fn run_import(&self, app: &TestApp, options: &[&str]) -> CommandOutput {
-        let mut command = Command::new(env!("CARGO_BIN_EXE_meguri-server"));
-        command.env("DATABASE_URL", &app.database.url).arg("import-event").arg(self.0.path()).args(options);
-        let output = command.output().unwrap();
+        let mut command = build_command(&app.database.url, &["import-event"]);
+        let output = command.arg(self.0.path()).args(options).output().unwrap();
         CommandOutput {
             is_success: output.status.success(),
             stdout: String::from_utf8(output.stdout).unwrap(),
