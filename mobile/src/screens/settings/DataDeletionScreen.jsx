@@ -1,7 +1,6 @@
 import { formatDate } from '@meguri/common/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AccountScreen from '../../components/AccountScreen';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
@@ -10,7 +9,6 @@ import EmptyView from '../../components/EmptyView';
 import ScreenContent from '../../components/ScreenContent';
 import ScreenFooter from '../../components/ScreenFooter';
 import Section from '../../components/Section';
-import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { useRequestDataDeletion } from '../../hooks/useAccount';
 import ContactRow from './ContactRow';
@@ -79,9 +77,8 @@ function RequestForm() {
 function RequestStatus({ requestedAt }) {
   const { t, i18n } = useTranslation();
   const date = formatDate(requestedAt, i18n.language);
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <ScreenContent contentContainerStyle={{ paddingBottom }}>
+    <ScreenContent>
       <EmptyView
         icon="clock"
         tone="warning"

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -22,13 +21,12 @@ export function PrivacyScreen() {
 /** The translation at `textKey` has `title`, `summary` and `sections`. Each line of a `body` is a paragraph. */
 function LegalDocument({ textKey, icon }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { title, summary, sections } = t(textKey, { returnObjects: true });
 
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScreenContent contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <ScreenContent contentContainerStyle={styles.content}>
         <Notice tone="success" icon={icon} message={summary} />
         {Object.values(sections).map(({ heading, body }) => (
           <Section key={heading} title={heading}>
