@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MAX_ITEM_QUANTITY } from '../../constants/limits';
 import { radii, sizes } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
@@ -9,6 +9,11 @@ import IconButton from '../IconButton';
 export default function QuantityStepper({ value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+
+  function changeValue(newValue) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
 
   return (
     <View style={styles.field}>
@@ -21,9 +26,9 @@ export default function QuantityStepper({ value, onChange }) {
           icon="minus"
           label={t('shopping.decrease')}
           disabled={value <= 1}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <AppText aria-live="polite" variant="heading" style={styles.value}>
+        <AppText variant="heading" style={styles.value}>
           {value}
         </AppText>
         <IconButton
@@ -31,7 +36,7 @@ export default function QuantityStepper({ value, onChange }) {
           icon="plus"
           label={t('shopping.increase')}
           disabled={value >= MAX_ITEM_QUANTITY}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </View>

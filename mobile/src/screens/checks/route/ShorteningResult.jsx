@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText';
 import Panel from '../../../components/Panel';
 import { radii, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 function getOutcome(changePercent, hasChanged) {
   if (!hasChanged) return 'unchanged';
@@ -17,12 +18,14 @@ export default function ShorteningResult({ changePercent, hasChanged }) {
   const outcome = getOutcome(changePercent, hasChanged);
   const newPercent = 100 + changePercent;
   const maxPercent = Math.max(100, newPercent);
+  const title = t(`shortening.${outcome}.title`, { percent: Math.abs(changePercent) });
+  useAnnouncement(title);
 
   return (
     <>
-      <View accessible role="status" aria-live="polite" style={styles.group}>
+      <View accessible style={styles.group}>
         <AppText variant={hasChanged ? 'display' : 'title'} color={outcome === 'shorter' ? 'action' : 'text'}>
-          {t(`shortening.${outcome}.title`, { percent: Math.abs(changePercent) })}
+          {title}
         </AppText>
         <AppText color="textSecondary">{t(`shortening.${outcome}.message`)}</AppText>
       </View>
