@@ -38,6 +38,18 @@ test('an event has no "Apply as circle" after its window closes', async ({ serve
   await expect(page.getByRole('button', { name: 'Apply as circle' })).toHaveCount(0);
 });
 
+test('the circle list stays virtualized behind an open circle', async ({ server, openApp }) => {
+  const circles = Array.from({ length: 300 }, (_, index) => ({ name: `Circle ${index}` }));
+  const event = await server.importEvent({ circles });
+  const page = await openApp({ path: `/events/${event.id}/circles` });
+
+  await page.getByRole('button', { name: /^Circle 0/ }).click();
+  await expect(page.getByText('No products listed yet.')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+
+  expect(await page.getByRole('checkbox', { includeHidden: true }).count()).toBeLessThan(50);
+});
+
 test('a star pressed while signed out is checked after signing up', async ({ server, openApp }) => {
   const event = await server.importEvent();
   const page = await openApp({ path: `/events/${event.id}/circles` });

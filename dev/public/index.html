@@ -21,6 +21,11 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      /* A covered screen keeps its layout on a phone. With rows of zero height, FlashList would mount them all. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A multiline input grows with its text on a phone. */
       textarea {
         field-sizing: content;
