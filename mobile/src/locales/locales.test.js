@@ -1,4 +1,5 @@
-import { en, ja } from '.';
+import en from './en.json';
+import ja from './ja.json';
 
 /** Lists every key with its sorted placeholders, such as `common.dayNumber {{day}}`. */
 function listSignatures(messages, prefix = '') {
