@@ -17,7 +17,10 @@ function isTooLong(text) {
   return countCodePoints(text) > MAX_MEMO_LENGTH;
 }
 
-/** Saves a memo after a pause in typing, on blur and on unmount. `onSave` resolves to whether it was stored. */
+/**
+ * Saves a memo after a pause in typing, on blur, on unmount and when the app leaves the foreground.
+ * `onSave` resolves to whether it was stored.
+ */
 export default function MemoField({ memo, onSave }) {
   const { t } = useTranslation();
   // `draft` is null while nothing is being edited, so a memo from another phone shows when it arrives.
