@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 const VARIANT_CLASSES = {
   primary: 'bg-action text-on-action hover:opacity-90',
-  secondary: 'border bg-surface shadow-xs hover:bg-fill',
+  secondary: 'border border-map-space-edge/70 bg-surface shadow-xs hover:bg-fill',
   danger: 'bg-danger text-on-action hover:opacity-90',
   plain: 'text-action hover:bg-tint',
 };

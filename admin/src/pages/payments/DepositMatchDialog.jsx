@@ -16,6 +16,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { matchStatementRow } from '../../services/statements';
 import { joinCaption } from '../../utils/text';
 
+function getMatchWarning({ amountYen }, { status, feeYen }, t) {
+  const amounts = { amount: formatYen(amountYen), fee: formatYen(feeYen) };
+  if (status === 'cancelled') return t('deposits.matchesCancelled');
+  if (status !== 'submitted_unpaid') return t('deposits.matchesPaid');
+  return feeYen === amountYen ? null : t('deposits.amountDiffers', amounts);
+}
+
 function ApplicationOption({ name, caption, feeYen, badges, ...inputProps }) {
   return (
     <label className="flex cursor-pointer flex-wrap items-center gap-3 rounded-xl border px-4 py-2.5 has-checked:border-action has-checked:bg-tint/40">
@@ -71,16 +78,12 @@ export default function DepositMatchDialog({ deposit, onClose }) {
     );
   }
 
+  const warning = selected && getMatchWarning(deposit, selected, t);
   const footer = (
     <>
-      {selected && selected.feeYen !== deposit.amountYen && (
+      {warning && (
         <div className="w-full">
-          <Notice tone="warning">
-            {t('deposits.amountDiffers', {
-              fee: formatYen(selected.feeYen),
-              amount: formatYen(deposit.amountYen),
-            })}
-          </Notice>
+          <Notice tone="warning">{warning}</Notice>
         </div>
       )}
       <DialogActions
