@@ -27,8 +27,12 @@ export const TEST_EVENT = {
   circleCount: 0,
 };
 
+export function createEventsResponse(events) {
+  return { serverTime: new Date().toISOString(), events };
+}
+
 /** Creates a row of spaces, with IDs from 1, from codes such as `East A-01a` in space order. */
-export function createSpaces(codes) {
+function createSpaces(codes) {
   return codes.map((code, index) => {
     const [, hall, block, number, side = null] = code.match(/^(.+) (.+)-(\d+)([a-z])?$/);
     const space = { id: index + 1, day: null, hall, block, number: Number(number), side };

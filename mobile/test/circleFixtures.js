@@ -1,4 +1,4 @@
-import { TEST_EVENT } from './catalogFixtures';
+import { createEventsResponse, TEST_EVENT } from './catalogFixtures';
 
 /** @type {import('@meguri/common/schema').Event} */
 export const OPEN_EVENT = {
@@ -91,7 +91,7 @@ export function createProduct(fields) {
 }
 
 /** The routes of the HTTP stub for a representative. */
-export function createCircleRoutes({
+export function createRepresentativeRoutes({
   event = OPEN_EVENT,
   circle = OWN_CIRCLE,
   applications = [],
@@ -99,7 +99,7 @@ export function createCircleRoutes({
 } = {}) {
   return {
     'GET /health': {},
-    'GET /events': { serverTime: new Date().toISOString(), events: [event] },
+    'GET /events': createEventsResponse([event]),
     'GET /blocks': { blocks: [] },
     'GET /me/circle': { circle },
     'GET /me/artworks': { artworks },

@@ -1,9 +1,24 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+/** `userEvent` holds a press for real time, which a busy machine can extend to a long press. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // `fireEventAsync` would await the handler, and one that opens Sign in resolves only after that closes.
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
 }
 
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitSignInForm() {
+  await fillField('Email', 'attendee@example.com');
+  await fillField('Password', 'test password');
+  await pressButton('Sign in');
 }

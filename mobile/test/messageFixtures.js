@@ -1,5 +1,6 @@
 import { createCatalogResponse, createChecksResponse } from './catalogFixtures';
 
+export const CIRCLE_PATH = 'events/1/circles/1';
 export const REPRESENTATIVE_ID = '00000000-0000-4000-8000-000000000002';
 export const AUTHOR_ID = '00000000-0000-4000-8000-000000000003';
 
@@ -43,8 +44,8 @@ export function createMessagePage(messages, nextCursor = null) {
   return { messages, nextCursor, unreadCount: messages.filter(({ isUnread }) => isUnread).length };
 }
 
-/** Creates the routes of `events/1/circles/1`: a checked circle with a representative and one message. */
-export function createCircleRoutes(overrides) {
+/** Creates the routes of `CIRCLE_PATH`: a checked circle with a representative and one message. */
+export function createCirclePageRoutes(overrides) {
   const listing = {
     name: '星屑ランプ',
     repName: 'Yamada',

@@ -1,4 +1,4 @@
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../App';
 import { saveSession } from '../src/services/sessionStorage';
@@ -68,4 +68,10 @@ export async function renderApp({ path = '', ...options } = {}) {
 
   await renderAsync(<App adapters={device.adapters} />);
   return device;
+}
+
+/** Closes the app and launches it again with the same storage adapters. Without `routes` it is offline. */
+export async function restartApp({ sqlite, fileStorage, tokenStorage }, options) {
+  await screen.unmountAsync();
+  return renderApp({ adapters: { sqlite, fileStorage, tokenStorage }, ...options });
 }

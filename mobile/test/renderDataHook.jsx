@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { renderHookAsync, waitFor } from '@testing-library/react-native';
 import { createQueryClient } from '../src/api/queryClient';
 import { AdaptersContext } from '../src/context/AdaptersContext';
 import { DataProvider } from '../src/context/DataContext';
@@ -36,7 +36,7 @@ export async function renderDataHook(useHook, { children: siblings, ...options }
     );
   }
 
-  const rendered = renderHook(useHook, { wrapper: Providers });
+  const rendered = await renderHookAsync(useHook, { wrapper: Providers });
   // The providers render nothing until the stored theme and session are loaded.
   await waitFor(() => expect(rendered.result.current).not.toBeNull());
   return { ...device, ...rendered };

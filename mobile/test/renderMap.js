@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from './catalogFixtures';
 import { renderApp, TEST_USER } from './renderApp';
 
@@ -21,7 +21,7 @@ const MAP_LISTINGS = [
 const SPACE_CODES = ['East A-14a', 'East A-14b', 'East A-15a', 'West B-01a', 'West B-01b'];
 
 function fireLayout(element, height) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+  return fireEventAsync(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
 }
 
 /**
@@ -35,8 +35,8 @@ export async function renderMap({ checks, items, blocks = [], query = '' } = {})
     'GET /blocks': { blocks },
   };
   const app = await renderApp({ path: `events/1/map${query}`, routes, user: TEST_USER });
-  fireLayout(await screen.findByTestId('map-viewport'), 760);
-  fireLayout(screen.getByTestId('map-top-edge'), 100);
+  await fireLayout(await screen.findByTestId('map-viewport'), 760);
+  await fireLayout(screen.getByTestId('map-top-edge'), 100);
   await screen.findByRole('img', { name: /^Map of/ });
   return app;
 }

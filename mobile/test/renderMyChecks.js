@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from './catalogFixtures';
 import { renderApp, TEST_USER } from './renderApp';
 
@@ -23,9 +23,4 @@ export function listRowNames() {
   return screen
     .queryAllByRole('checkbox', { name: /^Visited / })
     .map((checkbox) => checkbox.props.accessibilityLabel.replace('Visited ', ''));
-}
-
-/** `userEvent` holds a press for real time, which a busy machine can stretch into a long press. */
-export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }

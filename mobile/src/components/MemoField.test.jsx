@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { changeAppState } from '../../test/deviceEvents';
+import { fillField } from '../../test/interactions';
 import { renderComponent } from '../../test/renderComponent';
 import MemoField from './MemoField';
 
 test('the memo is saved at once when the app moves to the background', async () => {
   const onSave = jest.fn();
   await renderComponent(<MemoField memo="" onSave={onSave} />);
-  fireEvent.changeText(await screen.findByLabelText('Memo'), 'New book');
+  await fillField('Memo', 'New book');
 
   await changeAppState('background');
 

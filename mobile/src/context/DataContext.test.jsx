@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createCatalogResponse, createChecksResponse, createDeltaResponse } from '../../test/catalogFixtures';
+import { pressButton } from '../../test/interactions';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
 import { useBlockedCircleIds } from '../hooks/useBlocks';
@@ -65,8 +66,8 @@ async function openEvent(options) {
   return { ...app, routes };
 }
 
-function restartApp(app, routes = {}) {
-  app.unmount();
+async function restartApp(app, routes = {}) {
+  await app.unmountAsync();
   return renderDataHook(useEventData, { routes, user: TEST_USER, adapters: { sqlite: app.adapters.sqlite } });
 }
 
@@ -108,7 +109,7 @@ describe('a queued edit is sent', () => {
   });
 
   test('at the next launch, although its event is not open', async () => {
-    app.unmount();
+    await app.unmountAsync();
 
     const { requests } = await renderDataHook(useUserData, {
       routes: app.routes,
@@ -196,7 +197,7 @@ test('Undo restores an unchecked circle at its position, with its color and memo
   await act(() => app.result.current.checkCircle(2));
   await act(() => app.result.current.uncheckCircle(1));
 
-  await userEvent.press(await screen.findByText('Undo'));
+  await pressButton('Undo');
 
   await expectData(app, {
     checks: [{ participationId: 1, colorLabel: 'blue', memo: 'New book' }, { participationId: 2 }],

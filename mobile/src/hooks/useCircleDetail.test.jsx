@@ -25,7 +25,7 @@ async function openCircle(routeOverrides) {
 }
 
 async function readDetailOffline(app, user) {
-  app.unmount();
+  await app.unmountAsync();
   const { result } = await renderDataHook(useCircleData, { user, adapters: { sqlite: app.adapters.sqlite } });
   await waitFor(() => expect(result.current.error?.code).toBe('network'));
   return result.current.detail;

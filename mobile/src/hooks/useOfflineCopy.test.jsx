@@ -26,7 +26,7 @@ async function saveAdultImage() {
       checks: [{ participationId: 1 }],
     }),
   );
-  act(() => result.current.startDownload());
+  await act(async () => result.current.startDownload());
   await waitFor(() => expect(adapters.fileStorage.listFileNames()).toContain('adult.png'));
   delete routes['GET /events/1/circle-details'];
   return { result, fileStorage: adapters.fileStorage };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import {
-  createCircleRoutes,
+  createRepresentativeRoutes,
   createSubmittedApplication,
   PAYMENT_INSTRUCTIONS,
 } from '../../../test/circleFixtures';
@@ -13,7 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 const PAID_AT = '2027-01-03T00:00:00Z';
 
 async function renderApplication(fields) {
-  const routes = createCircleRoutes({ applications: [createSubmittedApplication(fields)] });
+  const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication(fields)] });
   await renderApp({ path: 'applications/1', user: TEST_USER, routes });
   await screen.findByText('Submitted');
   return routes;
@@ -78,7 +78,7 @@ test('a rejected application shows the refund that is due', async () => {
 });
 
 test("a link to another user's application shows that it was not found", async () => {
-  await renderApp({ path: 'applications/2', user: TEST_USER, routes: createCircleRoutes() });
+  await renderApp({ path: 'applications/2', user: TEST_USER, routes: createRepresentativeRoutes() });
 
   expect(await screen.findByText('Not found')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createCircleRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
+import { createRepresentativeRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 test('signed out, the tab explains what it is for', async () => {
@@ -9,7 +9,7 @@ test('signed out, the tab explains what it is for', async () => {
 });
 
 test('an empty list shows "No applications yet"', async () => {
-  await renderApp({ path: 'applications', user: TEST_USER, routes: createCircleRoutes() });
+  await renderApp({ path: 'applications', user: TEST_USER, routes: createRepresentativeRoutes() });
 
   expect(await screen.findByText('No applications yet')).toBeVisible();
 });
@@ -21,7 +21,7 @@ test('offline, the tab says that it needs a connection', async () => {
 });
 
 test('a live update changes the status', async () => {
-  const routes = createCircleRoutes({ applications: [createSubmittedApplication()] });
+  const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication()] });
   const { sendLiveUpdate } = await renderApp({ path: 'applications', user: TEST_USER, routes });
   await screen.findByText('Payment due');
 

@@ -1,22 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const WRONG_PASSWORD = refuseWith(422, { code: 'invalid_credentials', message: 'Wrong email or password.' });
 const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Sign in to continue.' });
 const SESSION = { token: 'new-token', user: TEST_USER };
 
-async function submitCredentials() {
-  await fillField('Email', 'attendee@example.com');
-  await fillField('Password', 'test password');
-  await pressButton('Sign in');
-}
-
 test('signing in stores the token', async () => {
   const { adapters } = await renderApp({ path: 'sign-in', routes: { 'POST /auth/login': SESSION } });
 
-  await submitCredentials();
+  await submitSignInForm();
 
   await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
   expect(await adapters.tokenStorage.getToken()).toBe('new-token');
@@ -25,7 +19,7 @@ test('signing in stores the token', async () => {
 test('a wrong password is a form error, not an expired session', async () => {
   await renderApp({ path: 'sign-in', routes: { 'POST /auth/login': WRONG_PASSWORD } });
 
-  await submitCredentials();
+  await submitSignInForm();
 
   expect(await screen.findByText('Wrong email or password.')).toBeVisible();
   expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen();
@@ -34,7 +28,7 @@ test('a wrong password is a form error, not an expired session', async () => {
 test('an unreachable server shows a retry message', async () => {
   await renderApp({ path: 'sign-in' });
 
-  await submitCredentials();
+  await submitSignInForm();
 
   expect(await screen.findByText(/Check your connection and try again/)).toBeVisible();
 });
@@ -52,7 +46,7 @@ test('a form keeps its input while an expired session is renewed', async () => {
   await fillField('Display name', 'Haruka');
   await pressButton('Save');
 
-  await submitCredentials();
+  await submitSignInForm();
 
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Haruka');
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function submitForm({ displayName = 'Haruka', password = 'test password' } = {}) {
@@ -42,7 +42,7 @@ test('the privacy notice opens with the address of the operator', async () => {
   const routes = { 'GET /service-info': { contactEmail: 'support@example.com', socialProviders: [] } };
   await renderApp({ path: 'sign-up', routes });
 
-  fireEvent.press(await screen.findByRole('link', { name: 'Privacy notice' }));
+  await pressControl('link', 'Privacy notice');
 
   expect(await screen.findByText('support@example.com')).toBeVisible();
 });

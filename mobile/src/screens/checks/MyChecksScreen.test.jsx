@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../../test/catalogFixtures';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
-import { LISTINGS, listRowNames, pressControl, renderMyChecks } from '../../../test/renderMyChecks';
+import { LISTINGS, listRowNames, renderMyChecks } from '../../../test/renderMyChecks';
 import CutImage from '../../components/CutImage';
 
 // Each row renders one cut, so its calls count the renders of rows.
@@ -39,7 +40,7 @@ describe('states', () => {
   test('the day filter hides the checks of other days', async () => {
     await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 4 }] });
 
-    await pressControl('button', 'Day');
+    await pressButton('Day');
     await pressControl('radio', 'Day 2');
 
     await expectRowNames(['Records']);
@@ -72,20 +73,20 @@ describe('order', () => {
   test('Move to top puts a check before the other colors', async () => {
     await renderMyChecks({ checks: THREE_CHECKS });
 
-    await pressControl('button', 'Coffee');
-    await pressControl('button', 'Move to top');
-    await pressControl('button', 'Close');
+    await pressButton('Coffee');
+    await pressButton('Move to top');
+    await pressButton('Close');
 
     await expectRowNames(['Coffee', 'Lamp', 'Books']);
   });
 
   test('Sort by space can be undone', async () => {
     await renderMyChecks({ checks: [{ participationId: 3 }, { participationId: 1 }] });
-    await pressControl('button', 'More');
-    await pressControl('button', 'Sort by space');
+    await pressButton('More');
+    await pressButton('Sort by space');
     await expectRowNames(['Lamp', 'Coffee']);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     await expectRowNames(['Coffee', 'Lamp']);
   });
@@ -94,22 +95,22 @@ describe('order', () => {
     await renderMyChecks({
       checks: [{ participationId: 1 }, { participationId: 2, colorLabel: 'blue' }, { participationId: 3 }],
     });
-    await pressControl('button', 'More');
-    await pressControl('button', 'Shorten my route');
+    await pressButton('More');
+    await pressButton('Shorten my route');
 
     await pressControl('checkbox', 'Blue');
-    await pressControl('button', 'Reorder 3 stops');
+    await pressButton('Reorder 3 stops');
 
     expect(await screen.findByText(/^\d+% longer$/)).toBeOnTheScreen();
   });
 
   test('removing the last check can be undone', async () => {
     await renderMyChecks({ checks: [{ participationId: 1 }] });
-    await pressControl('button', 'Lamp');
-    await pressControl('button', 'Remove check');
+    await pressButton('Lamp');
+    await pressButton('Remove check');
     await screen.findByText('Nothing checked yet');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     await expectRowNames(['Lamp']);
   });
@@ -146,7 +147,7 @@ describe('flags', () => {
       { catalogVersion: 2 },
     );
     sendLiveUpdate({ type: 'catalog', eventId: 1 });
-    await pressControl('button', 'Moved');
+    await pressButton('Moved');
 
     expect(await screen.findByText('This circle moved here from East A-01a.')).toBeOnTheScreen();
   });
@@ -162,7 +163,7 @@ describe('flags', () => {
     await screen.findByText('Not synced. Refused.');
 
     routes['PUT /checks'] = jest.fn(() => ({ serverTime, rejections: [] }));
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     await waitFor(() => expect(routes['PUT /checks']).toHaveBeenCalledTimes(1));
     expect(screen.queryByText('Not synced. Refused.')).toBeNull();
@@ -173,8 +174,8 @@ describe('export', () => {
   test('shares the CSV file under the name of the event', async () => {
     const { adapters } = await renderMyChecks({ checks: THREE_CHECKS });
 
-    await pressControl('button', 'More');
-    await pressControl('button', 'Share CSV');
+    await pressButton('More');
+    await pressButton('Share CSV');
 
     await waitFor(() =>
       expect(adapters.documents.shareTextFile).toHaveBeenCalledWith({
@@ -189,8 +190,8 @@ describe('export', () => {
     const { adapters } = await renderMyChecks({ checks: THREE_CHECKS });
     adapters.documents.printHtml.mockRejectedValue(new Error('Rendering failed'));
 
-    await pressControl('button', 'More');
-    await pressControl('button', 'Print');
+    await pressButton('More');
+    await pressButton('Print');
 
     expect(await screen.findByText(/^The document could not be created/)).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
+import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const CATALOG = createCatalogResponse([
@@ -27,7 +28,7 @@ test.each([
 ])('searching for %s finds %s', async (query, expectedName) => {
   await renderCircles();
 
-  fireEvent.changeText(await screen.findByRole('searchbox'), query);
+  await fireEventAsync.changeText(await screen.findByRole('searchbox'), query);
 
   expect(await findOnlyResult()).toHaveAccessibleName(`Check ${expectedName}`);
 });
@@ -39,8 +40,8 @@ test.each([
 ])('the %s filter "%s" leaves %s', async (filterName, optionName, expectedName) => {
   await renderCircles();
 
-  fireEvent.press(await screen.findByLabelText(filterName));
-  fireEvent.press(screen.getByRole('radio', { name: optionName }));
+  await pressButton(filterName);
+  await pressControl('radio', optionName);
 
   expect(await findOnlyResult()).toHaveAccessibleName(`Check ${expectedName}`);
 });
@@ -51,7 +52,7 @@ test('the Checked filter leaves checked circles', async () => {
     routes: { 'GET /checks': createChecksResponse([{ participationId: 2 }]) },
   });
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Checked' }));
+  await pressControl('switch', 'Checked');
 
   expect(await findOnlyResult()).toHaveAccessibleName('Check 山と珈琲');
 });
@@ -59,16 +60,16 @@ test('the Checked filter leaves checked circles', async () => {
 test('a search without results names the query', async () => {
   await renderCircles();
 
-  fireEvent.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
+  await fireEventAsync.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
 
   expect(await screen.findByText(/Nothing matches “ぬぬぬ”/)).toBeVisible();
 });
 
 test('"Clear filters" shows every circle again', async () => {
   await renderCircles();
-  fireEvent.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
+  await fireEventAsync.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('3 circles')).toBeVisible();
 });
@@ -76,18 +77,16 @@ test('"Clear filters" shows every circle again', async () => {
 test('the grid groups cuts by block', async () => {
   await renderCircles();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show as grid' }));
+  await pressButton('Show as grid');
 
   expect(await screen.findByText('East · Block B')).toBeOnTheScreen();
 });
 
 test('a star pressed while signed out is checked after signing in', async () => {
   await renderCircles({ routes: { 'POST /auth/login': { token: 'new-token', user: TEST_USER } } });
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Check 星屑ランプ' }));
+  await pressControl('checkbox', 'Check 星屑ランプ');
 
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'attendee@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'test password');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await submitSignInForm();
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName('Check 星屑ランプ');
 });

@@ -1,10 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { TEST_EVENT } from '../../../test/catalogFixtures';
+import { screen } from '@testing-library/react-native';
+import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-
-function createEventsResponse(events) {
-  return { serverTime: new Date().toISOString(), events };
-}
 
 function renderEvents(events) {
   return renderApp({ routes: { 'GET /events': createEventsResponse(events) } });
@@ -39,10 +36,10 @@ test('lists a finished event under "Past events"', async () => {
 test('"Try again" loads the events after a failure', async () => {
   const routes = {};
   await renderApp({ routes });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await screen.findByText('No connection');
   routes['GET /events'] = createEventsResponse([TEST_EVENT]);
 
-  fireEvent.press(retryButton);
+  await pressButton('Try again');
 
   expect(await screen.findByText('Coming up')).toBeVisible();
 });

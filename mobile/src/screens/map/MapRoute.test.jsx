@@ -1,15 +1,12 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
 
 const TWO_EAST_STOPS = [{ participationId: 1 }, { participationId: 2 }];
 
 async function renderRoute(checks, items) {
   await renderMap({ checks, items });
-  await fireEventAsync.press(screen.getByRole('switch', { name: 'Route' }));
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await pressControl('switch', 'Route');
 }
 
 test('the route starts at the first check of the list', async () => {
@@ -71,7 +68,7 @@ test('turning Route off removes the stop numbers', async () => {
   await renderRoute(TWO_EAST_STOPS);
   await screen.findByTestId('map-stop-1', IN_DRAWING);
 
-  await fireEventAsync.press(screen.getByRole('switch', { name: 'Route' }));
+  await pressControl('switch', 'Route');
 
   await screen.findByRole('switch', { name: 'Route', checked: false });
   expect(screen.queryByTestId('map-stop-1', IN_DRAWING)).toBeNull();

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createCatalogResponse } from '../../../test/catalogFixtures';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
 
@@ -12,10 +13,10 @@ async function tapMap(point) {
   );
 }
 
-function typeQuery(query) {
+async function typeQuery(query) {
   const searchBox = screen.getByPlaceholderText('Find a circle or space');
-  fireEvent(searchBox, 'focus');
-  fireEvent.changeText(searchBox, query);
+  await fireEventAsync(searchBox, 'focus');
+  await fireEventAsync.changeText(searchBox, query);
 }
 
 test('an event without a layout says that there is no map yet', async () => {
@@ -71,7 +72,7 @@ test('tapping the floor closes the card', async () => {
 test("the card's star checks the circle", async () => {
   await renderMap({ query: '?participationId=1' });
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Stardust Lamp/ }));
+  await pressControl('checkbox', /Stardust Lamp/);
 
   expect(await screen.findByRole('img', { name: 'Map of East, day 1, with 1 checked circle' })).toBeVisible();
 });
@@ -92,8 +93,8 @@ test('the map shows only the checks of the chosen day', async () => {
   await renderMap({ checks: [{ participationId: 1 }, { participationId: 5, day: 2, colorLabel: 'purple' }] });
   await screen.findByTestId('map-checks-red', IN_DRAWING);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Day: Day 1' }));
-  fireEvent.press(await screen.findByRole('radio', { name: /Day 2/ }));
+  await pressButton('Day: Day 1');
+  await pressControl('radio', /Day 2/);
 
   await screen.findByTestId('map-checks-purple', IN_DRAWING);
   expect(screen.queryByTestId('map-checks-red', IN_DRAWING)).toBeNull();
@@ -102,8 +103,8 @@ test('the map shows only the checks of the chosen day', async () => {
 test('choosing a search result jumps to its hall', async () => {
   await renderMap();
 
-  typeQuery('coffee');
-  fireEvent.press(await screen.findByRole('button', { name: 'Mountain Coffee, West B-01a, Day 1' }));
+  await typeQuery('coffee');
+  await pressButton('Mountain Coffee, West B-01a, Day 1');
 
   expect(await screen.findByRole('img', { name: /^Map of West, day 1/ })).toBeVisible();
 });
@@ -111,16 +112,16 @@ test('choosing a search result jumps to its hall', async () => {
 test('a search without results names the query', async () => {
   await renderMap();
 
-  typeQuery('zebra');
+  await typeQuery('zebra');
 
   expect(await screen.findByText('No match for “zebra”')).toBeVisible();
 });
 
 test('the list alternative reads the space, stop number and color of a check', async () => {
   await renderMap({ checks: [{ participationId: 2, colorLabel: 'green' }] });
-  fireEvent.press(screen.getByRole('switch', { name: 'Route' }));
+  await pressControl('switch', 'Route');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show this hall as a list' }));
+  await pressButton('Show this hall as a list');
 
   const rows = await screen.findAllByRole('button', {
     name: 'Sakura Books, East A-14b, Day 1, Stop 1, Green',

@@ -1,18 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton } from '../../../test/interactions';
-import {
-  AUTHOR_ID,
-  createCircleRoutes,
-  createMessage,
-  createMessagePage,
-} from '../../../test/messageFixtures';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { fillField, pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
+import { AUTHOR_ID, CIRCLE_PATH, createCirclePageRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
-const CIRCLE_PATH = 'events/1/circles/1';
 
 function renderCircle(routes, user = TEST_USER) {
-  return renderApp({ path: CIRCLE_PATH, user, routes: createCircleRoutes(routes) });
+  return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });
 }
 
 async function sendMessage(body) {
@@ -53,12 +47,9 @@ test('a refused message keeps its text', async () => {
 
 test('writing while signed out continues after Sign in', async () => {
   await renderCircle({ 'POST /auth/login': { token: 'new-token', user: TEST_USER } }, null);
-  // `pressButton` would await the handler, which resolves only after Sign in.
-  fireEvent.press(await screen.findByRole('button', { name: 'Write a message' }));
+  await pressButton('Write a message');
 
-  await fillField('Email', 'attendee@example.com');
-  await fillField('Password', 'test password');
-  await pressButton('Sign in');
+  await submitSignInForm();
 
   expect(await screen.findByLabelText('Your message')).toBeVisible();
 });
@@ -66,9 +57,8 @@ test('writing while signed out continues after Sign in', async () => {
 test('the messages of an opened circle show after an offline restart', async () => {
   const { adapters } = await renderCircle();
   await screen.findByText('Will you bring postcards?');
-  await screen.unmountAsync();
 
-  await renderApp({ path: CIRCLE_PATH, user: TEST_USER, adapters: { sqlite: adapters.sqlite } });
+  await restartApp(adapters, { path: CIRCLE_PATH });
 
   expect(await screen.findByText('Will you bring postcards?')).toBeVisible();
 });
@@ -120,7 +110,7 @@ test('a reply is reported by the ID of its message', async () => {
   await pressButton('Options for the message from Aoi');
   await pressButton('Report reply');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+  await pressControl('radio', 'Spam or advertising');
   await pressButton('Send report');
 
   await screen.findByText('Report sent. Thank you.');
@@ -130,7 +120,7 @@ test('a reply is reported by the ID of its message', async () => {
 test('older messages load from the cursor of the previous page', async () => {
   const firstPage = createMessagePage([createMessage({ id: 9 })], 9);
   const secondPage = createMessagePage([createMessage({ id: 4, body: 'See you in spring.' })]);
-  const routes = createCircleRoutes({
+  const routes = createCirclePageRoutes({
     'GET /circles/1/messages': ({ params }) => (params.cursor === 9 ? secondPage : firstPage),
   });
   await renderApp({ path: `${CIRCLE_PATH}/messages`, routes });

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCatalogResponse, createChecksResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import { createCatalogResponse, createChecksResponse, createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
 import { createTestFileStorage } from '../../../test/fileStorage';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
-import { pressControl } from '../../../test/renderMyChecks';
+import { pressButton } from '../../../test/interactions';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 const MEGABYTE = 1024 ** 2;
 const LISTINGS = [
@@ -29,7 +29,7 @@ function listDetails({ params }) {
 
 function createRoutes() {
   return {
-    'GET /events': { serverTime: new Date().toISOString(), events: [TEST_EVENT] },
+    'GET /events': createEventsResponse([TEST_EVENT]),
     'GET /events/1/catalog': createCatalogResponse(LISTINGS),
     'GET /events/1/circle-details': listDetails,
     'GET /events/1/offline-size': {
@@ -51,24 +51,15 @@ async function openOffer(fileStorage = createTestFileStorage()) {
     adapters: { fileStorage },
   });
   await screen.findByRole('checkbox', { name: 'Check Lamp', checked: true });
-  await pressControl('button', 'Save for offline');
+  await pressButton('Save for offline');
   return { ...app, routes, fileStorage };
 }
 
 async function saveEvent() {
   const app = await openOffer();
-  await pressControl('button', 'Download 4.0 MB');
+  await pressButton('Download 4.0 MB');
   await screen.findByRole('heading', { name: 'Saved offline' });
   return app;
-}
-
-async function restartApp(adapters, options) {
-  await screen.unmountAsync();
-  await renderApp({
-    user: TEST_USER,
-    adapters: { sqlite: adapters.sqlite, fileStorage: adapters.fileStorage },
-    ...options,
-  });
 }
 
 function waitUntilAborted({ signal }) {
@@ -103,11 +94,11 @@ test('says how much storage is missing before it downloads', async () => {
 test('a cancelled download can be resumed', async () => {
   const { fileStorage } = await openOffer();
   fileStorage.downloadFile.mockImplementationOnce(waitUntilAborted);
-  await pressControl('button', 'Download 4.0 MB');
+  await pressButton('Download 4.0 MB');
   await screen.findByText('0 of 4');
-  await pressControl('button', 'Cancel download');
+  await pressButton('Cancel download');
 
-  await pressControl('button', 'Resume download');
+  await pressButton('Resume download');
 
   await waitFor(() => expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY));
 });
@@ -115,7 +106,7 @@ test('a cancelled download can be resumed', async () => {
 test('an interrupted download finishes after a restart without the event being opened', async () => {
   const { adapters, fileStorage } = await openOffer();
   fileStorage.downloadFile.mockRejectedValueOnce(new Error('Connection lost'));
-  await pressControl('button', 'Download 4.0 MB');
+  await pressButton('Download 4.0 MB');
   await screen.findByRole('heading', { name: 'Download stopped' });
 
   await restartApp(adapters, { routes: createRoutes() });
@@ -127,9 +118,9 @@ test('an interrupted download finishes after a restart without the event being o
 describe('Saved events', () => {
   async function saveAndRemoveEvent() {
     const app = await saveEvent();
-    await pressControl('button', 'Manage saved events');
-    await pressControl('button', 'Remove Summer Market');
-    await pressControl('button', 'Remove from this phone');
+    await pressButton('Manage saved events');
+    await pressButton('Remove Summer Market');
+    await pressButton('Remove from this phone');
     await screen.findByText('No saved events');
     return app;
   }
@@ -137,7 +128,7 @@ describe('Saved events', () => {
   test('lists an event with its size', async () => {
     await saveEvent();
 
-    await pressControl('button', 'Manage saved events');
+    await pressButton('Manage saved events');
 
     expect(await screen.findByText('4.0 MB · 4 images')).toBeOnTheScreen();
   });

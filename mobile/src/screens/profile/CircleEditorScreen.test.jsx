@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createCircleRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
 import { refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const KANA_ERROR = 'Write the reading in hiragana or katakana.';
@@ -11,7 +11,7 @@ function renderEditor(routes) {
   return renderApp({
     path: 'my-circle/profile',
     user: TEST_USER,
-    routes: { ...createCircleRoutes(), 'PUT /me/circle': saveCircle, ...routes },
+    routes: { ...createRepresentativeRoutes(), 'PUT /me/circle': saveCircle, ...routes },
   });
 }
 
@@ -22,9 +22,7 @@ async function expireSessionAndSignIn(user) {
   });
   await fillField('Circle name', 'New name');
   await pressButton('Save');
-  await fillField('Email', 'attendee@example.com');
-  await fillField('Password', 'test password');
-  await pressButton('Sign in');
+  await submitSignInForm();
 }
 
 test('a reading is validated on blur, not while typing', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCircleRoutes } from '../../../test/circleFixtures';
+import { createRepresentativeRoutes } from '../../../test/circleFixtures';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
@@ -10,7 +10,7 @@ test('signed out, the tab explains what it is for', async () => {
 });
 
 test('a user without a circle is offered to set one up', async () => {
-  await renderApp({ path: 'my-circle', user: TEST_USER, routes: createCircleRoutes({ circle: null }) });
+  await renderApp({ path: 'my-circle', user: TEST_USER, routes: createRepresentativeRoutes({ circle: null }) });
 
   expect(await screen.findByText('Set up my circle')).toBeVisible();
 });
@@ -20,7 +20,7 @@ test('after a failed load, "Try again" shows the circle', async () => {
   await renderApp({ path: 'my-circle', user: TEST_USER, routes });
   await screen.findByText('No connection');
 
-  Object.assign(routes, createCircleRoutes());
+  Object.assign(routes, createRepresentativeRoutes());
   await pressButton('Try again');
 
   expect(await screen.findByText('夜間飛行社')).toBeVisible();

@@ -1,30 +1,27 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { pressButton } from '../../../test/interactions';
-import { createCircleRoutes } from '../../../test/messageFixtures';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
-const CIRCLE_PATH = 'events/1/circles/1';
 const ADULT_USER = { ...TEST_USER, adultConfirmed: true };
 const UPDATE_ROUTES = { 'PATCH /me': ({ body }) => ({ ...TEST_USER, ...body }) };
 
 async function toggleAdultContent() {
-  fireEvent.press(await screen.findByRole('switch', { name: /Show adult content/ }));
+  await pressControl('switch', /Show adult content/);
 }
 
 /** Opens Settings on a phone that has stored a circle's artworks as an adult viewer. */
 async function renderWithStoredArtworks(routes) {
-  const { adapters } = await renderApp({ path: CIRCLE_PATH, user: ADULT_USER, routes: createCircleRoutes() });
+  const { adapters } = await renderApp({ path: CIRCLE_PATH, user: ADULT_USER, routes: createCirclePageRoutes() });
   await screen.findByText('Lanterns');
-  await screen.unmountAsync();
-  return renderApp({ path: 'settings', user: ADULT_USER, routes, adapters: { sqlite: adapters.sqlite } });
+  return restartApp(adapters, { path: 'settings', routes });
 }
 
 async function expectAdultContentErased({ adapters }) {
   await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalled());
-  await screen.unmountAsync();
-  await renderApp({ path: CIRCLE_PATH, user: TEST_USER, adapters: { sqlite: adapters.sqlite } });
+  await restartApp(adapters, { path: CIRCLE_PATH, user: TEST_USER });
   expect(await screen.findByText('The profile and images need a connection.')).toBeVisible();
 }
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton } from '../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { fillField, pressButton, pressControl } from '../../../test/interactions';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-constants', () => jest.requireActual('../../../test/mocks/expoConstants'));
 
@@ -19,7 +19,7 @@ test('the theme can be changed without an account', async () => {
   await renderApp({ path: 'settings' });
   await pressButton(/Theme/);
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressControl('radio', 'Dark');
 
   await waitFor(() =>
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F5F9' }),
@@ -30,7 +30,7 @@ test('the chosen language becomes the mail language', async () => {
   const { requests } = await renderSettings();
   await pressButton(/Language/);
 
-  fireEvent.press(await screen.findByRole('radio', { name: '日本語' }));
+  await pressControl('radio', '日本語');
 
   await screen.findByRole('heading', { name: '設定' });
   await waitFor(() => expect(listRequestBodies(requests, 'PATCH /me')).toEqual([{ language: 'ja' }]));
@@ -45,9 +45,8 @@ test('the version of the app is shown', async () => {
 test('a name changed on another phone is still shown after an offline restart', async () => {
   const { adapters } = await renderSettings({ 'GET /me': { ...USER, displayName: 'Haruka' } });
   await screen.findByText('Haruka');
-  await screen.unmountAsync();
 
-  await renderApp({ path: 'settings', adapters: { tokenStorage: adapters.tokenStorage } });
+  await restartApp(adapters, { path: 'settings' });
 
   expect(await screen.findByText('Haruka')).toBeVisible();
 });

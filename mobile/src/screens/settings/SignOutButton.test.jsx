@@ -1,30 +1,24 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createChecksResponse } from '../../../test/catalogFixtures';
 import { listRequestBodies } from '../../../test/httpStub';
-import { pressButton } from '../../../test/interactions';
-import { createCircleRoutes } from '../../../test/messageFixtures';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
-const CIRCLE_PATH = 'events/1/circles/1';
 
 async function confirmSignOut() {
   await pressButton('Sign out');
   await pressButton('Sign out now');
 }
 
-async function restartApp({ adapters }, path, routes) {
-  await screen.unmountAsync();
-  return renderApp({ path, user: TEST_USER, routes, adapters: { sqlite: adapters.sqlite } });
-}
-
 /** Opens Settings on a phone whose queue holds one check. */
 async function renderWithUnsentCheck(routes) {
-  const circleRoutes = createCircleRoutes({ 'GET /checks': createChecksResponse() });
+  const circleRoutes = createCirclePageRoutes({ 'GET /checks': createChecksResponse() });
   const device = await renderApp({ path: CIRCLE_PATH, user: TEST_USER, routes: circleRoutes });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Blue' }));
+  await pressControl('radio', 'Blue');
   await screen.findByRole('checkbox', { name: 'Checked' });
-  return restartApp(device, 'settings', routes);
+  return restartApp(device.adapters, { path: 'settings', routes });
 }
 
 async function expectSignedOut({ adapters }) {
@@ -98,7 +92,7 @@ test('a discarded change is gone when the same user returns', async () => {
   await pressButton('Discard and sign out');
   await expectSignedOut(device);
 
-  const restartedDevice = await restartApp(device, 'settings');
+  const restartedDevice = await restartApp(device.adapters, { path: 'settings', user: TEST_USER });
   await confirmSignOut();
 
   await expectSignedOut(restartedDevice);

@@ -1,19 +1,19 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TEST_EVENT } from '../../../../test/catalogFixtures';
 import {
   createApplication,
-  createCircleRoutes,
+  createRepresentativeRoutes,
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
 import { refuseWith } from '../../../../test/httpStub';
-import { fillField, pressButton } from '../../../../test/interactions';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { readStoredDraft, writeStoredDraft } from '../../../services/draftStorage';
 
 const STEP_INDEXES = { circle: 0, space: 1, cut: 2, details: 3, review: 4 };
 
 async function renderForm(data) {
-  const routes = createCircleRoutes(data);
+  const routes = createRepresentativeRoutes(data);
   await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
   return routes;
 }
@@ -69,7 +69,7 @@ test('a step that cannot be saved stays open with its text', async () => {
 test('the fee follows the space type', async () => {
   await resumeDraft('space', { days: [1, 2] });
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: /Double/ }));
+  await pressControl('radio', /Double/);
 
   expect(screen.getByText('¥28,000')).toBeVisible();
 });

@@ -1,13 +1,13 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { createCircleRoutes, createProduct } from '../../../../test/circleFixtures';
+import { screen } from '@testing-library/react-native';
+import { createRepresentativeRoutes, createProduct } from '../../../../test/circleFixtures';
 import { refuseWith } from '../../../../test/httpStub';
-import { fillField, pressButton } from '../../../../test/interactions';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 async function renderList(products) {
   const saveList = jest.fn(() => ({ products }));
   const routes = {
-    ...createCircleRoutes(),
+    ...createRepresentativeRoutes(),
     'GET /participations/1/products': { products },
     'PUT /participations/1/products': saveList,
   };
@@ -32,7 +32,7 @@ test('an empty list shows "No products yet"', async () => {
 test('a sold-out mark that fails to send is reverted', async () => {
   await renderList([createProduct()]);
 
-  await fireEventAsync.press(screen.getByRole('switch', { name: 'Sold out: New book' }));
+  await pressControl('switch', 'Sold out: New book');
 
   await screen.findByText(/Check your connection and try again/);
   expect(await screen.findByRole('switch', { busy: false })).not.toBeChecked();

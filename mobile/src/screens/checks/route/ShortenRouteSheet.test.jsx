@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { listRowNames, pressControl, renderMyChecks } from '../../../../test/renderMyChecks';
+import { pressButton } from '../../../../test/interactions';
+import { listRowNames, renderMyChecks } from '../../../../test/renderMyChecks';
 import { shortenDays } from '../../../utils/shortenDays';
 
 jest.mock('../../../utils/shortenDays', () => ({ shortenDays: jest.fn() }));
 
-function stallAtHalf({ signal, onProgress }) {
+function reportProgressUntilAborted({ signal, onProgress }) {
   onProgress(0.5);
   const abortError = Object.assign(new Error('Aborted'), { name: 'AbortError' });
   return new Promise((_, reject) => signal.addEventListener('abort', () => reject(abortError)));
@@ -12,13 +13,13 @@ function stallAtHalf({ signal, onProgress }) {
 
 async function startShortening() {
   await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 2 }] });
-  await pressControl('button', 'More');
-  await pressControl('button', 'Shorten my route');
-  await pressControl('button', 'Reorder 2 stops');
+  await pressButton('More');
+  await pressButton('Shorten my route');
+  await pressButton('Reorder 2 stops');
 }
 
 test('shows the progress of a long computation', async () => {
-  shortenDays.mockImplementation(stallAtHalf);
+  shortenDays.mockImplementation(reportProgressUntilAborted);
 
   await startShortening();
 
@@ -26,10 +27,10 @@ test('shows the progress of a long computation', async () => {
 });
 
 test('Cancel returns to the options without an error', async () => {
-  shortenDays.mockImplementation(stallAtHalf);
+  shortenDays.mockImplementation(reportProgressUntilAborted);
   await startShortening();
 
-  await pressControl('button', 'Cancel');
+  await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Reorder 2 stops' });
   expect(screen.queryByText(/^Something went wrong/)).toBeNull();
@@ -40,7 +41,7 @@ test('keeps the order when the new one is no shorter', async () => {
 
   await startShortening();
   await screen.findByText('Your route is already short');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   expect(listRowNames()).toEqual(['Lamp', 'Books']);
 });

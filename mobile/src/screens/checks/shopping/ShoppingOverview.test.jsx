@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderMyChecks } from '../../../../test/renderMyChecks';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { renderMyChecks } from '../../../../test/renderMyChecks';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
@@ -17,9 +18,9 @@ async function renderShoppingView() {
 
 async function startNewItem(title) {
   const app = await renderMyChecks({ checks: CHECKS });
-  await pressControl('button', 'Lamp');
-  await pressControl('button', 'Add an item');
-  fireEvent.changeText(await screen.findByLabelText('Item'), title);
+  await pressButton('Lamp');
+  await pressButton('Add an item');
+  await fillField('Item', title);
   return app;
 }
 
@@ -47,20 +48,20 @@ test('a missed item is no longer to buy', async () => {
 test('a changed quantity changes the total', async () => {
   await renderShoppingView();
 
-  await pressControl('button', 'Postcard');
-  await pressControl('button', 'One more');
-  await pressControl('button', 'Save');
+  await pressButton('Postcard');
+  await pressButton('One more');
+  await pressButton('Save');
 
   expect(await screen.findByLabelText('Still to buy: ¥900')).toBeOnTheScreen();
 });
 
 test('a removed item can be restored', async () => {
   await renderShoppingView();
-  await pressControl('button', 'Postcard');
-  await pressControl('button', 'Remove item');
+  await pressButton('Postcard');
+  await pressButton('Remove item');
   await screen.findByLabelText('Still to buy: ¥0');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByLabelText('Still to buy: ¥600')).toBeOnTheScreen();
 });
@@ -68,26 +69,26 @@ test('a removed item can be restored', async () => {
 test('an item needs no price', async () => {
   await startNewItem('Free paper');
 
-  await pressControl('button', 'Add to list');
+  await pressButton('Add to list');
 
   expect(await screen.findByRole('checkbox', { name: 'Bought Free paper' })).toBeOnTheScreen();
 });
 
 test('a price above the limit is refused', async () => {
   await startNewItem('Painting');
-  fireEvent.changeText(screen.getByLabelText('Price (¥)'), '100001');
+  await fillField('Price (¥)', '100001');
 
-  await pressControl('button', 'Add to list');
+  await pressButton('Add to list');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/100,000/);
 });
 
 test('closing the form asks before it discards typed text', async () => {
   await renderShoppingView();
-  await pressControl('button', 'Postcard');
-  fireEvent.changeText(await screen.findByLabelText('Item'), 'Postcard set');
+  await pressButton('Postcard');
+  await fillField('Item', 'Postcard set');
 
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
@@ -96,7 +97,7 @@ test('a failed save keeps the typed text', async () => {
   const { adapters } = await startNewItem('Sticker');
   adapters.sqlite.setDiskFull(true);
 
-  await pressControl('button', 'Add to list');
+  await pressButton('Add to list');
 
   await screen.findByText(/^Not saved/);
   expect(screen.getByLabelText('Item')).toHaveDisplayValue('Sticker');

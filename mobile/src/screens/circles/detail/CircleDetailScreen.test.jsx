@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
+import { listRequestBodies } from '../../../../test/httpStub';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 const CATALOG = createCatalogResponse([
@@ -40,7 +42,7 @@ function renderDetail({ circleId = 1, checks = [], routes } = {}) {
 }
 
 function listSentMemos(requests) {
-  const edits = requests.filter(({ route }) => route === 'PUT /checks').flatMap(({ body }) => body.edits);
+  const edits = listRequestBodies(requests, 'PUT /checks').flatMap((body) => body.edits);
   return edits.map((edit) => edit.memo);
 }
 
@@ -73,7 +75,7 @@ test('an external link is shown as text', async () => {
 test('choosing a color checks the circle in that color', async () => {
   await renderDetail();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Blue' }));
+  await pressControl('radio', 'Blue');
 
   expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'Blue' })).toBeChecked();
@@ -82,8 +84,8 @@ test('choosing a color checks the circle in that color', async () => {
 test('a memo is saved when the user leaves right after typing', async () => {
   const { requests } = await renderDetail({ checks: [{ participationId: 1 }] });
 
-  fireEvent.changeText(await screen.findByLabelText('Memo'), 'Sells out before noon');
-  fireEvent.press(screen.getByRole('button', { name: 'Next circle' }));
+  await fillField('Memo', 'Sells out before noon');
+  await pressButton('Next circle');
 
   await waitFor(() => expect(listSentMemos(requests)).toContain('Sells out before noon'));
 });
@@ -91,7 +93,7 @@ test('a memo is saved when the user leaves right after typing', async () => {
 test('a memo of 201 characters is refused with the limit', async () => {
   await renderDetail({ checks: [{ participationId: 1 }] });
 
-  fireEvent.changeText(await screen.findByLabelText('Memo'), '𠮷'.repeat(201));
+  await fillField('Memo', '𠮷'.repeat(201));
 
   expect(screen.getByText('Not saved yet. Shorten the memo to 200 characters.')).toBeVisible();
 });
@@ -99,7 +101,7 @@ test('a memo of 201 characters is refused with the limit', async () => {
 test('a refused memo is announced to the screen reader', async () => {
   await renderDetail({ checks: [{ participationId: 1 }] });
 
-  fireEvent.changeText(await screen.findByLabelText('Memo'), 'a'.repeat(201));
+  await fillField('Memo', 'a'.repeat(201));
 
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -111,7 +113,7 @@ test('a refused memo is announced to the screen reader', async () => {
 test('"Next circle" opens the next space', async () => {
   await renderDetail();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Next circle' }));
+  await pressButton('Next circle');
 
   expect(await screen.findByRole('heading', { name: '山と珈琲' })).toBeVisible();
 });
@@ -120,16 +122,16 @@ test('a product opens its image followed by its sample pages', async () => {
   await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
   await screen.findByText(DETAIL.bio);
 
-  fireEvent.press(await screen.findByText('夜灯り画集'));
+  await fireEventAsync.press(await screen.findByText('夜灯り画集'));
 
   expect(await screen.findByText('Page 1 of 2')).toBeVisible();
 });
 
 test('an artwork with a video offers the player', async () => {
   await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
-  fireEvent.press(await screen.findByRole('button', { name: '試し読み' }));
+  await pressButton('試し読み');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Video sample' }));
+  await pressControl('radio', 'Video sample');
 
   expect(screen.getByTestId('video-sample')).toBeVisible();
 });

@@ -1,20 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listRequestBodies } from '../../../../test/httpStub';
-import { fillField, pressButton } from '../../../../test/interactions';
-import {
-  CIRCLE_DETAIL,
-  createCircleRoutes,
-  REPRESENTATIVE_BLOCK,
-  REPRESENTATIVE_ID,
-} from '../../../../test/messageFixtures';
-import { renderApp, TEST_USER } from '../../../../test/renderApp';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../../test/messageFixtures';
+import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 
-const CIRCLE_PATH = 'events/1/circles/1';
 const BLOCKED_TITLE = 'You blocked this circle’s representative';
 const CIRCLE_CONTENT = /We draw cities|Art book|Lanterns|postcards/;
 
 async function renderCircle(routes, user = TEST_USER) {
-  return renderApp({ path: CIRCLE_PATH, user, routes: createCircleRoutes(routes) });
+  return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });
 }
 
 async function openMenu() {
@@ -23,7 +17,7 @@ async function openMenu() {
 }
 
 async function sendReport(reasonName) {
-  fireEvent.press(await screen.findByRole('radio', { name: reasonName }));
+  await pressControl('radio', reasonName);
   await pressButton('Send report');
   await screen.findByText('Report sent. Thank you.');
 }
@@ -55,8 +49,7 @@ describe('a blocked circle after an offline restart', () => {
     const { adapters } = await renderCircle({ 'GET /blocks': { blocks: [REPRESENTATIVE_BLOCK] } });
     await screen.findByText(BLOCKED_TITLE);
     await screen.findByRole('checkbox', { name: 'Checked' });
-    await screen.unmountAsync();
-    await renderApp({ path: CIRCLE_PATH, user: TEST_USER, adapters: { sqlite: adapters.sqlite } });
+    await restartApp(adapters, { path: CIRCLE_PATH });
     await screen.findByText(BLOCKED_TITLE);
   });
 

@@ -1,6 +1,5 @@
 import { getHallPlan } from '@meguri/common/map/hallPlan';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import {
   createSceneContent,
@@ -8,8 +7,7 @@ import {
   LARGEST_HALL,
   pickSpaces,
 } from '../../../../test/mapFixtures';
-import { createQueryClient } from '../../../api/queryClient';
-import { ThemeProvider } from '../../../context/ThemeContext';
+import { renderComponent } from '../../../../test/renderComponent';
 import { fitCamera, getViewportBounds } from '../../../utils/map/camera';
 import { buildScene } from '../../../utils/map/scene';
 import SceneCanvas from './SceneCanvas';
@@ -22,13 +20,7 @@ const content = createSceneContent(pickSpaces(hallLayout, 1000));
 async function renderCanvas(scale) {
   const plan = getHallPlan(hallLayout);
   const camera = fitCamera(plan.bounds, getViewportBounds(viewport), { minScale: scale, maxScale: scale });
-  await renderAsync(
-    <QueryClientProvider client={createQueryClient()}>
-      <ThemeProvider>
-        <SceneCanvas scene={buildScene(plan, camera, viewport, content)} />
-      </ThemeProvider>
-    </QueryClientProvider>,
-  );
+  await renderComponent(<SceneCanvas scene={buildScene(plan, camera, viewport, content)} />);
   return screen.findByTestId(/^map-level-/);
 }
 

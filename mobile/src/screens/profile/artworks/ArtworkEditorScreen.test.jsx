@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { createCircleRoutes } from '../../../../test/circleFixtures';
+import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { failWithNetworkError } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -16,7 +16,7 @@ const PHOTO = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg', fileSize: 1000
 function renderEditor({ granted = true, assets = [PHOTO], handleUpload = failWithNetworkError } = {}) {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
-  const routes = { ...createCircleRoutes(), 'POST /media': handleUpload };
+  const routes = { ...createRepresentativeRoutes(), 'POST /media': handleUpload };
   return renderApp({ path: 'my-circle/artworks/edit', user: TEST_USER, routes });
 }
 
