@@ -127,7 +127,7 @@ test('flags and the longest text', async ({ server, openApp, captureScreen, cont
   const rejection = {
     index: 0,
     code: 'check_limit_reached',
-    message: t('dataErrors.check_limit_reached', { limit: 1000 }),
+    message: t('errors.check_limit_reached', { limit: 1000 }),
   };
   await page.route(`${server.url}/checks`, (route) =>
     route.fulfill({ json: { serverTime: new Date(), rejections: [rejection] } }),

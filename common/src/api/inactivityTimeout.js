@@ -1,6 +1,6 @@
 import { ApiError } from './errors.js';
 
-export const INACTIVITY_TIMEOUT_MS = 15_000;
+const INACTIVITY_TIMEOUT_MS = 15_000;
 
 /**
  * Sends a request through `httpAdapter` and aborts it after `config.inactivityTimeoutMs` without progress.

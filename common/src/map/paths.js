@@ -1,6 +1,7 @@
 // SVG path data. Shapes of one style share one path, so the element count does not grow with the hall.
 // Coordinates are rounded to a tenth: project layout units to screen points first.
 import { getCorners } from '../geometry.js';
+import { projectRectangle } from './projection.js';
 
 function roundCoordinate(value) {
   return Math.round(value * 10) / 10;
@@ -19,6 +20,11 @@ function formatRectanglePath(rectangle) {
 
 export function formatRectanglesPath(rectangles) {
   return rectangles.map(formatRectanglePath).join('');
+}
+
+/** Formats `rectangles`, which are in layout units, as `camera` shows them. */
+export function formatProjectedPath(rectangles, camera) {
+  return formatRectanglesPath(rectangles.map((rectangle) => projectRectangle(rectangle, camera)));
 }
 
 export function formatDiscsPath(centers, radius) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useBlockUser } from '../hooks/useBlockMutations';
+import { useBlockUser } from '../hooks/useBlocks';
 import ConfirmSheet from './ConfirmSheet';
 import ConsequenceList from './ConsequenceList';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUnblockUser } from '../hooks/useBlockMutations';
+import { useUnblockUser } from '../hooks/useBlocks';
 import Button from './Button';
 
 export default function UnblockButton({ userId, name, style }) {

@@ -7,9 +7,10 @@ import { pressButton } from '../../test/interactions';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
 import { useBlockedCircleIds } from '../hooks/useBlocks';
-import { useCatalog, useCatalogProducts, useCatalogStorage } from '../hooks/useCatalog';
+import { useCatalog, useCatalogProducts } from '../hooks/useCatalog';
 import { useCheckActions } from '../hooks/useCheckActions';
 import { useCheck, useChecks } from '../hooks/useChecks';
+import { useRemoveSavedEvent } from '../hooks/useSavedEvents';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useUserData } from '../hooks/useUserData';
 import { useDataServices } from './DataContext';
@@ -46,8 +47,8 @@ function useEventData() {
     ...useCatalog(EVENT_ID),
     ...useCheckActions(EVENT_ID),
     ...useSyncStatus(EVENT_ID),
-    ...useCatalogStorage(),
     ...useUserData(),
+    removeEvent: useRemoveSavedEvent().mutateAsync,
     checks: useChecks(EVENT_ID),
     products: useCatalogProducts(EVENT_ID, 1),
     blockedCircleIds: useBlockedCircleIds(),
@@ -166,7 +167,7 @@ test('a full disk gives a message and leaves the stored memo', async () => {
 test('removing a stored catalog keeps the checks', async () => {
   const app = await openEvent();
 
-  await act(() => app.result.current.removeCatalog(EVENT_ID));
+  await act(() => app.result.current.removeEvent(EVENT_ID));
 
   await expectData(await restartApp(app), {
     catalog: undefined,

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { createApiClient } from '@meguri/common/api/client';
 import { i18n } from '../locales';
@@ -49,7 +49,7 @@ export function SessionProvider({ children }) {
   const updateUser = useCallback((user) => {
     // A late response for an earlier user must not change the current session.
     setSession((current) =>
-      current.user?.id === user.id && !isEqual(current.user, user) ? { ...current, user } : current,
+      current.user?.id === user.id && !isDeepEqual(current.user, user) ? { ...current, user } : current,
     );
   }, []);
   const value = useMemo(

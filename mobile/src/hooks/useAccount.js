@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
-import { runInBackground } from '../context/data/createDataServices';
 import { queryKeys } from '../context/data/queryKeys';
 import { useLanguage } from '../context/LanguageContext';
 import { useApi, useSession } from '../context/SessionContext';
@@ -12,6 +11,7 @@ import {
   requestDataDeletion,
   updateAccount,
 } from '../services/account';
+import { runInBackground } from '../services/backgroundTask';
 import { clearImageCaches } from '../services/imageCache';
 import { useUserData } from './useUserData';
 

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { runInBackground } from '../context/data/createDataServices';
 import { useApi, useSession } from '../context/SessionContext';
 import {
   confirmPasswordReset,
@@ -9,6 +8,7 @@ import {
   signIn,
   signUp,
 } from '@meguri/common/api/auth';
+import { runInBackground } from '../services/backgroundTask';
 import { clearImageCaches } from '../services/imageCache';
 import { authorizeWithProvider } from '../services/socialAuthorization';
 import { useUserData } from './useUserData';

@@ -1,6 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../context/data/queryKeys';
-import { useDataServices, useDataServicesGetter } from '../context/DataContext';
+import { useDataServices } from '../context/DataContext';
+import { useToast } from '../context/ToastContext';
 import { markCircleDetailsStale } from '../database/circleDetails';
 import { readBlockedUsers, saveBlockedUsers } from '../database/userData';
 import { createBlock, deleteBlock, fetchBlockedUsers } from '../services/blocks';
@@ -48,19 +51,31 @@ export function useCircleBlock(circleId) {
   return useBlockedUsers().data?.find((block) => block.circleId === circleId);
 }
 
-/** Both actions are stable and need a connection. They reject on failure, so they serve as a `mutationFn`. */
-export function useBlockActions() {
-  const getServices = useDataServicesGetter();
-  return useMemo(() => {
-    async function sendAndRefresh(sendRequest, blockedUserId) {
-      const services = getServices();
-      await sendRequest(services.api, blockedUserId);
-      await refreshBlockedUsers(services);
-      services.queryClient.invalidateQueries({ queryKey: queryKeys.messages(services.userId) });
-    }
-    return {
-      blockUser: (userId) => sendAndRefresh(createBlock, userId),
-      unblockUser: (userId) => sendAndRefresh(deleteBlock, userId),
-    };
-  }, [getServices]);
+/** The mutation takes `{userId, name}`. It shows its own toast, because success unmounts the calling control. */
+function useBlockMutation({ sendRequest, successTextKey, onError }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const services = useDataServices();
+  const { api, userId, queryClient } = services;
+
+  async function changeBlock({ userId: blockedUserId }) {
+    await sendRequest(api, blockedUserId);
+    await refreshBlockedUsers(services);
+    queryClient.invalidateQueries({ queryKey: queryKeys.messages(userId) });
+  }
+
+  return useMutation({
+    mutationFn: changeBlock,
+    onSuccess: (_, { name }) => showToast({ message: t(successTextKey, { name }) }),
+    onError,
+  });
+}
+
+export function useBlockUser() {
+  return useBlockMutation({ sendRequest: createBlock, successTextKey: 'blocks.blocked' });
+}
+
+export function useUnblockUser() {
+  const { showErrorToast } = useToast();
+  return useBlockMutation({ sendRequest: deleteBlock, successTextKey: 'blocks.unblocked', onError: showErrorToast });
 }

@@ -1,8 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { queryKeys } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
-import { deleteCatalog, listStoredCatalogs, readProducts } from '../database/catalogs';
+import { deleteCatalog, readProducts } from '../database/catalogs';
 import { useEventSubscription } from './useLiveUpdates';
 import { useOfflineQuery } from './useOfflineQuery';
 
@@ -54,20 +53,4 @@ export function useCatalogProducts(eventId, participationId) {
     staleTime: Infinity,
   });
   return products;
-}
-
-export function useCatalogStorage() {
-  const { catalogDatabase, circleDetailCache, queryClient } = useDataServices();
-  return useMemo(
-    () => ({
-      listStoredCatalogs: () => listStoredCatalogs(catalogDatabase),
-      downloadCircleDetails: circleDetailCache.downloadDetails,
-      /** Removes the catalog and its circle details. Checks are in another database. */
-      async removeCatalog(eventId) {
-        await deleteCatalog(catalogDatabase, eventId);
-        queryClient.removeQueries({ queryKey: queryKeys.catalog(eventId), type: 'inactive' });
-      },
-    }),
-    [catalogDatabase, circleDetailCache, queryClient],
-  );
 }

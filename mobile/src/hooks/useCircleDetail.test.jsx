@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { refuseWith } from '../../test/httpStub';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
-import { useBlockActions, useBlockedCircleIds } from './useBlocks';
+import { useBlockedCircleIds, useUnblockUser } from './useBlocks';
 import { useCircleDetail } from './useCircleDetail';
 import { useUserData } from './useUserData';
 
@@ -11,8 +11,8 @@ const DETAIL = { id: 7, bio: 'Hello', products: [], artworks: [] };
 function useCircleData() {
   return {
     ...useCircleDetail(1, 7),
-    ...useBlockActions(),
     ...useUserData(),
+    unblockUser: useUnblockUser().mutateAsync,
     blockedCircleIds: useBlockedCircleIds(),
   };
 }
@@ -71,7 +71,7 @@ test('unblocking downloads the content that the server withheld', async () => {
     'GET /circles/7': DETAIL,
   });
 
-  await act(() => result.current.unblockUser('owner'));
+  await act(() => result.current.unblockUser({ userId: 'owner', name: 'Yamada' }));
 
   await waitFor(() => expect(result.current.detail.bio).toBe('Hello'));
 });

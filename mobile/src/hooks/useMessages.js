@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { runInBackground } from '../context/data/createDataServices';
 import { queryKeys } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readCircleMessages, saveCircleMessages } from '../database/circleMessages';
+import { runInBackground } from '../services/backgroundTask';
 import {
   createMessage,
   createReply,

@@ -1,7 +1,8 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
+import { deleteCatalog, listStoredCatalogs } from '../database/catalogs';
 import { readImageTotals } from '../database/savedEvents';
-import { useCatalogStorage } from './useCatalog';
 
 const QUERY_KEY = ['savedEvents'];
 /** The sizes grow while a download runs. */
@@ -10,7 +11,6 @@ const DOWNLOAD_REFRESH_INTERVAL_MS = 2000;
 /** Every event whose catalog is on the device, with the size of that catalog and of its saved images. */
 export function useSavedEvents() {
   const { catalogDatabase, offlineCopies } = useDataServices();
-  const { listStoredCatalogs } = useCatalogStorage();
   const { data: statuses = {} } = useQuery(offlineCopies.statusesQuery);
 
   async function addImageTotals(catalog) {
@@ -20,7 +20,7 @@ export function useSavedEvents() {
 
   return useQuery({
     queryKey: [...QUERY_KEY, statuses],
-    queryFn: async () => Promise.all((await listStoredCatalogs()).map(addImageTotals)),
+    queryFn: async () => Promise.all((await listStoredCatalogs(catalogDatabase)).map(addImageTotals)),
     placeholderData: keepPreviousData,
     gcTime: 0,
     refetchInterval: Object.values(statuses).includes('pending') && DOWNLOAD_REFRESH_INTERVAL_MS,
@@ -29,13 +29,13 @@ export function useSavedEvents() {
 
 /** Removes an event's images, circle details and catalog. Its checks are in another database. */
 export function useRemoveSavedEvent() {
-  const { offlineCopies, queryClient } = useDataServices();
-  const { removeCatalog } = useCatalogStorage();
+  const { catalogDatabase, offlineCopies, queryClient } = useDataServices();
 
   return useMutation({
     async mutationFn(eventId) {
       await offlineCopies.removeEvent(eventId);
-      await removeCatalog(eventId);
+      await deleteCatalog(catalogDatabase, eventId);
+      queryClient.removeQueries({ queryKey: queryKeys.catalog(eventId), type: 'inactive' });
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
   });

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { runInBackground } from '../context/data/createDataServices';
 import { queryKeys } from '../context/data/queryKeys';
 import { useDataServicesGetter } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
 import { deleteUserData } from '../database/userData';
+import { runInBackground } from '../services/backgroundTask';
 import { eraseUserDrafts } from '../services/draftStorage';
 
 async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {

@@ -12,7 +12,7 @@ function listIds(checks) {
   return checks.map((check) => check.participationId);
 }
 
-function moveNextTo(checks, movedCheck, anchorCheck, side) {
+export function moveCheckNextTo(checks, movedCheck, anchorCheck, side) {
   const participationIds = listIds(checks).filter((id) => id !== movedCheck.participationId);
   const anchorIndex = participationIds.indexOf(anchorCheck.participationId);
   participationIds.splice(side === 'before' ? anchorIndex : anchorIndex + 1, 0, movedCheck.participationId);
@@ -46,8 +46,8 @@ export function dropCheck(checks, { rows, fromIndex, toIndex, isGroupedByColor }
   // A row that moves down inside its group follows the row that it passed, wherever the next group starts.
   const movesDownInGroup =
     isGroupedByColor && toIndex > fromIndex && rowAbove.colorLabel === movedCheck.colorLabel;
-  if (movesDownInGroup) return moveNextTo(checks, movedCheck, rowAbove, 'after');
-  if (rowBelow) return moveNextTo(checks, movedCheck, rowBelow, 'before');
+  if (movesDownInGroup) return moveCheckNextTo(checks, movedCheck, rowAbove, 'after');
+  if (rowBelow) return moveCheckNextTo(checks, movedCheck, rowBelow, 'before');
   return moveCheckToEnd(checks, movedCheck.participationId);
 }
 
@@ -55,7 +55,7 @@ export function moveCheckToTop(checks, participationId) {
   return [participationId, ...listIds(checks).filter((id) => id !== participationId)];
 }
 
-export function moveCheckToEnd(checks, participationId) {
+function moveCheckToEnd(checks, participationId) {
   return [...listIds(checks).filter((id) => id !== participationId), participationId];
 }
 

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { runInBackground } from '../../services/backgroundTask';
 import { LIVE_CONNECTED } from '../../services/liveConnection';
-import { runInBackground } from './createDataServices';
 
 /**
  * Syncs now, on reconnect, on returning to the foreground and on live updates.

@@ -1,4 +1,5 @@
 import { listPendingEventIds } from '../../database/checklists';
+import { runInBackground } from '../../services/backgroundTask';
 import { createCircleDetailCache } from '../../services/circleDetails';
 import { createLiveConnection } from '../../services/liveConnection';
 import { createChecklistStore } from '../../services/sync/checklistStore';
@@ -8,13 +9,6 @@ import { createOfflineCopies } from './offlineCopies';
 import { queryKeys } from './queryKeys';
 
 /** @typedef {ReturnType<typeof createDataServices>} DataServices */
-
-/** For work that nobody awaits and that runs again at its next trigger, such as the next sync. */
-export function runInBackground(promise) {
-  promise.catch((error) => {
-    if (!error.isNetworkError) console.warn('Background data task failed', error);
-  });
-}
 
 /**
  * Connects the services of one session to each other and to the query cache. `userId` and `token` are null

@@ -1,5 +1,5 @@
 import { listEventDays } from '@meguri/common/dates';
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import { getCircleInfo } from '../circleInfo';
 
 /** The steps of a draft, and the fields that each one saves. Payment belongs to the review step. */
@@ -45,7 +45,7 @@ export function getSavedValues({ event, circle, application }) {
 
 export function getUnsavedChanges(values, savedValues) {
   return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !isEqual(value, savedValues[name])),
+    Object.entries(values).filter(([name, value]) => !isDeepEqual(value, savedValues[name])),
   );
 }
 

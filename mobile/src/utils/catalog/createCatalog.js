@@ -1,3 +1,4 @@
+import { listEventDays } from '@meguri/common/dates';
 import { createKeyIndex } from '../search/keyIndex';
 import { createSpaceKeys, findSpaceRows, isSpaceQuery } from '../search/spaceSearch';
 import { searchCatalog } from './catalogSearch';
@@ -25,13 +26,6 @@ import { isSpaceOnDay } from './layout';
  */
 
 /** @typedef {ReturnType<typeof createCatalog>} Catalog */
-
-const DAY_MS = 86_400_000;
-
-function listDays({ startDate, endDate }) {
-  const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
-  return Array.from({ length: dayCount }, (_, index) => index + 1);
-}
 
 /** Returns the genres that have a circle: the organizer's in their order, then any others. */
 function listGenres(event, genreColumn) {
@@ -136,7 +130,7 @@ export function createCatalog(content) {
     event,
     halls: layout.halls,
     genres: listGenres(event, columns.genre),
-    days: listDays(event),
+    days: listEventDays(event),
     participationCount: columns.participationId.length,
     /** @type {(string | null)[]} One per participation. */
     cutUrls: columns.cutUrl,

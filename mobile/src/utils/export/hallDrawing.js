@@ -2,10 +2,11 @@ import { getBounds, getCenter } from '@meguri/common/geometry';
 import { getBoundsCenter } from '@meguri/common/map/bounds';
 import { getHallPlan } from '@meguri/common/map/hallPlan';
 import { createBoundsReserver, layOutBlockLabels } from '@meguri/common/map/labels';
-import { formatPolylinePath, formatRectanglesPath } from '@meguri/common/map/paths';
+import { formatPolylinePath, formatProjectedPath, formatRectanglesPath } from '@meguri/common/map/paths';
 import { projectPoint, projectRectangle } from '@meguri/common/map/projection';
 import { formatTableNumber } from '@meguri/common/spaceCodes';
 import { clamp } from '../map/camera';
+import { getSpaces } from '../map/checkLayers';
 import { fitHallToPage, reserveMarkerCenter } from './paperLayout';
 import { renderMarker, renderPath, renderText } from './svgElements';
 
@@ -17,10 +18,6 @@ const MAX_BLOCK_FONT_SIZE = 13;
 const LANDMARK_FONT_SIZE = 7;
 /** With more stops the line fills every aisle, and the numbers alone are clearer. */
 const MAX_ROUTE_STOP_COUNT = 40;
-
-function formatProjectedPath(rectangles, camera) {
-  return formatRectanglesPath(rectangles.map((rectangle) => projectRectangle(rectangle, camera)));
-}
 
 function renderLandmark(landmark, camera) {
   const className = landmark.kind === 'entrance' ? 'entrance' : 'landmark';
@@ -59,8 +56,7 @@ function renderRoute(steps, camera) {
 }
 
 function projectCheck({ check, entry, stopNumber }, { plan, camera }) {
-  const rectangles = entry.spaceIds
-    .flatMap((spaceId) => plan.spacesById.get(spaceId) ?? [])
+  const rectangles = getSpaces(plan, entry.spaceIds)
     .map((space) => projectRectangle(space, camera));
   return { check, stopNumber, rectangles, bounds: getBounds(rectangles) };
 }

@@ -1,10 +1,10 @@
 import { getBounds, getCenter } from '@meguri/common/geometry';
 import { createBounds, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
 import { coversTable, estimateTextWidth } from '@meguri/common/map/labels';
-import { formatRectanglesPath } from '@meguri/common/map/paths';
+import { formatProjectedPath } from '@meguri/common/map/paths';
 import { projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
 
-export const BADGE_HEIGHT = 22;
+const BADGE_HEIGHT = 22;
 export const BADGE_FONT_SIZE = 12;
 const BADGE_TEXT_PADDING = 10;
 const MAX_BADGE_WIDTH = 160;
@@ -37,8 +37,7 @@ function listVisibleLandmarks({ plan, layoutBounds }) {
 
 export function buildLandmarkPaths(context) {
   const landmarks = listVisibleLandmarks(context);
-  const formatPath = (subset) =>
-    formatRectanglesPath(subset.map((landmark) => projectRectangle(landmark, context.camera)));
+  const formatPath = (subset) => formatProjectedPath(subset, context.camera);
   return {
     obstaclePath: formatPath(landmarks.filter(({ kind }) => kind === 'obstacle')),
     entrancePath: formatPath(landmarks.filter(({ kind }) => kind === 'entrance')),

@@ -1,3 +1,5 @@
+import { moveCheckNextTo } from '../checkOrder';
+
 /** @typedef {ReturnType<typeof import('../routeStops').listRouteStops>[number]} RouteStop */
 
 /**
@@ -23,7 +25,5 @@ export function postponeNextStop(checks, stops) {
   const [nextStop] = stops;
   const otherHallIndex = stops.findIndex((stop) => stop.entry.hall !== nextStop.entry.hall);
   const precedingStop = otherHallIndex > 1 ? stops[otherHallIndex - 1] : stops.at(-1);
-  const order = checks.map((check) => check.participationId).filter((id) => id !== nextStop.participationId);
-  order.splice(order.indexOf(precedingStop.participationId) + 1, 0, nextStop.participationId);
-  return order;
+  return moveCheckNextTo(checks, nextStop.check, precedingStop.check, 'after');
 }

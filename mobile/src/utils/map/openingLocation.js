@@ -8,7 +8,7 @@ export function findFirstStop(checks, catalog) {
 }
 
 /** Returns the hall of the day's next stop, else the first hall that has spaces on `day`. */
-export function findDefaultHall(checks, catalog, day) {
+function findDefaultHall(checks, catalog, day) {
   const [nextStop] = listRouteStops(checks, catalog, day);
   return (
     nextStop?.entry.hall ??

@@ -1,7 +1,7 @@
 import { convertToRectangle, expandBounds } from '@meguri/common/map/bounds';
 import { createBoundsReserver, layOutBlockLabels } from '@meguri/common/map/labels';
-import { formatRectanglesPath } from '@meguri/common/map/paths';
-import { projectPoint, projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
+import { formatProjectedPath, formatRectanglesPath } from '@meguri/common/map/paths';
+import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { mergeRectangles } from '@meguri/common/map/rectangles';
 import { CANVAS_MARGIN, clamp, getViewportBounds } from './camera';
 import { buildCheckLayers, getSpaces } from './checkLayers';
@@ -17,10 +17,6 @@ const MAX_BLOCK_LABEL_COUNT = 64;
 const BLOCK_FONT_SIZE_PER_TABLE_SIZE = 0.75;
 const MIN_BLOCK_FONT_SIZE = 11;
 const MAX_BLOCK_FONT_SIZE = 22;
-
-function formatProjectedPath(rectangles, camera) {
-  return formatRectanglesPath(rectangles.map((rectangle) => projectRectangle(rectangle, camera)));
-}
 
 function formatSpacesPath({ plan, camera }, spaceIds) {
   const spaces = getSpaces(plan, spaceIds);

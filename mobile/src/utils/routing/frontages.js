@@ -1,6 +1,6 @@
 import { convertToMapPoint } from './boxes';
 import { listCollisions } from './floorPlan';
-import { clipPolygonToStrip, getNormal, projectPoint } from './lines';
+import { clipPolygonToStrip, getNormal, projectOntoAxis } from './lines';
 
 /**
  * @typedef {object} Frontage A part of a barrier's side with walkable floor in front of it.
@@ -64,9 +64,9 @@ export function listFrontages(floorPlan, barrier) {
     const direction = convertToMapPoint(sideDirection, box.angle);
     return splitSide(floorPlan, barrier, sideIndex, {
       direction,
-      offset: projectPoint(corners[sideIndex], getNormal(direction)),
-      start: projectPoint(corners[sideIndex], direction),
-      end: projectPoint(corners[(sideIndex + 1) % corners.length], direction),
+      offset: projectOntoAxis(corners[sideIndex], getNormal(direction)),
+      start: projectOntoAxis(corners[sideIndex], direction),
+      end: projectOntoAxis(corners[(sideIndex + 1) % corners.length], direction),
     });
   });
 }

@@ -4,7 +4,7 @@ import { getDistance } from '@meguri/common/map/distance';
 import { createFloorPlan } from './floorPlan';
 import { areWaypointsConnected, connectLanes, createWaypoint } from './junctions';
 import { createLanes } from './lanes';
-import { getPointAt, projectPoint } from './lines';
+import { getPointAt, projectOntoAxis } from './lines';
 import { findOpenSideLane } from './openSides';
 import { createPathSearch } from './pathSearch';
 
@@ -56,7 +56,7 @@ function createStopWaypoint(hall, locations) {
   const lane = lanes[firstIndex];
   const positions = locations
     .filter(({ barrier }, index) => lanes[index] === lane && barrier === locations[firstIndex].barrier)
-    .map(({ space }) => projectPoint(getCenter(space), lane.direction));
+    .map(({ space }) => projectOntoAxis(getCenter(space), lane.direction));
   const middle = (Math.min(...positions) + Math.max(...positions)) / 2;
   return createWaypoint(hall.network, lane, getPointAt(lane, middle));
 }

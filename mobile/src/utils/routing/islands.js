@@ -1,7 +1,7 @@
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
 
 import { createBox, extendBox, getHeight, getWidth, padBox } from './boxes';
-import { findConnectedComponents } from './components';
+import { findConnectedComponents } from './connectedComponents';
 
 /**
  * @typedef {import('./boxes').Box} Box

@@ -1,7 +1,7 @@
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
 
-import { findConnectedComponents } from './components';
-import { getPointAt, getSegmentBounds, intersectSegments, projectPoint } from './lines';
+import { findConnectedComponents } from './connectedComponents';
+import { getPointAt, getSegmentBounds, intersectSegments, projectOntoAxis } from './lines';
 
 /**
  * @typedef {import('./lanes').Lane} Lane
@@ -71,7 +71,7 @@ export function forEachLaneLink(network, visit) {
 export function createWaypoint(network, lane, point) {
   if (!lane) return { point, lane: null, component: null, links: [] };
 
-  const position = projectPoint(point, lane.direction);
+  const position = projectOntoAxis(point, lane.direction);
   const nodes = network.nodesByLane.get(lane);
   const nextIndex = nodes.findIndex((node) => node.position >= position);
   const neighbors =

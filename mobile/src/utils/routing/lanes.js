@@ -1,6 +1,6 @@
 import { listCollisions } from './floorPlan';
 import { listFrontages, SIDE_DIRECTIONS } from './frontages';
-import { clipPolygonToStrip, getNormal, intersectSegments, projectPoint, reverseSegment } from './lines';
+import { clipPolygonToStrip, getNormal, intersectSegments, projectOntoAxis, reverseSegment } from './lines';
 
 /** @typedef {import('./lines').Segment} Lane A straight line of free floor that routes can follow. */
 
@@ -102,8 +102,8 @@ function createEntranceLanes(floorPlan, lanes) {
   if (!entrance) return [];
 
   return SIDE_DIRECTIONS.slice(0, 2).flatMap((direction) => {
-    const position = projectPoint(entrance, direction);
-    const offset = projectPoint(entrance, getNormal(direction));
+    const position = projectOntoAxis(entrance, direction);
+    const offset = projectOntoAxis(entrance, getNormal(direction));
     const segment = { direction, offset, start: position, end: position };
     const lane = extendSegment(floorPlan, segment, minAisleWidth / 2);
     return lane ? [trimToJunctions(floorPlan, lane, segment, lanes)] : [];

@@ -13,7 +13,7 @@ export function getNormal(direction) {
 }
 
 /** Returns the position of `point` along the unit vector `axis`. */
-export function projectPoint(point, axis) {
+export function projectOntoAxis(point, axis) {
   return point.x * axis.x + point.y * axis.y;
 }
 
@@ -44,7 +44,7 @@ export function intersectSegments(first, second) {
   const sine = first.direction.x * second.direction.y - first.direction.y * second.direction.x;
   if (Math.abs(sine) < PARALLEL_TOLERANCE) return null;
 
-  const cosine = projectPoint(first.direction, second.direction);
+  const cosine = projectOntoAxis(first.direction, second.direction);
   const firstPosition = (second.offset - first.offset * cosine) / sine;
   const secondPosition = (second.offset * cosine - first.offset) / sine;
   if (firstPosition < first.start || firstPosition > first.end) return null;

@@ -2,7 +2,7 @@ import { getCenter, getCorners } from '@meguri/common/geometry';
 
 import { convertToBoxPoint, createBox, getHeight, getWidth, padBox } from './boxes';
 import { SIDE_DIRECTIONS } from './frontages';
-import { getNormal, projectPoint } from './lines';
+import { getNormal, projectOntoAxis } from './lines';
 
 const MAX_SPACES_PER_TABLE = 2;
 
@@ -31,7 +31,7 @@ function isRowHorizontal({ space, row, barrier }) {
 }
 
 function isAlongside(segment, point) {
-  const position = projectPoint(point, segment.direction);
+  const position = projectOntoAxis(point, segment.direction);
   return segment.start <= position && position <= segment.end;
 }
 
@@ -52,7 +52,7 @@ function isAlongRow(location, { sideIndex }) {
 /** The end of an island's longer row is also exposed at the back, one row away from that side. */
 function isAdjacent({ space }, { segment }, tolerance) {
   const normal = getNormal(segment.direction);
-  return getCorners(space).some((corner) => segment.offset - projectPoint(corner, normal) < tolerance);
+  return getCorners(space).some((corner) => segment.offset - projectOntoAxis(corner, normal) < tolerance);
 }
 
 /** Scores `frontage` as the front of a space. Earlier scores take precedence. */
@@ -61,7 +61,7 @@ function scoreFrontage({ floorPlan, network, laneByFrontage }, location, frontag
   const component = network.componentByLane.get(laneByFrontage.get(frontage));
   const isInMainComponent = component.length * 2 >= network.componentByLane.size;
   const isFacingTables = oppositeBarrier !== null && oppositeBarrier.rows.length > 0;
-  const distanceToCenter = projectPoint(floorPlan.center, getNormal(segment.direction)) - segment.offset;
+  const distanceToCenter = projectOntoAxis(floorPlan.center, getNormal(segment.direction)) - segment.offset;
   return [
     isInMainComponent,
     !isGapBetweenTables(frontage, floorPlan.tableWidth),

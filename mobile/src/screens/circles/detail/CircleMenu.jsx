@@ -5,7 +5,7 @@ import BlockSheet from '../../../components/BlockSheet';
 import IconButton from '../../../components/IconButton';
 import { useIsCurrentUser } from '../../../context/SessionContext';
 import { useRequireSignIn } from '../../../context/SignInPromptContext';
-import { useUnblockUser } from '../../../hooks/useBlockMutations';
+import { useUnblockUser } from '../../../hooks/useBlocks';
 import { useCircleDetail } from '../../../hooks/useCircleDetail';
 import { useOpenReport } from '../../../hooks/useReports';
 

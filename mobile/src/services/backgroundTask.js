@@ -1,0 +1,6 @@
+/** For work that nobody awaits and that runs again at its next trigger, such as the next sync. */
+export function runInBackground(promise) {
+  promise.catch((error) => {
+    if (!error.isNetworkError) console.warn('Background data task failed', error);
+  });
+}
