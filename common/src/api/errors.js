@@ -1,3 +1,5 @@
+const SERVICE_UNAVAILABLE = 503;
+
 /** A failed request. `status` is null when no usable response arrived. */
 export class ApiError extends Error {
   /** @param {import('../../schema').ErrorBody & {status?: number | null}} details */
@@ -9,6 +11,8 @@ export class ApiError extends Error {
     this.field = field;
     this.rowErrors = rowErrors;
     this.isNetworkError = code === 'network' || code === 'timeout';
+    /** The server is unreachable, overloaded or without its database: the same request can succeed later. */
+    this.isRetryable = this.isNetworkError || status === SERVICE_UNAVAILABLE;
   }
 }
 

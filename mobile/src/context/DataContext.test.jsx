@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createCatalogResponse, createChecksResponse, createDeltaResponse } from '../../test/catalogFixtures';
+import { refuseWith } from '../../test/httpStub';
 import { pressButton } from '../../test/interactions';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
@@ -27,6 +28,7 @@ function createRoutes() {
   return {
     'GET /events/1/catalog': createCatalogResponse([APPLE, BERRY, { name: 'Cherry' }], { spaceCodes }),
     'GET /events/1/circle-details': { circles: [{ id: 1, bio: 'Hello' }] },
+    'GET /circles/1/messages': { messages: [] },
     'GET /checks': () => createChecksResponse([{ participationId: 1, colorLabel: 'blue', memo: 'New book' }]),
     'GET /blocks': { blocks: [{ userId: 'other-user', circleId: 3 }] },
   };
@@ -138,6 +140,16 @@ describe('a queued edit is sent', () => {
   test('before signing out', async () => {
     expect(await act(() => app.result.current.syncAllEvents())).toBe(0);
   });
+});
+
+test('a 503 shows the queued edit as waiting, like a network error', async () => {
+  const app = await openEvent();
+  const refusal = refuseWith(503, { code: 'unavailable', message: 'Temporarily unavailable.' });
+  for (const route of Object.keys(app.routes)) app.routes[route] = refusal;
+
+  await act(() => app.result.current.checkCircle(2));
+
+  await expectData(app, { isOffline: true, pendingCount: 1 });
 });
 
 test('an unreadable catalog.db is downloaded again, and checks and queue are kept', async () => {

@@ -9,7 +9,7 @@ async function probeServer(api) {
     await api.get('/health');
     return true;
   } catch (error) {
-    return !error.isNetworkError;
+    return !error.isRetryable;
   }
 }
 

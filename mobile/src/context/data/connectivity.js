@@ -18,7 +18,7 @@ export function connectNetInfo(apiUrl) {
 }
 
 /**
- * Records whether the last request reached the server: in a crowded hall a phone shows signal and passes no data.
+ * Records whether the last request reached a working server: in a crowded hall a phone shows signal and passes no data.
  * @returns {() => void} A function that stops recording.
  */
 export function trackReachability(api, queryClient) {
@@ -29,7 +29,7 @@ export function trackReachability(api, queryClient) {
       return response;
     },
     (error) => {
-      if (error.code !== 'cancelled') queryClient.setQueryData(queryKey, !error.isNetworkError);
+      if (error.code !== 'cancelled') queryClient.setQueryData(queryKey, !error.isRetryable);
       throw error;
     },
   );
