@@ -12,6 +12,7 @@ import { DataProvider } from './src/context/DataContext';
 import { LanguageProvider } from './src/context/LanguageContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { SignInPromptProvider } from './src/context/SignInPromptContext';
+import StoredBlocksLoader from './src/context/StoredBlocksLoader';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { openSignIn } from './src/navigation/navigationRef';
@@ -36,10 +37,10 @@ export default function App({ adapters }) {
                 <ToastProvider>
                   <SessionProvider>
                     <DataProvider>
-                      <AccountSync />
+                      <StoredBlocksLoader><AccountSync />
                       <SignInPromptProvider onPrompt={openSignIn}>
                         <RootNavigator onReady={SplashScreen.hide} />
-                      </SignInPromptProvider>
+                      </SignInPromptProvider></StoredBlocksLoader>
                     </DataProvider>
                   </SessionProvider>
                 </ToastProvider>

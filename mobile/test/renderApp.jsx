@@ -59,12 +59,12 @@ export async function createTestDevice({ routes = {}, user, adapters: overrides 
 }
 
 /**
- * Renders the whole app at the deep link `path`, signed in as `user` if given. `routes` is the HTTP stub's
- * table; a test may change it later. `adapters` overrides single adapters.
+ * Renders the whole app at the deep link `path` (or a promise of it), signed in as `user` if given.
+ * `routes` is the HTTP stub's table; a test may change it later. `adapters` overrides single adapters.
  */
 export async function renderApp({ path = '', ...options } = {}) {
   const device = await createTestDevice(options);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`meguri://${path}`);
+  jest.spyOn(Linking, 'getInitialURL').mockImplementation(async () => `meguri://${await path}`);
 
   await renderAsync(<App adapters={device.adapters} />);
   return device;

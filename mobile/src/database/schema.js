@@ -86,9 +86,11 @@ const USER_MIGRATIONS = [
     space_codes_json TEXT NOT NULL,
     PRIMARY KEY (user_id, event_id)
   );
-  CREATE TABLE blocked_users (
-    user_id TEXT PRIMARY KEY,
-    blocks_json TEXT NOT NULL
+  CREATE TABLE user_resources (
+    user_id TEXT NOT NULL,
+    resource_name TEXT NOT NULL,
+    resource_json TEXT NOT NULL,
+    PRIMARY KEY (user_id, resource_name)
   );
   CREATE TABLE clock_offset (
     id INTEGER PRIMARY KEY CHECK (id = 1),

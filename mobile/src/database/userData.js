@@ -1,19 +1,28 @@
-const USER_TABLES = ['synced_records', 'queued_edits', 'known_space_codes', 'blocked_users'];
+/** @typedef {'blockedUsers' | 'ownCircle' | 'applications'} UserResourceName */
 
-export function readBlockedUsers(userDatabase, userId) {
+const USER_TABLES = ['synced_records', 'queued_edits', 'known_space_codes', 'user_resources'];
+
+/**
+ * Resolves to the last downloaded copy of a resource, or to null if there is none.
+ * @param {UserResourceName} resourceName
+ */
+export function readUserResource(userDatabase, userId, resourceName) {
   return userDatabase.runTransaction(async (connection) => {
-    const row = await connection.getFirstAsync('SELECT blocks_json FROM blocked_users WHERE user_id = ?', [
-      userId,
-    ]);
-    return row && JSON.parse(row.blocks_json);
+    const row = await connection.getFirstAsync(
+      'SELECT resource_json FROM user_resources WHERE user_id = ? AND resource_name = ?',
+      [userId, resourceName],
+    );
+    return row && JSON.parse(row.resource_json);
   });
 }
 
-export function saveBlockedUsers(userDatabase, userId, blocks) {
+/** @param {UserResourceName} resourceName */
+export function saveUserResource(userDatabase, userId, resourceName, resource) {
   return userDatabase.runTransaction((connection) =>
-    connection.runAsync('REPLACE INTO blocked_users (user_id, blocks_json) VALUES (?, ?)', [
+    connection.runAsync('REPLACE INTO user_resources (user_id, resource_name, resource_json) VALUES (?, ?, ?)', [
       userId,
-      JSON.stringify(blocks),
+      resourceName,
+      JSON.stringify(resource),
     ]),
   );
 }

@@ -5,9 +5,9 @@ import { queryKeys } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { useToast } from '../context/ToastContext';
 import { markCircleDetailsStale } from '../database/circleDetails';
-import { readBlockedUsers, saveBlockedUsers } from '../database/userData';
+import { readUserResource, saveUserResource } from '../database/userData';
 import { createBlock, deleteBlock, fetchBlockedUsers } from '../services/blocks';
-import { useOfflineQuery } from './useOfflineQuery';
+import { useOfflineQuery, useStoredQuery } from './useOfflineQuery';
 
 function getCircleIds(blocks) {
   return new Set(blocks?.flatMap((block) => block.circleId ?? []));
@@ -17,7 +17,7 @@ async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase,
   const blocks = await fetchBlockedUsers(api, signal);
   const previousCircleIds = getCircleIds(queryClient.getQueryData(queryKeys.blockedUsers(userId)));
   queryClient.setQueryData(queryKeys.blockedUsers(userId), blocks);
-  await saveBlockedUsers(userDatabase, userId, blocks);
+  await saveUserResource(userDatabase, userId, 'blockedUsers', blocks);
 
   // The server sends a blocked circle's detail without content, so unblocking needs a new download.
   const circleIds = getCircleIds(blocks);
@@ -27,17 +27,26 @@ async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase,
   queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKeys.circleDetails(userId)) });
 }
 
+function getStorageOptions({ userId, userDatabase }) {
+  return {
+    queryKey: queryKeys.blockedUsers(userId),
+    readStored: () => readUserResource(userDatabase, userId, 'blockedUsers'),
+    enabled: userId !== null,
+  };
+}
+
+/** Sends no request. The blocks stay in memory while the caller is mounted. */
+export function useIsReadingStoredBlocks() {
+  return useStoredQuery(getStorageOptions(useDataServices())).isLoading;
+}
+
 /** `data` is undefined while loading and when signed out. */
 export function useBlockedUsers() {
   const services = useDataServices();
-  const { userId, userDatabase } = services;
-  const { data, error, refetch } = useOfflineQuery({
-    queryKey: queryKeys.blockedUsers(userId),
-    readStored: () => readBlockedUsers(userDatabase, userId),
+  return useOfflineQuery({
+    ...getStorageOptions(services),
     refresh: ({ signal }) => refreshBlockedUsers(services, signal),
-    enabled: userId !== null,
   });
-  return { data, error, refetch };
 }
 
 /** @returns {Set<number>} */
@@ -60,6 +69,8 @@ function useBlockMutation({ sendRequest, successTextKey, onError }) {
 
   async function changeBlock({ userId: blockedUserId }) {
     await sendRequest(api, blockedUserId);
+    // A refresh that started earlier would restore the previous list.
+    await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.blockedUsers(userId)) });
     await refreshBlockedUsers(services);
     queryClient.invalidateQueries({ queryKey: queryKeys.messages(userId) });
   }

@@ -4,10 +4,11 @@ import { readEventList, saveEventList } from '../database/events';
 import { fetchEvents } from '../services/events';
 import { useOfflineQuery } from './useOfflineQuery';
 
-function useEventList() {
+function useEventList({ waitsForRefresh } = {}) {
   const { api, catalogDatabase, clock } = useDataServices();
   return useOfflineQuery({
     queryKey: queryKeys.events(),
+    waitsForRefresh,
     async readStored() {
       await clock.loadOffset();
       return readEventList(catalogDatabase);
@@ -23,16 +24,13 @@ function useEventList() {
   });
 }
 
-/** `events` is undefined until the device or the server has answered. `savedAt` is in milliseconds. */
-export function useEvents() {
-  const { data, error, refetch, refreshQuery } = useEventList();
-  return {
-    events: data?.events,
-    savedAt: data?.savedAt,
-    error,
-    isRefreshing: refreshQuery.isFetching,
-    refetch,
-  };
+/**
+ * `events` is undefined until the device or the server has answered. `savedAt` is in milliseconds.
+ * @param {{waitsForRefresh?: boolean}} [options] See `useOfflineQuery`.
+ */
+export function useEvents(options) {
+  const { data, error, refetch } = useEventList(options);
+  return { events: data?.events, savedAt: data?.savedAt, error, refetch };
 }
 
 /** @returns {import('@meguri/common/schema').Event | undefined} */

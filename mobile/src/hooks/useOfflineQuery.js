@@ -7,28 +7,38 @@ function isTransientError(error) {
   return error?.isNetworkError || error?.status >= 500 || error?.code === 'invalid_response';
 }
 
+/** Reads the device once. Unreadable data counts as missing: `data` is then null. */
+export function useStoredQuery({ readStored, ...queryOptions }) {
+  return useQuery({ ...queryOptions, queryFn: () => readStored().catch(() => null), staleTime: Infinity });
+}
+
 /**
  * Renders from the device, and refreshes from the server in the background: when the first caller mounts, on
  * reconnect, on returning to the foreground, and periodically after a failure.
  * @template Data
  * @param {object} options
  * @param {unknown[]} options.queryKey
- * @param {() => Promise<Data | null>} options.readStored Unreadable data counts as missing, and is downloaded again.
+ * @param {() => Promise<Data | null>} options.readStored
  * @param {(context: {publish: (data: Data | null) => void, signal: AbortSignal}) => Promise<void>} options.refresh
  *   Downloads, calls `publish` to render the result, and stores it.
+ * @param {boolean} [options.refreshesOnMount] By default only the first caller starts a request, because the
+ *   callers can be list rows.
+ * @param {boolean} [options.waitsForRefresh] For a form, which reads its initial values once: `data` is undefined
+ *   until a refresh has succeeded or failed since the caller mounted.
  * @param {boolean} [options.enabled]
  * @param {boolean} [options.structuralSharing]
  */
-export function useOfflineQuery({ queryKey, readStored, refresh, enabled = true, structuralSharing = true }) {
+export function useOfflineQuery({
+  queryKey,
+  readStored,
+  refresh,
+  waitsForRefresh = false,
+  refreshesOnMount = waitsForRefresh,
+  enabled = true,
+  structuralSharing = true,
+}) {
   const queryClient = useQueryClient();
-  const { data } = useQuery({
-    queryKey,
-    queryFn: () => readStored().catch(() => null),
-    enabled,
-    staleTime: Infinity,
-    structuralSharing,
-  });
-
+  const { data } = useStoredQuery({ queryKey, readStored, enabled, structuralSharing });
   const refreshQuery = useQuery({
     queryKey: queryKeys.refresh(queryKey),
     queryFn: async ({ signal }) => {
@@ -36,15 +46,17 @@ export function useOfflineQuery({ queryKey, readStored, refresh, enabled = true,
       return null;
     },
     enabled: enabled && data !== undefined,
-    // Further callers, such as list rows, start no request. The next first caller does.
+    // After the last caller unmounts, the next one is a first caller again.
     gcTime: 0,
-    staleTime: Infinity,
-    retryOnMount: false,
-    refetchOnMount: false,
+    staleTime: refreshesOnMount ? 0 : Infinity,
+    retryOnMount: refreshesOnMount,
+    refetchOnMount: refreshesOnMount,
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
     refetchInterval: (query) => (isTransientError(query.state.error) ? RETRY_INTERVAL_MS : false),
   });
+  const { refetch } = refreshQuery;
 
-  return { data: data ?? undefined, error: refreshQuery.error, refetch: refreshQuery.refetch, refreshQuery };
+  if (waitsForRefresh && !refreshQuery.isFetchedAfterMount) return { data: undefined, error: null, refetch };
+  return { data: data ?? undefined, error: refreshQuery.error, refetch };
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import { refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -38,6 +39,16 @@ test('a 401 clears the token and opens Sign in', async () => {
 
   expect(await screen.findByText(/Your session has ended/)).toBeVisible();
   expect(await adapters.tokenStorage.getToken()).toBeNull();
+});
+
+test('a 401 that arrives before the navigator is ready opens Sign in', async () => {
+  const path = createDeferred();
+  const { adapters } = await renderApp({ path: path.promise, user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+  await waitFor(async () => expect(await adapters.tokenStorage.getToken()).toBeNull());
+
+  path.resolve('');
+
+  expect(await screen.findByText(/Your session has ended/)).toBeVisible();
 });
 
 test('a form keeps its input while an expired session is renewed', async () => {

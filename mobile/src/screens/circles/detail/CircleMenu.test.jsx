@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../../test/deferred';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../../test/messageFixtures';
@@ -60,6 +61,15 @@ describe('a blocked circle after an offline restart', () => {
   test('keeps its check', async () => {
     expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeChecked();
   });
+});
+
+test('no screen shows until the stored blocks have been read', async () => {
+  const openDatabase = jest.fn(() => createDeferred().promise);
+
+  await renderApp({ user: TEST_USER, adapters: { sqlite: { openDatabase } } });
+
+  await waitFor(() => expect(openDatabase).toHaveBeenCalledWith('user.db'));
+  expect(screen.queryByRole('tab', { name: 'Events' })).toBeNull();
 });
 
 test('unblocking downloads the content that the server withheld', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
+import { createDeferred } from '../../../../test/deferred';
 import { failWithNetworkError } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -58,15 +59,12 @@ test('Save is disabled during an upload', async () => {
 });
 
 test('a cancelled upload adds no image', async () => {
-  let finishUpload;
-  const response = new Promise((resolve) => {
-    finishUpload = resolve;
-  });
-  await renderEditor({ handleUpload: () => response });
+  const response = createDeferred();
+  await renderEditor({ handleUpload: () => response.promise });
   await pressButton('Add images');
 
   await pressButton('Cancel upload');
-  await act(async () => finishUpload({ url: '/media/photo.jpg' }));
+  await act(async () => response.resolve({ url: '/media/photo.jpg' }));
 
   expect(screen.queryByLabelText('Image 1 of 1')).toBeNull();
 });

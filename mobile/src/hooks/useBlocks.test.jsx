@@ -1,0 +1,27 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../test/deferred';
+import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../test/messageFixtures';
+import { TEST_USER } from '../../test/renderApp';
+import { renderDataHook } from '../../test/renderDataHook';
+import { useDataServices } from '../context/DataContext';
+import { readUserResource } from '../database/userData';
+import { useBlockedUsers, useBlockUser } from './useBlocks';
+
+function useBlockData() {
+  useBlockedUsers();
+  return { blockUser: useBlockUser().mutateAsync, userDatabase: useDataServices().userDatabase };
+}
+
+test('a list that was requested before a block does not remove that block', async () => {
+  const earlierResponse = createDeferred();
+  const listBlocks = jest.fn(() => ({ blocks: [REPRESENTATIVE_BLOCK] })).mockReturnValueOnce(earlierResponse.promise);
+  const routes = { 'GET /blocks': listBlocks, 'POST /blocks': null };
+  const { result } = await renderDataHook(useBlockData, { routes, user: TEST_USER });
+  await waitFor(() => expect(listBlocks).toHaveBeenCalled());
+  await act(() => result.current.blockUser({ userId: REPRESENTATIVE_ID, name: 'Yamada' }));
+
+  await act(async () => earlierResponse.resolve({ blocks: [] }));
+
+  const storedBlocks = await readUserResource(result.current.userDatabase, TEST_USER.id, 'blockedUsers');
+  expect(storedBlocks).toEqual([REPRESENTATIVE_BLOCK]);
+});
