@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import {
   cancelApplication,
@@ -12,24 +12,25 @@ import { removeStoredDraft } from '../services/draftStorage';
 import { upsertById } from '../utils/lists';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useOwnerId, useUserQuery, useUserQueryKey } from './useUserQuery';
+import { useUserResource, useUserResourceCache } from './useUserResource';
 
-export function useApplicationsKey() {
-  return useUserQueryKey('applications');
+export function useInvalidateApplications() {
+  return useUserResourceCache('applications').invalidateValue;
 }
 
-/** The user's applications, newest first, kept current by live updates. */
-export function useApplications() {
-  const queryClient = useQueryClient();
-  const queryKey = useApplicationsKey();
-  useLiveUpdates('application', () => queryClient.invalidateQueries({ queryKey }));
-  return useUserQuery(queryKey, fetchApplications);
+/** The user's applications, newest first, kept current by live updates. `options` are those of `useUserResource`. */
+export function useApplications(options) {
+  useLiveUpdates('application', useInvalidateApplications());
+  return useUserResource('applications', fetchApplications, options);
 }
 
 /** `data` is null if the user has no application with `applicationId`. */
 export function useApplication(applicationId) {
-  const { data: applications, error, refetch } = useApplications();
-  const data = applications && (applications.find(({ id }) => id === applicationId) ?? null);
-  return { data, error, refetch };
+  const application = useApplications().data?.find(({ id }) => id === applicationId);
+  // The stored list lacks an application that was made on another phone since.
+  const { data: refreshedApplications, error, refetch } = useUserResource('applications', fetchApplications, { waitsForRefresh: true });
+  const isMissing = !application && refreshedApplications && !error;
+  return { data: isMissing ? null : application, error, refetch };
 }
 
 /** The request is idempotent: it returns the same transfer details each time and moves no money. */
@@ -41,20 +42,12 @@ export function usePaymentInstructions(applicationId) {
 /** `sendRequest(api, variables)` resolves to the changed application. */
 export function useApplicationMutation(sendRequest) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const queryKey = useApplicationsKey();
+  const { updateValue, invalidateValue } = useUserResourceCache('applications');
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
-    onSuccess(application) {
-      queryClient.setQueryData(
-        queryKey,
-        (applications) => applications && upsertById(applications, application),
-      );
-    },
-    onSettled() {
-      // A refusal can mean that the fee or the status changed, and a lost response hides a change that was made.
-      queryClient.invalidateQueries({ queryKey });
-    },
+    onSuccess: (application) => updateValue((applications) => upsertById(applications, application)),
+    // A refusal can mean that the fee or the status changed, and a lost response hides a change that was made.
+    onSettled: invalidateValue,
   });
 }
 

@@ -1,23 +1,18 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import { fetchOwnCircle, saveOwnCircle } from '../services/ownCircle';
-import { useUserQuery, useUserQueryKey } from './useUserQuery';
+import { useUserResource, useUserResourceCache } from './useUserResource';
 
-function useOwnCircleKey() {
-  return useUserQueryKey('ownCircle');
-}
-
-/** `data` is null for a user who has no circle. */
-export function useOwnCircle() {
-  return useUserQuery(useOwnCircleKey(), fetchOwnCircle);
+/** `data` is null for a user who has no circle. `options` are those of `useUserResource`. */
+export function useOwnCircle(options) {
+  return useUserResource('ownCircle', fetchOwnCircle, options);
 }
 
 export function useSaveOwnCircle() {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const queryKey = useOwnCircleKey();
+  const { updateValue } = useUserResourceCache('ownCircle');
   return useMutation({
     mutationFn: (circle) => saveOwnCircle(api, circle),
-    onSuccess: (circle) => queryClient.setQueryData(queryKey, circle),
+    onSuccess: (circle) => updateValue(() => circle),
   });
 }

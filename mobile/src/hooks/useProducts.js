@@ -4,7 +4,7 @@ import { useToast } from '../context/ToastContext';
 import { fetchProducts, saveProduct, updateProductList, updateSoldOut } from '../services/products';
 import { removeById, sortByIds } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
-import { useApplicationsKey } from './useApplications';
+import { useInvalidateApplications } from './useApplications';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
 
 /** The key prefix of all the user's product lists. */
@@ -29,14 +29,14 @@ export function useProducts(participationId) {
 function useProductListMutation(participationId, options) {
   const queryClient = useQueryClient();
   const queryKey = useProductListKey(participationId);
-  const applicationsKey = useApplicationsKey();
+  const invalidateApplications = useInvalidateApplications();
   return useMutation({
     ...options,
     scope: getMutationScope(participationId),
     onSuccess(products) {
       queryClient.setQueryData(queryKey, products);
       // An application contains the product count of each day.
-      queryClient.invalidateQueries({ queryKey: applicationsKey });
+      invalidateApplications();
     },
   });
 }

@@ -4,8 +4,8 @@ import { requireArrays } from './responseBody';
 /** @typedef {import('@meguri/common/schema').Application} Application */
 
 /** @returns {Promise<Application[]>} */
-export async function fetchApplications(api) {
-  return requireArrays(await api.get('/applications'), ['applications']).applications;
+export async function fetchApplications(api, signal) {
+  return requireArrays(await api.get('/applications', { signal }), ['applications']).applications;
 }
 
 /** @returns {Promise<Application>} A new draft, or the circle's current application to the event. */

@@ -1,8 +1,8 @@
 import { removeBlankLinks } from '../utils/circleInfo';
 
 /** @returns {Promise<import('@meguri/common/schema').Circle | null>} */
-export async function fetchOwnCircle(api) {
-  return (await api.get('/me/circle')).data.circle;
+export async function fetchOwnCircle(api, signal) {
+  return (await api.get('/me/circle', { signal })).data.circle;
 }
 
 /** @param {import('@meguri/common/schema').CircleInput} circle */

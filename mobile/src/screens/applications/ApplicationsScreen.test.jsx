@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 test('signed out, the tab explains what it is for', async () => {
   await renderApp({ path: 'applications' });
@@ -29,4 +29,28 @@ test('a live update changes the status', async () => {
   await act(async () => sendLiveUpdate({ type: 'application', applicationId: 1 }));
 
   expect(await screen.findByText('Paid')).toBeVisible();
+});
+
+describe('after an offline restart', () => {
+  const participations = [{ id: 1, day: 1, spaceCode: 'East A-01a', productCount: 0 }];
+  const applications = [createSubmittedApplication({ status: 'accepted', participations })];
+  let adapters;
+
+  beforeEach(async () => {
+    const routes = createRepresentativeRoutes({ applications });
+    ({ adapters } = await renderApp({ path: 'applications', user: TEST_USER, routes }));
+    await screen.findByText('East A-01a');
+  });
+
+  test('an accepted application shows its space', async () => {
+    await restartApp(adapters, { path: 'applications' });
+
+    expect(await screen.findByText('East A-01a')).toBeVisible();
+  });
+
+  test("another user does not get the first user's applications", async () => {
+    await restartApp(adapters, { path: 'applications', user: { ...TEST_USER, id: 'other-user' } });
+
+    expect(await screen.findByText('No connection')).toBeVisible();
+  });
 });

@@ -14,7 +14,7 @@ import { getCircleInfo } from '../../utils/circleInfo';
 
 export default function CircleEditorScreen() {
   const { t } = useTranslation();
-  const circleQuery = useOwnCircle();
+  const circleQuery = useOwnCircle({ waitsForRefresh: true });
 
   return (
     <Screen>

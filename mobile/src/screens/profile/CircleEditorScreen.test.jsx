@@ -1,8 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { openDeepLink } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 const KANA_ERROR = 'Write the reading in hiragana or katakana.';
 
@@ -87,4 +88,26 @@ test('another user who signs in does not get the typed text', async () => {
   await expireSessionAndSignIn({ ...TEST_USER, id: '00000000-0000-4000-8000-000000000002' });
 
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');
+});
+
+test('a saved profile shows after an offline restart', async () => {
+  const { adapters } = await renderEditor();
+  await fillField('Circle name', 'New name');
+  await pressButton('Save');
+  await screen.findByText('Profile saved');
+
+  await restartApp(adapters, { path: 'my-circle' });
+
+  expect(await screen.findByText('New name')).toBeVisible();
+});
+
+test('the form starts from a profile that another phone has changed', async () => {
+  const routes = createRepresentativeRoutes();
+  await renderApp({ path: 'my-circle', user: TEST_USER, routes });
+  await screen.findByText('夜間飛行社');
+  routes['GET /me/circle'] = { circle: { ...OWN_CIRCLE, name: 'New name' } };
+
+  await openDeepLink('my-circle/profile');
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes } from '../../../test/circleFixtures';
+import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
 import { pressButton } from '../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 test('signed out, the tab explains what it is for', async () => {
   await renderApp({ path: 'my-circle' });
@@ -24,4 +24,17 @@ test('after a failed load, "Try again" shows the circle', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('夜間飛行社')).toBeVisible();
+});
+
+test.each([
+  ['the profile', OWN_CIRCLE, '夜間飛行社'],
+  ['the offer to set up a circle', null, 'Set up my circle'],
+])('%s shows after an offline restart', async (_, circle, expectedText) => {
+  const routes = createRepresentativeRoutes({ circle });
+  const { adapters } = await renderApp({ path: 'my-circle', user: TEST_USER, routes });
+  await screen.findByText(expectedText);
+
+  await restartApp(adapters, { path: 'my-circle' });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });

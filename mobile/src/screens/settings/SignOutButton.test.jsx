@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createChecksResponse } from '../../../test/catalogFixtures';
+import { createRepresentativeRoutes } from '../../../test/circleFixtures';
 import { listRequestBodies } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
@@ -96,4 +97,16 @@ test('a discarded change is gone when the same user returns', async () => {
   await confirmSignOut();
 
   await expectSignedOut(restartedDevice);
+});
+
+test('signing out erases the stored profile', async () => {
+  const device = await renderApp({ path: 'my-circle', user: TEST_USER, routes: createRepresentativeRoutes() });
+  await screen.findByText('夜間飛行社');
+  await pressControl('tab', 'Settings');
+  await confirmSignOut();
+  await expectSignedOut(device);
+
+  await restartApp(device.adapters, { path: 'my-circle', user: TEST_USER });
+
+  expect(await screen.findByText('No connection')).toBeVisible();
 });

@@ -30,12 +30,13 @@ export default function ApplyScreen({ route }) {
 
 /** Combines everything that the form starts from into one query result. */
 function useApplyData(eventId) {
-  const { events, error: eventsError, refetch: refetchEvents } = useEvents();
-  const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle();
-  const { data: applications, error, isFetchedAfterMount, refetch } = useApplications();
+  // The organizer may have changed the window or the fees, and another phone the profile or the draft.
+  const options = { waitsForRefresh: true };
+  const { events, error: eventsError, refetch: refetchEvents } = useEvents(options);
+  const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle(options);
+  const { data: applications, error, refetch } = useApplications(options);
   const { data: storedDraft } = useStoredDraft(eventId);
-  // A cached draft may be older than the one that another phone saved.
-  const isLoaded = isFetchedAfterMount && ![events, circle, applications, storedDraft].includes(undefined);
+  const isLoaded = ![events, circle, applications, storedDraft].includes(undefined);
   const event = events?.find(({ id }) => id === eventId);
 
   return {

@@ -5,9 +5,10 @@ import {
   createRepresentativeRoutes,
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
+import { openDeepLink } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 import { readStoredDraft, writeStoredDraft } from '../../../services/draftStorage';
 
 const STEP_INDEXES = { circle: 0, space: 1, cut: 2, details: 3, review: 4 };
@@ -54,6 +55,27 @@ test('an event that takes no applications shows no form', async () => {
   await renderForm({ event: TEST_EVENT });
 
   expect(await screen.findByText('Applications are closed')).toBeVisible();
+});
+
+test('the form opens when applications were enabled after the event list was loaded', async () => {
+  const routes = createRepresentativeRoutes({ event: TEST_EVENT });
+  await renderApp({ user: TEST_USER, routes });
+  await screen.findByText('Coming up');
+  Object.assign(routes, createRepresentativeRoutes());
+
+  await openDeepLink('events/1/apply');
+
+  expect(await screen.findByLabelText('Circle name')).toBeVisible();
+});
+
+test('a draft resumes after an offline restart', async () => {
+  const path = 'events/1/apply';
+  const { adapters } = await renderApp({ path, user: TEST_USER, routes: createRepresentativeRoutes() });
+  await fillField('Circle name', 'New name');
+
+  await restartApp(adapters, { path });
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
 });
 
 test('a step that cannot be saved stays open with its text', async () => {

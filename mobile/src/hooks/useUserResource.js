@@ -1,0 +1,64 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../context/data/queryKeys';
+import { useDataServices } from '../context/DataContext';
+import { readUserResource, saveUserResource } from '../database/userData';
+import { runInBackground } from '../services/backgroundTask';
+import { useOfflineQuery } from './useOfflineQuery';
+import { useUserQueryKey } from './useUserQuery';
+
+/*
+ * A resource is cached as `{value}`, because null is both a valid value and the result of reading a resource that
+ * was never stored.
+ */
+
+/** @typedef {import('../database/userData').UserResourceName} UserResourceName */
+
+/**
+ * Queries a resource of the signed-in user, which stays on the device until sign-out.
+ * @param {UserResourceName} resourceName
+ * @param {(api: import('axios').AxiosInstance, signal: AbortSignal) => Promise<unknown>} fetchValue
+ * @param {{waitsForRefresh?: boolean}} [options] See `useOfflineQuery`.
+ */
+export function useUserResource(resourceName, fetchValue, { waitsForRefresh } = {}) {
+  const { api, userId, userDatabase } = useDataServices();
+  const { data, error, refetch } = useOfflineQuery({
+    queryKey: useUserQueryKey(resourceName),
+    readStored: () => readUserResource(userDatabase, userId, resourceName),
+    async refresh({ publish, signal }) {
+      const resource = { value: await fetchValue(api, signal) };
+      publish(resource);
+      await saveUserResource(userDatabase, userId, resourceName, resource);
+    },
+    enabled: userId !== null,
+    refreshesOnMount: true,
+    waitsForRefresh,
+  });
+  return { data: data?.value, error, refetch };
+}
+
+/** @param {UserResourceName} resourceName */
+export function useUserResourceCache(resourceName) {
+  const { userId, userDatabase } = useDataServices();
+  const queryClient = useQueryClient();
+  const queryKey = useUserQueryKey(resourceName);
+  const refreshFilter = { queryKey: queryKeys.refresh(queryKey) };
+
+  /** Applies a change that the server has confirmed. */
+  async function updateValue(transformValue) {
+    // A refresh that started earlier would restore the previous value.
+    await queryClient.cancelQueries(refreshFilter);
+    const current = queryClient.getQueryData(queryKey);
+    // A response that arrives after sign-out must not store the resource again.
+    if (!current) return;
+
+    const resource = { value: transformValue(current.value) };
+    queryClient.setQueryData(queryKey, resource);
+    runInBackground(saveUserResource(userDatabase, userId, resourceName, resource));
+  }
+
+  function invalidateValue() {
+    queryClient.invalidateQueries(refreshFilter);
+  }
+
+  return { updateValue, invalidateValue };
+}
