@@ -15,6 +15,17 @@ export function readCircleMessages(catalogDatabase, scope, circleId) {
 }
 
 /** @param {import('./circleDetails').DetailScope} scope */
+export function listCircleIdsWithMessagePage(catalogDatabase, scope) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    const rows = await connection.getAllAsync(
+      'SELECT circle_id FROM circle_messages WHERE viewer_id = ? AND event_id = ?',
+      getScopeParameters(scope),
+    );
+    return rows.map((row) => row.circle_id);
+  });
+}
+
+/** @param {import('./circleDetails').DetailScope} scope */
 export function saveCircleMessages(catalogDatabase, scope, circleId, messages) {
   return catalogDatabase.runTransaction((connection) =>
     connection.runAsync(

@@ -1,19 +1,26 @@
+import { Mutex } from 'async-mutex';
 import {
   deleteCircleDetails,
   listFreshCircleIds,
   readCircleDetail,
   replaceCircleDetails,
 } from '../database/circleDetails';
+import { listCircleIdsWithMessagePage, saveCircleMessages } from '../database/circleMessages';
+import { fetchCircleMessages } from './messages';
 import { requireArrays } from './responseBody';
 
 /** @typedef {import('@meguri/common/schema').CircleDetail} CircleDetail */
 
 const MAX_CIRCLES_PER_REQUEST = 100;
+/** Messages take one request per circle. A later call continues with the remaining circles. */
+const MAX_MESSAGE_REQUEST_COUNT = 100;
+const NOT_FOUND = 404;
 
-/** Downloads circle details as the viewer `userId` (null when signed out) and keeps them on the device. */
+/** Downloads and stores circle details and messages as the viewer `userId`, which is null when signed out. */
 export function createCircleDetailCache({ api, catalogDatabase, userId }) {
   // Erasing aborts the downloads in progress, which could otherwise store adult content again.
   let downloadController = new AbortController();
+  const messageMutex = new Mutex();
 
   function readDetail(eventId, circleId) {
     return readCircleDetail(catalogDatabase, { userId, eventId }, circleId);
@@ -56,6 +63,28 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
     return downloadDetails(eventId, staleIds);
   }
 
+  async function fetchNewestMessages(circleId, signal) {
+    try {
+      return (await fetchCircleMessages(api, circleId, { signal })).messages;
+    } catch (error) {
+      if (error.status === NOT_FOUND) return [];
+      throw error;
+    }
+  }
+
+  /** Stores the newest page of messages of each circle that has none stored, one request at a time. */
+  function downloadMissingMessages(eventId, circleIds) {
+    const { signal } = downloadController;
+    const scope = { userId, eventId };
+    return messageMutex.runExclusive(async () => {
+      const storedIds = new Set(await listCircleIdsWithMessagePage(catalogDatabase, scope));
+      const missingIds = Array.from(new Set(circleIds)).filter((circleId) => !storedIds.has(circleId));
+      for (const circleId of missingIds.slice(0, MAX_MESSAGE_REQUEST_COUNT)) {
+        await saveCircleMessages(catalogDatabase, scope, circleId, await fetchNewestMessages(circleId, signal));
+      }
+    });
+  }
+
   function eraseDetails(viewerId) {
     if (viewerId === userId) {
       downloadController.abort();
@@ -64,5 +93,5 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
     return deleteCircleDetails(catalogDatabase, viewerId);
   }
 
-  return { readDetail, fetchDetail, saveDetails, downloadDetails, downloadStaleDetails, eraseDetails };
+  return { readDetail, fetchDetail, saveDetails, downloadStaleDetails, downloadMissingMessages, eraseDetails };
 }

@@ -70,11 +70,13 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     const queryKey = [...queryKeys.circleDetails(userId), eventId];
     const visibleDetails = queryClient.getQueriesData({ queryKey, type: 'active' });
     const visibleCircleIds = visibleDetails.flatMap(([, detail]) => detail?.id ?? []);
-    const circleIds = [...visibleCircleIds, ...(await listCheckedCircleIds(eventId))];
+    const checkedCircleIds = await listCheckedCircleIds(eventId);
+    const circleIds = [...visibleCircleIds, ...checkedCircleIds];
 
     for (const detail of await circleDetailCache.downloadStaleDetails(eventId, circleIds)) {
       queryClient.setQueriesData({ queryKey: [...queryKey, detail.id] }, detail);
     }
+    runInBackground(circleDetailCache.downloadMissingMessages(eventId, checkedCircleIds));
     await offlineCopies.updateEvent(eventId);
   }
 

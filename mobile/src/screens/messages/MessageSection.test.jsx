@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
-import { AUTHOR_ID, CIRCLE_PATH, createCirclePageRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import { AUTHOR_ID, CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 
@@ -57,6 +57,16 @@ test('writing while signed out continues after Sign in', async () => {
 test('the messages of an opened circle show after an offline restart', async () => {
   const { adapters } = await renderCircle();
   await screen.findByText('Will you bring postcards?');
+
+  await restartApp(adapters, { path: CIRCLE_PATH });
+
+  expect(await screen.findByText('Will you bring postcards?')).toBeVisible();
+});
+
+test('the messages of a checked circle that was never opened show offline', async () => {
+  const routes = createCirclePageRoutes({ 'GET /events/1/circle-details': { circles: [CIRCLE_DETAIL] } });
+  const { adapters, requests } = await renderApp({ path: 'events/1/checks', user: TEST_USER, routes });
+  await waitFor(() => expect(listRequestBodies(requests, 'GET /circles/1/messages')).toHaveLength(1));
 
   await restartApp(adapters, { path: CIRCLE_PATH });
 
