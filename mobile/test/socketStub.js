@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 /** Creates an `openSocket` adapter whose socket never opens. `sendLiveUpdate` delivers a server message. */
 export function createSocketStub() {
   let socket;
@@ -6,6 +8,6 @@ export function createSocketStub() {
       socket = { send: jest.fn(), close: jest.fn() };
       return socket;
     },
-    sendLiveUpdate: (update) => socket.onmessage({ data: JSON.stringify(update) }),
+    sendLiveUpdate: (update) => act(async () => socket.onmessage({ data: JSON.stringify(update) })),
   };
 }

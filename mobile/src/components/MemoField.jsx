@@ -23,10 +23,15 @@ function isTooLong(text) {
  */
 export default function MemoField({ memo, onSave }) {
   const { t } = useTranslation();
-  // `draft` is null while nothing is being edited, so a memo from another phone shows when it arrives.
+  // `draft` is `{text, isStored}` during an edit. Otherwise it is null, so a memo from another phone shows.
   const [draft, setDraft] = useState(null);
-  const text = draft ?? memo;
-  const saveText = useDebouncedCallback((newText) => !isTooLong(newText) && onSave(newText), SAVE_DELAY_MS);
+  // `memo` changes after `onSave` resolves. Dropping `draft` earlier would restore the old text for one render.
+  if (draft?.isStored && draft.text === memo) setDraft(null);
+  const text = draft?.text ?? memo;
+  const saveText = useDebouncedCallback(async (newText) => {
+    if (isTooLong(newText) || !(await onSave(newText))) return;
+    setDraft((current) => (current?.text === newText ? { text: newText, isStored: true } : current));
+  }, SAVE_DELAY_MS);
   const error = isTooLong(text) && t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH });
   useAnnouncement(error);
 
@@ -40,13 +45,8 @@ export default function MemoField({ memo, onSave }) {
   }, [saveText]);
 
   function changeText(newText) {
-    setDraft(newText);
+    setDraft({ text: newText, isStored: false });
     saveText(newText);
-  }
-
-  async function finishEditing() {
-    const isStored = await saveText.flush();
-    if (isStored) setDraft((current) => (current === text ? null : current));
   }
 
   return (
@@ -62,7 +62,7 @@ export default function MemoField({ memo, onSave }) {
           value={text}
           style={styles.input}
           onChangeText={changeText}
-          onBlur={finishEditing}
+          onBlur={saveText.flush}
         />
         <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />
       </View>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -26,7 +26,7 @@ test('a live update changes the status', async () => {
   await screen.findByText('Payment due');
 
   routes['GET /applications'] = { applications: [createSubmittedApplication({ status: 'paid' })] };
-  await act(async () => sendLiveUpdate({ type: 'application', applicationId: 1 }));
+  await sendLiveUpdate({ type: 'application', applicationId: 1 });
 
   expect(await screen.findByText('Paid')).toBeVisible();
 });

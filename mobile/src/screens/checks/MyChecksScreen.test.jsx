@@ -146,7 +146,7 @@ describe('flags', () => {
       [{ ...LISTINGS[0], spaceCodes: ['East B-09a'] }],
       { catalogVersion: 2 },
     );
-    sendLiveUpdate({ type: 'catalog', eventId: 1 });
+    await sendLiveUpdate({ type: 'catalog', eventId: 1 });
     await pressButton('Moved');
 
     expect(await screen.findByText('This circle moved here from East A-01a.')).toBeOnTheScreen();

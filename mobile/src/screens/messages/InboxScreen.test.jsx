@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
 import { CIRCLE_DETAIL, createMessage, createMessagePage } from '../../../test/messageFixtures';
@@ -25,7 +25,7 @@ test('My circle counts a message that arrives live', async () => {
   await screen.findByText('1 unread');
 
   messages.unshift(createMessage({ id: 2, isUnread: true }));
-  await act(() => sendLiveUpdate({ type: 'messages' }));
+  await sendLiveUpdate({ type: 'messages' });
 
   expect(await screen.findByText('2 unread')).toBeVisible();
 });

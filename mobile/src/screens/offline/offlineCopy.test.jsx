@@ -76,7 +76,7 @@ test('adds the product images of a circle that is checked later', async () => {
   const { fileStorage, routes, sendLiveUpdate } = await saveEvent();
 
   routes['GET /checks'] = createChecksResponse([{ participationId: 1 }, { participationId: 2 }]);
-  sendLiveUpdate({ type: 'checks', eventId: 1 });
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
 
   await waitFor(() => expect(fileStorage.listFileNames()).toContain('product2.png'));
 });

@@ -90,6 +90,25 @@ test('a memo is saved when the user leaves right after typing', async () => {
   await waitFor(() => expect(listSentMemos(requests)).toContain('Sells out before noon'));
 });
 
+test('a memo from another phone replaces one that was saved after a pause in typing', async () => {
+  const check = { participationId: 1 };
+  const routes = {
+    'GET /checks': () => createChecksResponse([check]),
+    'PUT /checks': ({ body }) => {
+      check.memo = body.edits[0].memo;
+      return { rejections: [] };
+    },
+  };
+  const { sendLiveUpdate } = await renderDetail({ routes });
+  await fillField('Memo', 'New book');
+  await waitFor(() => expect(check.memo).toBe('New book'));
+
+  check.memo = 'Two copies';
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
+
+  expect(await screen.findByDisplayValue('Two copies')).toBeVisible();
+});
+
 test('a memo of 201 characters is refused with the limit', async () => {
   await renderDetail({ checks: [{ participationId: 1 }] });
 
