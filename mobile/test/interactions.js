@@ -13,6 +13,15 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Presses twice before the screen can render, as on a phone whose JavaScript thread is busy. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

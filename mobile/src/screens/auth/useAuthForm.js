@@ -1,12 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useFormMutation } from '../../hooks/useFormMutation';
 
-/** Creates a form that passes its values to `mutation`. The keyboard's return key cannot submit it twice. */
+/** Creates a form that passes its values to `mutation`. */
 export function useAuthForm(mutation, defaultValues, { onSuccess } = {}) {
   const form = useForm({ defaultValues });
   const submission = useFormMutation(form, mutation);
-  const onSubmit = form.handleSubmit((values) => {
-    if (!submission.isPending) submission.mutate(values, { onSuccess: () => onSuccess?.(values) });
-  });
+  const onSubmit = form.handleSubmit((values) => submission.mutate(values, { onSuccess: () => onSuccess?.(values) }));
   return { form, submission, onSubmit };
 }

@@ -64,6 +64,21 @@ test.each(['Visited', 'Later'])('Undo after %s restores the stop', async (button
   expect(await findCardText('East A-14a')).toBeVisible();
 });
 
+describe('while the clock does not advance', () => {
+  beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime()));
+  afterEach(() => Date.now.mockRestore());
+
+  test('a second tap on Visited does not skip the following stop', async () => {
+    await renderRoute(TWO_EAST_STOPS);
+    await pressButton('Visited');
+    await findCardText('East A-14b');
+
+    await pressButton('Visited');
+
+    expect(await findCardText('East A-14b')).toBeVisible();
+  });
+});
+
 test('turning Route off removes the stop numbers', async () => {
   await renderRoute(TWO_EAST_STOPS);
   await screen.findByTestId('map-stop-1', IN_DRAWING);

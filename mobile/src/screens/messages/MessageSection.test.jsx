@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
+import { fillField, pressButton, pressButtonTwice, pressControl, submitSignInForm } from '../../../test/interactions';
 import { AUTHOR_ID, CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -33,6 +33,17 @@ test('a message of 301 characters is refused with the limit', async () => {
   await sendMessage('𠮷'.repeat(301));
 
   expect(await screen.findByText('Use at most 300 characters.')).toBeVisible();
+});
+
+test('a double tap on Send posts one message', async () => {
+  const { requests } = await renderCircle({ 'POST /circles/1/messages': null });
+  await pressButton('Write a message');
+  await fillField('Your message', 'Hello');
+
+  await pressButtonTwice('Send');
+
+  await screen.findByRole('button', { name: 'Write a message' });
+  expect(listRequestBodies(requests, 'POST /circles/1/messages')).toEqual([{ body: 'Hello' }]);
 });
 
 test('a refused message keeps its text', async () => {

@@ -1,8 +1,11 @@
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
+import { useThrottledCallback } from 'use-debounce';
 import { useToast } from '../../../context/ToastContext';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { postponeNextStop } from '../../../utils/map/nextStop';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** "Visited" and "Later" for the first of `stops`. Each moves the map to the following stop and offers Undo. */
 export function useNextStopActions({ eventId, checks, stops, onShowStop }) {
@@ -36,5 +39,8 @@ export function useNextStopActions({ eventId, checks, stops, onShowStop }) {
     advanceRoute('map.postponedToast', () => reorderChecks(previousOrder));
   }
 
-  return { markVisited, postponeStop };
+  // The card advances within milliseconds, so the second tap of a double tap would apply to the following stop.
+  const runAction = useThrottledCallback((action) => action(), DOUBLE_TAP_INTERVAL_MS, { trailing: false });
+
+  return { markVisited: () => runAction(markVisited), postponeStop: () => runAction(postponeStop) };
 }
