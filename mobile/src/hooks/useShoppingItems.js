@@ -30,6 +30,10 @@ export function useShoppingActions(eventId) {
       return applyAction((records) => planItemAddition(records, randomUUID(), item));
     }
 
+    function restoreItem(item) {
+      return applyAction((records) => planItemRestoration(records, item));
+    }
+
     async function removeItem(itemId) {
       let item;
       const isStored = await applyAction((records) => {
@@ -41,7 +45,7 @@ export function useShoppingActions(eventId) {
       showToast({
         message: i18n.t('dataActions.itemRemoved', { title: item.title }),
         actionLabel: i18n.t('common.undo'),
-        onAction: () => applyAction((records) => planItemRestoration(records, item)),
+        onAction: () => restoreItem(item),
       });
       return true;
     }
@@ -49,6 +53,7 @@ export function useShoppingActions(eventId) {
     return {
       addItem,
       removeItem,
+      restoreItem,
       updateItem: (itemId, fields) => applyAction((records) => planItemUpdate(records, itemId, fields)),
       retryItem: (itemId) => updateChecklist((checklist) => clearRejections(checklist, itemId)),
     };

@@ -23,7 +23,7 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
   const entry = catalog.getEntry(participationId);
   const openCircle = useOpenCircle(eventId);
   const { uncheckCircle, acknowledgeMove } = useCheckActions(eventId);
-  const { updateItem } = useShoppingActions(eventId);
+  const { restoreItem } = useShoppingActions(eventId);
   // The sheet covers the Undo toast, so it offers its own.
   const [removedItem, setRemovedItem] = useState(null);
 
@@ -32,8 +32,8 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
     action();
   }
 
-  async function restoreItem() {
-    if (await updateItem(removedItem.id, { deleted: false })) setRemovedItem(null);
+  async function undoRemoval() {
+    if (await restoreItem(removedItem)) setRemovedItem(null);
   }
 
   return (
@@ -59,7 +59,7 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
           icon="trash-2"
           message={t('dataActions.itemRemoved', { title: removedItem.title })}
           actionLabel={t('common.undo')}
-          onAction={restoreItem}
+          onAction={undoRemoval}
         />
       )}
       <MoveButtons enabledDirections={moveDirections} onMove={onMove} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderMyChecks } from '../../../../test/renderMyChecks';
 
@@ -64,6 +64,20 @@ test('a removed item can be restored', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByLabelText('Still to buy: ¥600')).toBeOnTheScreen();
+});
+
+test("Undo in a check's sheet restores an item that the server had rejected", async () => {
+  const { routes } = await startNewItem('Sticker');
+  routes['PUT /checks'] = { rejections: [{ index: 0, code: 'item_limit_reached', message: 'Refused.' }] };
+  await pressButton('Add to list');
+  await screen.findByText('Not synced. Refused.');
+  const sheet = within(screen.getByTestId('modal'));
+  await fireEventAsync.press(sheet.getByText('Sticker'));
+  await pressButton('Remove item');
+
+  await fireEventAsync.press(await sheet.findByText('Undo'));
+
+  expect(await screen.findByRole('checkbox', { name: 'Bought Sticker' })).toBeOnTheScreen();
 });
 
 test('an item needs no price', async () => {
