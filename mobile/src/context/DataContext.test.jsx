@@ -193,7 +193,7 @@ test("erasing a user's data removes checks, queue, blocks and circle details", a
   await act(() => app.result.current.checkCircle(2));
   Object.assign(app.routes, createHangingRoutes());
 
-  await act(() => app.result.current.eraseUserData(TEST_USER.id));
+  await act(() => app.result.current.eraseUserData());
 
   const restartedApp = await restartApp(app);
   await expectData(restartedApp, {
@@ -203,6 +203,16 @@ test("erasing a user's data removes checks, queue, blocks and circle details", a
     blockedCircleIds: new Set(),
   });
   expect(await act(() => restartedApp.result.current.readDetail(EVENT_ID, 1))).toBeNull();
+});
+
+test("edits are still sent after erasing the user's data has failed", async () => {
+  const app = await openEvent();
+  app.adapters.documents.deleteSharedFiles.mockRejectedValue(new Error('Permission denied'));
+  await act(() => expect(app.result.current.eraseUserData()).rejects.toThrow('Permission denied'));
+
+  await act(() => app.result.current.checkCircle(2));
+
+  await waitFor(() => expect(app.requests.map((request) => request.route)).toContain('PUT /checks'));
 });
 
 test('Undo restores an unchecked circle at its position, with its color and memo', async () => {

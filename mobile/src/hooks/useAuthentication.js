@@ -48,12 +48,12 @@ export function useConfirmPasswordReset() {
 /** Erases the user's data from the device, unsent changes included, and ends the session. It works offline. */
 export function useSignOut() {
   const api = useApi();
-  const { user, endSession } = useSession();
+  const { endSession } = useSession();
   const { eraseUserData } = useUserData();
 
   async function signOut() {
     await clearImageCaches();
-    await eraseUserData(user.id);
+    await eraseUserData();
     await endSession();
     runInBackground(revokeSession(api));
   }

@@ -37,7 +37,7 @@ test.each(['eraseCircleDetails', 'eraseUserData'])(
   async (action) => {
     const { result, fileStorage } = await saveAdultImage();
 
-    await act(() => result.current[action](TEST_USER.id));
+    await act(() => result.current[action]());
 
     expect(fileStorage.listFileNames()).toEqual(['thumbnails-cut.jpg']);
   },

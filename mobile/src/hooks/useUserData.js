@@ -11,13 +11,9 @@ async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
   return countPendingChanges(userDatabase, userId);
 }
 
-async function eraseUserData(services, userId) {
-  const { queryClient } = services;
-  if (userId === services.userId) {
-    services.syncEngine.stop();
-    services.offlineCopies.stop();
-    await services.checklistStore.clearCache();
-  }
+async function deleteStoredUserData(services) {
+  const { userId, queryClient } = services;
+  await services.checklistStore.clearCache();
   await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
   await queryClient.cancelQueries({ queryKey: queryKeys.messages(userId) });
   await deleteUserData(services.userDatabase, userId);
@@ -26,6 +22,20 @@ async function eraseUserData(services, userId) {
   await eraseUserDrafts(userId);
   await services.documents.deleteSharedFiles();
   queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
+}
+
+async function eraseUserData(services) {
+  const { syncEngine, offlineCopies } = services;
+  syncEngine.stop();
+  offlineCopies.stop();
+  try {
+    await deleteStoredUserData(services);
+  } catch (error) {
+    // The session continues, so its edits must still be sent.
+    syncEngine.start();
+    offlineCopies.start();
+    throw error;
+  }
 }
 
 async function eraseCircleDetails({ userId, circleDetailCache, offlineCopies, queryClient }) {
@@ -44,8 +54,8 @@ export function useUserData() {
     () => ({
       /** Resolves to the count of changes that are still unsent. */
       syncAllEvents: () => syncAllEvents(getServices()),
-      /** Also stops that user's sync, so end the session with it. */
-      eraseUserData: (userId) => eraseUserData(getServices(), userId),
+      /** Erases the signed-in user's data and stops their sync, so end the session afterwards. */
+      eraseUserData: () => eraseUserData(getServices()),
       /** Call it after the adult content setting changes: details are then downloaded again. */
       eraseCircleDetails: (userId = getServices().userId) => eraseCircleDetails({ ...getServices(), userId }),
     }),
