@@ -37,10 +37,12 @@ export default function App({ adapters }) {
                 <ToastProvider>
                   <SessionProvider>
                     <DataProvider>
-                      <StoredBlocksLoader><AccountSync />
-                      <SignInPromptProvider onPrompt={openSignIn}>
-                        <RootNavigator onReady={SplashScreen.hide} />
-                      </SignInPromptProvider></StoredBlocksLoader>
+                      <StoredBlocksLoader>
+                        <AccountSync />
+                        <SignInPromptProvider onPrompt={openSignIn}>
+                          <RootNavigator onReady={SplashScreen.hide} />
+                        </SignInPromptProvider>
+                      </StoredBlocksLoader>
                     </DataProvider>
                   </SessionProvider>
                 </ToastProvider>

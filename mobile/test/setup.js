@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { connectDeviceEvents, resetKeyboard } from './deviceEvents';
 
@@ -47,3 +48,7 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => AsyncStorage.clear());
 beforeEach(resetKeyboard);
 beforeEach(() => focusManager.setFocused(true));
+
+// The library's own cleanup first waits for a macrotask, during which the timers of lists and navigators would
+// update the tree outside act().
+afterEach(cleanupAsync);

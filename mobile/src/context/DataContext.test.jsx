@@ -29,6 +29,7 @@ function createRoutes() {
     'GET /events/1/catalog': createCatalogResponse([APPLE, BERRY, { name: 'Cherry' }], { spaceCodes }),
     'GET /events/1/circle-details': { circles: [{ id: 1, bio: 'Hello' }] },
     'GET /circles/1/messages': { messages: [] },
+    'GET /circles/2/messages': { messages: [] },
     'GET /checks': () => createChecksResponse([{ participationId: 1, colorLabel: 'blue', memo: 'New book' }]),
     'GET /blocks': { blocks: [{ userId: 'other-user', circleId: 3 }] },
   };
@@ -234,7 +235,7 @@ test('a live update marks a product as sold out', async () => {
     { ...APPLE, products: [{ title: 'Zine', soldOut: true }] },
   ]);
 
-  app.sendLiveUpdate({ type: 'catalog', eventId: EVENT_ID });
+  await app.sendLiveUpdate({ type: 'catalog', eventId: EVENT_ID });
 
   await expectData(app, { products: [{ soldOut: true }] });
 });

@@ -19,11 +19,10 @@ export function readUserResource(userDatabase, userId, resourceName) {
 /** @param {UserResourceName} resourceName */
 export function saveUserResource(userDatabase, userId, resourceName, resource) {
   return userDatabase.runTransaction((connection) =>
-    connection.runAsync('REPLACE INTO user_resources (user_id, resource_name, resource_json) VALUES (?, ?, ?)', [
-      userId,
-      resourceName,
-      JSON.stringify(resource),
-    ]),
+    connection.runAsync(
+      'REPLACE INTO user_resources (user_id, resource_name, resource_json) VALUES (?, ?, ?)',
+      [userId, resourceName, JSON.stringify(resource)],
+    ),
   );
 }
 

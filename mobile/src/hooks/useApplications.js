@@ -28,7 +28,11 @@ export function useApplications(options) {
 export function useApplication(applicationId) {
   const application = useApplications().data?.find(({ id }) => id === applicationId);
   // The stored list lacks an application that was made on another phone since.
-  const { data: refreshedApplications, error, refetch } = useUserResource('applications', fetchApplications, { waitsForRefresh: true });
+  const {
+    data: refreshedApplications,
+    error,
+    refetch,
+  } = useUserResource('applications', fetchApplications, { waitsForRefresh: true });
   const isMissing = !application && refreshedApplications && !error;
   return { data: isMissing ? null : application, error, refetch };
 }

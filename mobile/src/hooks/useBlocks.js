@@ -88,5 +88,9 @@ export function useBlockUser() {
 
 export function useUnblockUser() {
   const { showErrorToast } = useToast();
-  return useBlockMutation({ sendRequest: deleteBlock, successTextKey: 'blocks.unblocked', onError: showErrorToast });
+  return useBlockMutation({
+    sendRequest: deleteBlock,
+    successTextKey: 'blocks.unblocked',
+    onError: showErrorToast,
+  });
 }

@@ -14,7 +14,9 @@ function useBlockData() {
 
 test('a list that was requested before a block does not remove that block', async () => {
   const earlierResponse = createDeferred();
-  const listBlocks = jest.fn(() => ({ blocks: [REPRESENTATIVE_BLOCK] })).mockReturnValueOnce(earlierResponse.promise);
+  const listBlocks = jest
+    .fn(() => ({ blocks: [REPRESENTATIVE_BLOCK] }))
+    .mockReturnValueOnce(earlierResponse.promise);
   const routes = { 'GET /blocks': listBlocks, 'POST /blocks': null };
   const { result } = await renderDataHook(useBlockData, { routes, user: TEST_USER });
   await waitFor(() => expect(listBlocks).toHaveBeenCalled());

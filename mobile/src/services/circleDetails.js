@@ -80,7 +80,12 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
       const storedIds = new Set(await listCircleIdsWithMessagePage(catalogDatabase, scope));
       const missingIds = Array.from(new Set(circleIds)).filter((circleId) => !storedIds.has(circleId));
       for (const circleId of missingIds.slice(0, MAX_MESSAGE_REQUEST_COUNT)) {
-        await saveCircleMessages(catalogDatabase, scope, circleId, await fetchNewestMessages(circleId, signal));
+        await saveCircleMessages(
+          catalogDatabase,
+          scope,
+          circleId,
+          await fetchNewestMessages(circleId, signal),
+        );
       }
     });
   }
@@ -93,5 +98,12 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
     return deleteCircleDetails(catalogDatabase, viewerId);
   }
 
-  return { readDetail, fetchDetail, saveDetails, downloadStaleDetails, downloadMissingMessages, eraseDetails };
+  return {
+    readDetail,
+    fetchDetail,
+    saveDetails,
+    downloadStaleDetails,
+    downloadMissingMessages,
+    eraseDetails,
+  };
 }

@@ -9,7 +9,9 @@ const USER_ID = 'viewer';
 const CIRCLE_IDS = Array.from({ length: 101 }, (_, index) => index + 1);
 
 function createCache() {
-  const routes = Object.fromEntries(CIRCLE_IDS.map((id) => [`GET /circles/${id}/messages`, { messages: [] }]));
+  const routes = Object.fromEntries(
+    CIRCLE_IDS.map((id) => [`GET /circles/${id}/messages`, { messages: [] }]),
+  );
   const { httpAdapter, requests } = createHttpStub(routes);
   const api = createApiClient({ apiUrl: 'https://api.example.com', httpAdapter, getLanguage: () => 'en' });
   const { catalogDatabase } = createDatabases(createTestSqlite());
@@ -19,7 +21,10 @@ function createCache() {
 test('concurrent syncs request the messages of a circle once', async () => {
   const { cache, requests } = createCache();
 
-  await Promise.all([cache.downloadMissingMessages(EVENT_ID, [1]), cache.downloadMissingMessages(EVENT_ID, [1])]);
+  await Promise.all([
+    cache.downloadMissingMessages(EVENT_ID, [1]),
+    cache.downloadMissingMessages(EVENT_ID, [1]),
+  ]);
 
   expect(requests).toHaveLength(1);
 });

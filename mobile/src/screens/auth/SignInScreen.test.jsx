@@ -43,7 +43,11 @@ test('a 401 clears the token and opens Sign in', async () => {
 
 test('a 401 that arrives before the navigator is ready opens Sign in', async () => {
   const path = createDeferred();
-  const { adapters } = await renderApp({ path: path.promise, user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+  const { adapters } = await renderApp({
+    path: path.promise,
+    user: TEST_USER,
+    routes: { 'GET /me': UNAUTHORIZED },
+  });
   await waitFor(async () => expect(await adapters.tokenStorage.getToken()).toBeNull());
 
   path.resolve('');

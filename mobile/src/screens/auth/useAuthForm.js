@@ -5,6 +5,8 @@ import { useFormMutation } from '../../hooks/useFormMutation';
 export function useAuthForm(mutation, defaultValues, { onSuccess } = {}) {
   const form = useForm({ defaultValues });
   const submission = useFormMutation(form, mutation);
-  const onSubmit = form.handleSubmit((values) => submission.mutate(values, { onSuccess: () => onSuccess?.(values) }));
+  const onSubmit = form.handleSubmit((values) =>
+    submission.mutate(values, { onSuccess: () => onSuccess?.(values) }),
+  );
   return { form, submission, onSubmit };
 }

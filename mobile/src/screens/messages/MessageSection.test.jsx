@@ -1,9 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton, pressButtonTwice, pressControl, submitSignInForm } from '../../../test/interactions';
-import { AUTHOR_ID, CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import {
+  fillField,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  submitSignInForm,
+} from '../../../test/interactions';
+import {
+  AUTHOR_ID,
+  CIRCLE_DETAIL,
+  CIRCLE_PATH,
+  createCirclePageRoutes,
+  createMessage,
+  createMessagePage,
+} from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
-
 
 function renderCircle(routes, user = TEST_USER) {
   return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });

@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCatalogResponse, createChecksResponse, createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import {
+  createCatalogResponse,
+  createChecksResponse,
+  createEventsResponse,
+  TEST_EVENT,
+} from '../../../test/catalogFixtures';
 import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';

@@ -10,7 +10,11 @@ test('signed out, the tab explains what it is for', async () => {
 });
 
 test('a user without a circle is offered to set one up', async () => {
-  await renderApp({ path: 'my-circle', user: TEST_USER, routes: createRepresentativeRoutes({ circle: null }) });
+  await renderApp({
+    path: 'my-circle',
+    user: TEST_USER,
+    routes: createRepresentativeRoutes({ circle: null }),
+  });
 
   expect(await screen.findByText('Set up my circle')).toBeVisible();
 });

@@ -14,7 +14,11 @@ async function toggleAdultContent() {
 
 /** Opens Settings on a phone that has stored a circle's artworks as an adult viewer. */
 async function renderWithStoredArtworks(routes) {
-  const { adapters } = await renderApp({ path: CIRCLE_PATH, user: ADULT_USER, routes: createCirclePageRoutes() });
+  const { adapters } = await renderApp({
+    path: CIRCLE_PATH,
+    user: ADULT_USER,
+    routes: createCirclePageRoutes(),
+  });
   await screen.findByText('Lanterns');
   return restartApp(adapters, { path: 'settings', routes });
 }

@@ -7,7 +7,6 @@ import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
-
 async function confirmSignOut() {
   await pressButton('Sign out');
   await pressButton('Sign out now');
@@ -100,7 +99,11 @@ test('a discarded change is gone when the same user returns', async () => {
 });
 
 test('signing out erases the stored profile', async () => {
-  const device = await renderApp({ path: 'my-circle', user: TEST_USER, routes: createRepresentativeRoutes() });
+  const device = await renderApp({
+    path: 'my-circle',
+    user: TEST_USER,
+    routes: createRepresentativeRoutes(),
+  });
   await screen.findByText('夜間飛行社');
   await pressControl('tab', 'Settings');
   await confirmSignOut();

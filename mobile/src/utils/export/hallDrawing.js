@@ -56,8 +56,7 @@ function renderRoute(steps, camera) {
 }
 
 function projectCheck({ check, entry, stopNumber }, { plan, camera }) {
-  const rectangles = getSpaces(plan, entry.spaceIds)
-    .map((space) => projectRectangle(space, camera));
+  const rectangles = getSpaces(plan, entry.spaceIds).map((space) => projectRectangle(space, camera));
   return { check, stopNumber, rectangles, bounds: getBounds(rectangles) };
 }
 

@@ -28,7 +28,7 @@ test('shows the totals of each day', async () => {
   await renderShoppingView();
 
   expect(await screen.findByText('¥600 planned · ¥0 spent · ¥600 to buy')).toBeOnTheScreen();
-  expect(screen.getByText('¥1,500 planned · ¥1,500 spent · ¥0 to buy')).toBeOnTheScreen();
+  expect(await screen.findByText('¥1,500 planned · ¥1,500 spent · ¥0 to buy')).toBeOnTheScreen();
 });
 
 test('marks an item whose product is sold out', async () => {

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createDeferred } from '../../../../test/deferred';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
-import { CIRCLE_DETAIL, CIRCLE_PATH, createCirclePageRoutes, REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../../test/messageFixtures';
+import {
+  CIRCLE_DETAIL,
+  CIRCLE_PATH,
+  createCirclePageRoutes,
+  REPRESENTATIVE_BLOCK,
+  REPRESENTATIVE_ID,
+} from '../../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 
 const BLOCKED_TITLE = 'You blocked this circle’s representative';
