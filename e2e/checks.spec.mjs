@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { checkCircles } from './support/builders.mjs';
-import { dragRow, listSyncedNames } from './support/checks.mjs';
+import { getButton } from './support/controls.mjs';
+import { downloadFile } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { dragRow } from './support/gestures.mjs';
 
 const RED_RED_BLUE = [
   { name: '星屑ランプ' },
@@ -25,6 +27,16 @@ async function openMyChecks({ server, openApp }, checks, circles) {
   return { page, account, event };
 }
 
+function getDragHandle(page, circleName) {
+  return getButton(page, `Drag to reorder ${circleName}`);
+}
+
+/** Lists the names of the circles that the server holds as checked, in order. */
+async function listSyncedNames(account, event) {
+  const { checks } = await account.api.get(`/checks?eventId=${event.id}`);
+  return checks.filter((check) => check.checked).map((check) => check.circleName);
+}
+
 test('a circle checked in blue appears in My checks under Blue', async ({ server, openApp }) => {
   const event = await server.importEvent();
   const page = await openApp({ account: await server.signUp(), path: `/events/${event.id}/circles` });
@@ -42,7 +54,7 @@ test('a circle checked in blue appears in My checks under Blue', async ({ server
 test('the route starts at the check that was dragged to the top', async ({ server, openApp }) => {
   const { page } = await openMyChecks({ server, openApp }, RED_RED_BLUE);
 
-  await dragRow(page, '山と珈琲', page.getByTestId('check-row').first());
+  await dragRow(getDragHandle(page, '山と珈琲'), page.getByTestId('check-row').first());
   await expect(page.getByTestId('check-row')).toContainText(['山と珈琲', '星屑ランプ', 'さくら堂書房']);
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByRole('switch', { name: 'Route' }).click();
@@ -54,7 +66,7 @@ test('a drag in Route order reaches the server', async ({ server, openApp }) => 
   const { page, account, event } = await openMyChecks({ server, openApp }, RED_RED_BLUE);
 
   await page.getByRole('radio', { name: 'Route order' }).click();
-  await dragRow(page, 'さくら堂書房', page.getByTestId('check-row').first());
+  await dragRow(getDragHandle(page, 'さくら堂書房'), page.getByTestId('check-row').first());
 
   await expect
     .poll(() => listSyncedNames(account, event))
@@ -66,7 +78,7 @@ test('the first row returns below its heading when it is dropped above it', asyn
   const firstRow = page.getByTestId('check-row').first();
   const restingBox = await firstRow.boundingBox();
 
-  await dragRow(page, '星屑ランプ', page.getByRole('heading', { name: 'Red' }));
+  await dragRow(getDragHandle(page, '星屑ランプ'), page.getByRole('heading', { name: 'Red' }));
 
   await expect.poll(() => firstRow.boundingBox()).toEqual(restingBox);
 });
@@ -89,11 +101,10 @@ test('markup in a memo is text in the shared document', async ({ server, openApp
   const memo = '</td><img src="x"> & <b>bold</b>';
   const { page } = await openMyChecks({ server, openApp }, [{ name: '星屑ランプ', memo }]);
 
-  const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  const path = await downloadFile(page.getByRole('button', { name: 'Share PDF' }));
   const documentPage = await page.context().newPage();
-  await documentPage.setContent(await readFile(await (await download).path(), 'utf8'));
+  await documentPage.setContent(await readFile(path, 'utf8'));
 
   await expect(documentPage.locator('.memo')).toHaveText(memo);
 });

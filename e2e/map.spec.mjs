@@ -1,7 +1,8 @@
 import { createHall } from '../dev/seed/layouts.mjs';
 import { checkCircles } from './support/builders.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { jumpToResult, measureAtRest } from './support/map.mjs';
+import { measureAtRest } from './support/gestures.mjs';
+import { jumpToResult } from './support/map.mjs';
 
 test('a circle checked in blue fills its space in blue', async ({ server, page, openApp }) => {
   const event = await server.importEvent();

@@ -1,14 +1,10 @@
 import { createHall } from '../dev/seed/layouts.mjs';
 import { checkCircles } from './support/builders.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { dragFingers, measureAtRest } from './support/map.mjs';
+import { dragFingers, measureAtRest, spreadFingers } from './support/gestures.mjs';
 
 function measureCheckedSpace(page) {
   return measureAtRest(page.getByTestId('map-checks-red'));
-}
-
-function shiftPoint({ x, y }, offsetY) {
-  return { x, y: y + offsetY };
 }
 
 test.beforeEach(async ({ server, openApp }) => {
@@ -24,10 +20,7 @@ test.beforeEach(async ({ server, openApp }) => {
 test('a pinch zooms about the fingers', async ({ page }) => {
   const before = await measureCheckedSpace(page);
 
-  const liftFingers = await dragFingers(page, [
-    [shiftPoint(before, -30), shiftPoint(before, -160)],
-    [shiftPoint(before, 30), shiftPoint(before, 160)],
-  ]);
+  const liftFingers = await spreadFingers(page, before, 160);
   const after = await measureCheckedSpace(page);
   await liftFingers();
 

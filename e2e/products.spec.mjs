@@ -1,7 +1,8 @@
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
-import { dragRow, getButton, getField, getVisibleText } from './support/controls.mjs';
+import { getButton, getField, getVisibleText } from './support/controls.mjs';
 import { createImageFile, pickFiles, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { dragRow } from './support/gestures.mjs';
 import {
   createArtwork,
   createRepresentative,

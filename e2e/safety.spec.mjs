@@ -1,5 +1,5 @@
-import { fillField, getButton, getVisibleText } from './support/account.mjs';
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
+import { fillField, getButton, getVisibleText } from './support/controls.mjs';
 import { test as base, expect } from './support/fixtures.mjs';
 import {
   createArtwork,

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createImageFile, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { spreadFingers } from './support/gestures.mjs';
 
 test.beforeEach(async ({ server, openApp }) => {
   const event = await server.importEvent();
@@ -32,20 +33,9 @@ test('a swipe turns the page of a sample', async ({ page }) => {
   await expect(page.getByText('Page 2 of 2')).toBeVisible();
 });
 
-test('a pinch enlarges a sample page', async ({ page, context }) => {
-  const devtools = await context.newCDPSession(page);
-  const touchAtDistance = (type, distance) =>
-    devtools.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [
-        { id: 0, x: 195, y: 400 - distance },
-        { id: 1, x: 195, y: 400 + distance },
-      ],
-    });
-
-  await touchAtDistance('touchStart', 30);
-  for (let distance = 40; distance <= 200; distance += 10) await touchAtDistance('touchMove', distance);
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+test('a pinch enlarges a sample page', async ({ page }) => {
+  const liftFingers = await spreadFingers(page, { x: 195, y: 400 }, 200);
+  await liftFingers();
 
   const image = page.getByRole('img', { name: 'Sample' }).first();
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(780);

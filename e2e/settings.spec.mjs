@@ -1,6 +1,7 @@
-import { json } from 'node:stream/consumers';
-import { getButton } from './support/account.mjs';
+import { readFile } from 'node:fs/promises';
 import { checkCircles } from './support/builders.mjs';
+import { getButton } from './support/controls.mjs';
+import { downloadFile } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 async function confirmSignOut(page) {
@@ -13,12 +14,9 @@ test('"Download my data" contains the memos of the user', async ({ server, openA
   await checkCircles(account, await server.importEvent(), [{ name: '星屑ランプ', memo: '新刊2冊' }]);
   const page = await openApp({ account, path: '/settings' });
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, /Download my data/).click(),
-  ]);
+  const path = await downloadFile(getButton(page, /Download my data/));
 
-  const { records } = await json(await download.createReadStream());
+  const { records } = JSON.parse(await readFile(path, 'utf8'));
   expect(records.checks).toMatchObject([{ memo: '新刊2冊' }]);
 });
 

@@ -1,6 +1,7 @@
-import { cancelAtProvider, fillField, getButton, signInAtProvider } from './support/account.mjs';
+import { fillField, getButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { waitForMail } from './support/mail.mjs';
+import { cancelAtProvider, signInAtProvider } from './support/socialSignIn.mjs';
 
 async function openSignIn(openApp) {
   const page = await openApp({ path: '/settings' });

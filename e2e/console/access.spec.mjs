@@ -1,12 +1,8 @@
-import {
-  confirmAction,
-  createOrganizedEvent,
-  followSidebarLink,
-  getButton,
-  submitDialog,
-} from '../support/console.mjs';
+import { confirmAction, followSidebarLink, submitDialog } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
 import { waitForMail } from '../support/mail.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
 
 async function fillSignInForm(page, { email, password }) {
   await page.getByLabel('Email').fill(email);
@@ -14,7 +10,7 @@ async function fillSignInForm(page, { email, password }) {
   await page.keyboard.press('Enter');
 }
 
-test('signing in leads to the page that was asked for', async ({ server, page, openConsole }) => {
+test('signing in leads to the requested page', async ({ server, page, openConsole }) => {
   const { event, organizer } = await createOrganizedEvent(server);
   await openConsole({ path: `/events/${event.id}/circles` });
 
@@ -67,6 +63,12 @@ test('the next user of a browser sees none of the previous user’s events', asy
 
   await getButton(page, 'Sign out').click();
   await fillSignInForm(page, await server.signUp());
+
+  await expect(page.getByText('No events yet')).toBeVisible();
+});
+
+test('a user who organizes no event cannot create one', async ({ server, page, openConsole }) => {
+  await openConsole({ account: await server.signUp() });
 
   await expect(page.getByText('Ask your Meguri administrator to appoint')).toBeVisible();
   await expect(getButton(page, 'New event')).toBeHidden();

@@ -1,11 +1,8 @@
 import { decideApplication } from '../../dev/support/applicationSteps.mjs';
-import {
-  confirmAction,
-  createOrganizedEvent,
-  createPaidApplication,
-  getButton,
-} from '../support/console.mjs';
+import { confirmAction } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createOrganizedEvent, createPaidApplication } from '../support/organizer.mjs';
 
 async function createReportedCircle(server) {
   const { event, administrator } = await createOrganizedEvent(server);
@@ -35,7 +32,7 @@ test('dismissing a report keeps the content', async ({ server, page, openConsole
   expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('Buy followers here');
 });
 
-test('completing a deletion request ends the account', async ({ server, page, openConsole }) => {
+test('completing a deletion request revokes the account’s session', async ({ server, page, openConsole }) => {
   const user = await server.signUp({ displayName: 'Mika' });
   await user.api.post('/deletion-requests');
   await openConsole({ account: await server.createAdministrator(), path: '/deletion-requests' });

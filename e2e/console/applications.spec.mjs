@@ -1,19 +1,19 @@
 import { readFile } from 'node:fs/promises';
+import { confirmAction, getTopDialog } from '../support/console.mjs';
+import { expect, test } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { downloadFile } from '../support/files.mjs';
 import {
-  confirmAction,
   createOrganizedEvent,
   createPaidApplication,
-  getButton,
-  getTopDialog,
-  submitApplication,
-} from '../support/console.mjs';
-import { expect, test } from '../support/consoleFixtures.mjs';
+  createUnpaidApplication,
+} from '../support/organizer.mjs';
 
 test.beforeEach(async ({ server, openConsole }) => {
   const { event, organizer } = await createOrganizedEvent(server);
   await createPaidApplication(server, { event, organizer }, { name: 'ツキヨ工房' });
   await createPaidApplication(server, { event, organizer }, { name: '海猫通信' });
-  await submitApplication(server, event, { name: '雨宿り文庫' });
+  await createUnpaidApplication(server, event, { name: '雨宿り文庫' });
   await openConsole({ account: organizer, path: `/events/${event.id}/applications` });
 });
 
@@ -21,17 +21,14 @@ test('the export has only the applications that the search found', async ({ page
   await page.getByRole('searchbox').fill('海猫');
   await expect(page.getByText('1–1 of 1')).toBeVisible();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export CSV').click(),
-  ]);
+  const path = await downloadFile(getButton(page, 'Export CSV'));
 
-  const csv = await readFile(await download.path(), 'utf8');
+  const csv = await readFile(path, 'utf8');
   expect(csv).toMatch(/^\uFEFF.*海猫通信/s);
   expect(csv).not.toContain('雨宿り文庫');
 });
 
-test('accepting all paid applications leaves the unpaid one alone', async ({ page }) => {
+test('accepting all paid applications leaves the unpaid one unchanged', async ({ page }) => {
   await page.getByRole('checkbox', { name: '海猫通信' }).check();
   await getButton(page, 'Select all paid, on every page').click();
   await expect(page.getByText('2 selected')).toBeVisible();

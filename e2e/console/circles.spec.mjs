@@ -1,14 +1,8 @@
-import {
-  createCsvFile,
-  createOrganizedEvent,
-  getButton,
-  getCount,
-  getTopDialog,
-  previewImport,
-  submitDialog,
-} from '../support/console.mjs';
+import { getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
-import { createImageFile, pickFiles } from '../support/files.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createCsvFile, createImageFile, pickFiles } from '../support/files.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const FIRST_TWO_CIRCLES = ['name,day,space_code', '星屑ランプ,1,A-01a', 'さくら堂書房,1,A-06b'];
 const SAKURA_IN_SHIFT_JIS = Buffer.from('82b382ad82e7', 'hex');

@@ -2,17 +2,17 @@ import { getDateInDays } from '../../dev/support/dates.mjs';
 import {
   clickSpace,
   confirmAction,
-  createCsvFile,
   followSidebarLink,
-  getButton,
   getCount,
   previewImport,
-  submitApplication,
   submitDialog,
 } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createCsvFile } from '../support/files.mjs';
 import { listMail } from '../support/mail.mjs';
 import { jumpToResult } from '../support/map.mjs';
+import { createUnpaidApplication } from '../support/organizer.mjs';
 
 const SETTINGS = {
   'Applications open': `${getDateInDays(-2)}T10:00`,
@@ -58,7 +58,7 @@ test('an event made in the back office shows its placed circle on the phone’s 
   });
 
   const [event] = (await server.api.get('/events')).events;
-  const application = await submitApplication(server, event, { name: '月夜工房', spaceType: 'double' });
+  const application = await createUnpaidApplication(server, event, { name: '月夜工房', spaceType: 'double' });
 
   await test.step('confirm the payment from a statement', async () => {
     await followSidebarLink(page, 'Payments');

@@ -1,13 +1,8 @@
-import {
-  createCsvFile,
-  createOrganizedEvent,
-  getButton,
-  getCount,
-  getTopDialog,
-  previewImport,
-  submitDialog,
-} from '../support/console.mjs';
+import { getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createCsvFile } from '../support/files.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const HEADER = 'hall,block,number,side,x,y,w,h';
 

@@ -1,17 +1,13 @@
 import { decideApplication } from '../../dev/support/applicationSteps.mjs';
+import { confirmAction, getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createCsvFile } from '../support/files.mjs';
 import {
-  confirmAction,
-  createCsvFile,
   createOrganizedEvent,
   createPaidApplication,
-  getButton,
-  getCount,
-  getTopDialog,
-  previewImport,
-  submitApplication,
-  submitDialog,
-} from '../support/console.mjs';
-import { expect, test as base } from '../support/consoleFixtures.mjs';
+  createUnpaidApplication,
+} from '../support/organizer.mjs';
 
 const RAKUTEN_HEADER = '取引日,入出金(円),残高(円),入出金先内容';
 const UNREFERENCED_DEPOSIT = createCsvFile([RAKUTEN_HEADER, '20270110,7000,7000,ヤマダ タロウ']);
@@ -20,7 +16,7 @@ const test = base.extend({
   scenario: [
     async ({ server, openConsole }, provide) => {
       const { event, organizer } = await createOrganizedEvent(server);
-      const application = await submitApplication(server, event, { name: '月夜工房' });
+      const application = await createUnpaidApplication(server, event, { name: '月夜工房' });
       await openConsole({ account: organizer, path: `/events/${event.id}/payments` });
       await provide({ event, organizer, application });
     },
@@ -65,7 +61,7 @@ test('the columns chosen for an unknown bank are used again', async ({ page, sce
   await expect(getCount(page, 'Imported before')).toHaveText('1');
 });
 
-test('a deposit without a reference is matched by hand', async ({ page, scenario: { application } }) => {
+test('a deposit without a reference is matched manually', async ({ page, scenario: { application } }) => {
   await previewImport(page, 'Import statement', UNREFERENCED_DEPOSIT);
   await submitDialog(page, 'Import');
 
@@ -85,7 +81,7 @@ test('a dismissed deposit leaves the review list', async ({ page }) => {
   await expect(page.getByText('Nothing to review')).toBeVisible();
 });
 
-test('a payment confirmed by hand counts as received', async ({ page }) => {
+test('a manually confirmed payment counts as received', async ({ page }) => {
   await page.getByRole('radio', { name: 'Unpaid' }).click();
 
   await confirmAction(page.getByRole('row', { name: '月夜工房' }), 'Confirm payment');

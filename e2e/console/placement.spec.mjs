@@ -1,15 +1,10 @@
 import { createHall } from '../../dev/seed/layouts.mjs';
 import { DEFAULT_CIRCLES } from '../support/builders.mjs';
-import {
-  clickSpace,
-  createAcceptedApplication,
-  createCsvFile,
-  createOrganizedEvent,
-  getButton,
-  previewImport,
-  submitDialog,
-} from '../support/console.mjs';
+import { clickSpace, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createCsvFile } from '../support/files.mjs';
+import { createAcceptedApplication, createOrganizedEvent } from '../support/organizer.mjs';
 
 // The hall has tables. 星屑ランプ holds A-01a, and 月夜工房 needs a double space.
 const test = base.extend({
@@ -48,7 +43,7 @@ test('a circle is placed with the keyboard alone', async ({ page, fetchSpaceCode
   await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: 'East A-03ab' });
 });
 
-test('Undo takes an assignment back', async ({ page, fetchSpaceCodes }) => {
+test('Undo reverts an assignment', async ({ page, fetchSpaceCodes }) => {
   await assignByKeyboard(page, 'A3ab');
 
   await getButton(page, 'Undo').click();
@@ -56,7 +51,7 @@ test('Undo takes an assignment back', async ({ page, fetchSpaceCodes }) => {
   await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: null });
 });
 
-test('a double space does not fit on a half-taken table', async ({ page }) => {
+test('a double space does not fit on a table with an occupied side', async ({ page }) => {
   await page.getByRole('button', { name: '月夜工房' }).click();
 
   await clickSpace(page, '01b');
@@ -64,7 +59,7 @@ test('a double space does not fit on a half-taken table', async ({ page }) => {
   await expect(page.getByText('This circle needs 2 free spaces in a row.')).toBeVisible();
 });
 
-test('a circle picked on the map moves after confirmation', async ({ page, fetchSpaceCodes }) => {
+test('a circle selected on the map moves after confirmation', async ({ page, fetchSpaceCodes }) => {
   await expect(page.getByRole('button', { name: '月夜工房' })).toBeVisible();
   await clickSpace(page, '01a');
   await clickSpace(page, '04b');

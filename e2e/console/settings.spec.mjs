@@ -1,6 +1,8 @@
-import { confirmAction, createOrganizedEvent, followSidebarLink, getButton } from '../support/console.mjs';
+import { confirmAction, followSidebarLink } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const test = base.extend({
   timezoneId: 'America/Los_Angeles',

@@ -1,6 +1,7 @@
-import { getButton, submitDialog } from '../support/console.mjs';
+import { submitDialog } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
-import { pickFiles } from '../support/files.mjs';
+import { getButton } from '../support/controls.mjs';
+import { downloadFile, pickFiles } from '../support/files.mjs';
 import { createConsoleTranslator } from '../support/translations.mjs';
 
 const IMPORTS = [
@@ -30,11 +31,8 @@ for (const { locale, expectedCodes } of [
       for (const { pageName, buttonKey } of IMPORTS) {
         await openConsole({ account, path: `/events/${event.id}/${pageName}` });
         await getButton(page, t(buttonKey)).click();
-        const [download] = await Promise.all([
-          page.waitForEvent('download'),
-          page.getByRole('link', { name: t('imports.downloadTemplate') }).click(),
-        ]);
-        await pickFiles(getButton(page, t('imports.chooseFile')), await download.path());
+        const path = await downloadFile(page.getByRole('link', { name: t('imports.downloadTemplate') }));
+        await pickFiles(getButton(page, t('imports.chooseFile')), path);
         await submitDialog(page, t('imports.apply'));
       }
 

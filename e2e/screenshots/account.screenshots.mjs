@@ -1,11 +1,6 @@
-import {
-  cancelAtProvider,
-  fillField,
-  getButton,
-  getVisibleText,
-  signInAtProvider,
-} from '../support/account.mjs';
+import { fillField, getButton, getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
+import { cancelAtProvider, signInAtProvider } from '../support/socialSignIn.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
 test.use({ hasSocialSignIn: true });

@@ -1,5 +1,6 @@
 import { checkCircles } from '../support/builders.mjs';
-import { jumpToResult, measureAtRest } from '../support/map.mjs';
+import { measureAtRest } from '../support/gestures.mjs';
+import { jumpToResult } from '../support/map.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 

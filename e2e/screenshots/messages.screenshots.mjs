@@ -1,4 +1,4 @@
-import { fillField, getButton } from '../support/account.mjs';
+import { fillField, getButton } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 

@@ -10,8 +10,19 @@ export async function createImageFile({ width = 635, height = 903, motifName = '
   return { name: `${motifName}.jpg`, mimeType: 'image/jpeg', buffer };
 }
 
+/** Returns a UTF-8 file with a BOM, as Excel saves it, in the form that Playwright's `setFiles` takes. */
+export function createCsvFile(lines) {
+  return { name: 'table.csv', mimeType: 'text/csv', buffer: Buffer.from(`\uFEFF${lines.join('\r\n')}`) };
+}
+
 /** Presses `control` and answers the file picker that it opens. */
 export async function pickFiles(control, files) {
   const [fileChooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
   await fileChooser.setFiles(files);
+}
+
+/** Presses `control` and resolves to the path of the file that it downloads. */
+export async function downloadFile(control) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return download.path();
 }

@@ -16,9 +16,9 @@ export const OWN_CIRCLE = {
   genre: 'Manga',
 };
 
-export async function createRepresentative(server) {
+export async function createRepresentative(server, circleFields) {
   const account = await server.signUp();
-  await account.api.put('/me/circle', OWN_CIRCLE);
+  await account.api.put('/me/circle', { ...OWN_CIRCLE, ...circleFields });
   return account;
 }
 

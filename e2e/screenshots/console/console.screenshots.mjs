@@ -1,6 +1,7 @@
-import { createCsvFile, getButton, getTopDialog } from '../../support/console.mjs';
+import { getTopDialog } from '../../support/console.mjs';
 import { consoleFixtures } from '../../support/consoleFixtures.mjs';
-import { pickFiles } from '../../support/files.mjs';
+import { getButton } from '../../support/controls.mjs';
+import { createCsvFile, pickFiles } from '../../support/files.mjs';
 import { expect, test as base, TEST_LOGINS } from '../../support/screenshotFixtures.mjs';
 import { createConsoleTranslator } from '../../support/translations.mjs';
 

@@ -1,15 +1,4 @@
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens below the current one keep their fields, so only a visible field matches. */
-export function fillField(page, label, text) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
+import { getButton } from './controls.mjs';
 
 /** Presses `control`, and resolves to the window in which the identity provider opens. */
 export async function openProviderWindow(control) {
