@@ -6,6 +6,7 @@ import EventRoute from './navigation/EventRoute';
 import ApplicationsPage from './pages/applications/ApplicationsPage';
 import PasswordResetPage from './pages/auth/PasswordResetPage';
 import SignInPage from './pages/auth/SignInPage';
+import SignOutPage from './pages/auth/SignOutPage';
 import CirclesPage from './pages/circles/CirclesPage';
 import DeletionRequestsPage from './pages/deletionRequests/DeletionRequestsPage';
 import NotFoundPage from './pages/errors/NotFoundPage';
@@ -47,6 +48,7 @@ export const router = createBrowserRouter(
             { path: 'reset-password', Component: PasswordResetPage },
           ],
         },
+        { path: 'sign-out', Component: SignOutPage },
         {
           Component: ConsoleShell,
           children: [

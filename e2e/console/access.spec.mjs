@@ -43,13 +43,24 @@ test('a mailed code sets a new password and signs in', async ({ server, page, op
   await expect(getButton(page, 'New event')).toBeVisible();
 });
 
-test('a revoked session returns to sign-in with the reason', async ({ server, page, openConsole }) => {
+test('a revoked session asks the user to sign in again', async ({ server, page, openConsole }) => {
   const administrator = await server.createAdministrator();
   await administrator.api.post('/auth/logout');
 
   await openConsole({ account: administrator });
 
   await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
+});
+
+test('signing out of a revoked session lets another user sign in', async ({ server, page, openConsole }) => {
+  const { administrator, organizer } = await createOrganizedEvent(server);
+  await administrator.api.post('/auth/logout');
+  await openConsole({ account: administrator });
+
+  await submitDialog(page, 'Sign out');
+  await fillSignInForm(page, organizer);
+
+  await expect(page.getByText('Fair Office')).toBeVisible();
 });
 
 test('the next user of a browser sees none of the previous user’s events', async ({

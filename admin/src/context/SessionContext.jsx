@@ -2,17 +2,18 @@ import { revokeSession } from '@meguri/common/api/auth';
 import { createApiClient } from '@meguri/common/api/client';
 import { useQueryClient } from '@tanstack/react-query';
 import { getAdapter } from 'axios';
-import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStoredState } from '../hooks/useStoredState';
 import { i18n } from '../locales';
 
 const SessionContext = createContext(null);
 
+/** An expired session keeps its `user`, so that open forms stay mounted until that user signs in again. */
 export function SessionProvider({ children }) {
   const queryClient = useQueryClient();
   const [session, setSession] = useStoredState('console.session', null);
-  const [hasExpired, setHasExpired] = useState(false);
-  const token = session?.token;
+  const [expiredToken, setExpiredToken] = useState(null);
+  const { token, user } = session ?? {};
 
   const api = useMemo(
     () =>
@@ -21,28 +22,29 @@ export function SessionProvider({ children }) {
         httpAdapter: getAdapter('xhr'),
         token,
         getLanguage: () => i18n.language,
-        onUnauthorized: () => {
-          setHasExpired(true);
-          setSession(null);
-        },
+        onUnauthorized: () => setExpiredToken(token),
       }),
-    [token, setSession],
+    [token],
   );
 
   // One user's cached responses must not be shown to the next.
-  useLayoutEffect(() => () => queryClient.clear(), [queryClient, token]);
+  useLayoutEffect(() => () => queryClient.clear(), [queryClient, user?.id]);
 
-  async function signOut() {
+  // Repeats the queries that failed with the previous `token`.
+  useEffect(() => {
+    queryClient.invalidateQueries();
+  }, [queryClient, token]);
+
+  const signOut = useCallback(async () => {
     // The token leaves this browser even if the server cannot be reached to revoke it.
     await Promise.allSettled([revokeSession(api)]);
-    setHasExpired(false);
     setSession(null);
-  }
+  }, [api, setSession]);
 
   return (
     <SessionContext
-      key={token}
-      value={{ api, user: session?.user, hasExpired, startSession: setSession, signOut }}
+      key={user?.id}
+      value={{ api, user, hasExpired: token === expiredToken, startSession: setSession, signOut }}
     >
       {children}
     </SessionContext>

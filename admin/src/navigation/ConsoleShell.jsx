@@ -5,12 +5,13 @@ import Dialog from '../components/dialogs/Dialog';
 import DialogButton from '../components/dialogs/DialogButton';
 import Logo from '../components/Logo';
 import { useSession } from '../context/SessionContext';
+import ExpiredSessionDialog from './ExpiredSessionDialog';
 import Sidebar from './Sidebar';
 
 /** The frame of every page that needs a session. Below the `lg` breakpoint the sidebar is a menu. */
 export default function ConsoleShell() {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { user, hasExpired } = useSession();
   const { pathname, search } = useLocation();
   if (!user) return <Navigate to="/sign-in" replace state={{ returnPath: pathname + search }} />;
 
@@ -45,6 +46,7 @@ export default function ConsoleShell() {
           <Outlet />
         </div>
       </main>
+      {hasExpired && <ExpiredSessionDialog />}
       <ScrollRestoration />
     </>
   );

@@ -13,7 +13,7 @@ import {
   UserXIcon,
 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, useParams } from 'react-router';
+import { NavLink, useNavigate, useParams } from 'react-router';
 import Avatar from '../components/Avatar';
 import Badge from '../components/Badge';
 import IconButton from '../components/IconButton';
@@ -107,7 +107,8 @@ function AdministratorLinks({ onNavigate }) {
 
 export default function Sidebar({ onNavigate }) {
   const { t } = useTranslation();
-  const { user, signOut } = useSession();
+  const { user } = useSession();
+  const navigate = useNavigate();
   const { eventId } = useParams();
   return (
     <>
@@ -123,7 +124,12 @@ export default function Sidebar({ onNavigate }) {
           <p className="truncate font-semibold">{user.displayName}</p>
           <p className="caption truncate">{user.email}</p>
         </div>
-        <IconButton icon={LogOutIcon} label={t('auth.signOut')} className="-mx-1.5" onClick={signOut} />
+        <IconButton
+          icon={LogOutIcon}
+          label={t('auth.signOut')}
+          className="-mx-1.5"
+          onClick={() => navigate('/sign-out')}
+        />
       </div>
     </>
   );

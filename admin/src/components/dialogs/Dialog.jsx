@@ -7,7 +7,10 @@ import IconButton from '../IconButton';
 
 const SIZE_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-4xl', wide: 'max-w-6xl' };
 
-/** A modal that is open while it is mounted. The browser traps the focus and restores it afterwards. */
+/**
+ * A modal that is open while it is mounted. The browser traps the focus and restores it afterwards.
+ * Without `onClose`, it cannot be dismissed.
+ */
 export default function Dialog({ title, description, size = 'medium', footer, onClose, children }) {
   const { t } = useTranslation();
   const dialogRef = useRef(null);
@@ -16,7 +19,7 @@ export default function Dialog({ title, description, size = 'medium', footer, on
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
     dialog.showModal();
-    dialog.querySelector('input.input')?.focus();
+    dialog.querySelector('input.input:read-write')?.focus();
     return () => dialog.close();
   }, []);
 
@@ -24,7 +27,7 @@ export default function Dialog({ title, description, size = 'medium', footer, on
     // A nested dialog and a dismissed file picker also send `cancel` here.
     if (cancelEvent.target !== dialogRef.current) return;
     cancelEvent.preventDefault();
-    onClose();
+    onClose?.();
   }
 
   // Browsers ignore `preventDefault` on a repeated Escape, which would hide a dialog that is still mounted.
@@ -53,7 +56,9 @@ export default function Dialog({ title, description, size = 'medium', footer, on
             {description}
           </p>
         </div>
-        <IconButton icon={XIcon} label={t('common.close')} className="-mt-1 -mr-2" onClick={onClose} />
+        {onClose && (
+          <IconButton icon={XIcon} label={t('common.close')} className="-mt-1 -mr-2" onClick={onClose} />
+        )}
       </header>
       <div className="min-h-0 space-y-4 overflow-y-auto px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>
       {footer && (

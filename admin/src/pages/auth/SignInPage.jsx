@@ -6,14 +6,13 @@ import ErrorNotice from '../../components/ErrorNotice';
 import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
 import RequiredField from '../../components/forms/RequiredField';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
 
 export default function SignInPage() {
   const { t } = useTranslation();
-  const { startSession, hasExpired } = useSession();
+  const { startSession } = useSession();
   const { form, submitForm, isPending, error } = useApiForm({
     defaultValues: { email: '', password: '' },
     sendRequest: signIn,
@@ -23,7 +22,6 @@ export default function SignInPage() {
   return (
     <Page title={t('auth.title')} description={t('auth.description')}>
       <Form form={form} onSubmit={submitForm}>
-        {hasExpired && <Notice tone="warning">{t('auth.expired')}</Notice>}
         <EmailField autoComplete="username" />
         <RequiredField
           name="password"

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { Navigate } from 'react-router';
+import Skeleton from '../../components/Skeleton';
+import { useSession } from '../../context/SessionContext';
+
+/** Signing out is a navigation, so that a page with unsaved changes can block it. */
+export default function SignOutPage() {
+  const { user, signOut } = useSession();
+
+  useEffect(() => {
+    if (user) signOut();
+  }, [user, signOut]);
+
+  return user ? <Skeleton /> : <Navigate to="/sign-in" replace />;
+}
