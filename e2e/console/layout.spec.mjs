@@ -95,3 +95,21 @@ test('an added landmark reaches the catalog beside the existing ones', async ({ 
     'Lost and found',
   ]);
 });
+
+test('removing a landmark keeps one that another organizer added after the page loaded', async ({
+  server,
+  page,
+  fetchCatalog,
+}) => {
+  await getButton(page, 'Remove Entrance').click();
+  const { event, landmarks } = await fetchCatalog();
+  const entrance = landmarks.find(({ kind }) => kind === 'entrance');
+  const { api } = await server.createAdministrator();
+  await api.put(`/admin/events/${event.id}/landmarks`, {
+    landmarks: [entrance, { ...entrance, label: 'North gate', y: -40 }],
+  });
+
+  await submitDialog(page, 'Remove');
+
+  expect((await fetchCatalog()).landmarks).toMatchObject([{ label: 'North gate' }]);
+});

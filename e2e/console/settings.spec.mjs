@@ -1,4 +1,4 @@
-import { confirmAction, followSidebarLink } from '../support/console.mjs';
+import { confirmAction, followSidebarLink, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
@@ -10,7 +10,7 @@ const test = base.extend({
     async ({ server, openConsole }, provide) => {
       const { event, organizer } = await createOrganizedEvent(server);
       await openConsole({ account: organizer, path: `/events/${event.id}/settings` });
-      await provide(event);
+      await provide({ ...event, organizer });
     },
     { auto: true },
   ],
@@ -20,6 +20,12 @@ async function saveSettings(page) {
   await expect(page.getByText('You have unsaved changes.')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page.getByText('Everything is saved.')).toBeVisible();
+}
+
+async function updateAsAdministrator(server, event, fields) {
+  const { api } = await server.createAdministrator();
+  const path = `/admin/events/${event.id}`;
+  await api.put(path, { ...(await api.get(path)), ...fields });
 }
 
 test('times are read in the event’s zone, not the browser’s', async ({ server, page, event }) => {
@@ -63,21 +69,56 @@ test('leaving with unsaved changes asks first and can keep them', async ({ page 
   await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');
 });
 
-test('saving keeps what another organizer changed while the tab was in the background', async ({
+test('signing out with unsaved changes asks first and can keep them', async ({ page }) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');
+});
+
+test('unsaved changes can be saved after an expired session is renewed', async ({ server, page, event }) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+  await event.organizer.api.post('/auth/logout');
+  await getButton(page, 'Save').click();
+
+  await page.getByLabel('Password').fill(event.organizer.password);
+  await submitDialog(page, 'Sign in');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Everything is saved.')).toBeVisible();
+  expect((await server.api.get(`/events/${event.id}`)).venueName).toBe('Lakeside Hall');
+});
+
+test('an unedited field shows another organizer’s change when the tab becomes visible', async ({
   server,
   page,
   event,
 }) => {
   await page.getByLabel('Venue').fill('Lakeside Hall');
-  const { api } = await server.createAdministrator();
-  const path = `/admin/events/${event.id}`;
-  await api.put(path, { ...(await api.get(path)), name: 'Sakura Comic Fair 13' });
+  await updateAsAdministrator(server, event, { name: 'Sakura Comic Fair 13' });
+
   await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+
   await expect(page.getByLabel('Event name')).toHaveValue('Sakura Comic Fair 13');
+  await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');
+});
+
+test('saving keeps a fee that another organizer changed after the page loaded', async ({
+  server,
+  page,
+  event,
+}) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+  await updateAsAdministrator(server, event, { singleFeeYen: 8000 });
 
   await saveSettings(page);
 
-  expect(await api.get(path)).toMatchObject({ name: 'Sakura Comic Fair 13', venueName: 'Lakeside Hall' });
+  expect(await server.api.get(`/events/${event.id}`)).toMatchObject({
+    singleFeeYen: 8000,
+    venueName: 'Lakeside Hall',
+  });
 });
 
 test('a published event can be finished', async ({ server, page, event }) => {

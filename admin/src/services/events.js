@@ -1,3 +1,5 @@
+import { convertToEventInput, mergeEdits } from '../utils/eventSettings';
+
 /** @typedef {import('@meguri/common/schema').AdminEvent} AdminEvent */
 
 /** @returns {Promise<import('@meguri/common/schema').Event[]>} */
@@ -20,14 +22,18 @@ export async function createEvent(api, input) {
   return (await api.post('/admin/events', input)).data;
 }
 
-/** @returns {Promise<AdminEvent>} */
-export async function updateEvent(api, eventId, input) {
-  return (await api.put(`/admin/events/${eventId}`, input)).data;
-}
-
-/** @returns {Promise<AdminEvent>} */
-export async function updateBanner(api, eventId, bannerUrl) {
-  return (await api.put(`/admin/events/${eventId}/banner`, { bannerUrl })).data;
+/**
+ * Saves the settings form. A PUT replaces every field, so the edits in `editedValues` are applied to the current
+ * event, which another organizer may have changed since `loadedEvent`.
+ * @returns {Promise<AdminEvent>}
+ */
+export async function saveSettings(api, loadedEvent, editedValues) {
+  const path = `/admin/events/${loadedEvent.id}`;
+  const currentEvent = await fetchEvent(api, loadedEvent.id);
+  const values = mergeEdits(editedValues, loadedEvent, currentEvent);
+  const { data: savedEvent } = await api.put(path, convertToEventInput(values, currentEvent));
+  if (values.bannerUrl === savedEvent.bannerUrl) return savedEvent;
+  return (await api.put(`${path}/banner`, { bannerUrl: values.bannerUrl })).data;
 }
 
 export async function publishEvent(api, eventId) {

@@ -1,3 +1,5 @@
+import { applyLandmarkChange } from '../utils/layout';
+
 import { postTable } from './uploads';
 
 /**
@@ -30,6 +32,11 @@ export function importLandmarks(api, eventId, upload, params) {
   return postTable(api, `/admin/events/${eventId}/landmarks/import`, upload, params);
 }
 
-export async function replaceLandmarks(api, eventId, landmarks) {
-  await api.put(`/admin/events/${eventId}/landmarks`, { landmarks });
+/**
+ * A PUT replaces every landmark, so `change` is applied to the current ones, not to those on screen.
+ * @param {import('../utils/layout').LandmarkChange} change
+ */
+export async function changeLandmark(api, eventId, change) {
+  const { landmarks } = await fetchLayout(api, eventId);
+  await api.put(`/admin/events/${eventId}/landmarks`, { landmarks: applyLandmarkChange(landmarks, change) });
 }

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { convertToZonedTime } from '@meguri/common/dates';
 import { parseInteger } from '@meguri/common/validationRules';
+import isEqual from 'fast-deep-equal';
 import { splitLines } from './text';
 
 /**
@@ -74,4 +75,16 @@ export function convertToEventInput(values, storedEvent) {
     genres: splitLines(values.genres),
     bankAccount: hasBankAccount(values.bankAccount) ? values.bankAccount : null,
   };
+}
+
+/**
+ * Returns the form values of `currentEvent`, with the fields that `values` changed since `loadedEvent`.
+ * @param {EventFormValues} values
+ * @param {AdminEvent} loadedEvent
+ * @param {AdminEvent} currentEvent
+ */
+export function mergeEdits(values, loadedEvent, currentEvent) {
+  const loadedValues = convertToFormValues(loadedEvent);
+  const edits = Object.entries(values).filter(([name, value]) => !isEqual(value, loadedValues[name]));
+  return { ...convertToFormValues(currentEvent), ...Object.fromEntries(edits) };
 }

@@ -1,4 +1,4 @@
-/** Adds up one count over the days of an overview. */
+/** Sums the field `countName` over the days of an overview. */
 export function sumOverDays({ days }, countName) {
   return days.reduce((sum, day) => sum + day[countName], 0);
 }

@@ -23,7 +23,7 @@ export default function HallEditor({ layout }) {
             key={hall}
           />
         </LayoutMap>
-        {hallLayout.spaces.length > 0 && <LandmarksCard layout={layout} hallLayout={hallLayout} />}
+        {hallLayout.spaces.length > 0 && <LandmarksCard hallLayout={hallLayout} />}
       </div>
     </>
   );

@@ -6,7 +6,7 @@ import Field from '../../components/forms/Field';
 import HallMap from '../../components/map/HallMap';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { replaceLandmarks } from '../../services/layouts';
+import { changeLandmark } from '../../services/layouts';
 import {
   convertToLandmark,
   createLandmarkValues,
@@ -38,7 +38,7 @@ function LandmarkPositionMap({ hallLayout, landmarkId }) {
 }
 
 /** Edits `landmark`, or without one, adds a landmark to the hall of `hallLayout`. */
-export default function LandmarkDialog({ layout, hallLayout, landmark, onClose }) {
+export default function LandmarkDialog({ hallLayout, landmark, onClose }) {
   const { t } = useTranslation();
   const event = useCurrentEvent();
   const positionRules = {
@@ -47,11 +47,8 @@ export default function LandmarkDialog({ layout, hallLayout, landmark, onClose }
   const sizeRules = { validate: (text) => parseCoordinate(text) > 0 || t('validation.positiveNumber') };
 
   function saveLandmark(api, values) {
-    const edited = convertToLandmark(values, hallLayout.spaces[0].hall);
-    const landmarks = landmark
-      ? layout.landmarks.map((other) => (other.id === landmark.id ? edited : other))
-      : [...layout.landmarks, edited];
-    return replaceLandmarks(api, event.id, landmarks);
+    const added = convertToLandmark(values, hallLayout.spaces[0].hall);
+    return changeLandmark(api, event.id, { removed: landmark, added });
   }
 
   return (

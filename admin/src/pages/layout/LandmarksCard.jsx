@@ -8,7 +8,7 @@ import DialogButton from '../../components/dialogs/DialogButton';
 import ImportDialog from '../../components/dialogs/ImportDialog';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { importLandmarks, replaceLandmarks } from '../../services/layouts';
+import { changeLandmark, importLandmarks } from '../../services/layouts';
 import LandmarkDialog from './LandmarkDialog';
 import LayoutPreview from './LayoutPreview';
 
@@ -33,7 +33,7 @@ function LandmarkImportDialog({ onClose }) {
   );
 }
 
-function LandmarkRow({ layout, hallLayout, landmark }) {
+function LandmarkRow({ hallLayout, landmark }) {
   const { t } = useTranslation();
   const event = useCurrentEvent();
   const Icon = LANDMARK_ICONS[landmark.kind];
@@ -46,7 +46,7 @@ function LandmarkRow({ layout, hallLayout, landmark }) {
         icon={PencilIcon}
         label={t('landmarks.editNamed', { name })}
         renderDialog={(closeDialog) => (
-          <LandmarkDialog layout={layout} hallLayout={hallLayout} landmark={landmark} onClose={closeDialog} />
+          <LandmarkDialog hallLayout={hallLayout} landmark={landmark} onClose={closeDialog} />
         )}
       />
       <ConfirmButton
@@ -55,34 +55,26 @@ function LandmarkRow({ layout, hallLayout, landmark }) {
         label={t('landmarks.removeNamed', { name })}
         textKey="landmarks.remove"
         textValues={{ name }}
-        sendRequest={(api) =>
-          replaceLandmarks(
-            api,
-            event.id,
-            layout.landmarks.filter(({ id }) => id !== landmark.id),
-          )
-        }
+        sendRequest={(api) => changeLandmark(api, event.id, { removed: landmark })}
       />
     </li>
   );
 }
 
-export default function LandmarksCard({ layout, hallLayout }) {
+export default function LandmarksCard({ hallLayout }) {
   const { t } = useTranslation();
   return (
     <Card title={t('landmarks.title')} description={t('landmarks.description')}>
       <ul className="max-h-96 divide-y overflow-y-auto border-y empty:hidden">
         {hallLayout.landmarks.map((landmark) => (
-          <LandmarkRow key={landmark.id} layout={layout} hallLayout={hallLayout} landmark={landmark} />
+          <LandmarkRow key={landmark.id} hallLayout={hallLayout} landmark={landmark} />
         ))}
       </ul>
       <div className="grid gap-2">
         <DialogButton
           isSmall
           icon={PlusIcon}
-          renderDialog={(closeDialog) => (
-            <LandmarkDialog layout={layout} hallLayout={hallLayout} onClose={closeDialog} />
-          )}
+          renderDialog={(closeDialog) => <LandmarkDialog hallLayout={hallLayout} onClose={closeDialog} />}
         >
           {t('landmarks.add')}
         </DialogButton>

@@ -7,25 +7,18 @@ import Page from '../../components/Page';
 import StickyBar from '../../components/StickyBar';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { updateBanner, updateEvent } from '../../services/events';
-import { convertToEventInput, convertToFormValues } from '../../utils/eventSettings';
+import { saveSettings } from '../../services/events';
+import { convertToFormValues } from '../../utils/eventSettings';
 import ApplicationSettingsCard from './ApplicationSettingsCard';
 import DetailsCard from './DetailsCard';
 import PaymentSettingsCard from './PaymentSettingsCard';
 import UnsavedChangesGuard from './UnsavedChangesGuard';
 
-async function saveSettings(api, event, values) {
-  const savedEvent = await updateEvent(api, event.id, convertToEventInput(values, event));
-  return values.bannerUrl === savedEvent.bannerUrl
-    ? savedEvent
-    : updateBanner(api, event.id, values.bannerUrl);
-}
-
 export default function EventSettingsPage() {
   const { t } = useTranslation();
   const event = useCurrentEvent();
   const { form, submitForm, isPending, error } = useApiForm({
-    // Saving replaces every field, so unedited fields follow another organizer's changes.
+    // Unedited fields follow another organizer's changes.
     values: convertToFormValues(event),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     sendRequest: (api, values) => saveSettings(api, event, values),
