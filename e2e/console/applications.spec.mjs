@@ -28,6 +28,16 @@ test('the export has only the applications that the search found', async ({ page
   expect(csv).not.toContain('雨宿り文庫');
 });
 
+test('a refused export shows the server’s message', async ({ page }) => {
+  await page.route('**/applications/export*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Meguri is busy.' } }),
+  );
+
+  await getButton(page, 'Export CSV').click();
+
+  await expect(page.getByText('Meguri is busy.')).toBeVisible();
+});
+
 test('accepting all paid applications leaves the unpaid one unchanged', async ({ page }) => {
   await page.getByRole('checkbox', { name: '海猫通信' }).check();
   await getButton(page, 'Select all paid, on every page').click();

@@ -26,10 +26,21 @@ export async function fetchApplication(api, applicationId) {
   return (await api.get(`/admin/applications/${applicationId}`)).data;
 }
 
+/** Keeps the bytes of a CSV body, because decoding would drop its BOM. A refusal's body is JSON. */
+function parseExportBody(bytes, headers) {
+  const type = headers.get('Content-Type');
+  if (type?.startsWith('application/json')) return JSON.parse(new TextDecoder().decode(bytes));
+  return new Blob([bytes], { type });
+}
+
 /** @returns {Promise<Blob>} */
 export async function exportApplications(api, eventId, params) {
-  return (await api.get(`/admin/events/${eventId}/applications/export`, { params, responseType: 'blob' }))
-    .data;
+  const response = await api.get(`/admin/events/${eventId}/applications/export`, {
+    params,
+    responseType: 'arraybuffer',
+    transformResponse: parseExportBody,
+  });
+  return response.data;
 }
 
 export async function decideApplications(api, eventId, { applicationIds, decision }) {
