@@ -1,4 +1,6 @@
-import { getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
+import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
+import { DEFAULT_CIRCLES } from '../support/builders.mjs';
+import { confirmAction, getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createCsvFile, createImageFile, pickFiles } from '../support/files.mjs';
@@ -6,6 +8,8 @@ import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const FIRST_TWO_CIRCLES = ['name,day,space_code', '星屑ランプ,1,A-01a', 'さくら堂書房,1,A-06b'];
 const SAKURA_IN_SHIFT_JIS = Buffer.from('82b382ad82e7', 'hex');
+/** `DEFAULT_CIRCLES` under Japanese headers, and 𠮷田文庫 on day 2 at Ｂ－０１ａ. */
+const WORKBOOK_PATH = resolveRepositoryPath('e2e/console/circleList.xlsx');
 
 const test = base.extend({
   event: [
@@ -35,6 +39,29 @@ test('a circle missing from the list is withdrawn only after confirmation', asyn
   await submitDialog(page, 'Import');
 
   await expect(page.getByRole('row', { name: '山と珈琲' })).toContainText('Withdrawn');
+});
+
+test('a confirmation does not cover a circle that was added after the preview', async ({
+  server,
+  page,
+  event,
+}) => {
+  await previewImport(page, 'Import circle list', createCsvFile(FIRST_TWO_CIRCLES));
+  await page.getByLabel('Withdraw 1 circle').check();
+  await server.importEvent({ circles: [...DEFAULT_CIRCLES, { name: '海猫通信', space_code: 'B-01a' }] });
+
+  await getButton(page, 'Import').click();
+
+  await expect(page.getByLabel('Withdraw 2 circles')).not.toBeChecked();
+  expect((await server.api.get(`/events/${event.id}`)).circleCount).toBe(4);
+});
+
+test('an XLSX file is imported', async ({ page }) => {
+  await previewImport(page, 'Import circle list', WORKBOOK_PATH);
+
+  await submitDialog(page, 'Import');
+
+  await expect(page.getByRole('row', { name: '𠮷田文庫 Day 2 East B-01a' })).toBeVisible();
 });
 
 test('a confirmed rename keeps the circle’s ID', async ({ server, page, event }) => {
@@ -105,6 +132,29 @@ test('an edited product keeps its ID', async ({ server, page, event }) => {
   expect((await fetchPublicDetail(server, event)).products).toMatchObject([
     { id, title: '夜灯り画集', priceYen: 1200, soldOut: true },
   ]);
+});
+
+test.describe('an added artwork', () => {
+  test.beforeEach(async ({ page }) => {
+    await openEditor(page, 'Artworks');
+    await getButton(page, 'Add artwork').click();
+    await page.getByLabel('Title').fill('星図ノート');
+    await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+    await expect(page.getByRole('img', { name: 'Image 1' })).toBeVisible();
+    await submitDialog(page, 'Save');
+  });
+
+  test('is public', async ({ server, event }) => {
+    expect((await fetchPublicDetail(server, event)).artworks).toMatchObject([
+      { title: '星図ノート', imageUrls: [expect.stringMatching(/^\/media\//)] },
+    ]);
+  });
+
+  test('can be deleted', async ({ server, page, event }) => {
+    await confirmAction(getTopDialog(page), 'Delete');
+
+    expect((await fetchPublicDetail(server, event)).artworks).toEqual([]);
+  });
 });
 
 test('Escape asks before it discards typed text', async ({ page }) => {

@@ -3,6 +3,7 @@ export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_DECISION_COUNT = 1000;
 export const MAX_LINK_COUNT = 5;
+export const MAX_ARTWORK_IMAGE_COUNT = 10;
 export const MAX_PRODUCT_COUNT = 100;
 export const BYTES_PER_MEGABYTE = 1_048_576;
 export const MAX_TABLE_MEGABYTES = 20;

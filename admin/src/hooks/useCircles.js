@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
-import { fetchParticipations, fetchProducts, fetchProfile } from '../services/circles';
+import { fetchArtworks, fetchParticipations, fetchProducts, fetchProfile } from '../services/circles';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useParticipations(eventId, filters) {
@@ -9,6 +9,11 @@ export function useParticipations(eventId, filters) {
     (api, params) => fetchParticipations(api, eventId, params),
     filters,
   );
+}
+
+export function useArtworks(circleId) {
+  const api = useApi();
+  return useQuery({ queryKey: ['artworks', circleId], queryFn: () => fetchArtworks(api, circleId) });
 }
 
 // A form reads its default values once, so these two queries keep no cached value (`gcTime: 0`).

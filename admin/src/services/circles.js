@@ -31,3 +31,17 @@ export async function fetchProducts(api, participationId) {
 export async function replaceProducts(api, participationId, products) {
   await api.put(`/admin/participations/${participationId}/products`, { products });
 }
+
+/** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */
+export async function fetchArtworks(api, circleId) {
+  return (await api.get(`/admin/circles/${circleId}/artworks`)).data.artworks;
+}
+
+/** @param {import('@meguri/common/schema').ArtworkInput} artwork */
+export async function createArtwork(api, circleId, artwork) {
+  await api.post(`/admin/circles/${circleId}/artworks`, artwork);
+}
+
+export async function deleteArtwork(api, artworkId) {
+  await api.delete(`/admin/artworks/${artworkId}`);
+}

@@ -1,4 +1,6 @@
+import { ApiError } from '@meguri/common/api/errors';
 import { clsx } from 'clsx';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { toast } from 'sonner';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -10,13 +12,16 @@ import Skeleton from '../Skeleton';
 import Dialog from './Dialog';
 import DialogActions from './DialogActions';
 
+const DRY_RUN_OPTIONS = { dryRun: true, isConfirmed: false };
+
 /**
  * Previews a change with a dry run, then applies it.
  * @param {object} props
  * @param {unknown} props.input What the result depends on. A new value repeats the dry run; null means incomplete.
  * @param {(api: import('axios').AxiosInstance, options: {dryRun: boolean, isConfirmed: boolean}) => Promise<object>} props.sendRequest
  * @param {(report: object) => import('react').ReactNode} props.renderReport
- * @param {(report: object) => string | false} [props.getConfirmation] The label of a checkbox that must be checked first.
+ * @param {(report: object) => {label: string, participations: object[]} | false} [props.getConfirmation]
+ *   A checkbox that must be checked first, and the participations that it covers.
  * @param {(report: object) => boolean} [props.canApply]
  * @param {import('react').ReactNode} [props.placeholder] Shown in place of the report while `input` is null.
  */
@@ -35,30 +40,39 @@ export default function DryRunDialog({
   children,
   ...dialogProps
 }) {
-  const dryRun = useDryRun(input, (api) => sendRequest(api, { dryRun: true, isConfirmed: false }));
+  const dryRun = useDryRun(input, (api) => sendRequest(api, DRY_RUN_OPTIONS));
   const report = dryRun.data;
+  const confirmation = report && getConfirmation?.(report);
   const [confirmedReport, setConfirmedReport] = useState(null);
   const isConfirmed = confirmedReport === report;
   const { requestClose, discardPrompt } = useDiscardPrompt(isDirty, onClose);
-  const { mutate, isPending, error } = useApiMutation(
-    (api) => sendRequest(api, { dryRun: false, isConfirmed }),
-    {
-      onSuccess: () => {
-        toast.success(successMessage);
-        onClose();
-      },
-      // The data can have changed since the dry run.
-      onError: () => dryRun.refetch(),
-    },
-  );
 
-  const confirmation = report && getConfirmation?.(report);
+  async function applyChange(api) {
+    // The server takes `isConfirmed` to cover every participation, also one that is newer than `report`.
+    if (isConfirmed) {
+      const currentReport = await sendRequest(api, DRY_RUN_OPTIONS);
+      if (!isEqual(getConfirmation(currentReport), confirmation)) {
+        throw new ApiError({ code: 'stale_preview', message: 'The confirmed participations have changed.' });
+      }
+    }
+    return sendRequest(api, { dryRun: false, isConfirmed });
+  }
+
+  const { mutate, isPending, error } = useApiMutation(applyChange, {
+    onSuccess: () => {
+      toast.success(successMessage);
+      onClose();
+    },
+    // The data can have changed since the dry run.
+    onError: () => dryRun.refetch(),
+  });
+
   const isReady = report && !dryRun.isFetching && canApply(report) && (!confirmation || isConfirmed);
   const footer = (
     <>
       {confirmation && (
         <Checkbox
-          label={confirmation}
+          label={confirmation.label}
           checked={isConfirmed}
           onChange={() => setConfirmedReport(isConfirmed ? null : report)}
           className="mr-auto text-danger"

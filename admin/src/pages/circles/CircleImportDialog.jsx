@@ -29,7 +29,10 @@ export default function CircleImportDialog({ onClose }) {
       options={{ renamedIds }}
       sendRequest={sendRequest}
       getConfirmation={({ withdrawals }) =>
-        withdrawals.length > 0 && t('circles.confirmWithdrawals', { count: withdrawals.length })
+        withdrawals.length > 0 && {
+          label: t('circles.confirmWithdrawals', { count: withdrawals.length }),
+          participations: withdrawals,
+        }
       }
       renderReport={(report) => (
         <CircleListReport report={report} renamedIds={renamedIds} onRenamedIdsChange={setRenamedIds} />

@@ -6,6 +6,7 @@ import SpaceCode from '../../components/SpaceCode';
 import Table from '../../components/Table';
 import { useFormat } from '../../hooks/useFormat';
 import { joinCaption } from '../../utils/text';
+import ArtworksDialog from './ArtworksDialog';
 import CutDialog from './CutDialog';
 import ProductsDialog from './ProductsDialog';
 import ProfileDialog from './ProfileDialog';
@@ -25,7 +26,7 @@ function ContentButtons({ participation }) {
   if (participation.applicationId) return <span className="caption px-3">{t('circles.selfManaged')}</span>;
   if (participation.withdrawnAt) return null;
   return (
-    <>
+    <div className="flex justify-end max-xl:flex-wrap">
       <DialogButton
         isSmall
         variant="plain"
@@ -43,12 +44,19 @@ function ContentButtons({ participation }) {
       <DialogButton
         isSmall
         variant="plain"
+        renderDialog={(closeDialog) => <ArtworksDialog participation={participation} onClose={closeDialog} />}
+      >
+        {t('artworks.title')}
+      </DialogButton>
+      <DialogButton
+        isSmall
+        variant="plain"
         renderDialog={(closeDialog) => <ProductsDialog participation={participation} onClose={closeDialog} />}
       >
         {t('products.title')}
         <span className="min-w-3 text-text-secondary">{participation.productCount}</span>
       </DialogButton>
-    </>
+    </div>
   );
 }
 

@@ -2,10 +2,15 @@ import { useTranslation } from 'react-i18next';
 import CountList from '../../components/CountList';
 import ParticipationPreviewTable from '../../components/ParticipationPreviewTable';
 
-/** Returns the label of the checkbox that allows a layout change to take spaces from circles, if it does. */
+/** Returns the confirmation that allows a layout change to take spaces from circles, if it does. */
 export function getDisplacementConfirmation({ changes }, t) {
   const count = changes.displacedCircles.length;
-  return count > 0 && t('layout.confirmDisplacement', { count });
+  return (
+    count > 0 && {
+      label: t('layout.confirmDisplacement', { count }),
+      participations: changes.displacedCircles,
+    }
+  );
 }
 
 /** @param {{changes: import('@meguri/common/schema').SpaceChanges}} props */

@@ -1,0 +1,56 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import FormDialog from '../../components/dialogs/FormDialog';
+import CheckboxField from '../../components/forms/CheckboxField';
+import Field from '../../components/forms/Field';
+import ImageField from '../../components/forms/ImageField';
+import RequiredField from '../../components/forms/RequiredField';
+import { MAX_ARTWORK_IMAGE_COUNT } from '../../constants/limits';
+import { createArtwork } from '../../services/circles';
+
+const DEFAULT_VALUES = {
+  title: '',
+  description: '',
+  imageUrls: Array(MAX_ARTWORK_IMAGE_COUNT).fill(null),
+  adult: false,
+};
+
+/** The fields up to the last chosen image, and one empty field for the next. */
+function ImageFields() {
+  const { t } = useTranslation();
+  const imageUrls = useWatch({ name: 'imageUrls' });
+  const nextIndex = imageUrls.findLastIndex(Boolean) + 1;
+  return (
+    <div className="grid gap-4 sm:grid-cols-2">
+      {imageUrls.slice(0, nextIndex + 1).map((_, index) => (
+        <ImageField
+          key={index}
+          name={`imageUrls.${index}`}
+          purpose="artwork"
+          label={t('artworks.image', { number: index + 1 })}
+          previewClassName="w-16"
+        />
+      ))}
+    </div>
+  );
+}
+
+export default function NewArtworkDialog({ circleId, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <FormDialog
+      title={t('artworks.add')}
+      description={t('artworks.imagesHint', { maxCount: MAX_ARTWORK_IMAGE_COUNT })}
+      defaultValues={DEFAULT_VALUES}
+      sendRequest={(api, values) =>
+        createArtwork(api, circleId, { ...values, imageUrls: values.imageUrls.filter(Boolean) })
+      }
+      onClose={onClose}
+    >
+      <RequiredField name="title" label={t('artworks.name')} />
+      <Field name="description" rows={3} label={t('artworks.description')} />
+      <ImageFields />
+      <CheckboxField name="adult" label={t('products.adult')} />
+    </FormDialog>
+  );
+}
