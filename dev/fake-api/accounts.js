@@ -36,7 +36,7 @@ export function signUp({ accounts, body }) {
   return createSuccess({ token, user }, 201);
 }
 
-export function logIn({ accounts, body }) {
+export function signIn({ accounts, body }) {
   const account = findAccount(accounts, body.email);
   if (account?.password !== body.password)
     return createRefusal(422, 'invalid_credentials', 'The email address or password is incorrect.');

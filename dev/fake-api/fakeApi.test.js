@@ -40,7 +40,7 @@ async function createSignedInApi() {
   return api;
 }
 
-test.each(Object.keys(ROUTES))('%s answers as server/openapi.json describes', async (route) => {
+test.each(Object.keys(ROUTES))('%s responds as server/openapi.json describes', async (route) => {
   const [method, path] = route.split(' ');
   const api = await createSignedInApi();
   await api.put('/checks', { edits: [CHECK_EDIT, ITEM_EDIT] });

@@ -1,7 +1,14 @@
-import { logIn, signUp } from './accounts';
+import { signIn, signUp } from './accounts';
 import { getCatalog, getCircleDetail, getEvent, listCircleDetails, listEvents } from './catalog';
 import { listChecks, saveEdits } from './checks';
 import { createRefusal, createSuccess } from './responses';
+
+const OFFLINE_SIZE = {
+  cutThumbnailCount: 6,
+  cutThumbnailBytes: 180_000,
+  checkedImageCount: 0,
+  checkedImageBytes: 0,
+};
 
 function requireAccount(handleRequest) {
   return (request) =>
@@ -13,7 +20,7 @@ export const ROUTES = {
   'get /health': () => createSuccess({ status: 'ok' }),
   'get /service-info': () => createSuccess({ contactEmail: 'support@example.com', socialProviders: [] }),
   'post /auth/signup': signUp,
-  'post /auth/login': logIn,
+  'post /auth/login': signIn,
   'post /auth/logout': requireAccount(() => createSuccess(undefined, 204)),
   'get /me': requireAccount(({ account }) => createSuccess(account.user)),
   'patch /me': requireAccount(({ account, body }) => createSuccess(Object.assign(account.user, body))),
@@ -21,12 +28,14 @@ export const ROUTES = {
   'get /events/{eventId}': getEvent,
   'get /events/{eventId}/catalog': getCatalog,
   'get /events/{eventId}/circle-details': listCircleDetails,
+  'get /events/{eventId}/offline-size': () => createSuccess(OFFLINE_SIZE),
   'get /circles/{circleId}': getCircleDetail,
   'get /circles/{circleId}/messages': () => createSuccess({ messages: [], nextCursor: null }),
   'put /checks': requireAccount(saveEdits),
   'get /checks': requireAccount(listChecks),
   'get /blocks': requireAccount(() => createSuccess({ blocks: [] })),
   'get /me/circle': requireAccount(() => createSuccess({ circle: null })),
+  'get /me/artworks': requireAccount(() => createSuccess({ artworks: [] })),
   'get /me/messages': requireAccount(() => createSuccess({ messages: [], nextCursor: null, unreadCount: 0 })),
   'get /applications': requireAccount(() => createSuccess({ applications: [] })),
 };
