@@ -76,11 +76,11 @@ test('a drag in Route order reaches the server', async ({ server, openApp }) => 
 test('the first row returns below its heading when it is dropped above it', async ({ server, openApp }) => {
   const { page } = await openMyChecks({ server, openApp }, RED_RED_BLUE);
   const firstRow = page.getByTestId('check-row').first();
-  const restingBox = await firstRow.boundingBox();
+  const initialBox = await firstRow.boundingBox();
 
   await dragRow(getDragHandle(page, '星屑ランプ'), page.getByRole('heading', { name: 'Red' }));
 
-  await expect.poll(() => firstRow.boundingBox()).toEqual(restingBox);
+  await expect.poll(() => firstRow.boundingBox()).toEqual(initialBox);
 });
 
 test('Undo restores the order from before Shorten my route', async ({ server, openApp }) => {

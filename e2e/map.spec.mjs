@@ -1,7 +1,7 @@
 import { createHall } from '../dev/seed/layouts.mjs';
 import { checkCircles } from './support/builders.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { measureAtRest } from './support/gestures.mjs';
+import { measureStableBox } from './support/gestures.mjs';
 import { jumpToResult } from './support/map.mjs';
 
 test('a circle checked in blue fills its space in blue', async ({ server, page, openApp }) => {
@@ -15,7 +15,7 @@ test('a circle checked in blue fills its space in blue', async ({ server, page, 
 
   const filledSpace = page.getByTestId('map-checks-blue');
   await expect(filledSpace).toHaveAttribute('fill', '#3B82F6');
-  await measureAtRest(filledSpace);
+  await measureStableBox(filledSpace);
   await expect(page.getByTestId('map-selection')).toHaveAttribute('d', await filledSpace.getAttribute('d'));
 });
 
@@ -60,7 +60,7 @@ test('tapping a rotated wall space shows its own circle', async ({ server, page,
   await checkCircles(account, event, [{ name: '山と珈琲' }]);
   await openApp({ account, path: `/events/${event.id}/map` });
 
-  const { x, y } = await measureAtRest(page.getByTestId('map-checks-red'));
+  const { x, y } = await measureStableBox(page.getByTestId('map-checks-red'));
   await page.touchscreen.tap(x, y);
 
   await expect(page.getByTestId('map-card')).toContainText('East W-04b');

@@ -1,10 +1,10 @@
 import { createHall } from '../dev/seed/layouts.mjs';
 import { checkCircles } from './support/builders.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { dragFingers, measureAtRest, spreadFingers } from './support/gestures.mjs';
+import { dragTouchPoints, measureStableBox, startPinch } from './support/gestures.mjs';
 
 function measureCheckedSpace(page) {
-  return measureAtRest(page.getByTestId('map-checks-red'));
+  return measureStableBox(page.getByTestId('map-checks-red'));
 }
 
 test.beforeEach(async ({ server, openApp }) => {
@@ -20,9 +20,9 @@ test.beforeEach(async ({ server, openApp }) => {
 test('a pinch zooms about the fingers', async ({ page }) => {
   const before = await measureCheckedSpace(page);
 
-  const liftFingers = await spreadFingers(page, before, 160);
+  const endTouch = await startPinch(page, before, 160);
   const after = await measureCheckedSpace(page);
-  await liftFingers();
+  await endTouch();
 
   expect(after.width).toBeGreaterThan(before.width * 2);
   expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(12);
@@ -45,17 +45,17 @@ test('a double tap zooms about the finger', async ({ page }) => {
 test('a pan cannot move the hall off the screen', async ({ page }) => {
   await measureCheckedSpace(page);
 
-  const liftFingers = await dragFingers(page, [
+  const endTouch = await dragTouchPoints(page, [
     [
       { x: 385, y: 400 },
       { x: 5, y: 400 },
     ],
   ]);
-  await liftFingers();
+  await endTouch();
   await expect(page.getByTestId('map-checks-red')).not.toBeInViewport();
 
   const lastBlockLabel = page.getByTestId('map-level-table').getByText('E', { exact: true }).first();
-  await measureAtRest(lastBlockLabel);
+  await measureStableBox(lastBlockLabel);
   await expect(lastBlockLabel).toBeInViewport();
 });
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createImageFile, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { spreadFingers } from './support/gestures.mjs';
+import { startPinch } from './support/gestures.mjs';
 
 test.beforeEach(async ({ server, openApp }) => {
   const event = await server.importEvent();
@@ -34,8 +34,8 @@ test('a swipe turns the page of a sample', async ({ page }) => {
 });
 
 test('a pinch enlarges a sample page', async ({ page }) => {
-  const liftFingers = await spreadFingers(page, { x: 195, y: 400 }, 200);
-  await liftFingers();
+  const endTouch = await startPinch(page, { x: 195, y: 400 }, 200);
+  await endTouch();
 
   const image = page.getByRole('img', { name: 'Sample' }).first();
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(780);

@@ -4,12 +4,12 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import openapiTypescript, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+import { resolveRepositoryPath } from '../support/paths.mjs';
 
-const repositoryUrl = new URL('../../', import.meta.url);
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 
 const openapiJson = execFileSync('cargo', ['run', '--quiet', '--locked', '--', 'print-openapi'], {
-  cwd: new URL('server', repositoryUrl),
+  cwd: resolveRepositoryPath('server'),
   encoding: 'utf8',
   stdio: ['ignore', 'pipe', 'inherit'],
 });
@@ -20,10 +20,10 @@ const contentByPath = {
 };
 
 for (const [path, content] of Object.entries(contentByPath)) {
-  const fileUrl = new URL(path, repositoryUrl);
+  const absolutePath = resolveRepositoryPath(path);
   if (!options.check) {
-    writeFileSync(fileUrl, content);
-  } else if (readFileSync(fileUrl, 'utf8') !== content) {
+    writeFileSync(absolutePath, content);
+  } else if (readFileSync(absolutePath, 'utf8') !== content) {
     console.error(`${path} is stale. Run "npm run generate:api" and commit the result.`);
     process.exitCode = 1;
   }

@@ -19,7 +19,7 @@ const SCENES = [
 
 function drawScene({ motifName, lines }, seconds) {
   const style = createStyle(motifName, 'video');
-  const placement = {
+  const transform = {
     x: 180,
     y: 186 + Math.sin(seconds * 3) * 9,
     scale: 1.35,
@@ -34,7 +34,7 @@ function drawScene({ motifName, lines }, seconds) {
     outlineColor: style.palette.ink,
   };
   const captions = lines.map((line, index) => drawText(line, { ...lettering, y: 130 + index * 58 }));
-  return drawBackdrop(style, FRAME_SIZE) + drawMotif(style, placement) + captions.join('');
+  return drawBackdrop(style, FRAME_SIZE) + drawMotif(style, transform) + captions.join('');
 }
 
 function renderFrame(frameIndex) {

@@ -7,7 +7,7 @@ const CROSS_AISLE_WIDTH = 40;
 const FIRST_ISLAND = { x: 56, y: 64 };
 
 /** Numbers run up the right column and down the left one. A cross aisle divides the island in half. */
-export function createIsland({ hall, block, x, y, rowCount }) {
+function createIsland({ hall, block, x, y, rowCount }) {
   const spaceCount = rowCount * 2;
   return Array.from({ length: spaceCount * 2 }, (_, index) => {
     const isRightColumn = index < spaceCount;

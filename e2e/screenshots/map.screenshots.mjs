@@ -1,5 +1,5 @@
 import { checkCircles } from '../support/builders.mjs';
-import { measureAtRest } from '../support/gestures.mjs';
+import { measureStableBox } from '../support/gestures.mjs';
 import { jumpToResult } from '../support/map.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
@@ -15,7 +15,7 @@ test('map', async ({ server, openApp, captureScreen, locale }) => {
 
   await page.getByRole('switch', { name: t('map.route') }).click();
   await page.getByRole('button', { name: t('map.showNextStop') }).click();
-  await measureAtRest(page.getByTestId('map-stop-1'));
+  await measureStableBox(page.getByTestId('map-stop-1'));
   await captureScreen('map-route');
 
   await page.getByRole('button', { name: t('map.openList') }).click();
@@ -26,7 +26,7 @@ test('map', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('map-no-results');
 
   await jumpToResult(page, 'B-33a');
-  await measureAtRest(page.getByTestId('map-selection'));
+  await measureStableBox(page.getByTestId('map-selection'));
   await page.getByRole('button', { name: t('map.zoomIn') }).click();
   await expect(page.getByTestId('map-level-space')).toBeVisible();
   await captureScreen('map-spaces');

@@ -4,7 +4,7 @@ const GESTURE_STEP_COUNT = 12;
 const PINCH_START_OFFSET = 30;
 
 /** Resolves to the center and width of `locator` once it has stopped moving. */
-export async function measureAtRest(locator) {
+export async function measureStableBox(locator) {
   let box;
   async function isUnchanged() {
     const previousBox = box;
@@ -16,7 +16,7 @@ export async function measureAtRest(locator) {
 }
 
 /** Moves one finger along each `[start, end]` of `paths`, and resolves to a function that lifts the fingers. */
-export async function dragFingers(page, paths) {
+export async function dragTouchPoints(page, paths) {
   const session = await page.context().newCDPSession(page);
   for (let stepIndex = 0; stepIndex <= GESTURE_STEP_COUNT; stepIndex += 1) {
     const progress = stepIndex / GESTURE_STEP_COUNT;
@@ -33,10 +33,10 @@ export async function dragFingers(page, paths) {
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** Spreads two fingers vertically until each is `endOffset` from `center`. Resolves as `dragFingers` does. */
-export function spreadFingers(page, center, endOffset) {
+/** Spreads two fingers vertically until each is `endOffset` from `center`. Resolves as `dragTouchPoints` does. */
+export function startPinch(page, center, endOffset) {
   const getPoint = (offsetY) => ({ x: center.x, y: center.y + offsetY });
-  return dragFingers(page, [
+  return dragTouchPoints(page, [
     [getPoint(-PINCH_START_OFFSET), getPoint(-endOffset)],
     [getPoint(PINCH_START_OFFSET), getPoint(endOffset)],
   ]);
@@ -46,13 +46,13 @@ export function spreadFingers(page, center, endOffset) {
 export async function dragRow(handle, target) {
   const { mouse } = handle.page();
   await handle.hover();
-  const restingBox = await handle.boundingBox();
+  const initialBox = await handle.boundingBox();
   const targetBox = await target.boundingBox();
 
   await mouse.down();
   // The row grows once the drag has started.
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(restingBox.width);
-  const { x } = await measureAtRest(handle);
+  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(initialBox.width);
+  const { x } = await measureStableBox(handle);
   await mouse.move(x, targetBox.y, { steps: 30 });
   await mouse.up();
 }

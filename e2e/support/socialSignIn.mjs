@@ -1,7 +1,7 @@
 import { getButton } from './controls.mjs';
 
 /** Presses `control`, and resolves to the window in which the identity provider opens. */
-export async function openProviderWindow(control) {
+async function openProviderWindow(control) {
   const [popup] = await Promise.all([control.page().waitForEvent('popup'), control.click()]);
   return popup;
 }
