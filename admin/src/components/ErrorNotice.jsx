@@ -1,5 +1,5 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../utils/errorMessages';
 import Notice from './Notice';
 import PreviewTable from './PreviewTable';
 

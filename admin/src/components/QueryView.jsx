@@ -1,6 +1,6 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { CircleAlertIcon, WifiOffIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../utils/errorMessages';
 import Button from './Button';
 import EmptyView from './EmptyView';
 import Skeleton from './Skeleton';

@@ -1,5 +1,5 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../utils/errorMessages';
 import Notice from './Notice';
 
 /** Shows `error` inside a form or section. Renders nothing while `error` is null. */

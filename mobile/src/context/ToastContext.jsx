@@ -1,8 +1,8 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from '../components/Toast';
 import { i18n } from '../locales';
-import { getErrorMessage } from '../utils/errorMessages';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;

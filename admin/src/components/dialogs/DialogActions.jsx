@@ -1,5 +1,5 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../utils/errorMessages';
 import Button from '../Button';
 import Notice from '../Notice';
 

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { formatYen } from '@meguri/common/yen';
 import { useMutation } from '@tanstack/react-query';
 import { DownloadIcon, InboxIcon } from 'lucide-react';
@@ -16,7 +17,6 @@ import { useFilters } from '../../hooks/useFilters';
 import { useFormat } from '../../hooks/useFormat';
 import { exportApplications } from '../../services/applications';
 import { downloadBlob } from '../../utils/download';
-import { getErrorMessage } from '../../utils/errorMessages';
 import ApplicationFilters from './ApplicationFilters';
 import SelectionBar from './SelectionBar';
 import { createSelectionColumn, useApplicationSelection } from './useApplicationSelection';

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useMutation } from '@tanstack/react-query';
 import { XIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import StickyBar from '../../components/StickyBar';
 import { useApi } from '../../context/SessionContext';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { fetchDecidableApplications } from '../../services/applications';
-import { getErrorMessage } from '../../utils/errorMessages';
 
 export default function SelectionBar({ selection: { applications, replaceSelection }, filters }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { useSpaceAssignment } from '../../hooks/usePlacements';
-import { getErrorMessage } from '../../utils/errorMessages';
 
 const UNDO_DURATION_MS = 8000;
 

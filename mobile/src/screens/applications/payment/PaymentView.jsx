@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import ConnectionNotice from '../../../components/ConnectionNotice';
@@ -8,7 +9,6 @@ import ScreenFooter from '../../../components/ScreenFooter';
 import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import { radii } from '../../../constants/theme';
 import { usePaymentInstructions, useReportTransfer } from '../../../hooks/useApplications';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import StepTitle from '../StepTitle';
 import PaymentNotice from './PaymentNotice';
 import TransferDetails from './TransferDetails';
