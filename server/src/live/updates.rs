@@ -10,6 +10,11 @@ use crate::ids::{ApplicationId, EventId, UserId};
 
 pub const NOTIFY_CHANNEL: &str = "live_updates";
 
+// Unlike `sql_query`, a typed query is prepared once per connection. Diesel has no type for the `void`
+// that `pg_notify` returns; the result is never read.
+define_sql_function!(fn pg_notify(channel: Text, payload: Text) -> Text);
+define_sql_function!(fn unnest(elements: Array<Text>) -> Text);
+
 /// An update with a `user_id` goes to that user's connections only.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize)]
 pub enum LiveUpdate {
@@ -30,9 +35,7 @@ pub fn notify_all(connection: &mut PgConnection, updates: &[LiveUpdate]) -> ApiR
         return Ok(());
     }
     let payloads: Result<Vec<String>, _> = updates.iter().map(serde_json::to_string).collect();
-    diesel::sql_query("SELECT pg_notify($1, payload) FROM unnest($2) AS payload")
-        .bind::<Text, _>(NOTIFY_CHANNEL)
-        .bind::<Array<Text>, _>(payloads.context("cannot serialize a live update")?)
-        .execute(connection)?;
+    let payloads = payloads.context("cannot serialize a live update")?;
+    diesel::select(pg_notify(NOTIFY_CHANNEL, unnest(payloads))).execute(connection)?;
     Ok(())
 }
