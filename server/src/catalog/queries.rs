@@ -7,9 +7,10 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::model::{Catalog, CatalogCircle, CatalogParticipation, CatalogProduct};
+use crate::circles::choose_event_genre;
 use crate::error::ApiResult;
 use crate::events::queries::find_public_event;
-use crate::events::{CircleCounts, Event, EventStatus};
+use crate::events::{CircleCounts, Event, is_public};
 use crate::ids::{EventId, ParticipationId, SpaceId};
 use crate::schema::{applications, circles, events, participations, placements, products, spaces};
 use crate::spaces::{list_landmarks, list_spaces};
@@ -34,7 +35,7 @@ fn is_changed_since(event_id: EventId, version: i32) -> _ {
 pub fn find_catalog_version(connection: &mut PgConnection, event_id: EventId) -> ApiResult<i32> {
     Ok(events::table
         .find(event_id)
-        .filter(events::status.ne(EventStatus::Draft))
+        .filter(is_public())
         .select(events::catalog_version)
         .get_result(connection)?)
 }
@@ -109,9 +110,7 @@ fn load_listed_rows(connection: &mut PgConnection, event: Event, since_version: 
             space_ids: space_ids.remove(&participation_id).unwrap_or_default(),
             cut_url,
         });
-        if let Some(genre) = application_genre.filter(|genre| !genre.is_empty()) {
-            circle.genre = genre;
-        }
+        circle.genre = choose_event_genre(application_genre, circle.genre);
         circles.insert(circle.id, circle);
     }
     Ok(Catalog {

@@ -7,7 +7,7 @@ use super::edit::CheckEdit;
 use super::merge::{MergeResult, StoredState};
 use super::model::{Check, CheckRow, CheckedParticipation, ShoppingItem, ShoppingItemId, ShoppingItemRow};
 use crate::error::ApiResult;
-use crate::events::EventStatus;
+use crate::events::is_public;
 use crate::ids::{EventId, ParticipationId, UserId};
 use crate::live::{self, LiveUpdate};
 use crate::schema::{checks, circles, events, participations, shopping_items};
@@ -102,7 +102,7 @@ fn load_participations(
         .inner_join(events::table)
         .left_join(checks::table.on(is_own_check))
         .filter(participations::id.eq_any(participation_ids))
-        .filter(participations::published.and(events::status.ne(EventStatus::Draft)))
+        .filter(participations::published.and(is_public()))
         .select((participations::id, participations::event_id, Option::<CheckRow>::as_select()))
         .load(connection)?)
 }
