@@ -1,3 +1,2 @@
 export { getHallRouter } from './hallRouter';
-export { findRouteLegs } from './routeLegs';
 export { shortenRoute } from './shortenRoute';

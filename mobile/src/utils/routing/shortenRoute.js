@@ -3,7 +3,7 @@ import { getHallRouter } from './hallRouter';
 import { runInTimeSlices, scaleProgress } from './timeSlicing';
 import { measureTour, optimizeTour } from './tours';
 
-/** @typedef {import('./routeLegs').Stop} Stop */
+/** @typedef {{participationId: number, spaceIds: number[]}} Stop */
 
 /** In a hall's distance matrix, the entrance has index 0 and stop i has index i + 1. */
 const ENTRANCE_INDEX = 0;
