@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, createProduct } from '../../../../test/circleFixtures';
+import { openDeepLink } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -71,4 +72,15 @@ test('a refused sample replaces the hint of the sample field', async () => {
 
   expect(await screen.findByText('Choose your own artwork.')).toBeVisible();
   expect(screen.queryByText('Link one of the artworks from My circle.')).toBeNull();
+});
+
+test('a link to another product keeps the typed text', async () => {
+  await renderList([createProduct()]);
+  await pressButton('Add product');
+  await fillField('Title', 'Postcard');
+
+  await openDeepLink('participations/1/products/edit/1');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Postcard');
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
+import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -85,4 +86,14 @@ test('the picker is limited to the number of images that still fit', async () =>
   await pressButton('Add images');
 
   expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(7);
+});
+
+test('a link to another artwork keeps the typed text', async () => {
+  await renderEditor();
+  await fillField('Title', 'Night sky');
+
+  await openDeepLink('my-circle/artworks/edit/2');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Night sky');
 });
