@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, timeoutManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { connectDeviceEvents, resetKeyboard } from './deviceEvents';
 
@@ -38,9 +38,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
-
-// Query results arrive on timers, outside the act() scope of the test that started them.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 connectDeviceEvents();
 configure({ asyncUtilTimeout: 20_000 });

@@ -153,16 +153,22 @@ test('a 503 shows the queued edit as waiting, like a network error', async () =>
   await expectData(app, { isOffline: true, pendingCount: 1 });
 });
 
-test('an unreadable catalog.db is downloaded again, and checks and queue are kept', async () => {
-  const app = await openEvent();
-  await act(() => app.result.current.checkCircle(2));
-  await app.adapters.sqlite.corruptDatabase('catalog.db');
+describe('after a restart with an unreadable catalog.db', () => {
+  let restartedApp;
 
-  await expectData(await restartApp(app, createRoutes()), {
-    catalog: { participationCount: 3 },
-    products: [{ title: 'Zine' }],
-    checks: [{ participationId: 1 }, { participationId: 2 }],
-    pendingCount: 1,
+  beforeEach(async () => {
+    const app = await openEvent();
+    await act(() => app.result.current.checkCircle(2));
+    await app.adapters.sqlite.corruptDatabase('catalog.db');
+    restartedApp = await restartApp(app, createRoutes());
+  });
+
+  test('the catalog is downloaded again', async () => {
+    await expectData(restartedApp, { catalog: { participationCount: 3 }, products: [{ title: 'Zine' }] });
+  });
+
+  test('checks and their queued edits are kept', async () => {
+    await expectData(restartedApp, { checks: [{ participationId: 1 }, { participationId: 2 }], pendingCount: 1 });
   });
 });
 
