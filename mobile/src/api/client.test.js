@@ -1,6 +1,6 @@
 import { CanceledError } from 'axios';
-import { createHttpStub, refuseWith } from '../../test/httpStub';
 import { createApiClient } from '@meguri/common/api/client';
+import { createHttpStub, refuseWith } from '../../test/httpStub';
 
 function createClient(httpAdapter, options) {
   return createApiClient({

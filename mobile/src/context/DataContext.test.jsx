@@ -168,7 +168,10 @@ describe('after a restart with an unreadable catalog.db', () => {
   });
 
   test('checks and their queued edits are kept', async () => {
-    await expectData(restartedApp, { checks: [{ participationId: 1 }, { participationId: 2 }], pendingCount: 1 });
+    await expectData(restartedApp, {
+      checks: [{ participationId: 1 }, { participationId: 2 }],
+      pendingCount: 1,
+    });
   });
 });
 

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useApi, useSession } from '../context/SessionContext';
 import {
   confirmPasswordReset,
   exchangeSocialCode,
@@ -8,6 +7,7 @@ import {
   signIn,
   signUp,
 } from '@meguri/common/api/auth';
+import { useApi, useSession } from '../context/SessionContext';
 import { runInBackground } from '../services/backgroundTask';
 import { clearImageCaches } from '../services/imageCache';
 import { authorizeWithProvider } from '../services/socialAuthorization';

@@ -59,12 +59,20 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen name="CirclePreview" component={CirclePreviewScreen} />
         <Stack.Screen name="Artworks" component={ArtworksScreen} />
         {/* With `getId`, a link to another record opens above an unsaved form instead of replacing it. */}
-<Stack.Screen name="ArtworkEditor" component={ArtworkEditorScreen} getId={({ params }) => String(params?.artworkId)} />
+        <Stack.Screen
+          name="ArtworkEditor"
+          component={ArtworkEditorScreen}
+          getId={({ params }) => String(params?.artworkId)}
+        />
         <Stack.Screen name="Apply" component={ApplyScreen} />
         <Stack.Screen name="Application" component={ApplicationScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="ProductList" component={ProductListScreen} />
-        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} getId={({ params }) => `${params.participationId}/${params.productId}`} />
+        <Stack.Screen
+          name="ProductEditor"
+          component={ProductEditorScreen}
+          getId={({ params }) => `${params.participationId}/${params.productId}`}
+        />
         <Stack.Screen name="CircleMessages" component={CircleMessagesScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="MessageEditor" component={MessageEditorScreen} />

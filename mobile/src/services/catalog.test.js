@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { createApiClient } from '@meguri/common/api/client';
 import { createCatalogResponse, createDeltaResponse } from '../../test/catalogFixtures';
 import { createTestSqlite } from '../../test/sqlite';
-import { createApiClient } from '@meguri/common/api/client';
 import { deleteCatalog, listStoredCatalogs, readProducts } from '../database/catalogs';
 import { listFreshCircleIds, readCircleDetail, replaceCircleDetails } from '../database/circleDetails';
 import { createDatabases } from '../database/schema';

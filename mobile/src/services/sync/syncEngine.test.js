@@ -1,7 +1,7 @@
+import { createApiClient } from '@meguri/common/api/client';
 import { createChecksResponse } from '../../../test/catalogFixtures';
 import { createHttpStub, failWithNetworkError, refuseWith } from '../../../test/httpStub';
 import { createTestSqlite } from '../../../test/sqlite';
-import { createApiClient } from '@meguri/common/api/client';
 import { readChecklist } from '../../database/checklists';
 import { createDatabases } from '../../database/schema';
 import { createChecklistStore } from './checklistStore';

@@ -1,5 +1,5 @@
-import { findMatchingRows } from '../search/keyIndex';
 import { normalizeSearchText } from '@meguri/common/searchText';
+import { findMatchingRows } from '../search/keyIndex';
 import { findSpaceRows, isSpaceQuery } from '../search/spaceSearch';
 
 /**

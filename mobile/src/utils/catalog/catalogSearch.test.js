@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createTestCatalog } from '../../../test/catalogFixtures';
 import { normalizeSearchText } from '@meguri/common/searchText';
+import { createTestCatalog } from '../../../test/catalogFixtures';
 
 function searchNames(listings, query) {
   const catalog = createTestCatalog(listings);

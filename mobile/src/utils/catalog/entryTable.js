@@ -1,5 +1,5 @@
-import { createKeyIndex, getRowKeys, joinKeys, listRowKeys } from '../search/keyIndex';
 import { normalizeSearchTexts } from '@meguri/common/searchText';
+import { createKeyIndex, getRowKeys, joinKeys, listRowKeys } from '../search/keyIndex';
 
 /**
  * One row per participation, in space order. It is stored as columns, so opening a catalog parses a few

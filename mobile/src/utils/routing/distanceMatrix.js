@@ -1,6 +1,5 @@
 import { getDistance } from '@meguri/common/map/distance';
 import FlatQueue from 'flatqueue';
-
 import { areWaypointsConnected, forEachLaneLink } from './junctions';
 
 function createAdjacencyLists(network) {

@@ -1,6 +1,5 @@
 import { getCenter, getCorners } from '@meguri/common/geometry';
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
-
 import { convertToBoxPoint, createBox, extendBox, getBoxCorners, padBox } from './boxes';
 import { findIslands } from './islands';
 import { clipPolygonToStrip, getSegmentBounds } from './lines';

@@ -1,6 +1,5 @@
 import { getCenter } from '@meguri/common/geometry';
 import { getDistance } from '@meguri/common/map/distance';
-
 import { createFloorPlan } from './floorPlan';
 import { areWaypointsConnected, connectLanes, createWaypoint } from './junctions';
 import { createLanes } from './lanes';

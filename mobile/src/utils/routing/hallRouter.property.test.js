@@ -1,6 +1,5 @@
 import { getCenter, rotatePoint } from '@meguri/common/geometry';
 import * as fc from 'fast-check';
-
 import {
   createStops,
   createTwoIslandLayout,
@@ -51,7 +50,7 @@ test.each([
   ['irregular', irregularHallArbitrary],
 ])('no reachable leg crosses a space or an obstacle in %s halls', (_, hallArbitrary) => {
   const property = fc.property(createRouteArbitrary(hallArbitrary), ({ layout, stops }) => {
-    const reachableLegs = (listLegs(layout, stops)).filter((leg) => leg.isReachable);
+    const reachableLegs = listLegs(layout, stops).filter((leg) => leg.isReachable);
 
     expect(reachableLegs.flatMap((leg) => listCrossedRectangles(leg, layout))).toEqual([]);
   });

@@ -1,5 +1,4 @@
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
-
 import { createBox, extendBox, getHeight, getWidth, padBox } from './boxes';
 import { findConnectedComponents } from './connectedComponents';
 

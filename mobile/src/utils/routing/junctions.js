@@ -1,5 +1,4 @@
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
-
 import { findConnectedComponents } from './connectedComponents';
 import { getPointAt, getSegmentBounds, intersectSegments, projectOntoAxis } from './lines';
 

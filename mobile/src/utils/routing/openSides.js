@@ -1,5 +1,4 @@
 import { getCenter, getCorners } from '@meguri/common/geometry';
-
 import { convertToBoxPoint, createBox, getHeight, getWidth, padBox } from './boxes';
 import { SIDE_DIRECTIONS } from './frontages';
 import { getNormal, projectOntoAxis } from './lines';

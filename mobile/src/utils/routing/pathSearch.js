@@ -1,7 +1,6 @@
 import { getDistance } from '@meguri/common/map/distance';
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
-
 import { forEachLaneLink } from './junctions';
 
 /** The detour that is accepted to avoid one turn, in table widths. */

@@ -1,6 +1,6 @@
 import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-import { findMatchingRows, joinKeys } from './keyIndex';
 import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText';
+import { findMatchingRows, joinKeys } from './keyIndex';
 
 /** @typedef {import('@meguri/common/schema').Space} Space */
 
