@@ -1,11 +1,6 @@
 import { getCenter, rotatePoint } from '@meguri/common/geometry';
 import * as fc from 'fast-check';
-import {
-  createStops,
-  createTwoIslandLayout,
-  irregularHallArbitrary,
-  regularHallArbitrary,
-} from '../../../test/routingLayouts';
+import { createStops, irregularHallArbitrary, regularHallArbitrary } from '../../../test/routingLayouts';
 import { getHallRouter } from './hallRouter';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
