@@ -54,7 +54,8 @@ test('a blocked circle is dimmed and listed in Settings until it is unblocked', 
   await expect(page.getByText('You blocked this circle’s representative')).toBeVisible();
   await expect(getButton(page, 'Night flight')).toBeHidden();
   await getButton(page, 'Back').click();
-  await expect(circleRow).toHaveCSS('opacity', '0.5');
+  const cutImage = circleRow.locator('> [aria-hidden]');
+  await expect(cutImage).toHaveCSS('opacity', '0.5');
 
   await returnToSettings(page);
   await getButton(page, /Blocked users/).click();
@@ -64,7 +65,7 @@ test('a blocked circle is dimmed and listed in Settings until it is unblocked', 
 
   await getButton(page, 'Back').click();
   await openEvent(page);
-  await expect(circleRow).toHaveCSS('opacity', '1');
+  await expect(cutImage).toHaveCSS('opacity', '1');
   await circleRow.click();
   await expect(getButton(page, 'Night flight')).toBeVisible();
 });

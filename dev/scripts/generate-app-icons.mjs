@@ -1,4 +1,6 @@
-// Writes the app icon, the Android adaptive foreground and the splash mark to mobile/assets/.
+// Writes the app icon, the Android adaptive foreground and the splash mark to mobile/assets/,
+// and the back office's icon to admin/public/.
+import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -24,15 +26,22 @@ const MARK = `
 // Android may crop an adaptive icon to the central 61% of its width.
 const ADAPTIVE_SCALE = 0.66;
 
+const ROUNDED_ICON = `${GRADIENT}<rect width="1024" height="1024" rx="256" fill="url(#emerald)"/>${MARK}`;
+
 const contentByFileName = {
   'icon.png': `${GRADIENT}<rect width="1024" height="1024" fill="url(#emerald)"/>${MARK}`,
   'adaptive-icon.png': `<g transform="translate(512 512) scale(${ADAPTIVE_SCALE}) translate(-512 -512)">${MARK}</g>`,
-  'splash-icon.png': `${GRADIENT}<rect width="1024" height="1024" rx="256" fill="url(#emerald)"/>${MARK}`,
+  'splash-icon.png': ROUNDED_ICON,
 };
 
+function createSvg(content) {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${content}</svg>\n`;
+}
+
+await writeFile(new URL('../../admin/public/favicon.svg', import.meta.url), createSvg(ROUNDED_ICON));
+
 for (const [fileName, content] of Object.entries(contentByFileName)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${content}</svg>`;
-  const image = sharp(Buffer.from(svg));
+  const image = sharp(Buffer.from(createSvg(content)));
   // The App Store refuses an icon with an alpha channel.
   if (fileName === 'icon.png') image.removeAlpha();
   await image.toFile(fileURLToPath(new URL(`../../mobile/assets/${fileName}`, import.meta.url)));

@@ -12,6 +12,7 @@ const Tab = createBottomTabNavigator();
 export default function HomeTabs() {
   const { t } = useTranslation();
   const unreadCount = useUnreadMessageCount();
+  const badgeLabel = unreadCount > 0 ? t('inbox.unreadCount', { unreadCount }) : undefined;
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
@@ -23,7 +24,7 @@ export default function HomeTabs() {
       <Tab.Screen
         name="MyCircle"
         component={MyCircleScreen}
-        options={{ title: t('tabs.myCircle'), iconName: 'edit-3', tabBarBadge: unreadCount }}
+        options={{ title: t('tabs.myCircle'), iconName: 'edit-3', badgeLabel }}
       />
       <Tab.Screen
         name="Applications"

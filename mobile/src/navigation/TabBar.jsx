@@ -6,7 +6,7 @@ import PressableScale from '../components/PressableScale';
 import { radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 
-/** Draws the tabs from each screen's options: `title`, `iconName` and optionally `tabBarBadge`. */
+/** Draws the tabs from each screen's options: `title`, `iconName` and, for a dot, its spoken `badgeLabel`. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -19,7 +19,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const { title, iconName, tabBarBadge } = descriptors[route.key].options;
+        const { title, iconName, badgeLabel } = descriptors[route.key].options;
         const isSelected = state.index === index;
         const color = isSelected ? 'action' : 'textSecondary';
         const position = t('tabs.position', { number: index + 1, total: state.routes.length });
@@ -27,7 +27,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
           <PressableScale
             key={route.key}
             role="tab"
-            aria-label={title}
+            aria-label={badgeLabel ? `${title}, ${badgeLabel}` : title}
             aria-selected={isSelected}
             // React Native gives the tab role no trait on iOS, so VoiceOver would read it as plain text.
             accessibilityValue={Platform.select({ ios: { text: position } })}
@@ -36,7 +36,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
           >
             <View>
               <Icon name={iconName} size={22} color={color} />
-              {Boolean(tabBarBadge) && <View style={styles.badge} />}
+              {Boolean(badgeLabel) && <View style={styles.badge} />}
             </View>
             <AppText variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {title}

@@ -9,7 +9,7 @@ import { useCircleItems } from '../../hooks/useCircleItems';
 import { sumPrices } from '../../utils/shoppingTotals';
 
 /** What is still to buy at one circle, and its total. */
-export default function PlannedPurchases({ eventId, participationId }) {
+export default function PlannedPurchases({ eventId, participationId, lineCount = 2 }) {
   const { t } = useTranslation();
   const products = useCatalogProducts(eventId, participationId);
   const items = useCircleItems(eventId, participationId).filter((item) => item.status === 'planned');
@@ -24,7 +24,7 @@ export default function PlannedPurchases({ eventId, participationId }) {
   return (
     <View style={styles.row}>
       <Icon name="shopping-bag" size={13} color="action" />
-      <AppText variant="caption" numberOfLines={2} style={styles.titles}>
+      <AppText variant="caption" numberOfLines={lineCount} style={styles.titles}>
         {items.map(describeItem).join(t('map.itemSeparator'))}
       </AppText>
       <AppText variant="code" color="action">

@@ -152,7 +152,7 @@ describe('flags', () => {
     expect(await screen.findByText('This circle moved here from East A-01a.')).toBeOnTheScreen();
   });
 
-  test('Retry clears Not synced once the server accepts the edit', async () => {
+  test('Try again clears Not synced once the server accepts the edit', async () => {
     const { routes } = await renderMyChecks({ checks: [{ participationId: 1 }] });
     const serverTime = new Date().toISOString();
     routes['PUT /checks'] = {
@@ -163,7 +163,7 @@ describe('flags', () => {
     await screen.findByText('Not synced. Refused.');
 
     routes['PUT /checks'] = jest.fn(() => ({ serverTime, rejections: [] }));
-    await pressButton('Retry');
+    await pressButton('Try again');
 
     await waitFor(() => expect(routes['PUT /checks']).toHaveBeenCalledTimes(1));
     expect(screen.queryByText('Not synced. Refused.')).toBeNull();

@@ -15,14 +15,21 @@ function CircleRow({ event, entry, showsDay }) {
   const styles = useStyles(createStyles);
   const openCircle = useOpenCircle(event.id);
   const isBlocked = useBlockedCircleIds().has(entry.circleId);
+  const color = isBlocked ? 'textSecondary' : 'text';
   const subtitle = isBlocked ? t('common.blocked') : [entry.repName, entry.genre].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.row}>
-      <PressableScale style={[styles.summary, isBlocked && styles.dimmed]} onPress={() => openCircle(entry)}>
-        <CutImage url={isBlocked ? null : entry.cutUrl} name={entry.name} width={52} event={event} />
+      <PressableScale style={styles.summary} onPress={() => openCircle(entry)}>
+        <CutImage
+          url={isBlocked ? null : entry.cutUrl}
+          name={entry.name}
+          width={52}
+          event={event}
+          style={isBlocked && styles.dimmed}
+        />
         <View style={styles.text}>
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" color={color} numberOfLines={1}>
             {entry.name}
           </AppText>
           {subtitle !== '' && (
@@ -32,7 +39,7 @@ function CircleRow({ event, entry, showsDay }) {
           )}
           <View style={styles.location}>
             <View style={styles.spaceCode}>
-              <AppText variant="code" numberOfLines={1}>
+              <AppText variant="code" color={color} numberOfLines={1}>
                 {entry.spaceCode ?? t('common.unplaced')}
               </AppText>
             </View>

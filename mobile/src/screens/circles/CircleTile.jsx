@@ -27,16 +27,22 @@ export default function CircleTile({ event, entry, width, showsDay }) {
   return (
     <PressableScale
       aria-label={labelParts.filter(Boolean).join(', ')}
-      style={[{ width }, isBlocked && styles.dimmed]}
+      style={{ width }}
       onPress={() => openCircle(entry)}
       onLongPress={toggleCheck}
     >
       <View>
-        <CutImage url={isBlocked ? null : entry.cutUrl} name={entry.name} width={width} event={event} />
+        <CutImage
+          url={isBlocked ? null : entry.cutUrl}
+          name={entry.name}
+          width={width}
+          event={event}
+          style={isBlocked && styles.dimmed}
+        />
         {check && <CheckFrame color={LABEL_COLORS[check.colorLabel]} />}
       </View>
       <View style={styles.caption}>
-        <AppText variant="badge" numberOfLines={1}>
+        <AppText variant="badge" color={isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
           {entry.shortSpaceCode ?? t('common.unplaced')}
         </AppText>
         {showsDay && (

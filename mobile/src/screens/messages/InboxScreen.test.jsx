@@ -30,6 +30,13 @@ test('My circle counts a message that arrives live', async () => {
   expect(await screen.findByText('2 unread')).toBeVisible();
 });
 
+test('the My circle tab includes the unread count in its label', async () => {
+  const routes = { 'GET /me/circle': { circle: CIRCLE_DETAIL } };
+  await renderInbox([createMessage({ isUnread: true })], routes, 'my-circle');
+
+  expect(await screen.findByRole('tab', { name: 'My circle, 1 unread' })).toBeVisible();
+});
+
 test('opening the inbox marks messages as read up to the newest one', async () => {
   const messages = [createMessage({ id: 8, isUnread: true }), createMessage({ id: 3, isUnread: true })];
 

@@ -99,8 +99,8 @@ test('the fee follows the space type', async () => {
 test.each([
   ['space', { days: [] }, 'Choose at least one day.'],
   ['cut', { cutUrl: null }, 'Add your circle cut.'],
-  ['details', { genre: 'Music' }, "Choose one of the event's genres."],
-  ['details', { termsAccepted: false }, "Agree to the event's terms to apply."],
+  ['details', { genre: 'Music' }, 'Choose one of the event’s genres.'],
+  ['details', { termsAccepted: false }, 'Agree to the event’s terms to apply.'],
 ])('the %s step refuses %j', async (stepName, fields, expectedMessage) => {
   await resumeDraft(stepName, fields);
 

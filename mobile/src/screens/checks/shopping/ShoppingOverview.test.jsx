@@ -90,7 +90,7 @@ test('an item needs no price', async () => {
 
 test('a price above the limit is refused', async () => {
   await startNewItem('Painting');
-  await fillField('Price (¥)', '100001');
+  await fillField('Price in yen', '100001');
 
   await pressButton('Add to list');
 

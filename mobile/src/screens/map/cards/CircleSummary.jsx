@@ -4,14 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
-import { spacing } from '../../../constants/theme';
+import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { applyBlock } from '../../../utils/map/blockedCircles';
 
 const CUT_WIDTH = 60;
 
-/** A circle's cut, space code and name, which open its detail. `children` are further lines of text. */
-export default function CircleSummary({ event, entry, caption, memo, trailing, style, children }) {
+/**
+ * A circle's cut, space code and name, which open its detail. `children` are further lines of text.
+ * `isCompact` omits the cut and shortens the memo.
+ */
+export default function CircleSummary({ event, entry, caption, memo, trailing, isCompact, style, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { circleId, participationId, name, spaceCode, cutUrl, isBlocked } = applyBlock(
@@ -26,7 +29,15 @@ export default function CircleSummary({ event, entry, caption, memo, trailing, s
       style={[styles.summary, style]}
       onPress={() => navigation.navigate('CircleDetail', { eventId: event.id, circleId, participationId })}
     >
-      <CutImage url={cutUrl} name={name} width={CUT_WIDTH} event={event} style={isBlocked && styles.dimmed} />
+      {!isCompact && (
+        <CutImage
+          url={cutUrl}
+          name={name}
+          width={CUT_WIDTH}
+          event={event}
+          style={isBlocked && styles.dimmed}
+        />
+      )}
       <View style={styles.text}>
         {captionText !== '' && (
           <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
@@ -40,7 +51,7 @@ export default function CircleSummary({ event, entry, caption, memo, trailing, s
           {name}
         </AppText>
         {Boolean(memo) && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
             {memo}
           </AppText>
         )}
@@ -55,5 +66,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   spaceCode: { fontSize: 26, lineHeight: 30 },
-  dimmed: { opacity: 0.45 },
+  dimmed: { opacity: DIMMED_OPACITY },
 });

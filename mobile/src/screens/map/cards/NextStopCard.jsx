@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
@@ -7,9 +7,14 @@ import { spacing } from '../../../constants/theme';
 import CircleSummary from './CircleSummary';
 import { useNextStopActions } from './useNextStopActions';
 
+/** In a shorter window, the buttons are beside the text to leave room for the map. */
+const FULL_CARD_MIN_WINDOW_HEIGHT = 660;
+
 export default function NextStopCard({ event, checks, stops, onShowStop }) {
   const { t } = useTranslation();
   const { markVisited, postponeStop } = useNextStopActions({ eventId: event.id, checks, stops, onShowStop });
+  const isCompact = useWindowDimensions().height < FULL_CARD_MIN_WINDOW_HEIGHT;
+  const styles = isCompact ? compactStyles : fullStyles;
   const [{ entry, check }, followingStop] = stops;
   const isLastInHall = followingStop && followingStop.entry.hall !== entry.hall;
   const captions = [
@@ -18,32 +23,53 @@ export default function NextStopCard({ event, checks, stops, onShowStop }) {
   ];
 
   return (
-    <>
+    <View style={styles.card}>
       <CircleSummary
         event={event}
         entry={entry}
         caption={captions.filter(Boolean).join(' · ')}
         memo={check.memo}
-        trailing={<Icon name="chevron-right" color="textSecondary" />}
+        isCompact={isCompact}
+        style={styles.summary}
+        trailing={!isCompact && <Icon name="chevron-right" color="textSecondary" />}
       >
-        <PlannedPurchases eventId={event.id} participationId={entry.participationId} />
+        <PlannedPurchases
+          eventId={event.id}
+          participationId={entry.participationId}
+          lineCount={isCompact ? 1 : 2}
+        />
       </CircleSummary>
       <View style={styles.buttons}>
         <Button
           variant="secondary"
+          isCompact={isCompact}
           label={t('map.later')}
           disabled={!followingStop}
           style={styles.later}
           onPress={postponeStop}
         />
-        <Button icon="check" label={t('map.visited')} style={styles.visited} onPress={markVisited} />
+        <Button
+          icon="check"
+          isCompact={isCompact}
+          label={t('map.visited')}
+          style={styles.visited}
+          onPress={markVisited}
+        />
       </View>
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const fullStyles = StyleSheet.create({
+  card: { gap: spacing.md },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   later: { minWidth: 100, minHeight: 48 },
   visited: { flex: 1, minHeight: 48 },
+});
+
+const compactStyles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.sm },
+  summary: { flex: 1 },
+  buttons: { gap: spacing.sm },
+  visited: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });
