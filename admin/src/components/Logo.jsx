@@ -1,4 +1,4 @@
-import { MapPinIcon } from 'lucide-react';
+const ICON_URL = `${import.meta.env.BASE_URL}favicon.svg`;
 
 export default function Logo() {
   return (
@@ -7,9 +7,7 @@ export default function Logo() {
       aria-label="Meguri"
       className="inline-flex items-center gap-2 font-display text-[1.375rem] font-bold"
     >
-      <span className="grid size-8 place-items-center rounded-lg bg-brand text-on-action">
-        <MapPinIcon size={18} />
-      </span>
+      <img src={ICON_URL} alt="" className="size-8" />
       <span>
         Megu<span className="text-action">ri</span>
       </span>

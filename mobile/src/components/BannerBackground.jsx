@@ -1,24 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { useStyles, useTheme } from '../context/ThemeContext';
+import { useStyles } from '../context/ThemeContext';
 import Icon from './Icon';
 import MediaImage from './MediaImage';
 
-/** Fills its parent with an event's banner, darkened toward the bottom so that white text stays readable. */
+/** Fills its parent with an event's banner. Text over it belongs in a `BannerCaption`. */
 export default function BannerBackground({ url }) {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const fallback = <Icon name="map-pin" size={140} color="onImage" style={styles.watermark} />;
 
   return (
-    <>
-      <MediaImage url={url} isFullSize fallback={fallback} style={[StyleSheet.absoluteFill, styles.image]} />
-      <LinearGradient
-        colors={[colors.imageScrimStart, colors.imageScrimEnd]}
-        locations={[0.3, 0.85]}
-        style={StyleSheet.absoluteFill}
-      />
-    </>
+    <MediaImage url={url} isFullSize fallback={fallback} style={[StyleSheet.absoluteFill, styles.image]} />
   );
 }
 

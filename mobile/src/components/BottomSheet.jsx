@@ -37,10 +37,11 @@ function ModalSheet({ isVisible, panelProps, onDismiss }) {
   // A modal would also cover a screen that a deep link or an expired session opens.
   const isScreenFocused = useIsScreenFocused();
   const [nestedPanelProps, setNestedPanelProps] = useState(null);
-  const { onClose } = nestedPanelProps ?? panelProps;
+  const { title, onClose } = nestedPanelProps ?? panelProps;
 
   return (
     <Modal
+      aria-label={title}
       visible={isVisible && isScreenFocused}
       transparent
       animationType="fade"

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TONES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -9,11 +10,12 @@ import Icon from './Icon';
 export default function EmptyView({ icon, tone = 'success', title, message, actionLabel, onAction }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const isCompact = useIsShortWindow();
 
   return (
-    <View style={styles.view}>
-      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={36} color={foreground} />
+    <View style={[styles.view, isCompact && styles.compactView]}>
+      <View style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={isCompact ? 26 : 36} color={foreground} />
       </View>
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
@@ -38,6 +40,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
+  compactView: { padding: spacing.lg },
+  compactDisc: { width: 64, height: 64, marginBottom: 0 },
   text: { width: '100%', maxWidth: 320, textAlign: 'center' },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -12,6 +12,8 @@ import CharacterCounter from './CharacterCounter';
 import Icon from './Icon';
 
 const SAVE_DELAY_MS = 600;
+/** A longer memo takes the full width, with its counter below. */
+const INLINE_COUNTER_MAX_LENGTH = 30;
 
 function isTooLong(text) {
   return countCodePoints(text) > MAX_MEMO_LENGTH;
@@ -33,6 +35,8 @@ export default function MemoField({ memo, onSave }) {
     setDraft((current) => (current?.text === newText ? { text: newText, isStored: true } : current));
   }, SAVE_DELAY_MS);
   const error = isTooLong(text) && t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH });
+  const isCounterInline = countCodePoints(text) <= INLINE_COUNTER_MAX_LENGTH;
+  const counter = <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />;
   useAnnouncement(error);
 
   useEffect(() => {
@@ -52,7 +56,7 @@ export default function MemoField({ memo, onSave }) {
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <Icon name="edit-2" size={16} color="textSecondary" />
+        <Icon name="edit-2" size={16} color="textSecondary" style={styles.icon} />
         <AppTextInput
           aria-label={t('circleDetail.memo')}
           placeholder={t('circleDetail.memoPlaceholder')}
@@ -64,8 +68,9 @@ export default function MemoField({ memo, onSave }) {
           onChangeText={changeText}
           onBlur={saveText.flush}
         />
-        <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />
+        {isCounterInline && counter}
       </View>
+      {!isCounterInline && <View style={styles.counter}>{counter}</View>}
       {error && (
         <AppText role="alert" variant="footnote" color="danger">
           {error}
@@ -78,5 +83,7 @@ export default function MemoField({ memo, onSave }) {
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  icon: { alignSelf: 'flex-start', marginTop: 14 },
+  counter: { alignSelf: 'flex-end' },
   input: { minHeight: sizes.touchTarget, paddingTop: spacing.md, paddingBottom: spacing.md, fontSize: 14 },
 });

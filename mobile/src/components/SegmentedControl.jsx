@@ -38,7 +38,7 @@ const createStyles = (colors) =>
     target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
     segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.image },
     selected: {
-      backgroundColor: colors.surface,
+      backgroundColor: colors.selectedSegment,
       borderWidth: 1,
       borderColor: colors.border,
       ...shadows.control,

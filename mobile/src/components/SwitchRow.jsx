@@ -6,6 +6,7 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 
 const THUMB_OFFSET_WHEN_ON = 20;
+const THUMB_SCALE_WHEN_OFF = 0.75;
 const TIMING = { duration: 160 };
 
 /** A `ListRow` that toggles `value`. The whole row is the control. */
@@ -24,7 +25,10 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
 function SwitchIndicator({ isOn }) {
   const styles = useStyles(createStyles);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET_WHEN_ON : 0, TIMING) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_OFFSET_WHEN_ON : 0, TIMING) },
+      { scale: withTiming(isOn ? 1 : THUMB_SCALE_WHEN_OFF, TIMING) },
+    ],
   }));
 
   return (

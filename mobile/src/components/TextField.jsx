@@ -35,7 +35,7 @@ export default function TextField({
 
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="label" color={isFocused ? 'action' : 'textSecondary'}>
+      <AppText variant="label" color={isFocused && !error ? 'action' : 'textSecondary'}>
         {label}
       </AppText>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>

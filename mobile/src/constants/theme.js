@@ -10,8 +10,13 @@ const imageColors = {
 };
 
 export const palettes = {
-  light: { ...lightColors, ...imageColors, backdrop: 'rgba(10, 16, 38, 0.45)' },
-  dark: { ...darkColors, ...imageColors, backdrop: 'rgba(0, 0, 0, 0.62)' },
+  light: {
+    ...lightColors,
+    ...imageColors,
+    backdrop: 'rgba(10, 16, 38, 0.45)',
+    selectedSegment: lightColors.surface,
+  },
+  dark: { ...darkColors, ...imageColors, backdrop: 'rgba(0, 0, 0, 0.62)', selectedSegment: '#343D61' },
 };
 
 /** The palette tokens of badges and notices. */

@@ -52,7 +52,7 @@ export default function ShoppingItemRow({ eventId, item, isSoldOut, onEdit }) {
           role="checkbox"
           aria-checked={isMissed}
           variant="plain"
-          icon="slash"
+          icon="x-circle"
           color={isMissed ? 'danger' : 'textSecondary'}
           label={t('shopping.markMissed', { title })}
           onPress={() => toggleStatus('missed')}

@@ -36,21 +36,25 @@ export default function ApplicationTimeline({ application }) {
           title={getTitle(milestone)}
           description={getDescription(milestone)}
           state={milestone === currentMilestone ? 'current' : milestone.state}
+          isLast={milestone === milestones.at(-1)}
         />
       ))}
     </View>
   );
 }
 
-function MilestoneRow({ title, description, state }) {
+function MilestoneRow({ title, description, state, isLast }) {
   const styles = useStyles(createStyles);
   return (
     <View accessible role="listitem" style={styles.row}>
-      <View style={[styles.marker, styles[state]]}>
-        {state === 'done' && <Icon name="check" size={16} color="action" />}
-        {state === 'stopped' && <Icon name="x" size={16} color="danger" />}
+      <View style={styles.track}>
+        <View style={[styles.marker, styles[state]]}>
+          {state === 'done' && <Icon name="check" size={16} color="action" />}
+          {state === 'stopped' && <Icon name="x" size={16} color="danger" />}
+        </View>
+        {!isLast && <View style={[styles.connector, state === 'done' && styles.done]} />}
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, !isLast && styles.spacedText]}>
         <AppText variant="subheading" color={state === 'pending' ? 'textSecondary' : 'text'}>
           {title}
         </AppText>
@@ -66,9 +70,12 @@ function MilestoneRow({ title, description, state }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    timeline: { gap: spacing.md, paddingHorizontal: spacing.xs },
-    row: { minHeight: 38, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    text: { flex: 1 },
+    timeline: { paddingHorizontal: spacing.xs },
+    row: { flexDirection: 'row', gap: spacing.md },
+    track: { alignItems: 'center' },
+    connector: { flexGrow: 1, width: 2, backgroundColor: colors.border },
+    text: { flex: 1, paddingTop: 3 },
+    spacedText: { paddingBottom: spacing.lg },
     marker: {
       width: 28,
       height: 28,

@@ -59,9 +59,11 @@ export default function CircleResults({
       ListHeaderComponent={
         <>
           {header}
-          <AppText variant="footnote" color="textSecondary" style={styles.count}>
-            {countText}
-          </AppText>
+          {participationIds.length > 0 && (
+            <AppText variant="footnote" color="textSecondary" style={styles.count}>
+              {countText}
+            </AppText>
+          )}
         </>
       }
       ListEmptyComponent={

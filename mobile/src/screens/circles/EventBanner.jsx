@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import BannerBackground from '../../components/BannerBackground';
+import BannerCaption from '../../components/BannerCaption';
 import Button from '../../components/Button';
 import { spacing } from '../../constants/theme';
 import { useRequireSignIn } from '../../context/SignInPromptContext';
@@ -27,23 +28,31 @@ export default function EventBanner({ event }) {
     <View style={styles.banner}>
       <BannerBackground url={event.bannerUrl} />
       <StatusBarScrim />
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {event.name}
-        </AppText>
-        <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {formatEventDates(event, i18n.language)}
-        </AppText>
-      </View>
-      {isApplicationWindowOpen(event, nowMs) && (
-        <Button
-          variant="onImage"
-          isCompact
-          label={t('events.apply')}
-          style={styles.apply}
-          onPress={openApplication}
-        />
-      )}
+      <BannerCaption style={styles.caption}>
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onImage"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {event.name}
+          </AppText>
+          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {formatEventDates(event, i18n.language)}
+          </AppText>
+        </View>
+        {isApplicationWindowOpen(event, nowMs) && (
+          <Button
+            variant="onImage"
+            isCompact
+            label={t('events.apply')}
+            style={styles.apply}
+            onPress={openApplication}
+          />
+        )}
+      </BannerCaption>
     </View>
   );
 }
@@ -61,7 +70,8 @@ function StatusBarScrim() {
 }
 
 const styles = StyleSheet.create({
-  banner: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, padding: spacing.lg },
+  banner: { flex: 1, justifyContent: 'flex-end' },
+  caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   text: { flex: 1, gap: 2 },
   apply: { maxWidth: '50%' },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import BannerBackground from '../../components/BannerBackground';
+import BannerCaption from '../../components/BannerCaption';
 import Icon from '../../components/Icon';
 import PressableScale from '../../components/PressableScale';
 import { radii, shadows, spacing } from '../../constants/theme';
@@ -35,13 +36,13 @@ export default function FeaturedEventCard({ event, nowMs, width }) {
         </View>
         {isApplicationWindowOpen(event, nowMs) && <Badge label={t('events.applicationsOpen')} />}
       </View>
-      <View style={styles.details}>
+      <BannerCaption style={styles.details}>
         <AppText variant="display" color="onImage" numberOfLines={3}>
           {event.name}
         </AppText>
         <DetailLine icon="calendar" text={formatEventDates(event, i18n.language)} />
         <DetailLine icon="map-pin" text={venueParts.join(' · ')} />
-      </View>
+      </BannerCaption>
     </PressableScale>
   );
 }
@@ -51,7 +52,7 @@ function DetailLine({ icon, text }) {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={14} color="onImage" />
-      <AppText variant="caption" color="onImage" numberOfLines={1} style={styles.lineText}>
+      <AppText variant="caption" color="onImage" numberOfLines={2} style={styles.lineText}>
         {text}
       </AppText>
     </View>
@@ -70,7 +71,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.imageOverlay,
     },
     month: { textTransform: 'uppercase', letterSpacing: 0.8 },
-    details: { gap: 6, padding: spacing.lg },
+    details: { gap: 6 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     lineText: { flex: 1 },
   });

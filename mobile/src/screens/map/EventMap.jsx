@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyView from '../../components/EmptyView';
 import { useStyles } from '../../context/ThemeContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStoredSetting } from '../../hooks/useStoredSetting';
 import { findFirstStop } from '../../utils/map/openingLocation';
 import { listRouteStops } from '../../utils/routeStops';
@@ -23,6 +24,7 @@ export default function EventMap({ catalog, checks }) {
   const styles = useStyles(createStyles);
   const mapRef = useRef(null);
   const layout = useMapLayout();
+  const isShortWindow = useIsShortWindow();
   const [state, actions] = useMapState(catalog, checks);
   const [isListOpen, setIsListOpen] = useState(false);
   const [routeSetting, setRouteSetting] = useStoredSetting(`mapRoute.${catalog.event.id}`, 'off');
@@ -41,6 +43,16 @@ export default function EventMap({ catalog, checks }) {
     else actions.showHall(nextEntry.day, nextEntry.hall);
   }
 
+  // In a short window, the toolbar overlaps the sides of the map instead of reducing its height.
+  const toolbar = (
+    <MapToolbar
+      isVertical={isShortWindow}
+      onZoom={(factor) => mapRef.current?.zoomBy(factor)}
+      onOpenList={() => setIsListOpen(true)}
+      onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
+    />
+  );
+
   return (
     <View testID="map-viewport" style={styles.screen} onLayout={layout.measureViewport}>
       <MapSearch {...mapProps} isOpen={isListOpen} onOpenChange={setIsListOpen} />
@@ -58,12 +70,9 @@ export default function EventMap({ catalog, checks }) {
             message={t('map.hallUnusedMessage')}
           />
         )}
+        {isShortWindow && toolbar}
         <MapEdge edge="bottom" onLayout={layout.measureBottom}>
-          <MapToolbar
-            onZoom={(factor) => mapRef.current?.zoomBy(factor)}
-            onOpenList={() => setIsListOpen(true)}
-            onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
-          />
+          {!isShortWindow && toolbar}
           <MapCard {...mapProps} isRouteOn={isRouteOn} />
         </MapEdge>
       </View>

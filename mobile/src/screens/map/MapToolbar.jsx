@@ -7,37 +7,39 @@ import { useStyles } from '../../context/ThemeContext';
 const ZOOM_FACTOR = 2;
 
 /** The buttons within reach of a thumb, above the card. */
-export default function MapToolbar({ onZoom, onOpenList, onShowNextStop }) {
+export default function MapToolbar({ isVertical, onZoom, onOpenList, onShowNextStop }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.toolbar}>
-      <IconButton
-        variant="floating"
-        icon="list"
-        label={t('map.openList')}
-        style={[styles.outline, styles.list]}
-        onPress={onOpenList}
-      />
-      {onShowNextStop && (
+      <View style={[styles.actions, isVertical && styles.verticalActions]}>
         <IconButton
           variant="floating"
-          icon="crosshair"
-          color="action"
-          label={t('map.showNextStop')}
+          icon="list"
+          label={t('map.openList')}
           style={styles.outline}
-          onPress={onShowNextStop}
+          onPress={onOpenList}
         />
-      )}
-      <View style={[styles.outline, styles.zoom]}>
+        {onShowNextStop && (
+          <IconButton
+            variant="floating"
+            icon="crosshair"
+            color="action"
+            label={t('map.showNextStop')}
+            style={styles.outline}
+            onPress={onShowNextStop}
+          />
+        )}
+      </View>
+      <View style={[styles.outline, styles.zoom, isVertical && styles.verticalZoom]}>
         <IconButton
           variant="plain"
           icon="minus"
           label={t('map.zoomOut')}
           onPress={() => onZoom(1 / ZOOM_FACTOR)}
         />
-        <View style={styles.divider} />
+        <View style={[styles.divider, isVertical && styles.horizontalDivider]} />
         <IconButton variant="plain" icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
       </View>
     </View>
@@ -48,13 +50,15 @@ const createStyles = (colors) =>
   StyleSheet.create({
     toolbar: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-end',
       gap: spacing.sm,
+      marginTop: 'auto',
       paddingHorizontal: spacing.md,
       pointerEvents: 'box-none',
     },
     outline: { borderWidth: 1, borderColor: colors.border },
-    list: { marginRight: 'auto' },
+    actions: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+    verticalActions: { flexDirection: 'column-reverse', gap: spacing.sm },
     zoom: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -62,5 +66,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
       ...shadows.control,
     },
+    verticalZoom: { flexDirection: 'column-reverse' },
     divider: { width: 1, height: 20, backgroundColor: colors.border },
+    horizontalDivider: { width: 20, height: 1 },
   });

@@ -41,7 +41,12 @@ export default function MessageMenu({ message, isRepresentative, style }) {
         label: t('reports.targets.reply'),
         onPress: () => openReport('reply', id, reply.body),
       },
-    !isAuthor && { icon: 'slash', label: t('blocks.blockUser', { name }), onPress: openBlockSheet },
+    !isAuthor && {
+      icon: 'slash',
+      label: t('blocks.blockUser', { name }),
+      isDestructive: true,
+      onPress: openBlockSheet,
+    },
     reply &&
       isRepresentative && {
         icon: 'delete',

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import CircleNameHeading from '../../components/CircleNameHeading';
 import MediaImage from '../../components/MediaImage';
 import { radii, spacing } from '../../constants/theme';
 
@@ -18,9 +19,7 @@ export default function CircleIdentity({ circle }) {
       <MediaImage url={circle.iconUrl} fallback={fallback} style={styles.icon} />
       <View style={styles.text}>
         {circle.genre !== '' && <Badge label={circle.genre} />}
-        <AppText role="heading" variant="title">
-          {circle.name}
-        </AppText>
+        <CircleNameHeading name={circle.name} />
         <AppText variant="caption" color="textSecondary">
           {circle.repName}
         </AppText>

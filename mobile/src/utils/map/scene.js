@@ -101,6 +101,7 @@ export function buildScene(plan, camera, viewport, content) {
     level: context.level,
     canvasBounds,
     ...buildLandmarkPaths(context),
+    islandPath: formatProjectedPath(plan.findIslands(context.layoutBounds), camera),
     floorPlanPath,
     tableGridPath,
     blockPlatePath: formatPlatesPath(blockLabels),

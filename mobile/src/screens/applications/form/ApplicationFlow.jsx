@@ -59,6 +59,7 @@ function SubmittedSteps({ application }) {
 
 function ApplicationsClosedView({ event }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader title={t('events.apply')} />
@@ -67,6 +68,8 @@ function ApplicationsClosedView({ event }) {
         tone="neutral"
         title={t('apply.closedTitle')}
         message={t('apply.closedMessage', { name: event.name })}
+        actionLabel={t('map.browseCircles')}
+        onAction={() => navigation.popTo('Event', { eventId: event.id })}
       />
     </Screen>
   );

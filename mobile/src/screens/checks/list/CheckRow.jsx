@@ -76,7 +76,9 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
                 {check.memo}
               </AppText>
             )}
-            {hasItems && <PlannedPurchases eventId={event.id} participationId={participationId} />}
+            {hasItems && (
+              <PlannedPurchases eventId={event.id} participationId={participationId} lineCount={1} />
+            )}
             <CheckFlags check={check} isWithdrawn={!entry} isBlocked={isBlocked} />
           </View>
         </PressableScale>

@@ -27,7 +27,9 @@ export default function PriorityColorPicker({ stops, value, onChange }) {
         onPress={() => onChange(toggledValue)}
       >
         <ColorDot colorLabel={colorLabel} />
-        <AppText variant="label">{t(`colors.${colorLabel}`)}</AppText>
+        <AppText variant="label" style={styles.label}>
+          {t(`colors.${colorLabel}`)}
+        </AppText>
         <Icon
           name={isSelected ? 'check' : 'plus'}
           size={14}
@@ -55,6 +57,8 @@ const createStyles = (colors) =>
     picker: { gap: spacing.sm },
     options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     option: {
+      flexGrow: 1,
+      minWidth: 104,
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
@@ -65,5 +69,6 @@ const createStyles = (colors) =>
       borderColor: colors.border,
       backgroundColor: colors.fill,
     },
+    label: { flexGrow: 1 },
     selected: { borderColor: colors.action, backgroundColor: colors.tint },
   });

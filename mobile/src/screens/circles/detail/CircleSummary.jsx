@@ -4,45 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import CircleNameHeading from '../../../components/CircleNameHeading';
 import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
 import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
-
-/** A longer name uses smaller type, so that the space code stays on the first screen. */
-const LONG_NAME_LENGTH = 20;
 
 export default function CircleSummary({ event, entry }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const isBlocked = useBlockedCircleIds().has(entry.circleId);
   const cutUrl = isBlocked ? null : entry.cutUrl;
+  const color = isBlocked ? 'textSecondary' : 'text';
   const date = formatDate(getDayDate(event, entry.day), i18n.language);
 
   return (
-    <View style={[styles.summary, isBlocked && styles.dimmed]}>
+    <View style={styles.summary}>
       <PressableScale
         aria-label={t('circleDetail.enlargeCut')}
         disabled={!cutUrl}
         onPress={() => navigation.navigate('SampleViewer', { title: entry.name, imageUrls: [cutUrl] })}
       >
-        <CutImage url={cutUrl} name={entry.name} width={112} event={event} />
+        <CutImage
+          url={cutUrl}
+          name={entry.name}
+          width={112}
+          event={event}
+          style={isBlocked && styles.dimmed}
+        />
       </PressableScale>
       <View style={styles.text}>
-        {Boolean(entry.genre) && <Badge label={entry.genre} style={styles.genre} />}
-        <AppText
-          role="heading"
-          variant={entry.name.length > LONG_NAME_LENGTH ? 'subheading' : 'title'}
-          selectable
-        >
-          {entry.name}
-        </AppText>
+        {Boolean(entry.genre) && (
+          <Badge label={entry.genre} tone={isBlocked ? 'neutral' : 'success'} style={styles.genre} />
+        )}
+        <CircleNameHeading name={entry.name} color={color} />
         {Boolean(entry.repName) && (
           <AppText variant="caption" color="textSecondary">
             {entry.repName}
           </AppText>
         )}
-        <AppText variant="title" style={styles.spaceCode}>
+        <AppText variant="title" color={color} style={styles.spaceCode}>
           {entry.spaceCode ?? t('common.unplaced')}
         </AppText>
         <AppText variant="footnote" color="textSecondary">

@@ -1,7 +1,9 @@
 import { useTheme } from '../../../context/ThemeContext';
 import MergedPath, { RoundedPath } from './MergedPath';
 
-/** Landmarks and tables. The spaces of blocked circles are grayed out. */
+const SHADOW_TRANSFORM = 'translate(0 1.5)';
+
+/** Landmarks, and tables with a shadow under each island. The spaces of blocked circles are grayed out. */
 export default function FloorPlanLayer({ scene }) {
   const { colors } = useTheme();
   return (
@@ -14,7 +16,17 @@ export default function FloorPlanLayer({ scene }) {
         strokeDasharray={[3, 3]}
       />
       <RoundedPath d={scene.entrancePath} color={colors.tint} />
-      <RoundedPath d={scene.facilityPath} color={colors.surface} />
+      <RoundedPath d={scene.facilityPath} color={colors.border} />
+      {scene.level !== 'overview' && (
+        <MergedPath
+          d={scene.islandPath}
+          fill="none"
+          stroke={colors.mapSpaceEdge}
+          strokeOpacity={0.3}
+          strokeWidth={5}
+          transform={SHADOW_TRANSFORM}
+        />
+      )}
       <MergedPath
         d={scene.floorPlanPath}
         fill={colors.mapSpace}

@@ -7,7 +7,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { BADGE_FONT_SIZE } from '../../../utils/map/landmarkLayers';
 
 const BADGE_STYLES = {
-  entrance: { icon: 'log-in', background: 'tint', foreground: 'action' },
+  entrance: { icon: 'log-in', background: 'action', foreground: 'onAction' },
   restroom: { icon: 'users', background: 'surface', foreground: 'textSecondary' },
   desk: { icon: 'info', background: 'surface', foreground: 'textSecondary' },
   obstacle: { foreground: 'textSecondary' },

@@ -7,6 +7,7 @@ const LEG_STYLES = {
   later: { color: 'textSecondary', width: 2.5, opacity: 0.38 },
   distant: { color: 'textSecondary', width: 2, opacity: 0.16 },
 };
+const HIGHLIGHT_WIDTH = 16;
 const WIDTH_RATIOS = { overview: 0.6, table: 1, space: 1 };
 
 export default function RouteLegs({ legLayers, level }) {
@@ -30,6 +31,22 @@ export default function RouteLegs({ legLayers, level }) {
       />
     );
   });
+}
+
+/** A translucent band under the current leg. */
+export function LegHighlight({ path, level }) {
+  const { colors } = useTheme();
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={colors.brand}
+      strokeOpacity={0.18}
+      strokeWidth={HIGHLIGHT_WIDTH * WIDTH_RATIOS[level]}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 }
 
 export function RouteStart({ point, level }) {

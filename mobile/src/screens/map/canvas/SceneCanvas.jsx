@@ -8,7 +8,7 @@ import FloorPlanLayer from './FloorPlanLayer';
 import MapBadge from './MapBadge';
 import MapLabels from './MapLabels';
 import { RoundedPath } from './MergedPath';
-import RouteLegs, { RouteStart } from './RouteLegs';
+import RouteLegs, { LegHighlight, RouteStart } from './RouteLegs';
 import SpaceTile from './SpaceTile';
 import StopMarkers from './StopMarkers';
 
@@ -20,6 +20,7 @@ function SceneCanvas({ scene }) {
   const { colors } = useTheme();
   const { level, legLayers, routeStart } = scene;
   const { minX, minY, maxX, maxY } = scene.canvasBounds;
+  const currentLegs = legLayers.filter(({ tier }) => tier === 'current');
   const size = { width: maxX - minX, height: maxY - minY };
 
   return (
@@ -34,7 +35,10 @@ function SceneCanvas({ scene }) {
         <FloorPlanLayer scene={scene} />
         <RouteLegs legLayers={legLayers.filter(({ tier }) => tier !== 'current')} level={level} />
         <RoundedPath d={scene.blockPlatePath} color={colors.mapFloor} />
-        <RouteLegs legLayers={legLayers.filter(({ tier }) => tier === 'current')} level={level} />
+        {currentLegs.map(({ key, path }) => (
+          <LegHighlight key={key} path={path} level={level} />
+        ))}
+        <RouteLegs legLayers={currentLegs} level={level} />
         <CheckLayers scene={scene} />
         {routeStart && <RouteStart point={routeStart} level={level} />}
         <MapLabels scene={scene} />

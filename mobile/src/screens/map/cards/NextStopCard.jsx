@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
 import { spacing } from '../../../constants/theme';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import CircleSummary from './CircleSummary';
 import { useNextStopActions } from './useNextStopActions';
 
-/** In a shorter window, the buttons are beside the text to leave room for the map. */
-const FULL_CARD_MIN_WINDOW_HEIGHT = 660;
-
+/** In a short window, the buttons are beside the text to leave room for the map. */
 export default function NextStopCard({ event, checks, stops, onShowStop }) {
   const { t } = useTranslation();
   const { markVisited, postponeStop } = useNextStopActions({ eventId: event.id, checks, stops, onShowStop });
-  const isCompact = useWindowDimensions().height < FULL_CARD_MIN_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const styles = isCompact ? compactStyles : fullStyles;
   const [{ entry, check }, followingStop] = stops;
   const isLastInHall = followingStop && followingStop.entry.hall !== entry.hall;

@@ -6,9 +6,11 @@ import Badge from '../../../components/Badge';
 import MediaImage from '../../../components/MediaImage';
 import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
+import { useStyles } from '../../../context/ThemeContext';
 
 export default function ArtworkImageTile({ url, index, imageCount, onMove, onRemove }) {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isCover = index === 0;
   const label = t('artworks.imageNumber', { number: index + 1, total: imageCount });
@@ -32,7 +34,7 @@ export default function ArtworkImageTile({ url, index, imageCount, onMove, onRem
   return (
     <>
       <PressableScale aria-label={label} style={styles.fill} onPress={() => setIsMenuOpen(true)}>
-        <MediaImage url={url} style={styles.fill} />
+        <MediaImage url={url} style={[styles.fill, styles.outline]} />
         <Badge
           tone={isCover ? 'success' : 'neutral'}
           label={isCover ? t('artworks.cover') : index + 1}
@@ -49,7 +51,9 @@ export default function ArtworkImageTile({ url, index, imageCount, onMove, onRem
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  badge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    outline: { borderWidth: 1, borderColor: colors.border },
+    badge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  });

@@ -77,6 +77,7 @@ function ArtworkGridSkeleton() {
       {Array.from({ length: COLUMN_COUNT * 2 }, (_, index) => (
         <View key={index} style={styles.cell}>
           <SkeletonBlock width="100%" height={220} />
+          <SkeletonBlock width="60%" height={14} />
         </View>
       ))}
     </Skeleton>
@@ -85,7 +86,7 @@ function ArtworkGridSkeleton() {
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
-  cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.sm },
+  cell: { width: `${100 / COLUMN_COUNT}%`, gap: spacing.sm, padding: spacing.sm },
   notice: { margin: spacing.sm },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
 });
