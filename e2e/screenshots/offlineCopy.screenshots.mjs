@@ -29,6 +29,8 @@ test('saving an event', async ({ server, openApp, captureScreen, locale }) => {
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   await captureScreen('offline-progress');
 
+  await page.route(`${server.url}/media/**`, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('offline-interrupted');
 

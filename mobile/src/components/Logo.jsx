@@ -7,7 +7,7 @@ import AppText from './AppText';
 export default function Logo() {
   return (
     <View accessible role="img" aria-label="Meguri" style={styles.logo}>
-      <Image source={logoImage} style={styles.mark} />
+      <Image aria-hidden source={logoImage} style={styles.mark} />
       <AppText variant="title">
         Megu
         <AppText variant="title" color="action">

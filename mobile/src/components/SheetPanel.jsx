@@ -8,11 +8,15 @@ import IconButton from './IconButton';
 import KeyboardAwareScrollView from './KeyboardAwareScrollView';
 import SlideIn from './SlideIn';
 
+/** A longer title uses smaller type. It is not truncated, because a Japanese question ends with its verb. */
+const LONG_TITLE_LENGTH = 50;
+
 /** The title, content and footer of a `BottomSheet`. While `isHidden`, the content keeps its state. */
 export default function SheetPanel({ title, footer, isHidden = false, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const titleVariant = title?.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading';
   const safeArea = { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.lg };
 
   return (
@@ -22,7 +26,7 @@ export default function SheetPanel({ title, footer, isHidden = false, onClose, c
       onAccessibilityEscape={onClose}
     >
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+        <AppText role="heading" variant={titleVariant} style={styles.title}>
           {title}
         </AppText>
         <IconButton icon="x" label={t('common.close')} onPress={onClose} />
