@@ -45,13 +45,14 @@ export function startPinch(page, center, endOffset) {
 /** Holds the drag `handle` of a list row and moves it to the top edge of `target`. */
 export async function dragRow(handle, target) {
   const { mouse } = handle.page();
+  const row = handle.locator('..');
   await handle.hover();
-  const initialBox = await handle.boundingBox();
+  const initialBox = await row.boundingBox();
   const targetBox = await target.boundingBox();
 
   await mouse.down();
   // The row grows once the drag has started.
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(initialBox.width);
+  await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(initialBox.width);
   const { x } = await measureStableBox(handle);
   await mouse.move(x, targetBox.y, { steps: 30 });
   await mouse.up();
