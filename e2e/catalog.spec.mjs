@@ -56,7 +56,7 @@ test('a star pressed while signed out is checked after signing up', async ({ ser
   const star = page.getByRole('checkbox', { name: 'Check 星屑ランプ' });
   await star.click();
 
-  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('link', { name: 'Create an account' }).click();
   await page.getByRole('textbox', { name: 'Display name' }).fill('Attendee');
   await page.getByRole('textbox', { name: 'Email' }).fill('new@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('correct-password');
