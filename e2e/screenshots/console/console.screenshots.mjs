@@ -18,7 +18,7 @@ const test = base.extend(consoleFixtures).extend({
       pressButton: (key) => getButton(page, t(key)).first().click(),
       closeDialog: () => page.keyboard.press('Escape'),
       async chooseFile(lines, name) {
-        await pickFiles(getButton(page, t('imports.chooseFile')), createCsvFile(lines, name));
+        await pickFiles(getButton(page, t('imports.chooseFile')), { ...createCsvFile(lines), name });
         await expect(getTopDialog(page).getByText(name, { exact: true })).toBeVisible();
       },
       async capture(name) {

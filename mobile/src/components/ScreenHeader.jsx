@@ -10,12 +10,17 @@ export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, 
       {!isRoot && <BackButton style={styles.back} onPress={onBack} />}
       <View style={styles.titles}>
         {Boolean(title) && (
-          <AppText role="heading" variant={isRoot ? 'display' : 'heading'} numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={isRoot ? 'display' : 'heading'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={children ? 1 : 1.3}
+          >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         )}

@@ -49,5 +49,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.fill,
     },
     floating: { backgroundColor: colors.surface, ...shadows.control },
-    input: { height: sizes.touchTarget, fontSize: 14 },
+    input: { height: sizes.touchTarget, paddingRight: spacing.xs, fontSize: 14 },
   });

@@ -21,7 +21,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
+              <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} style={styles.label}>
                 {option.label}
               </AppText>
             </View>
@@ -37,6 +37,7 @@ const createStyles = (colors) =>
     track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.fill },
     target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
     segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.image },
+    label: { textAlign: 'center' },
     selected: {
       backgroundColor: colors.selectedSegment,
       borderWidth: 1,

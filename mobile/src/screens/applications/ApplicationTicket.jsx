@@ -60,7 +60,7 @@ function AssignedSpace({ participation: { day, spaceCode } }) {
       <AppText variant="footnote" color="textSecondary">
         {t('applications.yourSpace', { day })}
       </AppText>
-      <AppText variant={spaceCode ? 'display' : 'heading'}>
+      <AppText variant={spaceCode ? 'display' : 'heading'} maxFontSizeMultiplier={1.05}>
         {spaceCode ?? t('applications.spacePending')}
       </AppText>
     </View>

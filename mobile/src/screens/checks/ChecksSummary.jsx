@@ -36,7 +36,9 @@ export default function ChecksSummary({ eventId, checks }) {
 function Figure({ label, value }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <AppText variant="title">{value}</AppText>
+      <AppText variant="title" maxFontSizeMultiplier={1.15}>
+        {value}
+      </AppText>
       <AppText variant="footnote" color="textSecondary">
         {label}
       </AppText>

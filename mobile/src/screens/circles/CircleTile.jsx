@@ -19,7 +19,8 @@ export default function CircleTile({ event, entry, width, showsDay }) {
   const isBlocked = useBlockedCircleIds().has(entry.circleId);
   const labelParts = [
     entry.name,
-    entry.spaceCode,
+    entry.spaceCode ?? t('common.unplaced'),
+    showsDay && t('common.dayNumber', { day: entry.day }),
     check && t(`colors.${check.colorLabel}`),
     isBlocked && t('common.blocked'),
   ];

@@ -39,7 +39,12 @@ export default function EventBanner({ event }) {
           >
             {event.name}
           </AppText>
-          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="caption"
+            color="onImage"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.05}
+          >
             {formatEventDates(event, i18n.language)}
           </AppText>
         </View>
@@ -74,5 +79,5 @@ const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   text: { flex: 1, gap: 2 },
-  apply: { maxWidth: '50%' },
+  apply: { maxWidth: '46%' },
 });

@@ -11,6 +11,8 @@ import PressableScale from '../../components/PressableScale';
 import { radii, shadows, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 
+const LARGE_TITLE_MIN_WIDTH = 300;
+
 /** @param {{event: import('@meguri/common/schema').Event, nowMs: number, width: number}} props */
 export default function FeaturedEventCard({ event, nowMs, width }) {
   const { t, i18n } = useTranslation();
@@ -37,7 +39,12 @@ export default function FeaturedEventCard({ event, nowMs, width }) {
         {isApplicationWindowOpen(event, nowMs) && <Badge label={t('events.applicationsOpen')} />}
       </View>
       <BannerCaption style={styles.details}>
-        <AppText variant="display" color="onImage" numberOfLines={3}>
+        <AppText
+          variant={width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'display'}
+          color="onImage"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.1}
+        >
           {event.name}
         </AppText>
         <DetailLine icon="calendar" text={formatEventDates(event, i18n.language)} />

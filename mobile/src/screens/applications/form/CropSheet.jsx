@@ -52,7 +52,7 @@ export default function CropSheet({ file, cutSize, onConfirm, onClose }) {
   return (
     <BottomSheet isVisible={Boolean(file)} title={t('apply.cropTitle')} footer={footer} onClose={onClose}>
       <View accessible role="img" aria-label={t('apply.cropPreview')} style={[styles.preview, previewSize]}>
-        {croppedFile && <Image source={{ uri: croppedFile.uri }} style={styles.image} />}
+        {croppedFile && <Image aria-hidden source={{ uri: croppedFile.uri }} style={styles.image} />}
       </View>
       <FieldGroup label={t('apply.cropAlignment')} hint={t('apply.cropHint', cutSize)}>
         <SegmentedControl

@@ -58,7 +58,7 @@ const createStyles = (colors) =>
     options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     option: {
       flexGrow: 1,
-      minWidth: 104,
+      flexBasis: '40%',
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',

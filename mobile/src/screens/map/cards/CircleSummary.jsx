@@ -44,7 +44,7 @@ export default function CircleSummary({ event, entry, caption, memo, trailing, i
             {captionText}
           </AppText>
         )}
-        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.spaceCode}>
+        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.spaceCode}>
           {spaceCode ?? t('common.unplaced')}
         </AppText>
         <AppText variant="bodyStrong" color={isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
