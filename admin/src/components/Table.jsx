@@ -23,6 +23,7 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
 
 /**
  * Below the `sm` breakpoint the cells of a row wrap, so that its status and actions stay in view.
+ * Headers no longer align there, so only a header checkbox and the label next to it remain visible.
  * @param {{label: string, columns: Column[], rows: object[]}} props
  */
 export default function Table({ label, columns, rows, getRowKey = (row, index) => row.id ?? index }) {
@@ -30,13 +31,16 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
   return (
     <div className="relative overflow-x-auto">
       <table aria-label={label} className="w-full">
-        <thead className="caption bg-fill">
+        <thead className="caption bg-fill max-sm:not-has-[input]:sr-only">
           <tr className={ROW_CLASSES}>
             {columns.map((column, columnIndex) => (
               <th
                 key={columnIndex}
                 scope="col"
-                className={clsx(getCellClasses(column), 'font-semibold whitespace-nowrap')}
+                className={clsx(
+                  getCellClasses(column),
+                  'font-semibold whitespace-nowrap max-sm:nth-[n+3]:sr-only',
+                )}
               >
                 {column.header ?? <span className="sr-only">{t('common.actions')}</span>}
               </th>

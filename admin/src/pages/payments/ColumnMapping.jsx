@@ -1,3 +1,4 @@
+import { ChevronDownIcon } from 'lucide-react';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import PreviewTable from '../../components/PreviewTable';
@@ -21,9 +22,10 @@ export default function ColumnMapping({ preview, mapping, onChange }) {
   const sampleColumns = preview.headers.map((header, index) => ({ header, render: (cells) => cells[index] }));
 
   return (
-    <details open={!preview.mapping} className="rounded-xl border">
-      <summary className="cursor-pointer rounded-xl px-4 py-3 font-semibold">
+    <details open={!preview.mapping} className="group rounded-xl border">
+      <summary className="flex cursor-pointer items-center justify-between gap-3 [&::-webkit-details-marker]:hidden rounded-xl px-4 py-3 font-semibold">
         {getSummary(preview, t)}
+        <ChevronDownIcon size={16} className="shrink-0 group-open:rotate-180" />
       </summary>
       <div className="space-y-4 px-4 pb-4">
         <div className="grid gap-3 sm:grid-cols-3">

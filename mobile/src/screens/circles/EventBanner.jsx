@@ -39,12 +39,7 @@ export default function EventBanner({ event }) {
           >
             {event.name}
           </AppText>
-          <AppText
-            variant="caption"
-            color="onImage"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.05}
-          >
+          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.05}>
             {formatEventDates(event, i18n.language)}
           </AppText>
         </View>
