@@ -1,19 +1,14 @@
 //! Keeps full catalogs and deltas serialized and compressed, and builds each once per change.
 
-use std::io::Write;
-use std::time::{Duration, Instant};
+use std::time::Duration;
 
-use actix_web::web;
 use anyhow::Context;
-use bytes::Bytes;
-use flate2::Compression;
-use flate2::write::GzEncoder;
 use moka::future::Cache;
 use moka::ops::compute::Op;
 use moka::policy::EvictionPolicy;
 use tokio::runtime::{Builder, Handle, Runtime};
 
-use super::model::Catalog;
+use super::encoding::EncodedCatalog;
 use crate::error::ApiResult;
 use crate::ids::EventId;
 
@@ -23,36 +18,6 @@ const MAX_DELTA_CACHE_BYTES: u64 = 16 * 1024 * 1024;
 const EMPTY_ENTRY_BYTES: u32 = 256;
 const BUILD_THREAD_COUNT: usize = 2;
 const BUILD_THREAD_IDLE_TIMEOUT: Duration = Duration::from_hours(24);
-
-#[derive(Clone)]
-pub struct EncodedCatalog {
-    pub version: i32,
-    pub json: Bytes,
-    pub gzip: Bytes,
-    pub built_at: Instant,
-}
-
-impl EncodedCatalog {
-    pub async fn encode(catalog: Catalog) -> ApiResult<Self> {
-        web::block(move || {
-            let mut json = serde_json::to_vec(&catalog).context("cannot serialize the catalog")?;
-            json.shrink_to_fit();
-            let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
-            encoder.write_all(&json)?;
-            Ok(Self {
-                version: catalog.catalog_version,
-                json: json.into(),
-                gzip: encoder.finish()?.into(),
-                built_at: Instant::now(),
-            })
-        })
-        .await?
-    }
-
-    fn count_bytes(&self) -> u32 {
-        u32::try_from(self.json.len() + self.gzip.len()).unwrap_or(u32::MAX)
-    }
-}
 
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]
 pub struct DeltaKey {
@@ -170,6 +135,7 @@ mod tests {
     use std::sync::Arc;
     use std::sync::atomic::{AtomicUsize, Ordering};
 
+    use bytes::Bytes;
     use futures_util::future::try_join_all;
     use tokio::sync::oneshot;
 
@@ -180,7 +146,7 @@ mod tests {
 
     async fn build_version(version: i32) -> ApiResult<EncodedCatalog> {
         tokio::task::yield_now().await;
-        Ok(EncodedCatalog { version, json: Bytes::new(), gzip: Bytes::new(), built_at: Instant::now() })
+        Ok(EncodedCatalog::new(version, Bytes::new(), 0))
     }
 
     #[actix_web::test]

@@ -8,7 +8,8 @@ use actix_web::{HttpMessage, HttpRequest, HttpResponse, HttpResponseBuilder, get
 use serde::Deserialize;
 use utoipa::IntoParams;
 
-use super::cache::{CatalogCache, DeltaKey, EncodedCatalog};
+use super::cache::{CatalogCache, DeltaKey};
+use super::encoding::EncodedCatalog;
 use super::model::Catalog;
 use super::queries::{find_catalog_version, load_catalog_delta, load_full_catalog};
 use crate::error::ApiResult;
@@ -69,7 +70,7 @@ pub async fn get_catalog(
         let key = DeltaKey { event_id, since_version, minimum_version: version };
         let build = build_delta(&state, circle_counts.clone(), key);
         if let Some(delta) = cache.get_or_build_delta(key, build).await? {
-            return Ok(build_catalog_response(&request, delta, version));
+            return build_catalog_response(&request, delta, version).await;
         }
     }
 
@@ -78,11 +79,11 @@ pub async fn get_catalog(
         && let Some(catalog) = cache.get_recent(event_id, MAX_STALE_AGE).await
         && query.since_version.is_none_or(|since_version| catalog.version > since_version)
     {
-        return Ok(build_catalog_response(&request, catalog, version));
+        return build_catalog_response(&request, catalog, version).await;
     }
 
     let build = build_full_catalog(state, circle_counts, event_id);
-    Ok(build_catalog_response(&request, cache.get_or_build(event_id, version, build).await?, version))
+    build_catalog_response(&request, cache.get_or_build(event_id, version, build).await?, version).await
 }
 
 async fn build_delta(
@@ -112,20 +113,20 @@ async fn build_full_catalog(
     Ok(catalog)
 }
 
-fn build_catalog_response(
+async fn build_catalog_response(
     request: &HttpRequest,
     catalog: EncodedCatalog,
     current_version: i32,
-) -> HttpResponse {
+) -> ApiResult<HttpResponse> {
     let mut response = start_response(StatusCode::OK, catalog.version);
     response
         .content_type(ContentType::json())
         .insert_header(("X-Current-Version", current_version))
-        .insert_header(("X-Uncompressed-Length", catalog.json.len()));
+        .insert_header(("X-Uncompressed-Length", catalog.json_length));
     if accepts_gzip(request) {
-        return response.insert_header(ContentEncoding::Gzip).body(catalog.gzip);
+        return Ok(response.insert_header(ContentEncoding::Gzip).body(catalog.gzip));
     }
-    response.body(catalog.json)
+    Ok(response.body(catalog.get_json().await?))
 }
 
 fn start_response(status: StatusCode, version: i32) -> HttpResponseBuilder {

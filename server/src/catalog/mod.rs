@@ -1,6 +1,7 @@
 //! The public catalog of an event, which is the same for every viewer.
 
 mod cache;
+mod encoding;
 mod handlers;
 mod model;
 mod queries;
