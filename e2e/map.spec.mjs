@@ -36,7 +36,7 @@ test('a check made on the map while offline reaches a second phone after reconne
   await jumpToResult(page, '星屑');
   await page.getByTestId('map-card').getByRole('checkbox').click();
   await expect(page.getByTestId('map-checks-red')).toBeVisible();
-  const banner = page.getByTestId('map-viewport').getByText('1 change is waiting to be sent.');
+  const banner = page.getByTestId('map-viewport').getByText('Waiting to send 1 change.');
   await expect(banner).toBeVisible();
 
   await context.setOffline(false);

@@ -50,6 +50,13 @@
   input[type='checkbox'],
   input[type='radio'] {
     @apply size-4.5 shrink-0 cursor-pointer accent-action disabled:cursor-default;
+
+    &:not(:checked) {
+      @apply appearance-none rounded-sm border border-text-secondary disabled:opacity-40;
+    }
+  }
+  input[type='radio']:not(:checked) {
+    @apply rounded-full;
   }
   :focus-visible {
     @apply outline-2 outline-offset-2 outline-action;

@@ -40,6 +40,7 @@ test('messages, reports and blocks', async ({ server, openApp, captureScreen, lo
   await captureScreen('block-confirmation');
   await getButton(page, t('blocks.block')).click();
   await expect(page.getByText(t('blocks.circleTitle'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await captureScreen('circle-detail-blocked');
 });
 

@@ -97,6 +97,10 @@ test('product list', async ({ server, openApp, captureScreen, locale }) => {
   await getButton(page, t('common.close')).click();
   await getButton(page, /^夜灯り画集 ¥/).click();
   await captureScreen('product-editor');
+  const adultSwitch = page.getByRole('switch', { name: t('forms.adult') });
+  await adultSwitch.check();
+  await captureScreen('product-editor-adult');
+  await adultSwitch.uncheck();
   await getButton(page, t('common.back')).click();
   await getButton(page, t('common.back')).click();
 

@@ -19,7 +19,7 @@ export default function SegmentedControl({ label, values, getLabel, value, onCha
             name={groupName}
             checked={optionValue === value}
             onChange={() => onChange(optionValue)}
-            className="absolute inset-0 size-full appearance-none rounded-full"
+            className="absolute inset-0 size-full appearance-none rounded-full border-0"
           />
           {getLabel(optionValue)}
         </label>

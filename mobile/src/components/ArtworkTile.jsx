@@ -14,7 +14,12 @@ export default function ArtworkTile({ artwork, style, onPress }) {
   const styles = useStyles(createStyles);
 
   return (
-    <PressableScale aria-label={artwork.title} style={[styles.tile, style]} onPress={onPress}>
+    <PressableScale
+      aria-label={artwork.title}
+      accessibilityHint={artwork.adult ? t('forms.adult') : undefined}
+      style={[styles.tile, style]}
+      onPress={onPress}
+    >
       <View>
         <MediaImage url={artwork.imageUrls[0]} style={styles.image} />
         {artwork.adult && <Badge tone="danger" label={t('circleDetail.adult')} style={styles.adult} />}
