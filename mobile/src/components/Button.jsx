@@ -44,7 +44,7 @@ export default function Button({
       ]}
       {...pressableProps}
     >
-      {isLoading ? <ActivityIndicator color={colors[textColor]} /> : idleIcon}
+      {isLoading ? <ActivityIndicator aria-hidden color={colors[textColor]} /> : idleIcon}
       <AppText
         variant="subheading"
         color={textColor}

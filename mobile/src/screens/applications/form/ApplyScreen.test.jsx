@@ -57,6 +57,14 @@ test('an event that takes no applications shows no form', async () => {
   expect(await screen.findByText('Applications are closed')).toBeVisible();
 });
 
+test('an event that takes no applications links to its circles', async () => {
+  await renderForm({ event: TEST_EVENT });
+
+  await pressButton('Browse circles');
+
+  expect(await screen.findByRole('tab', { name: 'Circles' })).toBeSelected();
+});
+
 test('the form opens when applications were enabled after the event list was loaded', async () => {
   const routes = createRepresentativeRoutes({ event: TEST_EVENT });
   await renderApp({ user: TEST_USER, routes });

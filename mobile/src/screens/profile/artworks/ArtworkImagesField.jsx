@@ -69,6 +69,7 @@ const createStyles = (colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
+      padding: spacing.xs,
       borderRadius: radii.image,
       borderWidth: 1.5,
       borderStyle: 'dashed',
