@@ -1,5 +1,5 @@
 import { countCodePoints } from '@meguri/common/text';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -25,19 +25,25 @@ function isTooLong(text) {
  */
 export default function MemoField({ memo, onSave }) {
   const { t } = useTranslation();
-  // `draft` is `{text, isStored}` during an edit. Otherwise it is null, so a memo from another phone shows.
+  // `draft` is null while nothing is being edited, so a memo from another phone shows when it arrives.
   const [draft, setDraft] = useState(null);
+  const memoRef = useRef(memo);
   // `memo` changes after `onSave` resolves. Dropping `draft` earlier would restore the old text for one render.
-  if (draft?.isStored && draft.text === memo) setDraft(null);
+  if (draft?.isStored && (memo === draft.text || memo !== draft.previousMemo)) setDraft(null);
   const text = draft?.text ?? memo;
   const saveText = useDebouncedCallback(async (newText) => {
     if (isTooLong(newText) || !(await onSave(newText))) return;
-    setDraft((current) => (current?.text === newText ? { text: newText, isStored: true } : current));
+    const storedDraft = { text: newText, isStored: true, previousMemo: memoRef.current };
+    setDraft((current) => (current?.text === newText ? storedDraft : current));
   }, SAVE_DELAY_MS);
   const error = isTooLong(text) && t('circleDetail.memoTooLong', { maxLength: MAX_MEMO_LENGTH });
   const isCounterInline = countCodePoints(text) <= INLINE_COUNTER_MAX_LENGTH;
   const counter = <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />;
   useAnnouncement(error);
+
+  useEffect(() => {
+    memoRef.current = memo;
+  }, [memo]);
 
   useEffect(() => {
     // Timers stop in the background, where the system may terminate the app.
