@@ -1,6 +1,6 @@
 //! Parses and validates one edit of a batch.
 
-use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use serde::Deserialize;
 use serde_json::value::RawValue;
 use utoipa::ToSchema;
@@ -74,5 +74,7 @@ pub fn parse_edit(raw_edit: &RawValue, server_time: DateTime<Utc>) -> ApiResult<
     if edit.updated_at > server_time + MAX_CLOCK_SKEW {
         return Err(errors::timestamp_in_future());
     }
-    Ok(CheckEdit { updated_at: edit.updated_at.trunc_subsecs(3), ..edit })
+    // Truncates to milliseconds and normalizes a leap second, which PostgreSQL cannot parse.
+    let updated_at = DateTime::UNIX_EPOCH + TimeDelta::milliseconds(edit.updated_at.timestamp_millis());
+    Ok(CheckEdit { updated_at, ..edit })
 }

@@ -6,6 +6,7 @@ mod handlers;
 mod merge;
 mod model;
 mod queries;
+mod upsert;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -34,7 +34,7 @@ pub enum ShoppingStatus {
 }
 
 /// Each `*_updated_at` is the timestamp of the edit that last wrote the field, and `None` until one does.
-#[derive(Clone, Debug, PartialEq, Queryable, Selectable, Insertable)]
+#[derive(Clone, Debug, PartialEq, Queryable, Selectable, Serialize)]
 #[diesel(table_name = checks)]
 pub struct CheckRow {
     pub user_id: UserId,

@@ -93,6 +93,16 @@ async fn timestamp_before_1970_is_rejected() {
 }
 
 #[actix_web::test]
+async fn timestamp_in_a_leap_second_is_accepted() {
+    let fixture = ChecksFixture::new().await;
+
+    let rejections =
+        fixture.send_edit(0, json!({ "checked": true, "updatedAt": "2016-12-31T23:59:60.500Z" })).await;
+
+    assert_eq!(rejections, json!([]));
+}
+
+#[actix_web::test]
 async fn unknown_unpublished_and_draft_participations_are_rejected_alike() {
     let fixture = ChecksFixture::new().await;
     fixture.app.execute_sql("UPDATE participations SET published = false").await;
