@@ -7,8 +7,7 @@ import { useEventSubscription } from './useLiveUpdates';
 
 const SIGNED_OUT_VIEW = { checksById: {}, items: [] };
 
-/** Returns a part of an event's checklist view, and re-renders only when that part changes. */
-export function useChecklistSelector(eventId, select) {
+function useChecklistQuery(eventId, select) {
   const { userId, checklistStore } = useDataServices();
   const { showErrorToast } = useToast();
   useEventSubscription(eventId);
@@ -29,7 +28,18 @@ export function useChecklistSelector(eventId, select) {
     initialData: userId ? undefined : SIGNED_OUT_VIEW,
     staleTime: Infinity,
     select,
-  }).data;
+  });
+}
+
+/** Returns a part of an event's checklist view, and re-renders only when that part changes. */
+export function useChecklistSelector(eventId, select) {
+  return useChecklistQuery(eventId, select).data;
+}
+
+/** Returns why an event's checklist could not be read from the device, and a function that reads it again. */
+export function useChecklistError(eventId) {
+  const { error, refetch } = useChecklistQuery(eventId);
+  return { error, refetch };
 }
 
 /** Both functions are stable. They resolve to true once stored, or show the error and resolve to false. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CatalogStatusView from '../../components/CatalogStatusView';
+import ChecklistStatusView from '../../components/ChecklistStatusView';
 import EmptyView from '../../components/EmptyView';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
@@ -16,7 +16,7 @@ export default function MyChecksScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const eventId = useEventId();
-  const { catalog, error, progress, savedAt, refetch } = useCatalog(eventId);
+  const { catalog, savedAt } = useCatalog(eventId);
   const checks = useChecks(eventId);
 
   if (catalog && checks?.length > 0)
@@ -33,7 +33,7 @@ export default function MyChecksScreen({ navigation }) {
       );
     }
     if (!catalog || !checks) {
-      return <CatalogStatusView error={catalog ? null : error} progress={progress} onRetry={refetch} />;
+      return <ChecklistStatusView eventId={eventId} />;
     }
     return (
       <ScreenContent>

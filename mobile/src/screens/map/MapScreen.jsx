@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CatalogStatusView from '../../components/CatalogStatusView';
+import ChecklistStatusView from '../../components/ChecklistStatusView';
 import EmptyView from '../../components/EmptyView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -11,7 +11,7 @@ import EventMap from './EventMap';
 export default function MapScreen({ navigation }) {
   const { t } = useTranslation();
   const eventId = useEventId();
-  const { catalog, error, progress, refetch } = useCatalog(eventId);
+  const { catalog } = useCatalog(eventId);
   const checks = useChecks(eventId);
   const isLoaded = catalog && checks;
 
@@ -28,7 +28,7 @@ export default function MapScreen({ navigation }) {
           onAction={() => navigation.navigate('Circles')}
         />
       ) : (
-        <CatalogStatusView error={catalog ? null : error} progress={progress} onRetry={refetch} />
+        <ChecklistStatusView eventId={eventId} />
       )}
     </Screen>
   );

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+import { createCatalogResponse } from '../../test/catalogFixtures';
+import { pressButton } from '../../test/interactions';
+import { renderApp, TEST_USER } from '../../test/renderApp';
+import { createTestSqlite } from '../../test/sqlite';
+
+async function renderWithUnreadableChecks(path) {
+  const sqlite = createTestSqlite();
+  await sqlite.corruptDatabase('user.db');
+  const routes = { 'GET /events/1/catalog': createCatalogResponse([{ spaceCodes: ['East A-01a'] }]) };
+  await renderApp({ path, routes, user: TEST_USER, adapters: { sqlite } });
+  return sqlite;
+}
+
+test.each(['map', 'checks'])(
+  'the %s tab shows an error when the stored checks are unreadable',
+  async (tab) => {
+    await renderWithUnreadableChecks(`events/1/${tab}`);
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
+  },
+);
+
+test('"Try again" reads the stored checks again', async () => {
+  const sqlite = await renderWithUnreadableChecks('events/1/checks');
+  await screen.findByRole('button', { name: 'Try again' });
+  await sqlite.deleteDatabase('user.db');
+  await sqlite.openDatabase('user.db');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Nothing checked yet')).toBeVisible();
+});
