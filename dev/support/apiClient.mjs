@@ -43,17 +43,17 @@ export function createClient(apiUrl, token) {
 
 /** @typedef {{email: string, password: string, token: string, user: object, api: ReturnType<typeof createClient>}} Account */
 
-async function authenticate(apiUrl, path, credentials) {
+async function createAccountClient(apiUrl, path, credentials) {
   const { token, user } = await createClient(apiUrl).post(path, credentials);
   return { ...credentials, token, user, api: createClient(apiUrl, token) };
 }
 
 /** @returns {Promise<Account>} */
 export function signUp(apiUrl, { email, password, displayName }) {
-  return authenticate(apiUrl, '/auth/signup', { email, password, displayName });
+  return createAccountClient(apiUrl, '/auth/signup', { email, password, displayName });
 }
 
 /** @returns {Promise<Account>} */
 export function signIn(apiUrl, { email, password }) {
-  return authenticate(apiUrl, '/auth/login', { email, password });
+  return createAccountClient(apiUrl, '/auth/login', { email, password });
 }

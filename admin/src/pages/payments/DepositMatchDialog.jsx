@@ -59,7 +59,7 @@ export default function DepositMatchDialog({ deposit, onClose }) {
     },
   );
 
-  function search(text) {
+  function changeQuery(text) {
     setSearchText(text);
     setSelected(referenced);
   }
@@ -108,7 +108,7 @@ export default function DepositMatchDialog({ deposit, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <SearchBox label={t('applications.search')} value={searchText} onChange={search} />
+      <SearchBox label={t('applications.search')} value={searchText} onChange={changeQuery} />
       <div role="radiogroup" aria-label={t('applications.title')} className="space-y-2">
         {referenced && renderOption(referenced, referenced.circleName, referenced.eventName)}
         <QueryView query={query} skeleton={<Skeleton count={3} />}>

@@ -15,7 +15,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   const [page, setPage] = useState(1);
   const query = useApplications(useCurrentEvent().id, { ...filters, query: searchText, page });
 
-  function search(text) {
+  function changeQuery(text) {
     setSearchText(text);
     setPage(1);
   }
@@ -35,7 +35,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   return (
     <>
       <div className="toolbar">
-        <SearchBox label={t('applications.search')} value={searchText} onChange={search} />
+        <SearchBox label={t('applications.search')} value={searchText} onChange={changeQuery} />
         {children}
       </div>
       <ApplicationTable
@@ -43,7 +43,9 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
         columns={columns}
         page={page}
         onPageChange={setPage}
-        emptyView={searchText ? <NoResultsView query={searchText} onClear={() => search('')} /> : emptyView}
+        emptyView={
+          searchText ? <NoResultsView query={searchText} onClear={() => changeQuery('')} /> : emptyView
+        }
       />
     </>
   );

@@ -67,14 +67,14 @@ describe('names', () => {
 
     const property = fc.property(fc.array(listing), query, (listings, typedQuery) => {
       const normalizedQuery = normalizeSearchText(typedQuery);
-      const scan = (isMatch) =>
+      const scanEntries = (isMatch) =>
         listings.flatMap((fields, index) =>
           Object.values(fields).map(normalizeSearchText).some(isMatch) ? index + 1 : [],
         );
       const expectedIds = new Set([
-        ...scan((key) => key === normalizedQuery),
-        ...scan((key) => key.startsWith(normalizedQuery)),
-        ...scan((key) => key.includes(normalizedQuery)),
+        ...scanEntries((key) => key === normalizedQuery),
+        ...scanEntries((key) => key.startsWith(normalizedQuery)),
+        ...scanEntries((key) => key.includes(normalizedQuery)),
       ]);
       expect(createTestCatalog(listings).search({ query: typedQuery })).toEqual([...expectedIds]);
     });
