@@ -13,7 +13,7 @@ import { getSpaces } from './checkLayers';
  */
 
 /** Returns the same shape with a rotation between -45 and 45 degrees, so that its text reads left to right. */
-function turnUpright(rectangle) {
+function normalizeRotation(rectangle) {
   const quarterTurnCount = Math.round((rectangle.rotation ?? 0) / 90);
   const center = getCenter(rectangle);
   const [w, h] = quarterTurnCount % 2 === 0 ? [rectangle.w, rectangle.h] : [rectangle.h, rectangle.w];
@@ -44,7 +44,7 @@ export function listSpaceTiles({ plan, camera, viewportBounds }, tables, filledS
       isOnFill: filledSpaceIds.has(key),
       block: space.block,
       code: formatShortSpaceCode(spaces),
-      ...turnUpright(projectRectangle(outline, camera)),
+      ...normalizeRotation(projectRectangle(outline, camera)),
     });
   }
   return sortByDistance([...tiles.values()], getBoundsCenter(viewportBounds), getCenter);
