@@ -53,6 +53,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
   const mutex = new Mutex();
   let handle = null;
   let isMigrated = false;
+  let isCorrupt = false;
 
   async function openAndRun(task) {
     handle ??= await sqlite.openDatabase(name);
@@ -66,6 +67,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
     handle = null;
     isMigrated = false;
     await sqlite.deleteDatabase(name);
+    isCorrupt = false;
   }
 
   /**
@@ -78,12 +80,23 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
       try {
         return await openAndRun(task);
       } catch (error) {
-        if (isDisposable && CORRUPTION_MESSAGE.test(error.message)) await deleteFile();
+        if (CORRUPTION_MESSAGE.test(error.message)) {
+          isCorrupt = true;
+          if (!isDisposable) throw new DataError('storage_corrupt', { cause: error });
+          await deleteFile();
+        }
         const code = DISK_FULL_MESSAGE.test(error.message) ? 'storage_full' : 'storage_failed';
         throw new DataError(code, { cause: error });
       }
     });
   }
 
-  return { runTransaction };
+  /** Deletes the file if a transaction has found it corrupt, so that the next transaction starts empty. */
+  function deleteFileIfCorrupt() {
+    return mutex.runExclusive(async () => {
+      if (isCorrupt) await deleteFile();
+    });
+  }
+
+  return { runTransaction, deleteFileIfCorrupt };
 }

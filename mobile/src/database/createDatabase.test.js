@@ -63,12 +63,35 @@ test('a corrupt disposable database is created again', async () => {
   expect(await listNotes(database)).toEqual([{ text: 'first' }]);
 });
 
-test('any other corrupt database is never deleted', async () => {
+test('a transaction never deletes any other corrupt database', async () => {
   const sqlite = createTestSqlite();
   await sqlite.corruptDatabase('notes.db');
   jest.spyOn(sqlite, 'deleteDatabase');
 
-  await expect(listNotes(openNotes(sqlite))).rejects.toMatchObject({ code: 'storage_failed' });
+  await expect(listNotes(openNotes(sqlite))).rejects.toMatchObject({ code: 'storage_corrupt' });
 
   expect(sqlite.deleteDatabase).not.toHaveBeenCalled();
+});
+
+test('deleteFileIfCorrupt makes a corrupt database usable without a restart', async () => {
+  const sqlite = createTestSqlite();
+  await sqlite.corruptDatabase('notes.db');
+  const database = openNotes(sqlite);
+  await expect(listNotes(database)).rejects.toThrow('not a database');
+
+  await database.deleteFileIfCorrupt();
+
+  expect(await listNotes(database)).toEqual([{ text: 'first' }]);
+});
+
+test('deleteFileIfCorrupt keeps the file after any other failure', async () => {
+  const database = openNotes(createTestSqlite());
+  await database.runTransaction((connection) => connection.runAsync("UPDATE notes SET text = 'edited'"));
+  await expect(database.runTransaction((connection) => connection.runAsync('NOT SQL'))).rejects.toThrow(
+    'syntax error',
+  );
+
+  await database.deleteFileIfCorrupt();
+
+  expect(await listNotes(database)).toEqual([{ text: 'edited' }]);
 });

@@ -39,9 +39,19 @@ export function saveClockOffset(userDatabase, offsetMs) {
   );
 }
 
-export function deleteUserData(userDatabase, userId) {
+function deleteUserRows(userDatabase, userId) {
   return userDatabase.runTransaction(async (connection) => {
     for (const table of USER_TABLES)
       await connection.runAsync(`DELETE FROM ${table} WHERE user_id = ?`, [userId]);
   });
+}
+
+/** Deletes the rows of `userId`, or the whole file if it is corrupt, so that the next session can use it. */
+export async function deleteUserData(userDatabase, userId) {
+  try {
+    await deleteUserRows(userDatabase, userId);
+  } catch (error) {
+    if (error.code !== 'storage_corrupt') throw error;
+  }
+  await userDatabase.deleteFileIfCorrupt();
 }

@@ -6,7 +6,12 @@ import ConfirmSheet from '../../components/ConfirmSheet';
 import { useSignOut } from '../../hooks/useAuthentication';
 import { useUserData } from '../../hooks/useUserData';
 
-/** Sends the queued changes before signing out, and asks a second time if some remain unsent. */
+function getTextKey({ isQueueUnreadable, unsentCount }) {
+  if (isQueueUnreadable) return 'signOut.unreadable';
+  return unsentCount > 0 ? 'signOut.unsent' : 'signOut.question';
+}
+
+/** Sends the queued changes before signing out, and asks a second time if some may remain unsent. */
 export default function SignOutButton() {
   const { t } = useTranslation();
   const { syncAllEvents } = useUserData();
@@ -14,8 +19,10 @@ export default function SignOutButton() {
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = sync.data ?? 0;
-  const hasUnsentChanges = unsentCount > 0;
-  const textKey = hasUnsentChanges ? 'signOut.unsent' : 'signOut.question';
+  // `syncAllEvents` rejects only on a storage failure.
+  const isQueueUnreadable = sync.isError;
+  const mayDiscardChanges = isQueueUnreadable || unsentCount > 0;
+  const textKey = getTextKey({ isQueueUnreadable, unsentCount });
 
   function syncAndSignOut() {
     sync.mutate(undefined, {
@@ -42,14 +49,14 @@ export default function SignOutButton() {
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        isDestructive={hasUnsentChanges}
+        isDestructive={mayDiscardChanges}
         title={t(`${textKey}.title`, { count: unsentCount })}
         message={t(`${textKey}.message`)}
         confirmLabel={t(`${textKey}.confirm`)}
         cancelLabel={t('signOut.cancel')}
         isLoading={sync.isPending || signOut.isPending}
-        error={sync.error ?? signOut.error}
-        onConfirm={hasUnsentChanges ? signOut.mutate : syncAndSignOut}
+        error={signOut.error}
+        onConfirm={mayDiscardChanges ? signOut.mutate : syncAndSignOut}
         onClose={closeSheet}
       />
     </>

@@ -6,6 +6,7 @@ import { listRequestBodies } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
+import { createTestSqlite } from '../../../test/sqlite';
 
 async function confirmSignOut() {
   await pressButton('Sign out');
@@ -19,6 +20,12 @@ async function renderWithUnsentCheck(routes) {
   await pressControl('radio', 'Blue');
   await screen.findByRole('checkbox', { name: 'Checked' });
   return restartApp(device.adapters, { path: 'settings', routes });
+}
+
+async function renderWithCorruptDatabase() {
+  const sqlite = createTestSqlite();
+  await sqlite.corruptDatabase('user.db');
+  return renderApp({ path: 'settings', user: TEST_USER, adapters: { sqlite } });
 }
 
 async function expectSignedOut({ adapters }) {
@@ -112,4 +119,25 @@ test('signing out erases the stored profile', async () => {
   await restartApp(device.adapters, { path: 'my-circle', user: TEST_USER });
 
   expect(await screen.findByText('No connection')).toBeVisible();
+});
+
+test('a corrupt user.db keeps the session until the user discards its changes', async () => {
+  const { adapters } = await renderWithCorruptDatabase();
+
+  await confirmSignOut();
+
+  expect(await screen.findByText('Discard any unsent changes?')).toBeOnTheScreen();
+  expect(await adapters.tokenStorage.getToken()).toBe('test-token');
+});
+
+test('signing out replaces a corrupt user.db, so the next session can store a check', async () => {
+  const device = await renderWithCorruptDatabase();
+  await confirmSignOut();
+  await pressButton('Discard and sign out');
+  await expectSignedOut(device);
+
+  await restartApp(device.adapters, { path: CIRCLE_PATH, user: TEST_USER, routes: createCirclePageRoutes() });
+  await pressControl('radio', 'Blue');
+
+  expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeVisible();
 });
