@@ -165,7 +165,7 @@ describe('a delta', () => {
       products: fc.array(fc.record({ title: fc.string() }), { maxLength: 2 }),
     });
     const listings = fc.uniqueArray(listing, { selector: ({ id }) => id, maxLength: 6 });
-    const readEverything = async () => [
+    const readCatalogSnapshot = async () => [
       (await openStoredCatalog(catalogDatabase, EVENT_ID)).content.entryTable,
       await Promise.all(participationIds.map((id) => readProducts(catalogDatabase, EVENT_ID, id))),
     ];
@@ -180,14 +180,14 @@ describe('a delta', () => {
         const unchanged = initial.filter(({ id }) => !ids.includes(id) && !changedIds.includes(id));
         current = await storeFullCatalog(catalogDatabase, createCatalogResponse(initial, { spaceCodes }));
         await storeDelta(changed, { removedParticipationIds });
-        const afterDelta = await readEverything();
+        const afterDelta = await readCatalogSnapshot();
 
         await storeFullCatalog(
           catalogDatabase,
           createCatalogResponse([...changed, ...unchanged], { spaceCodes }),
         );
 
-        expect(afterDelta).toEqual(await readEverything());
+        expect(afterDelta).toEqual(await readCatalogSnapshot());
       },
     );
     await fc.assert(property, { seed: 1, numRuns: 50 });

@@ -28,8 +28,8 @@ export function useRouteShortening({ catalog, checks, days }) {
     const previousIds = checks.map((check) => check.participationId);
     const changePercent = Math.round((lengthRatio - 1) * 100);
     // The user's own order is kept unless the new one is shorter or has to put colors first.
-    const isWorthStoring = changePercent < 0 || priorityColors.length > 0;
-    const hasChanged = isWorthStoring && !isDeepEqual(participationIds, previousIds);
+    const shouldStoreOrder = changePercent < 0 || priorityColors.length > 0;
+    const hasChanged = shouldStoreOrder && !isDeepEqual(participationIds, previousIds);
     if (hasChanged && !(await reorderChecks(participationIds))) throw new DataError('storage_failed');
     return { previousIds, changePercent, hasChanged };
   }
