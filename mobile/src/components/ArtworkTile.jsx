@@ -12,11 +12,16 @@ import PressableScale from './PressableScale';
 export default function ArtworkTile({ artwork, style, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const labelParts = [
+    artwork.title,
+    artwork.adult && t('circleDetail.adult'),
+    t('common.imageCount', { count: artwork.imageUrls.length }),
+    artwork.videoUrl && t('samples.video'),
+  ];
 
   return (
     <PressableScale
-      aria-label={artwork.title}
-      accessibilityHint={artwork.adult ? t('forms.adult') : undefined}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       style={[styles.tile, style]}
       onPress={onPress}
     >

@@ -6,13 +6,13 @@ const DEFAULT_CUT_SIZE = { cutWidth: 635, cutHeight: 903 };
 const LARGE_NAME_MIN_WIDTH = 90;
 
 /** A circle cut at the proportions of `event`. Without an image it shows the circle's `name`. */
-export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, isFullSize, style }) {
+export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, isFullSize, isDimmed }) {
   const height = Math.round((width * event.cutHeight) / event.cutWidth);
   const isLarge = width >= LARGE_NAME_MIN_WIDTH;
   const fallback = (
     <AppText
       variant={isLarge ? 'subheading' : 'badge'}
-      color="action"
+      color={isDimmed ? 'textSecondary' : 'action'}
       numberOfLines={isLarge ? 5 : 3}
       allowFontScaling={false}
       style={[styles.name, isLarge && styles.largeName]}
@@ -22,7 +22,13 @@ export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, i
   );
 
   return (
-    <MediaImage url={url} isFullSize={isFullSize} fallback={fallback} style={[{ width, height }, style]} />
+    <MediaImage
+      url={url}
+      isFullSize={isFullSize}
+      isDimmed={isDimmed}
+      fallback={fallback}
+      style={{ width, height }}
+    />
   );
 }
 

@@ -2,18 +2,23 @@ import { getThumbnailUrl } from '@meguri/common/media';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii } from '../constants/theme';
+import { DIMMED_OPACITY, radii } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import { useMediaUri } from '../hooks/useMediaUri';
 import Icon from './Icon';
 
-const DEFAULT_FALLBACK = <Icon name="image" color="action" />;
-
 /**
  * A decorative uploaded image, as its thumbnail unless `isFullSize`. A tinted tile with `fallback` shows until
  * the image has loaded, so it also covers a missing `url` and a request that hangs.
+ * `isDimmed` fades the image only, so that text in `fallback` keeps its contrast.
  */
-export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT_FALLBACK, style }) {
+export default function MediaImage({
+  url,
+  isFullSize = false,
+  isDimmed = false,
+  fallback = <Icon name="image" color={isDimmed ? 'textSecondary' : 'action'} />,
+  style,
+}) {
   const styles = useStyles(createStyles);
   const fullSizeUri = useMediaUri(isFullSize ? url : null);
   const thumbnailUri = useMediaUri(url && getThumbnailUrl(url));
@@ -21,7 +26,7 @@ export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT
   const [loadedUri, setLoadedUri] = useState(undefined);
 
   return (
-    <View aria-hidden style={[styles.tile, style]}>
+    <View aria-hidden style={[styles.tile, isDimmed && styles.dimmedTile, style]}>
       {loadedUri !== uri && fallback}
       {uri && (
         <Image
@@ -31,7 +36,7 @@ export default function MediaImage({ url, isFullSize = false, fallback = DEFAULT
           recyclingKey={uri}
           // The default policy decodes a thumbnail again each time its row scrolls into view.
           cachePolicy={isFullSize ? 'disk' : 'memory-disk'}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, isDimmed && styles.dimmedImage]}
           onLoad={() => setLoadedUri(uri)}
         />
       )}
@@ -48,4 +53,6 @@ const createStyles = (colors) =>
       backgroundColor: colors.tint,
       overflow: 'hidden',
     },
+    dimmedTile: { backgroundColor: colors.border },
+    dimmedImage: { opacity: DIMMED_OPACITY },
   });

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import CheckStar from '../../components/CheckStar';
 import CutImage from '../../components/CutImage';
 import PressableScale from '../../components/PressableScale';
-import { DIMMED_OPACITY, radii, spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useOpenCircle } from '../../hooks/useOpenCircle';
@@ -26,7 +26,7 @@ function CircleRow({ event, entry, showsDay }) {
           name={entry.name}
           width={52}
           event={event}
-          style={isBlocked && styles.dimmed}
+          isDimmed={isBlocked}
         />
         <View style={styles.text}>
           <AppText variant="subheading" color={color} numberOfLines={1}>
@@ -68,7 +68,6 @@ const createStyles = (colors) =>
       gap: spacing.md,
       paddingVertical: spacing.sm,
     },
-    dimmed: { opacity: DIMMED_OPACITY },
     text: { flex: 1, gap: 3 },
     location: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     spaceCode: {

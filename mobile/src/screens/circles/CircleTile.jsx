@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import CutImage from '../../components/CutImage';
 import PressableScale from '../../components/PressableScale';
 import StarIcon from '../../components/StarIcon';
-import { DIMMED_OPACITY, radii, spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useCheckToggle } from '../../hooks/useCheckToggle';
@@ -38,7 +38,7 @@ export default function CircleTile({ event, entry, width, showsDay }) {
           name={entry.name}
           width={width}
           event={event}
-          style={isBlocked && styles.dimmed}
+          isDimmed={isBlocked}
         />
         {check && <CheckFrame color={LABEL_COLORS[check.colorLabel]} />}
       </View>
@@ -68,7 +68,6 @@ function CheckFrame({ color }) {
 }
 
 const styles = StyleSheet.create({
-  dimmed: { opacity: DIMMED_OPACITY },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,7 @@ import MapCard from './cards/MapCard';
 import HallView from './HallView';
 import MapEdge from './MapEdge';
 import MapFilters from './MapFilters';
-import MapToolbar from './MapToolbar';
+import MapToolbar, { VERTICAL_TOOLBAR_CORNER_SIZE } from './MapToolbar';
 import MapSearch from './search/MapSearch';
 import { useMapLayout } from './useMapLayout';
 import { useMapState } from './useMapState';
@@ -58,7 +58,14 @@ export default function EventMap({ catalog, checks }) {
       <MapSearch {...mapProps} isOpen={isListOpen} onOpenChange={setIsListOpen} />
       <View aria-hidden={isListOpen} style={styles.body}>
         {hasSpaces && layout.isMeasured && (
-          <HallView key={hall} ref={mapRef} {...mapProps} viewport={layout.viewport} insets={layout.insets} />
+          <HallView
+            key={hall}
+            ref={mapRef}
+            {...mapProps}
+            viewport={layout.viewport}
+            insets={layout.insets}
+            cornerSize={isShortWindow ? VERTICAL_TOOLBAR_CORNER_SIZE : null}
+          />
         )}
         <MapEdge edge="top" onLayout={layout.measureTop}>
           <MapFilters {...mapProps} isRouteOn={isRouteOn} onToggleRoute={toggleRoute} />

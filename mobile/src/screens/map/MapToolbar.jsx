@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
-import { radii, shadows, spacing } from '../../constants/theme';
+import { radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 
 const ZOOM_FACTOR = 2;
+/** The area that the vertical toolbar covers in each bottom corner of the map. */
+export const VERTICAL_TOOLBAR_CORNER_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget * 2 };
 
 /** The buttons within reach of a thumb, above the card. */
 export default function MapToolbar({ isVertical, onZoom, onOpenList, onShowNextStop }) {

@@ -72,7 +72,7 @@ function ContentLine({ icon, label, imageCount, byteCount }) {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
         <AppText variant="footnote" color="textSecondary">
-          {t('offlineCopy.imageCount', { count: imageCount })}
+          {t('common.imageCount', { count: imageCount })}
         </AppText>
       </View>
       <AppText variant="code">{formatByteCount(byteCount)}</AppText>

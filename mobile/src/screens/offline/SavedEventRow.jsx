@@ -14,7 +14,7 @@ export default function SavedEventRow({ savedEvent, onRemove }) {
   const { eventId, eventName, byteCount, imageCount } = savedEvent;
   const event = useEvent(eventId);
   const contents =
-    imageCount > 0 ? t('offlineCopy.imageCount', { count: imageCount }) : t('savedEvents.catalogOnly');
+    imageCount > 0 ? t('common.imageCount', { count: imageCount }) : t('savedEvents.catalogOnly');
 
   return (
     <View style={styles.row}>

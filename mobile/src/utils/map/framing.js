@@ -22,6 +22,18 @@ export function getFrame(viewport, insets) {
   return createBounds(center, viewport.width - FRAME_PADDING * 2, height);
 }
 
+/**
+ * Returns the part of `frame` in which the whole hall clears the controls of `cornerSize` in both bottom corners:
+ * between them or above them, whichever gives the larger scale.
+ */
+export function getHallFrame(plan, frame, cornerSize) {
+  if (!cornerSize) return frame;
+  const narrowFrame = { ...frame, minX: frame.minX + cornerSize.width, maxX: frame.maxX - cornerSize.width };
+  const shortFrame = { ...frame, maxY: frame.maxY - cornerSize.height };
+  const isShortFrameLarger = getHallCamera(plan, shortFrame).scale > getHallCamera(plan, narrowFrame).scale;
+  return isShortFrameLarger ? shortFrame : narrowFrame;
+}
+
 /** @returns {import('./camera').CameraLimits} */
 export function getCameraLimits(plan, viewport, frame) {
   const minScale = getHallCamera(plan, frame).scale * MIN_SCALE_RATIO;

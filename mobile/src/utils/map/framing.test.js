@@ -1,7 +1,7 @@
 import { getBounds } from '@meguri/common/geometry';
 import { getHallPlan } from '@meguri/common/map/hallPlan';
 import { projectRectangle } from '@meguri/common/map/projection';
-import { getFocusCamera, getFrame, getHallCamera, getZoomFocalPoint } from './framing';
+import { getFocusCamera, getFrame, getHallCamera, getHallFrame, getZoomFocalPoint } from './framing';
 import { getZoomLevel } from './zoomLevels';
 
 const frame = { minX: 0, minY: 0, maxX: 400, maxY: 400 };
@@ -24,6 +24,13 @@ test('the frame keeps a usable height when the controls cover the viewport', () 
     minY: 145,
     maxY: 235,
   });
+});
+
+test.each([
+  ['between', { width: 20, height: 100 }, { minX: 20, minY: 0, maxX: 380, maxY: 400 }],
+  ['above', { width: 50, height: 60 }, { minX: 0, minY: 0, maxX: 400, maxY: 340 }],
+])('the hall is fitted %s the corner controls when that scale is larger', (_, cornerSize, expectedFrame) => {
+  expect(getHallFrame(createPlan(), frame, cornerSize)).toEqual(expectedFrame);
 });
 
 test.each([0.001, 1, 1000])('a hall in units scaled by %d opens at the same size', (unitScale) => {

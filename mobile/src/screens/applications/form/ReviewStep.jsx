@@ -21,7 +21,10 @@ export default function ReviewStep({ event, application, onEditField }) {
   return (
     <>
       <View style={styles.circle}>
-        <PressableScale aria-label={t('apply.editCut')} onPress={() => onEditField('cutUrl')}>
+        <PressableScale
+          aria-label={t('apply.editCut', { name: snapshot.name })}
+          onPress={() => onEditField('cutUrl')}
+        >
           <CutImage url={cutUrl} name={snapshot.name} width={72} event={event} />
         </PressableScale>
         <View style={styles.names}>

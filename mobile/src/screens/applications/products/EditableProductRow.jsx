@@ -65,7 +65,7 @@ export default function EditableProductRow({ product, index, productCount, onMov
         onPress={() => navigation.navigate('ProductEditor', { participationId, productId: id })}
         {...dragProps}
       >
-        <MediaImage url={imageUrl} style={[styles.image, soldOut && styles.dimmed]} />
+        <MediaImage url={imageUrl} isDimmed={soldOut} style={styles.image} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -127,7 +127,6 @@ const createStyles = (colors) =>
       marginRight: spacing.sm,
     },
     image: { width: 52, height: 74 },
-    dimmed: { opacity: DIMMED_OPACITY },
     text: { flex: 1, gap: 2 },
     facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   });

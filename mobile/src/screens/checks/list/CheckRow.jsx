@@ -11,7 +11,7 @@ import Notice from '../../../components/Notice';
 import PressableScale from '../../../components/PressableScale';
 import RoundCheckbox from '../../../components/RoundCheckbox';
 import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
-import { DIMMED_OPACITY, radii, spacing } from '../../../constants/theme';
+import { radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheckActions } from '../../../hooks/useCheckActions';
@@ -64,7 +64,7 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
             name={name}
             width={44}
             event={event}
-            style={isDimmed && styles.dimmed}
+            isDimmed={isDimmed}
           />
           <View style={styles.text}>
             <AppText variant="subheading" color={color} numberOfLines={1}>
@@ -123,7 +123,6 @@ const createStyles = (colors) =>
     stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
     row: { flexDirection: 'row', alignItems: 'center' },
     summary: { flex: 1, gap: 10, paddingVertical: spacing.sm },
-    dimmed: { opacity: DIMMED_OPACITY },
     text: { flex: 1, gap: 2 },
     notice: { margin: spacing.sm, marginTop: 0 },
   });

@@ -7,7 +7,7 @@ import Badge from '../../../components/Badge';
 import CircleNameHeading from '../../../components/CircleNameHeading';
 import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
-import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 
 export default function CircleSummary({ event, entry }) {
@@ -21,17 +21,11 @@ export default function CircleSummary({ event, entry }) {
   return (
     <View style={styles.summary}>
       <PressableScale
-        aria-label={t('circleDetail.enlargeCut')}
+        aria-label={t('circleDetail.enlargeCut', { name: entry.name })}
         disabled={!cutUrl}
         onPress={() => navigation.navigate('SampleViewer', { title: entry.name, imageUrls: [cutUrl] })}
       >
-        <CutImage
-          url={cutUrl}
-          name={entry.name}
-          width={112}
-          event={event}
-          style={isBlocked && styles.dimmed}
-        />
+        <CutImage url={cutUrl} name={entry.name} width={112} event={event} isDimmed={isBlocked} />
       </PressableScale>
       <View style={styles.text}>
         {Boolean(entry.genre) && (
@@ -56,7 +50,6 @@ export default function CircleSummary({ event, entry }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.lg },
-  dimmed: { opacity: DIMMED_OPACITY },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
   genre: { marginBottom: spacing.xs },
   spaceCode: { marginTop: spacing.sm },

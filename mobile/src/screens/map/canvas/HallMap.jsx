@@ -7,6 +7,7 @@ import {
   getFocusCamera,
   getFrame,
   getHallCamera,
+  getHallFrame,
   getZoomFocalPoint,
 } from '../../../utils/map/framing';
 import { findTappedSpace } from '../../../utils/map/hitTest';
@@ -32,14 +33,16 @@ export default function HallMap({
   content,
   viewport,
   insets,
+  cornerSize,
   focusBounds,
   label,
   onMoveStart,
   onSpacePress,
 }) {
   const frame = useMemo(() => getFrame(viewport, insets), [viewport, insets]);
-  const limits = useMemo(() => getCameraLimits(plan, viewport, frame), [plan, viewport, frame]);
-  const [initialCamera] = useState(() => getHallCamera(plan, frame));
+  const hallFrame = useMemo(() => getHallFrame(plan, frame, cornerSize), [plan, frame, cornerSize]);
+  const limits = useMemo(() => getCameraLimits(plan, viewport, hallFrame), [plan, viewport, hallFrame]);
+  const [initialCamera] = useState(() => getHallCamera(plan, hallFrame));
   const [referenceScale] = useState(() => getFocusScale(plan));
   const cameraControls = useCamera(initialCamera);
   const drawnCamera = useDrawnCamera(cameraControls, initialCamera, viewport);
@@ -50,9 +53,9 @@ export default function HallMap({
   const { getCamera, animateCamera } = cameraControls;
 
   useEffect(() => {
-    if (focusBounds === plan.bounds) animateCamera(getHallCamera(plan, frame));
+    if (focusBounds === plan.bounds) animateCamera(getHallCamera(plan, hallFrame));
     else if (focusBounds) animateCamera(getFocusCamera(plan, frame, focusBounds, getCamera().scale));
-  }, [plan, frame, focusBounds, getCamera, animateCamera]);
+  }, [plan, frame, hallFrame, focusBounds, getCamera, animateCamera]);
 
   useImperativeHandle(ref, () => ({
     zoomBy(factor) {

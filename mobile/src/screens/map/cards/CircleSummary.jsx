@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
-import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { applyBlock } from '../../../utils/map/blockedCircles';
 
@@ -30,13 +30,7 @@ export default function CircleSummary({ event, entry, caption, memo, trailing, i
       onPress={() => navigation.navigate('CircleDetail', { eventId: event.id, circleId, participationId })}
     >
       {!isCompact && (
-        <CutImage
-          url={cutUrl}
-          name={name}
-          width={CUT_WIDTH}
-          event={event}
-          style={isBlocked && styles.dimmed}
-        />
+        <CutImage url={cutUrl} name={name} width={CUT_WIDTH} event={event} isDimmed={isBlocked} />
       )}
       <View style={styles.text}>
         {captionText !== '' && (
@@ -66,5 +60,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   spaceCode: { fontSize: 26, lineHeight: 30 },
-  dimmed: { opacity: DIMMED_OPACITY },
 });

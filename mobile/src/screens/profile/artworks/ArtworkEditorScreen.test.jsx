@@ -67,7 +67,7 @@ test('a cancelled upload adds no image', async () => {
   await pressButton('Cancel upload');
   await act(async () => response.resolve({ url: '/media/photo.jpg' }));
 
-  expect(screen.queryByLabelText('Image 1 of 1')).toBeNull();
+  expect(screen.queryByLabelText('Cover, Image 1 of 1')).toBeNull();
 });
 
 test('an image over 10 MB is refused with the limit', async () => {

@@ -33,7 +33,11 @@ export default function ArtworkImageTile({ url, index, imageCount, onMove, onRem
 
   return (
     <>
-      <PressableScale aria-label={label} style={styles.fill} onPress={() => setIsMenuOpen(true)}>
+      <PressableScale
+        aria-label={isCover ? `${t('artworks.cover')}, ${label}` : label}
+        style={styles.fill}
+        onPress={() => setIsMenuOpen(true)}
+      >
         <MediaImage url={url} style={[styles.fill, styles.outline]} />
         <Badge
           tone={isCover ? 'success' : 'neutral'}
