@@ -11,15 +11,16 @@ import PressableScale from '../../components/PressableScale';
 import { radii, shadows, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 
-const LARGE_TITLE_MIN_WIDTH = 300;
+const REGULAR_CARD_MIN_WIDTH = 300;
 
 /** @param {{event: import('@meguri/common/schema').Event, nowMs: number, width: number}} props */
 export default function FeaturedEventCard({ event, nowMs, width }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const venueParts = [event.venueName];
-  if (event.circleCount > 0) venueParts.push(t('circles.count', { count: event.circleCount }));
+  const isNarrow = width < REGULAR_CARD_MIN_WIDTH;
+  const circleCountText = event.circleCount > 0 && t('circles.count', { count: event.circleCount });
+  const venueParts = [event.venueName, !isNarrow && circleCountText].filter(Boolean);
 
   return (
     <PressableScale
@@ -40,7 +41,7 @@ export default function FeaturedEventCard({ event, nowMs, width }) {
       </View>
       <BannerCaption style={styles.details}>
         <AppText
-          variant={width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'display'}
+          variant={isNarrow ? 'title' : 'display'}
           color="onImage"
           numberOfLines={3}
           maxFontSizeMultiplier={1.1}
@@ -49,6 +50,7 @@ export default function FeaturedEventCard({ event, nowMs, width }) {
         </AppText>
         <DetailLine icon="calendar" text={formatEventDates(event, i18n.language)} />
         <DetailLine icon="map-pin" text={venueParts.join(' · ')} />
+        {isNarrow && circleCountText && <DetailLine icon="grid" text={circleCountText} />}
       </BannerCaption>
     </PressableScale>
   );

@@ -1,15 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import FeaturedEventCard from './FeaturedEventCard';
-
-/** How much of the next card shows, so that the row reads as scrollable. */
-const NEXT_CARD_VISIBLE_WIDTH = 44;
-const MAX_CARD_WIDTH = 398;
+import { useFeaturedCardWidth } from './useFeaturedCardWidth';
 
 export default function FeaturedEvents({ events, nowMs }) {
-  const fullWidth = Math.min(useSafeAreaFrame().width - 2 * spacing.lg, MAX_CARD_WIDTH);
-  const cardWidth = events.length > 1 ? fullWidth - NEXT_CARD_VISIBLE_WIDTH : fullWidth;
+  const cardWidth = useFeaturedCardWidth({ hasNextCard: events.length > 1 });
 
   return (
     <ScrollView
