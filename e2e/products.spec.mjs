@@ -46,7 +46,7 @@ test('an artwork is saved with its images in the chosen order and its video', as
 
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, '星図ノート')).toBeVisible();
+  await expect(getButton(page, '星図ノート, 2 images, Video sample')).toBeVisible();
   const [lantern, owl] = await Promise.all(imageResponses);
   expect((await account.api.get('/me/artworks')).artworks).toMatchObject([
     { imageUrls: [owl.url, lantern.url], videoUrl: expect.stringMatching(/\.mp4$/) },
@@ -63,7 +63,7 @@ test('a deleted artwork is gone from the grid and from its product', async ({ se
   await getButton(page, 'Back').click();
   await getButton(page, /^Artworks/).click();
 
-  await getButton(page, '星図ノート').click();
+  await getButton(page, '星図ノート, 1 image').click();
   await getButton(page, 'Delete artwork').click();
   await getButton(page, 'Delete').click();
 

@@ -8,6 +8,9 @@ import {
   publishApplication,
 } from './support/representative.mjs';
 
+const DIMMED_TILE_COLOR = 'rgb(229, 231, 235)';
+const TINTED_TILE_COLOR = 'rgb(209, 250, 229)';
+
 const test = base.extend({
   /** The circle 夜間飛行社 of `representative`, published at an event with one artwork. */
   listing: async ({ server }, provide) => {
@@ -52,10 +55,10 @@ test('a blocked circle is dimmed and listed in Settings until it is unblocked', 
   await getButton(page, 'Block the representative').click();
   await getButton(page, 'Block').click();
   await expect(page.getByText('You blocked this circle’s representative')).toBeVisible();
-  await expect(getButton(page, 'Night flight')).toBeHidden();
+  await expect(getButton(page, /Night flight/)).toBeHidden();
   await getButton(page, 'Back').click();
   const cutImage = circleRow.locator('> [aria-hidden]');
-  await expect(cutImage).toHaveCSS('opacity', '0.5');
+  await expect(cutImage).toHaveCSS('background-color', DIMMED_TILE_COLOR);
 
   await returnToSettings(page);
   await getButton(page, /Blocked users/).click();
@@ -65,9 +68,9 @@ test('a blocked circle is dimmed and listed in Settings until it is unblocked', 
 
   await getButton(page, 'Back').click();
   await openEvent(page);
-  await expect(cutImage).toHaveCSS('opacity', '1');
+  await expect(cutImage).toHaveCSS('background-color', TINTED_TILE_COLOR);
   await circleRow.click();
-  await expect(getButton(page, 'Night flight')).toBeVisible();
+  await expect(getButton(page, /Night flight/)).toBeVisible();
 });
 
 test('a message and its reply arrive live on the other phone', async ({
@@ -108,7 +111,7 @@ test('the representative deletes a message from the inbox', async ({ server, lis
 
 test('a reported artwork reaches the administrators', async ({ server, listing, openApp }) => {
   const page = await openApp({ account: await server.signUp(), path: listing.path });
-  await getButton(page, 'Night flight').click();
+  await getButton(page, /Night flight/).click();
 
   await getButton(page, 'Report artwork').click();
   await page.getByRole('radio', { name: 'Copyright infringement' }).click();
@@ -136,7 +139,7 @@ test.describe('an adult artwork', () => {
 
     await openEvent(page);
     await getButton(page, /夜間飛行社/).click();
-    await expect(getButton(page, /Night flight/)).toBeVisible();
+    await expect(getButton(page, 'Night flight, 18+, 1 image')).toBeVisible();
   });
 
   test('is not available offline after opting out', async ({ server, listing, openApp, context }) => {
@@ -162,7 +165,7 @@ test('a deletion request removes the circle from the catalog at once', async ({
   openAppOnSecondPhone,
 }) => {
   const attendeePage = await openAppOnSecondPhone({ path: listing.path });
-  await expect(getButton(attendeePage, 'Night flight')).toBeVisible();
+  await expect(getButton(attendeePage, /Night flight/)).toBeVisible();
   const page = await openApp({ account: listing.representative, path: '/settings/data-deletion' });
 
   await getButton(page, 'Request data deletion').click();
