@@ -26,7 +26,7 @@ function ContentButtons({ participation }) {
   if (participation.applicationId) return <span className="caption px-3">{t('circles.selfManaged')}</span>;
   if (participation.withdrawnAt) return null;
   return (
-    <div className="flex justify-end max-xl:flex-wrap">
+    <div className="flex justify-end max-xl:flex-wrap max-sm:*:px-2">
       <DialogButton
         isSmall
         variant="plain"
