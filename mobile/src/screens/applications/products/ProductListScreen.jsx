@@ -22,10 +22,11 @@ export default function ProductListScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { participationId } = route.params;
   const productsQuery = useProducts(participationId);
+  const { data: applications, error: applicationsError } = useApplications();
   const copyMutation = useCopyProducts(participationId);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
 
-  const participations = useApplications().data?.flatMap((application) => application.participations) ?? [];
+  const participations = applications?.flatMap((application) => application.participations) ?? [];
   const participation = participations.find(({ id }) => id === participationId);
   const copySources = participations.filter(
     ({ id, productCount }) => id !== participationId && productCount > 0,
@@ -33,9 +34,11 @@ export default function ProductListScreen({ route, navigation }) {
   const dayOptions = participations
     .filter(({ eventId }) => eventId === participation?.eventId)
     .map(({ id, day }) => ({ value: id, label: t('common.dayNumber', { day }) }));
-  const isFull = productsQuery.data?.length >= MAX_PRODUCT_COUNT;
+  // The day selector appears with `applications`, and would move earlier rows under the user's finger.
+  const products = applications || applicationsError ? productsQuery.data : undefined;
+  const isFull = products?.length >= MAX_PRODUCT_COUNT;
 
-  function renderProducts(products) {
+  function renderProducts() {
     if (products.length > 0)
       return <ProductList key={participationId} participationId={participationId} products={products} />;
     return (
@@ -60,8 +63,8 @@ export default function ProductListScreen({ route, navigation }) {
           <Notice icon="eye-off" message={t('productList.unpublished')} />
         )}
       </View>
-      <QueryView query={productsQuery}>{renderProducts}</QueryView>
-      {productsQuery.data && (
+      <QueryView query={{ ...productsQuery, data: products }}>{renderProducts}</QueryView>
+      {products && (
         <ScreenFooter>
           {isFull && <Notice message={t('productList.full', { maxCount: MAX_PRODUCT_COUNT })} />}
           <Button

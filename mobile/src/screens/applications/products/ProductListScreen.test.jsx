@@ -30,6 +30,14 @@ test('an empty list shows "No products yet"', async () => {
   expect(screen.getByText('No products yet')).toBeVisible();
 });
 
+test('the rows show even if the applications fail to load', async () => {
+  const routes = { 'GET /participations/1/products': { products: [createProduct()] } };
+
+  await renderApp({ path: 'participations/1/products', user: TEST_USER, routes });
+
+  expect(await screen.findByText('New book')).toBeVisible();
+});
+
 test('a sold-out mark that fails to send is reverted', async () => {
   await renderList([createProduct()]);
 
