@@ -39,9 +39,9 @@ export function parseInteger(text) {
 }
 
 export function createIntegerRules(t, { min = 0, max }) {
-  function validate(text) {
+  function validateInteger(text) {
     const value = parseInteger(text);
     return (value >= min && value <= max) || t('validation.integer', { min, max });
   }
-  return { validate };
+  return { validate: validateInteger };
 }

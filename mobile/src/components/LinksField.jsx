@@ -17,12 +17,12 @@ function isTooLong(link) {
 export default function LinksField({ name }) {
   const { t } = useTranslation();
 
-  function validate(values) {
+  function validateLinks(values) {
     const index = values.findIndex(isTooLong);
     return index === -1 || t('circleForm.linkTooLong', { number: index + 1, maxLength: MAX_LINK_LENGTH });
   }
 
-  const { value: links, error, setValue } = useFormField(name, { validate });
+  const { value: links, error, setValue } = useFormField(name, { validate: validateLinks });
   const changeLink = (linkIndex, text) =>
     setValue(links.map((link, index) => (index === linkIndex ? text : link)));
   const removeLink = (linkIndex) => setValue(links.filter((_, index) => index !== linkIndex));

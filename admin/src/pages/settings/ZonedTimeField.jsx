@@ -8,13 +8,13 @@ export default function ZonedTimeField(props) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
   // A partly filled date and time input has an empty value, which would silently clear the setting.
-  const validate = () => !inputRef.current?.validity.badInput || t('validation.incompleteTime');
+  const validateTime = () => !inputRef.current?.validity.badInput || t('validation.incompleteTime');
   return (
     <Field
       type="datetime-local"
       max="2999-12-31T23:59"
       hint={timeZone}
-      rules={{ validate }}
+      rules={{ validate: validateTime }}
       onFocus={({ target }) => {
         inputRef.current = target;
       }}

@@ -72,8 +72,8 @@ export default function DetailsStep({ event }) {
 
 function GenreSelect({ genres }) {
   const { t } = useTranslation();
-  const validate = (genre) => genres.includes(genre) || t('apply.genreRequired');
-  const { value, error, setValue } = useFormField('genre', { validate });
+  const validateGenre = (genre) => genres.includes(genre) || t('apply.genreRequired');
+  const { value, error, setValue } = useFormField('genre', { validate: validateGenre });
 
   return (
     <SelectField

@@ -17,8 +17,8 @@ import ArtworkImageTile from './ArtworkImageTile';
 export default function ArtworkImagesField({ uploader }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const validate = (urls) => urls.length > 0 || t('artworks.imageRequired');
-  const { value: imageUrls, error, setValue } = useFormField('imageUrls', { validate });
+  const validateImages = (urls) => urls.length > 0 || t('artworks.imageRequired');
+  const { value: imageUrls, error, setValue } = useFormField('imageUrls', { validate: validateImages });
   const remainingCount = MAX_ARTWORK_IMAGE_COUNT - imageUrls.length - uploader.uploads.length;
   const hint = t('artworks.imagesHint', {
     maxCount: MAX_ARTWORK_IMAGE_COUNT,
