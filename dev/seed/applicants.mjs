@@ -11,7 +11,7 @@ import { TEST_LOGINS } from '../testLogins.mjs';
 import { getProfileFields } from './content/circles.mjs';
 import { createUploader } from './uploader.mjs';
 
-const APPLICANT_GENRES = ['Manga', 'Illustration', 'Fiction', 'Games', 'Crafts'];
+const APPLICANT_GENRES = ['創作漫画', 'イラスト', '小説', 'ゲーム', 'ハンドメイド'];
 
 /** One entry per applicant, so that every filter of the back office has rows. */
 const APPLICATIONS = [

@@ -83,12 +83,12 @@ export function createHall({ hall, blocks, wallBlock, rowCount }) {
   return {
     layout: [...islandSpaces, ...wallSpaces],
     landmarks: [
-      { hall, kind: 'entrance', label: 'Entrance', x: width / 2 - 40, y: frontY, w: 80, h: 28 },
-      { hall, kind: 'desk', label: 'Information', x: 0, y: frontY, w: facilityWidth, h: 28 },
+      { hall, kind: 'entrance', label: '入場口', x: width / 2 - 40, y: frontY, w: 80, h: 28 },
+      { hall, kind: 'desk', label: '総合案内', x: 0, y: frontY, w: facilityWidth, h: 28 },
       {
         hall,
         kind: 'restroom',
-        label: 'Restrooms',
+        label: 'お手洗い',
         x: width - facilityWidth,
         y: frontY,
         w: facilityWidth,

@@ -10,7 +10,8 @@ import { createProduct, getProfileFields } from './content/circles.mjs';
 import { GENRES, GOODS } from './content/genres.mjs';
 import { createUploader } from './uploader.mjs';
 
-const { publication } = GENRES.Illustration;
+const GENRE = 'イラスト';
+const { publication } = GENRES[GENRE];
 
 const CIRCLE = {
   name: '星屑ランプ',
@@ -18,7 +19,7 @@ const CIRCLE = {
   nameKana: 'ほしくずらんぷ',
   repName: 'やまだ灯',
   repNameKana: 'やまだあかり',
-  genre: 'Illustration',
+  genre: GENRE,
   motifName: 'lantern',
   bio: '眠る前の町と、そこにともる灯りを描いています。新刊は描きおろし十二点を収めたフルカラーの画集です。',
   links: ['https://example.com/hoshikuzu-lamp', 'https://shop.example.com/hoshikuzu'],

@@ -101,7 +101,7 @@ test('removing a landmark keeps one that another organizer added after the page 
   page,
   fetchCatalog,
 }) => {
-  await getButton(page, 'Remove Entrance').click();
+  await getButton(page, 'Remove 入場口').click();
   const { event, landmarks } = await fetchCatalog();
   const entrance = landmarks.find(({ kind }) => kind === 'entrance');
   const { api } = await server.createAdministrator();

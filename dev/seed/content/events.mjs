@@ -66,7 +66,7 @@ export const DEMO_EVENTS = [
     fields: {
       name: 'Summer Zine Market',
       venueName: 'Minato Trade Center',
-      genres: ['Illustration', 'Travel', 'Food', 'Crafts'],
+      genres: ['イラスト', '旅行', 'グルメ', 'ハンドメイド'],
       ...getWeekendDates(28, 1),
       ...createApplicationSettings({
         closesInDays: 120,
@@ -83,7 +83,7 @@ export const DEMO_EVENTS = [
     fields: {
       name: 'Autumn Sound Bazaar',
       venueName: 'Riverside Dome',
-      genres: ['Music', 'Games', 'Illustration'],
+      genres: ['音楽', 'ゲーム', 'イラスト'],
       ...getWeekendDates(42, 1),
       ...createApplicationSettings({
         closesInDays: 7,
@@ -101,7 +101,7 @@ export const DEMO_EVENTS = [
     fields: {
       name: 'Winter Book Night',
       venueName: 'Old Town Civic Hall',
-      genres: ['Fiction', 'Poetry', 'Manga', 'Illustration'],
+      genres: ['小説', '詩歌', '創作漫画', 'イラスト'],
       ...getWeekendDates(-4, 1),
       ...createApplicationSettings({
         closesInDays: 1,

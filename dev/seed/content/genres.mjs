@@ -2,7 +2,7 @@ import { parseWords } from './words.mjs';
 
 /** What the circles of each genre call themselves and sell. `pageKind` selects their sample page. */
 export const GENRES = {
-  Illustration: {
+  イラスト: {
     suffixes: parseWords('画房/がぼう アトリエ 美術部/びじゅつぶ'),
     pageKind: 'illustration',
     publication: {
@@ -12,7 +12,7 @@ export const GENRES = {
       format: 'B5判・フルカラー・32ページ',
     },
   },
-  Manga: {
+  創作漫画: {
     suffixes: parseWords('書房/しょぼう 劇場/げきじょう コミックス'),
     pageKind: 'comic',
     publication: {
@@ -22,7 +22,7 @@ export const GENRES = {
       format: 'A5判・カラー・44ページ',
     },
   },
-  Fiction: {
+  小説: {
     suffixes: parseWords('文庫/ぶんこ 書房/しょぼう 活版所/かっぱんじょ'),
     pageKind: 'prose',
     publication: {
@@ -32,7 +32,7 @@ export const GENRES = {
       format: '文庫判・カバー付き・168ページ',
     },
   },
-  Poetry: {
+  詩歌: {
     suffixes: parseWords('文庫/ぶんこ 歌会/かかい 書店/しょてん'),
     pageKind: 'verse',
     publication: {
@@ -42,7 +42,7 @@ export const GENRES = {
       format: 'A6判・糸とじ・56ページ',
     },
   },
-  Music: {
+  音楽: {
     suffixes: parseWords('レコード 楽団/がくだん サウンド ラジオ Records/れこーず'),
     pageKind: 'verse',
     publication: {
@@ -52,7 +52,7 @@ export const GENRES = {
       format: '全7曲・歌詞カード付き',
     },
   },
-  Games: {
+  ゲーム: {
     suffixes: parseWords('ゲームズ 遊戯室/ゆうぎしつ 開発室/かいはつしつ'),
     pageKind: 'comic',
     publication: {
@@ -62,7 +62,7 @@ export const GENRES = {
       format: 'A5判・プレイ時間は約30分',
     },
   },
-  Travel: {
+  旅行: {
     suffixes: parseWords('旅行社/りょこうしゃ 案内所/あんないじょ 探検隊/たんけんたい'),
     pageKind: 'prose',
     publication: {
@@ -72,7 +72,7 @@ export const GENRES = {
       format: 'A5判・フルカラー・48ページ',
     },
   },
-  Food: {
+  グルメ: {
     suffixes: parseWords('食堂/しょくどう キッチン 茶房/さぼう'),
     pageKind: 'comic',
     publication: {
@@ -82,7 +82,7 @@ export const GENRES = {
       format: 'A5判・フルカラー・36ページ',
     },
   },
-  Crafts: {
+  ハンドメイド: {
     suffixes: parseWords('雑貨店/ざっかてん 手芸部/しゅげいぶ アトリエ'),
     pageKind: 'illustration',
     publication: {

@@ -51,8 +51,8 @@ export const VERSE_LINES = [
   'ちゃんと日付は押されている',
 ];
 
-export const EVENT_TERMS = `1. Sell only work that your circle has made.
-2. Check in at your space between 8:30 and 10:00. A space that is empty at 10:00 may be released.
-3. Keep displays within your table, and below 2 m.
-4. Label adult works, and check the buyer's age.
-5. Fees are refunded only if your application is not accepted or the event is cancelled.`;
+export const EVENT_TERMS = `1. 頒布できるのは、サークルが自ら制作した作品に限ります。
+2. サークル入場は8時30分から10時までです。10時までに受付がない場合は欠席とみなします。
+3. 展示物は机の範囲内に収め、高さは床から2m以内としてください。
+4. 成人向け作品にはその旨を表示し、頒布の際に年齢を確認してください。
+5. 参加費は、落選または開催中止の場合を除き、返金できません。`;
