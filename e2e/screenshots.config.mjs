@@ -5,13 +5,13 @@ import {
   createLaunchOptions,
   HEADLESS_SHELL_COMMAND,
 } from './support/baseConfig.mjs';
+import { FONT_SCALE_LAUNCH_ARGUMENT } from './support/fontScale.mjs';
 
 const COLOR_SCHEMES = ['light', 'dark'];
 const LANGUAGES = ['en', 'ja'];
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const MEDIUM_VIEWPORT = { width: 390, height: 844 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
 
 const projects = [];
 for (const colorScheme of COLOR_SCHEMES) {
@@ -21,7 +21,7 @@ for (const colorScheme of COLOR_SCHEMES) {
       testMatch: 'screenshots/console/*.screenshots.mjs',
       use: { colorScheme, locale, deviceScaleFactor: 1 },
     });
-    for (const viewport of VIEWPORTS) {
+    for (const viewport of [MEDIUM_VIEWPORT, SMALL_VIEWPORT]) {
       projects.push({
         name: `${colorScheme}-${locale}-${viewport.width}`,
         use: { colorScheme, locale, viewport },
@@ -29,13 +29,27 @@ for (const colorScheme of COLOR_SCHEMES) {
     }
   }
 }
+for (const locale of LANGUAGES) {
+  projects.push(
+    {
+      name: `large-${locale}-320`,
+      use: { colorScheme: 'light', locale, viewport: SMALL_VIEWPORT, fontScale: 1.3 },
+    },
+    {
+      name: `light-${locale}-430`,
+      use: { colorScheme: 'light', locale, viewport: LARGE_VIEWPORT, safeAreaInsets: { top: 59, bottom: 34 } },
+    },
+  );
+}
+
+// The headless shell comes last, because it draws Japanese text without bold.
+const launchOptions = createLaunchOptions([...BROWSER_COMMANDS, HEADLESS_SHELL_COMMAND]);
 
 export default defineConfig(baseConfig, {
   testMatch: 'screenshots/*.screenshots.mjs',
   globalSetup: ['./setup/serveApp.mjs', './setup/createDemoTemplate.mjs'],
   use: {
-    // The headless shell comes last, because it draws Japanese text without bold.
-    launchOptions: createLaunchOptions([...BROWSER_COMMANDS, HEADLESS_SHELL_COMMAND]),
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, FONT_SCALE_LAUNCH_ARGUMENT] },
     deviceScaleFactor: 2,
     contextOptions: { reducedMotion: 'reduce' },
   },

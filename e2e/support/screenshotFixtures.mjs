@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
 import { createBuilders } from './builders.mjs';
 import { test as base } from './fixtures.mjs';
+import { emulateFontScale } from './fontScale.mjs';
 
 export { TEST_LOGINS } from '../../dev/testLogins.mjs';
 export { expect };
@@ -33,6 +34,20 @@ const runningDemo = process.env.E2E_API_URL && { url: process.env.E2E_API_URL };
 
 export const test = base.extend({
   ...(runningDemo && { server: { ...runningDemo, ...createBuilders(runningDemo) } }),
+
+  /** The phone's text size setting: 1.3 is 130%. */
+  fontScale: [1, { option: true }],
+  /** The heights of the status bar and the home indicator, as `{top, bottom}` in points. */
+  safeAreaInsets: [null, { option: true }],
+
+  page: async ({ page, fontScale, safeAreaInsets }, provide) => {
+    if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
+    if (safeAreaInsets) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    }
+    await provide(page);
+  },
 
   /** `captureScreen(name)` writes screenshots/PROJECT/NAME.png. */
   captureScreen: async ({ page }, provide, testInfo) => {
