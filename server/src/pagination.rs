@@ -18,11 +18,11 @@ pub struct PageQuery {
 }
 
 impl PageQuery {
-    pub fn limit(self) -> i64 {
+    pub fn get_limit(self) -> i64 {
         self.page_size.unwrap_or(DEFAULT_PAGE_SIZE).clamp(1, MAX_PAGE_SIZE).into()
     }
 
-    pub fn offset(self) -> i64 {
-        i64::from(self.page.unwrap_or(1).saturating_sub(1)) * self.limit()
+    pub fn get_offset(self) -> i64 {
+        i64::from(self.page.unwrap_or(1).saturating_sub(1)) * self.get_limit()
     }
 }

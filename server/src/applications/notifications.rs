@@ -37,7 +37,7 @@ pub fn notify_applicants(
         .iter()
         .map(|&(user_id, application)| LiveUpdate::Application { user_id, application_id: application.id })
         .collect();
-    live::notify_all(connection, &updates)?;
+    live::send_updates(connection, &updates)?;
 
     let (Some(compose_mail), Some(first)) = (compose_mail, applications.first()) else {
         return Ok(());

@@ -19,7 +19,7 @@ pub fn increment_catalog_version(connection: &mut PgConnection, event_id: EventI
         .returning((events::catalog_version, events::status))
         .get_result(connection)?;
     if status != EventStatus::Draft {
-        live::notify(connection, &LiveUpdate::Catalog { event_id })?;
+        live::send_update(connection, &LiveUpdate::Catalog { event_id })?;
     }
     Ok(catalog_version)
 }

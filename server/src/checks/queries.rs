@@ -92,7 +92,7 @@ pub fn save_changes(connection: &mut PgConnection, user_id: UserId, result: &Mer
         .chain(item_event_ids)
         .unique()
         .map(|event_id| LiveUpdate::Checks { user_id, event_id });
-    live::notify_all(connection, &updates.collect_vec())
+    live::send_updates(connection, &updates.collect_vec())
 }
 
 /// Loads the public participations among `participation_ids`, withdrawn ones included, with the user's check.

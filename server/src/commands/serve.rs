@@ -28,7 +28,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let app_data = AppData::new(config)?;
 
     let database_url = &app_data.state.config.database.database_url;
-    let _live_listener = LiveListener::start(database_url, app_data.live_hub.clone());
+    let _live_listener = LiveListener::start_forwarding(database_url, app_data.live_hub.clone());
     let job_worker = JobWorker::start(app_data.state.clone())?;
     tokio::spawn(run_periodic_tasks(app_data.state.clone()));
     build_http_server(app_data, listener)?.await?;

@@ -19,7 +19,7 @@ pub fn list_requests(
     page: PageQuery,
 ) -> ApiResult<DeletionRequestPage> {
     let total_count = filter_requests(status).count().get_result(connection)?;
-    let query = filter_requests(status).limit(page.limit()).offset(page.offset());
+    let query = filter_requests(status).limit(page.get_limit()).offset(page.get_offset());
     let ordered_query = match status {
         Some(DeletionStatus::Pending) => query.order(deletion_requests::id.asc()),
         _ => query.order(deletion_requests::id.desc()),

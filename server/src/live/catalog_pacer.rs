@@ -67,7 +67,7 @@ mod tests {
     async fn start_delay(delay: Duration) -> (CatalogPacer, Receiver<ServerMessage>, Subscription) {
         let hub = Arc::new(LiveHub::default());
         let (sender, mut receiver) = mpsc::channel(8);
-        let subscription = hub.subscribe(vec![Topic::Event(EVENT_ID)], &sender);
+        let subscription = hub.add_subscription(vec![Topic::Event(EVENT_ID)], &sender);
         let mut pacer = CatalogPacer::new(hub, delay);
         pacer.schedule_update(EVENT_ID);
         receiver.recv().await.unwrap();

@@ -113,7 +113,7 @@ impl Connection {
     async fn renew_subscription(&mut self) -> ConnectionResult {
         let user_topic = self.find_user_id().await?.map(Topic::User);
         let topics = self.request.event_ids.iter().copied().map(Topic::Event).chain(user_topic).collect();
-        self.subscription = Some(self.hub.subscribe(topics, &self.update_sender));
+        self.subscription = Some(self.hub.add_subscription(topics, &self.update_sender));
         self.authenticated_at = Instant::now();
         Ok(())
     }

@@ -44,7 +44,7 @@ pub struct Subscription {
 }
 
 impl LiveHub {
-    pub(super) fn subscribe(
+    pub(super) fn add_subscription(
         self: &Arc<Self>,
         topics: Vec<Topic>,
         sender: &Sender<ServerMessage>,
@@ -117,7 +117,7 @@ mod tests {
         let hub = Arc::new(LiveHub::default());
         let (sender, _receiver) = mpsc::channel(1);
 
-        drop(hub.subscribe(vec![Topic::Event(EVENT_ID), Topic::Event(EVENT_ID)], &sender));
+        drop(hub.add_subscription(vec![Topic::Event(EVENT_ID), Topic::Event(EVENT_ID)], &sender));
 
         assert!(hub.lock_subscribers().is_empty());
     }
@@ -128,7 +128,7 @@ mod tests {
         let (slow_sender, slow_receiver) = mpsc::channel(1);
         let (sender, receiver) = mpsc::channel(8);
         let _subscriptions =
-            [&slow_sender, &sender].map(|sender| hub.subscribe(vec![Topic::Event(EVENT_ID)], sender));
+            [&slow_sender, &sender].map(|sender| hub.add_subscription(vec![Topic::Event(EVENT_ID)], sender));
 
         for _ in 0..3 {
             hub.publish_update(LiveUpdate::Catalog { event_id: EVENT_ID });

@@ -23,7 +23,7 @@ pub struct LiveListener {
 }
 
 impl LiveListener {
-    pub fn start(database_url: &str, hub: Data<LiveHub>) -> Self {
+    pub fn start_forwarding(database_url: &str, hub: Data<LiveHub>) -> Self {
         let mut tasks = JoinSet::new();
         tasks.spawn(supervise_listener(database_url.to_owned(), hub));
         Self { _tasks: tasks }

@@ -25,12 +25,12 @@ pub enum LiveUpdate {
 }
 
 /// Sends `update` when the caller's transaction commits. A rollback discards it.
-pub fn notify(connection: &mut PgConnection, update: &LiveUpdate) -> ApiResult<()> {
-    notify_all(connection, &[*update])
+pub fn send_update(connection: &mut PgConnection, update: &LiveUpdate) -> ApiResult<()> {
+    send_updates(connection, &[*update])
 }
 
-/// Like `notify`, with one statement for all `updates`.
-pub fn notify_all(connection: &mut PgConnection, updates: &[LiveUpdate]) -> ApiResult<()> {
+/// Like `send_update`, with one statement for all `updates`.
+pub fn send_updates(connection: &mut PgConnection, updates: &[LiveUpdate]) -> ApiResult<()> {
     if updates.is_empty() {
         return Ok(());
     }

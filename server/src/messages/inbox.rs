@@ -77,7 +77,7 @@ pub async fn mark_messages_read(
         .write(move |connection| {
             let circle = find_own_circle(connection, user.id)?.ok_or(ApiError::NotFound)?;
             if queries::mark_read(connection, circle.id, body.last_message_id)? > 0 {
-                live::notify(connection, &LiveUpdate::Messages { user_id: user.id })?;
+                live::send_update(connection, &LiveUpdate::Messages { user_id: user.id })?;
             }
             Ok(())
         })

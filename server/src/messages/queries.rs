@@ -101,7 +101,7 @@ fn attach_author_name(connection: &mut PgConnection, row: MessageRow) -> ApiResu
 
 fn notify_participants(connection: &mut PgConnection, message: &MessageRow) -> ApiResult<()> {
     if let Some(user_id) = find_representative_id(connection, message.circle_id)? {
-        live::notify(connection, &LiveUpdate::Messages { user_id })?;
+        live::send_update(connection, &LiveUpdate::Messages { user_id })?;
     }
-    live::notify(connection, &LiveUpdate::Messages { user_id: message.author_user_id })
+    live::send_update(connection, &LiveUpdate::Messages { user_id: message.author_user_id })
 }

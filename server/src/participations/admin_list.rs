@@ -72,8 +72,8 @@ pub fn load_participation_page(
 ) -> ApiResult<AdminParticipationPage> {
     let participation_ids: Vec<ParticipationId> = filter_participations(event_id, filters)
         .order(participations::id)
-        .limit(page.limit())
-        .offset(page.offset())
+        .limit(page.get_limit())
+        .offset(page.get_offset())
         .select(participations::id)
         .load(connection)?;
     Ok(AdminParticipationPage {

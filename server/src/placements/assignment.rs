@@ -52,7 +52,7 @@ pub fn record_public_changes(
         .filter_map(|record| record.owner_user_id.zip(record.participation.application_id))
         .unique()
         .map(|(user_id, application_id)| LiveUpdate::Application { user_id, application_id });
-    live::notify_all(connection, &updates.collect_vec())
+    live::send_updates(connection, &updates.collect_vec())
 }
 
 pub fn assign_requested_spaces(

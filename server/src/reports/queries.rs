@@ -32,7 +32,8 @@ pub fn list_reports(
     page: PageQuery,
 ) -> ApiResult<ReportPage> {
     let total_count = filter_reports(status).count().get_result(connection)?;
-    let query = filter_reports(status).inner_join(circles::table).limit(page.limit()).offset(page.offset());
+    let query =
+        filter_reports(status).inner_join(circles::table).limit(page.get_limit()).offset(page.get_offset());
     let ordered_query = match status {
         Some(ReportStatus::Open) => query.order(reports::id.asc()),
         _ => query.order(reports::id.desc()),

@@ -42,8 +42,8 @@ pub fn list_row_page(
     let filter_rows = || filter_visible_rows(user).filter(statement_rows::status.eq(status));
     let row_ids = filter_rows()
         .order(statement_rows::id.desc())
-        .limit(page.limit())
-        .offset(page.offset())
+        .limit(page.get_limit())
+        .offset(page.get_offset())
         .select(statement_rows::id)
         .load(connection)?;
     let mut rows = list_rows_by_id(connection, &row_ids)?;

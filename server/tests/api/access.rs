@@ -60,7 +60,7 @@ async fn every_operation_outside_the_public_list_returns_401_without_a_token() {
     for operation in operations {
         let request =
             TestRequest::with_uri(&fill_path_parameters(&operation, "1")).method(operation.method.clone());
-        assert_eq!(app.anonymous.send(request).await.status, 401, "{}", format_operation(&operation));
+        assert_eq!(app.anonymous.send_request(request).await.status, 401, "{}", format_operation(&operation));
     }
 }
 

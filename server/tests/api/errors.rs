@@ -7,7 +7,7 @@ use crate::support::{TestApp, TestResponse};
 async fn post_raw_json(payload: String) -> TestResponse {
     let request =
         TestRequest::post().uri("/auth/login").insert_header(ContentType::json()).set_payload(payload);
-    TestApp::new().await.anonymous.send(request).await
+    TestApp::new().await.anonymous.send_request(request).await
 }
 
 #[track_caller]

@@ -49,7 +49,7 @@ async fn failures_do_not_lock_the_account_for_another_address() {
         .peer_addr("192.0.2.7:50000".parse().unwrap())
         .set_json(json!({ "email": user.email, "password": TestUser::PASSWORD }));
 
-    assert_eq!(app.anonymous.send(request).await.status, 200);
+    assert_eq!(app.anonymous.send_request(request).await.status, 200);
 }
 
 #[actix_web::test]

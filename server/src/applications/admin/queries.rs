@@ -53,7 +53,7 @@ pub fn list_applications(
     let mut query =
         filter_applications(event, filters).order((applications::submitted_at.desc(), applications::id));
     if let Some(page) = page {
-        query = query.limit(page.limit()).offset(page.offset());
+        query = query.limit(page.get_limit()).offset(page.get_offset());
     }
     Ok(query.select(ApplicationRow::as_select()).load(connection)?)
 }

@@ -54,7 +54,9 @@ async fn unpaired_surrogate_rejects_only_its_edit() {
 
     let response = fixture
         .user
-        .send(TestRequest::put().uri("/checks").insert_header(ContentType::json()).set_payload(payload))
+        .send_request(
+            TestRequest::put().uri("/checks").insert_header(ContentType::json()).set_payload(payload),
+        )
         .await;
 
     assert_eq!(collect_field(&response.body["rejections"], "index"), json!([0]));

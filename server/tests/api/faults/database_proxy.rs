@@ -15,7 +15,7 @@ pub struct DatabaseProxy {
 }
 
 impl DatabaseProxy {
-    pub async fn start(database_url: &str) -> Self {
+    pub async fn new(database_url: &str) -> Self {
         let mut url = Url::parse(database_url).unwrap();
         let upstream = url.socket_addrs(|| Some(DEFAULT_POSTGRESQL_PORT)).expect("DATABASE_URL must use TCP");
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();

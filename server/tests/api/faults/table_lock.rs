@@ -11,7 +11,7 @@ pub struct TableLock<'a> {
 }
 
 impl<'a> TableLock<'a> {
-    pub fn acquire(app: &'a TestApp, table_name: &str) -> Self {
+    pub fn new(app: &'a TestApp, table_name: &str) -> Self {
         let mut connection = PgConnection::establish(&app.database.url).unwrap();
         let lock_statement = format!("BEGIN; LOCK TABLE {table_name} IN SHARE MODE");
         connection.batch_execute(&lock_statement).unwrap();
@@ -27,7 +27,7 @@ impl<'a> TableLock<'a> {
     }
 
     /// Returns once the paused transaction has ended: it holds the table until then.
-    pub fn release(mut self) {
+    pub fn unlock_table(mut self) {
         self.connection.batch_execute(&format!("COMMIT; {}; COMMIT", self.lock_statement)).unwrap();
     }
 }

@@ -5,7 +5,7 @@ use crate::support::process::{ServerProcess, build_serve_command};
 use crate::support::{LiveClient, TestApp};
 
 async fn start_two_servers(app: &TestApp) -> [ServerProcess; 2] {
-    let servers = [(); 2].map(|()| ServerProcess::start(&mut build_serve_command(app)));
+    let servers = [(); 2].map(|()| ServerProcess::spawn_command(&mut build_serve_command(app)));
     app.wait_for_live_listeners(2).await;
     servers
 }
@@ -22,8 +22,8 @@ async fn change_through_one_process_reaches_the_live_clients_of_both() {
     let servers = start_two_servers(&app).await;
     let mut clients = Vec::new();
     for server in &servers {
-        let client = LiveClient::connect(server.wait_for_address().await).await;
-        client.subscribe(json!({ "eventIds": [event_id] })).await;
+        let client = LiveClient::new(server.wait_for_address().await).await;
+        client.replace_subscription(json!({ "eventIds": [event_id] })).await;
         clients.push(client);
     }
 

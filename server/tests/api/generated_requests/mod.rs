@@ -16,7 +16,7 @@ const OPERATIONS_WITHOUT_VALID_EXAMPLE: [&str; 4] =
 
 /// Returns a description of each request that got a 5xx response.
 async fn find_server_errors(role: Role) -> Vec<String> {
-    let records = Records::create().await;
+    let records = Records::new().await;
     let mut failures = Vec::new();
     for operation in list_operations() {
         let example = records.examples.build_request(&operation);
@@ -38,7 +38,7 @@ async fn find_server_errors(role: Role) -> Vec<String> {
 /// Without this, the variants of an operation could all be refused before they reach its queries.
 #[actix_web::test]
 async fn example_of_every_operation_succeeds_for_some_role() {
-    let records = Records::create().await;
+    let records = Records::new().await;
     let mut refusals = BTreeMap::new();
 
     for operation in list_operations() {

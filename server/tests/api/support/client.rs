@@ -73,7 +73,7 @@ impl TestClient {
         self.with_header("Authorization", &format!("Bearer {token}"))
     }
 
-    pub async fn send(&self, mut request: TestRequest) -> TestResponse {
+    pub async fn send_request(&self, mut request: TestRequest) -> TestResponse {
         for header in &self.headers {
             request = request.insert_header(header.clone());
         }
@@ -81,23 +81,23 @@ impl TestClient {
     }
 
     pub async fn get(&self, path: &str) -> TestResponse {
-        self.send(TestRequest::get().uri(path)).await
+        self.send_request(TestRequest::get().uri(path)).await
     }
 
     pub async fn post(&self, path: &str, body: Value) -> TestResponse {
-        self.send(TestRequest::post().uri(path).set_json(body)).await
+        self.send_request(TestRequest::post().uri(path).set_json(body)).await
     }
 
     pub async fn put(&self, path: &str, body: Value) -> TestResponse {
-        self.send(TestRequest::put().uri(path).set_json(body)).await
+        self.send_request(TestRequest::put().uri(path).set_json(body)).await
     }
 
     pub async fn patch(&self, path: &str, body: Value) -> TestResponse {
-        self.send(TestRequest::patch().uri(path).set_json(body)).await
+        self.send_request(TestRequest::patch().uri(path).set_json(body)).await
     }
 
     pub async fn delete(&self, path: &str) -> TestResponse {
-        self.send(TestRequest::delete().uri(path)).await
+        self.send_request(TestRequest::delete().uri(path)).await
     }
 }
 

@@ -18,7 +18,8 @@ pub fn build_layout_csv(hall: &str, table_count: i32) -> String {
 
 impl TestClient {
     pub async fn post_file(&self, path: &str, content: impl AsRef<[u8]>) -> TestResponse {
-        self.send(TestRequest::post().uri(path).set_payload(Bytes::copy_from_slice(content.as_ref()))).await
+        self.send_request(TestRequest::post().uri(path).set_payload(Bytes::copy_from_slice(content.as_ref())))
+            .await
     }
 }
 

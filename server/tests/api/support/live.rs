@@ -29,7 +29,7 @@ impl TestApp {
     /// The server's workers stop with the test's runtime.
     pub async fn start_live_server(&self) -> LiveServer {
         let app_data = AppData::new(self.data.state.config.clone()).unwrap();
-        let listener = LiveListener::start(&self.database.url, app_data.live_hub.clone());
+        let listener = LiveListener::start_forwarding(&self.database.url, app_data.live_hub.clone());
         let server = HttpServer::new(move || build_app(&app_data))
             .workers(1)
             .disable_signals()
@@ -49,19 +49,19 @@ impl TestApp {
 }
 
 impl LiveServer {
-    pub async fn connect(&self) -> LiveClient {
-        LiveClient::connect(self.address.to_string()).await
+    pub async fn connect_client(&self) -> LiveClient {
+        LiveClient::new(self.address.to_string()).await
     }
 
     pub async fn connect_and_subscribe(&self, request: Value) -> LiveClient {
-        let client = self.connect().await;
-        client.subscribe(request).await;
+        let client = self.connect_client().await;
+        client.replace_subscription(request).await;
         client
     }
 }
 
 impl LiveClient {
-    pub async fn connect(address: String) -> Self {
+    pub async fn new(address: String) -> Self {
         let socket = web::block(move || {
             let stream = TcpStream::connect(&address).unwrap();
             stream.set_read_timeout(Some(READ_TIMEOUT)).unwrap();
@@ -70,7 +70,7 @@ impl LiveClient {
         Self { socket: Arc::new(Mutex::new(socket.await.unwrap())) }
     }
 
-    pub async fn subscribe(&self, request: Value) {
+    pub async fn replace_subscription(&self, request: Value) {
         self.send_message(Message::text(request.to_string()));
         assert_eq!(self.receive_json().await, json!({ "type": "subscribed" }));
     }

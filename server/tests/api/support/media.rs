@@ -28,7 +28,7 @@ impl TestClient {
             .uri(&format!("/media?{query}"))
             .insert_header(("Content-Type", FORM_CONTENT_TYPE))
             .set_payload(body);
-        self.send(request).await
+        self.send_request(request).await
     }
 
     /// Returns the URL of the stored file.

@@ -38,13 +38,13 @@ pub struct ServerProcess {
 }
 
 impl ServerProcess {
-    pub fn start(command: &mut Command) -> Self {
+    pub fn spawn_command(command: &mut Command) -> Self {
         let log_file = NamedTempFile::new().unwrap();
         let child = command.env_remove("RUST_LOG").stderr(log_file.reopen().unwrap()).spawn().unwrap();
         Self { child, log_file }
     }
 
-    pub fn kill(self) {
+    pub fn send_sigkill(self) {
         drop(self);
     }
 
