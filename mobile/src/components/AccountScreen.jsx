@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useOwnerId } from '../hooks/useUserQuery';
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
@@ -6,17 +5,12 @@ import SignedOutView from './SignedOutView';
 
 /** A screen whose `children` need an account. They keep their state while that user's session is renewed. */
 export default function AccountScreen({ children, ...headerProps }) {
-  const { t } = useTranslation();
   const ownerId = useOwnerId();
 
   return (
     <Screen key={ownerId}>
       <ScreenHeader {...headerProps} />
-      {ownerId ? (
-        children
-      ) : (
-        <SignedOutView icon="lock" title={t('forms.signInTitle')} message={t('forms.signInMessage')} />
-      )}
+      {ownerId ? children : <SignedOutView />}
     </Screen>
   );
 }

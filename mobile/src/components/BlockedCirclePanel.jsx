@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../constants/theme';
-import { useStyles } from '../context/ThemeContext';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
 import AppText from './AppText';
+import Card from './Card';
 import Icon from './Icon';
 import UnblockButton from './UnblockButton';
 
@@ -12,10 +12,9 @@ import UnblockButton from './UnblockButton';
  */
 export default function BlockedCirclePanel({ block }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.panel}>
+    <Card style={styles.card}>
       <Icon name="slash" size={28} color="textSecondary" />
       <AppText role="heading" variant="subheading" style={styles.text}>
         {t('blocks.circleTitle')}
@@ -24,20 +23,12 @@ export default function BlockedCirclePanel({ block }) {
         {t('blocks.circleMessage')}
       </AppText>
       <UnblockButton userId={block.userId} name={block.displayName} style={styles.button} />
-    </View>
+    </Card>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    panel: {
-      alignItems: 'center',
-      gap: spacing.sm,
-      padding: spacing.xl,
-      borderRadius: radii.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-    },
-    text: { textAlign: 'center' },
-    button: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
-  });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  text: { textAlign: 'center' },
+  button: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

@@ -6,8 +6,8 @@ import { useCheck } from '../hooks/useChecks';
 import AppText from './AppText';
 import ColorPicker from './ColorPicker';
 import MemoField from './MemoField';
-import Notice from './Notice';
 import Panel from './Panel';
+import SyncErrorNotice from './SyncErrorNotice';
 
 /** Edits a check's color and memo. Choosing a color also checks the circle. */
 export default function CheckPanel({ eventId, participationId }) {
@@ -29,15 +29,7 @@ export default function CheckPanel({ eventId, participationId }) {
           {t('circleDetail.checkHint')}
         </AppText>
       )}
-      {Boolean(check?.syncError) && (
-        <Notice
-          tone="warning"
-          icon="cloud-off"
-          message={t('circleDetail.notSynced', { reason: check.syncError })}
-          actionLabel={t('common.retry')}
-          onAction={() => retryCheck(participationId)}
-        />
-      )}
+      <SyncErrorNotice reason={check?.syncError} onRetry={() => retryCheck(participationId)} />
     </Panel>
   );
 }

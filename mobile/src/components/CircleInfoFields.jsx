@@ -1,3 +1,4 @@
+import { createReadingRules, createTextRules } from '@meguri/common/validationRules';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,7 +7,6 @@ import {
   MAX_GENRE_LENGTH,
   MAX_READING_LENGTH,
 } from '../constants/limits';
-import { createReadingRules, createTextRules } from '@meguri/common/validationRules';
 import FormTextField from './FormTextField';
 import LinksField from './LinksField';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { radii, sizes, spacing } from '../constants/theme';
-import { useStyles } from '../context/ThemeContext';
+import { spacing } from '../constants/theme';
 import AppText from './AppText';
+import FieldBox from './FieldBox';
 import FieldGroup from './FieldGroup';
 import Icon from './Icon';
 import OptionSheet from './OptionSheet';
@@ -10,7 +10,6 @@ import PressableScale from './PressableScale';
 
 /** A form field that opens an `OptionSheet`. It shows `placeholder` while no option has `value`. */
 export default function SelectField({ label, placeholder, hint, error, options, value, onChange }) {
-  const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const text = selectedOption?.label ?? placeholder;
@@ -22,21 +21,18 @@ export default function SelectField({ label, placeholder, hint, error, options, 
 
   return (
     <FieldGroup label={label} hint={hint} error={error}>
-      <PressableScale
-        aria-label={`${label}: ${text}`}
-        aria-expanded={isOpen}
-        style={[styles.box, Boolean(error) && styles.invalid]}
-        onPress={openSheet}
-      >
-        <AppText
-          variant="input"
-          color={selectedOption ? 'text' : 'textSecondary'}
-          numberOfLines={2}
-          style={styles.text}
-        >
-          {text}
-        </AppText>
-        <Icon name="chevron-down" size={18} color="textSecondary" />
+      <PressableScale aria-label={`${label}: ${text}`} aria-expanded={isOpen} onPress={openSheet}>
+        <FieldBox isInvalid={Boolean(error)} style={styles.box}>
+          <AppText
+            variant="input"
+            color={selectedOption ? 'text' : 'textSecondary'}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+          <Icon name="chevron-down" size={18} color="textSecondary" />
+        </FieldBox>
       </PressableScale>
       <OptionSheet
         isVisible={isOpen}
@@ -50,19 +46,4 @@ export default function SelectField({ label, placeholder, hint, error, options, 
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    box: {
-      minHeight: sizes.input,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      padding: spacing.md,
-      borderRadius: radii.control,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.fill,
-    },
-    invalid: { borderColor: colors.danger },
-    text: { flex: 1 },
-  });
+const styles = StyleSheet.create({ box: { gap: spacing.sm, padding: spacing.md }, text: { flex: 1 } });

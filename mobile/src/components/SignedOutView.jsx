@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useRequireSignIn } from '../context/SignInPromptContext';
 import EmptyView from './EmptyView';
 
-/** Explains what a screen is for and offers Sign in. */
-export default function SignedOutView({ icon, title, message }) {
+/** Offers Sign in. A root tab passes a `title` and a `message` that say what it is for. */
+export default function SignedOutView({ icon = 'lock', title, message }) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   return (
     <EmptyView
       icon={icon}
-      title={title}
-      message={message}
+      title={title ?? t('forms.signInTitle')}
+      message={message ?? t('forms.signInMessage')}
       actionLabel={t('common.signIn')}
       onAction={requireSignIn}
     />

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../constants/theme';
-import { useStyles } from '../context/ThemeContext';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import AppText from './AppText';
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../constants/theme';
 import AppTextInput from './AppTextInput';
 import CharacterCounter from './CharacterCounter';
+import FieldBox from './FieldBox';
+import FieldGroup from './FieldGroup';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -23,10 +22,9 @@ export default function TextField({
   ...inputProps
 }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  useAnnouncement(error && `${label}: ${error}`);
+  const counter = counterLimit && <CharacterCounter text={inputProps.value} maxLength={counterLimit} />;
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -34,11 +32,8 @@ export default function TextField({
   }
 
   return (
-    <View style={[styles.field, style]}>
-      <AppText variant="label" color={isFocused && !error ? 'action' : 'textSecondary'}>
-        {label}
-      </AppText>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+    <FieldGroup label={label} hint={hint} error={error} counter={counter} isFocused={isFocused} style={style}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && <Icon name={icon} size={18} color="textSecondary" style={styles.icon} />}
         <AppTextInput
           aria-label={label}
@@ -59,45 +54,18 @@ export default function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-      </View>
-      {Boolean(error || hint || counterLimit) && (
-        <View style={styles.footer}>
-          <AppText
-            role={error ? 'alert' : undefined}
-            variant="footnote"
-            color={error ? 'danger' : 'textSecondary'}
-            style={styles.message}
-          >
-            {error || hint}
-          </AppText>
-          {counterLimit && <CharacterCounter text={inputProps.value} maxLength={counterLimit} />}
-        </View>
-      )}
-    </View>
+      </FieldBox>
+    </FieldGroup>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    field: { gap: 6 },
-    box: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      borderRadius: radii.control,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.fill,
-    },
-    focused: { borderColor: colors.action },
-    invalid: { borderColor: colors.danger },
-    icon: { marginLeft: spacing.lg },
-    input: { minHeight: sizes.input - 2, paddingHorizontal: spacing.md },
-    multiline: {
-      minHeight: 112,
-      paddingTop: spacing.lg,
-      paddingBottom: spacing.lg,
-      textAlignVertical: 'top',
-    },
-    footer: { flexDirection: 'row', gap: spacing.md },
-    message: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  icon: { marginLeft: spacing.lg },
+  input: { minHeight: sizes.input - 2, paddingHorizontal: spacing.md },
+  multiline: {
+    minHeight: 112,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.lg,
+    textAlignVertical: 'top',
+  },
+});

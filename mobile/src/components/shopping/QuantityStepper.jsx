@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { MAX_ITEM_QUANTITY } from '../../constants/limits';
-import { radii, sizes } from '../../constants/theme';
-import { useStyles } from '../../context/ThemeContext';
 import AppText from '../AppText';
+import FieldBox from '../FieldBox';
+import FieldGroup from '../FieldGroup';
 import IconButton from '../IconButton';
 
 export default function QuantityStepper({ value, onChange }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
 
   function changeValue(newValue) {
     onChange(newValue);
@@ -16,11 +15,8 @@ export default function QuantityStepper({ value, onChange }) {
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" color="textSecondary">
-        {t('shopping.quantity')}
-      </AppText>
-      <View style={styles.stepper}>
+    <FieldGroup label={t('shopping.quantity')}>
+      <FieldBox>
         <IconButton
           variant="plain"
           icon="minus"
@@ -38,22 +34,9 @@ export default function QuantityStepper({ value, onChange }) {
           disabled={value >= MAX_ITEM_QUANTITY}
           onPress={() => changeValue(value + 1)}
         />
-      </View>
-    </View>
+      </FieldBox>
+    </FieldGroup>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    field: { gap: 6 },
-    stepper: {
-      minHeight: sizes.input,
-      flexDirection: 'row',
-      alignItems: 'center',
-      borderRadius: radii.control,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.fill,
-    },
-    value: { minWidth: 36, textAlign: 'center' },
-  });
+const styles = StyleSheet.create({ value: { minWidth: 36, textAlign: 'center' } });

@@ -1,9 +1,9 @@
+import { createIntegerRules, createTextRules } from '@meguri/common/validationRules';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ITEM_PRICE_YEN, MAX_ITEM_TITLE_LENGTH } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
-import { createIntegerRules, createTextRules } from '@meguri/common/validationRules';
 import FormTextField from '../FormTextField';
 import SegmentedControl from '../SegmentedControl';
 import QuantityStepper from './QuantityStepper';

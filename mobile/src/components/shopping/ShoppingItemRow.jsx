@@ -7,9 +7,9 @@ import { sumPrices } from '../../utils/shoppingTotals';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import IconButton from '../IconButton';
-import Notice from '../Notice';
 import PressableScale from '../PressableScale';
 import RoundCheckbox from '../RoundCheckbox';
+import SyncErrorNotice from '../SyncErrorNotice';
 
 export default function ShoppingItemRow({ eventId, item, isSoldOut, onEdit }) {
   const { t } = useTranslation();
@@ -58,15 +58,7 @@ export default function ShoppingItemRow({ eventId, item, isSoldOut, onEdit }) {
           onPress={() => toggleStatus('missed')}
         />
       </View>
-      {Boolean(item.syncError) && (
-        <Notice
-          tone="warning"
-          icon="cloud-off"
-          message={t('circleDetail.notSynced', { reason: item.syncError })}
-          actionLabel={t('checks.retry')}
-          onAction={() => retryItem(item.id)}
-        />
-      )}
+      <SyncErrorNotice reason={item.syncError} onRetry={() => retryItem(item.id)} />
     </View>
   );
 }

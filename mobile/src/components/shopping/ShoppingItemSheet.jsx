@@ -1,10 +1,10 @@
+import { parseInteger } from '@meguri/common/validationRules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
-import { parseInteger } from '@meguri/common/validationRules';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import IconButton from '../IconButton';

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import MediaImage from '../../components/MediaImage';
 import PressableScale from '../../components/PressableScale';
-import { radii, spacing } from '../../constants/theme';
-import { useStyles } from '../../context/ThemeContext';
+import { spacing } from '../../constants/theme';
 import { isPaymentDue } from '../../utils/applications/stage';
 import StageBadge from './StageBadge';
 import { useNextAction } from './useNextAction';
@@ -18,13 +18,12 @@ import { useNextAction } from './useNextAction';
 export default function ApplicationCard({ application }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const nextAction = useNextAction(application);
   const { id, event, spaceType, days, feeYen, participations } = application;
   const spaceCodes = [...new Set(participations.map(({ spaceCode }) => spaceCode).filter(Boolean))];
 
   return (
-    <View style={styles.card}>
+    <Card style={styles.card}>
       <PressableScale
         style={styles.row}
         onPress={() => navigation.navigate('Application', { applicationId: id })}
@@ -54,22 +53,14 @@ export default function ApplicationCard({ application }) {
       {nextAction && (
         <Button isCompact variant={isPaymentDue(application) ? 'primary' : 'secondary'} {...nextAction} />
       )}
-    </View>
+    </Card>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    card: {
-      gap: spacing.md,
-      padding: spacing.md,
-      borderRadius: radii.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    image: { width: '24%', minHeight: 84, alignSelf: 'stretch' },
-    text: { flex: 1, gap: 2 },
-    badge: { marginBottom: 2 },
-  });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  image: { width: '24%', minHeight: 84, alignSelf: 'stretch' },
+  text: { flex: 1, gap: 2 },
+  badge: { marginBottom: 2 },
+});

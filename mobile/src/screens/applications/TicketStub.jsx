@@ -5,6 +5,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import SummaryRow from './SummaryRow';
 
 const NOTCH_RADIUS = 10;
 
@@ -21,14 +22,15 @@ export default function TicketStub({
       <Perforation />
       <View style={styles.stub}>
         {days.length === 0 ? (
-          <StubRow label={t('applications.daysNotChosen')} />
+          <AppText color="textSecondary">{t('applications.daysNotChosen')}</AppText>
         ) : (
-          <StubRow
+          <SummaryRow
             label={t(`applications.spaceSummary.${spaceType}`, { count: days.length })}
             value={paidAt && feeYen > 0 ? t(paidKey, { amount }) : amount}
+            valueVariant="subheading"
           />
         )}
-        {paymentRef && <StubRow label={t('payment.reference')} value={paymentRef} valueVariant="label" />}
+        {paymentRef && <SummaryRow label={t('payment.reference')} value={paymentRef} />}
       </View>
     </>
   );
@@ -47,26 +49,4 @@ function Perforation() {
   );
 }
 
-function StubRow({ label, value, valueVariant = 'subheading' }) {
-  return (
-    <View style={styles.row}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant={valueVariant} selectable>
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stub: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});
+const styles = StyleSheet.create({ stub: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.xs } });

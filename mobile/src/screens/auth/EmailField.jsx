@@ -1,6 +1,6 @@
+import { createEmailRules } from '@meguri/common/validationRules';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/FormTextField';
-import { createEmailRules } from '@meguri/common/validationRules';
 
 export default function EmailField(fieldProps) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import FormTextField from '../../components/FormTextField';
 import PasswordField from '../../components/PasswordField';
@@ -25,8 +24,6 @@ export default function ResetPasswordScreen({ route }) {
   }
 
   function resendCode() {
-    // The keyboard would cover the toast.
-    Keyboard.dismiss();
     const onSuccess = () => showToast({ message: t('passwordReset.resent') });
     codeRequest.mutate({ email }, { onSuccess, onError: showErrorToast });
   }

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import { radii, spacing } from '../../constants/theme';
 import { useIsCurrentUser } from '../../context/SessionContext';
 import { useStyles } from '../../context/ThemeContext';
@@ -23,7 +24,7 @@ export default function MessageCard({ message, representativeId, isNew = message
   const isRepresentative = useIsCurrentUser(representativeId);
 
   return (
-    <View style={[styles.card, isNew && styles.newCard]}>
+    <Card style={[styles.card, isNew && styles.newCard]}>
       <View style={styles.header}>
         <Avatar name={authorName} />
         <View style={styles.author}>
@@ -57,21 +58,13 @@ export default function MessageCard({ message, representativeId, isNew = message
           onPress={() => navigation.navigate('ReplyEditor', { messageId, authorName, body })}
         />
       )}
-    </View>
+    </Card>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    card: {
-      gap: spacing.sm,
-      padding: spacing.lg,
-      paddingTop: spacing.md,
-      borderRadius: radii.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
+    card: { gap: spacing.sm, paddingTop: spacing.md },
     newCard: { borderColor: colors.brand },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     author: { flex: 1 },

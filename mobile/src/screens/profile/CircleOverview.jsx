@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import ConnectionNotice from '../../components/ConnectionNotice';
+import ListPanel from '../../components/ListPanel';
 import ListRow from '../../components/ListRow';
-import Panel from '../../components/Panel';
 import ScreenContent from '../../components/ScreenContent';
 import { spacing } from '../../constants/theme';
 import { useApplications } from '../../hooks/useApplications';
@@ -47,7 +47,7 @@ export default function CircleOverview({ circle, onRefresh }) {
           onPress={() => navigation.navigate('CirclePreview')}
         />
       </View>
-      <Panel style={styles.menu}>
+      <ListPanel>
         <ListRow
           icon="image"
           label={t('artworks.title')}
@@ -63,7 +63,7 @@ export default function CircleOverview({ circle, onRefresh }) {
           onPress={() => navigation.navigate('Applications')}
         />
         <InboxRow />
-      </Panel>
+      </ListPanel>
       <UpcomingProductLists applications={applications.data ?? []} />
       <ArtworkSection artworks={artworks.data ?? []} />
     </ScreenContent>
@@ -73,5 +73,4 @@ export default function CircleOverview({ circle, onRefresh }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
-  menu: { paddingVertical: spacing.xs },
 });

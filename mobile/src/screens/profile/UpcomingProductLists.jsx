@@ -1,11 +1,9 @@
 import { isPastEvent } from '@meguri/common/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Panel from '../../components/Panel';
+import ListPanel from '../../components/ListPanel';
 import ParticipationRow from '../../components/ParticipationRow';
 import Section from '../../components/Section';
-import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 
 /**
@@ -24,7 +22,7 @@ export default function UpcomingProductLists({ applications }) {
   if (participations.length === 0) return null;
   return (
     <Section title={t('myCircle.productLists')}>
-      <Panel style={styles.menu}>
+      <ListPanel>
         {participations.map((participation) => (
           <ParticipationRow
             key={participation.id}
@@ -32,9 +30,7 @@ export default function UpcomingProductLists({ applications }) {
             onPress={() => navigation.navigate('ProductList', { participationId: participation.id })}
           />
         ))}
-      </Panel>
+      </ListPanel>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ menu: { paddingVertical: spacing.xs } });

@@ -1,16 +1,14 @@
 import { createTextRules } from '@meguri/common/validationRules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AccountScreen from '../../components/AccountScreen';
 import EditorForm from '../../components/EditorForm';
 import FieldGroup from '../../components/FieldGroup';
 import FormTextField from '../../components/FormTextField';
 import Icon from '../../components/Icon';
+import ListPanel from '../../components/ListPanel';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
-import Panel from '../../components/Panel';
 import { MAX_REPORT_DETAILS_LENGTH } from '../../constants/limits';
-import { spacing } from '../../constants/theme';
 import { useBlurValidatedForm, useFormField } from '../../hooks/useFormField';
 import { useCreateReport } from '../../hooks/useReports';
 
@@ -60,7 +58,7 @@ function ReasonField() {
 
   return (
     <FieldGroup label={t('reports.reason')} error={error}>
-      <Panel role="radiogroup" aria-label={t('reports.reason')} style={styles.reasons}>
+      <ListPanel role="radiogroup" aria-label={t('reports.reason')}>
         {REASONS.map((reason) => {
           const isSelected = reason === value;
           return (
@@ -80,9 +78,7 @@ function ReasonField() {
             />
           );
         })}
-      </Panel>
+      </ListPanel>
     </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({ reasons: { paddingVertical: spacing.xs } });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Panel from '../../components/Panel';
+import ListPanel from '../../components/ListPanel';
 import { spacing } from '../../constants/theme';
 
 export default function SettingsGroup({ title, children }) {
@@ -9,9 +9,9 @@ export default function SettingsGroup({ title, children }) {
       <AppText role="heading" variant="label" color="textSecondary">
         {title}
       </AppText>
-      <Panel style={styles.rows}>{children}</Panel>
+      <ListPanel>{children}</ListPanel>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm }, rows: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });

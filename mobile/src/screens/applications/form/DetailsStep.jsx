@@ -1,3 +1,4 @@
+import { createTextRules } from '@meguri/common/validationRules';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -9,7 +10,6 @@ import SelectField from '../../../components/SelectField';
 import { MAX_GENRE_LENGTH, MAX_NOTES_LENGTH } from '../../../constants/limits';
 import { sizes, spacing } from '../../../constants/theme';
 import { useFormField } from '../../../hooks/useFormField';
-import { createTextRules } from '@meguri/common/validationRules';
 import ChoiceCard from './ChoiceCard';
 
 /** @param {{event: import('@meguri/common/schema').Event}} props */

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { spacing } from '../../constants/theme';
+
+/** A line of a receipt, which a screen reader reads as one item. `value` wraps below `label` if it does not fit. */
+export default function SummaryRow({ label, value, valueVariant = 'label', style }) {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText variant={valueVariant} selectable>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});
