@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { typography } from '../constants/theme';
+import { MAX_FONT_SCALE, typography } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 /** A borderless `TextInput` in the theme's font and colors that fills its row. */
@@ -7,7 +7,7 @@ export default function AppTextInput({ style, ...inputProps }) {
   const { colors, isDark } = useTheme();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       // A multiline input grows with its text. iOS then scrolls the enclosing view to follow the caret.
       scrollEnabled={false}
       placeholderTextColor={colors.textSecondary}

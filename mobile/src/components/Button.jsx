@@ -22,6 +22,7 @@ export default function Button({
   isCompact = false,
   isLoading = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }) {
@@ -48,6 +49,7 @@ export default function Button({
       <AppText
         variant="subheading"
         color={textColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, shadows, sizes, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -22,7 +22,13 @@ export default function Chip({
     <PressableScale aria-label={label} style={[styles.target, style]} {...pressableProps}>
       <View style={[styles.pill, isFloating && styles.floating, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

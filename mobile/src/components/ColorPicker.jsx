@@ -24,7 +24,7 @@ export default function ColorPicker({ value, onChange }) {
             onPress={() => onChange(colorLabel)}
           >
             <View style={[styles.swatch, { backgroundColor: color }]}>
-              {isSelected && <Icon name="check" size={18} color="onImage" />}
+              {isSelected && <Icon name="check" size={18} color="onLabelColor" />}
             </View>
           </PressableScale>
         );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import BackButton from './BackButton';
 
@@ -14,13 +14,18 @@ export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, 
             role="heading"
             variant={isRoot ? 'display' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={children ? 1 : 1.3}
+            maxFontSizeMultiplier={children ? 1 : FIXED_HEIGHT_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

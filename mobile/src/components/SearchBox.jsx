@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, shadows, sizes, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppTextInput from './AppTextInput';
 import Icon from './Icon';
@@ -22,6 +22,7 @@ export default function SearchBox({ value, onChangeText, placeholder, isFloating
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

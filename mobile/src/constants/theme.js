@@ -1,8 +1,9 @@
 import { darkColors, lightColors } from '@meguri/common/colors';
 
-/** Colors drawn over images, which are the same in both themes. */
+/** Colors drawn over images and label colors, which are the same in both themes. */
 const imageColors = {
   onImage: '#FFFFFF',
+  onLabelColor: lightColors.text,
   actionOnImage: lightColors.action,
   imageScrimStart: 'rgba(10, 16, 38, 0)',
   imageScrimEnd: 'rgba(10, 16, 38, 0.82)',
@@ -49,6 +50,10 @@ const outfitSemiBold = { fontFamily: 'Outfit_600SemiBold', fontWeight: BOLD_WEIG
 const outfitMedium = { fontFamily: 'Outfit_500Medium', fontWeight: '500' };
 const jakarta = { fontFamily: 'PlusJakartaSans_400Regular' };
 const jakartaSemiBold = { fontFamily: 'PlusJakartaSans_600SemiBold', fontWeight: BOLD_WEIGHT };
+
+/** Limits on the phone's text size setting: for all text, and for text in a bar or pill that cannot grow. */
+export const MAX_FONT_SCALE = 2;
+export const FIXED_HEIGHT_MAX_FONT_SCALE = 1.3;
 
 export const typography = {
   display: { ...outfitBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
