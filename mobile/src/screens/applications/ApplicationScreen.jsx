@@ -19,6 +19,7 @@ import { getApplicationStage, isCancellable } from '../../utils/applications/sta
 import ApplicationDetails from './ApplicationDetails';
 import ApplicationTicket from './ApplicationTicket';
 import ApplicationTimeline from './ApplicationTimeline';
+import CardSkeleton from './CardSkeleton';
 import PaymentNotice from './payment/PaymentNotice';
 import { useNextAction } from './useNextAction';
 
@@ -29,7 +30,7 @@ export default function ApplicationScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={t('applications.detailTitle')} />
-      <QueryView query={applicationQuery}>
+      <QueryView query={applicationQuery} skeleton={<CardSkeleton heights={[320, 200]} />}>
         {(application) =>
           application ? (
             <ApplicationView application={application} onRefresh={applicationQuery.refetch} />

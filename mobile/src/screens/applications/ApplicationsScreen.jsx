@@ -12,6 +12,7 @@ import { useSession } from '../../context/SessionContext';
 import { useApplications } from '../../hooks/useApplications';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import ApplicationCard from './ApplicationCard';
+import CardSkeleton from './CardSkeleton';
 
 export default function ApplicationsScreen() {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export default function ApplicationsScreen() {
       {user ? (
         <>
           <ConnectionNotice message={t('applications.offline')} style={styles.notice} />
-          <QueryView query={applicationsQuery}>
+          <QueryView query={applicationsQuery} skeleton={<CardSkeleton heights={[168, 168, 168]} />}>
             {(applications) => (
               <ApplicationList applications={applications} onRefresh={applicationsQuery.refetch} />
             )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import CircleInfoFields from '../../components/CircleInfoFields';
 import EditorForm from '../../components/EditorForm';
+import FormSkeleton from '../../components/FormSkeleton';
 import ImageField from '../../components/ImageField';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -19,7 +20,9 @@ export default function CircleEditorScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('circleForm.title')} />
-      <QueryView query={circleQuery}>{(circle) => <CircleForm circle={circle} />}</QueryView>
+      <QueryView query={circleQuery} skeleton={<FormSkeleton />}>
+        {(circle) => <CircleForm circle={circle} />}
+      </QueryView>
     </Screen>
   );
 }

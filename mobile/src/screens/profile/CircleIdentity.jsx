@@ -5,6 +5,8 @@ import CircleNameHeading from '../../components/CircleNameHeading';
 import MediaImage from '../../components/MediaImage';
 import { radii, spacing } from '../../constants/theme';
 
+export const ICON_SIZE = 88;
+
 /** @param {{circle: import('@meguri/common/schema').Circle}} props */
 export default function CircleIdentity({ circle }) {
   const [initial] = circle.name;
@@ -30,6 +32,6 @@ export default function CircleIdentity({ circle }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
-  icon: { width: 88, height: 88, borderRadius: radii.full },
+  icon: { width: ICON_SIZE, height: ICON_SIZE, borderRadius: radii.full },
   text: { flex: 1, justifyContent: 'center', gap: spacing.xs },
 });

@@ -18,6 +18,7 @@ import CircleSummary from '../circles/detail/CircleSummary';
 import ProductRow from '../circles/detail/ProductRow';
 import ProfileSection from '../circles/detail/ProfileSection';
 import CircleIdentity from './CircleIdentity';
+import CircleSkeleton from './CircleSkeleton';
 
 export default function CirclePreviewScreen() {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function CirclePreviewScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('myCircle.preview')} subtitle={t('myCircle.previewSubtitle')} />
-      <QueryView query={circleQuery}>
+      <QueryView query={circleQuery} skeleton={<CircleSkeleton />}>
         {(circle) => (circle ? <CirclePreview circle={circle} /> : <MissingRecordView />)}
       </QueryView>
     </Screen>

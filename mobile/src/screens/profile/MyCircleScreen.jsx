@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
-import ErrorView from '../../components/ErrorView';
-import ListSkeleton from '../../components/ListSkeleton';
+import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SignedOutView from '../../components/SignedOutView';
 import { useSession } from '../../context/SessionContext';
 import { useOwnCircle } from '../../hooks/useOwnCircle';
 import CircleOverview from './CircleOverview';
+import CircleSkeleton from './CircleSkeleton';
 
 export default function MyCircleScreen() {
   const { t } = useTranslation();
@@ -31,22 +31,26 @@ export default function MyCircleScreen() {
 }
 
 function MyCircleContent() {
+  const circleQuery = useOwnCircle();
+  return (
+    <QueryView query={circleQuery} skeleton={<CircleSkeleton />}>
+      {(circle) =>
+        circle ? <CircleOverview circle={circle} onRefresh={circleQuery.refetch} /> : <NoCircleView />
+      }
+    </QueryView>
+  );
+}
+
+function NoCircleView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: circle, error, refetch } = useOwnCircle();
-
-  if (circle) return <CircleOverview circle={circle} onRefresh={refetch} />;
-  if (circle === null) {
-    return (
-      <EmptyView
-        icon="edit-3"
-        title={t('myCircle.emptyTitle')}
-        message={t('myCircle.emptyMessage')}
-        actionLabel={t('myCircle.create')}
-        onAction={() => navigation.navigate('CircleEditor')}
-      />
-    );
-  }
-  if (error) return <ErrorView error={error} onRetry={refetch} />;
-  return <ListSkeleton rowCount={3} imageWidth={80} imageHeight={80} />;
+  return (
+    <EmptyView
+      icon="edit-3"
+      title={t('myCircle.emptyTitle')}
+      message={t('myCircle.emptyMessage')}
+      actionLabel={t('myCircle.create')}
+      onAction={() => navigation.navigate('CircleEditor')}
+    />
+  );
 }

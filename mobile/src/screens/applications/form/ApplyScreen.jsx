@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ConnectionNotice from '../../../components/ConnectionNotice';
+import FormSkeleton from '../../../components/FormSkeleton';
 import MissingRecordView from '../../../components/MissingRecordView';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
@@ -23,7 +24,9 @@ export default function ApplyScreen({ route }) {
     <Screen>
       <ScreenHeader title={t('events.apply')} />
       <ConnectionNotice message={t('applications.offline')} style={styles.notice} />
-      <QueryView query={query}>{() => <MissingRecordView />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {() => <MissingRecordView />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { createIntegerRules, createTextRules, parseInteger } from '@meguri/common/validationRules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import EditedRecord from '../../../components/EditedRecord';
 import EditorForm from '../../../components/EditorForm';
+import FormSkeleton from '../../../components/FormSkeleton';
 import FormTextField from '../../../components/FormTextField';
 import ImageField from '../../../components/ImageField';
 import QueryView from '../../../components/QueryView';
@@ -11,7 +13,6 @@ import { MAX_PRODUCT_PRICE_YEN, MAX_PRODUCT_TITLE_LENGTH } from '../../../consta
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useDeleteProduct, useProducts, useSaveProduct } from '../../../hooks/useProducts';
 import { useUploads } from '../../../hooks/useUploads';
-import { createIntegerRules, createTextRules, parseInteger } from '@meguri/common/validationRules';
 import SampleFields from './SampleFields';
 
 const NEW_PRODUCT = { title: '', priceYen: '', imageUrl: null, artworkId: null, adult: false };
@@ -25,7 +26,7 @@ export default function ProductEditorScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={t(productId ? 'productList.editTitle' : 'productList.newTitle')} />
-      <QueryView query={productsQuery}>
+      <QueryView query={productsQuery} skeleton={<FormSkeleton />}>
         {(products) => (
           <EditedRecord key={productId} records={products} recordId={productId} newRecord={NEW_PRODUCT}>
             {(product) => <ProductForm participationId={participationId} product={product} />}
@@ -72,6 +73,7 @@ function ProductForm({ participationId, product: { id, title, priceYen, imageUrl
         label={t('forms.title')}
         rules={createTextRules(t, { isRequired: true, maxLength: MAX_PRODUCT_TITLE_LENGTH })}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('priceYen')}
       />
       <FormTextField

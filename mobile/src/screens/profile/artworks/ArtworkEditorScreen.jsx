@@ -1,7 +1,9 @@
+import { createTextRules } from '@meguri/common/validationRules';
 import { useTranslation } from 'react-i18next';
 import AdultField from '../../../components/AdultField';
 import EditedRecord from '../../../components/EditedRecord';
 import EditorForm from '../../../components/EditorForm';
+import FormSkeleton from '../../../components/FormSkeleton';
 import FormTextField from '../../../components/FormTextField';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
@@ -10,7 +12,6 @@ import { MAX_ARTWORK_DESCRIPTION_LENGTH, MAX_ARTWORK_TITLE_LENGTH } from '../../
 import { useArtworks, useDeleteArtwork, useSaveArtwork } from '../../../hooks/useArtworks';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useUploads } from '../../../hooks/useUploads';
-import { createTextRules } from '@meguri/common/validationRules';
 import ArtworkImagesField from './ArtworkImagesField';
 import ArtworkVideoField from './ArtworkVideoField';
 
@@ -25,7 +26,7 @@ export default function ArtworkEditorScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={t(artworkId ? 'artworks.editTitle' : 'artworks.newTitle')} />
-      <QueryView query={artworksQuery}>
+      <QueryView query={artworksQuery} skeleton={<FormSkeleton />}>
         {(artworks) => (
           <EditedRecord key={artworkId} records={artworks} recordId={artworkId} newRecord={NEW_ARTWORK}>
             {(artwork) => <ArtworkForm artwork={artwork} />}
