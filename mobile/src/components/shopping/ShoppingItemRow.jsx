@@ -34,7 +34,7 @@ export default function ShoppingItemRow({ eventId, item, isSoldOut, onEdit }) {
           <AppText variant="bodyStrong" color={color} numberOfLines={2} style={isMissed && styles.missed}>
             {title}
           </AppText>
-          <View style={styles.facts}>
+          <View style={styles.priceLine}>
             <AppText variant="code" color={color}>
               {formatYen(sumPrices([item]))}
             </AppText>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   summary: { flex: 1, minHeight: sizes.input, justifyContent: 'center', paddingVertical: spacing.xs },
   missed: { textDecorationLine: 'line-through' },
-  facts: {
+  priceLine: {
     minHeight: 24,
     flexDirection: 'row',
     flexWrap: 'wrap',

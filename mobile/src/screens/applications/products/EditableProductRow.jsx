@@ -1,4 +1,3 @@
-import { formatYen } from '@meguri/common/yen';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import ActionSheet from '../../../components/ActionSheet';
 import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Chip from '../../../components/Chip';
 import IconButton from '../../../components/IconButton';
 import MediaImage from '../../../components/MediaImage';
 import PressableScale from '../../../components/PressableScale';
+import ProductPriceLine from '../../../components/ProductPriceLine';
 import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useSetSoldOut } from '../../../hooks/useProducts';
@@ -70,13 +69,7 @@ export default function EditableProductRow({ product, index, productCount, onMov
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          <View style={styles.facts}>
-            <AppText variant="subheading">
-              {priceYen === 0 ? t('circleDetail.free') : formatYen(priceYen)}
-            </AppText>
-            {artworkId !== null && <Badge label={t('circleDetail.sample')} />}
-            {adult && <Badge tone="danger" label={t('circleDetail.adult')} />}
-          </View>
+          <ProductPriceLine priceYen={priceYen} hasSample={artworkId !== null} isAdult={adult} />
         </View>
       </PressableScale>
       <SoldOutToggle product={product} />
@@ -128,5 +121,4 @@ const createStyles = (colors) =>
     },
     image: { width: 52, height: 74 },
     text: { flex: 1, gap: 2 },
-    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   });

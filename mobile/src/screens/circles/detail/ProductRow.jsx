@@ -1,4 +1,3 @@
-import { formatYen } from '@meguri/common/yen';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import MediaImage from '../../../components/MediaImage';
 import PressableScale from '../../../components/PressableScale';
+import ProductPriceLine from '../../../components/ProductPriceLine';
 import { spacing } from '../../../constants/theme';
 
 /**
@@ -39,14 +39,9 @@ export default function ProductRow({ product, imageUrl, artwork, children }) {
         <MediaImage url={imageUrl} style={styles.image} />
         <View style={[styles.fill, styles.text]}>
           <AppText variant="bodyStrong">{product.title}</AppText>
-          <View style={styles.facts}>
-            <AppText variant="subheading">
-              {product.priceYen === 0 ? t('circleDetail.free') : formatYen(product.priceYen)}
-            </AppText>
-            {product.hasSample && <Badge label={t('circleDetail.sample')} />}
-            {product.adult && <Badge tone="danger" label={t('circleDetail.adult')} />}
+          <ProductPriceLine priceYen={product.priceYen} hasSample={product.hasSample} isAdult={product.adult}>
             {product.soldOut && <Badge tone="neutral" label={t('common.soldOut')} />}
-          </View>
+          </ProductPriceLine>
         </View>
       </PressableScale>
       {children}
@@ -59,5 +54,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   image: { width: 52, height: 74 },
   text: { gap: 2 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });
