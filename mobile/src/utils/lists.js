@@ -13,8 +13,3 @@ export function sortByIds(records, ids) {
   const getRank = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
   return [...records].sort((first, second) => getRank(first) - getRank(second));
 }
-
-export function moveElement(elements, fromIndex, toIndex) {
-  const others = elements.filter((_, index) => index !== fromIndex);
-  return [...others.slice(0, toIndex), elements[fromIndex], ...others.slice(toIndex)];
-}

@@ -2,11 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import { spacing } from '../../../constants/theme';
 import { useReorderProducts } from '../../../hooks/useProducts';
-import { moveElement } from '../../../utils/lists';
 import EditableProductRow, { DRAG_DELAY_MS } from './EditableProductRow';
 
 /** The pan starts just after a row's long press, which leaves scrolling and swipe-back to the system. */
@@ -20,7 +19,7 @@ export default function ProductList({ participationId, products }) {
 
   function moveProduct(fromIndex, toIndex) {
     const previousIds = products.map(({ id }) => id);
-    reorder.mutate({ previousIds, productIds: moveElement(previousIds, fromIndex, toIndex) });
+    reorder.mutate({ previousIds, productIds: reorderItems(previousIds, fromIndex, toIndex) });
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import FieldGroup from '../../../components/FieldGroup';
 import Icon from '../../../components/Icon';
@@ -10,7 +11,6 @@ import { radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useFormField } from '../../../hooks/useFormField';
 import { pickPhotos } from '../../../services/media/pickers';
-import { moveElement } from '../../../utils/lists';
 import ArtworkImageTile from './ArtworkImageTile';
 
 /** The ordered images of an artwork. A press on one offers to move or remove it. */
@@ -34,7 +34,7 @@ export default function ArtworkImagesField({ uploader }) {
               url={url}
               index={index}
               imageCount={imageUrls.length}
-              onMove={(toIndex) => setValue(moveElement(imageUrls, index, toIndex))}
+              onMove={(toIndex) => setValue(reorderItems(imageUrls, index, toIndex))}
               onRemove={() => setValue(imageUrls.filter((_, otherIndex) => otherIndex !== index))}
             />
           </View>
