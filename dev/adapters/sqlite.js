@@ -14,7 +14,7 @@ export const sqlite = {
       return {
         runTransaction: (task) =>
           workerMutex.runExclusive(() => database.withTransactionAsync(() => task(database))),
-        close: () => workerMutex.runExclusive(() => database.closeAsync()),
+        closeDatabase: () => workerMutex.runExclusive(() => database.closeAsync()),
       };
     }),
   deleteDatabase: (name) => workerMutex.runExclusive(() => deleteDatabaseAsync(name)),

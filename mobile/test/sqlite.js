@@ -13,7 +13,7 @@ function selectRows(database, sql, parameters = []) {
 }
 
 /**
- * An in-memory SQLite adapter. Databases outlive `close`, so a second app on the same adapter is a restart.
+ * An in-memory SQLite adapter. Databases outlive `closeDatabase`, so a second app on the same adapter is a restart.
  * @returns {import('../src/database/createDatabase').SqliteAdapter}
  */
 export function createTestSqlite() {
@@ -33,11 +33,11 @@ export function createTestSqlite() {
     };
   }
 
-  async function runTransaction(name, task) {
+  async function runTransaction(name, runQueries) {
     const database = databases.get(name);
     database.exec('BEGIN');
     try {
-      await task(createConnection(database));
+      await runQueries(createConnection(database));
       database.exec('COMMIT');
     } catch (error) {
       database.exec('ROLLBACK');
@@ -49,7 +49,10 @@ export function createTestSqlite() {
     async openDatabase(name) {
       const { Database } = await initSqlJs();
       if (!databases.has(name)) databases.set(name, new Database());
-      return { runTransaction: (task) => runTransaction(name, task), close: async () => {} };
+      return {
+        runTransaction: (runQueries) => runTransaction(name, runQueries),
+        closeDatabase: async () => {},
+      };
     },
     async deleteDatabase(name) {
       databases.get(name)?.close();

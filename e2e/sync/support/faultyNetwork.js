@@ -19,9 +19,9 @@ export class FaultyNetwork {
 
   createHttpAdapter(phoneIndex) {
     return (config) =>
-      new Promise((respond) => {
+      new Promise((settleRequest) => {
         this.packets.push((fault) =>
-          this.applyFault(fault, () => this.sendToServer(phoneIndex, config), respond),
+          this.applyFault(fault, () => this.sendToServer(phoneIndex, config), settleRequest),
         );
       });
   }
@@ -36,22 +36,22 @@ export class FaultyNetwork {
     return response;
   }
 
-  async applyFault(fault, sendToServer, respond) {
+  async applyFault(fault, sendToServer, settleRequest) {
     if (fault === 'duplicateRequest' || fault === 'delayRequest') this.packets.push(sendToServer);
-    if (fault === 'dropRequest' || fault === 'delayRequest') return respond(dropRequest());
+    if (fault === 'dropRequest' || fault === 'delayRequest') return settleRequest(dropRequest());
 
     const response = await sendToServer();
-    if (fault === 'dropResponse') return respond(dropRequest());
-    if (fault === 'delayResponse') return this.packets.push(() => respond(response));
-    return respond(response);
+    if (fault === 'dropResponse') return settleRequest(dropRequest());
+    if (fault === 'delayResponse') return this.packets.push(() => settleRequest(response));
+    return settleRequest(response);
   }
 
   /** Completes one held packet, then lets its phone run until its next request. */
   async transmitPacket(packetIndex, fault) {
     await flushPromises();
     if (this.packets.length === 0) return;
-    const [packet] = this.packets.splice(packetIndex % this.packets.length, 1);
-    await packet(fault);
+    const [deliverPacket] = this.packets.splice(packetIndex % this.packets.length, 1);
+    await deliverPacket(fault);
     await flushPromises();
   }
 

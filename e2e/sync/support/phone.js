@@ -23,7 +23,7 @@ export class Phone {
 
   /** Discards everything but the SQLite files. */
   restartApp(account = this.account) {
-    this.engine?.stop();
+    this.engine?.stopSync();
     const { userDatabase } = createDatabases(this.sqlite);
     const clock = createServerClock(userDatabase, () => Date.now() + this.clockErrorMs);
     const api = createApi(account.token, (config) => this.httpAdapter(config));
@@ -33,7 +33,7 @@ export class Phone {
   }
 
   async uninstallApp() {
-    this.engine.stop();
+    this.engine.stopSync();
     await this.sqlite.deleteDatabase('user.db');
   }
 

@@ -5,8 +5,8 @@ export const sqlite = {
   async openDatabase(name) {
     const database = await openDatabaseAsync(name);
     return {
-      runTransaction: (task) => database.withExclusiveTransactionAsync(task),
-      close: () => database.closeAsync(),
+      runTransaction: (runQueries) => database.withExclusiveTransactionAsync(runQueries),
+      closeDatabase: () => database.closeAsync(),
     };
   },
   deleteDatabase: (name) => deleteDatabaseAsync(name),

@@ -40,7 +40,7 @@ export default function EditorForm({
   }
 
   const submitForm = form.handleSubmit((values) =>
-    save.mutate(convertValues(values), { onSuccess: () => closeWithToast(savedMessage) }),
+    save.submitValues(convertValues(values), { onSuccess: () => closeWithToast(savedMessage) }),
   );
 
   return (

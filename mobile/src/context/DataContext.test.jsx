@@ -83,7 +83,7 @@ describe('after a restart while every request hangs', () => {
   test('search and the map work', async () => {
     const { result } = await restartApp(await openEvent(), createHangingRoutes());
 
-    await waitFor(() => expect(result.current.catalog?.search({ query: 'ber' })).toEqual([2]));
+    await waitFor(() => expect(result.current.catalog?.searchParticipations({ query: 'ber' })).toEqual([2]));
     expect(result.current.catalog.getHallLayout('East', 1).spaces).toHaveLength(3);
   });
 

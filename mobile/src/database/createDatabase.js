@@ -3,7 +3,7 @@ import { DataError } from '../utils/dataError';
 
 /**
  * @typedef {Pick<import('expo-sqlite').SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>} Connection
- * @typedef {{runTransaction: (task: (connection: Connection) => Promise<void>) => Promise<void>, close: () => Promise<void>}} DatabaseHandle
+ * @typedef {{runTransaction: (runQueries: (connection: Connection) => Promise<void>) => Promise<void>, closeDatabase: () => Promise<void>}} DatabaseHandle
  * @typedef {{openDatabase: (name: string) => Promise<DatabaseHandle>, deleteDatabase: (name: string) => Promise<void>}} SqliteAdapter
  * @typedef {ReturnType<typeof createDatabase>} Database
  */
@@ -12,22 +12,22 @@ import { DataError } from '../utils/dataError';
 const DISK_FULL_MESSAGE = /disk is full/;
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|not a database/;
 
-/** Runs `task` in a transaction and returns its result. */
-async function runTask(handle, task) {
+/** Runs `runQueries` in a transaction and returns its result. */
+async function runInTransaction(handle, runQueries) {
   let result;
-  let taskError;
+  let queryError;
   try {
     await handle.runTransaction(async (connection) => {
       try {
-        result = await task(connection);
+        result = await runQueries(connection);
       } catch (error) {
-        taskError = error;
+        queryError = error;
         throw error;
       }
     });
   } catch (error) {
     // SQLite rolls back by itself on a full disk. expo-sqlite's ROLLBACK then fails and hides that cause.
-    throw taskError ?? error;
+    throw queryError ?? error;
   }
   return result;
 }
@@ -55,15 +55,15 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
   let isMigrated = false;
   let isCorrupt = false;
 
-  async function openAndRun(task) {
+  async function runAfterMigrations(runQueries) {
     handle ??= await sqlite.openDatabase(name);
-    if (!isMigrated) await runTask(handle, (connection) => applyMigrations(connection, migrations));
+    if (!isMigrated) await runInTransaction(handle, (connection) => applyMigrations(connection, migrations));
     isMigrated = true;
-    return runTask(handle, task);
+    return runInTransaction(handle, runQueries);
   }
 
   async function deleteFile() {
-    await handle?.close();
+    await handle?.closeDatabase();
     handle = null;
     isMigrated = false;
     await sqlite.deleteDatabase(name);
@@ -72,13 +72,13 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
 
   /**
    * @template Result
-   * @param {(connection: Connection) => Promise<Result>} task
+   * @param {(connection: Connection) => Promise<Result>} runQueries
    * @returns {Promise<Result>} Rejects with a `DataError` after rolling back.
    */
-  function runTransaction(task) {
+  function runTransaction(runQueries) {
     return mutex.runExclusive(async () => {
       try {
-        return await openAndRun(task);
+        return await runAfterMigrations(runQueries);
       } catch (error) {
         if (CORRUPTION_MESSAGE.test(error.message)) {
           isCorrupt = true;

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
-import { queryKeys } from '../context/data/queryKeys';
+import { getRefreshKey, getUserKey } from '../context/data/queryKeys';
 import { useLanguage } from '../context/LanguageContext';
 import { useApi, useSession } from '../context/SessionContext';
 import {
@@ -17,8 +17,8 @@ import { useUserData } from './useUserData';
 
 const EXPORT_FILE_NAME = 'meguri-data.json';
 
-function getRefreshKey(userId) {
-  return queryKeys.refresh([...queryKeys.user(userId), 'account']);
+function getAccountRefreshKey(userId) {
+  return getRefreshKey([...getUserKey(userId), 'account']);
 }
 
 /** Returns a function that stores the server's `newUser`, and erases the cached content that it invalidates. */
@@ -51,7 +51,7 @@ export function useAccountRefresh() {
   }
 
   useQuery({
-    queryKey: [...getRefreshKey(user?.id), language],
+    queryKey: [...getAccountRefreshKey(user?.id), language],
     queryFn: refreshAccount,
     enabled: Boolean(user),
   });
@@ -80,7 +80,7 @@ function useAccountMutation(sendRequest) {
   async function changeAccount(variables) {
     const newUser = await sendRequest(api, variables);
     // A refresh that started earlier would restore the previous values.
-    await queryClient.cancelQueries({ queryKey: getRefreshKey(newUser.id) });
+    await queryClient.cancelQueries({ queryKey: getAccountRefreshKey(newUser.id) });
     await storeUser(newUser);
   }
 

@@ -23,12 +23,12 @@ export function useStoredDraft(eventId) {
  */
 export function useDraftPersistence(eventId, draft) {
   const userId = useOwnerId();
-  const { mutate, isError } = useMutation({
+  const { mutate: writeDraft, isError } = useMutation({
     mutationFn: (newDraft) => writeStoredDraft(userId, eventId, newDraft),
   });
   const serializedDraft = JSON.stringify(draft);
 
-  useEffect(() => mutate(JSON.parse(serializedDraft)), [mutate, serializedDraft]);
+  useEffect(() => writeDraft(JSON.parse(serializedDraft)), [writeDraft, serializedDraft]);
   return { hasWriteFailed: isError };
 }
 

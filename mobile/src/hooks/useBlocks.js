@@ -1,7 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queryKeys } from '../context/data/queryKeys';
+import {
+  getBlockedUsersKey,
+  getCircleDetailsKey,
+  getMessagesKey,
+  getRefreshKey,
+} from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { useToast } from '../context/ToastContext';
 import { markCircleDetailsStale } from '../database/circleDetails';
@@ -15,8 +20,8 @@ function getCircleIds(blocks) {
 
 async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase, queryClient }, signal) {
   const blocks = await fetchBlockedUsers(api, signal);
-  const previousCircleIds = getCircleIds(queryClient.getQueryData(queryKeys.blockedUsers(userId)));
-  queryClient.setQueryData(queryKeys.blockedUsers(userId), blocks);
+  const previousCircleIds = getCircleIds(queryClient.getQueryData(getBlockedUsersKey(userId)));
+  queryClient.setQueryData(getBlockedUsersKey(userId), blocks);
   await saveUserResource(userDatabase, userId, 'blockedUsers', blocks);
 
   // The server sends a blocked circle's detail without content, so unblocking needs a new download.
@@ -24,13 +29,13 @@ async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase,
   const unblockedCircleIds = Array.from(previousCircleIds).filter((circleId) => !circleIds.has(circleId));
   if (unblockedCircleIds.length === 0) return;
   await markCircleDetailsStale(catalogDatabase, userId, unblockedCircleIds);
-  queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKeys.circleDetails(userId)) });
+  queryClient.invalidateQueries({ queryKey: getRefreshKey(getCircleDetailsKey(userId)) });
 }
 
 function getStorageOptions({ userId, userDatabase }) {
   return {
-    queryKey: queryKeys.blockedUsers(userId),
-    readStored: () => readUserResource(userDatabase, userId, 'blockedUsers'),
+    queryKey: getBlockedUsersKey(userId),
+    readStoredData: () => readUserResource(userDatabase, userId, 'blockedUsers'),
     enabled: userId !== null,
   };
 }
@@ -45,7 +50,7 @@ export function useBlockedUsers() {
   const services = useDataServices();
   return useOfflineQuery({
     ...getStorageOptions(services),
-    refresh: ({ signal }) => refreshBlockedUsers(services, signal),
+    refreshData: ({ signal }) => refreshBlockedUsers(services, signal),
   });
 }
 
@@ -70,9 +75,9 @@ function useBlockMutation({ sendRequest, successTextKey, onError }) {
   async function changeBlock({ userId: blockedUserId }) {
     await sendRequest(api, blockedUserId);
     // A refresh that started earlier would restore the previous list.
-    await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.blockedUsers(userId)) });
+    await queryClient.cancelQueries({ queryKey: getRefreshKey(getBlockedUsersKey(userId)) });
     await refreshBlockedUsers(services);
-    queryClient.invalidateQueries({ queryKey: queryKeys.messages(userId) });
+    queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
   }
 
   return useMutation({

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { queryKeys } from '../context/data/queryKeys';
+import { getCatalogKey, getCatalogProgressKey, getProductsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { deleteCatalog, readProducts } from '../database/catalogs';
 import { useEventSubscription } from './useLiveUpdates';
@@ -17,14 +17,14 @@ export function useCatalog(eventId) {
   useEventSubscription(eventId);
 
   const { data, error, refetch } = useOfflineQuery({
-    queryKey: queryKeys.catalog(eventId),
-    readStored: () => catalogUpdater.loadCatalog(eventId),
-    refresh: ({ signal }) => catalogUpdater.updateCatalog(eventId, signal),
+    queryKey: getCatalogKey(eventId),
+    readStoredData: () => catalogUpdater.loadCatalog(eventId),
+    refreshData: ({ signal }) => catalogUpdater.updateCatalog(eventId, signal),
     // A deep comparison would visit every circle.
     structuralSharing: false,
   });
   const { data: progress = null } = useQuery({
-    queryKey: queryKeys.catalogProgress(eventId),
+    queryKey: getCatalogProgressKey(eventId),
     queryFn: skipToken,
   });
   return { catalog: data?.catalog, savedAt: data?.savedAt, error, progress, refetch };
@@ -47,7 +47,7 @@ export function useCatalogProducts(eventId, participationId) {
   }
 
   const { data: products = NO_PRODUCTS } = useQuery({
-    queryKey: [...queryKeys.products(eventId), participationId],
+    queryKey: [...getProductsKey(eventId), participationId],
     queryFn: loadProducts,
     enabled: Boolean(catalog && participationId),
     staleTime: Infinity,

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { queryKeys } from '../context/data/queryKeys';
+import { getChecklistKey } from '../context/data/queryKeys';
 import { useDataServices, useDataServicesGetter } from '../context/DataContext';
 import { useToast } from '../context/ToastContext';
 import { useEventSubscription } from './useLiveUpdates';
@@ -22,7 +22,7 @@ function useChecklistQuery(eventId, select) {
   }
 
   return useQuery({
-    queryKey: queryKeys.checklist(userId, eventId),
+    queryKey: getChecklistKey(userId, eventId),
     queryFn: loadView,
     enabled: userId !== null,
     initialData: userId ? undefined : SIGNED_OUT_VIEW,
@@ -48,12 +48,12 @@ export function useChecklistWriter(eventId) {
   const { showErrorToast } = useToast();
 
   return useMemo(() => {
-    async function writeAndSync(write) {
+    async function commitEdit(writeToStore) {
       const { userId, checklistStore, syncEngine } = getServices();
       // An Undo toast can outlive its session.
       if (!userId) return false;
       try {
-        await write(checklistStore);
+        await writeToStore(checklistStore);
       } catch (error) {
         showErrorToast(error);
         return false;
@@ -63,8 +63,9 @@ export function useChecklistWriter(eventId) {
     }
 
     return {
-      applyAction: (planChanges) => writeAndSync((store) => store.applyAction(eventId, planChanges)),
-      updateChecklist: (transform) => writeAndSync((store) => store.updateChecklist(eventId, transform)),
+      applyAction: (planChanges) => commitEdit((store) => store.applyAction(eventId, planChanges)),
+      updateChecklist: (transformChecklist) =>
+        commitEdit((store) => store.updateChecklist(eventId, transformChecklist)),
     };
   }, [eventId, getServices, showErrorToast]);
 }

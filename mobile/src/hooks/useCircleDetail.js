@@ -1,4 +1,4 @@
-import { queryKeys } from '../context/data/queryKeys';
+import { getCircleDetailsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { useOfflineQuery } from './useOfflineQuery';
 
@@ -11,14 +11,14 @@ const NOT_FOUND = 404;
 export function useCircleDetail(eventId, circleId) {
   const { userId, circleDetailCache } = useDataServices();
 
-  async function refreshDetail({ publish }) {
+  async function refreshDetail({ publishData }) {
     try {
       const detail = await circleDetailCache.fetchDetail(eventId, circleId);
-      publish(detail);
+      publishData(detail);
       await circleDetailCache.saveDetails(eventId, [circleId], [detail]);
     } catch (error) {
       if (error.status === NOT_FOUND) {
-        publish(null);
+        publishData(null);
         await circleDetailCache.saveDetails(eventId, [circleId], []);
       }
       throw error;
@@ -26,9 +26,9 @@ export function useCircleDetail(eventId, circleId) {
   }
 
   const { data, error, refetch } = useOfflineQuery({
-    queryKey: [...queryKeys.circleDetails(userId), eventId, circleId],
-    readStored: () => circleDetailCache.readDetail(eventId, circleId),
-    refresh: refreshDetail,
+    queryKey: [...getCircleDetailsKey(userId), eventId, circleId],
+    readStoredData: () => circleDetailCache.readDetail(eventId, circleId),
+    refreshData: refreshDetail,
     enabled: Boolean(circleId),
   });
   return { detail: data, error, refetch };

@@ -1,4 +1,4 @@
-import { queryKeys } from '../context/data/queryKeys';
+import { getEventsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readEventList, saveEventList } from '../database/events';
 import { fetchEvents } from '../services/events';
@@ -7,18 +7,18 @@ import { useOfflineQuery } from './useOfflineQuery';
 function useEventList({ waitsForRefresh } = {}) {
   const { api, catalogDatabase, clock } = useDataServices();
   return useOfflineQuery({
-    queryKey: queryKeys.events(),
+    queryKey: getEventsKey(),
     waitsForRefresh,
-    async readStored() {
+    async readStoredData() {
       await clock.loadOffset();
       return readEventList(catalogDatabase);
     },
-    async refresh({ publish }) {
+    async refreshData({ publishData }) {
       const { serverTime, events } = await fetchEvents(api);
       const eventList = { events, savedAt: Date.now() };
       // The offset applies at once, so the application windows of `events` render by the server's clock.
       const offsetWrite = clock.updateOffset(serverTime);
-      publish(eventList);
+      publishData(eventList);
       await Promise.all([offsetWrite, saveEventList(catalogDatabase, eventList)]);
     },
   });

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 /**
  * Connects a mutation to a react-hook-form `form`. A refusal that names one of the form's fields becomes that
- * field's error. Any other failure is returned as `error`. `mutate` does nothing while a request is pending.
+ * field's error. Any other failure is returned as `error`. `submitValues` does nothing while a request is pending.
  */
 export function useFormMutation(form, mutation) {
   // `mutation.isPending` changes only at the next render, which a second tap can precede.
@@ -12,7 +12,7 @@ export function useFormMutation(form, mutation) {
     return Boolean(error?.field) && form.getValues(error.field) !== undefined;
   }
 
-  async function mutate(variables, { onSuccess, onFieldError } = {}) {
+  async function submitValues(variables, { onSuccess, onFieldError } = {}) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     try {
@@ -27,7 +27,7 @@ export function useFormMutation(form, mutation) {
   }
 
   return {
-    mutate,
+    submitValues,
     isPending: mutation.isPending,
     error: isFieldError(mutation.error) ? null : mutation.error,
   };

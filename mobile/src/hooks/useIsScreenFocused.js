@@ -4,7 +4,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 /** Like `useIsFocused`, but true outside a navigator, where that hook throws. */
 export function useIsScreenFocused() {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
+  const subscribeToFocus = useCallback(
     (onChange) => {
       const removeFocusListener = navigation?.addListener('focus', onChange);
       const removeBlurListener = navigation?.addListener('blur', onChange);
@@ -16,5 +16,5 @@ export function useIsScreenFocused() {
     [navigation],
   );
 
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
 }

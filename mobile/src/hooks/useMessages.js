@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { queryKeys } from '../context/data/queryKeys';
+import { getMessagesKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readCircleMessages, saveCircleMessages } from '../database/circleMessages';
 import { runInBackground } from '../services/backgroundTask';
@@ -49,12 +49,12 @@ export function useCircleMessages(eventId, circleId) {
   }
 
   const { data: storedMessages } = useQuery({
-    queryKey: [...queryKeys.messages(userId), 'stored', eventId, circleId],
+    queryKey: [...getMessagesKey(userId), 'stored', eventId, circleId],
     queryFn: () => readCircleMessages(catalogDatabase, scope, circleId),
   });
   const query = useInfiniteQuery({
     ...PAGINATION,
-    queryKey: [...queryKeys.messages(userId), 'circle', eventId, circleId],
+    queryKey: [...getMessagesKey(userId), 'circle', eventId, circleId],
     queryFn: downloadPage,
     select: flattenPages,
   });
@@ -66,7 +66,7 @@ export function useInbox() {
   const { api, userId } = useDataServices();
   const query = useInfiniteQuery({
     ...PAGINATION,
-    queryKey: [...queryKeys.messages(userId), 'inbox'],
+    queryKey: [...getMessagesKey(userId), 'inbox'],
     queryFn: ({ pageParam: cursor }) => fetchInbox(api, { cursor }),
     select: flattenPages,
     enabled: userId !== null,
@@ -77,7 +77,7 @@ export function useInbox() {
 export function useUnreadMessageCount() {
   const { api, userId } = useDataServices();
   const { data: page } = useQuery({
-    queryKey: [...queryKeys.messages(userId), 'unreadCount'],
+    queryKey: [...getMessagesKey(userId), 'unreadCount'],
     queryFn: () => fetchInbox(api, { limit: 1 }),
     enabled: userId !== null,
   });
@@ -87,7 +87,7 @@ export function useUnreadMessageCount() {
 function useInvalidateMessages() {
   const { queryClient, userId } = useDataServices();
   return function invalidateMessages() {
-    queryClient.invalidateQueries({ queryKey: queryKeys.messages(userId) });
+    queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
   };
 }
 

@@ -1,6 +1,6 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useAdapters } from '../context/AdaptersContext';
-import { queryKeys } from '../context/data/queryKeys';
+import { getOfflineDownloadKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { RESERVED_BYTE_COUNT } from '../services/offline/imageStore';
 import { fetchOfflineSize } from '../services/offline/offlineSize';
@@ -15,7 +15,7 @@ export function useSavedStatus(eventId) {
 export function useOfflineCopy(eventId) {
   const { offlineCopies } = useDataServices();
   const status = useSavedStatus(eventId);
-  const { data: download } = useQuery({ queryKey: queryKeys.offlineDownload(eventId), queryFn: skipToken });
+  const { data: download } = useQuery({ queryKey: getOfflineDownloadKey(eventId), queryFn: skipToken });
   const saving = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
   const pausing = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
 

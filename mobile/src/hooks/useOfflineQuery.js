@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { queryKeys } from '../context/data/queryKeys';
+import { getRefreshKey } from '../context/data/queryKeys';
 
 export const RETRY_INTERVAL_MS = 15_000;
 
@@ -8,8 +8,12 @@ function isTransientError(error) {
 }
 
 /** Reads the device once. Unreadable data counts as missing: `data` is then null. */
-export function useStoredQuery({ readStored, ...queryOptions }) {
-  return useQuery({ ...queryOptions, queryFn: () => readStored().catch(() => null), staleTime: Infinity });
+export function useStoredQuery({ readStoredData, ...queryOptions }) {
+  return useQuery({
+    ...queryOptions,
+    queryFn: () => readStoredData().catch(() => null),
+    staleTime: Infinity,
+  });
 }
 
 /**
@@ -18,9 +22,9 @@ export function useStoredQuery({ readStored, ...queryOptions }) {
  * @template Data
  * @param {object} options
  * @param {unknown[]} options.queryKey
- * @param {() => Promise<Data | null>} options.readStored
- * @param {(context: {publish: (data: Data | null) => void, signal: AbortSignal}) => Promise<void>} options.refresh
- *   Downloads, calls `publish` to render the result, and stores it.
+ * @param {() => Promise<Data | null>} options.readStoredData
+ * @param {(context: {publishData: (data: Data | null) => void, signal: AbortSignal}) => Promise<void>} options.refreshData
+ *   Downloads, calls `publishData` to render the result, and stores it.
  * @param {boolean} [options.refreshesOnMount] By default only the first caller starts a request, because the
  *   callers can be list rows.
  * @param {boolean} [options.waitsForRefresh] For a form, which reads its initial values once: `data` is undefined
@@ -30,19 +34,19 @@ export function useStoredQuery({ readStored, ...queryOptions }) {
  */
 export function useOfflineQuery({
   queryKey,
-  readStored,
-  refresh,
+  readStoredData,
+  refreshData,
   waitsForRefresh = false,
   refreshesOnMount = waitsForRefresh,
   enabled = true,
   structuralSharing = true,
 }) {
   const queryClient = useQueryClient();
-  const { data } = useStoredQuery({ queryKey, readStored, enabled, structuralSharing });
+  const { data } = useStoredQuery({ queryKey, readStoredData, enabled, structuralSharing });
   const refreshQuery = useQuery({
-    queryKey: queryKeys.refresh(queryKey),
+    queryKey: getRefreshKey(queryKey),
     queryFn: async ({ signal }) => {
-      await refresh({ publish: (newData) => queryClient.setQueryData(queryKey, newData), signal });
+      await refreshData({ publishData: (newData) => queryClient.setQueryData(queryKey, newData), signal });
       return null;
     },
     enabled: enabled && data !== undefined,

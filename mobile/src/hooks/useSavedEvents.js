@@ -1,5 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { queryKeys } from '../context/data/queryKeys';
+import { getCatalogKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { deleteCatalog, listStoredCatalogs } from '../database/catalogs';
 import { readImageTotals } from '../database/savedEvents';
@@ -35,7 +35,7 @@ export function useRemoveSavedEvent() {
     async mutationFn(eventId) {
       await offlineCopies.removeEvent(eventId);
       await deleteCatalog(catalogDatabase, eventId);
-      queryClient.removeQueries({ queryKey: queryKeys.catalog(eventId), type: 'inactive' });
+      queryClient.removeQueries({ queryKey: getCatalogKey(eventId), type: 'inactive' });
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
   });

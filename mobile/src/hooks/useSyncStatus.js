@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys } from '../context/data/queryKeys';
+import { getPendingCountsKey, getReachabilityKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
 import { RETRY_INTERVAL_MS } from './useOfflineQuery';
@@ -17,7 +17,7 @@ async function probeServer(api) {
 export function useIsOffline() {
   const { api } = useDataServices();
   const { data: isServerReachable } = useQuery({
-    queryKey: queryKeys.isServerReachable(),
+    queryKey: getReachabilityKey(),
     queryFn: () => probeServer(api),
     initialData: true,
     staleTime: Infinity,
@@ -31,7 +31,7 @@ export function useSyncStatus(eventId = null) {
   const { userId, userDatabase } = useDataServices();
   const isOffline = useIsOffline();
   const { data: pendingCount = 0 } = useQuery({
-    queryKey: [...queryKeys.pendingCounts(userId), eventId],
+    queryKey: [...getPendingCountsKey(userId), eventId],
     queryFn: () => countPendingChanges(userDatabase, userId, eventId),
     enabled: userId !== null,
     staleTime: Infinity,

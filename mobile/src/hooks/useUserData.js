@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { queryKeys } from '../context/data/queryKeys';
+import { getCircleDetailsKey, getMessagesKey, getRefreshKey, getUserKey } from '../context/data/queryKeys';
 import { useDataServicesGetter } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
 import { deleteUserData } from '../database/userData';
@@ -14,37 +14,37 @@ async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
 async function deleteStoredUserData(services) {
   const { userId, queryClient } = services;
   await services.checklistStore.clearCache();
-  await queryClient.cancelQueries({ queryKey: queryKeys.refresh(queryKeys.user(userId)) });
-  await queryClient.cancelQueries({ queryKey: queryKeys.messages(userId) });
+  await queryClient.cancelQueries({ queryKey: getRefreshKey(getUserKey(userId)) });
+  await queryClient.cancelQueries({ queryKey: getMessagesKey(userId) });
   await deleteUserData(services.userDatabase, userId);
   await services.circleDetailCache.eraseDetails(userId);
   await services.offlineCopies.eraseProductImages();
   await eraseUserDrafts(userId);
   await services.documents.deleteSharedFiles();
-  queryClient.removeQueries({ queryKey: queryKeys.user(userId) });
+  queryClient.removeQueries({ queryKey: getUserKey(userId) });
 }
 
 async function eraseUserData(services) {
   const { syncEngine, offlineCopies } = services;
-  syncEngine.stop();
-  offlineCopies.stop();
+  syncEngine.stopSync();
+  offlineCopies.stopDownloads();
   try {
     await deleteStoredUserData(services);
   } catch (error) {
     // The session continues, so its edits must still be sent.
-    syncEngine.start();
-    offlineCopies.start();
+    syncEngine.startSync();
+    offlineCopies.startDownloads();
     throw error;
   }
 }
 
 async function eraseCircleDetails({ userId, circleDetailCache, offlineCopies, queryClient }) {
-  const queryKey = queryKeys.circleDetails(userId);
+  const queryKey = getCircleDetailsKey(userId);
   await circleDetailCache.eraseDetails(userId);
   await offlineCopies.eraseProductImages();
   runInBackground(offlineCopies.resumePendingEvents());
   await queryClient.resetQueries({ queryKey });
-  queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKey) });
+  queryClient.invalidateQueries({ queryKey: getRefreshKey(queryKey) });
 }
 
 /** Stable functions for sign-out and the adult content setting. They reject on a storage failure. */

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { queryKeys } from '../context/data/queryKeys';
+import { getUserKey } from '../context/data/queryKeys';
 import { useApi, useSession } from '../context/SessionContext';
 
 /**
@@ -16,7 +16,7 @@ export function useOwnerId() {
 
 /** Returns a query key below the user's own, which sign-out removes from the cache. */
 export function useUserQueryKey(...keyParts) {
-  return [...queryKeys.user(useOwnerId()), ...keyParts];
+  return [...getUserKey(useOwnerId()), ...keyParts];
 }
 
 /** Runs `fetchData(api)` while a user is signed in. */

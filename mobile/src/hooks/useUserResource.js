@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { queryKeys } from '../context/data/queryKeys';
+import { getRefreshKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readUserResource, saveUserResource } from '../database/userData';
 import { runInBackground } from '../services/backgroundTask';
@@ -23,10 +23,10 @@ export function useUserResource(resourceName, fetchValue, { waitsForRefresh } = 
   const { api, userId, userDatabase } = useDataServices();
   const { data, error, refetch } = useOfflineQuery({
     queryKey: useUserQueryKey(resourceName),
-    readStored: () => readUserResource(userDatabase, userId, resourceName),
-    async refresh({ publish, signal }) {
+    readStoredData: () => readUserResource(userDatabase, userId, resourceName),
+    async refreshData({ publishData, signal }) {
       const resource = { value: await fetchValue(api, signal) };
-      publish(resource);
+      publishData(resource);
       await saveUserResource(userDatabase, userId, resourceName, resource);
     },
     enabled: userId !== null,
@@ -41,7 +41,7 @@ export function useUserResourceCache(resourceName) {
   const { userId, userDatabase } = useDataServices();
   const queryClient = useQueryClient();
   const queryKey = useUserQueryKey(resourceName);
-  const refreshFilter = { queryKey: queryKeys.refresh(queryKey) };
+  const refreshFilter = { queryKey: getRefreshKey(queryKey) };
 
   /** Applies a change that the server has confirmed. */
   async function updateValue(transformValue) {

@@ -50,7 +50,7 @@ function storeDelta(listings, options) {
 async function listStoredEntries() {
   const { catalog } = await openStoredCatalog(catalogDatabase, EVENT_ID);
   return catalog
-    .search()
+    .searchParticipations()
     .map(catalog.getEntry)
     .map((entry) => `${entry.name} ${entry.spaceCode}`);
 }
@@ -121,7 +121,7 @@ describe('a delta', () => {
   test('that renames a circle updates its search keys', async () => {
     const { catalog } = await storeDelta([{ ...APPLE, name: 'リンゴ' }]);
 
-    expect(['りんご', 'apple'].map((query) => catalog.search({ query }))).toEqual([[1], []]);
+    expect(['りんご', 'apple'].map((query) => catalog.searchParticipations({ query }))).toEqual([[1], []]);
   });
 
   test('that swaps two spaces keeps the participation IDs', async () => {

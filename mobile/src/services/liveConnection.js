@@ -52,10 +52,10 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
     socket = null;
     isOpen = false;
     failureCount += 1;
-    reconnectTimer = setTimeout(connect, getBackoffDelay(failureCount));
+    reconnectTimer = setTimeout(openConnection, getBackoffDelay(failureCount));
   }
 
-  function connect() {
+  function openConnection() {
     clearTimeout(reconnectTimer);
     if (socket) return;
 
@@ -65,7 +65,7 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
     socket.onclose = handleClose;
   }
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(reconnectTimer);
     if (!socket) return;
 
@@ -88,5 +88,5 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
     return () => emitter.off(type, listener);
   }
 
-  return { connect, disconnect, setEventIds, addListener };
+  return { openConnection, closeConnection, setEventIds, addListener };
 }

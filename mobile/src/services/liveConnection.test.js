@@ -11,7 +11,7 @@ beforeEach(() => {
     return sockets.at(-1);
   };
   connection = createLiveConnection({ openSocket, apiUrl: 'https://api.example.com', token: 'test-token' });
-  connection.connect();
+  connection.openConnection();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -30,10 +30,10 @@ test('a closed socket is replaced and subscribes again', () => {
   expect(sockets[1].send.mock.calls).toEqual([['{"token":"test-token","eventIds":[7]}']]);
 });
 
-test('disconnecting cancels the reconnect', () => {
+test('closing the connection cancels the reconnect', () => {
   sockets[0].onclose();
 
-  connection.disconnect();
+  connection.closeConnection();
   jest.runOnlyPendingTimers();
 
   expect(sockets).toHaveLength(1);

@@ -12,9 +12,9 @@ export function startBackgroundSync(services) {
 
   function setActive(isActive) {
     // A socket can stay half open after a network change, so it is replaced even if it reports no error.
-    liveConnection.disconnect();
+    liveConnection.closeConnection();
     if (!isActive) return;
-    liveConnection.connect();
+    liveConnection.openConnection();
     runInBackground(services.syncActiveEvents());
     runInBackground(offlineCopies.resumePendingEvents());
   }
@@ -25,7 +25,7 @@ export function startBackgroundSync(services) {
     runInBackground(offlineCopies.resumePendingEvents());
   }
 
-  const unsubscribeFunctions = [
+  const listenerRemovers = [
     liveConnection.addListener(LIVE_CONNECTED, recoverMissedUpdates),
     liveConnection.addListener('catalog', ({ eventId }) => catalogUpdater.scheduleRefresh(eventId)),
     liveConnection.addListener('checks', ({ eventId }) => syncEngine.syncEvent(eventId)),
@@ -33,15 +33,15 @@ export function startBackgroundSync(services) {
     // NetInfo is only a hint, so a report of being offline stops nothing.
     onlineManager.subscribe((isOnline) => isOnline && setActive(true)),
   ];
-  syncEngine.start();
-  offlineCopies.start();
+  syncEngine.startSync();
+  offlineCopies.startDownloads();
   setActive(true);
 
   return function stopBackgroundSync() {
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    liveConnection.disconnect();
+    listenerRemovers.forEach((removeListener) => removeListener());
+    liveConnection.closeConnection();
     catalogUpdater.cancelScheduledRefreshes();
-    syncEngine.stop();
-    offlineCopies.stop();
+    syncEngine.stopSync();
+    offlineCopies.stopDownloads();
   };
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
-import { queryKeys } from './queryKeys';
+import { getCatalogKey, getCatalogProgressKey, getProductsKey, getRefreshKey } from './queryKeys';
 
 /** Every phone in a hall gets a live update at once. A random delay spreads their requests and merges bursts. */
 const MAX_REFRESH_DELAY_MS = 2000;
@@ -12,12 +12,12 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
 
   /** @returns {import('../../services/catalog').OpenCatalog | null | undefined} */
   function getOpenCatalog(eventId) {
-    return queryClient.getQueryData(queryKeys.catalog(eventId));
+    return queryClient.getQueryData(getCatalogKey(eventId));
   }
 
   function publishCatalog(eventId, openCatalog) {
-    queryClient.setQueryData(queryKeys.catalog(eventId), openCatalog);
-    queryClient.invalidateQueries({ queryKey: queryKeys.products(eventId) });
+    queryClient.setQueryData(getCatalogKey(eventId), openCatalog);
+    queryClient.invalidateQueries({ queryKey: getProductsKey(eventId) });
     onChange(eventId);
   }
 
@@ -29,7 +29,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
 
   async function downloadAndPublish(eventId) {
     const current = getOpenCatalog(eventId);
-    const setProgress = (fraction) => queryClient.setQueryData(queryKeys.catalogProgress(eventId), fraction);
+    const setProgress = (fraction) => queryClient.setQueryData(getCatalogProgressKey(eventId), fraction);
     try {
       const onProgress = current ? undefined : setProgress;
       publishCatalog(eventId, await downloadCatalog(api, catalogDatabase, eventId, { current, onProgress }));
@@ -50,7 +50,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     if (refreshTimers.has(eventId)) return;
     const timer = setTimeout(() => {
       refreshTimers.delete(eventId);
-      queryClient.invalidateQueries({ queryKey: queryKeys.refresh(queryKeys.catalog(eventId)) });
+      queryClient.invalidateQueries({ queryKey: getRefreshKey(getCatalogKey(eventId)) });
     }, Math.random() * MAX_REFRESH_DELAY_MS);
     refreshTimers.set(eventId, timer);
   }

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { queryKeys } from './queryKeys';
+import { getReachabilityKey } from './queryKeys';
 
 /** Reports NetInfo's state to TanStack Query, whose reconnect event triggers refreshes and sync. */
 export function connectNetInfo(apiUrl) {
@@ -22,7 +22,7 @@ export function connectNetInfo(apiUrl) {
  * @returns {() => void} A function that stops recording.
  */
 export function trackReachability(api, queryClient) {
-  const queryKey = queryKeys.isServerReachable();
+  const queryKey = getReachabilityKey();
   const interceptorId = api.interceptors.response.use(
     (response) => {
       queryClient.setQueryData(queryKey, true);
@@ -33,10 +33,10 @@ export function trackReachability(api, queryClient) {
       throw error;
     },
   );
-  const unsubscribe = onlineManager.subscribe(() => queryClient.invalidateQueries({ queryKey }));
+  const removeListener = onlineManager.subscribe(() => queryClient.invalidateQueries({ queryKey }));
 
   return function stopTracking() {
     api.interceptors.response.eject(interceptorId);
-    unsubscribe();
+    removeListener();
   };
 }

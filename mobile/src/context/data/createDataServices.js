@@ -6,7 +6,7 @@ import { createChecklistStore } from '../../services/sync/checklistStore';
 import { createSyncEngine } from '../../services/sync/syncEngine';
 import { createCatalogUpdater } from './catalogUpdater';
 import { createOfflineCopies } from './offlineCopies';
-import { queryKeys } from './queryKeys';
+import { getChecklistKey, getCircleDetailsKey, getPendingCountsKey } from './queryKeys';
 
 /** @typedef {ReturnType<typeof createDataServices>} DataServices */
 
@@ -53,8 +53,8 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
   });
 
   function publishChecklist(eventId, view) {
-    queryClient.setQueryData(queryKeys.checklist(userId, eventId), view);
-    queryClient.invalidateQueries({ queryKey: queryKeys.pendingCounts(userId) });
+    queryClient.setQueryData(getChecklistKey(userId, eventId), view);
+    queryClient.invalidateQueries({ queryKey: getPendingCountsKey(userId) });
   }
 
   async function listCheckedCircleIds(eventId, catalog = catalogUpdater.getCatalog(eventId)) {
@@ -67,7 +67,7 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
 
   /** Keeps the details of checked circles, and of those on screen, as current as the catalog. */
   async function updateCircleDetails(eventId) {
-    const queryKey = [...queryKeys.circleDetails(userId), eventId];
+    const queryKey = [...getCircleDetailsKey(userId), eventId];
     const visibleDetails = queryClient.getQueriesData({ queryKey, type: 'active' });
     const visibleCircleIds = visibleDetails.flatMap(([, detail]) => detail?.id ?? []);
     const checkedCircleIds = await listCheckedCircleIds(eventId);

@@ -8,7 +8,7 @@ import {
 } from '../../database/savedEvents';
 import { openStoredCatalog } from '../../services/catalog';
 import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
-import { queryKeys } from './queryKeys';
+import { getOfflineDownloadKey, getSavedStatusesKey } from './queryKeys';
 
 /**
  * @typedef {object} DownloadState The current attempt at a pending download.
@@ -35,7 +35,7 @@ export function createOfflineCopies({
   let isStopped = false;
 
   const statusesQuery = {
-    queryKey: queryKeys.savedStatuses(),
+    queryKey: getSavedStatusesKey(),
     queryFn: async () => {
       await imageStore.openStore();
       return readSavedStatuses(catalogDatabase);
@@ -69,7 +69,7 @@ export function createOfflineCopies({
 
   /** @param {DownloadState} state */
   function publishDownloadState(eventId, state) {
-    queryClient.setQueryData(queryKeys.offlineDownload(eventId), state);
+    queryClient.setQueryData(getOfflineDownloadKey(eventId), state);
   }
 
   async function queueCatalogImages({ event, cutUrls }) {
@@ -118,7 +118,7 @@ export function createOfflineCopies({
         await downloadCopy(eventId, signal);
         publishDownloadState(eventId, {});
       } catch (error) {
-        const progress = queryClient.getQueryData(queryKeys.offlineDownload(eventId))?.progress;
+        const progress = queryClient.getQueryData(getOfflineDownloadKey(eventId))?.progress;
         publishDownloadState(eventId, signal.aborted ? {} : { progress, error });
       }
     });
@@ -132,18 +132,18 @@ export function createOfflineCopies({
 
   /** Starts or resumes the download, and resolves when that attempt ends. */
   async function saveEvent(eventId) {
-    await getTaskQueue(eventId).abortAndRun(() => setStatus(eventId, 'pending'));
+    await getTaskQueue(eventId).runPreemptingTask(() => setStatus(eventId, 'pending'));
     publishDownloadState(eventId, {});
     await updateEvent(eventId);
   }
 
   /** Keeps what has been downloaded. Nothing more is until `saveEvent`. */
   function pauseEvent(eventId) {
-    return getTaskQueue(eventId).abortAndRun(() => setStatus(eventId, 'paused'));
+    return getTaskQueue(eventId).runPreemptingTask(() => setStatus(eventId, 'paused'));
   }
 
   function removeEvent(eventId) {
-    return getTaskQueue(eventId).abortAndRun(async () => {
+    return getTaskQueue(eventId).runPreemptingTask(async () => {
       if (!(await getStatus(eventId))) return;
       // An interrupted removal must not appear as a complete copy.
       await setStatus(eventId, 'paused');
@@ -158,18 +158,18 @@ export function createOfflineCopies({
   /** Product images can be adult content, so they never outlive the circle details that listed them. */
   async function eraseProductImages() {
     for (const eventId of await listSavedEventIds()) {
-      await getTaskQueue(eventId).abortAndRun(async () => {
+      await getTaskQueue(eventId).runPreemptingTask(async () => {
         if ((await getStatus(eventId)) === 'complete') await setStatus(eventId, 'pending');
         await imageStore.replaceImages(eventId, 'product', []);
       });
     }
   }
 
-  function start() {
+  function startDownloads() {
     isStopped = false;
   }
 
-  function stop() {
+  function stopDownloads() {
     isStopped = true;
     for (const taskQueue of taskQueues.values()) taskQueue.abortTasks();
   }
@@ -182,7 +182,7 @@ export function createOfflineCopies({
     updateEvent,
     resumePendingEvents,
     eraseProductImages,
-    start,
-    stop,
+    startDownloads,
+    stopDownloads,
   };
 }

@@ -1,18 +1,20 @@
-/** Keys of the device's data in the query cache. Background work writes them, and the hooks read them. */
-export const queryKeys = {
-  events: () => ['device', 'events'],
-  isServerReachable: () => ['device', 'isServerReachable'],
-  catalog: (eventId) => ['device', 'catalog', eventId],
-  catalogProgress: (eventId) => ['device', 'catalogProgress', eventId],
-  products: (eventId) => ['device', 'products', eventId],
-  savedStatuses: () => ['device', 'savedStatuses'],
-  offlineDownload: (eventId) => ['device', 'offlineDownload', eventId],
-  user: (userId) => ['device', 'user', userId],
-  checklist: (userId, eventId) => [...queryKeys.user(userId), 'checklist', eventId],
-  pendingCounts: (userId) => [...queryKeys.user(userId), 'pendingCounts'],
-  blockedUsers: (userId) => [...queryKeys.user(userId), 'blockedUsers'],
-  circleDetails: (userId) => [...queryKeys.user(userId), 'circleDetails'],
-  messages: (userId) => [...queryKeys.user(userId), 'messages'],
-  /** The request that keeps the data of `deviceKey` current. */
-  refresh: (deviceKey) => ['refresh', ...deviceKey],
-};
+// Keys of the device's data in the query cache. Background work writes them, and the hooks read them.
+
+export const getEventsKey = () => ['device', 'events'];
+export const getReachabilityKey = () => ['device', 'isServerReachable'];
+export const getCatalogKey = (eventId) => ['device', 'catalog', eventId];
+export const getCatalogProgressKey = (eventId) => ['device', 'catalogProgress', eventId];
+export const getProductsKey = (eventId) => ['device', 'products', eventId];
+export const getSavedStatusesKey = () => ['device', 'savedStatuses'];
+export const getOfflineDownloadKey = (eventId) => ['device', 'offlineDownload', eventId];
+
+/** The prefix of every key that sign-out removes. */
+export const getUserKey = (userId) => ['device', 'user', userId];
+export const getChecklistKey = (userId, eventId) => [...getUserKey(userId), 'checklist', eventId];
+export const getPendingCountsKey = (userId) => [...getUserKey(userId), 'pendingCounts'];
+export const getBlockedUsersKey = (userId) => [...getUserKey(userId), 'blockedUsers'];
+export const getCircleDetailsKey = (userId) => [...getUserKey(userId), 'circleDetails'];
+export const getMessagesKey = (userId) => [...getUserKey(userId), 'messages'];
+
+/** The key of the request that keeps the data of `deviceKey` current. */
+export const getRefreshKey = (deviceKey) => ['refresh', ...deviceKey];

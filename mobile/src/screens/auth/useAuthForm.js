@@ -6,7 +6,7 @@ export function useAuthForm(mutation, defaultValues, { onSuccess } = {}) {
   const form = useForm({ defaultValues });
   const submission = useFormMutation(form, mutation);
   const onSubmit = form.handleSubmit((values) =>
-    submission.mutate(values, { onSuccess: () => onSuccess?.(values) }),
+    submission.submitValues(values, { onSuccess: () => onSuccess?.(values) }),
   );
   return { form, submission, onSubmit };
 }

@@ -26,7 +26,7 @@ export default function CircleResults({
   const { t } = useTranslation();
   const checkedIds = useCheckedParticipationIds(catalog.event.id, { isEnabled: filters.isCheckedOnly });
   const participationIds = useMemo(
-    () => catalog.search({ ...filters, participationIds: checkedIds }),
+    () => catalog.searchParticipations({ ...filters, participationIds: checkedIds }),
     [catalog, filters, checkedIds],
   );
   const isRanked = filters.query.trim() !== '';

@@ -10,13 +10,13 @@ jest.mock('expo-image-manipulator', () => {
 
 /** Uploads to a server that refuses `heic` content, and resolves to the URI of the file that it accepted. */
 function uploadFile(file, purpose) {
-  async function post(_path, body) {
+  async function handleUpload(_path, body) {
     const uri = body.get('file');
     if (uri.includes('heic'))
       throw Object.assign(new Error(`${uri} is refused`), { code: 'unsupported_format' });
     return { data: { url: uri } };
   }
-  return uploadMedia({ post }, file, { purpose, createFilePart: ({ uri }) => uri });
+  return uploadMedia({ post: handleUpload }, file, { purpose, createFilePart: ({ uri }) => uri });
 }
 
 test('a PNG is sent unchanged', async () => {

@@ -12,22 +12,22 @@ export function createEventTaskQueue() {
     waitingUpdate = null;
   }
 
-  /** Calls that arrive while an update is waiting for its turn share that update. */
-  function enqueueUpdate(update) {
+  /** Calls that arrive while an update is queued share that update. */
+  function enqueueUpdate(runUpdate) {
     const { signal } = controller;
     waitingUpdate ??= mutex.runExclusive(async () => {
       if (signal.aborted) return;
       waitingUpdate = null;
-      await update(signal);
+      await runUpdate(signal);
     });
     return waitingUpdate;
   }
 
-  /** Aborts the running and waiting updates, and runs `task` once they have ended. */
-  function abortAndRun(task) {
+  /** Aborts the running and waiting updates, and calls `runTask` once they have ended. */
+  function runPreemptingTask(runTask) {
     abortTasks();
-    return mutex.runExclusive(task);
+    return mutex.runExclusive(runTask);
   }
 
-  return { enqueueUpdate, abortAndRun, abortTasks };
+  return { enqueueUpdate, runPreemptingTask, abortTasks };
 }

@@ -45,12 +45,12 @@ export function createChecklistStore({ userDatabase, userId, clock, getCatalog, 
     return createChecklistView(await getChecklist(eventId), createEntryLookup(eventId));
   }
 
-  /** @param {(checklist: Checklist) => Checklist} transform */
-  function updateChecklist(eventId, transform) {
+  /** @param {(checklist: Checklist) => Checklist} transformChecklist */
+  function updateChecklist(eventId, transformChecklist) {
     return mutex.runExclusive(async () => {
       const previous = await loadChecklist(eventId);
       const getEntry = createEntryLookup(eventId);
-      const next = recordSpaceCodes(transform(previous), getEntry);
+      const next = recordSpaceCodes(transformChecklist(previous), getEntry);
       if (next !== previous) await saveChecklist(userDatabase, { userId, eventId }, previous, next);
       checklists.set(eventId, next);
       onChange?.(eventId, createChecklistView(next, getEntry));

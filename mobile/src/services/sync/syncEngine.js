@@ -100,14 +100,14 @@ export function createSyncEngine({ api, store, clock, getRetryDelay = getBackoff
     return state.promise;
   }
 
-  function start() {
+  function startSync() {
     isStopped = false;
   }
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
     for (const state of syncStates.values()) clearTimeout(state.retryTimer);
   }
 
-  return { syncEvent, start, stop };
+  return { syncEvent, startSync, stopSync };
 }

@@ -110,7 +110,7 @@ test('an edit rejected for its timestamp is sent again only after a pull', async
 
 test('a response that arrives after the engine stopped is not stored', async () => {
   routes['GET /checks'] = () => {
-    engine.stop();
+    engine.stopSync();
     return createChecksResponse([{ participationId: 2 }]);
   };
 

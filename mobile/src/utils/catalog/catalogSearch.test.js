@@ -4,19 +4,21 @@ import { createTestCatalog } from '../../../test/catalogFixtures';
 
 function searchNames(listings, query) {
   const catalog = createTestCatalog(listings);
-  return catalog.search({ query }).map((id) => catalog.getEntry(id).name);
+  return catalog.searchParticipations({ query }).map((id) => catalog.getEntry(id).name);
 }
 
 function searchSpaceCodes(spaceCodeLists, query) {
   const catalog = createTestCatalog(
     spaceCodeLists.map((codes) => ({ name: '-', spaceCodes: [codes].flat() })),
   );
-  return catalog.search({ query }).map((id) => catalog.getEntry(id).spaceCode);
+  return catalog.searchParticipations({ query }).map((id) => catalog.getEntry(id).spaceCode);
 }
 
 describe('names', () => {
   test.each(['name', 'nameKana', 'repName', 'repNameKana'])('katakana finds hiragana in %s', (field) => {
-    expect(createTestCatalog([{}, { [field]: 'やまだ' }]).search({ query: 'ヤマダ' })).toEqual([2]);
+    expect(createTestCatalog([{}, { [field]: 'やまだ' }]).searchParticipations({ query: 'ヤマダ' })).toEqual([
+      2,
+    ]);
   });
 
   test.each([
@@ -76,7 +78,9 @@ describe('names', () => {
         ...scanEntries((key) => key.startsWith(normalizedQuery)),
         ...scanEntries((key) => key.includes(normalizedQuery)),
       ]);
-      expect(createTestCatalog(listings).search({ query: typedQuery })).toEqual([...expectedIds]);
+      expect(createTestCatalog(listings).searchParticipations({ query: typedQuery })).toEqual([
+        ...expectedIds,
+      ]);
     });
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
@@ -147,7 +151,7 @@ describe('filters', () => {
   test.each([undefined, '', ' ・'])(
     'the query %j lists everything in space order, unplaced last',
     (query) => {
-      expect(catalog.search({ query })).toEqual([4, 3, 2, 1]);
+      expect(catalog.searchParticipations({ query })).toEqual([4, 3, 2, 1]);
     },
   );
 
@@ -158,6 +162,6 @@ describe('filters', () => {
     [{ participationIds: new Set([1, 3]) }, [3, 1]],
     [{ day: 1, hall: 'East', genre: null }, [2]],
   ])('%j selects %j', (options, expectedIds) => {
-    expect(catalog.search(options)).toEqual(expectedIds);
+    expect(catalog.searchParticipations(options)).toEqual(expectedIds);
   });
 });

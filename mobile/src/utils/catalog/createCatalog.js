@@ -136,7 +136,7 @@ export function createCatalog(content) {
     cutUrls: columns.cutUrl,
     getEntry,
     /** @param {import('./catalogSearch').SearchOptions} [options] */
-    search: (options) => searchCatalog(content, options),
+    searchParticipations: (options) => searchCatalog(content, options),
     getHallLayout: layout.getHallLayout,
     findParticipationId,
     findCircleParticipationIds,

@@ -59,7 +59,7 @@ test('a vacant space is found by its code', () => {
 });
 
 test('results are grouped into runs of one block', () => {
-  expect(catalog.groupByBlock(catalog.search())).toEqual([
+  expect(catalog.groupByBlock(catalog.searchParticipations())).toEqual([
     { hall: 'West', block: 'A', participationIds: [1, 2] },
     { hall: 'East', block: 'B', participationIds: [3] },
     { hall: null, block: null, participationIds: [4] },

@@ -26,7 +26,7 @@ function preferDay(entries, day) {
 export function searchMap(catalog, query, day) {
   if (query.trim() === '') return [];
   const entries = catalog
-    .search({ query })
+    .searchParticipations({ query })
     .slice(0, MAX_RESULT_COUNT)
     .map((participationId) => catalog.getEntry(participationId));
   const vacantSpaces = catalog.searchVacantSpaces(query, day).slice(0, MAX_RESULT_COUNT - entries.length);
@@ -47,7 +47,7 @@ export function listHallItems(catalog, checks, day, hall) {
     .map((entry) => entry.participationId);
   const sections = [
     { section: 'checked', participationIds: checkedIds },
-    { section: 'all', participationIds: catalog.search({ day, hall }) },
+    { section: 'all', participationIds: catalog.searchParticipations({ day, hall }) },
   ];
   return sections
     .filter(({ participationIds }) => participationIds.length > 0)

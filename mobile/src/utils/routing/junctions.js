@@ -57,11 +57,11 @@ export function connectLanes(lanes) {
   return { junctions, nodesByLane, componentByLane };
 }
 
-/** Calls `visit(from, to, length)` for each pair of consecutive nodes on a lane. */
-export function forEachLaneLink(network, visit) {
+/** Calls `visitLink(from, to, length)` for each pair of consecutive nodes on a lane. */
+export function forEachLaneLink(network, visitLink) {
   for (const nodes of network.nodesByLane.values()) {
     for (let index = 1; index < nodes.length; index += 1) {
-      visit(nodes[index - 1], nodes[index], nodes[index].position - nodes[index - 1].position);
+      visitLink(nodes[index - 1], nodes[index], nodes[index].position - nodes[index - 1].position);
     }
   }
 }

@@ -42,7 +42,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   function saveCut(cutUrl) {
     setFormValue(form, 'cutUrl', cutUrl);
     // The server deletes an upload that no record refers to, so this does not wait for the end of the step.
-    save.mutate({ cutUrl });
+    save.submitValues({ cutUrl });
   }
 
   function openStep(index) {
@@ -67,11 +67,11 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     if (!isValid) return;
 
     const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
-    save.mutate(stepValues, { onSuccess: openNextStep });
+    save.submitValues(stepValues, { onSuccess: openNextStep });
   }
 
   function submitDraft() {
-    submit.mutate(application, { onFieldError: (fieldPath) => openStep(findStepIndex(fieldPath)) });
+    submit.submitValues(application, { onFieldError: (fieldPath) => openStep(findStepIndex(fieldPath)) });
   }
 
   return {

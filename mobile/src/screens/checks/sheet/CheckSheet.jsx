@@ -27,9 +27,9 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
   // The sheet covers the Undo toast, so it offers its own.
   const [removedItem, setRemovedItem] = useState(null);
 
-  function closeAndRun(action) {
+  function closeAndRun(runAction) {
     onClose();
-    action();
+    runAction();
   }
 
   async function undoRemoval() {

@@ -7,7 +7,10 @@ import { useOpenCircle } from '../../../hooks/useOpenCircle';
 export default function NeighborButtons({ catalog, entry }) {
   const { t } = useTranslation();
   const openCircle = useOpenCircle(catalog.event.id);
-  const participationIds = useMemo(() => catalog.search({ day: entry.day }), [catalog, entry.day]);
+  const participationIds = useMemo(
+    () => catalog.searchParticipations({ day: entry.day }),
+    [catalog, entry.day],
+  );
   const index = participationIds.indexOf(entry.participationId);
 
   function openNeighbor(offset) {
