@@ -20,7 +20,7 @@ function InteractiveMap({
   hallLayout,
   landmarks = hallLayout.landmarks,
   focusedSpace,
-  getSpaceStyle = () => 'free',
+  getSpaceStyle,
   getCircleName = () => undefined,
   onClick,
   className,
@@ -85,11 +85,11 @@ function InteractiveMap({
         )}
       </div>
       {hoveredSpace && (
-        <p className="pointer-events-none absolute bottom-3 left-3 max-w-2/3 truncate rounded-lg bg-text px-3 py-1.5 font-semibold text-background">
+        <p className="pointer-events-none absolute bottom-4 left-3 max-w-[calc(100%-10.5rem)] truncate rounded-lg bg-text px-3 py-1.5 font-semibold text-background">
           {joinCaption(hoveredSpace.code, getCircleName(hoveredSpace))}
         </p>
       )}
-      <div className="card absolute right-3 bottom-3 grid rounded-xl">
+      <div className="card absolute right-3 bottom-3 flex rounded-xl">
         <IconButton icon={PlusIcon} label={t('map.zoomIn')} onClick={() => zoomBy(ZOOM_STEP)} />
         <IconButton icon={MinusIcon} label={t('map.zoomOut')} onClick={() => zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon={MaximizeIcon} label={t('map.fit')} onClick={fitHall} />

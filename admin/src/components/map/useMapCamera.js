@@ -1,9 +1,11 @@
 import { getCenter } from '@meguri/common/geometry';
 import { select } from 'd3-selection';
 import { zoom, zoomTransform } from 'd3-zoom';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-const FIT_MARGIN_PX = 44;
+/** The margin leaves room for block labels, and the inset keeps the hall above the zoom buttons. */
+const FIT_MARGIN_PX = 24;
+const BOTTOM_INSET_PX = 56;
 const MIN_FIT_RATIO = 0.5;
 const MAX_SPACE_SIZE_PX = 140;
 const MAX_FITTED_SPACE_SIZE_PX = 64;
@@ -24,11 +26,14 @@ function useElementSize(element) {
 
 /**
  * Pans and zooms `element` by pointer, wheel and touch. The camera fits the hall whenever its bounds change,
- * and moves to `focusedSpace` whenever that changes. It is null until `element` has been measured.
+ * and moves to `focusedSpace` whenever that changes. A resize fits the hall again unless the camera has moved.
+ * `camera` is null until `element` has been measured.
  */
 export function useMapCamera(element, { bounds, spaceSize }, focusedSpace) {
   const { minX, minY, maxX, maxY } = bounds;
   const viewport = useElementSize(element);
+  const isMeasured = viewport !== null;
+  const fittedTransformRef = useRef(null);
   const [camera, setCamera] = useState(null);
   const [behavior] = useState(() =>
     zoom()
@@ -36,32 +41,44 @@ export function useMapCamera(element, { bounds, spaceSize }, focusedSpace) {
       .on('zoom', ({ transform }) => setCamera({ x: transform.x, y: transform.y, scale: transform.k })),
   );
 
-  const fitHall = useCallback(() => {
-    if (!element || !viewport) return;
+  function fitHall() {
+    const fitHeight = viewport.height - BOTTOM_INSET_PX;
     const scale = Math.min(
       (viewport.width - FIT_MARGIN_PX * 2) / (maxX - minX),
-      (viewport.height - FIT_MARGIN_PX * 2) / (maxY - minY),
+      (fitHeight - FIT_MARGIN_PX * 2) / (maxY - minY),
       MAX_FITTED_SPACE_SIZE_PX / spaceSize,
     );
     behavior.scaleExtent([scale * MIN_FIT_RATIO, MAX_SPACE_SIZE_PX / spaceSize]);
     select(element)
       .call(behavior.scaleTo, scale)
-      .call(behavior.translateTo, (minX + maxX) / 2, (minY + maxY) / 2);
-  }, [element, behavior, viewport, minX, minY, maxX, maxY, spaceSize]);
+      .call(behavior.translateTo, (minX + maxX) / 2, (minY + maxY) / 2, [viewport.width / 2, fitHeight / 2]);
+    fittedTransformRef.current = zoomTransform(element);
+  }
+
+  const handleBoundsChange = useEffectEvent(fitHall);
+  const handleResize = useEffectEvent(() => {
+    if (zoomTransform(element) === fittedTransformRef.current) fitHall();
+  });
 
   useEffect(() => {
     const selection = select(element).call(behavior).on('dblclick.zoom', null);
     return () => selection.on('.zoom', null);
   }, [element, behavior]);
 
-  useEffect(fitHall, [fitHall]);
+  useEffect(() => {
+    if (isMeasured) handleBoundsChange();
+  }, [isMeasured, minX, minY, maxX, maxY, spaceSize]);
 
   useEffect(() => {
-    if (!element || !viewport || !focusedSpace) return;
+    if (viewport) handleResize();
+  }, [viewport]);
+
+  useEffect(() => {
+    if (!isMeasured || !focusedSpace) return;
     const { x, y } = getCenter(focusedSpace);
     const scale = Math.max(zoomTransform(element).k, FOCUSED_SPACE_SIZE_PX / spaceSize);
     select(element).call(behavior.scaleTo, scale).call(behavior.translateTo, x, y);
-  }, [element, behavior, viewport, focusedSpace, spaceSize]);
+  }, [element, behavior, isMeasured, focusedSpace, spaceSize]);
 
   return {
     camera,
