@@ -1,7 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { RouterProvider } from 'react-router/dom';
-import { Toaster } from 'sonner';
+import Toasts from './components/Toasts';
 import { PreferencesProvider } from './context/PreferencesContext';
 import { SessionProvider } from './context/SessionContext';
 import { router } from './router';
@@ -14,16 +13,7 @@ const queryClient = new QueryClient({
   },
 });
 
-const TOAST_OPTIONS = {
-  unstyled: true,
-  classNames: {
-    toast: 'flex w-full items-center gap-3 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg',
-    actionButton: 'ml-auto shrink-0 font-semibold underline',
-  },
-};
-
 export default function App() {
-  const { t } = useTranslation();
   return (
     <QueryClientProvider client={queryClient}>
       <PreferencesProvider>
@@ -31,11 +21,7 @@ export default function App() {
           <RouterProvider router={router} />
         </SessionProvider>
       </PreferencesProvider>
-      <Toaster
-        position="top-center"
-        toastOptions={TOAST_OPTIONS}
-        containerAriaLabel={t('common.notifications')}
-      />
+      <Toasts />
     </QueryClientProvider>
   );
 }

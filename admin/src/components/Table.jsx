@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
+import ScrollArea from './ScrollArea';
 
 /**
  * @typedef {object} Column
@@ -29,7 +30,7 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
 export default function Table({ label, columns, rows, getRowKey = (row, index) => row.id ?? index }) {
   const { t } = useTranslation();
   return (
-    <div className="relative overflow-x-auto">
+    <ScrollArea label={label}>
       <table aria-label={label} className="w-full">
         <thead className="caption bg-fill max-sm:not-has-[input]:sr-only">
           <tr className={ROW_CLASSES}>
@@ -69,6 +70,6 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
           ))}
         </tbody>
       </table>
-    </div>
+    </ScrollArea>
   );
 }

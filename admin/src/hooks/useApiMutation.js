@@ -1,8 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 
-const CONFLICT_STATUS = 409;
-
 /**
  * Sends a change with `sendRequest(api, variables)`. Most changes affect several resources, so every query on
  * screen is refreshed before `onSuccess` runs. A conflict refreshes them too: it means that they are stale.
@@ -17,7 +15,7 @@ export function useApiMutation(sendRequest, { onSuccess, onError } = {}) {
       onSuccess?.(result, variables);
     },
     onError: (error) => {
-      if (error.status === CONFLICT_STATUS) queryClient.invalidateQueries();
+      if (error.isConflict) queryClient.invalidateQueries();
       onError?.(error);
     },
   });

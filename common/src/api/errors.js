@@ -1,3 +1,4 @@
+const CONFLICT = 409;
 const SERVICE_UNAVAILABLE = 503;
 
 /** A failed request. `status` is null when no usable response arrived. */
@@ -10,6 +11,7 @@ export class ApiError extends Error {
     this.code = code;
     this.field = field;
     this.rowErrors = rowErrors;
+    this.isConflict = status === CONFLICT;
     this.isNetworkError = code === 'network' || code === 'timeout';
     /** The server is unreachable, overloaded or without its database: the same request can succeed later. */
     this.isRetryable = this.isNetworkError || status === SERVICE_UNAVAILABLE;

@@ -12,6 +12,12 @@ function ConfirmDialog({ getText, isDestructive, sendRequest, onSuccess, onClose
       onClose();
       onSuccess?.();
     },
+    onError: ({ isConflict, message }) => {
+      // The refresh after a conflict can unmount this dialog, and its error with it.
+      if (!isConflict) return;
+      toast.error(message);
+      onClose();
+    },
   });
   const footer = (
     <DialogActions

@@ -4,6 +4,8 @@ import { useId, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../IconButton';
+import ScrollArea from '../ScrollArea';
+import { moveToastsToTop } from '../Toasts';
 
 const SIZE_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-4xl', wide: 'max-w-6xl' };
 
@@ -20,7 +22,11 @@ export default function Dialog({ title, description, size = 'medium', footer, on
     const dialog = dialogRef.current;
     dialog.showModal();
     dialog.querySelector('input.input:read-write')?.focus();
-    return () => dialog.close();
+    moveToastsToTop();
+    return () => {
+      dialog.close();
+      moveToastsToTop();
+    };
   }, []);
 
   function handleCancel(cancelEvent) {
@@ -60,7 +66,9 @@ export default function Dialog({ title, description, size = 'medium', footer, on
           <IconButton icon={XIcon} label={t('common.close')} className="-mt-1 -mr-2" onClick={onClose} />
         )}
       </header>
-      <div className="min-h-0 space-y-4 overflow-y-auto px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>
+      <ScrollArea label={title}>
+        <div className="space-y-4 px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>
+      </ScrollArea>
       {footer && (
         <footer className="flex flex-wrap items-center justify-end gap-2 border-t px-5 py-4 empty:hidden sm:px-6">
           {footer}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
+import ScrollArea from '../../components/ScrollArea';
 
 /** @param {{overlaps: import('@meguri/common/schema').SpaceOverlap[]}} props */
 export default function OverlapNotice({ overlaps }) {
@@ -8,11 +9,13 @@ export default function OverlapNotice({ overlaps }) {
   return (
     <Notice tone="warning">
       <strong>{t('layout.overlaps')}</strong>
-      <ul className="flex max-h-24 flex-wrap gap-x-6 overflow-y-auto">
-        {overlaps.map(({ spaceIds, spaceCodes }) => (
-          <li key={spaceIds.join()}>{spaceCodes.join(' / ')}</li>
-        ))}
-      </ul>
+      <ScrollArea label={t('layout.overlaps')} className="max-h-24">
+        <ul className="flex flex-wrap gap-x-6">
+          {overlaps.map(({ spaceIds, spaceCodes }) => (
+            <li key={spaceIds.join()}>{spaceCodes.join(' / ')}</li>
+          ))}
+        </ul>
+      </ScrollArea>
     </Notice>
   );
 }

@@ -1,0 +1,34 @@
+import { useLayoutEffect } from 'react';
+import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
+import { Toaster } from 'sonner';
+
+const TOAST_OPTIONS = {
+  unstyled: true,
+  classNames: {
+    toast: 'flex w-full items-center gap-3 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg',
+    content: 'min-w-0 wrap-anywhere',
+    actionButton: 'ml-auto min-h-6 shrink-0 font-semibold underline',
+  },
+};
+
+const container = document.createElement('div');
+
+/** Moves the toasts into the top dialog, else the page: a modal dialog covers and disables all that is outside it. */
+export function moveToastsToTop() {
+  const topDialog = [...document.querySelectorAll('dialog[open]')].at(-1);
+  (topDialog ?? document.body).prepend(container);
+}
+
+export default function Toasts() {
+  const { t } = useTranslation();
+  useLayoutEffect(moveToastsToTop, []);
+  return createPortal(
+    <Toaster
+      position="top-center"
+      toastOptions={TOAST_OPTIONS}
+      containerAriaLabel={t('common.notifications')}
+    />,
+    container,
+  );
+}
