@@ -7,7 +7,7 @@ import Dialog from '../components/dialogs/Dialog';
 import ErrorNotice from '../components/ErrorNotice';
 import EmailField from '../components/forms/EmailField';
 import Form from '../components/forms/Form';
-import RequiredField from '../components/forms/RequiredField';
+import PasswordField from '../components/forms/PasswordField';
 import { useSession } from '../context/SessionContext';
 import { useApiForm } from '../hooks/useApiForm';
 
@@ -35,12 +35,7 @@ export default function ExpiredSessionDialog() {
     <Dialog size="small" title={t('auth.signIn')} description={t('auth.expired')} footer={footer}>
       <Form id={formId} form={form} onSubmit={submitForm}>
         <EmailField readOnly autoComplete="username" />
-        <RequiredField
-          name="password"
-          type="password"
-          autoComplete="current-password"
-          label={t('auth.password')}
-        />
+        <PasswordField />
         <ErrorNotice error={error} />
       </Form>
     </Dialog>

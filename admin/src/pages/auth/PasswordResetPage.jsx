@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
+import PasswordField from '../../components/forms/PasswordField';
 import RequiredField from '../../components/forms/RequiredField';
 import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
@@ -46,9 +47,8 @@ function NewPasswordForm({ email, onRestart }) {
         autoComplete="one-time-code"
         label={t('passwordReset.code')}
       />
-      <RequiredField
+      <PasswordField
         name="newPassword"
-        type="password"
         autoComplete="new-password"
         label={t('passwordReset.newPassword')}
         hint={t('passwordReset.passwordHint')}

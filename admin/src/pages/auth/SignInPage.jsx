@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
-import RequiredField from '../../components/forms/RequiredField';
+import PasswordField from '../../components/forms/PasswordField';
 import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -23,12 +23,7 @@ export default function SignInPage() {
     <Page title={t('auth.title')} description={t('auth.description')}>
       <Form form={form} onSubmit={submitForm}>
         <EmailField autoComplete="username" />
-        <RequiredField
-          name="password"
-          type="password"
-          autoComplete="current-password"
-          label={t('auth.password')}
-        />
+        <PasswordField />
         <ErrorNotice error={error} />
         <Button type="submit" variant="primary" className="w-full" isLoading={isPending}>
           {t('auth.signIn')}
