@@ -70,6 +70,23 @@
   .input {
     @apply block min-h-11 w-full min-w-0 rounded-xl border border-map-space-edge bg-surface px-3.5 py-2 -outline-offset-1 placeholder:text-text-secondary aria-invalid:border-danger aria-invalid:outline-danger;
   }
+  .icon-button {
+    @apply inline-grid size-10 shrink-0 place-items-center rounded-xl text-text-secondary transition hover:bg-fill hover:text-text active:bg-border disabled:pointer-events-none disabled:opacity-35 pointer-coarse:size-11;
+  }
+  .popover {
+    @apply m-auto rounded-2xl border bg-surface text-text shadow-xl;
+
+    /* A browser without anchor positioning centers it in the window. */
+    @supports (position-area: bottom) {
+      @apply mx-0 my-2;
+      position-area: bottom span-left;
+      position-try-fallbacks:
+        flip-block,
+        bottom span-all,
+        top span-all,
+        span-all;
+    }
+  }
   .link {
     @apply rounded font-semibold text-action underline-offset-4 hover:underline;
   }

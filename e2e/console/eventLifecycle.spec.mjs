@@ -15,8 +15,8 @@ import { jumpToResult } from '../support/map.mjs';
 import { createUnpaidApplication } from '../support/organizer.mjs';
 
 const SETTINGS = {
-  'Applications open': `${getDateInDays(-2)}T10:00`,
-  'Applications close': `${getDateInDays(20)}T00:00`,
+  'Applications open': `${getDateInDays(-2)} 10:00`,
+  'Applications close': `${getDateInDays(20)} 00:00`,
   Genres: 'Illustration\nManga',
   Terms: 'Sell only your own work.',
   'Single space, per day': '7,000',
@@ -41,8 +41,8 @@ test('an event made in the back office shows its placed circle on the phone’s 
     await getButton(page, 'New event').click();
     await page.getByLabel('Event name').fill('Winter Market');
     await page.getByLabel('Venue').fill('Harbor Hall');
-    await page.getByLabel('First day').fill(getDateInDays(60));
-    await page.getByLabel('Last day').fill(getDateInDays(60));
+    await page.getByRole('textbox', { name: 'First day' }).fill(getDateInDays(60));
+    await page.getByRole('textbox', { name: 'Last day' }).fill(getDateInDays(60));
     await submitDialog(page, 'Create event');
     await expect(page.getByText('Set when applications open and close.')).toBeVisible();
     await expect(getButton(page, 'Publish event')).toBeDisabled();
@@ -50,7 +50,9 @@ test('an event made in the back office shows its placed circle on the phone’s 
 
   await test.step('complete the settings and publish', async () => {
     await main.getByRole('link', { name: 'Settings' }).click();
-    for (const [label, value] of Object.entries(SETTINGS)) await page.getByLabel(label).fill(value);
+    for (const [name, value] of Object.entries(SETTINGS)) {
+      await page.getByRole('textbox', { name }).fill(value);
+    }
     await getButton(page, 'Save').click();
     await expect(page.getByText('Everything is saved.')).toBeVisible();
     await followSidebarLink(page, 'Overview');

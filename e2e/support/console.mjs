@@ -2,6 +2,22 @@ import { expect } from '@playwright/test';
 import { getButton } from './controls.mjs';
 import { pickFiles } from './files.mjs';
 
+/** The last path segment of each page of an event, besides its overview. */
+export const EVENT_PAGE_NAMES = [
+  'applications',
+  'payments',
+  'layout',
+  'placement',
+  'circles',
+  'organizers',
+  'settings',
+];
+
+export async function waitUntilLoaded(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.locator('[role=progressbar], [aria-busy=true]')).toHaveCount(0);
+}
+
 export function getTopDialog(page) {
   return page.getByRole('dialog').last();
 }

@@ -1,38 +1,13 @@
-import { getTopDialog } from '../../support/console.mjs';
-import { consoleFixtures } from '../../support/consoleFixtures.mjs';
-import { getButton } from '../../support/controls.mjs';
-import { createCsvFile, pickFiles } from '../../support/files.mjs';
-import { expect, test as base, TEST_LOGINS } from '../../support/screenshotFixtures.mjs';
-import { createConsoleTranslator } from '../../support/translations.mjs';
+import { EVENT_PAGE_NAMES, getTopDialog } from '../../support/console.mjs';
+import { expect, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
 
-const EVENT_PAGES = ['applications', 'payments', 'layout', 'placement', 'circles', 'organizers', 'settings'];
-
-const test = base.extend(consoleFixtures).extend({
-  /** Steps that find controls by translation key. `capture` waits until nothing is loading. */
-  steps: async ({ server, page, openConsole, captureScreen, locale }, provide) => {
-    const t = createConsoleTranslator(locale);
-    await provide({
-      t,
-      openAs: async (login, path) => openConsole({ account: await server.signIn(login), path }),
-      openPath: (path) => openConsole({ path }),
-      pressButton: (key) => getButton(page, t(key)).first().click(),
-      closeDialog: () => page.keyboard.press('Escape'),
-      async chooseFile(lines, name) {
-        await pickFiles(getButton(page, t('imports.chooseFile')), { ...createCsvFile(lines), name });
-        await expect(getTopDialog(page).getByText(name, { exact: true })).toBeVisible();
-      },
-      async capture(name) {
-        await expect(page.getByRole('heading').first()).toBeVisible();
-        await expect(page.locator('[role=progressbar], [aria-busy=true]')).toHaveCount(0);
-        await captureScreen(name);
-      },
-    });
-  },
-});
+function openCalendar(page, { t }, labelKey) {
+  return page.getByRole('button', { name: t(labelKey) }).click();
+}
 
 async function captureEventPages(steps, eventId, suffix) {
   await steps.capture(`overview${suffix}`);
-  for (const pageName of EVENT_PAGES) {
+  for (const pageName of EVENT_PAGE_NAMES) {
     await steps.openPath(`/events/${eventId}/${pageName}`);
     await steps.capture(pageName + suffix);
   }
@@ -48,17 +23,31 @@ test('pages', async ({ steps }) => {
   await captureEventPages(steps, 1, '');
 });
 
-test('administration', async ({ steps }) => {
+test('administration', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.administrator, '/');
   await steps.capture('events');
   await steps.pressButton('events.new');
   await steps.capture('new-event');
+  await openCalendar(page, steps, 'settings.startDate');
+  await steps.capture('new-event-calendar');
   await steps.openPath('/reports');
   await steps.capture('reports');
   await steps.openPath('/deletion-requests');
   await steps.capture('deletion-requests');
   await steps.pressButton('deletionRequests.complete.action');
   await steps.capture('deletion-confirmation');
+});
+
+test('settings', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1/settings');
+  await openCalendar(page, steps, 'settings.closesAt');
+  await steps.capture('settings-calendar');
+  await steps.closeDialog();
+  await page.getByRole('textbox', { name: steps.t('settings.paymentDeadline') }).fill('2099/02/30');
+  await page.getByLabel(steps.t('settings.branchName')).clear();
+  await steps.pressButton('common.save');
+  await page.getByLabel(steps.t('settings.accountType')).click();
+  await steps.capture('settings-errors');
 });
 
 test('applications and payments', async ({ page, steps }) => {
@@ -138,6 +127,7 @@ test('circles', async ({ page, steps }) => {
   for (const [key, name] of [
     ['circles.cut', 'cut'],
     ['circles.profile', 'profile'],
+    ['artworks.title', 'artworks'],
     ['products.title', 'products'],
   ]) {
     await page
@@ -175,8 +165,17 @@ test('narrow screen', async ({ page, steps }) => {
   await page.setViewportSize({ width: 360, height: 780 });
   await steps.openAs(TEST_LOGINS.organizer, '/events/1');
   await captureEventPages(steps, 1, '-narrow');
+  await openCalendar(page, steps, 'settings.endDate');
+  await steps.capture('settings-calendar-narrow');
+  await steps.closeDialog();
   await steps.pressButton('navigation.menu');
   await steps.capture('menu-narrow');
+  await steps.openPath('/events/1/circles');
+  await page
+    .getByRole('button', { name: steps.t('products.title') })
+    .first()
+    .click();
+  await steps.capture('circle-products-narrow');
 });
 
 test('loading and errors', async ({ page, steps, captureScreen }) => {

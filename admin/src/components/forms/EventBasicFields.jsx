@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import DateField from './DateField';
 import RequiredField from './RequiredField';
 
 export default function EventBasicFields() {
@@ -7,8 +8,8 @@ export default function EventBasicFields() {
     <div className="grid gap-4 sm:grid-cols-2">
       <RequiredField name="name" label={t('settings.name')} className="sm:col-span-2" />
       <RequiredField name="venueName" label={t('settings.venue')} className="sm:col-span-2" />
-      <RequiredField name="startDate" type="date" label={t('settings.startDate')} />
-      <RequiredField name="endDate" type="date" label={t('settings.endDate')} />
+      <DateField name="startDate" isRequired label={t('settings.startDate')} />
+      <DateField name="endDate" isRequired label={t('settings.endDate')} />
     </div>
   );
 }

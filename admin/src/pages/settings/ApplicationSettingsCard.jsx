@@ -12,8 +12,8 @@ export default function ApplicationSettingsCard() {
     <Card title={t('applications.title')}>
       <CheckboxField name="applicationsEnabled" label={t('settings.applicationsEnabled')} />
       <div className="grid gap-4 sm:grid-cols-2">
-        <ZonedTimeField name="applyOpensAt" label={t('settings.opensAt')} />
-        <ZonedTimeField name="applyClosesAt" label={t('settings.closesAt')} />
+        <ZonedTimeField name="applyOpensAt" defaultTime="00:00" label={t('settings.opensAt')} />
+        <ZonedTimeField name="applyClosesAt" defaultTime="23:59" label={t('settings.closesAt')} />
         <IntegerField name="cutWidth" range={CUT_SIZE_RANGE} label={t('settings.cutWidth')} />
         <IntegerField name="cutHeight" range={CUT_SIZE_RANGE} label={t('settings.cutHeight')} />
       </div>

@@ -19,7 +19,7 @@ export default function PaymentSettingsCard() {
       <div className="grid gap-4 sm:grid-cols-2 xl:grid-cols-3">
         <IntegerField name="singleFeeYen" range={FEE_RANGE} label={t('settings.singleFee')} />
         <IntegerField name="doubleFeeYen" range={FEE_RANGE} label={t('settings.doubleFee')} />
-        <ZonedTimeField name="paymentDeadline" label={t('settings.paymentDeadline')} />
+        <ZonedTimeField name="paymentDeadline" defaultTime="23:59" label={t('settings.paymentDeadline')} />
         <Field name="bankAccount.bankName" rules={accountRules} label={t('settings.bankName')} />
         <Field name="bankAccount.branchName" rules={accountRules} label={t('settings.branchName')} />
         <Field
