@@ -32,6 +32,22 @@ test('dismissing a report keeps the content', async ({ server, page, openConsole
   expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('Buy followers here');
 });
 
+test('a report that another administrator resolved shows the refusal', async ({
+  server,
+  page,
+  openConsole,
+}) => {
+  const { administrator } = await createReportedCircle(server);
+  await openConsole({ account: administrator, path: '/reports' });
+  await expect(page.getByRole('article')).toBeVisible();
+  const [report] = (await administrator.api.get('/admin/reports')).reports;
+  await administrator.api.post(`/admin/reports/${report.id}/dismiss`);
+
+  await confirmAction(page.getByRole('article'), 'Take down');
+
+  await expect(page.getByText('This report has already been handled.')).toBeVisible();
+});
+
 test('completing a deletion request revokes the account’s session', async ({ server, page, openConsole }) => {
   const user = await server.signUp({ displayName: 'Mika' });
   await user.api.post('/deletion-requests');
