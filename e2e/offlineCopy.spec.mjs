@@ -17,7 +17,7 @@ async function saveEvent({ server, openApp }) {
   const page = await openApp({ account, path: `/events/${event.id}/circles` });
   await expect(page.getByRole('checkbox', { name: 'Check 星屑ランプ' })).toBeChecked();
   await page.getByRole('button', { name: 'Save for offline' }).click();
-  await page.getByRole('button', { name: /^Download \d+ KB$/ }).click();
+  await page.getByRole('button', { name: /^Download \d+\sKB$/ }).click();
   await expect(page.getByRole('heading', { name: 'Saved offline' })).toBeVisible();
   return page;
 }
