@@ -37,7 +37,12 @@ for (const locale of LANGUAGES) {
     },
     {
       name: `light-${locale}-430`,
-      use: { colorScheme: 'light', locale, viewport: LARGE_VIEWPORT, safeAreaInsets: { top: 59, bottom: 34 } },
+      use: {
+        colorScheme: 'light',
+        locale,
+        viewport: LARGE_VIEWPORT,
+        safeAreaInsets: { top: 59, bottom: 34 },
+      },
     },
   );
 }

@@ -98,3 +98,8 @@ export function getHallPlan(hallLayout) {
   if (!plansByLayout.has(hallLayout)) plansByLayout.set(hallLayout, createHallPlan(hallLayout));
   return plansByLayout.get(hallLayout);
 }
+
+/** Returns the spaces of `spaceIds`, without those of other halls. */
+export function getSpaces(plan, spaceIds) {
+  return spaceIds.flatMap((spaceId) => plan.spacesById.get(spaceId) ?? []);
+}

@@ -1,10 +1,10 @@
 import { getBounds } from '@meguri/common/geometry';
-import { getHallPlan } from '@meguri/common/map/hallPlan';
+import { getHallPlan, getSpaces } from '@meguri/common/map/hallPlan';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { applyBlock, listBlockedSpaceIds } from '../../utils/map/blockedCircles';
-import { getSpaces, listCheckMarks } from '../../utils/map/checkLayers';
+import { listCheckMarks } from '../../utils/map/checkLayers';
 import HallMap from './canvas/HallMap';
 import { useRouteSteps } from './useRouteSteps';
 

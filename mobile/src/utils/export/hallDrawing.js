@@ -1,12 +1,11 @@
 import { getBounds, getCenter } from '@meguri/common/geometry';
 import { getBoundsCenter } from '@meguri/common/map/bounds';
-import { getHallPlan } from '@meguri/common/map/hallPlan';
+import { getHallPlan, getSpaces } from '@meguri/common/map/hallPlan';
 import { createBoundsReserver, layOutBlockLabels } from '@meguri/common/map/labels';
 import { formatPolylinePath, formatProjectedPath, formatRectanglesPath } from '@meguri/common/map/paths';
 import { projectPoint, projectRectangle } from '@meguri/common/map/projection';
 import { formatTableNumber } from '@meguri/common/spaceCodes';
-import { clamp } from '../map/camera';
-import { getSpaces } from '../map/checkLayers';
+import { clampNumber } from '../map/clampNumber';
 import { fitHallToPage, reserveMarkerCenter } from './paperLayout';
 import { renderMarker, renderPath, renderText } from './svgElements';
 
@@ -42,7 +41,7 @@ function renderTableNumbers({ plan, camera }) {
 }
 
 function renderBlockLabels({ plan, camera, canvasBounds, reserveBounds }) {
-  const fontSize = clamp(plan.tableSize * camera.scale, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE);
+  const fontSize = clampNumber(plan.tableSize * camera.scale, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE);
   const labels = layOutBlockLabels(plan, { camera, canvasBounds, fontSize, reserveBounds });
   return `<g class="block-labels">${labels.map(renderText).join('')}</g>`;
 }

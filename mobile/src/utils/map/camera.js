@@ -1,5 +1,6 @@
 // Functions marked 'worklet' also run on the UI thread. A worklet is not hoisted: define it before its callers.
 import { getBoundsCenter } from '@meguri/common/map/bounds';
+import { clampNumber } from './clampNumber';
 
 /**
  * @typedef {import('@meguri/common/map/projection').Camera} Camera
@@ -14,11 +15,6 @@ export const CANVAS_MARGIN = 120;
 const PAN_LIMIT_RATIO = 0.3;
 /** A canvas that is magnified beyond this factor looks blurred. */
 const MAX_CANVAS_MAGNIFICATION = 1.8;
-
-export function clamp(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Returns the `[min, max]` of `camera.x` and of `camera.y` that keep the hall on screen at `scale`. */
 export function getPanRanges(scale, { hallBounds, viewport }) {
@@ -36,8 +32,8 @@ export function panCamera(camera, offset, limits) {
   'worklet';
   const ranges = getPanRanges(camera.scale, limits);
   return {
-    x: clamp(camera.x + offset.x, ranges.x[0], ranges.x[1]),
-    y: clamp(camera.y + offset.y, ranges.y[0], ranges.y[1]),
+    x: clampNumber(camera.x + offset.x, ranges.x[0], ranges.x[1]),
+    y: clampNumber(camera.y + offset.y, ranges.y[0], ranges.y[1]),
     scale: camera.scale,
   };
 }
@@ -46,7 +42,7 @@ export function panCamera(camera, offset, limits) {
 export function zoomCamera(camera, focalPoint, factor, limits) {
   'worklet';
   // `minScale` rises when a card closes, which must not make the next pinch jump.
-  const scale = clamp(camera.scale * factor, Math.min(limits.minScale, camera.scale), limits.maxScale);
+  const scale = clampNumber(camera.scale * factor, Math.min(limits.minScale, camera.scale), limits.maxScale);
   const growth = scale / camera.scale - 1;
   const offset = { x: (camera.x - focalPoint.x) * growth, y: (camera.y - focalPoint.y) * growth };
   return panCamera({ x: camera.x, y: camera.y, scale }, offset, limits);
@@ -74,7 +70,7 @@ function getFitScale(layoutBounds, frame) {
 
 /** Returns the camera that centers `layoutBounds` in the screen area `frame`, as large as the scale range allows. */
 export function fitCamera(layoutBounds, frame, { minScale = 0, maxScale = Infinity } = {}) {
-  const scale = clamp(getFitScale(layoutBounds, frame), minScale, maxScale);
+  const scale = clampNumber(getFitScale(layoutBounds, frame), minScale, maxScale);
   const layoutCenter = getBoundsCenter(layoutBounds);
   const frameCenter = getBoundsCenter(frame);
   return { x: frameCenter.x - layoutCenter.x * scale, y: frameCenter.y - layoutCenter.y * scale, scale };

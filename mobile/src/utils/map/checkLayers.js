@@ -1,5 +1,6 @@
 import { getBounds, getCenter } from '@meguri/common/geometry';
 import { hasOverlap } from '@meguri/common/map/bounds';
+import { getSpaces } from '@meguri/common/map/hallPlan';
 import { formatDiscsPath, formatRectanglesPath } from '@meguri/common/map/paths';
 import { projectRectangle } from '@meguri/common/map/projection';
 import { mergeRectangles } from '@meguri/common/map/rectangles';
@@ -19,10 +20,6 @@ const DISC_RADIUS = 4;
 /** With more discs than this, full-size ones would hide the hall. */
 const MAX_FULL_SIZE_DISC_COUNT = 200;
 const SMALL_DISC_RADIUS = 2;
-
-export function getSpaces(plan, spaceIds) {
-  return spaceIds.flatMap((spaceId) => plan.spacesById.get(spaceId) ?? []);
-}
 
 /** @returns {CheckMark[]} */
 export function listCheckMarks({ plan, day, checks, catalog, blockedCircleIds }) {

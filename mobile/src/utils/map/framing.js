@@ -1,9 +1,9 @@
 import { getCenter } from '@meguri/common/geometry';
 import { createBounds, expandBounds, getBoundsCenter, isInBounds } from '@meguri/common/map/bounds';
 import { sortByDistance } from '@meguri/common/map/distance';
+import { getSpaces } from '@meguri/common/map/hallPlan';
 import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { fitCamera } from './camera';
-import { getSpaces } from './checkLayers';
 import { getFocusScale, getMaxScale } from './zoomLevels';
 
 /** Leaves room for the labels of wall blocks. */

@@ -1,5 +1,5 @@
 import { getBounds, getCenter } from '@meguri/common/geometry';
-import { createBounds, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
+import { createBounds, getBoundsCenter, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
 import { coversTable, estimateTextWidth } from '@meguri/common/map/labels';
 import { formatProjectedPath } from '@meguri/common/map/paths';
 import { projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
@@ -21,8 +21,7 @@ function getBadgeWidth(text) {
 
 /** Lists the bounds of a badge below, above, right of and left of `target`. */
 function listAdjacentBounds(target, width) {
-  const x = (target.minX + target.maxX) / 2;
-  const y = (target.minY + target.maxY) / 2;
+  const { x, y } = getBoundsCenter(target);
   return [
     { x, y: target.maxY + BADGE_GAP + BADGE_HEIGHT / 2 },
     { x, y: target.minY - BADGE_GAP - BADGE_HEIGHT / 2 },

@@ -1,10 +1,12 @@
 import { convertToRectangle, expandBounds } from '@meguri/common/map/bounds';
+import { getSpaces } from '@meguri/common/map/hallPlan';
 import { createBoundsReserver, layOutBlockLabels } from '@meguri/common/map/labels';
 import { formatProjectedPath, formatRectanglesPath } from '@meguri/common/map/paths';
 import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { mergeRectangles } from '@meguri/common/map/rectangles';
-import { CANVAS_MARGIN, clamp, getViewportBounds } from './camera';
-import { buildCheckLayers, getSpaces } from './checkLayers';
+import { CANVAS_MARGIN, getViewportBounds } from './camera';
+import { buildCheckLayers } from './checkLayers';
+import { clampNumber } from './clampNumber';
 import { buildLandmarkPaths, layOutLandmarkBadges, layOutNextHallBadge } from './landmarkLayers';
 import { buildLegLayers, layOutStopMarkers } from './routeLayers';
 import { listSpaceTiles } from './spaceTiles';
@@ -86,7 +88,7 @@ export function buildScene(plan, camera, viewport, content) {
   const badges = [...layOutNextHallBadge(context, routeSteps, stopMarkers), ...layOutLandmarkBadges(context)];
   const blockLabels = layOutBlockLabels(plan, {
     ...context,
-    fontSize: clamp(blockFontSize, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE),
+    fontSize: clampNumber(blockFontSize, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE),
     canCoverIslandEnds: context.level === 'overview',
     maxCount: MAX_BLOCK_LABEL_COUNT,
   });

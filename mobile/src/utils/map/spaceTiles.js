@@ -1,10 +1,10 @@
 import { getCenter } from '@meguri/common/geometry';
 import { getBoundsCenter } from '@meguri/common/map/bounds';
 import { sortByDistance } from '@meguri/common/map/distance';
+import { getSpaces } from '@meguri/common/map/hallPlan';
 import { projectRectangle } from '@meguri/common/map/projection';
 import { mergeRectangles } from '@meguri/common/map/rectangles';
 import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-import { getSpaces } from './checkLayers';
 
 /**
  * @typedef {import('@meguri/common/geometry').Rectangle & {key: number, block: string, code: string,

@@ -4,7 +4,7 @@ import { sortByDistance } from '@meguri/common/map/distance';
 import { estimateTextWidth } from '@meguri/common/map/labels';
 import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { formatTableNumber } from '@meguri/common/spaceCodes';
-import { clamp } from './camera';
+import { clampNumber } from './clampNumber';
 
 const MAX_TABLE_NUMBER_COUNT = 330;
 /** When the viewport has more tables than numbers can be drawn, only multiples of a stride get one. */
@@ -45,7 +45,7 @@ function listNumberedTables(tables, visibleBounds) {
  */
 export function layOutTableNumbers({ plan, camera, viewportBounds, reserveBounds }, tables, highlights) {
   const { scale } = camera;
-  const fontSize = clamp(
+  const fontSize = clampNumber(
     Math.round(plan.tableSize * scale * FONT_SIZE_PER_TABLE_SIZE),
     MIN_FONT_SIZE,
     MAX_FONT_SIZE,

@@ -1,4 +1,4 @@
-import { clamp } from './camera';
+import { clampNumber } from './clampNumber';
 
 export const TILE_PADDING = 3;
 
@@ -47,7 +47,7 @@ function divideTile(width, height, hasCut, lineHeight) {
  * If `isNarrow`, the code has no room for its block, and a cut stands for the name.
  */
 export function getTileLayout(width, height, hasCut) {
-  const fontSize = clamp(
+  const fontSize = clampNumber(
     Math.round(Math.sqrt(width * height) * FONT_SIZE_PER_TILE_SIZE),
     MIN_FONT_SIZE,
     MAX_FONT_SIZE,
@@ -55,6 +55,6 @@ export function getTileLayout(width, height, hasCut) {
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
   const { isRow, cutSize, textWidth, lineCount } = divideTile(width, height, hasCut, lineHeight);
   const isNarrow = textWidth < fontSize * MIN_TEXT_WIDTH_EM;
-  const nameLineCount = isNarrow && hasCut ? 0 : clamp(lineCount - 1, 0, MAX_NAME_LINE_COUNT);
+  const nameLineCount = isNarrow && hasCut ? 0 : clampNumber(lineCount - 1, 0, MAX_NAME_LINE_COUNT);
   return { isRow, isNarrow, cutSize, fontSize, lineHeight, nameLineCount };
 }

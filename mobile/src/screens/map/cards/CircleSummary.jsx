@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -6,6 +5,7 @@ import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+import { useOpenCircle } from '../../../hooks/useOpenCircle';
 import { applyBlock } from '../../../utils/map/blockedCircles';
 
 const CUT_WIDTH = 60;
@@ -16,18 +16,15 @@ const CUT_WIDTH = 60;
  */
 export default function CircleSummary({ event, entry, caption, memo, trailing, isCompact, style, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { circleId, participationId, name, spaceCode, cutUrl, isBlocked } = applyBlock(
-    entry,
-    useBlockedCircleIds(),
-  );
+  const openCircle = useOpenCircle(event.id);
+  const { name, spaceCode, cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
   const captionText = [caption, isBlocked && t('common.blocked')].filter(Boolean).join(' · ');
 
   return (
     <PressableScale
       accessibilityHint={t('map.openDetail')}
       style={[styles.summary, style]}
-      onPress={() => navigation.navigate('CircleDetail', { eventId: event.id, circleId, participationId })}
+      onPress={() => openCircle(entry)}
     >
       {!isCompact && (
         <CutImage url={cutUrl} name={name} width={CUT_WIDTH} event={event} isDimmed={isBlocked} />
