@@ -17,6 +17,8 @@ export default {
       colors: {
         ...tokenColors,
         page: `light-dark(${lightColors.fill}, ${darkColors.background})`,
+        // 3:1 against a surface, which WCAG requires of an input's boundary.
+        'input-border': 'light-dark(#8C95A6, #66719C)',
         'map-selection': LABEL_COLORS.blue,
         'map-pending': LABEL_COLORS.yellow,
       },

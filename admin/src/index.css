@@ -24,12 +24,14 @@
   }
   * {
     @apply border-border;
+    scrollbar-color: theme('colors.map-space-edge') transparent;
   }
   body {
     @apply bg-page text-sm text-text antialiased;
     text-rendering: geometricPrecision;
     word-spacing: 0.06em;
     line-break: strict;
+    word-break: auto-phrase;
   }
   button,
   input,
@@ -58,6 +60,9 @@
   input[type='radio']:not(:checked) {
     @apply rounded-full;
   }
+  input[type='search']::-webkit-search-cancel-button {
+    appearance: none;
+  }
   :focus-visible {
     @apply outline-2 outline-offset-2 outline-action;
   }
@@ -68,10 +73,45 @@
     @apply min-w-0 rounded-2xl border bg-surface shadow-xs;
   }
   .input {
-    @apply block min-h-11 w-full min-w-0 rounded-xl border border-map-space-edge bg-surface px-3.5 py-2 -outline-offset-1 placeholder:text-text-secondary aria-invalid:border-danger aria-invalid:outline-danger;
+    @apply block min-h-11 w-full min-w-0 rounded-xl border border-input-border bg-surface px-3.5 py-2 -outline-offset-1 placeholder:text-text-secondary aria-invalid:border-danger aria-invalid:outline-danger;
+
+    /* Safari on iOS zooms the page when a focused input's text is under 16 px. */
+    @apply pointer-coarse:text-base;
+  }
+  textarea.input {
+    @apply field-sizing-content max-h-96 min-h-24 resize-y leading-relaxed;
+    word-break: normal;
+  }
+  .select {
+    @apply appearance-none truncate pr-9;
+  }
+  /* Touch devices keep the system's picker. */
+  @media not (pointer: coarse) {
+    @supports (appearance: base-select) {
+      .select {
+        @apply flex items-center;
+
+        &,
+        &::picker(select) {
+          appearance: base-select;
+        }
+        &::picker-icon {
+          display: none;
+        }
+        &::picker(select) {
+          @apply my-1.5 max-h-80 rounded-xl border border-border bg-surface p-1.5 text-text shadow-xl;
+        }
+        option {
+          @apply min-h-9 gap-4 rounded-lg px-2.5 font-medium -outline-offset-2 checked:bg-tint checked:text-action not-checked:hover:bg-fill;
+        }
+        option::checkmark {
+          @apply order-1 ml-auto;
+        }
+      }
+    }
   }
   .icon-button {
-    @apply inline-grid size-10 shrink-0 place-items-center rounded-xl text-text-secondary transition hover:bg-fill hover:text-text active:bg-border disabled:pointer-events-none disabled:opacity-35 pointer-coarse:size-11;
+    @apply inline-grid size-10 shrink-0 place-items-center rounded-xl text-text-secondary -outline-offset-2 transition hover:bg-border/50 hover:text-text active:bg-border disabled:pointer-events-none disabled:opacity-35 pointer-coarse:size-11;
   }
   .popover {
     @apply m-auto rounded-2xl border bg-surface text-text shadow-xl;

@@ -30,7 +30,7 @@ export default function Button({
       onClick={isLoading ? undefined : onClick}
       className={clsx(
         'inline-flex shrink-0 items-center justify-center gap-2 rounded-xl font-display font-semibold whitespace-nowrap transition disabled:pointer-events-none disabled:opacity-45 motion-safe:active:scale-96 pointer-coarse:min-h-11',
-        isSmall ? 'min-h-9 px-3' : 'min-h-11 px-4 text-[0.9375rem]',
+        isSmall ? 'min-h-9 px-3' : 'min-h-11 min-w-20 px-4 text-[0.9375rem]',
         VARIANT_CLASSES[variant],
         className,
       )}

@@ -1,7 +1,9 @@
+import DocumentTitle from './DocumentTitle';
+
 export default function Page({ title, description, actions, children }) {
   return (
     <div className="space-y-6">
-      <title>{`${title} · Meguri`}</title>
+      <DocumentTitle title={title} />
       <header className="flex flex-wrap items-end justify-between gap-4">
         <div className="min-w-0 flex-1 basis-72">
           <h1 className="text-[1.75rem] leading-tight font-bold">{title}</h1>

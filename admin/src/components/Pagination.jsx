@@ -15,22 +15,26 @@ export default function Pagination({ page, pageSize = PAGE_SIZE, totalCount, onC
 
   const range = { first: (page - 1) * pageSize + 1, last: Math.min(page * pageSize, totalCount), totalCount };
   return (
-    <nav aria-label={t('common.pagination')} className="flex items-center border-t py-1.5 pr-2 pl-4">
+    <nav aria-label={t('common.pagination')} className="flex min-h-13 items-center border-t py-1 pr-2 pl-4">
       <p role="status" className="caption flex-1">
         {t('common.pageRange', range)}
       </p>
-      <IconButton
-        icon={ChevronLeftIcon}
-        label={t('common.previousPage')}
-        disabled={page <= 1}
-        onClick={() => onChange(page - 1)}
-      />
-      <IconButton
-        icon={ChevronRightIcon}
-        label={t('common.nextPage')}
-        disabled={page >= pageCount}
-        onClick={() => onChange(page + 1)}
-      />
+      {pageCount > 1 && (
+        <>
+          <IconButton
+            icon={ChevronLeftIcon}
+            label={t('common.previousPage')}
+            disabled={page <= 1}
+            onClick={() => onChange(page - 1)}
+          />
+          <IconButton
+            icon={ChevronRightIcon}
+            label={t('common.nextPage')}
+            disabled={page >= pageCount}
+            onClick={() => onChange(page + 1)}
+          />
+        </>
+      )}
     </nav>
   );
 }

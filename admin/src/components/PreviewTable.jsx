@@ -5,13 +5,14 @@ import Table from './Table';
 const PREVIEW_PAGE_SIZE = 8;
 
 /** A table inside a dialog. It pages `rows` itself, because a dry run can return thousands. */
-export default function PreviewTable({ label, columns, rows }) {
+export default function PreviewTable({ label, description, columns, rows }) {
   const [page, setPage] = useState(1);
   if (rows.length === 0) return null;
   return (
     <section>
-      <h3 className="mb-2 text-base">{label}</h3>
-      <div className="overflow-hidden rounded-xl border">
+      <h3 className="text-base">{label}</h3>
+      {description && <p className="text-text-secondary">{description}</p>}
+      <div className="mt-2 overflow-hidden rounded-xl border">
         <Table
           label={label}
           columns={columns}

@@ -1,10 +1,13 @@
-import { SearchIcon } from 'lucide-react';
+import { SearchIcon, XIcon } from 'lucide-react';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
+import IconButton from './IconButton';
 
 const DEBOUNCE_MS = 250;
 
 export default function SearchBox({ label, value = '', onChange }) {
+  const { t } = useTranslation();
   const inputRef = useRef(null);
   const reportChange = useDebouncedCallback(onChange, DEBOUNCE_MS);
 
@@ -12,6 +15,12 @@ export default function SearchBox({ label, value = '', onChange }) {
   useEffect(() => {
     if (document.activeElement !== inputRef.current) inputRef.current.value = value;
   }, [value]);
+
+  function clearText() {
+    inputRef.current.value = '';
+    inputRef.current.focus();
+    reportChange('');
+  }
 
   return (
     <div className="relative min-w-48 flex-1">
@@ -25,7 +34,13 @@ export default function SearchBox({ label, value = '', onChange }) {
         aria-label={label}
         placeholder={label}
         onChange={({ target }) => reportChange(target.value)}
-        className="input min-h-10 rounded-full border-border bg-fill pl-10"
+        className="peer input min-h-10 rounded-full border-border bg-fill pl-10 text-ellipsis not-placeholder-shown:pr-10 pointer-coarse:min-h-11"
+      />
+      <IconButton
+        icon={XIcon}
+        label={t('common.clearSearch')}
+        className="absolute top-0 right-0 rounded-full peer-placeholder-shown:hidden hover:bg-transparent"
+        onClick={clearText}
       />
     </div>
   );

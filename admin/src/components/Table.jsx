@@ -32,7 +32,7 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
   return (
     <ScrollArea label={label}>
       <table aria-label={label} className="w-full">
-        <thead className="caption bg-fill max-sm:not-has-[input]:sr-only">
+        <thead className="caption border-b bg-fill max-sm:not-has-[input]:sr-only">
           <tr className={ROW_CLASSES}>
             {columns.map((column, columnIndex) => (
               <th
@@ -52,7 +52,7 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
           {rows.map((row, rowIndex) => (
             <tr
               key={getRowKey(row, rowIndex)}
-              className={clsx(ROW_CLASSES, 'border-t hover:bg-fill/60 has-checked:bg-tint/40')}
+              className={clsx(ROW_CLASSES, 'not-first:border-t hover:bg-fill/60 has-checked:bg-tint/40')}
             >
               {columns.map((column, columnIndex) => (
                 <td

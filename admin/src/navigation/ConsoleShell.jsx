@@ -1,21 +1,18 @@
-import { MenuIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
-import Dialog from '../components/dialogs/Dialog';
-import DialogButton from '../components/dialogs/DialogButton';
 import Logo from '../components/Logo';
 import { useSession } from '../context/SessionContext';
 import ExpiredSessionDialog from './ExpiredSessionDialog';
 import Sidebar from './Sidebar';
+import TopBar from './TopBar';
 
-/** The frame of every page that needs a session. Below the `lg` breakpoint the sidebar is a menu. */
+/** The frame of every page that needs a session. */
 export default function ConsoleShell() {
   const { t } = useTranslation();
   const { user, hasExpired } = useSession();
   const { pathname, search } = useLocation();
   if (!user) return <Navigate to="/sign-in" replace state={{ returnPath: pathname + search }} />;
 
-  const menuLabel = t('navigation.menu');
   return (
     <>
       <a href="#main" className="link fixed top-2 left-2 z-30 bg-surface p-3 not-focus:sr-only">
@@ -27,20 +24,7 @@ export default function ConsoleShell() {
         </Link>
         <Sidebar />
       </aside>
-      <header className="sticky top-0 z-20 flex items-center justify-between border-b bg-surface px-4 py-2 lg:hidden">
-        <Link to="/" className="flex">
-          <Logo />
-        </Link>
-        <DialogButton
-          icon={MenuIcon}
-          label={menuLabel}
-          renderDialog={(closeDialog) => (
-            <Dialog size="small" title={menuLabel} onClose={closeDialog}>
-              <Sidebar onNavigate={closeDialog} />
-            </Dialog>
-          )}
-        />
-      </header>
+      <TopBar />
       <main id="main" className="lg:ml-65">
         <div className="mx-auto max-w-360 px-4 py-6 sm:p-8">
           <Outlet />

@@ -1,3 +1,4 @@
+import { GlobeIcon, SunMoonIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import FilterSelect from '../components/FilterSelect';
 import { usePreferences } from '../context/PreferencesContext';
@@ -12,6 +13,7 @@ export default function PreferenceControls() {
     <div className="grid grid-cols-2 gap-2">
       <FilterSelect
         label={t('preferences.language')}
+        icon={GlobeIcon}
         values={Object.keys(LANGUAGE_NAMES)}
         getLabel={(code) => LANGUAGE_NAMES[code]}
         value={language}
@@ -19,6 +21,7 @@ export default function PreferenceControls() {
       />
       <FilterSelect
         label={t('preferences.theme')}
+        icon={SunMoonIcon}
         values={THEMES}
         getLabel={(name) => t(`preferences.themes.${name}`)}
         value={theme}

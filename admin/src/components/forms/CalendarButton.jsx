@@ -15,25 +15,28 @@ const CLASS_NAMES = {
   button_previous: 'icon-button',
   button_next: 'icon-button',
   weekday: 'caption h-9 font-semibold',
-  day: 'group p-0 data-outside:text-text-secondary',
+  day: 'group p-0 font-medium data-outside:font-light data-outside:text-text-secondary',
   day_button:
-    'size-10 rounded-full font-display font-medium ring-action outline-offset-1 ring-inset group-data-selected:bg-action group-data-selected:font-bold group-data-selected:text-on-action group-data-today:ring-1 not-group-data-selected:hover:bg-tint not-group-data-selected:hover:text-action',
+    'size-10 rounded-full font-display ring-action outline-offset-1 ring-inset group-data-selected:bg-action group-data-selected:font-bold group-data-selected:text-on-action group-data-today:ring-1 not-group-data-selected:hover:bg-tint not-group-data-selected:hover:text-action',
 };
+
+function parseDay(date) {
+  return date ? parseISO(date) : undefined;
+}
 
 function Chevron({ orientation }) {
   return orientation === 'left' ? <ChevronLeftIcon size={18} /> : <ChevronRightIcon size={18} />;
 }
 
 /**
- * Opens a calendar in a popover. `date` and the argument of `onSelect` are `YYYY-MM-DD`.
+ * Opens a calendar in a popover. It shows the month of `date`, else of `fallbackDate`. Dates are `YYYY-MM-DD`.
  * The browser anchors the popover to the button, dismisses it and restores the focus.
  */
-export default function CalendarButton({ label, date, className, onSelect }) {
+export default function CalendarButton({ label, date, fallbackDate, className, onSelect }) {
   const { i18n } = useTranslation();
   const popoverId = useId();
   const popoverRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
-  const selectedDay = date ? parseISO(date) : undefined;
 
   function selectDay(day) {
     popoverRef.current.hidePopover();
@@ -66,8 +69,8 @@ export default function CalendarButton({ label, date, className, onSelect }) {
             fixedWeeks
             showOutsideDays
             locale={LOCALES[i18n.language]}
-            selected={selectedDay}
-            defaultMonth={selectedDay}
+            selected={parseDay(date)}
+            defaultMonth={parseDay(date ?? fallbackDate)}
             classNames={CLASS_NAMES}
             components={{ Chevron }}
             onSelect={selectDay}

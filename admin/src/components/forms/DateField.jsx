@@ -10,7 +10,7 @@ import FieldFrame from './FieldFrame';
  * The form value is the result of `parseDateInput`, or else the text, which fails validation.
  * The control is a text input, because segmented date inputs take neither pasted text nor a Japanese input method.
  */
-export default function DateField({ name, label, hint, isRequired, defaultTime }) {
+export default function DateField({ name, label, hint, isRequired, defaultTime, fallbackDate }) {
   const { t, i18n } = useTranslation();
   const hasTime = Boolean(defaultTime);
   const textKey = hasTime ? 'dateField.dateTime' : 'dateField.date';
@@ -57,6 +57,7 @@ export default function DateField({ name, label, hint, isRequired, defaultTime }
           <CalendarButton
             label={t('dateField.calendar', { label })}
             date={date}
+            fallbackDate={fallbackDate}
             className="absolute inset-y-0 right-0.5 my-auto"
             onSelect={selectDate}
           />

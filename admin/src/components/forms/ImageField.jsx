@@ -14,8 +14,8 @@ import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
 import FileButton from './FileButton';
 
-/** Uploads a chosen image at once, and keeps its URL as the form value. */
-export default function ImageField({ name, label, hint, purpose, aspectRatio = 1, previewClassName }) {
+/** Uploads a chosen image at once, and keeps its URL as the form value. `aspectRatio` crops the preview. */
+export default function ImageField({ name, label, hint, purpose, aspectRatio, previewClassName }) {
   const { t } = useTranslation();
   const api = useApi();
   const event = useCurrentEvent();
@@ -46,15 +46,19 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio = 1
             'relative grid max-w-full place-items-center overflow-hidden rounded-lg border bg-fill text-text-secondary',
             previewClassName,
           )}
-          style={{ aspectRatio }}
+          style={{ aspectRatio: aspectRatio ?? 1 }}
         >
           {imageUrl ? (
-            <img src={imageUrl} alt={label} className="absolute size-full object-cover" />
+            <img
+              src={imageUrl}
+              alt={label}
+              className={clsx('absolute size-full', aspectRatio ? 'object-cover' : 'object-contain')}
+            />
           ) : (
             <ImageIcon size={22} />
           )}
         </div>
-        <div className="flex flex-wrap gap-1">
+        <div className="flex flex-1 basis-36 flex-wrap gap-1">
           <FileButton
             accept="image/png,image/jpeg"
             icon={UploadIcon}

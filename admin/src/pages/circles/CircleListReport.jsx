@@ -56,7 +56,12 @@ export default function CircleListReport({ report, renamedIds, onRenamedIdsChang
           })}
         </p>
       </Notice>
-      <PreviewTable label={t('circles.renames')} columns={renameColumns} rows={report.suspectedRenames} />
+      <PreviewTable
+        label={t('circles.renames')}
+        description={t('circles.renamesHint')}
+        columns={renameColumns}
+        rows={report.suspectedRenames}
+      />
       <ParticipationPreviewTable label={t('circles.withdrawals')} participations={report.withdrawals} />
     </>
   );

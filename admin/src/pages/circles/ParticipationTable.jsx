@@ -11,6 +11,13 @@ import CutDialog from './CutDialog';
 import ProductsDialog from './ProductsDialog';
 import ProfileDialog from './ProfileDialog';
 
+const EDITORS = [
+  { labelKey: 'circles.cut', Editor: CutDialog },
+  { labelKey: 'circles.profile', Editor: ProfileDialog },
+  { labelKey: 'artworks.title', Editor: ArtworksDialog },
+  { labelKey: 'products.title', Editor: ProductsDialog, countName: 'productCount' },
+];
+
 function ParticipationBadge({ participation: { withdrawnAt, published } }) {
   const { t } = useTranslation();
   if (withdrawnAt) return <Badge tone="danger">{t('circles.statuses.withdrawn')}</Badge>;
@@ -27,35 +34,17 @@ function ContentButtons({ participation }) {
   if (participation.withdrawnAt) return null;
   return (
     <div className="flex justify-end max-xl:flex-wrap max-sm:*:px-2">
-      <DialogButton
-        isSmall
-        variant="plain"
-        renderDialog={(closeDialog) => <CutDialog participation={participation} onClose={closeDialog} />}
-      >
-        {t('circles.cut')}
-      </DialogButton>
-      <DialogButton
-        isSmall
-        variant="plain"
-        renderDialog={(closeDialog) => <ProfileDialog participation={participation} onClose={closeDialog} />}
-      >
-        {t('circles.profile')}
-      </DialogButton>
-      <DialogButton
-        isSmall
-        variant="plain"
-        renderDialog={(closeDialog) => <ArtworksDialog participation={participation} onClose={closeDialog} />}
-      >
-        {t('artworks.title')}
-      </DialogButton>
-      <DialogButton
-        isSmall
-        variant="plain"
-        renderDialog={(closeDialog) => <ProductsDialog participation={participation} onClose={closeDialog} />}
-      >
-        {t('products.title')}
-        <span className="min-w-3 text-text-secondary">{participation.productCount}</span>
-      </DialogButton>
+      {EDITORS.map(({ labelKey, Editor, countName }) => (
+        <DialogButton
+          key={labelKey}
+          isSmall
+          variant="plain"
+          renderDialog={(closeDialog) => <Editor participation={participation} onClose={closeDialog} />}
+        >
+          {t(labelKey)}
+          {countName && <span className="min-w-3 text-text-secondary">{participation[countName]}</span>}
+        </DialogButton>
+      ))}
     </div>
   );
 }

@@ -1,45 +1,21 @@
-import { ClipboardListIcon, MapPinnedIcon, SendIcon } from 'lucide-react';
+import { SendIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import ConfirmButton from '../../components/dialogs/ConfirmButton';
 import EventStatusBadge from '../../components/EventStatusBadge';
-import FeeStatCards from '../../components/FeeStatCards';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import QueryView from '../../components/QueryView';
 import Skeleton from '../../components/Skeleton';
-import StatCard from '../../components/StatCard';
 import { useCurrentEvent, useOverview } from '../../hooks/useEvents';
 import { useFormat } from '../../hooks/useFormat';
 import { finishEvent, publishEvent } from '../../services/events';
-import { listSetupSteps, sumOverDays } from '../../utils/setupSteps';
+import { listSetupSteps } from '../../utils/setupSteps';
 import { joinCaption } from '../../utils/text';
 import ApplicationsByStatusCard from './ApplicationsByStatusCard';
+import OverviewStats from './OverviewStats';
 import SetupChecklist from './SetupChecklist';
 import SpacesByDayCard from './SpacesByDayCard';
-
-function OverviewStats({ overview }) {
-  const { t } = useTranslation();
-  const { formatCount } = useFormat();
-  const { submittedUnpaid, paid, accepted, rejected } = overview.applications;
-  return (
-    <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
-      <StatCard
-        icon={ClipboardListIcon}
-        label={t('applications.title')}
-        value={formatCount(submittedUnpaid + paid + accepted + rejected)}
-        caption={t('overview.undecidedCount', { count: paid })}
-      />
-      <FeeStatCards overview={overview} />
-      <StatCard
-        icon={MapPinnedIcon}
-        label={t('overview.spacesFilled')}
-        value={formatCount(sumOverDays(overview, 'filledSpaceCount'))}
-        caption={t('overview.spaceTotal', { spaceCount: sumOverDays(overview, 'spaceCount') })}
-      />
-    </div>
-  );
-}
 
 export default function OverviewPage() {
   const { t } = useTranslation();

@@ -1,0 +1,3 @@
+export default function DocumentTitle({ title }) {
+  return <title>{`${title} · Meguri`}</title>;
+}
