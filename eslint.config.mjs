@@ -33,6 +33,8 @@ export default defineConfig([
     rules: {
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
+      // A Playwright fixture without dependencies has to take `{}`.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // axios and i18next document calls on their default export.
       'import/no-named-as-default-member': 'off',
     },

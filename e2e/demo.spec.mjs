@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { prepareDemo, removeDemo } from '../dev/seed/demoDatabase.mjs';
+import { prepareDemo } from '../dev/seed/demoDatabase.mjs';
 import { createClient, signIn } from '../dev/support/apiClient.mjs';
 import { resolveRepositoryPath } from '../dev/support/paths.mjs';
 import {
@@ -10,8 +10,8 @@ import {
   setDatabaseComment,
 } from '../dev/support/postgres.mjs';
 import { createAdministrator, runServerCommand, startServer } from '../dev/support/serverProcess.mjs';
+import { deleteServerData, generateDatabaseUrl } from '../dev/support/temporaryServer.mjs';
 import { TEST_LOGINS } from '../dev/testLogins.mjs';
-import { generateDatabaseUrl } from './support/testServer.mjs';
 
 const SEED_TIMEOUT_MS = 900_000;
 const INTERRUPTED_SEED_ID = 'seed_interrupted';
@@ -38,8 +38,8 @@ test.describe('the demo, prepared after an interrupted seed', () => {
   });
 
   test.afterAll(async () => {
-    await server?.stop();
-    await removeDemo(demo);
+    await server?.stopServer();
+    await deleteServerData(demo);
     await dropDatabase(
       replaceDatabaseName(databaseUrl, `${getDatabaseName(databaseUrl)}_${INTERRUPTED_SEED_ID}`),
     );

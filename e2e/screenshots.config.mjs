@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import {
+  APP_EXPORT,
   baseConfig,
   BROWSER_COMMANDS,
+  CONSOLE_BUILD,
   createLaunchOptions,
   HEADLESS_SHELL_COMMAND,
 } from './support/baseConfig.mjs';
@@ -19,11 +21,13 @@ for (const colorScheme of COLOR_SCHEMES) {
     projects.push({
       name: `console-${colorScheme}-${locale}`,
       testMatch: 'screenshots/console/*.screenshots.mjs',
+      dependencies: [CONSOLE_BUILD],
       use: { colorScheme, locale, deviceScaleFactor: 1 },
     });
     for (const viewport of [MEDIUM_VIEWPORT, SMALL_VIEWPORT]) {
       projects.push({
         name: `${colorScheme}-${locale}-${viewport.width}`,
+        dependencies: [APP_EXPORT],
         use: { colorScheme, locale, viewport },
       });
     }
@@ -33,10 +37,12 @@ for (const locale of LANGUAGES) {
   projects.push(
     {
       name: `large-${locale}-320`,
+      dependencies: [APP_EXPORT],
       use: { colorScheme: 'light', locale, viewport: SMALL_VIEWPORT, fontScale: 1.3 },
     },
     {
       name: `light-${locale}-430`,
+      dependencies: [APP_EXPORT],
       use: {
         colorScheme: 'light',
         locale,
@@ -52,7 +58,7 @@ const launchOptions = createLaunchOptions([...BROWSER_COMMANDS, HEADLESS_SHELL_C
 
 export default defineConfig(baseConfig, {
   testMatch: 'screenshots/*.screenshots.mjs',
-  globalSetup: ['./setup/serveApp.mjs', './setup/createDemoTemplate.mjs'],
+  globalSetup: './setup/createDemoTemplate.mjs',
   use: {
     launchOptions: { ...launchOptions, args: [...launchOptions.args, FONT_SCALE_LAUNCH_ARGUMENT] },
     deviceScaleFactor: 2,

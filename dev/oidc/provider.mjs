@@ -5,9 +5,9 @@ import { text } from 'node:stream/consumers';
 
 import { interactionPolicy, Provider } from 'oidc-provider';
 
+import { LOOPBACK_ADDRESS } from '../support/ports.mjs';
 import { PROVIDER_NAME, renderErrorPage, renderLoginPage } from './pages.mjs';
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
 const CLIENT_ID = 'meguri';
 const INTERACTION_PATH = '/interaction/';
 const TTL_SECONDS = 600;
@@ -94,7 +94,7 @@ async function handleInteraction(provider, request, response) {
  * the same for accounts to survive a restart; 0 selects a free port.
  *
  * @param {{port: number, publicUrl: string}} options `publicUrl` is the Meguri server's PUBLIC_URL.
- * @returns {Promise<{settings: object, stop: () => Promise<void>}>} `settings` is one entry of OIDC_PROVIDERS.
+ * @returns {Promise<{settings: object, stopProvider: () => Promise<void>}>} `settings` is one entry of OIDC_PROVIDERS.
  */
 export async function startOidcProvider({ port, publicUrl }) {
   const server = createServer().listen(port, LOOPBACK_ADDRESS);
@@ -109,11 +109,11 @@ export async function startOidcProvider({ port, publicUrl }) {
     return handleProtocolRequest(request, response);
   });
 
-  async function stop() {
+  async function stopProvider() {
     server.close();
     server.closeAllConnections();
     await once(server, 'close');
   }
 
-  return { settings: { id: 'local', name: PROVIDER_NAME, issuer, clientId: CLIENT_ID, clientSecret }, stop };
+  return { settings: { id: 'local', name: PROVIDER_NAME, issuer, clientId: CLIENT_ID, clientSecret }, stopProvider };
 }

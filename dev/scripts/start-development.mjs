@@ -6,11 +6,10 @@ import { prepareDemo } from '../seed/demoDatabase.mjs';
 import { createConsoleCommand } from '../support/console.mjs';
 import { createExpoCommand } from '../support/expo.mjs';
 import { resolveRepositoryPath } from '../support/paths.mjs';
-import { requireFreePort } from '../support/ports.mjs';
+import { LOOPBACK_ADDRESS, requireFreePort } from '../support/ports.mjs';
 import { DATABASE_URL, findDatabase, getDatabaseName } from '../support/postgres.mjs';
 import {
   buildServer,
-  LOOPBACK_ADDRESS,
   prepareServerEnvironment,
   waitForUrl,
 } from '../support/serverProcess.mjs';
@@ -87,7 +86,7 @@ Meguri is running. Press Ctrl-C to stop.
 `);
   }
   process.exitCode = await exitCode;
-  await socialSignIn?.stop();
+  await socialSignIn?.stopProvider();
 }
 
 try {

@@ -2,11 +2,10 @@
 // afterwards. The two differ if seeding was interrupted or if the media belongs to another checkout.
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   createDatabase,
-  dropDatabase,
   findDatabase,
   getDatabaseName,
   renameDatabase,
@@ -47,12 +46,7 @@ export async function prepareDemo({ databaseUrl, dataDirectory }) {
   try {
     await seedDemo(server);
   } finally {
-    await server.stop();
+    await server.stopServer();
   }
   await writeFile(join(dataDirectory, seedId), '');
-}
-
-export async function removeDemo({ databaseUrl, dataDirectory }) {
-  await dropDatabase(databaseUrl);
-  await rm(dataDirectory, { recursive: true, force: true });
 }

@@ -1,5 +1,6 @@
 import getPort from 'get-port';
 
+export const LOOPBACK_ADDRESS = '127.0.0.1';
 const DEFAULT_PORTS = {
   MEGURI_API_PORT: 8080,
   MEGURI_APP_PORT: 8081,

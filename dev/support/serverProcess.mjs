@@ -6,8 +6,8 @@ import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { resolveRepositoryPath } from './paths.mjs';
+import { LOOPBACK_ADDRESS } from './ports.mjs';
 
-export const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 50;
 
 /** Compiles the server, unless MEGURI_SERVER_BINARY names one, and stores its path in that variable. */
@@ -104,7 +104,7 @@ export async function startServer({ databaseUrl, dataDirectory, port, environmen
     throw new Error(`The server exited during startup:\n${log}`);
   }
 
-  async function stop() {
+  async function stopServer() {
     // Actix treats SIGINT as an immediate shutdown, whereas SIGTERM waits for open WebSockets.
     child.kill('SIGINT');
     await closed;
@@ -113,8 +113,9 @@ export async function startServer({ databaseUrl, dataDirectory, port, environmen
     url: env.PUBLIC_URL,
     processId: child.pid,
     databaseUrl,
+    mediaDirectory: env.MEDIA_DIRECTORY,
     mailDirectory: env.MAIL_DIRECTORY,
     getLog: () => log,
-    stop,
+    stopServer,
   };
 }

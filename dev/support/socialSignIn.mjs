@@ -5,10 +5,10 @@ import { startOidcProvider } from '../oidc/provider.mjs';
  * `appBaseUrls` are the apps that may receive the redirect, each with its trailing slash.
  */
 export async function startSocialSignIn({ port, publicUrl, appBaseUrls }) {
-  const { settings, stop } = await startOidcProvider({ port, publicUrl });
+  const { settings, stopProvider } = await startOidcProvider({ port, publicUrl });
   const environment = {
     OIDC_PROVIDERS: JSON.stringify([settings]),
     OIDC_REDIRECT_URIS: appBaseUrls.map((baseUrl) => `${baseUrl}social-sign-in`).join(','),
   };
-  return { environment, stop };
+  return { environment, stopProvider };
 }

@@ -1,7 +1,7 @@
-import { prepareDemo, removeDemo } from '../../dev/seed/demoDatabase.mjs';
+import { prepareDemo } from '../../dev/seed/demoDatabase.mjs';
 import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
 import { buildServer } from '../../dev/support/serverProcess.mjs';
-import { generateDatabaseUrl } from '../support/testServer.mjs';
+import { deleteServerData, generateDatabaseUrl } from '../../dev/support/temporaryServer.mjs';
 
 /** Seeds the database that each screenshot test copies, unless a running demo or a seeded template is given. */
 export default async function createDemoTemplate() {
@@ -16,5 +16,5 @@ export default async function createDemoTemplate() {
   await prepareDemo(demo);
   process.env.E2E_TEMPLATE_DATABASE_URL = demo.databaseUrl;
   process.env.E2E_MEDIA_DIRECTORY = `${demo.dataDirectory}/media`;
-  return () => removeDemo(demo);
+  return () => deleteServerData(demo);
 }

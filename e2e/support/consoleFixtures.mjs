@@ -1,4 +1,5 @@
-import { buildConsole } from '../../dev/support/console.mjs';
+import { join } from 'node:path';
+import { CONSOLE_PROJECT_DIRECTORY } from '../../dev/support/console.mjs';
 import { expect, test as base } from './fixtures.mjs';
 
 export { expect };
@@ -6,11 +7,7 @@ export { expect };
 export const consoleFixtures = {
   viewport: { width: 1440, height: 900 },
   hasTouch: false,
-
-  // Playwright requires the empty pattern. The build runs once per worker, and only for back office tests.
-  // eslint-disable-next-line no-empty-pattern
-  consoleDirectory: [({}, provide) => provide(buildConsole()), { scope: 'worker', timeout: 180_000 }],
-  serverEnvironment: ({ consoleDirectory }, provide) => provide({ CONSOLE_DIRECTORY: consoleDirectory }),
+  serverEnvironment: { CONSOLE_DIRECTORY: join(CONSOLE_PROJECT_DIRECTORY, 'dist') },
 
   /** `openConsole({account, path})` loads the back office from the server. An uncaught error in it fails the test. */
   openConsole: async ({ server, page }, provide) => {

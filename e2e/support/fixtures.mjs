@@ -1,4 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import getPort from 'get-port';
+import { LOOPBACK_ADDRESS } from '../../dev/support/ports.mjs';
+import { startSocialSignIn } from '../../dev/support/socialSignIn.mjs';
+import { serveApp } from './appServer.mjs';
 import { createBuilders } from './builders.mjs';
 import { startTestServer } from './testServer.mjs';
 
@@ -17,19 +21,34 @@ function configureApp({ apiUrl, session, showsDevelopmentPanel }) {
 
 export const test = base.extend({
   hasSocialSignIn: [false, { option: true }],
-  serverEnvironment: [{}, { option: true }],
+  appUrl: [({}, provide) => serveApp(provide), { scope: 'worker' }],
+  serverPort: async ({}, provide) => provide(await getPort()),
+
+  serverEnvironment: async ({ hasSocialSignIn, serverPort, appUrl }, provide) => {
+    if (!hasSocialSignIn) {
+      await provide({});
+      return;
+    }
+    const { environment, stopProvider } = await startSocialSignIn({
+      port: 0,
+      publicUrl: `http://${LOOPBACK_ADDRESS}:${serverPort}`,
+      appBaseUrls: [`${appUrl}/`],
+    });
+    await provide(environment);
+    await stopProvider();
+  },
 
   /** This test's own server process, database, media and mail, with the builders of builders.mjs. */
-  server: async ({ hasSocialSignIn, serverEnvironment }, provide, testInfo) => {
-    const server = await startTestServer({ hasSocialSignIn, serverEnvironment });
+  server: async ({ serverPort, serverEnvironment }, provide, testInfo) => {
+    const server = await startTestServer({ port: serverPort, environment: serverEnvironment });
     await provide({ ...server, ...createBuilders(server) });
-    await server.stop();
+    await server.stopServer();
     if (testInfo.status !== testInfo.expectedStatus)
       await testInfo.attach('server.log', { body: server.getLog() });
   },
 
   /** `openApp({account})` loads the app, signed in if `account` is given. An uncaught error in it fails the test. */
-  openApp: async ({ server, page: defaultPage }, provide) => {
+  openApp: async ({ server, appUrl, page: defaultPage }, provide) => {
     const uncaughtErrors = [];
     await provide(async ({ account, page = defaultPage, path = '/', showsDevelopmentPanel = false } = {}) => {
       const session = account && { token: account.token, user: account.user };
@@ -37,7 +56,7 @@ export const test = base.extend({
       await page
         .context()
         .addInitScript(configureApp, { apiUrl: server.url, session, showsDevelopmentPanel });
-      await page.goto(process.env.E2E_APP_URL + path);
+      await page.goto(appUrl + path);
       return page;
     });
     expect(uncaughtErrors).toEqual([]);

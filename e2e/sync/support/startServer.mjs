@@ -8,7 +8,7 @@ const CIRCLE_COUNT = 1001;
 /** Starts one server with one event. The tests share both, and each has its own users. */
 export default async function startServer() {
   const dropTemplate = await createEmptyTemplate();
-  const server = await startTestServer({}).finally(dropTemplate);
+  const server = await startTestServer().finally(dropTemplate);
   try {
     const circles = Array.from({ length: CIRCLE_COUNT }, (_, index) => ({
       name: `Circle ${index + 1}`,
@@ -24,7 +24,7 @@ export default async function startServer() {
     });
     globalThis.syncTestServer = server;
   } catch (error) {
-    await server.stop();
+    await server.stopServer();
     throw error;
   }
 }

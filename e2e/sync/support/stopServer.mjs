@@ -1,3 +1,3 @@
 export default function stopServer() {
-  return globalThis.syncTestServer.stop();
+  return globalThis.syncTestServer.stopServer();
 }
