@@ -61,11 +61,14 @@ export function createDatabase(databaseUrl, templateUrl) {
   );
 }
 
-export function dropDatabase(databaseUrl) {
-  return runMaintenanceSql(
+/** `WITH (FORCE)` would fail during an autovacuum, which only a privileged role may terminate. */
+export async function dropDatabase(databaseUrl) {
+  await runMaintenanceSql(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [getDatabaseName(databaseUrl)],
   );
+  await runMaintenanceSql(databaseUrl, `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)}`);
 }
 
 export function renameDatabase(databaseUrl, newName) {
