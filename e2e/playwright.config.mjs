@@ -16,7 +16,12 @@ export default defineConfig(baseConfig, {
   globalSetup: './setup/createEmptyTemplate.mjs',
   projects: [
     { name: 'app', testMatch: 'e2e/*.spec.mjs', dependencies: [APP_EXPORT] },
-    { name: 'console', testMatch: CONSOLE_SPECS, testIgnore: CONSOLE_AND_APP_SPECS, dependencies: [CONSOLE_BUILD] },
+    {
+      name: 'console',
+      testMatch: CONSOLE_SPECS,
+      testIgnore: CONSOLE_AND_APP_SPECS,
+      dependencies: [CONSOLE_BUILD],
+    },
     { name: 'console-and-app', testMatch: CONSOLE_AND_APP_SPECS, dependencies: [CONSOLE_BUILD, APP_EXPORT] },
   ],
 });

@@ -115,5 +115,8 @@ export async function startOidcProvider({ port, publicUrl }) {
     await once(server, 'close');
   }
 
-  return { settings: { id: 'local', name: PROVIDER_NAME, issuer, clientId: CLIENT_ID, clientSecret }, stopProvider };
+  return {
+    settings: { id: 'local', name: PROVIDER_NAME, issuer, clientId: CLIENT_ID, clientSecret },
+    stopProvider,
+  };
 }

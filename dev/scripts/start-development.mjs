@@ -8,11 +8,7 @@ import { createExpoCommand } from '../support/expo.mjs';
 import { resolveRepositoryPath } from '../support/paths.mjs';
 import { LOOPBACK_ADDRESS, requireFreePort } from '../support/ports.mjs';
 import { DATABASE_URL, findDatabase, getDatabaseName } from '../support/postgres.mjs';
-import {
-  buildServer,
-  prepareServerEnvironment,
-  waitForUrl,
-} from '../support/serverProcess.mjs';
+import { buildServer, prepareServerEnvironment, waitForUrl } from '../support/serverProcess.mjs';
 import { startSocialSignIn } from '../support/socialSignIn.mjs';
 
 function findLanAddress() {

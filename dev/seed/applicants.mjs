@@ -1,10 +1,9 @@
 import { signUp } from '../support/apiClient.mjs';
 import {
-  assignSpace,
+  acceptAndPublish,
   confirmPayment,
   createDraft,
   decideApplication,
-  publishPlacements,
   submitDraft,
 } from '../support/applicationSteps.mjs';
 import { TEST_LOGINS } from '../testLogins.mjs';
@@ -42,12 +41,13 @@ async function advanceApplication({ applicant, organizer }, application, { outco
   }
   await applicant.api.post(`/applications/${application.id}/transfer-report`);
   if (outcome === 'transferReported') return;
+  if (outcome === 'published') {
+    await acceptAndPublish(organizer.api, application, spaceCode);
+    return;
+  }
   await confirmPayment(organizer.api, application);
   if (outcome === 'paid') return;
   await decideApplication(organizer.api, application, outcome === 'rejected' ? 'reject' : 'accept');
-  if (outcome !== 'published') return;
-  await assignSpace(organizer.api, application, spaceCode);
-  await publishPlacements(organizer.api, application);
 }
 
 /** Creates other representatives with applications to the main event, and resolves to their accounts. */

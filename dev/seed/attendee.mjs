@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { saveCheckEdits } from '../support/checkEdits.mjs';
 
 /** In route order. `itemStatus` puts the circle's first product on the shopping list. */
 const CHECKS = [
@@ -92,6 +93,5 @@ export async function seedChecks({ api }, eventId) {
       ];
     },
   );
-  const { rejections } = await api.put('/checks', { edits });
-  if (rejections.length > 0) throw new Error(`PUT /checks rejected edits: ${JSON.stringify(rejections)}`);
+  await saveCheckEdits(api, edits);
 }

@@ -1,11 +1,4 @@
-import {
-  assignSpace,
-  confirmPayment,
-  createDraft,
-  decideApplication,
-  publishPlacements,
-  submitDraft,
-} from '../support/applicationSteps.mjs';
+import { acceptAndPublish, createDraft, submitDraft } from '../support/applicationSteps.mjs';
 import { createProduct, getProfileFields } from './content/circles.mjs';
 import { GENRES, GOODS } from './content/genres.mjs';
 import { createUploader } from './uploader.mjs';
@@ -63,10 +56,7 @@ export async function seedRepresentative({ representative: { api }, organizer, e
   }
 
   async function publishApplication(application, spaceCode) {
-    await confirmPayment(organizer.api, application);
-    await decideApplication(organizer.api, application, 'accept');
-    await assignSpace(organizer.api, application, spaceCode);
-    await publishPlacements(organizer.api, application);
+    await acceptAndPublish(organizer.api, application, spaceCode);
     const { participations } = await api.get(`/applications/${application.id}`);
     await api.put(`/participations/${participations[0].id}/products`, {
       products: await uploader.uploadProducts(CIRCLE, sampleArtworkId),

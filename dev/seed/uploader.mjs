@@ -5,10 +5,10 @@ import { drawComicPage, drawIllustrationPage, drawProductSheet, drawProsePage } 
 import { drawProduct } from '../art/products.mjs';
 import { createRandom } from '../art/random.mjs';
 import { renderJpeg } from '../art/render.mjs';
+import { CUT_PIXEL_SIZE } from './content/events.mjs';
 import { GENRES } from './content/genres.mjs';
 import { COMIC_DIALOGUES, PROSE_LINES, VERSE_LINES } from './content/texts.mjs';
 
-const CUT_PIXEL_SIZE = { width: 280, height: 400 };
 const PRODUCT_PIXEL_SIZE = { width: 420, height: 600 };
 const SHEET_PIXEL_SIZE = { width: 1050, height: 1485 };
 const VIDEO_MOTIF_NAMES = ['lantern', 'moon', 'owl', 'witch', 'planet'];
@@ -32,8 +32,8 @@ const DRAW_BY_PAGE_KIND = {
 export function createUploader(api) {
   const urlPromiseByKey = new Map();
 
-  function uploadOnce(key, upload) {
-    if (!urlPromiseByKey.has(key)) urlPromiseByKey.set(key, upload());
+  function uploadOnce(key, startUpload) {
+    if (!urlPromiseByKey.has(key)) urlPromiseByKey.set(key, startUpload());
     return urlPromiseByKey.get(key);
   }
 

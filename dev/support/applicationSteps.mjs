@@ -39,3 +39,11 @@ export function assignSpacesAutomatically(api, { eventId }) {
 export function publishPlacements(api, { eventId }) {
   return api.post(`/admin/events/${eventId}/placements/publish`, {});
 }
+
+/** Takes a submitted application through payment and acceptance to publication at `spaceCode`. */
+export async function acceptAndPublish(api, application, spaceCode) {
+  await confirmPayment(api, application);
+  await decideApplication(api, application, 'accept');
+  await assignSpace(api, application, spaceCode);
+  await publishPlacements(api, application);
+}

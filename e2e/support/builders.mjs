@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createHall } from '../../dev/seed/layouts.mjs';
 import { createClient, signIn, signUp } from '../../dev/support/apiClient.mjs';
+import { saveCheckEdits } from '../../dev/support/checkEdits.mjs';
 import { getDateInDays, getTimestampInDays } from '../../dev/support/dates.mjs';
 import { importEvent } from '../../dev/support/eventImport.mjs';
 import { createAdministrator } from '../../dev/support/serverProcess.mjs';
@@ -12,7 +13,7 @@ const DEFAULT_EVENT = {
   endDate: getDateInDays(61),
 };
 
-/** Spaces East A-01a to B-08b, and an entrance. */
+/** Spaces East A-01a to B-08b, and their landmarks. */
 const DEFAULT_HALL = createHall({ hall: 'East', blocks: ['A', 'B'], rowCount: 4 });
 
 export const DEFAULT_CIRCLES = [
@@ -112,6 +113,5 @@ export async function checkCircles(account, event, checks) {
     sortOrder: (index + 1) * 10,
     ...fields,
   }));
-  const { rejections } = await account.api.put('/checks', { edits });
-  if (rejections.length > 0) throw new Error(`PUT /checks rejected edits: ${JSON.stringify(rejections)}`);
+  await saveCheckEdits(account.api, edits);
 }

@@ -1,11 +1,4 @@
-import {
-  assignSpace,
-  confirmPayment,
-  createDraft,
-  decideApplication,
-  publishPlacements,
-  submitDraft,
-} from '../../dev/support/applicationSteps.mjs';
+import { acceptAndPublish, createDraft, submitDraft } from '../../dev/support/applicationSteps.mjs';
 import { createImageFile } from './files.mjs';
 
 export const OWN_CIRCLE = {
@@ -33,10 +26,7 @@ export async function createSubmittedApplication({ api }, event, fields) {
 /** Confirms the payment, accepts, and publishes the space East A-02a. Resolves to the participations. */
 export async function publishApplication(server, application) {
   const { api } = await server.createAdministrator();
-  await confirmPayment(api, application);
-  await decideApplication(api, application, 'accept');
-  await assignSpace(api, application, 'East A-02a');
-  await publishPlacements(api, application);
+  await acceptAndPublish(api, application, 'East A-02a');
   return (await api.get(`/admin/applications/${application.id}`)).participations;
 }
 

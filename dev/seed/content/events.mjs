@@ -3,6 +3,8 @@ import { GENRES } from './genres.mjs';
 import { EVENT_TERMS } from './texts.mjs';
 
 const SATURDAY = 6;
+/** Smaller than the usual 635 by 903, which shortens seeding. */
+export const CUT_PIXEL_SIZE = { width: 280, height: 400 };
 
 function getWeekendDates(weekOffset, dayCount) {
   const startOffset = SATURDAY - new Date().getUTCDay() + weekOffset * 7;
@@ -21,9 +23,8 @@ function createApplicationSettings({ closesInDays, singleFeeYen, accountHolder }
     paymentDeadline: getEndOfDayInJapan(closesInDays + 7),
     singleFeeYen,
     doubleFeeYen: singleFeeYen * 2,
-    // Smaller than the usual 635 by 903, which keeps seeding quick.
-    cutWidth: 280,
-    cutHeight: 400,
+    cutWidth: CUT_PIXEL_SIZE.width,
+    cutHeight: CUT_PIXEL_SIZE.height,
     terms: EVENT_TERMS,
     bankAccount: {
       bankName: 'めぐり銀行',
