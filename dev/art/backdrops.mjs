@@ -11,6 +11,7 @@ import {
 } from './shapes.mjs';
 
 export const BACKDROP_SIZE = 300;
+const GRASS_COLOR = '#B5E08E';
 const AREA = { width: BACKDROP_SIZE, height: BACKDROP_SIZE };
 
 /** Repeats `shape` in rows, with every other row shifted by half a column. */
@@ -59,7 +60,7 @@ function drawConfetti({ palette, random }) {
 function drawHills({ palette, random }) {
   return `${scatterShape(drawCloud(COLORS.white), { ...AREA, height: 150, count: 5 }, random)}
     <path d="M0 190Q70 ${random.getInteger(130, 170)} 150 185T300 170V300H0z" fill="${palette.pattern}"/>
-    <path d="M0 215Q90 240 170 208T300 215V300H0z" fill="${palette.primary}" fill-opacity=".35"/>`;
+    <path d="M0 215Q90 240 170 208T300 215V300H0z" fill="${GRASS_COLOR}"/>`;
 }
 
 function drawPetals({ palette, random }) {

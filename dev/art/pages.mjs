@@ -1,4 +1,5 @@
 // The pages of an artwork's sample gallery.
+import { drawMotifPattern, drawPortrait } from './compositions.mjs';
 import { drawText, drawVerticalText, FONTS } from './lettering.mjs';
 import { COLORS } from './palettes.mjs';
 import { drawProduct } from './products.mjs';
@@ -33,9 +34,7 @@ function drawSpeechBalloon(columns) {
 export function drawComicPage({ motifName, title, dialogue }) {
   const panels = COMIC_PANELS.map(({ x, y, width, height, subject, showsVisitor }, index) => {
     // A new style with the same seed gives the subject the same appearance in every panel.
-    const subjectStyle = showsVisitor
-      ? createStyle('cat', `${title} visitor`)
-      : createStyle(motifName, title);
+    const subjectStyle = showsVisitor ? createStyle('rabbit', title) : createStyle(motifName, title);
     return `<svg x="${x}" y="${y}" width="${width}" height="${height}">
       ${drawBackdrop(createStyle(motifName, `${title} ${index}`), { width, height })}${drawMotif(subjectStyle, subject)}
       ${transformShape(drawSpeechBalloon(dialogue[index]), { x: width * 0.79, y: 124 })}
@@ -57,13 +56,21 @@ export function drawProsePage({ motifName, title, lines }) {
   };
 }
 
-export function drawIllustrationPage({ motifName, title }, seed = '') {
-  const style = createStyle(motifName, title + seed);
+function drawCaptionedPage(drawComposition, { motifName, title }) {
+  const style = createStyle(motifName, title);
   return {
     ...PAGE_SIZE,
-    content: `${PAPER}${transformShape(drawBackdrop(style, { width: 640, height: 840 }), { x: 30, y: 30 })}
-      ${drawMotif(style, { x: 350, y: 440, scale: 2.8 })}${drawText(title, { x: 350, y: 928, size: 44, maxWidth: 620, font: style.font, color: style.palette.ink })}`,
+    content: `${PAPER}${transformShape(drawComposition(style, { width: 640, height: 840 }), { x: 30, y: 30 })}
+      ${drawText(title, { x: 350, y: 928, size: 44, maxWidth: 620, font: style.font, color: style.palette.ink })}`,
   };
+}
+
+export function drawIllustrationPage({ motifName, title }) {
+  return drawCaptionedPage(drawPortrait, { motifName, title });
+}
+
+export function drawClosingPage(motifName) {
+  return drawCaptionedPage(drawMotifPattern, { motifName, title: 'つづきは会場で' });
 }
 
 function drawProductRow({ palette }, product) {

@@ -1,3 +1,4 @@
+import { drawCloseUp, drawMotifPattern, drawPortrait } from './compositions.mjs';
 import { drawText, drawVerticalText, FONTS } from './lettering.mjs';
 import { COLORS } from './palettes.mjs';
 import { clipShape, drawHighlight, transformShape } from './shapes.mjs';
@@ -11,40 +12,48 @@ const { white, cream, gray } = COLORS;
 
 function drawTitleOnTop(style, { title, tagline }) {
   const { ink, accent } = style.palette;
-  return `${drawMotif(style, { x: 108, y: 160, scale: 0.84 })}
+  return `${drawPortrait(style, PRODUCT_SIZE)}
     ${drawText(title, { x: 108, y: 38, size: 32, maxWidth: 176, font: style.font, color: ink, outlineColor: white })}
     <path d="M0 254H210V300H0z" fill="${accent}"/>
     ${drawText(tagline, { x: 108, y: 277, size: 15, maxWidth: 176, font: FONTS.rounded, color: ink })}`;
 }
 
-function drawTitleAtSide(style, { title, tagline }) {
-  return `${drawMotif(style, { x: 84, y: 178, scale: 0.76 })}<path d="M158 0H210V300H158z" fill="${style.palette.ink}"/>
-    ${drawVerticalText(title, { x: 184, y: 18, size: 30, maxHeight: 264, font: style.font, color: cream })}
-    ${drawText(tagline, { x: 84, y: 30, size: 13, maxWidth: 128, font: FONTS.rounded, color: style.palette.ink, outlineColor: white })}`;
+function drawTitleAtSide(style, { title }) {
+  return `${drawCloseUp(style, { width: 158, height: 300 })}<path d="M158 0H210V300H158z" fill="${style.palette.ink}"/>
+    ${drawVerticalText(title, { x: 184, y: 18, size: 30, maxHeight: 264, font: style.font, color: cream })}`;
 }
 
-function drawBook(style, text) {
-  const drawLayout = style.random.pickItem([drawTitleOnTop, drawTitleAtSide]);
-  return `${drawBackdrop(style, PRODUCT_SIZE)}${drawLayout(style, text)}<path d="M0 0h7V300H0z" ${SHADOW}/>`;
+function drawTitleOnLabel(style, { title }) {
+  const { ink } = style.palette;
+  return `${drawMotifPattern(style, PRODUCT_SIZE)}
+    <rect x="18" y="236" width="180" height="50" rx="6" fill="${white}" stroke="${ink}" stroke-width="2.5"/>
+    ${drawText(title, { x: 108, y: 261, size: 26, maxWidth: 164, font: style.font, color: ink })}`;
 }
 
-function drawAlbum(style, { title }) {
-  const { ink, primary } = style.palette;
-  const sleeve = `<rect x="4" y="5" width="178" height="178" ${SHADOW}/>${drawBackdrop(style, { width: 178, height: 178 })}
-    ${drawMotif(style, { x: 89, y: 74, scale: 0.66 })}
-    ${drawText(title, { x: 89, y: 156, size: 22, maxWidth: 158, font: style.font, color: ink, outlineColor: white })}`;
+function drawBook(style, product) {
+  const drawLayout = [drawTitleOnTop, drawTitleAtSide, drawTitleOnLabel][product.layoutIndex];
+  return `${drawLayout(style, product)}<path d="M0 0h7V300H0z" ${SHADOW}/>`;
+}
+
+function drawAlbum(style, { title, layoutIndex }) {
+  const { ink, primary, accent } = style.palette;
+  const drawComposition = [drawPortrait, drawCloseUp, drawMotifPattern][layoutIndex];
+  const sleeve = `<rect x="4" y="5" width="178" height="178" ${SHADOW}/><rect width="178" height="178" fill="${accent}"/>
+    ${drawComposition(style, { width: 146, height: 178 })}
+    ${drawVerticalText(title, { x: 162, y: 9, size: 20, maxHeight: 160, font: style.font, color: ink })}`;
   const disc = `<circle r="82" fill="${ink}"/><g fill="none" stroke="#FFF" stroke-opacity=".2"><circle r="70"/><circle r="58"/><circle r="46"/></g><circle r="30" fill="${primary}"/>`;
   return TABLETOP + transformShape(disc, { x: 105, y: 104 }) + transformShape(sleeve, { x: 16, y: 100 });
 }
 
 function drawPostcards(style) {
-  const drawCard =
-    () => `<rect x="-60" y="-85" width="128" height="180" ${SHADOW}/><rect x="-64" y="-90" width="128" height="180" fill="${white}"/>
-    ${transformShape(drawBackdrop(style, { width: 116, height: 168 }), { x: -58, y: -84 })}${drawMotif(style, { scale: 0.56 })}`;
+  function drawCard(drawComposition) {
+    return `<rect x="-60" y="-85" width="128" height="180" ${SHADOW}/><rect x="-64" y="-90" width="128" height="180" fill="${white}"/>
+      ${transformShape(drawComposition(style, { width: 116, height: 168 }), { x: -58, y: -84 })}`;
+  }
   return (
     TABLETOP +
-    transformShape(drawCard(), { x: 86, y: 114, rotation: -10 }) +
-    transformShape(drawCard(), { x: 124, y: 188, rotation: 7 })
+    transformShape(drawCard(drawMotifPattern), { x: 86, y: 114, rotation: -10 }) +
+    transformShape(drawCard(drawPortrait), { x: 124, y: 188, rotation: 7 })
   );
 }
 
@@ -79,9 +88,10 @@ const DRAW_BY_PRODUCT_KIND = {
   toteBag: drawToteBag,
 };
 
-export function drawProduct({ motifName, kind, title, tagline }) {
+/** `layoutIndex`, from 0 to 2, selects the cover of a book or an album. */
+export function drawProduct({ motifName, kind, title, tagline, layoutIndex = 0 }) {
   return {
     ...PRODUCT_SIZE,
-    content: DRAW_BY_PRODUCT_KIND[kind](createStyle(motifName, title), { title, tagline }),
+    content: DRAW_BY_PRODUCT_KIND[kind](createStyle(motifName, title), { title, tagline, layoutIndex }),
   };
 }

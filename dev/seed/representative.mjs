@@ -18,14 +18,20 @@ const CIRCLE = {
   links: ['https://example.com/hoshikuzu-lamp', 'https://shop.example.com/hoshikuzu'],
   products: [
     createProduct('lantern', { ...publication, title: '夜灯り画集' }),
-    createProduct('planet', { ...publication, title: '星図ノート', priceYen: 800, soldOut: true }),
+    createProduct('planet', {
+      ...publication,
+      title: '星図ノート',
+      layoutIndex: 1,
+      priceYen: 800,
+      soldOut: true,
+    }),
     createProduct('moon', GOODS[0]),
     createProduct('owl', GOODS[1]),
   ],
 };
 
 const EARLIER_WORKS = [
-  createProduct('jellyfish', { ...publication, title: '真夜中の水族館' }),
+  createProduct('jellyfish', { ...publication, title: '真夜中の水族館', layoutIndex: 2 }),
   createProduct('fox', { ...publication, title: 'きつねの帰り道' }),
 ];
 

@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { drawBanner } from '../art/banners.mjs';
 import { drawCut, drawIcon } from '../art/cuts.mjs';
-import { drawComicPage, drawIllustrationPage, drawProductSheet, drawProsePage } from '../art/pages.mjs';
+import {
+  drawClosingPage,
+  drawComicPage,
+  drawIllustrationPage,
+  drawProductSheet,
+  drawProsePage,
+} from '../art/pages.mjs';
 import { drawProduct } from '../art/products.mjs';
 import { createRandom } from '../art/random.mjs';
 import { renderJpeg } from '../art/render.mjs';
@@ -74,9 +80,7 @@ export function createUploader(api) {
         imageUrls: await Promise.all([
           uploadProductImage(product),
           uploadPage(`${motifName} ${pageKind}`, () => DRAW_BY_PAGE_KIND[pageKind](motifName)),
-          uploadPage(`${motifName} closing`, () =>
-            drawIllustrationPage({ motifName, title: 'つづきは会場で' }),
-          ),
+          uploadPage(`${motifName} closing`, () => drawClosingPage(motifName)),
         ]),
         videoUrl: VIDEO_MOTIF_NAMES.includes(motifName) ? await uploadOnce('video', uploadVideo) : null,
         adult: false,

@@ -23,11 +23,11 @@ export function createProduct(motifName, { format, ...product }) {
 function createProducts({ motifName, genre, titles }, random) {
   const { publication } = GENRES[genre];
   const publications = random
-    .shuffleItems(titles.split(' '))
+    .shuffleItems(titles.split(' ').map((title, layoutIndex) => ({ title, layoutIndex })))
     .slice(0, random.getInteger(2, 3))
-    .map((title, index) => ({
+    .map((cover, index) => ({
       ...publication,
-      title,
+      ...cover,
       priceYen: publication.priceYen + random.getInteger(-2, 2) * 100,
       soldOut: index > 0 && random.getBoolean(0.15),
     }));
