@@ -23,7 +23,7 @@ export function decideApplication(api, { id, eventId }, decision) {
 }
 
 /** Assigns `spaceCode`, such as "East A-01ab", on every day of an accepted application. */
-export async function assignSpace(api, { id, eventId }, spaceCode) {
+async function assignSpace(api, { id, eventId }, spaceCode) {
   const { participations } = await api.get(`/admin/applications/${id}`);
   for (const participation of participations) {
     await api.put(`/admin/events/${eventId}/placements/${participation.id}`, { spaceCode });
