@@ -15,7 +15,7 @@ export default defineConfig(baseConfig, {
   use: { launchOptions: createLaunchOptions([HEADLESS_SHELL_COMMAND, ...BROWSER_COMMANDS]) },
   globalSetup: './setup/createEmptyTemplate.mjs',
   projects: [
-    { name: 'app', testMatch: 'e2e/*.spec.mjs', dependencies: [APP_EXPORT] },
+    { name: 'app', testMatch: '*.spec.mjs', testIgnore: CONSOLE_SPECS, dependencies: [APP_EXPORT] },
     {
       name: 'console',
       testMatch: CONSOLE_SPECS,
