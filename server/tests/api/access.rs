@@ -5,7 +5,7 @@ use actix_web::test::TestRequest;
 use itertools::Itertools;
 use serde_json::json;
 
-use crate::openapi::{Operation, list_operations};
+use crate::support::openapi::{Operation, list_operations};
 use crate::support::{TestApp, TestClient, TestUser};
 
 /// Adding an entry makes an operation available without signing in.

@@ -1,44 +1,12 @@
 use std::fs;
 use std::path::Path;
 
-use actix_web::http::Method;
 use itertools::Itertools;
 use meguri_server::openapi::render_openapi;
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::support::media::list_files;
-
-pub struct Operation {
-    pub method: Method,
-    pub path: String,
-    pub definition: Value,
-}
-
-impl Operation {
-    pub fn get_id(&self) -> &str {
-        self.definition["operationId"].as_str().unwrap()
-    }
-
-    pub fn requires_token(&self) -> bool {
-        self.definition["security"] == json!([{ "bearer": [] }])
-    }
-}
-
-pub fn build_document() -> Value {
-    serde_json::from_str(&render_openapi().unwrap()).unwrap()
-}
-
-pub fn list_operations() -> Vec<Operation> {
-    let document = build_document();
-    let mut operations = Vec::new();
-    for (path, path_item) in document["paths"].as_object().unwrap() {
-        for (method, definition) in path_item.as_object().unwrap() {
-            let method = method.to_uppercase().parse().unwrap();
-            operations.push(Operation { method, path: path.clone(), definition: definition.clone() });
-        }
-    }
-    operations
-}
+use crate::support::openapi::{Operation, build_document, list_operations};
 
 /// Reads the source, because utoipa keeps only one of the schemas that share a name.
 fn list_declared_schema_names() -> Vec<String> {

@@ -3,9 +3,9 @@
 use serde_json::{Map, Value, json};
 
 use super::request::{GeneratedRequest, RequestBody};
-use crate::openapi::Operation;
 use crate::support::images::build_png;
 use crate::support::merge_json;
+use crate::support::openapi::Operation;
 
 pub struct Examples {
     pub document: Value,

@@ -8,7 +8,7 @@ mod request;
 use std::collections::BTreeMap;
 
 use self::records::{Records, Role};
-use crate::openapi::list_operations;
+use crate::support::openapi::list_operations;
 
 /// These need an identity provider or a WebSocket, so their examples are refused after validation.
 const OPERATIONS_WITHOUT_VALID_EXAMPLE: [&str; 4] =

@@ -8,10 +8,10 @@ use uuid::Uuid;
 
 use super::examples::Examples;
 use super::request::GeneratedRequest;
-use crate::openapi::build_document;
 use crate::support::applications::TestApplication;
 use crate::support::circles::TestExhibitor;
 use crate::support::imports::build_layout_csv;
+use crate::support::openapi::build_document;
 use crate::support::videos::build_video;
 use crate::support::{TestApp, TestResponse, TestUser};
 

@@ -1,10 +1,10 @@
-//! Requests about accounts, checks, messages, blocks and reports.
+//! Requests about an account and its private records: checks, blocks and reports.
 
-use meguri_server::ids::{CircleId, UserId};
+use meguri_server::ids::UserId;
 use serde::Serialize;
 use serde_json::{Value, json};
 
-use super::{TestApp, TestClient, TestResponse, TestUser, collect_field};
+use super::{TestApp, TestClient, TestResponse, TestUser};
 
 impl TestClient {
     pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
@@ -17,27 +17,6 @@ impl TestClient {
         });
         let result = self.put("/checks", json!({ "edits": [edit] })).await.expect_success();
         assert_eq!(result["rejections"], json!([]));
-    }
-
-    pub async fn post_message(&self, circle_id: CircleId, body: &str) -> TestResponse {
-        self.post(&format!("/circles/{circle_id}/messages"), json!({ "body": body })).await
-    }
-
-    /// Returns the ID of the new message.
-    pub async fn create_message(&self, circle_id: CircleId, body: &str) -> Value {
-        self.post_message(circle_id, body).await.expect_success()["id"].take()
-    }
-
-    pub async fn post_reply(&self, message_id: &Value, body: &str) -> TestResponse {
-        self.post(&format!("/messages/{message_id}/reply"), json!({ "body": body })).await
-    }
-
-    pub async fn list_messages(&self, circle_id: CircleId) -> Value {
-        self.get(&format!("/circles/{circle_id}/messages")).await.expect_success()["messages"].take()
-    }
-
-    pub async fn list_message_bodies(&self, circle_id: CircleId) -> Value {
-        collect_field(&self.list_messages(circle_id).await, "body")
     }
 
     pub async fn block_user(&self, user_id: UserId) -> TestResponse {

@@ -1,13 +1,15 @@
 use clap::Parser;
-use diesel::PgConnection;
 use diesel::connection::SimpleConnection;
+use diesel::dsl::sql;
+use diesel::prelude::*;
+use diesel::sql_types::Bool;
 use meguri_server::config::Config;
 use meguri_server::error::ApiResult;
 use meguri_server::state::AppData;
 use tempfile::TempDir;
 
-use super::TestClient;
 use super::database::TestDatabase;
+use super::{TestClient, wait_until};
 
 /// The real application on a database and directories of its own, which are removed on drop.
 pub struct TestApp {
@@ -47,6 +49,16 @@ impl TestApp {
     pub async fn execute_sql(&self, statements: &str) {
         let statements = statements.to_owned();
         self.run_query(move |connection| Ok(connection.batch_execute(&statements)?)).await;
+    }
+
+    pub async fn evaluate_sql(&self, condition: &str) -> bool {
+        let query = diesel::select(sql::<Bool>(condition));
+        self.run_query(move |connection| Ok(query.get_result(connection)?)).await
+    }
+
+    /// Polls until the SQL expression `condition` is true.
+    pub async fn wait_until_sql(&self, condition: &str) {
+        wait_until(condition, async || self.evaluate_sql(condition).await).await;
     }
 }
 

@@ -2,16 +2,14 @@
 
 use std::fs;
 
-use diesel::dsl::sql;
 use diesel::prelude::*;
-use diesel::sql_types::Bool;
 use itertools::Itertools;
 use mail_parser::{Message, MessageParser};
 use meguri_server::ids::UserId;
 use meguri_server::jobs::JobWorker;
 use meguri_server::schema::outgoing_mails;
 
-use super::{TestApp, wait_until};
+use super::TestApp;
 
 #[derive(Debug, Queryable)]
 pub struct TestMail {
@@ -59,15 +57,5 @@ impl TestApp {
 
     pub async fn wait_until_jobs_are_done(&self) {
         self.wait_until_sql("NOT EXISTS (SELECT FROM apalis.jobs WHERE status <> 'Done')").await;
-    }
-
-    /// Polls until the SQL expression `condition` is true.
-    pub async fn wait_until_sql(&self, condition: &str) {
-        wait_until(condition, async || self.evaluate_sql(condition).await).await;
-    }
-
-    pub async fn evaluate_sql(&self, condition: &str) -> bool {
-        let query = diesel::select(sql::<Bool>(condition));
-        self.run_query(move |connection| Ok(query.get_result(connection)?)).await
     }
 }
