@@ -1,7 +1,8 @@
 //! One PostgreSQL database per test, copied from a migrated template.
 
 use std::path::Path;
-use std::{env, fs};
+use std::time::Duration;
+use std::{env, fs, mem};
 
 use diesel::dsl::sql;
 use diesel::prelude::*;
@@ -13,6 +14,7 @@ use url::Url;
 use uuid::Uuid;
 
 const DEFAULT_SERVER_URL: &str = "postgres://localhost/postgres";
+const TERMINATION_TIMEOUT: Duration = Duration::from_secs(60);
 
 pub struct TestDatabase {
     pub name: String,
@@ -30,11 +32,7 @@ impl TestDatabase {
 
     /// Simulates an outage: ends the open connections and refuses new ones.
     pub fn refuse_connections(&self) {
-        let name = &self.name;
-        execute_on_server(&format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false"));
-        execute_on_server(&format!(
-            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity WHERE datname = '{name}'"
-        ));
+        self.terminate_connections(TERMINATION_TIMEOUT);
     }
 
     pub fn allow_connections(&self) {
@@ -44,6 +42,17 @@ impl TestDatabase {
     /// Speeds up a test with thousands of transactions. Applies to new connections.
     pub fn disable_synchronous_commit(&self) {
         execute_on_server(&format!("ALTER DATABASE {} SET synchronous_commit = off", self.name));
+    }
+
+    /// Skips autovacuum workers, which only a superuser may terminate. A zero `timeout` does not wait.
+    fn terminate_connections(&self, timeout: Duration) {
+        let name = &self.name;
+        execute_on_server(&format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false"));
+        execute_on_server(&format!(
+            "SELECT pg_terminate_backend(pid, {}) FROM pg_stat_activity
+             WHERE datname = '{name}' AND usename = current_user",
+            timeout.as_millis()
+        ));
     }
 
     fn copy_template(template_name: &str) -> Self {
@@ -57,12 +66,14 @@ impl TestDatabase {
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        execute_on_server(&format!("DROP DATABASE IF EXISTS {} WITH (FORCE)", self.name));
+        // Without superuser rights, WITH (FORCE) fails during an autovacuum. A plain DROP cancels it.
+        self.terminate_connections(Duration::ZERO);
+        execute_on_server(&format!("DROP DATABASE {}", self.name));
     }
 }
 
 /// Runs `statement` outside every test database.
-pub fn execute_on_server(statement: &str) {
+fn execute_on_server(statement: &str) {
     diesel::sql_query(statement).execute(&mut connect_to_server()).unwrap();
 }
 
@@ -92,6 +103,8 @@ async fn prepare_template() -> String {
         let database = TestDatabase::create_empty();
         run_migrations(&database.url).await.unwrap();
         execute_on_server(&format!("ALTER DATABASE {} RENAME TO {template_name}", database.name));
+        // No database of the previous name remains to be dropped.
+        mem::forget(database);
     }
     template_name
 }
