@@ -78,3 +78,30 @@ pub fn parse_edit(raw_edit: &RawValue, server_time: DateTime<Utc>) -> ApiResult<
     let updated_at = DateTime::UNIX_EPOCH + TimeDelta::milliseconds(edit.updated_at.timestamp_millis());
     Ok(CheckEdit { updated_at, ..edit })
 }
+
+#[cfg(test)]
+mod tests {
+    use serde_json::json;
+    use serde_json::value::to_raw_value;
+
+    use super::*;
+
+    fn parse_edit_at_noon(updated_at: &str) -> ApiResult<CheckEdit> {
+        let raw_edit = to_raw_value(&json!({ "participationId": 1, "updatedAt": updated_at })).unwrap();
+        parse_edit(&raw_edit, "2027-04-10T12:00:00Z".parse().unwrap())
+    }
+
+    #[test]
+    fn keeps_a_timestamp_that_is_60_seconds_ahead() {
+        let edit = parse_edit_at_noon("2027-04-10T12:01:00Z").unwrap();
+
+        assert_eq!(edit.updated_at.to_rfc3339(), "2027-04-10T12:01:00+00:00");
+    }
+
+    #[test]
+    fn rejects_a_timestamp_that_is_over_60_seconds_ahead() {
+        let error = parse_edit_at_noon("2027-04-10T12:01:00.001Z").unwrap_err();
+
+        assert_eq!(error.to_details().code, "timestamp_in_future");
+    }
+}

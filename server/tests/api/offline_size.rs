@@ -56,6 +56,19 @@ async fn signed_out_viewer_gets_cut_thumbnails_only() {
 }
 
 #[actix_web::test]
+async fn catalog_change_replaces_the_cached_cut_totals() {
+    let fixture = OfflineFixture::new().await;
+    fixture.get_size().await;
+
+    let statements = "
+        UPDATE events SET catalog_version = catalog_version + 1;
+        UPDATE participations SET withdrawn_at = now()";
+    fixture.app.execute_sql(statements).await;
+
+    assert_eq!(fixture.get_size().await["cutThumbnailCount"], 0);
+}
+
+#[actix_web::test]
 async fn unchecked_circle_has_no_images() {
     let fixture = OfflineFixture::new().await;
 

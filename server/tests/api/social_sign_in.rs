@@ -1,3 +1,4 @@
+use meguri_server::social::delete_expired_sign_ins;
 use serde_json::{Value, json};
 
 use crate::support::TestApp;
@@ -59,6 +60,42 @@ async fn email_of_a_password_account_does_not_sign_in_to_that_account() {
 
     assert_ne!(social_user["id"], json!(password_user.id));
     assert_eq!(social_user["hasPassword"], false);
+}
+
+#[actix_web::test]
+async fn another_subject_with_the_same_email_gets_its_own_account() {
+    let social = SocialTestApp::new().await;
+    let first_user = social.sign_in_with(json!({ "sub": "subject-1" })).await;
+
+    let second_user = social.sign_in_with(json!({ "sub": "subject-2" })).await;
+
+    assert_ne!(second_user["id"], first_user["id"]);
+}
+
+#[actix_web::test]
+async fn same_subject_of_another_issuer_gets_its_own_account() {
+    let social = SocialTestApp::new().await;
+    let first_user = social.sign_in_with(json!({})).await;
+    social.app.execute_sql("UPDATE social_identities SET issuer = 'https://other.example'").await;
+
+    let second_user = social.sign_in_with(json!({})).await;
+
+    assert_ne!(second_user["id"], first_user["id"]);
+}
+
+#[actix_web::test]
+async fn provider_email_receives_no_password_reset_code() {
+    let social = SocialTestApp::new().await;
+    let user = social.sign_in_with(json!({})).await;
+
+    social
+        .app
+        .anonymous
+        .post("/auth/password-reset", json!({ "email": user["email"] }))
+        .await
+        .expect_success();
+
+    assert!(!social.app.evaluate_sql("EXISTS (SELECT FROM outgoing_mails)").await);
 }
 
 #[actix_web::test]
@@ -197,6 +234,15 @@ async fn redirect_uri_outside_the_allowlist_is_refused() {
 }
 
 #[actix_web::test]
+async fn unknown_provider_is_refused() {
+    let social = SocialTestApp::new().await;
+
+    let response = social.post_start(json!({ "providerId": "other" })).await;
+
+    assert_eq!(response.get_refusal(), (422, "unknown_provider"));
+}
+
+#[actix_web::test]
 async fn unreachable_provider_is_named_in_a_503() {
     let social = SocialTestApp::new().await;
     social.provider.stop(true).await;
@@ -216,4 +262,25 @@ async fn provider_outage_during_the_callback_returns_to_the_app() {
     let response = social.send_callback(&authorization, "code=any").await;
 
     assert_eq!(response.get_header("Location"), "meguri://social-sign-in?error=provider_unreachable");
+}
+
+#[actix_web::test]
+async fn periodic_cleanup_keeps_a_valid_code() {
+    let social = SocialTestApp::new().await;
+    let app_uri = social.authorize_with(json!({})).await;
+
+    delete_expired_sign_ins(&social.app.data.state).await.unwrap();
+
+    assert_eq!(social.exchange_code(&app_uri, json!({})).await.status, 200);
+}
+
+#[actix_web::test]
+async fn periodic_cleanup_deletes_the_identity_of_an_abandoned_sign_in() {
+    let social = SocialTestApp::new().await;
+    social.authorize_with(json!({})).await;
+    social.app.execute_sql("UPDATE social_sign_in_codes SET expires_at = '2020-01-01'").await;
+
+    delete_expired_sign_ins(&social.app.data.state).await.unwrap();
+
+    assert!(!social.app.evaluate_sql("EXISTS (SELECT FROM social_sign_in_codes)").await);
 }

@@ -3,7 +3,7 @@
 use diesel::connection::SimpleConnection;
 use diesel::{Connection, PgConnection};
 
-use super::TestApp;
+use super::{TestApp, TestResponse};
 
 /// A transaction outside the application's pool.
 pub struct OpenTransaction(PgConnection);
@@ -20,6 +20,21 @@ impl TestApp {
         let mut connection = PgConnection::establish(&self.database.url).unwrap();
         connection.batch_execute(&format!("BEGIN; {statement}")).unwrap();
         OpenTransaction(connection)
+    }
+
+    /// Runs `statement`, and commits it once `request` waits for one of its locks.
+    pub async fn commit_during_request(
+        &self,
+        statement: &str,
+        request: impl Future<Output = TestResponse>,
+    ) -> TestResponse {
+        let transaction = self.begin_transaction(statement);
+        let delayed_commit = async {
+            self.wait_until_blocked(1).await;
+            transaction.commit();
+        };
+        let (response, ()) = tokio::join!(request, delayed_commit);
+        response
     }
 
     /// Waits until `transaction_count` transactions wait for a lock.
