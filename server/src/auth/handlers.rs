@@ -9,6 +9,9 @@ use crate::error::ApiResult;
 use crate::language::Language;
 use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
+use crate::users::rules::{
+    MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH,
+};
 use crate::users::{self, NewUser, UserRow};
 use crate::validation::{ValidJson, deserialize_trimmed};
 
@@ -16,21 +19,21 @@ use crate::validation::{ValidJson, deserialize_trimmed};
 #[serde(rename_all = "camelCase")]
 pub struct SignUpRequest {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(email, length(max = 254))]
+    #[validate(email, length(max = MAX_EMAIL_LENGTH))]
     pub email: String,
-    #[validate(length(min = 8, max = 256))]
+    #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_PASSWORD_LENGTH))]
     pub password: String,
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(length(min = 1, max = 40))]
+    #[validate(length(min = 1, max = MAX_DISPLAY_NAME_LENGTH))]
     pub display_name: String,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct LoginRequest {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(length(min = 1, max = 254))]
+    #[validate(length(min = 1, max = MAX_EMAIL_LENGTH))]
     email: String,
-    #[validate(length(min = 1, max = 256))]
+    #[validate(length(min = 1, max = MAX_PASSWORD_LENGTH))]
     password: String,
 }
 

@@ -1,7 +1,7 @@
 //! Live updates: hints over a WebSocket that something changed. Correctness never depends on them.
 //!
-//! A writer calls `send_update`. In each server process, the `LiveListener` receives the update from PostgreSQL
-//! and the `LiveHub` forwards it to the connections that subscribed to its topic.
+//! A writer calls `send_update`. In each server process, the `LiveListener` receives the update from
+//! PostgreSQL and the `LiveHub` forwards it to the connections that subscribed to its topic.
 
 mod catalog_pacer;
 mod connection;

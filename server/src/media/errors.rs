@@ -32,7 +32,7 @@ pub fn upload_interrupted() -> ApiError {
 }
 
 pub fn file_too_large(purpose: MediaPurpose) -> ApiError {
-    let limit = purpose.max_megabytes();
+    let limit = purpose.get_max_megabytes();
     ApiError::invalid(
         "file_too_large",
         LocalizedText::new(
@@ -89,7 +89,7 @@ fn refuse_cut(
     english_cause: &str,
     japanese_cause: &str,
 ) -> ApiError {
-    let limit = MediaPurpose::Cut.max_megabytes();
+    let limit = MediaPurpose::Cut.get_max_megabytes();
     ApiError::invalid(
         code,
         LocalizedText::new(

@@ -23,7 +23,7 @@ pub enum MediaPurpose {
 }
 
 impl MediaPurpose {
-    pub fn max_megabytes(self) -> u64 {
+    pub fn get_max_megabytes(self) -> u64 {
         match self {
             Self::Cut => 2,
             Self::Icon | Self::Banner | Self::Artwork | Self::Product => 10,
@@ -31,8 +31,8 @@ impl MediaPurpose {
         }
     }
 
-    pub fn max_byte_count(self) -> u64 {
-        self.max_megabytes() * BYTES_PER_MEGABYTE
+    pub fn get_max_byte_count(self) -> u64 {
+        self.get_max_megabytes() * BYTES_PER_MEGABYTE
     }
 }
 
@@ -45,7 +45,7 @@ pub struct UploadRules {
 
 impl UploadRules {
     pub fn check_byte_count(self, byte_count: u64) -> ApiResult<()> {
-        if byte_count <= self.purpose.max_byte_count() {
+        if byte_count <= self.purpose.get_max_byte_count() {
             return Ok(());
         }
         Err(match self.cut_size {

@@ -8,6 +8,7 @@ mod images;
 mod limits;
 mod model;
 mod multipart;
+mod preparation;
 mod queries;
 mod storage;
 mod upload;

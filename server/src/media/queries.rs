@@ -92,7 +92,7 @@ pub fn require_valid_cut(
     if actual != required {
         return Err(errors::wrong_cut_size(required, actual));
     }
-    if uploaded_byte_count as u64 > MediaPurpose::Cut.max_byte_count() {
+    if uploaded_byte_count as u64 > MediaPurpose::Cut.get_max_byte_count() {
         return Err(errors::cut_too_large(required));
     }
     Ok(())

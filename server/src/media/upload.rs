@@ -1,18 +1,13 @@
-use std::fs;
-use std::path::Path;
-
 use actix_multipart::Multipart;
 use actix_web::http::header::ContentLength;
 use actix_web::{HttpResponse, post, web};
 use serde::Deserialize;
-use tempfile::NamedTempFile;
 use utoipa::{IntoParams, ToSchema};
 
-use super::images::process_image;
 use super::limits::{MediaPurpose, PixelSize, UploadRules};
-use super::model::{MediaKind, NewMedia, UploadedMedia};
+use super::model::UploadedMedia;
 use super::multipart::receive_file;
-use super::video::{VideoError, sanitize_video};
+use super::preparation::{prepare_image, prepare_video, store_files};
 use super::{errors, queries, storage};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
@@ -38,13 +33,6 @@ pub struct MediaUploadQuery {
 struct MediaUploadForm {
     #[schema(format = Binary)]
     file: String,
-}
-
-/// An accepted upload, ready to be stored.
-struct PreparedMedia {
-    row: NewMedia,
-    file: NamedTempFile,
-    thumbnail: Option<Vec<u8>>,
 }
 
 /// Upload an image or a video. Its location metadata is removed.
@@ -107,48 +95,4 @@ async fn find_upload_rules(
             })
         })
         .await
-}
-
-fn prepare_image(file: NamedTempFile, cut_size: Option<PixelSize>) -> ApiResult<PreparedMedia> {
-    let uploaded_bytes = fs::read(&file)?;
-    let uploaded_byte_count = uploaded_bytes.len() as i32;
-    let image = process_image(uploaded_bytes.into(), cut_size)?;
-    fs::write(&file, &image.bytes)?;
-    let row = NewMedia {
-        url: storage::generate_media_url(image.extension),
-        kind: MediaKind::Image,
-        uploaded_byte_count,
-        byte_count: image.bytes.len() as i32,
-        thumbnail_byte_count: image.thumbnail.len() as i32,
-        width: Some(image.size.width as i32),
-        height: Some(image.size.height as i32),
-    };
-    Ok(PreparedMedia { row, file, thumbnail: Some(image.thumbnail) })
-}
-
-fn prepare_video(file: NamedTempFile, byte_count: u64) -> ApiResult<PreparedMedia> {
-    let extension = sanitize_video(file.as_file()).map_err(|error| match error {
-        VideoError::Malformed => errors::unreadable_video(),
-        VideoError::TooLong { seconds } => errors::video_too_long(seconds),
-        VideoError::Io(error) => error.into(),
-    })?;
-    let row = NewMedia {
-        url: storage::generate_media_url(extension),
-        kind: MediaKind::Video,
-        uploaded_byte_count: byte_count as i32,
-        byte_count: byte_count as i32,
-        thumbnail_byte_count: 0,
-        width: None,
-        height: None,
-    };
-    Ok(PreparedMedia { row, file, thumbnail: None })
-}
-
-fn store_files(media_directory: &Path, media: PreparedMedia) -> ApiResult<UploadedMedia> {
-    let url = &media.row.url;
-    if let Some(thumbnail) = media.thumbnail {
-        fs::write(storage::get_file_path(media_directory, &storage::get_thumbnail_url(url)), thumbnail)?;
-    }
-    media.file.persist(storage::get_file_path(media_directory, url)).map_err(|failure| failure.error)?;
-    Ok(media.row.into())
 }

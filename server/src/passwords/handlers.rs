@@ -12,21 +12,22 @@ use crate::mail::enqueue_mail;
 use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
 use crate::users::queries::{find_user_by_email, lock_user};
+use crate::users::rules::{MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH};
 use crate::validation::{ValidJson, deserialize_trimmed};
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PasswordChangeRequest {
-    #[validate(length(min = 1, max = 256))]
+    #[validate(length(min = 1, max = MAX_PASSWORD_LENGTH))]
     current_password: String,
-    #[validate(length(min = 8, max = 256))]
+    #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_PASSWORD_LENGTH))]
     new_password: String,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct PasswordResetRequest {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(email, length(max = 254))]
+    #[validate(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
 }
 
@@ -34,12 +35,12 @@ pub struct PasswordResetRequest {
 #[serde(rename_all = "camelCase")]
 pub struct PasswordResetConfirmation {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(email, length(max = 254))]
+    #[validate(email, length(max = MAX_EMAIL_LENGTH))]
     email: String,
     /// The 8 digits from the mail. Full-width digits, spaces and hyphens are accepted.
     #[validate(length(min = 1, max = 32))]
     code: String,
-    #[validate(length(min = 8, max = 256))]
+    #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_PASSWORD_LENGTH))]
     new_password: String,
 }
 

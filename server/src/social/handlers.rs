@@ -6,12 +6,13 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::queries::{self, AUTHORIZATION_LIFETIME, Authorization};
-use super::{OidcClient, errors};
+use super::{OidcClient, accounts, errors};
 use crate::auth::sessions::{self, Session};
 use crate::error::ApiResult;
 use crate::language::Language;
 use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
+use crate::users::rules::MAX_DISPLAY_NAME_LENGTH;
 use crate::validation::{ValidJson, deserialize_optional_trimmed};
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -43,7 +44,7 @@ pub struct SocialSignInRequest {
     code_verifier: String,
     /// Required on first use, and ignored afterwards.
     #[serde(default, deserialize_with = "deserialize_optional_trimmed")]
-    #[validate(length(min = 1, max = 40))]
+    #[validate(length(min = 1, max = MAX_DISPLAY_NAME_LENGTH))]
     display_name: Option<String>,
 }
 
@@ -106,9 +107,9 @@ pub async fn finish_social_sign_in(
         .database
         .write(move |connection| {
             let identity = queries::consume_sign_in_code(connection, &body.code, &body.code_verifier)?;
-            let user = match (queries::find_social_user(connection, &identity)?, &body.display_name) {
-                (Some(user), _) => queries::update_provider_email(connection, user, identity)?,
-                (None, Some(name)) => queries::insert_social_user(connection, &identity, name, language)?,
+            let user = match (accounts::find_social_user(connection, &identity)?, &body.display_name) {
+                (Some(user), _) => accounts::update_provider_email(connection, user, identity)?,
+                (None, Some(name)) => accounts::insert_social_user(connection, &identity, name, language)?,
                 // The rollback restores the code.
                 (None, None) => return Err(errors::display_name_required()),
             };

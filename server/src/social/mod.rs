@@ -6,6 +6,7 @@
 //! 3. The app exchanges that code, with the verifier of its challenge, at `POST /auth/social`. Another app
 //!    that intercepts the redirect lacks the verifier.
 
+mod accounts;
 mod callback;
 mod config;
 mod errors;

@@ -4,6 +4,7 @@ mod errors;
 mod handlers;
 mod model;
 pub mod queries;
+pub mod rules;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::errors;
+use super::rules::MAX_DISPLAY_NAME_LENGTH;
 use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::language::Language;
@@ -55,7 +56,7 @@ pub struct NewUser {
 #[serde(rename_all = "camelCase")]
 pub struct UserChanges {
     #[serde(default, deserialize_with = "deserialize_optional_trimmed")]
-    #[validate(length(min = 1, max = 40))]
+    #[validate(length(min = 1, max = MAX_DISPLAY_NAME_LENGTH))]
     pub display_name: Option<String>,
     /// True confirms that the user is 18 or older and wants to see adult content. False withdraws that.
     pub adult_confirmed: Option<bool>,
