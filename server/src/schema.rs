@@ -30,6 +30,9 @@ diesel::table! {
         refunded_by -> Nullable<Uuid>,
         created_at -> Timestamptz,
         updated_at -> Timestamptz,
+        received_yen -> Int4,
+        manually_confirmed_yen -> Int4,
+        refunded_yen -> Int4,
     }
 }
 

@@ -133,13 +133,24 @@ pub fn no_refund_due() -> ApiError {
     )
 }
 
+pub fn refund_changed(refund_yen: i32) -> ApiError {
+    let refund = format_yen(refund_yen);
+    ApiError::conflict(
+        "refund_changed",
+        LocalizedText::new(
+            format!("The refund due is now {refund}. Record it once you have sent that much in total."),
+            format!("返金額が{refund}に変わりました。合計でこの金額を返金してから記録してください。"),
+        ),
+    )
+}
+
 pub fn refund_too_large() -> ApiError {
     let limit = format_yen(i32::MAX);
     ApiError::invalid(
         "refund_too_large",
         LocalizedText::new(
-            format!("A refund can be at most {limit}."),
-            format!("返金として記録できるのは{limit}までです。"),
+            format!("The deposits for one application can total at most {limit}."),
+            format!("1件の申込に記録できる入金は、合計{limit}までです。"),
         ),
     )
 }

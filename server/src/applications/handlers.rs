@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::response::{Application, list_own_applications, load_application};
-use super::{ApplicationRow, queries, submission};
+use super::{ApplicationRow, cancellation, queries, submission};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, UserId};
@@ -81,7 +81,7 @@ pub async fn submit_application(
     .await
 }
 
-/// Cancel a draft or an unpaid application.
+/// Cancel a draft or an unpaid application. A partial payment becomes a refund due.
 #[utoipa::path(
     tag = "applications",
     params(("applicationId" = ApplicationId, Path)),
@@ -94,7 +94,7 @@ pub async fn cancel_application(
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
 ) -> ApiResult<web::Json<Application>> {
-    change_own_application(&state, user.id, *application_id, submission::cancel_application).await
+    change_own_application(&state, user.id, *application_id, cancellation::cancel_application).await
 }
 
 /// Locks an application of `user_id`, runs `change` on it and responds with the result.

@@ -1,31 +1,37 @@
 //! Applications to take part in an event: draft, submission, payment and the organizer's decision.
 
 mod admin;
+mod cancellation;
 mod draft_handlers;
 mod drafts;
 mod erasure;
 mod errors;
 mod handlers;
+mod mail_layout;
 mod mails;
 mod model;
 mod notifications;
 mod payment_handlers;
+mod payment_mails;
 mod payment_reference;
 mod payments;
 mod queries;
+mod refunds;
 mod reminders;
 mod response;
 mod rules;
 mod status;
 mod submission;
+mod transfer_reports;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::admin::find_submitted_application;
+pub use self::cancellation::cancel_circle_applications;
 pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType, is_refund_due};
 pub use self::payment_reference::is_valid_payment_reference;
-pub use self::payments::{confirm_deposit, confirm_payments};
+pub use self::payments::{MatchedDeposit, record_exact_deposits, record_matched_deposit};
 pub use self::reminders::send_payment_reminders;
 pub use self::status::ApplicationStatus;
 

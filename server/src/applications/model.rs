@@ -53,10 +53,15 @@ pub struct ApplicationRow {
     pub bank_account: Option<BankAccount>,
     pub payment_ref: Option<String>,
     pub submitted_at: Option<DateTime<Utc>>,
-    /// When the applicant reported the transfer. Cleared if the organizer did not receive it.
+    /// When the applicant reported the transfer. Cleared if it did not arrive, or was less than the fee.
     pub transfer_reported_at: Option<DateTime<Utc>>,
     /// When the organizer answered the last transfer report with "not received".
     pub transfer_not_received_at: Option<DateTime<Utc>>,
+    /// Everything that arrived, including what was refunded since.
+    pub received_yen: i32,
+    /// The part of `receivedYen` that an organizer confirmed and that no statement row accounts for.
+    pub manually_confirmed_yen: i32,
+    /// When `receivedYen` reached the fee.
     pub paid_at: Option<DateTime<Utc>>,
     #[serde(skip)]
     pub payment_confirmed_by: Option<UserId>,
@@ -64,10 +69,13 @@ pub struct ApplicationRow {
     #[serde(skip)]
     pub decided_by: Option<UserId>,
     pub cancelled_at: Option<DateTime<Utc>>,
+    /// The latest refund, which is due while `refundedAt` is null.
     pub refund_yen: i32,
     pub refunded_at: Option<DateTime<Utc>>,
     #[serde(skip)]
     pub refunded_by: Option<UserId>,
+    /// The sum of the refunds that were sent.
+    pub refunded_yen: i32,
     pub created_at: DateTime<Utc>,
     pub updated_at: DateTime<Utc>,
 }
@@ -87,6 +95,15 @@ impl ApplicationRow {
             SpaceType::Double => event.double_fee_yen,
         };
         base_fee_yen * self.days.len() as i32
+    }
+
+    /// What the applicant still has to transfer.
+    pub fn get_outstanding_yen(&self) -> i32 {
+        if self.status == ApplicationStatus::SubmittedUnpaid { self.fee_yen - self.received_yen } else { 0 }
+    }
+
+    pub fn get_refund_due_yen(&self) -> i32 {
+        if self.refunded_at.is_none() { self.refund_yen } else { 0 }
     }
 
     pub fn get_refund_status(&self) -> Option<RefundStatus> {

@@ -2,7 +2,7 @@ use actix_web::{delete, post, web};
 
 use super::handlers::change_own_application;
 use super::response::{Application, PaymentInstructions};
-use super::{errors, payments, queries};
+use super::{errors, queries, transfer_reports};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::queries::find_event;
@@ -47,7 +47,7 @@ pub async fn report_transfer(
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
 ) -> ApiResult<web::Json<Application>> {
-    change_own_application(&state, user.id, *application_id, payments::report_transfer).await
+    change_own_application(&state, user.id, *application_id, transfer_reports::report_transfer).await
 }
 
 /// Retract a transfer report that was made by mistake.
@@ -63,5 +63,5 @@ pub async fn retract_transfer_report(
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
 ) -> ApiResult<web::Json<Application>> {
-    change_own_application(&state, user.id, *application_id, payments::retract_transfer_report).await
+    change_own_application(&state, user.id, *application_id, transfer_reports::retract_transfer_report).await
 }

@@ -1,122 +1,110 @@
-//! Payment by bank transfer, and refunds.
+//! Records the money that arrives for an application.
 
 use chrono::Utc;
 use diesel::PgConnection;
 
-use super::model::RefundStatus;
-use super::notifications::{notify_applicants_across_events, save_and_notify};
+use super::notifications::{ComposeMail, notify_applicants_across_events, save_and_notify};
+use super::refunds::update_refund_due;
 use super::status::{ApplicationAction, ApplicationStatus};
-use super::{ApplicationRow, errors, mails, queries};
+use super::{ApplicationRow, errors, payment_mails, queries};
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, UserId};
 
-/// Records that an application's fee arrived, and tells the applicant.
-///
-/// An unpaid application becomes paid, and a cancelled one gets a refund due. Any other, or one whose
-/// payment is already recorded, is refused with 409.
-pub fn confirm_payment(
-    connection: &mut PgConnection,
-    application_id: ApplicationId,
-    confirmed_by: UserId,
-) -> ApiResult<ApplicationRow> {
-    confirm_payments(connection, &[application_id], confirmed_by)?;
-    queries::lock_application(connection, application_id)
+/// A statement row that an organizer assigned to an application.
+pub struct MatchedDeposit {
+    pub amount_yen: i64,
+    /// The deposit is not the money that was confirmed manually.
+    pub is_additional: bool,
+    pub matched_by: UserId,
 }
 
-/// The bulk form of `confirm_payment`, without a query per application. One refusal fails all of them.
-pub fn confirm_payments(
+/// Records that the rest of the fee arrived for a locked `application`. Refuses with 409 if it already has.
+pub fn confirm_payment_manually(
+    connection: &mut PgConnection,
+    mut application: ApplicationRow,
+    confirmed_by: UserId,
+) -> ApiResult<ApplicationRow> {
+    if application.paid_at.is_some() {
+        return Err(errors::action_not_allowed(ApplicationStatus::Paid));
+    }
+    let amount_yen = application.fee_yen - application.received_yen;
+    application.manually_confirmed_yen += amount_yen;
+    save_payment(connection, application, amount_yen.into(), confirmed_by)
+}
+
+/// Records a deposit of the exact outstanding amount for each unpaid application, without a query per application.
+pub fn record_exact_deposits(
     connection: &mut PgConnection,
     application_ids: &[ApplicationId],
     confirmed_by: UserId,
 ) -> ApiResult<()> {
     let mut applications = queries::lock_applications(connection, application_ids)?;
     for application in &mut applications {
-        record_payment(application, Some(confirmed_by))?;
+        add_payment(application, application.get_outstanding_yen().into(), Some(confirmed_by))?;
     }
     queries::update_payments(connection, &applications)?;
-
-    notify_applicants_across_events(connection, applications, mails::compose_payment_recorded)
+    notify_applicants_across_events(connection, applications, payment_mails::compose_payment_received)
 }
 
-/// Like `confirm_payment`, for a deposit that an organizer matched: its `amount_yen` can differ from the fee, and
-/// is the refund due to a cancelled application. Does nothing if the payment is already recorded.
-pub fn confirm_deposit(
+/// Unless it is additional, `deposit` first accounts for `manually_confirmed_yen`, so that a transfer that was
+/// confirmed before its statement was imported counts once.
+pub fn record_matched_deposit(
     connection: &mut PgConnection,
     application_id: ApplicationId,
+    deposit: MatchedDeposit,
+) -> ApiResult<ApplicationRow> {
+    let mut application = queries::lock_application(connection, application_id)?;
+    let mut new_yen = deposit.amount_yen;
+    if !deposit.is_additional {
+        let recorded_yen = new_yen.min(application.manually_confirmed_yen.into());
+        application.manually_confirmed_yen -= recorded_yen as i32;
+        new_yen -= recorded_yen;
+    }
+    if new_yen == 0 {
+        return save_and_notify(connection, application, None);
+    }
+    save_payment(connection, application, new_yen, deposit.matched_by)
+}
+
+fn save_payment(
+    connection: &mut PgConnection,
+    mut application: ApplicationRow,
     amount_yen: i64,
     confirmed_by: UserId,
 ) -> ApiResult<ApplicationRow> {
-    let mut application = queries::lock_application(connection, application_id)?;
-    if application.paid_at.is_some() {
-        return Ok(application);
-    }
-    record_payment(&mut application, Some(confirmed_by))?;
-    if application.status == ApplicationStatus::Cancelled {
-        application.refund_yen = amount_yen.try_into().map_err(|_| errors::refund_too_large())?;
-    }
-    save_and_notify(connection, application, Some(mails::compose_payment_recorded))
+    let previous_status = application.status;
+    add_payment(&mut application, amount_yen, Some(confirmed_by))?;
+    let compose_mail: ComposeMail = match (previous_status, application.status) {
+        (ApplicationStatus::SubmittedUnpaid, ApplicationStatus::Paid) => {
+            payment_mails::compose_payment_received
+        }
+        (ApplicationStatus::SubmittedUnpaid, _) => payment_mails::compose_partial_payment,
+        (ApplicationStatus::Cancelled, _) => payment_mails::compose_cancellation_refund,
+        _ => payment_mails::compose_excess_payment,
+    };
+    save_and_notify(connection, application, Some(compose_mail))
 }
 
-/// The only code that sets the status `paid` or `paid_at`. `confirmed_by` is `None` for a fee of zero.
-pub(super) fn record_payment(
+/// The only code that changes `received_yen` or sets the status `paid`. `confirmed_by` is `None` for a fee of zero.
+pub(super) fn add_payment(
     application: &mut ApplicationRow,
+    amount_yen: i64,
     confirmed_by: Option<UserId>,
 ) -> ApiResult<()> {
-    if application.paid_at.is_some() {
-        return Err(errors::action_not_allowed(ApplicationStatus::Paid));
-    }
-    if application.status == ApplicationStatus::Cancelled && application.submitted_at.is_some() {
-        application.refund_yen = application.fee_yen;
-    } else {
-        application.apply_action(ApplicationAction::ConfirmPayment)?;
-    }
-    application.paid_at = Some(Utc::now());
-    application.payment_confirmed_by = confirmed_by;
+    let received_yen = i64::from(application.received_yen) + amount_yen;
+    application.received_yen = received_yen.try_into().map_err(|_| errors::refund_too_large())?;
     application.transfer_not_received_at = None;
+
+    if application.received_yen < application.fee_yen {
+        // While a transfer is reported, the app does not offer to pay the rest.
+        application.transfer_reported_at = None;
+    } else if application.paid_at.is_none() {
+        application.paid_at = Some(Utc::now());
+        application.payment_confirmed_by = confirmed_by;
+        if application.status != ApplicationStatus::Cancelled {
+            application.apply_action(ApplicationAction::ConfirmPayment)?;
+        }
+    }
+    update_refund_due(application);
     Ok(())
-}
-
-/// Records the applicant's statement that the transfer was made. Repeating it keeps the first time.
-pub fn report_transfer(
-    connection: &mut PgConnection,
-    mut application: ApplicationRow,
-) -> ApiResult<ApplicationRow> {
-    application.apply_action(ApplicationAction::ArrangeTransfer)?;
-    application.transfer_reported_at.get_or_insert_with(Utc::now);
-    application.transfer_not_received_at = None;
-    save_and_notify(connection, application, None)
-}
-
-pub fn retract_transfer_report(
-    connection: &mut PgConnection,
-    mut application: ApplicationRow,
-) -> ApiResult<ApplicationRow> {
-    application.apply_action(ApplicationAction::ArrangeTransfer)?;
-    application.transfer_reported_at = None;
-    save_and_notify(connection, application, None)
-}
-
-pub fn mark_transfer_not_received(
-    connection: &mut PgConnection,
-    mut application: ApplicationRow,
-) -> ApiResult<ApplicationRow> {
-    application.apply_action(ApplicationAction::ArrangeTransfer)?;
-    if application.transfer_reported_at.take().is_none() {
-        return Err(errors::transfer_not_reported());
-    }
-    application.transfer_not_received_at = Some(Utc::now());
-    save_and_notify(connection, application, Some(mails::compose_transfer_not_received))
-}
-
-pub fn mark_refunded(
-    connection: &mut PgConnection,
-    mut application: ApplicationRow,
-    refunded_by: UserId,
-) -> ApiResult<ApplicationRow> {
-    if application.get_refund_status() != Some(RefundStatus::Due) {
-        return Err(errors::no_refund_due());
-    }
-    application.refunded_at = Some(Utc::now());
-    application.refunded_by = Some(refunded_by);
-    save_and_notify(connection, application, Some(mails::compose_refunded))
 }

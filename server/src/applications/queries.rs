@@ -128,20 +128,20 @@ pub(super) fn update_application(
         .get_result(connection)
 }
 
-/// Writes the columns that `payments::record_payment` changes, for locked `rows`, with one statement.
+/// Writes the columns that a payment of the exact outstanding amount changes, for locked `rows`, with one statement.
 pub(super) fn update_payments(connection: &mut PgConnection, rows: &[ApplicationRow]) -> QueryResult<usize> {
     const STATEMENT: &str = "
         UPDATE applications
-        SET status = payment.status, refund_yen = payment.refund_yen, paid_at = payment.paid_at,
+        SET status = payment.status, received_yen = payment.received_yen, paid_at = payment.paid_at,
             payment_confirmed_by = payment.confirmed_by, transfer_not_received_at = payment.not_received_at,
             updated_at = payment.paid_at
         FROM unnest($1, $2, $3, $4, $5, $6)
-            AS payment (id, status, refund_yen, paid_at, confirmed_by, not_received_at)
+            AS payment (id, status, received_yen, paid_at, confirmed_by, not_received_at)
         WHERE applications.id = payment.id";
     diesel::sql_query(STATEMENT)
         .bind::<Array<Integer>, _>(rows.iter().map(|row| row.id).collect_vec())
         .bind::<Array<Text>, _>(rows.iter().map(|row| row.status).collect_vec())
-        .bind::<Array<Integer>, _>(rows.iter().map(|row| row.refund_yen).collect_vec())
+        .bind::<Array<Integer>, _>(rows.iter().map(|row| row.received_yen).collect_vec())
         .bind::<Array<Nullable<Timestamptz>>, _>(rows.iter().map(|row| row.paid_at).collect_vec())
         .bind::<Array<Nullable<Uuid>>, _>(rows.iter().map(|row| row.payment_confirmed_by).collect_vec())
         .bind::<Array<Nullable<Timestamptz>>, _>(

@@ -2,10 +2,10 @@ use chrono::{TimeDelta, Utc};
 use diesel::prelude::*;
 
 use super::notifications::notify_applicants_across_events;
-use super::{ApplicationRow, ApplicationStatus, mails};
+use super::{ApplicationRow, ApplicationStatus, payment_mails};
 use crate::error::ApiResult;
 use crate::events::EventStatus;
-use crate::schema::{applications, circles, events, users};
+use crate::schema::{applications, events};
 use crate::state::AppState;
 
 const REMINDER_LEAD_TIME: TimeDelta = TimeDelta::days(3);
@@ -18,7 +18,7 @@ pub async fn send_payment_reminders(state: &AppState) -> ApiResult<()> {
         .database
         .write(|connection| {
             let applications = claim_due_reminders(connection)?;
-            notify_applicants_across_events(connection, applications, mails::compose_reminder)
+            notify_applicants_across_events(connection, applications, payment_mails::compose_reminder)
         })
         .await
 }
@@ -30,14 +30,8 @@ fn claim_due_reminders(connection: &mut PgConnection) -> ApiResult<Vec<Applicati
         .filter(events::status.eq(EventStatus::Published))
         .filter(events::payment_deadline.between(now, now + REMINDER_LEAD_TIME))
         .select(events::id);
-    // After a deletion request the application can no longer be accepted, so a payment would only be refunded.
-    let withdrawn_circle_ids = circles::table
-        .inner_join(users::table)
-        .filter(users::deletion_requested_at.is_not_null())
-        .select(circles::id);
     Ok(diesel::update(applications::table)
         .filter(applications::event_id.eq_any(due_event_ids))
-        .filter(applications::circle_id.ne_all(withdrawn_circle_ids))
         .filter(applications::status.eq(ApplicationStatus::SubmittedUnpaid))
         .filter(applications::submitted_at.lt(now - MIN_TIME_SINCE_SUBMIT))
         .filter(applications::transfer_reported_at.is_null())

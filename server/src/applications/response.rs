@@ -48,6 +48,7 @@ pub struct ApplicationEvent {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PaymentInstructions {
+    /// The fee minus what has arrived.
     pub amount_yen: i32,
     pub bank_account: BankAccount,
     pub deadline: Option<DateTime<Utc>>,
@@ -62,7 +63,7 @@ impl PaymentInstructions {
             return None;
         }
         Some(Self {
-            amount_yen: application.fee_yen,
+            amount_yen: application.get_outstanding_yen(),
             bank_account: application.bank_account.clone()?,
             deadline: event.payment_deadline,
             reference: application.payment_ref.clone()?,

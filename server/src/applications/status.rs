@@ -20,8 +20,7 @@ pub enum ApplicationAction {
     Edit,
     Submit,
     Cancel,
-    /// Reporting a transfer, or clearing that report.
-    ArrangeTransfer,
+    ChangeTransferReport,
     ConfirmPayment,
     Accept,
     Reject,
@@ -36,7 +35,7 @@ pub fn get_next_status(status: ApplicationStatus, action: ApplicationAction) -> 
         (Draft, Edit) => Some(Draft),
         (Draft, Submit) => Some(SubmittedUnpaid),
         (Draft | SubmittedUnpaid, Cancel) => Some(Cancelled),
-        (SubmittedUnpaid, ArrangeTransfer) => Some(SubmittedUnpaid),
+        (SubmittedUnpaid, ChangeTransferReport) => Some(SubmittedUnpaid),
         (SubmittedUnpaid, ConfirmPayment) => Some(Paid),
         (Paid, Accept) => Some(Accepted),
         (Paid, Reject) => Some(Rejected),
@@ -51,7 +50,7 @@ mod tests {
     use super::*;
 
     fn list_transitions(status: ApplicationStatus) -> Vec<(ApplicationAction, ApplicationStatus)> {
-        [Edit, Submit, Cancel, ArrangeTransfer, ConfirmPayment, Accept, Reject]
+        [Edit, Submit, Cancel, ChangeTransferReport, ConfirmPayment, Accept, Reject]
             .into_iter()
             .filter_map(|action| Some((action, get_next_status(status, action)?)))
             .collect()
@@ -66,7 +65,7 @@ mod tests {
     fn an_unpaid_application_becomes_paid_only_by_confirmation() {
         assert_eq!(
             list_transitions(SubmittedUnpaid),
-            [(Cancel, Cancelled), (ArrangeTransfer, SubmittedUnpaid), (ConfirmPayment, Paid)]
+            [(Cancel, Cancelled), (ChangeTransferReport, SubmittedUnpaid), (ConfirmPayment, Paid)]
         );
     }
 

@@ -1,4 +1,4 @@
-//! Submitting and cancelling.
+//! Submitting a draft.
 
 use anyhow::anyhow;
 use chrono::Utc;
@@ -6,7 +6,7 @@ use diesel::{Connection, PgConnection};
 
 use super::notifications::{notify_applicants, save_and_notify};
 use super::payment_reference::generate_payment_reference;
-use super::payments::record_payment;
+use super::payments::add_payment;
 use super::rules::{check_choices, check_may_apply};
 use super::status::ApplicationAction;
 use super::{ApplicationRow, errors, mails, queries};
@@ -40,7 +40,7 @@ pub fn submit_application(
     application.days.sort_unstable();
     application.submitted_at = Some(Utc::now());
     if application.fee_yen == 0 {
-        record_payment(&mut application, None)?;
+        add_payment(&mut application, 0, None)?;
         return save_and_notify(connection, application, Some(mails::compose_submitted));
     }
 
@@ -48,15 +48,6 @@ pub fn submit_application(
     let application = save_with_payment_reference(connection, &application)?;
     notify_applicants(connection, std::slice::from_ref(&application), Some(mails::compose_submitted))?;
     Ok(application)
-}
-
-pub fn cancel_application(
-    connection: &mut PgConnection,
-    mut application: ApplicationRow,
-) -> ApiResult<ApplicationRow> {
-    application.apply_action(ApplicationAction::Cancel)?;
-    application.cancelled_at = Some(Utc::now());
-    save_and_notify(connection, application, None)
 }
 
 fn save_with_payment_reference(

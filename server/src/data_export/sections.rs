@@ -62,7 +62,7 @@ const SECTION_QUERIES: &[(&str, &str)] = &[
         "applications",
         "SELECT events.name AS event_name, applications.status, space_type, days, snapshot, cut_url,
              applications.genre, notes, terms_accepted, fee_yen, payment_ref, submitted_at, paid_at, decided_at,
-             cancelled_at, refund_yen, refunded_at
+             cancelled_at, received_yen, refund_yen, refunded_at, refunded_yen
          FROM applications
          JOIN events ON events.id = event_id
          JOIN circles ON circles.id = circle_id

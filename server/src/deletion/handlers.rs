@@ -17,9 +17,9 @@ pub struct DeletionFilter {
 
 /// Request the deletion of the user's data. Returns the user, with `deletionRequestedAt`.
 ///
-/// The profile, artworks, products and messages are hidden at once, the circle is withdrawn from every event,
-/// and a mail confirms the request, which cannot be undone. The user stays signed in until an administrator
-/// completes it. Repeating the request changes nothing.
+/// The profile, artworks, products and messages are hidden at once, the circle is withdrawn from every event, its
+/// unpaid applications are cancelled, and a mail confirms the request, which cannot be undone. The user stays
+/// signed in until an administrator completes it. Repeating the request changes nothing.
 #[utoipa::path(tag = "deletion", responses((status = OK, body = User)), security(("bearer" = [])))]
 #[post("/deletion-requests")]
 pub async fn request_deletion(state: web::Data<AppState>, user: CurrentUser) -> ApiResult<web::Json<User>> {

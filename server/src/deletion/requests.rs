@@ -9,7 +9,7 @@ use itertools::Itertools;
 use super::errors;
 use super::mails::compose_request_received;
 use super::model::{DeletionRequestId, DeletionRequestRow, DeletionStatus};
-use crate::applications::{ApplicationStatus, is_refund_due};
+use crate::applications::{ApplicationStatus, cancel_circle_applications, is_refund_due};
 use crate::auth::sessions::delete_user_sessions;
 use crate::catalog::versions::record_circle_change;
 use crate::circles::queries::find_own_circle;
@@ -29,6 +29,8 @@ pub fn record_request(connection: &mut PgConnection, user_id: UserId) -> ApiResu
     }
     if let Some(circle) = find_own_circle(connection, user_id)? {
         withdraw_participations(connection, circle.id)?;
+        // A partial payment becomes a refund due while its payer can still be contacted.
+        cancel_circle_applications(connection, circle.id, &[ApplicationStatus::SubmittedUnpaid])?;
     }
     diesel::insert_into(deletion_requests::table)
         .values(deletion_requests::user_id.eq(user_id))

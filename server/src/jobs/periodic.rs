@@ -19,6 +19,7 @@ pub async fn run_periodic_tasks(state: Data<AppState>) {
         run_task("delete_finished_jobs", super::delete_finished_jobs(&state)).await;
         run_task("delete_undelivered_mails", crate::mail::delete_undelivered_mails(&state)).await;
         run_task("delete_unused_media", crate::media::delete_unused_media(&state)).await;
+        run_task("erase_expired_payer_names", crate::statements::erase_expired_payer_names(&state)).await;
         run_task("send_payment_reminders", crate::applications::send_payment_reminders(&state)).await;
         sleep(INTERVAL).await;
     }

@@ -30,9 +30,9 @@ pub struct OverviewApplications {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct OverviewFees {
-    /// Every fee that arrived, including those refunded since.
+    /// Everything that arrived, including what was refunded since.
     pub received_yen: i64,
-    /// The fees of submitted, unpaid applications.
+    /// What remains to be paid for submitted, unpaid applications.
     pub outstanding_yen: i64,
     pub refund_due_count: i64,
     pub refund_due_yen: i64,

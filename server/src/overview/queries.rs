@@ -13,9 +13,7 @@ use crate::schema::{applications, participations, placements, spaces};
 /// A sum over no rows is NULL.
 #[derive(Queryable)]
 struct FeeSums {
-    paid_fee_yen: Option<i64>,
-    /// Deposits for cancelled applications. Each is recorded as its refund, because it can differ from the fee.
-    cancelled_deposit_yen: Option<i64>,
+    received_yen: Option<i64>,
     outstanding_yen: Option<i64>,
     refund_due_count: i64,
     refund_due_yen: Option<i64>,
@@ -59,21 +57,18 @@ pub fn count_applications(
 
 pub fn sum_fees(connection: &mut PgConnection, event_id: EventId) -> ApiResult<OverviewFees> {
     let is_unpaid = applications::status.eq(ApplicationStatus::SubmittedUnpaid);
-    let is_cancelled = applications::status.eq(ApplicationStatus::Cancelled);
     let sums: FeeSums = applications::table
         .filter(applications::event_id.eq(event_id))
         .select((
-            sum(applications::fee_yen)
-                .aggregate_filter(applications::paid_at.is_not_null().and(not(is_cancelled))),
-            sum(applications::refund_yen).aggregate_filter(is_cancelled),
-            sum(applications::fee_yen).aggregate_filter(is_unpaid),
+            sum(applications::received_yen),
+            sum(applications::fee_yen - applications::received_yen).aggregate_filter(is_unpaid),
             count(applications::id).aggregate_filter(is_refund_due()),
             sum(applications::refund_yen).aggregate_filter(is_refund_due()),
-            sum(applications::refund_yen).aggregate_filter(applications::refunded_at.is_not_null()),
+            sum(applications::refunded_yen),
         ))
         .get_result(connection)?;
     Ok(OverviewFees {
-        received_yen: sums.paid_fee_yen.unwrap_or(0) + sums.cancelled_deposit_yen.unwrap_or(0),
+        received_yen: sums.received_yen.unwrap_or(0),
         outstanding_yen: sums.outstanding_yen.unwrap_or(0),
         refund_due_count: sums.refund_due_count,
         refund_due_yen: sums.refund_due_yen.unwrap_or(0),

@@ -13,7 +13,8 @@ use crate::ids::ApplicationId;
 pub struct ReferencedApplication {
     pub id: ApplicationId,
     pub status: ApplicationStatus,
-    pub fee_yen: i32,
+    /// The fee minus what has arrived.
+    pub outstanding_yen: i32,
     pub is_paid: bool,
 }
 
@@ -57,7 +58,7 @@ fn find_review_reason(application: &ReferencedApplication, amount_yen: i64) -> O
     if application.status != ApplicationStatus::SubmittedUnpaid {
         return Some(ReviewReason::Cancelled);
     }
-    (amount_yen != i64::from(application.fee_yen)).then_some(ReviewReason::AmountMismatch)
+    (amount_yen != i64::from(application.outstanding_yen)).then_some(ReviewReason::AmountMismatch)
 }
 
 #[cfg(test)]
@@ -70,7 +71,7 @@ mod tests {
         let application = ReferencedApplication {
             id: APPLICATION_ID,
             status: ApplicationStatus::SubmittedUnpaid,
-            fee_yen: 7000,
+            outstanding_yen: 7000,
             is_paid: false,
         };
         decide_deposit(payer, amount_yen, &mut [("12345674".to_owned(), application)].into())
@@ -106,7 +107,7 @@ mod tests {
     }
 
     #[test]
-    fn amount_other_than_the_fee_goes_to_review() {
+    fn amount_other_than_the_outstanding_one_goes_to_review() {
         for amount_yen in [6999, 7001] {
             let decision = decide_for_unpaid_application("12345674 ヤマダ", amount_yen);
 

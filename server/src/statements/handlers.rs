@@ -77,9 +77,9 @@ pub async fn preview_statement(
 
 /// Import a bank statement for all of the caller's events.
 ///
-/// A deposit with one valid reference, the exact fee and an unpaid application confirms that payment. Every other
-/// new deposit goes to review. Without column parameters it uses the mapping that the preview returns; with them,
-/// it saves them as the caller's mapping.
+/// A deposit with one valid reference, an unpaid application and its exact outstanding amount confirms that payment.
+/// Every other new deposit goes to review. Without column parameters it uses the mapping that the preview returns;
+/// with them, it saves them as the caller's mapping.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),

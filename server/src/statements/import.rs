@@ -2,11 +2,12 @@ use diesel::PgConnection;
 use itertools::Itertools;
 
 use super::decisions::{Decision, decide_deposit, find_references};
+use super::duplicates::{find_known_fingerprints, lock_unmatched_copies};
 use super::file::{Deposit, Statement};
 use super::model::{StatementReport, StatementRowStatus};
 use super::queries::{self, NewStatementRow};
 use super::review_queries::list_rows_by_id;
-use crate::applications::confirm_payments;
+use crate::applications::record_exact_deposits;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
 use crate::users::queries::lock_user;
@@ -22,13 +23,13 @@ pub fn record_deposits(
 ) -> ApiResult<StatementReport> {
     let Statement { deposits, skipped_count } = statement;
     let deposit_count = deposits.len();
-    // Both locks precede the search for duplicates, so that it sees the rows of a concurrent import.
+    let fingerprints = deposits.iter().map(|deposit| deposit.fingerprint.as_slice()).collect_vec();
+    // The locks precede the search for duplicates, so that it sees the rows of a concurrent import or match.
     lock_user(connection, organizer_id)?;
+    lock_unmatched_copies(connection, &fingerprints)?;
     let references = deposits.iter().flat_map(|deposit| find_references(&deposit.payer)).collect_vec();
     let mut applications = queries::lock_referenced_applications(connection, event_ids, &references)?;
-    let fingerprints = deposits.iter().map(|deposit| deposit.fingerprint.as_slice()).collect_vec();
-    let mut known_fingerprints =
-        queries::find_known_fingerprints(connection, organizer_id, event_ids, &fingerprints)?;
+    let mut known_fingerprints = find_known_fingerprints(connection, organizer_id, event_ids, &fingerprints)?;
 
     let mut new_rows = Vec::new();
     let mut confirmed_ids = Vec::new();
@@ -43,7 +44,7 @@ pub fn record_deposits(
         }
         new_rows.push(build_row(organizer_id, deposit, decision));
     }
-    confirm_payments(connection, &confirmed_ids, organizer_id)?;
+    record_exact_deposits(connection, &confirmed_ids, organizer_id)?;
     let mut row_ids = queries::insert_rows(connection, &new_rows)?;
     row_ids.truncate(MAX_REPORTED_ROW_COUNT);
 

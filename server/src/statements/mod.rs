@@ -1,6 +1,7 @@
 //! Bank statements: deposits confirm payments automatically or wait for the organizer's review.
 
 mod decisions;
+mod duplicates;
 mod errors;
 mod file;
 mod guard;
@@ -8,13 +9,16 @@ mod handlers;
 mod import;
 mod mapping;
 mod model;
+mod payer_names;
 mod queries;
 mod review_handlers;
 mod review_queries;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use self::queries::erase_payer_names;
+pub use self::model::ApplicationDeposit;
+pub use self::payer_names::{erase_expired_payer_names, erase_payer_names};
+pub use self::queries::list_application_deposits;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

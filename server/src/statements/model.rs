@@ -22,6 +22,11 @@ pub enum StatementRowStatus {
     Dismissed,
 }
 
+impl StatementRowStatus {
+    /// The statuses of a deposit that counts toward its application's `received_yen`.
+    pub const CREDITED: [Self; 2] = [Self::Confirmed, Self::Matched];
+}
+
 /// Why a deposit was not confirmed automatically. `unknown_reference` includes other organizers' references.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, diesel::types::Enum)]
 #[diesel(sql_type = diesel::sql_types::Text, rename_all = "snake_case")]
@@ -43,7 +48,7 @@ pub struct StatementRow {
     pub id: StatementRowId,
     pub deposit_date: NaiveDate,
     pub amount_yen: i64,
-    /// Empty after the payer's account was erased.
+    /// Empty once the deposit is dismissed or unmatched for 90 days, or the payer's account is erased.
     pub payer: String,
     pub status: StatementRowStatus,
     pub review_reason: Option<ReviewReason>,
@@ -66,6 +71,18 @@ pub struct StatementApplication {
     pub circle_name: String,
     pub status: ApplicationStatus,
     pub fee_yen: i32,
+    pub received_yen: i32,
+    pub manually_confirmed_yen: i32,
+}
+
+#[derive(Serialize, ToSchema, Queryable, Selectable)]
+#[diesel(table_name = statement_rows)]
+#[serde(rename_all = "camelCase")]
+pub struct ApplicationDeposit {
+    id: StatementRowId,
+    deposit_date: NaiveDate,
+    amount_yen: i64,
+    payer: String,
 }
 
 #[derive(Serialize, ToSchema)]

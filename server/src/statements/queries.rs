@@ -1,4 +1,4 @@
-use std::collections::{HashMap, HashSet};
+use std::collections::HashMap;
 
 use chrono::NaiveDate;
 use diesel::prelude::*;
@@ -6,11 +6,10 @@ use itertools::Itertools;
 
 use super::decisions::ReferencedApplication;
 use super::mapping::StatementMapping;
-use super::model::{ReviewReason, StatementRowId, StatementRowStatus};
+use super::model::{ApplicationDeposit, ReviewReason, StatementRowId, StatementRowStatus};
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
-use crate::error::ApiResult;
 use crate::ids::{ApplicationId, EventId, UserId};
-use crate::schema::{applications, circles, statement_mappings, statement_rows};
+use crate::schema::{applications, statement_mappings, statement_rows};
 
 #[derive(Insertable)]
 #[diesel(table_name = statement_rows, treat_none_as_default_value = false)]
@@ -57,29 +56,13 @@ pub fn lock_referenced_applications(
             (
                 applications::id,
                 applications::status,
-                applications::fee_yen,
+                applications::fee_yen - applications::received_yen,
                 applications::paid_at.is_not_null(),
             ),
         ))
         .for_no_key_update()
         .load(connection)?;
     Ok(rows.into_iter().collect())
-}
-
-/// Returns those of `fingerprints` that the user imported, or that a co-organizer imported for one of `event_ids`.
-pub fn find_known_fingerprints(
-    connection: &mut PgConnection,
-    user_id: UserId,
-    event_ids: &[EventId],
-    fingerprints: &[&[u8]],
-) -> QueryResult<HashSet<Vec<u8>>> {
-    let known_fingerprints: Vec<Vec<u8>> = statement_rows::table
-        .left_join(applications::table)
-        .filter(statement_rows::fingerprint.eq_any(fingerprints))
-        .filter(statement_rows::organizer_user_id.eq(user_id).or(applications::event_id.eq_any(event_ids)))
-        .select(statement_rows::fingerprint)
-        .load(connection)?;
-    Ok(known_fingerprints.into_iter().collect())
 }
 
 pub fn insert_rows(
@@ -95,26 +78,14 @@ pub fn insert_rows(
     rows.chunks(INSERT_CHUNK_SIZE).map(insert_chunk).flatten_ok().collect()
 }
 
-/// Clears the payer of every deposit that is linked to one of the user's applications or quotes its reference.
-/// Amounts remain. Call it while `circles.owner_user_id` still names the user.
-pub fn erase_payer_names(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
-    let (application_ids, references): (Vec<ApplicationId>, Vec<Option<String>>) = applications::table
-        .inner_join(circles::table)
-        .filter(circles::owner_user_id.eq(user_id))
-        .select((applications::id, applications::payment_ref))
-        .load::<(ApplicationId, Option<String>)>(connection)?
-        .into_iter()
-        .unzip();
-    let mut row_query = statement_rows::table
-        .select(statement_rows::id)
-        .filter(statement_rows::application_id.eq_any(application_ids))
-        .into_boxed();
-    for reference in references.into_iter().flatten() {
-        row_query = row_query.or_filter(statement_rows::payer.like(format!("%{reference}%")));
-    }
-    let row_ids: Vec<StatementRowId> = row_query.load(connection)?;
-    diesel::update(statement_rows::table.filter(statement_rows::id.eq_any(row_ids)))
-        .set(statement_rows::payer.eq(""))
-        .execute(connection)?;
-    Ok(())
+pub fn list_application_deposits(
+    connection: &mut PgConnection,
+    application_id: ApplicationId,
+) -> QueryResult<Vec<ApplicationDeposit>> {
+    statement_rows::table
+        .filter(statement_rows::application_id.eq(application_id))
+        .filter(statement_rows::status.eq_any(StatementRowStatus::CREDITED))
+        .order((statement_rows::deposit_date, statement_rows::id))
+        .select(ApplicationDeposit::as_select())
+        .load(connection)
 }

@@ -4,10 +4,11 @@ use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
 
+use super::duplicates::require_no_credited_copy;
 use super::guard::require_organized_events;
 use super::model::{StatementRow, StatementRowId, StatementRowPage, StatementRowStatus};
-use super::review_queries::{list_row_page, lock_unmatched_row, require_no_matched_copy, store_review};
-use crate::applications::{confirm_deposit, find_submitted_application};
+use super::review_queries::{list_row_page, lock_unmatched_row, mark_row_dismissed, mark_row_matched};
+use crate::applications::{MatchedDeposit, find_submitted_application, record_matched_deposit};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::require_organizer;
@@ -27,6 +28,9 @@ pub struct StatementRowQuery {
 #[serde(rename_all = "camelCase")]
 pub struct MatchStatementRowRequest {
     application_id: ApplicationId,
+    /// The deposit is not the money that an organizer confirmed manually for this application.
+    #[serde(default)]
+    additional: bool,
 }
 
 /// List deposits, the latest first.
@@ -55,8 +59,9 @@ pub async fn list_statement_rows(
 
 /// Match a deposit that is in review, or was dismissed, to an application.
 ///
-/// An unpaid application becomes paid whatever the amount, and a cancelled one gets that amount as a refund due. If
-/// its payment is already recorded, the deposit is only linked to it.
+/// The application is paid once its deposits total the fee. Any excess, and all money for a cancelled or rejected
+/// application, is a refund due. Unless `additional` is true, the deposit first accounts for the application's
+/// `manuallyConfirmedYen`, and only the rest is new money.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),
@@ -74,16 +79,21 @@ pub async fn match_statement_row(
     let match_row = move |connection: &mut PgConnection| {
         let event_ids = require_organized_events(connection, &user)?;
         let row = lock_unmatched_row(connection, &user, *row_id)?;
-        require_no_matched_copy(connection, &row, &event_ids)?;
+        require_no_credited_copy(connection, &row.fingerprint, &event_ids)?;
         let application = find_submitted_application(connection, body.application_id)?;
         require_organizer(connection, &user, application.event_id)?;
-        confirm_deposit(connection, application.id, row.amount_yen, user.id)?;
-        store_review(connection, *row_id, StatementRowStatus::Matched, Some(application.id))
+        let deposit = MatchedDeposit {
+            amount_yen: row.amount_yen,
+            is_additional: body.additional,
+            matched_by: user.id,
+        };
+        record_matched_deposit(connection, application.id, deposit)?;
+        mark_row_matched(connection, *row_id, application.id)
     };
     state.database.write(match_row).await.map(web::Json)
 }
 
-/// Dismiss a deposit that pays no application. It can still be matched later.
+/// Dismiss a deposit that pays no application, and erase its payer. It can still be matched later.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),
@@ -99,7 +109,7 @@ pub async fn dismiss_statement_row(
     let dismiss_row = move |connection: &mut PgConnection| {
         require_organized_events(connection, &user)?;
         lock_unmatched_row(connection, &user, *row_id)?;
-        store_review(connection, *row_id, StatementRowStatus::Dismissed, None)
+        mark_row_dismissed(connection, *row_id)
     };
     state.database.write(dismiss_row).await.map(web::Json)
 }

@@ -1,23 +1,21 @@
-use diesel::dsl::{exists, now};
+use diesel::dsl::now;
 use diesel::pg::Pg;
 use diesel::prelude::*;
 
+use super::duplicates::lock_unmatched_copies;
 use super::errors;
 use super::model::{StatementRow, StatementRowId, StatementRowPage, StatementRowStatus};
 use crate::error::{ApiError, ApiResult};
-use crate::ids::{ApplicationId, EventId};
+use crate::ids::ApplicationId;
 use crate::pagination::PageQuery;
 use crate::schema::{applications, circles, event_organizers, events, statement_rows};
 use crate::users::UserRow;
 
-const PAID_STATUSES: [StatementRowStatus; 2] = [StatementRowStatus::Confirmed, StatementRowStatus::Matched];
-
 #[derive(Queryable, Selectable)]
 #[diesel(table_name = statement_rows)]
-pub struct ReviewedRow {
+pub struct UnmatchedRow {
     pub amount_yen: i64,
-    status: StatementRowStatus,
-    fingerprint: Vec<u8>,
+    pub fingerprint: Vec<u8>,
 }
 
 /// Returns the rows in ID order, which is the order of their import.
@@ -51,59 +49,52 @@ pub fn list_row_page(
     Ok(StatementRowPage { rows, total_count: filter_rows().count().get_result(connection)? })
 }
 
-/// Locks a row that `user` can see. Fails if it has already paid an application.
+/// Locks a row that `user` can see, and its copies. Fails if it is already credited to an application.
 pub fn lock_unmatched_row(
     connection: &mut PgConnection,
     user: &UserRow,
     row_id: StatementRowId,
-) -> ApiResult<ReviewedRow> {
-    filter_visible_rows(user)
+) -> ApiResult<UnmatchedRow> {
+    let row: UnmatchedRow = filter_visible_rows(user)
         .filter(statement_rows::id.eq(row_id))
-        .select(statement_rows::id)
-        .first::<StatementRowId>(connection)?;
-    let row: ReviewedRow = statement_rows::table
-        .find(row_id)
-        .select(ReviewedRow::as_select())
-        .for_no_key_update()
+        .select(UnmatchedRow::as_select())
         .first(connection)?;
-    if PAID_STATUSES.contains(&row.status) {
+    lock_unmatched_copies(connection, &[&row.fingerprint])?;
+    let status = statement_rows::table.find(row_id).select(statement_rows::status).first(connection)?;
+    if StatementRowStatus::CREDITED.contains(&status) {
         return Err(errors::row_already_matched());
     }
     Ok(row)
 }
 
-/// Two organizers who import one statement each get a copy of a deposit that has no reference. Fails if a copy
-/// of `row` has paid an application to one of `event_ids`.
-pub fn require_no_matched_copy(
-    connection: &mut PgConnection,
-    row: &ReviewedRow,
-    event_ids: &[EventId],
-) -> ApiResult<()> {
-    let matched_copies = statement_rows::table
-        .inner_join(applications::table)
-        .filter(statement_rows::fingerprint.eq(&row.fingerprint))
-        .filter(statement_rows::status.eq_any(PAID_STATUSES))
-        .filter(applications::event_id.eq_any(event_ids));
-    if diesel::select(exists(matched_copies)).get_result(connection)? {
-        return Err(errors::row_already_matched());
-    }
-    Ok(())
-}
-
-/// Keeps the row's application if `application_id` is `None`.
-pub fn store_review(
+pub fn mark_row_matched(
     connection: &mut PgConnection,
     row_id: StatementRowId,
-    status: StatementRowStatus,
-    application_id: Option<ApplicationId>,
+    application_id: ApplicationId,
 ) -> ApiResult<StatementRow> {
     diesel::update(statement_rows::table.find(row_id))
         .set((
-            statement_rows::status.eq(status),
+            statement_rows::status.eq(StatementRowStatus::Matched),
+            statement_rows::application_id.eq(application_id),
             statement_rows::reviewed_at.eq(now),
-            application_id.map(|id| statement_rows::application_id.eq(id)),
         ))
         .execute(connection)?;
+    find_row(connection, row_id)
+}
+
+/// Also erases the payer: the row belongs to no account whose erasure would.
+pub fn mark_row_dismissed(connection: &mut PgConnection, row_id: StatementRowId) -> ApiResult<StatementRow> {
+    diesel::update(statement_rows::table.find(row_id))
+        .set((
+            statement_rows::status.eq(StatementRowStatus::Dismissed),
+            statement_rows::payer.eq(""),
+            statement_rows::reviewed_at.eq(now),
+        ))
+        .execute(connection)?;
+    find_row(connection, row_id)
+}
+
+fn find_row(connection: &mut PgConnection, row_id: StatementRowId) -> ApiResult<StatementRow> {
     list_rows_by_id(connection, &[row_id])?.pop().ok_or(ApiError::NotFound)
 }
 

@@ -8,10 +8,10 @@ async fn get_overview(app: &TestApp, event_id: EventId) -> Value {
     organizer.get(&format!("/admin/events/{event_id}/overview")).await.expect_success()
 }
 
-/// `values` is the SQL for status, fee_yen, paid_at, refund_yen and refunded_at.
+/// `values` is the SQL for status, fee_yen, received_yen, refund_yen and refunded_yen.
 async fn insert_application(app: &TestApp, event_id: EventId, values: &str) {
     let circle_id = app.insert_circle("Moon Press", None).await;
-    let columns = "event_id, circle_id, snapshot, status, fee_yen, paid_at, refund_yen, refunded_at";
+    let columns = "event_id, circle_id, snapshot, status, fee_yen, received_yen, refund_yen, refunded_yen";
     app.execute_sql(&format!(
         "INSERT INTO applications ({columns}) VALUES ({event_id}, {circle_id}, '{{}}', {values})"
     ))
@@ -20,12 +20,12 @@ async fn insert_application(app: &TestApp, event_id: EventId, values: &str) {
 
 async fn create_event_with_applications(app: &TestApp) -> EventId {
     let event_id = app.create_event().await;
-    insert_application(app, event_id, "'draft', 1, NULL, 0, NULL").await;
-    insert_application(app, event_id, "'submitted_unpaid', 20, NULL, 0, NULL").await;
-    insert_application(app, event_id, "'accepted', 300, now(), 0, NULL").await;
-    insert_application(app, event_id, "'rejected', 4000, now(), 4000, NULL").await;
-    insert_application(app, event_id, "'rejected', 50000, now(), 50000, now()").await;
-    insert_application(app, app.create_event().await, "'paid', 600000, now(), 0, NULL").await;
+    insert_application(app, event_id, "'draft', 1, 0, 0, 0").await;
+    insert_application(app, event_id, "'submitted_unpaid', 20, 0, 0, 0").await;
+    insert_application(app, event_id, "'accepted', 300, 300, 0, 0").await;
+    insert_application(app, event_id, "'rejected', 4000, 4000, 4000, 0").await;
+    insert_application(app, event_id, "'rejected', 50000, 50000, 0, 50000").await;
+    insert_application(app, app.create_event().await, "'paid', 600000, 600000, 0, 0").await;
     event_id
 }
 

@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use crate::applications::notifications::{ComposeMail, notify_applicants};
+use crate::applications::refunds::update_refunds_due_on_rejection;
 use crate::applications::status::{ApplicationAction, get_next_status};
 use crate::applications::{ApplicationRow, ApplicationStatus, errors, mails};
 use crate::error::{ApiError, ApiResult};
@@ -36,7 +37,7 @@ pub struct DecisionInput {
 
 /// Decides every application of `input` or none. Returns their count.
 ///
-/// Acceptance creates one unpublished participation per day. Rejection records the fee as a refund due.
+/// Acceptance creates one unpublished participation per day. Rejection makes the received money a refund due.
 pub fn decide_applications(
     connection: &mut PgConnection,
     decided_by: UserId,
@@ -45,7 +46,6 @@ pub fn decide_applications(
 ) -> ApiResult<usize> {
     let application_ids = input.application_ids.iter().copied().unique().collect_vec();
     let status = lock_for_decision(connection, event_id, &application_ids, input.decision)?;
-    let selection = applications::table.filter(applications::id.eq_any(&application_ids));
 
     let compose_mail: ComposeMail = match input.decision {
         ApplicationDecision::Accept => {
@@ -55,14 +55,13 @@ pub fn decide_applications(
             mails::compose_accepted
         }
         ApplicationDecision::Reject => {
-            diesel::update(selection.clone())
-                .set(applications::refund_yen.eq(applications::fee_yen))
-                .execute(connection)?;
+            update_refunds_due_on_rejection(connection, &application_ids)?;
             mails::compose_rejected
         }
     };
     let now = Utc::now();
-    let decided_applications: Vec<ApplicationRow> = diesel::update(selection)
+    let decided_applications: Vec<ApplicationRow> = diesel::update(applications::table)
+        .filter(applications::id.eq_any(&application_ids))
         .set((
             applications::status.eq(status),
             applications::decided_at.eq(now),

@@ -9,7 +9,7 @@ use crate::events::EventRow;
 use crate::formatting::convert_to_time_zone;
 use crate::language::{Language, LocalizedText};
 
-const COLUMN_COUNT: usize = 17;
+const COLUMN_COUNT: usize = 21;
 const HEADERS: [(&str, &str); COLUMN_COUNT] = [
     ("Application ID", "申込ID"),
     ("Status", "状況"),
@@ -28,6 +28,10 @@ const HEADERS: [(&str, &str); COLUMN_COUNT] = [
     ("Refund (yen)", "返金額（円）"),
     ("Refunded", "返金日時"),
     ("Notes", "備考"),
+    ("Received (yen)", "入金額（円）"),
+    ("Outstanding (yen)", "未入金額（円）"),
+    ("Refund due (yen)", "未返金額（円）"),
+    ("Refunded (yen)", "返金済み額（円）"),
 ];
 
 /// Times are in the event's time zone.
@@ -46,6 +50,8 @@ fn build_row(application: ApplicationRow, event: &EventRow, language: Language) 
         Some(instant) => convert_to_time_zone(instant, &event.time_zone).format("%Y-%m-%d %H:%M").to_string(),
         None => String::new(),
     };
+    let (outstanding_yen, refund_due_yen) =
+        (application.get_outstanding_yen(), application.get_refund_due_yen());
     [
         application.id.to_string(),
         select_label(get_status_label(application.status), language),
@@ -61,9 +67,13 @@ fn build_row(application: ApplicationRow, event: &EventRow, language: Language) 
         format_time(application.submitted_at),
         format_time(application.paid_at),
         format_time(application.decided_at),
-        application.refund_yen.to_string(),
+        (refund_due_yen + application.refunded_yen).to_string(),
         format_time(application.refunded_at),
         application.notes,
+        application.received_yen.to_string(),
+        outstanding_yen.to_string(),
+        refund_due_yen.to_string(),
+        application.refunded_yen.to_string(),
     ]
 }
 

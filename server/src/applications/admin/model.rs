@@ -1,13 +1,14 @@
 use diesel::prelude::*;
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize, de};
 use utoipa::{IntoParams, ToSchema};
 
 use crate::applications::model::RefundStatus;
 use crate::applications::{ApplicationRow, ApplicationStatus, SpaceType};
 use crate::events::EventRow;
-use crate::ids::UserId;
+use crate::ids::{ApplicationId, UserId};
 use crate::participations::AdminParticipation;
 use crate::schema::users;
+use crate::statements::ApplicationDeposit;
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -16,6 +17,7 @@ pub enum PaymentFilter {
     TransferReported,
     Overdue,
     RefundDue,
+    /// At least one refund was sent.
     Refunded,
 }
 
@@ -30,6 +32,18 @@ pub struct ApplicationFilters {
     pub space_type: Option<SpaceType>,
     pub day: Option<i32>,
     pub genre: Option<String>,
+    /// Comma-separated application IDs.
+    #[serde(default, deserialize_with = "deserialize_ids")]
+    #[param(value_type = Option<String>)]
+    pub ids: Option<Vec<ApplicationId>>,
+}
+
+fn deserialize_ids<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<Vec<ApplicationId>>, D::Error> {
+    let ids: Result<_, _> =
+        String::deserialize(deserializer)?.split(',').map(str::parse::<ApplicationId>).collect();
+    ids.map(Some).map_err(de::Error::custom)
 }
 
 #[derive(Serialize, ToSchema)]
@@ -73,5 +87,7 @@ pub struct AdminApplicationDetail {
     pub payment_confirmed_by: Option<ApplicationActor>,
     pub decided_by: Option<ApplicationActor>,
     pub refunded_by: Option<ApplicationActor>,
+    /// The statement rows that were confirmed or matched for this application, oldest first.
+    pub deposits: Vec<ApplicationDeposit>,
     pub participations: Vec<AdminParticipation>,
 }

@@ -1,17 +1,27 @@
 use actix_web::{post, web};
 use diesel::PgConnection;
+use serde::Deserialize;
+use utoipa::IntoParams;
 
 use super::model::AdminApplicationDetail;
 use super::queries;
 use crate::applications::queries::lock_application;
-use crate::applications::{ApplicationRow, payments};
+use crate::applications::{ApplicationRow, payments, refunds, transfer_reports};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::require_organizer;
 use crate::ids::ApplicationId;
 use crate::state::AppState;
 
-/// Record that the fee arrived. For a cancelled application, this records a refund due.
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct RefundQuery {
+    /// The amount that was sent. If the refund due differs, the request fails with `refund_changed`.
+    expected_refund_yen: Option<i32>,
+}
+
+/// Record that the rest of the fee arrived. For a cancelled application, this records a refund due.
 #[utoipa::path(
     tag = "admin",
     params(("applicationId" = ApplicationId, Path)),
@@ -26,7 +36,7 @@ pub async fn confirm_application_payment(
 ) -> ApiResult<web::Json<AdminApplicationDetail>> {
     let confirmed_by = user.id;
     change_application(&state, user, *application_id, move |connection, row| {
-        payments::confirm_payment(connection, row.id, confirmed_by)
+        payments::confirm_payment_manually(connection, row, confirmed_by)
     })
     .await
 }
@@ -44,13 +54,13 @@ pub async fn mark_transfer_not_received(
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
 ) -> ApiResult<web::Json<AdminApplicationDetail>> {
-    change_application(&state, user, *application_id, payments::mark_transfer_not_received).await
+    change_application(&state, user, *application_id, transfer_reports::mark_transfer_not_received).await
 }
 
 /// Record that the refund due was sent.
 #[utoipa::path(
     tag = "admin",
-    params(("applicationId" = ApplicationId, Path)),
+    params(("applicationId" = ApplicationId, Path), RefundQuery),
     responses((status = OK, body = AdminApplicationDetail)),
     security(("bearer" = []))
 )]
@@ -59,10 +69,11 @@ pub async fn mark_application_refunded(
     state: web::Data<AppState>,
     user: CurrentUser,
     application_id: web::Path<ApplicationId>,
+    query: web::Query<RefundQuery>,
 ) -> ApiResult<web::Json<AdminApplicationDetail>> {
     let refunded_by = user.id;
     change_application(&state, user, *application_id, move |connection, row| {
-        payments::mark_refunded(connection, row, refunded_by)
+        refunds::mark_refunded(connection, row, query.expected_refund_yen, refunded_by)
     })
     .await
 }

@@ -13,6 +13,7 @@ use crate::ids::{ApplicationId, UserId};
 use crate::pagination::PageQuery;
 use crate::participations::list_application_participations;
 use crate::schema::{applications, users};
+use crate::statements::list_application_deposits;
 use crate::text_search::build_search_condition;
 
 const SEARCHED_COLUMNS: [&str; 5] = [
@@ -73,6 +74,7 @@ pub fn load_detail(
         payment_confirmed_by: find_actor(row.payment_confirmed_by),
         decided_by: find_actor(row.decided_by),
         refunded_by: find_actor(row.refunded_by),
+        deposits: list_application_deposits(connection, row.id)?,
         participations: list_application_participations(connection, row.id)?,
         application: AdminApplication::new(row, event),
     })
@@ -101,6 +103,9 @@ fn filter_applications<'a>(
     if let Some(genre) = &filters.genre {
         query = query.filter(applications::genre.eq(genre));
     }
+    if let Some(ids) = &filters.ids {
+        query = query.filter(applications::id.eq_any(ids));
+    }
     let is_unpaid = applications::status.eq(ApplicationStatus::SubmittedUnpaid);
     match filters.payment {
         None => query,
@@ -111,6 +116,6 @@ fn filter_applications<'a>(
             query.filter(is_unpaid).filter(has_payment_deadline_passed(event).into_sql::<Bool>())
         }
         Some(PaymentFilter::RefundDue) => query.filter(is_refund_due()),
-        Some(PaymentFilter::Refunded) => query.filter(applications::refunded_at.is_not_null()),
+        Some(PaymentFilter::Refunded) => query.filter(applications::refunded_yen.gt(0)),
     }
 }

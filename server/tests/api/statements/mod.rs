@@ -1,6 +1,11 @@
+mod amounts;
 mod confirmation;
+mod duplicates;
 mod formats;
+mod payer_names;
+mod refunds;
 mod review;
+mod totals;
 
 use encoding_rs::SHIFT_JIS;
 use serde_json::{Value, json};
@@ -29,4 +34,28 @@ async fn post_bank_file(client: &TestClient, operation: &str, lines: &[&str]) ->
 
 async fn import_mufg_rows(client: &TestClient, rows: &[&str]) -> Value {
     post_bank_file(client, "import", &[&[MUFG_HEADER], rows].concat()).await.expect_success()
+}
+
+/// Imports one deposit that quotes the reference 12345674, and returns its row. Equal amounts are duplicates.
+async fn import_deposit(application: &TestApplication, amount_yen: i64) -> Value {
+    let row = format!("2099/6/22,振込,12345674 ﾔﾏﾀﾞ,,{amount_yen},,,,");
+    import_mufg_rows(&application.organizer, &[&row]).await["rows"][0].take()
+}
+
+async fn post_match(client: &TestClient, row_id: i64, application: &TestApplication) -> TestResponse {
+    client
+        .post(&format!("/admin/statement-rows/{row_id}/match"), json!({ "applicationId": application.id }))
+        .await
+}
+
+/// Imports a deposit that goes to review, and matches it to `application`.
+async fn match_deposit(application: &TestApplication, amount_yen: i64) {
+    let row_id = import_deposit(application, amount_yen).await["id"].as_i64().unwrap();
+    post_match(&application.organizer, row_id, application).await.expect_success();
+}
+
+/// Returns the values of `fields` as the applicant sees them.
+async fn fetch_fields(application: &TestApplication, fields: &[&str]) -> Value {
+    let body = application.fetch_body().await;
+    fields.iter().map(|field| body[field].clone()).collect()
 }
