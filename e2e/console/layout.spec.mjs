@@ -105,11 +105,10 @@ test('removing a landmark keeps one that another organizer added after the page 
   const { event, landmarks } = await fetchCatalog();
   const entrance = landmarks.find(({ kind }) => kind === 'entrance');
   const { api } = await server.createAdministrator();
-  await api.put(`/admin/events/${event.id}/landmarks`, {
-    landmarks: [entrance, { ...entrance, label: 'North gate', y: -40 }],
-  });
+  await api.post(`/admin/events/${event.id}/landmarks`, { ...entrance, label: 'North gate', y: -40 });
 
   await submitDialog(page, 'Remove');
 
-  expect((await fetchCatalog()).landmarks).toMatchObject([{ label: 'North gate' }]);
+  const entrances = (await fetchCatalog()).landmarks.filter(({ kind }) => kind === 'entrance');
+  expect(entrances).toMatchObject([{ label: 'North gate' }]);
 });

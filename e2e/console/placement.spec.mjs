@@ -77,6 +77,21 @@ test('automatic placement gives a double space the first whole table', async ({ 
   expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-02ab' });
 });
 
+test('a change after the preview is shown as a new preview, which can be applied', async ({ server, page, fetchSpaceCodes }) => {
+  const dialog = page.getByRole('dialog');
+  await getButton(page, 'Place automatically').click();
+  await expect(dialog.getByText('East A-02ab')).toBeVisible();
+  const { api } = await server.createAdministrator();
+  await api.put('/admin/events/1/placements/1', { spaceCode: 'A-02a' });
+
+  await getButton(page, 'Place circles').click();
+
+  await expect(dialog.getByText('Something changed after the preview')).toBeVisible();
+  await expect(dialog.getByText('East A-01ab')).toBeVisible();
+  await submitDialog(page, 'Place circles');
+  expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-02a', 月夜工房: 'East A-01ab' });
+});
+
 test('a file places the circles that it names', async ({ page, fetchSpaceCodes }) => {
   await previewImport(page, 'Import file', createCsvFile(['サークル名,スペース', '月夜工房,Ａ－０４']));
 

@@ -1,4 +1,4 @@
-import { convertToEventInput, mergeEdits } from '../utils/eventSettings';
+import { collectChangedFields } from '../utils/eventSettings';
 
 /** @typedef {import('@meguri/common/schema').AdminEvent} AdminEvent */
 
@@ -23,16 +23,13 @@ export async function createEvent(api, input) {
 }
 
 /**
- * Saves the settings form. A PUT replaces every field, so the edits in `editedValues` are applied to the current
- * event, which another organizer may have changed since `loadedEvent`.
+ * Sends only the `values` that differ from `loadedEvent`, so that another organizer's changes to the rest remain.
  * @returns {Promise<AdminEvent>}
  */
-export async function saveSettings(api, loadedEvent, editedValues) {
+export async function saveSettings(api, loadedEvent, values) {
   const path = `/admin/events/${loadedEvent.id}`;
-  const currentEvent = await fetchEvent(api, loadedEvent.id);
-  const values = mergeEdits(editedValues, loadedEvent, currentEvent);
-  const { data: savedEvent } = await api.put(path, convertToEventInput(values, currentEvent));
-  if (values.bannerUrl === savedEvent.bannerUrl) return savedEvent;
+  const { data: savedEvent } = await api.patch(path, collectChangedFields(values, loadedEvent));
+  if (values.bannerUrl === loadedEvent.bannerUrl) return savedEvent;
   return (await api.put(`${path}/banner`, { bannerUrl: values.bannerUrl })).data;
 }
 

@@ -1,13 +1,11 @@
-import { applyLandmarkChange } from '../utils/layout';
-
 import { postTable } from './uploads';
 
 /**
- * @typedef {import('@meguri/common/schema').Layout} Layout
+ * @typedef {import('@meguri/common/schema').LandmarkDefinition} LandmarkDefinition
  * @typedef {import('@meguri/common/schema').LayoutReport} LayoutReport
  */
 
-/** @returns {Promise<Layout>} */
+/** @returns {Promise<import('@meguri/common/schema').Layout>} */
 export async function fetchLayout(api, eventId) {
   return (await api.get(`/admin/events/${eventId}/layout`)).data;
 }
@@ -27,16 +25,21 @@ export async function removeHall(api, eventId, params) {
   return (await api.delete(`/admin/events/${eventId}/halls`, { params })).data;
 }
 
-/** @returns {Promise<Layout>} */
+/** @returns {Promise<import('@meguri/common/schema').LandmarkReport>} */
 export function importLandmarks(api, eventId, upload, params) {
   return postTable(api, `/admin/events/${eventId}/landmarks/import`, upload, params);
 }
 
-/**
- * A PUT replaces every landmark, so `change` is applied to the current ones, not to those on screen.
- * @param {import('../utils/layout').LandmarkChange} change
- */
-export async function changeLandmark(api, eventId, change) {
-  const { landmarks } = await fetchLayout(api, eventId);
-  await api.put(`/admin/events/${eventId}/landmarks`, { landmarks: applyLandmarkChange(landmarks, change) });
+/** @param {LandmarkDefinition} definition */
+export async function createLandmark(api, eventId, definition) {
+  await api.post(`/admin/events/${eventId}/landmarks`, definition);
+}
+
+/** @param {LandmarkDefinition} definition */
+export async function updateLandmark(api, eventId, landmarkId, definition) {
+  await api.put(`/admin/events/${eventId}/landmarks/${landmarkId}`, definition);
+}
+
+export async function deleteLandmark(api, eventId, landmarkId) {
+  await api.delete(`/admin/events/${eventId}/landmarks/${landmarkId}`);
 }

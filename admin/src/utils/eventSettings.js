@@ -65,7 +65,7 @@ export function convertToFormValues(event) {
  * @param {AdminEvent} storedEvent
  * @returns {import('@meguri/common/schema').EventInput}
  */
-export function convertToEventInput(values, storedEvent) {
+function convertToEventInput(values, storedEvent) {
   return {
     ...mapFields(UNCONVERTED_FIELDS, (name) => values[name]),
     ...mapFields(INTEGER_FIELDS, (name) => parseInteger(values[name])),
@@ -78,13 +78,11 @@ export function convertToEventInput(values, storedEvent) {
 }
 
 /**
- * Returns the form values of `currentEvent`, with the fields that `values` changed since `loadedEvent`.
+ * Returns the `EventInput` fields in which `values` differ from `loadedEvent`.
  * @param {EventFormValues} values
  * @param {AdminEvent} loadedEvent
- * @param {AdminEvent} currentEvent
  */
-export function mergeEdits(values, loadedEvent, currentEvent) {
-  const loadedValues = convertToFormValues(loadedEvent);
-  const edits = Object.entries(values).filter(([name, value]) => !isEqual(value, loadedValues[name]));
-  return { ...convertToFormValues(currentEvent), ...Object.fromEntries(edits) };
+export function collectChangedFields(values, loadedEvent) {
+  const fields = Object.entries(convertToEventInput(values, loadedEvent));
+  return Object.fromEntries(fields.filter(([name, value]) => !isEqual(value, loadedEvent[name])));
 }

@@ -1,4 +1,4 @@
-import { convertToEventInput, convertToFormValues } from './eventSettings';
+import { collectChangedFields, convertToFormValues } from './eventSettings';
 
 const EVENT = {
   name: 'Winter Market',
@@ -20,11 +20,15 @@ const EVENT = {
 };
 
 function convertEdits(edits) {
-  return convertToEventInput({ ...convertToFormValues(EVENT), ...edits }, EVENT);
+  return collectChangedFields({ ...convertToFormValues(EVENT), ...edits }, EVENT);
 }
 
 test('an unedited form changes no field, not even seconds', () => {
-  expect(convertEdits({})).toEqual(EVENT);
+  expect(convertEdits({})).toEqual({});
+});
+
+test('an edit changes only its own field', () => {
+  expect(convertEdits({ singleFeeYen: '8000' })).toEqual({ singleFeeYen: 8000 });
 });
 
 test('timestamps are shown in the event’s zone', () => {

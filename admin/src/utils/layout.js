@@ -1,11 +1,4 @@
-/**
- * @typedef {import('@meguri/common/schema').Layout} Layout
- * @typedef {import('@meguri/common/schema').LandmarkDefinition} LandmarkDefinition
- * @typedef {{removed?: LandmarkDefinition, added?: LandmarkDefinition}} LandmarkChange An edit has both.
- */
-
-/** Every save gives all landmarks new IDs, so these fields identify one. */
-const LANDMARK_FIELDS = ['hall', 'kind', 'label', 'x', 'y', 'w', 'h'];
+/** @typedef {import('@meguri/common/schema').Layout} Layout */
 
 /** @param {Layout} layout */
 export function listHalls({ spaces }) {
@@ -29,17 +22,4 @@ export function getHallLayout({ spaces, landmarks }, hall, day) {
  */
 export function findNewestHall({ spaces }) {
   return spaces.reduce((newest, space) => (space.id > newest.id ? space : newest), spaces[0])?.hall;
-}
-
-/**
- * An edited landmark keeps its index, because routes start at a hall's first entrance.
- * @param {LandmarkDefinition[]} landmarks
- * @param {LandmarkChange} change
- */
-export function applyLandmarkChange(landmarks, { removed, added }) {
-  const additions = added ? [added] : [];
-  const index = landmarks.findIndex((landmark) =>
-    LANDMARK_FIELDS.every((name) => landmark[name] === removed?.[name]),
-  );
-  return index === -1 ? [...landmarks, ...additions] : landmarks.toSpliced(index, 1, ...additions);
 }

@@ -2,6 +2,8 @@
 
 use std::collections::HashMap;
 
+use serde::Serialize;
+
 use super::errors;
 use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, EventDays, HALL, SPACE_CODE};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
@@ -63,7 +65,7 @@ const GENRE: Column = Column::optional("genre", &["ジャンル", "カテゴリ"
 const COLUMNS: [Column; 9] =
     [NAME, DAY, HALL, SPACE_CODE, NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE, EXTERNAL_ID];
 
-#[derive(Debug, Default, PartialEq)]
+#[derive(Default, Serialize)]
 pub struct CircleList {
     pub circles: Vec<ListedCircle>,
     pub participations: Vec<ListedParticipation>,
@@ -72,7 +74,7 @@ pub struct CircleList {
 }
 
 /// A detail is `None` if the file lacks its column.
-#[derive(Debug, PartialEq)]
+#[derive(Serialize)]
 pub struct ListedCircle {
     pub external_id: Option<String>,
     pub name: String,
@@ -82,7 +84,7 @@ pub struct ListedCircle {
     pub genre: Option<String>,
 }
 
-#[derive(Debug, PartialEq)]
+#[derive(Serialize)]
 pub struct ListedParticipation {
     /// An index into `CircleList::circles`.
     pub circle_index: usize,

@@ -7,7 +7,7 @@ use utoipa::IntoParams;
 use super::{CircleListReport, errors, import_circle_list};
 use crate::error::ApiResult;
 use crate::ids::{EventId, ParticipationId};
-use crate::imports::{DryRunQuery, EventEditor, FileBytes, Upload, UploadQuery};
+use crate::imports::{DryRunQuery, EventEditor, FileBytes, PlanQuery, Upload, UploadQuery};
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -38,13 +38,14 @@ fn deserialize_id_list<'de, D: Deserializer<'de>>(
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery, CircleListQuery),
+    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery, PlanQuery, CircleListQuery),
     request_body(content = FileBytes, content_type = "application/octet-stream"),
     responses((status = OK, body = CircleListReport))
 )]
 #[post("/admin/events/{eventId}/circles/import")]
 pub async fn import_circles(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     query: web::Query<CircleListQuery>,
     upload: Upload,
 ) -> ApiResult<web::Json<CircleListReport>> {
@@ -53,6 +54,7 @@ pub async fn import_circles(
     editor
         .apply_change(move |connection, event| {
             let report = import_circle_list(connection, event, &file, &query.confirmed_renames)?;
+            plan.verify_digest(&report.plan_digest)?;
             if !may_withdraw && !report.withdrawals.is_empty() {
                 return Err(errors::withdrawals_not_allowed(report.withdrawals.len()));
             }

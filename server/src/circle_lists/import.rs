@@ -5,13 +5,14 @@ use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::changes::build_changes;
+use super::changes::{CircleListChanges, build_changes};
 use super::file::{CircleList, parse_circle_list};
 use super::matching::{Identity, Matching};
 use super::queries::write_changes;
 use crate::error::ApiResult;
 use crate::events::EventRow;
 use crate::ids::ParticipationId;
+use crate::imports::PlanDigest;
 use crate::imports::columns::build_name_key;
 use crate::placements::{
     ParticipationRecord, ParticipationSummary, RecordScope, SpaceClaims, load_participation_records,
@@ -37,6 +38,7 @@ pub struct CircleListReport {
     pub suspected_renames: Vec<SuspectedRename>,
     /// Imported circles that the file no longer lists.
     pub withdrawals: Vec<ParticipationSummary>,
+    pub plan_digest: PlanDigest,
 }
 
 /// A new name on the space of a circle that the file no longer lists.
@@ -94,7 +96,23 @@ pub fn import_circle_list(
         sample_names: select_sample_names(&list),
         suspected_renames,
         withdrawals,
+        plan_digest: compute_plan_digest(&list, &matched_records, &changes, &withdrawn_ids)?,
     })
+}
+
+/// Covers the list, the stored participation that each entry continues, whether that changes, and the withdrawals.
+fn compute_plan_digest(
+    list: &CircleList,
+    matched_records: &[Option<&ParticipationRecord>],
+    changes: &CircleListChanges,
+    withdrawn_ids: &[ParticipationId],
+) -> ApiResult<PlanDigest> {
+    let changed_ids: HashSet<_> =
+        changes.participations.iter().map(|participation| participation.id).collect();
+    let matched_ids =
+        matched_records.iter().map(|record| record.map(|record| record.participation.id)).collect_vec();
+    let updated_ids = matched_ids.iter().flatten().filter(|id| changed_ids.contains(id)).collect_vec();
+    PlanDigest::new((list, &matched_ids, updated_ids, withdrawn_ids))
 }
 
 fn build_listed_identities(list: &CircleList) -> Vec<Identity<'_>> {

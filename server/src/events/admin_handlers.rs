@@ -1,11 +1,12 @@
-use actix_web::{HttpResponse, get, post, put, web};
+use actix_web::{HttpResponse, get, patch, post, put, web};
 use diesel::PgConnection;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use validator::Validate;
 
 use super::{
-    BankAccount, CircleCounts, Event, EventInput, EventRow, errors, publishing, queries, require_organizer,
+    BankAccount, CircleCounts, Event, EventChanges, EventInput, EventRow, errors, publishing, queries,
+    require_organizer,
 };
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
@@ -122,7 +123,30 @@ pub async fn update_event(
     input: ValidJson<EventInput>,
 ) -> ApiResult<web::Json<AdminEvent>> {
     change_event(&state, circle_counts, user, *event_id, move |connection, event| {
-        publishing::edit_event(connection, event.id, &input)
+        publishing::edit_event(connection, event, &input)
+    })
+    .await
+}
+
+/// Change some of an event's settings, and keep the others as they are stored.
+#[utoipa::path(
+    tag = "admin",
+    security(("bearer" = [])),
+    params(("eventId" = EventId, Path)),
+    request_body = inline(EventChanges),
+    responses((status = OK, body = AdminEvent))
+)]
+#[patch("/admin/events/{eventId}")]
+pub async fn patch_event(
+    state: web::Data<AppState>,
+    circle_counts: web::Data<CircleCounts>,
+    user: CurrentUser,
+    event_id: web::Path<EventId>,
+    changes: web::Json<EventChanges>,
+) -> ApiResult<web::Json<AdminEvent>> {
+    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
+        let input = changes.merge_into(&queries::find_event_input(connection, event.id)?)?;
+        publishing::edit_event(connection, event, &input)
     })
     .await
 }
@@ -169,10 +193,7 @@ pub async fn publish_event(
     user: CurrentUser,
     event_id: web::Path<EventId>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
-        publishing::publish_event(connection, event.id)
-    })
-    .await
+    change_event(&state, circle_counts, user, *event_id, publishing::publish_event).await
 }
 
 /// Mark a published event as finished. It stays browsable.
@@ -189,25 +210,23 @@ pub async fn finish_event(
     user: CurrentUser,
     event_id: web::Path<EventId>,
 ) -> ApiResult<web::Json<AdminEvent>> {
-    change_event(&state, circle_counts, user, *event_id, move |connection, event| {
-        publishing::finish_event(connection, event.id)
-    })
-    .await
+    change_event(&state, circle_counts, user, *event_id, publishing::finish_event).await
 }
 
-/// Runs `change` on an event that `user` organizes and responds with the result.
+/// Runs `change` on an event that `user` organizes, holding its row lock, and responds with the result.
 async fn change_event(
     state: &AppState,
     circle_counts: web::Data<CircleCounts>,
     user: CurrentUser,
     event_id: EventId,
-    change: impl FnOnce(&mut PgConnection, EventRow) -> ApiResult<EventRow> + Send + 'static,
+    change: impl FnOnce(&mut PgConnection, &EventRow) -> ApiResult<EventRow> + Send + 'static,
 ) -> ApiResult<web::Json<AdminEvent>> {
     let event = state
         .database
         .write(move |connection| {
-            let row = require_organizer(connection, &user, event_id)?;
-            let changed_row = change(connection, row)?;
+            require_organizer(connection, &user, event_id)?;
+            let row = queries::lock_event(connection, event_id)?;
+            let changed_row = change(connection, &row)?;
             build_admin_event(connection, &circle_counts, changed_row)
         })
         .await?;

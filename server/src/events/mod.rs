@@ -2,6 +2,7 @@
 
 mod admin_handlers;
 mod bank_account;
+mod changes;
 mod circle_counts;
 mod errors;
 mod guard;
@@ -14,6 +15,7 @@ pub mod queries;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::bank_account::{BankAccount, BankAccountType};
+pub use self::changes::EventChanges;
 pub use self::circle_counts::CircleCounts;
 pub use self::guard::require_organizer;
 pub use self::input::EventInput;
@@ -29,6 +31,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(admin_handlers::create_event)
         .service(admin_handlers::get_admin_event)
         .service(admin_handlers::update_event)
+        .service(admin_handlers::patch_event)
         .service(admin_handlers::update_event_banner)
         .service(admin_handlers::publish_event)
         .service(admin_handlers::finish_event);

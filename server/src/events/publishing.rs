@@ -1,4 +1,5 @@
 //! Rules for changing an event's status, and for editing an event that people already rely on.
+//! The caller holds the event's row lock.
 
 use diesel::PgConnection;
 use serde::Serialize;
@@ -6,7 +7,6 @@ use utoipa::ToSchema;
 
 use super::{EventInput, EventRow, EventStatus, errors, queries};
 use crate::error::ApiResult;
-use crate::ids::EventId;
 
 /// A missing setting without which circles could not apply or pay.
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -31,34 +31,33 @@ pub fn list_publish_blockers(input: &EventInput) -> Vec<PublishBlocker> {
     blockers
 }
 
-pub fn publish_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
-    queries::lock_event(connection, event_id)?;
-    require_publishable(&queries::find_event_input(connection, event_id)?)?;
-    queries::update_event_status(connection, event_id, EventStatus::Published)
+pub fn publish_event(connection: &mut PgConnection, event: &EventRow) -> ApiResult<EventRow> {
+    require_publishable(&queries::find_event_input(connection, event.id)?)?;
+    queries::update_event_status(connection, event.id, EventStatus::Published)
 }
 
-pub fn finish_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
-    if queries::lock_event(connection, event_id)?.status == EventStatus::Draft {
+pub fn finish_event(connection: &mut PgConnection, event: &EventRow) -> ApiResult<EventRow> {
+    if event.status == EventStatus::Draft {
         return Err(errors::event_not_published());
     }
-    queries::update_event_status(connection, event_id, EventStatus::Finished)
+    queries::update_event_status(connection, event.id, EventStatus::Finished)
 }
 
 /// Applies `input` unless it removes a day that circles use or a setting that a published event needs.
 pub fn edit_event(
     connection: &mut PgConnection,
-    event_id: EventId,
+    event: &EventRow,
     input: &EventInput,
 ) -> ApiResult<EventRow> {
-    if queries::lock_event(connection, event_id)?.status == EventStatus::Published {
+    if event.status == EventStatus::Published {
         require_publishable(input)?;
     }
-    if let Some(last_used_day) = queries::find_last_used_day(connection, event_id)?
+    if let Some(last_used_day) = queries::find_last_used_day(connection, event.id)?
         && last_used_day > input.count_days()
     {
         return Err(errors::day_in_use(last_used_day));
     }
-    queries::update_event(connection, event_id, input)
+    queries::update_event(connection, event.id, input)
 }
 
 pub fn require_publishable(input: &EventInput) -> ApiResult<()> {

@@ -18,7 +18,7 @@ pub const MIN_COORDINATE: f64 = -MAX_COORDINATE;
 pub const MIN_SIZE: f64 = 0.0001;
 
 /// A space as an organizer describes it.
-#[derive(Clone, Debug, PartialEq, Queryable, Selectable, Insertable)]
+#[derive(Clone, Debug, PartialEq, Serialize, Queryable, Selectable, Insertable)]
 #[diesel(table_name = spaces, treat_none_as_default_value = false)]
 pub struct SpaceDefinition {
     pub day: Option<i32>,
@@ -41,7 +41,17 @@ impl SpaceDefinition {
 }
 
 #[derive(
-    Clone, Debug, PartialEq, Serialize, Deserialize, Validate, ToSchema, Queryable, Selectable, Insertable,
+    Clone,
+    Debug,
+    PartialEq,
+    Serialize,
+    Deserialize,
+    Validate,
+    ToSchema,
+    Queryable,
+    Selectable,
+    Insertable,
+    AsChangeset,
 )]
 #[diesel(table_name = landmarks)]
 pub struct LandmarkDefinition {

@@ -37,6 +37,10 @@ pub fn describe_excess_landmarks() -> LocalizedText {
     )
 }
 
+pub fn too_many_landmarks() -> ApiError {
+    ApiError::invalid("too_many_landmarks", describe_excess_landmarks())
+}
+
 pub fn unknown_hall(hall: &str) -> ApiError {
     ApiError::invalid("unknown_hall", describe_unknown_hall(hall))
 }

@@ -1,17 +1,16 @@
-use actix_web::{delete, get, post, put, web};
+use actix_web::{delete, get, post, web};
 use diesel::PgConnection;
 
+use super::definitions::SpaceDefinition;
 use super::generation::{HallPlan, generate_spaces};
-use super::model::{
-    DisplacementQuery, HallQuery, LandmarksRequest, Layout, LayoutImportQuery, LayoutReport, load_layout,
-};
-use super::replacement::replace_landmarks;
-use super::{HallScope, SpaceChanges, errors, import_landmark_file, parse_layout_file, replace_spaces};
+use super::guard::require_halls;
+use super::model::{DisplacementQuery, HallQuery, Layout, LayoutImportQuery, LayoutReport, load_layout};
+use super::{HallScope, errors, parse_layout_file, replace_spaces};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
-use crate::events::require_organizer;
+use crate::events::{EventRow, require_organizer};
 use crate::ids::EventId;
-use crate::imports::{DryRunQuery, EventEditor, FileBytes, Upload, UploadQuery};
+use crate::imports::{DryRunQuery, EventEditor, FileBytes, PlanDigest, PlanQuery, Upload, UploadQuery};
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -42,13 +41,14 @@ pub async fn get_layout(
 #[utoipa::path(
     tag = "layouts",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery, DisplacementQuery, LayoutImportQuery),
+    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery, PlanQuery, DisplacementQuery, LayoutImportQuery),
     request_body(content = FileBytes, content_type = "application/octet-stream"),
     responses((status = OK, body = LayoutReport))
 )]
 #[post("/admin/events/{eventId}/layout/import")]
 pub async fn import_layout(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     displacement: web::Query<DisplacementQuery>,
     query: web::Query<LayoutImportQuery>,
     upload: Upload,
@@ -63,8 +63,7 @@ pub async fn import_layout(
             } else {
                 HallScope::from_spaces(&spaces)
             };
-            let changes = replace_spaces(connection, event.id, &spaces, &scope)?;
-            build_report(connection, event.id, changes, may_displace)
+            change_layout(connection, event, &spaces, &scope, &plan, may_displace)
         })
         .await
 }
@@ -75,22 +74,22 @@ pub async fn import_layout(
 #[utoipa::path(
     tag = "layouts",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), DryRunQuery, DisplacementQuery),
+    params(("eventId" = EventId, Path), DryRunQuery, PlanQuery, DisplacementQuery),
     request_body = HallPlan,
     responses((status = OK, body = LayoutReport))
 )]
 #[post("/admin/events/{eventId}/halls")]
 pub async fn generate_hall(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     displacement: web::Query<DisplacementQuery>,
-    plan: ValidJson<HallPlan>,
+    hall_plan: ValidJson<HallPlan>,
 ) -> ApiResult<web::Json<LayoutReport>> {
     let may_displace = displacement.allow_displacement || editor.is_dry_run();
     editor
         .apply_change(move |connection, event| {
-            let spaces = generate_spaces(&plan)?;
-            let changes = replace_spaces(connection, event.id, &spaces, &HallScope::from_spaces(&spaces))?;
-            build_report(connection, event.id, changes, may_displace)
+            let spaces = generate_spaces(&hall_plan)?;
+            change_layout(connection, event, &spaces, &HallScope::from_spaces(&spaces), &plan, may_displace)
         })
         .await
 }
@@ -99,77 +98,40 @@ pub async fn generate_hall(
 #[utoipa::path(
     tag = "layouts",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), HallQuery, DryRunQuery, DisplacementQuery),
+    params(("eventId" = EventId, Path), HallQuery, DryRunQuery, PlanQuery, DisplacementQuery),
     responses((status = OK, body = LayoutReport))
 )]
 #[delete("/admin/events/{eventId}/halls")]
 pub async fn remove_hall(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     displacement: web::Query<DisplacementQuery>,
     query: web::Query<HallQuery>,
 ) -> ApiResult<web::Json<LayoutReport>> {
     let may_displace = displacement.allow_displacement || editor.is_dry_run();
     editor
         .apply_change(move |connection, event| {
-            let changes =
-                replace_spaces(connection, event.id, &[], &HallScope::Halls([query.hall.clone()].into()))?;
-            if changes.removed_count == 0 {
-                return Err(errors::unknown_hall(&query.hall));
-            }
-            build_report(connection, event.id, changes, may_displace)
+            require_halls(connection, event.id, [&query.hall])?;
+            let scope = HallScope::Halls([query.hall.clone()].into());
+            change_layout(connection, event, &[], &scope, &plan, may_displace)
         })
         .await
 }
 
-/// Import a landmark file, which replaces all of the event's landmarks.
-#[utoipa::path(
-    tag = "layouts",
-    security(("bearer" = [])),
-    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery),
-    request_body(content = FileBytes, content_type = "application/octet-stream"),
-    responses((status = OK, body = Layout))
-)]
-#[post("/admin/events/{eventId}/landmarks/import")]
-pub async fn import_landmarks(editor: EventEditor, upload: Upload) -> ApiResult<web::Json<Layout>> {
-    let file = upload.read_file().await?;
-    editor
-        .apply_change(move |connection, event| {
-            import_landmark_file(connection, event.id, &file)?;
-            load_layout(connection, event.id)
-        })
-        .await
-}
-
-/// Replace all of the event's landmarks, in every hall.
-#[utoipa::path(
-    tag = "layouts",
-    security(("bearer" = [])),
-    params(("eventId" = EventId, Path), DryRunQuery),
-    request_body = LandmarksRequest,
-    responses((status = OK, body = Layout))
-)]
-#[put("/admin/events/{eventId}/landmarks")]
-pub async fn update_landmarks(
-    editor: EventEditor,
-    body: ValidJson<LandmarksRequest>,
-) -> ApiResult<web::Json<Layout>> {
-    editor
-        .apply_change(move |connection, event| {
-            replace_landmarks(connection, event.id, &body.landmarks)?;
-            load_layout(connection, event.id)
-        })
-        .await
-}
-
-/// Fails, which rolls the change back, if it displaced circles without `may_displace`.
-fn build_report(
+/// Fails, which rolls the change back, if it differs from `plan` or displaces circles without `may_displace`.
+fn change_layout(
     connection: &mut PgConnection,
-    event_id: EventId,
-    changes: SpaceChanges,
+    event: &EventRow,
+    spaces: &[SpaceDefinition],
+    scope: &HallScope,
+    plan: &PlanQuery,
     may_displace: bool,
 ) -> ApiResult<LayoutReport> {
+    let changes = replace_spaces(connection, event.id, spaces, scope)?;
+    let plan_digest = PlanDigest::new((event.layout_version, spaces, &changes))?;
+    plan.verify_digest(&plan_digest)?;
     if !may_displace && !changes.displaced_circles.is_empty() {
         return Err(errors::displacement_not_allowed(changes.displaced_circles.len()));
     }
-    Ok(LayoutReport { layout: load_layout(connection, event_id)?, changes })
+    Ok(LayoutReport { layout: load_layout(connection, event.id)?, changes, plan_digest })
 }

@@ -5,7 +5,10 @@ mod errors;
 mod files;
 mod generation;
 mod geometry;
+mod guard;
 mod handlers;
+mod landmark_handlers;
+mod landmarks;
 mod model;
 mod overlaps;
 mod queries;
@@ -15,8 +18,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::files::parse_layout_file;
 pub use self::geometry::are_end_to_end;
+pub use self::landmarks::import_landmark_file;
 pub use self::overlaps::{SpaceOverlap, find_overlaps};
-pub use self::replacement::{HallScope, SpaceChanges, import_landmark_file, replace_spaces};
+pub use self::replacement::{HallScope, SpaceChanges, replace_spaces};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -24,6 +28,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(handlers::import_layout)
         .service(handlers::generate_hall)
         .service(handlers::remove_hall)
-        .service(handlers::import_landmarks)
-        .service(handlers::update_landmarks);
+        .service(landmark_handlers::import_landmarks)
+        .service(landmark_handlers::update_landmarks)
+        .service(landmark_handlers::create_landmark)
+        .service(landmark_handlers::update_landmark)
+        .service(landmark_handlers::delete_landmark);
 }

@@ -7,6 +7,7 @@ use super::definitions::{LandmarkDefinition, MAX_LANDMARK_COUNT};
 use super::{SpaceChanges, SpaceOverlap, find_overlaps};
 use crate::error::ApiResult;
 use crate::ids::EventId;
+use crate::imports::PlanDigest;
 use crate::spaces::{Landmark, Space, list_landmarks, list_spaces};
 
 #[derive(Serialize, ToSchema)]
@@ -24,10 +25,21 @@ pub fn load_layout(connection: &mut PgConnection, event_id: EventId) -> ApiResul
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct LayoutReport {
     /// The event's whole layout after the change.
     pub layout: Layout,
     pub changes: SpaceChanges,
+    pub plan_digest: PlanDigest,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct LandmarkReport {
+    /// The event's whole layout after the change.
+    #[serde(flatten)]
+    pub layout: Layout,
+    pub plan_digest: PlanDigest,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

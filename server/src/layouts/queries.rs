@@ -1,7 +1,7 @@
 use diesel::prelude::*;
 use diesel::upsert::excluded;
 
-use super::definitions::{LandmarkDefinition, SpaceDefinition};
+use super::definitions::SpaceDefinition;
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::ids::{EventId, SpaceId};
 use crate::schema::{landmarks, placements, spaces};
@@ -60,28 +60,5 @@ pub fn delete_spaces(
         landmarks::table.filter(landmarks::event_id.eq(event_id)).filter(landmarks::hall.ne_all(halls)),
     )
     .execute(connection)?;
-    Ok(())
-}
-
-pub fn list_landmark_definitions(
-    connection: &mut PgConnection,
-    event_id: EventId,
-) -> QueryResult<Vec<LandmarkDefinition>> {
-    landmarks::table
-        .filter(landmarks::event_id.eq(event_id))
-        .order(landmarks::id)
-        .select(LandmarkDefinition::as_select())
-        .load(connection)
-}
-
-pub fn overwrite_landmarks(
-    connection: &mut PgConnection,
-    event_id: EventId,
-    definitions: &[LandmarkDefinition],
-) -> QueryResult<()> {
-    diesel::delete(landmarks::table.filter(landmarks::event_id.eq(event_id))).execute(connection)?;
-    let rows: Vec<_> =
-        definitions.iter().map(|definition| (landmarks::event_id.eq(event_id), definition)).collect();
-    diesel::insert_into(landmarks::table).values(rows).execute(connection)?;
     Ok(())
 }

@@ -1,4 +1,4 @@
-//! Replaces stored spaces and landmarks, writing only what differs. The caller holds the event's row lock.
+//! Replaces stored spaces, writing only what differs. The caller holds the event's row lock.
 
 use std::collections::{HashMap, HashSet};
 
@@ -7,9 +7,7 @@ use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::definitions::{LandmarkDefinition, SpaceDefinition};
-use super::errors;
-use super::files::parse_landmark_file;
+use super::definitions::SpaceDefinition;
 use super::queries::{self, StoredSpace};
 use crate::bulk_insert::reserve_ids;
 use crate::catalog::versions::record_layout_change;
@@ -18,7 +16,6 @@ use crate::ids::{EventId, SpaceId};
 use crate::placements::{
     ParticipationSummary, RecordScope, load_participation_records, record_public_changes,
 };
-use crate::tables::TableFile;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -129,32 +126,4 @@ fn remove_spaces(
     record_public_changes(connection, event_id, &published_records)?;
     queries::delete_spaces(connection, event_id, &space_ids.iter().copied().collect_vec())?;
     Ok(displaced_records.iter().map(ParticipationSummary::from).collect())
-}
-
-/// Replaces all of the event's landmarks.
-pub fn replace_landmarks(
-    connection: &mut PgConnection,
-    event_id: EventId,
-    landmarks: &[LandmarkDefinition],
-) -> ApiResult<()> {
-    let halls = queries::list_halls(connection, event_id)?;
-    if let Some(landmark) = landmarks.iter().find(|landmark| !halls.contains(&landmark.hall)) {
-        return Err(errors::unknown_hall(&landmark.hall));
-    }
-    if queries::list_landmark_definitions(connection, event_id)? != landmarks {
-        record_layout_change(connection, event_id)?;
-        queries::overwrite_landmarks(connection, event_id, landmarks)?;
-    }
-    Ok(())
-}
-
-/// Replaces all of the event's landmarks with those in `file`, and returns their number.
-pub fn import_landmark_file(
-    connection: &mut PgConnection,
-    event_id: EventId,
-    file: &TableFile,
-) -> ApiResult<usize> {
-    let landmarks = parse_landmark_file(file, &queries::list_halls(connection, event_id)?)?;
-    replace_landmarks(connection, event_id, &landmarks)?;
-    Ok(landmarks.len())
 }

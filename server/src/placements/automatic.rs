@@ -47,10 +47,7 @@ pub fn place_automatically(
             }
         }
     }
-    Ok(PlacementReport {
-        changed_placements: apply_placements(connection, event.id, new_placements)?,
-        unplaced_count,
-    })
+    PlacementReport::new(apply_placements(connection, event.id, new_placements)?, unplaced_count)
 }
 
 fn is_selected(selection: &Option<Vec<String>>, value: &str) -> bool {

@@ -41,7 +41,7 @@ pub fn import_placement_file(
             unplaced_ids.remove(&placement.participation_id);
         }
     }
-    Ok(PlacementReport { changed_placements, unplaced_count: unplaced_ids.len() })
+    PlacementReport::new(changed_placements, unplaced_ids.len())
 }
 
 fn parse_placement_file<'a>(

@@ -14,7 +14,7 @@ use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::require_organizer;
 use crate::ids::{EventId, ParticipationId};
-use crate::imports::{DryRunQuery, EventEditor, FileBytes, Upload, UploadQuery};
+use crate::imports::{DryRunQuery, EventEditor, FileBytes, PlanQuery, Upload, UploadQuery};
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -73,33 +73,50 @@ pub async fn assign_spaces(
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery),
+    params(("eventId" = EventId, Path), UploadQuery, DryRunQuery, PlanQuery),
     request_body(content = FileBytes, content_type = "application/octet-stream"),
     responses((status = OK, body = PlacementReport))
 )]
 #[post("/admin/events/{eventId}/placements/import")]
-pub async fn import_placements(editor: EventEditor, upload: Upload) -> ApiResult<web::Json<PlacementReport>> {
+pub async fn import_placements(
+    editor: EventEditor,
+    plan: web::Query<PlanQuery>,
+    upload: Upload,
+) -> ApiResult<web::Json<PlacementReport>> {
     let file = upload.read_file().await?;
-    editor.apply_change(move |connection, event| import_placement_file(connection, event, &file)).await
+    editor
+        .apply_change(move |connection, event| {
+            let report = import_placement_file(connection, event, &file)?;
+            plan.verify_digest(&report.plan_digest)?;
+            Ok(report)
+        })
+        .await
 }
 
 /// Place the unplaced circles by genre.
 ///
 /// Fills free spaces in space order, in the order of the event's genres, with each double space on one table.
-/// Placed circles stay. The result is deterministic, so a dry run shows exactly what will be applied.
+/// Placed circles stay.
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), DryRunQuery),
+    params(("eventId" = EventId, Path), DryRunQuery, PlanQuery),
     request_body = AutomaticPlacementRequest,
     responses((status = OK, body = PlacementReport))
 )]
 #[post("/admin/events/{eventId}/placements/auto-assign")]
 pub async fn assign_spaces_automatically(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     body: ValidJson<AutomaticPlacementRequest>,
 ) -> ApiResult<web::Json<PlacementReport>> {
-    editor.apply_change(move |connection, event| place_automatically(connection, event, &body)).await
+    editor
+        .apply_change(move |connection, event| {
+            let report = place_automatically(connection, event, &body)?;
+            plan.verify_digest(&report.plan_digest)?;
+            Ok(report)
+        })
+        .await
 }
 
 /// Publish the placements.
@@ -109,18 +126,21 @@ pub async fn assign_spaces_automatically(
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), DryRunQuery),
+    params(("eventId" = EventId, Path), DryRunQuery, PlanQuery),
     request_body = PublishPlacementsRequest,
     responses((status = OK, body = PublicationReport))
 )]
 #[post("/admin/events/{eventId}/placements/publish")]
 pub async fn publish_placements(
     editor: EventEditor,
+    plan: web::Query<PlanQuery>,
     body: ValidJson<PublishPlacementsRequest>,
 ) -> ApiResult<web::Json<PublicationReport>> {
     editor
         .apply_change(move |connection, event| {
-            publish_event_placements(connection, event, body.include_unplaced)
+            let report = publish_event_placements(connection, event, body.include_unplaced)?;
+            plan.verify_digest(&report.plan_digest)?;
+            Ok(report)
         })
         .await
 }

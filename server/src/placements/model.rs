@@ -1,10 +1,13 @@
+use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
 
 use super::ParticipationRecord;
 use crate::applications::SpaceType;
+use crate::error::ApiResult;
 use crate::ids::{ApplicationId, CircleId, ParticipationId, SpaceId};
+use crate::imports::PlanDigest;
 
 /// One circle on one day, with its spaces.
 #[derive(Serialize, ToSchema)]
@@ -90,6 +93,16 @@ pub struct PlacementReport {
     /// The circles left without a space: in the whole event after a file, or among those requested after an
     /// automatic placement.
     pub unplaced_count: usize,
+    pub plan_digest: PlanDigest,
+}
+
+impl PlacementReport {
+    pub fn new(changed_placements: Vec<Placement>, unplaced_count: usize) -> ApiResult<Self> {
+        let assignments =
+            changed_placements.iter().map(|placement| (placement.participation_id, &placement.space_ids));
+        let plan_digest = PlanDigest::new((assignments.collect_vec(), unplaced_count))?;
+        Ok(Self { changed_placements, unplaced_count, plan_digest })
+    }
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -109,4 +122,5 @@ pub struct PublicationReport {
     pub mailed_circle_count: usize,
     /// Participations that have no space.
     pub unplaced_count: usize,
+    pub plan_digest: PlanDigest,
 }

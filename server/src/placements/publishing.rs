@@ -5,9 +5,11 @@ use super::assignment::record_public_changes;
 use super::mails::compose_space_mail;
 use super::model::PublicationReport;
 use super::queries;
-use super::records::{RecordScope, load_participation_records};
+use super::records::{ParticipationRecord, RecordScope, SpaceIdSet, load_participation_records};
 use crate::error::ApiResult;
 use crate::events::EventRow;
+use crate::ids::ParticipationId;
+use crate::imports::PlanDigest;
 use crate::mail::enqueue_mails;
 
 /// Adds the placed participations to the catalog, and mails each circle whose space is new since its last mail.
@@ -35,8 +37,23 @@ pub fn publish_event_placements(
         .collect_vec();
     let mailed_circle_count = mails.len();
     enqueue_mails(connection, mails)?;
-    queries::store_mailed_space_codes(connection, records.iter().filter(|record| record.is_mail_pending()))?;
+    let mailed_records = records.iter().filter(|record| record.is_mail_pending()).collect_vec();
+    queries::store_mailed_space_codes(connection, &mailed_records)?;
 
     let unplaced_count = records.iter().filter(|record| record.spaces.is_empty()).count();
-    Ok(PublicationReport { published_count: published_ids.len(), mailed_circle_count, unplaced_count })
+    let plan_digest = PlanDigest::new((
+        list_held_spaces(&published_records),
+        list_held_spaces(&mailed_records),
+        unplaced_count,
+    ))?;
+    Ok(PublicationReport {
+        published_count: published_ids.len(),
+        mailed_circle_count,
+        unplaced_count,
+        plan_digest,
+    })
+}
+
+fn list_held_spaces(records: &[&ParticipationRecord]) -> Vec<(ParticipationId, SpaceIdSet)> {
+    records.iter().map(|record| (record.participation.id, record.collect_space_ids())).collect()
 }

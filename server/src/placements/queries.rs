@@ -93,12 +93,12 @@ pub fn mark_published(
         .execute(connection)
 }
 
-pub fn store_mailed_space_codes<'a>(
+pub fn store_mailed_space_codes(
     connection: &mut PgConnection,
-    records: impl Iterator<Item = &'a ParticipationRecord>,
+    records: &[&ParticipationRecord],
 ) -> QueryResult<usize> {
     let (ids, space_codes): (Vec<_>, Vec<_>) =
-        records.map(|record| (record.participation.id, record.format_space_code())).unzip();
+        records.iter().map(|record| (record.participation.id, record.format_space_code())).unzip();
     diesel::sql_query(
         "UPDATE participations SET mailed_space_code = mailed.space_code \
          FROM unnest($1, $2) AS mailed (id, space_code) WHERE participations.id = mailed.id",

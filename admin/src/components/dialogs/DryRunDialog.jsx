@@ -1,6 +1,4 @@
-import { ApiError } from '@meguri/common/api/errors';
 import { clsx } from 'clsx';
-import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { toast } from 'sonner';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -12,16 +10,15 @@ import Skeleton from '../Skeleton';
 import Dialog from './Dialog';
 import DialogActions from './DialogActions';
 
-const DRY_RUN_OPTIONS = { dryRun: true, isConfirmed: false };
-
 /**
- * Previews a change with a dry run, then applies it.
+ * Previews a change with a dry run, then applies it. If the result would differ by then, the server refuses it and
+ * the dialog shows a new preview.
  * @param {object} props
  * @param {unknown} props.input What the result depends on. A new value repeats the dry run; null means incomplete.
- * @param {(api: import('axios').AxiosInstance, options: {dryRun: boolean, isConfirmed: boolean}) => Promise<object>} props.sendRequest
+ * @param {(api: import('axios').AxiosInstance, params: object, isConfirmed: boolean) => Promise<{planDigest: string}>} props.sendRequest
+ *   `params` are the query parameters that select the dry run, or the previewed plan.
  * @param {(report: object) => import('react').ReactNode} props.renderReport
- * @param {(report: object) => {label: string, participations: object[]} | false} [props.getConfirmation]
- *   A checkbox that must be checked first, and the participations that it covers.
+ * @param {(report: object) => string | false} [props.getConfirmation] The label of a checkbox that must be checked first.
  * @param {(report: object) => boolean} [props.canApply]
  * @param {import('react').ReactNode} [props.placeholder] Shown in place of the report while `input` is null.
  */
@@ -40,24 +37,14 @@ export default function DryRunDialog({
   children,
   ...dialogProps
 }) {
-  const dryRun = useDryRun(input, (api) => sendRequest(api, DRY_RUN_OPTIONS));
+  const dryRun = useDryRun(input, (api) => sendRequest(api, { dryRun: true }, false));
   const report = dryRun.data;
   const confirmation = report && getConfirmation?.(report);
   const [confirmedReport, setConfirmedReport] = useState(null);
   const isConfirmed = confirmedReport === report;
   const { requestClose, discardPrompt } = useDiscardPrompt(isDirty, onClose);
 
-  async function applyChange(api) {
-    // The server takes `isConfirmed` to cover every participation, also one that is newer than `report`.
-    if (isConfirmed) {
-      const currentReport = await sendRequest(api, DRY_RUN_OPTIONS);
-      if (!isEqual(getConfirmation(currentReport), confirmation)) {
-        throw new ApiError({ code: 'stale_preview', message: 'The confirmed participations have changed.' });
-      }
-    }
-    return sendRequest(api, { dryRun: false, isConfirmed });
-  }
-
+  const applyChange = (api) => sendRequest(api, { expectedPlanDigest: report.planDigest }, isConfirmed);
   const { mutate, isPending, error } = useApiMutation(applyChange, {
     onSuccess: () => {
       toast.success(successMessage);
@@ -72,7 +59,7 @@ export default function DryRunDialog({
     <>
       {confirmation && (
         <Checkbox
-          label={confirmation.label}
+          label={confirmation}
           checked={isConfirmed}
           onChange={() => setConfirmedReport(isConfirmed ? null : report)}
           className="mr-auto text-danger"

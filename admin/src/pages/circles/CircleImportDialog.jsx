@@ -16,9 +16,9 @@ export default function CircleImportDialog({ onClose }) {
     setRenamedIds([]);
   }
 
-  function sendRequest(api, { dryRun, isConfirmed }) {
+  function sendRequest(api, params, isConfirmed) {
     const confirmedRenames = renamedIds.join(',') || undefined;
-    return importCircles(api, event.id, upload, { dryRun, allowWithdrawals: isConfirmed, confirmedRenames });
+    return importCircles(api, event.id, upload, { ...params, allowWithdrawals: isConfirmed, confirmedRenames });
   }
 
   return (
@@ -29,10 +29,7 @@ export default function CircleImportDialog({ onClose }) {
       options={{ renamedIds }}
       sendRequest={sendRequest}
       getConfirmation={({ withdrawals }) =>
-        withdrawals.length > 0 && {
-          label: t('circles.confirmWithdrawals', { count: withdrawals.length }),
-          participations: withdrawals,
-        }
+        withdrawals.length > 0 && t('circles.confirmWithdrawals', { count: withdrawals.length })
       }
       renderReport={(report) => (
         <CircleListReport report={report} renamedIds={renamedIds} onRenamedIdsChange={setRenamedIds} />

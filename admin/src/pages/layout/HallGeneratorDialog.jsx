@@ -39,8 +39,8 @@ export default function HallGeneratorDialog({ onClose }) {
       input={previewedPlan}
       isDirty={isDirty}
       canApply={() => previewedPlan === currentPlan}
-      sendRequest={(api, { dryRun, isConfirmed }) =>
-        generateHall(api, event.id, previewedPlan, { dryRun, allowDisplacement: isConfirmed })
+      sendRequest={(api, params, isConfirmed) =>
+        generateHall(api, event.id, previewedPlan, { ...params, allowDisplacement: isConfirmed })
       }
       getConfirmation={(report) => getDisplacementConfirmation(report, t)}
       renderReport={({ changes, layout }) => (

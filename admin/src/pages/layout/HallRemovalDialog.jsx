@@ -13,8 +13,8 @@ export default function HallRemovalDialog({ hall, onClose }) {
       title={t('layout.removeHallTitle', { hall })}
       description={t('layout.removeHallMessage')}
       input={hall}
-      sendRequest={(api, { dryRun, isConfirmed }) =>
-        removeHall(api, event.id, { hall, dryRun, allowDisplacement: isConfirmed })
+      sendRequest={(api, params, isConfirmed) =>
+        removeHall(api, event.id, { ...params, hall, allowDisplacement: isConfirmed })
       }
       getConfirmation={(report) => getDisplacementConfirmation(report, t)}
       renderReport={({ changes }) => <SpaceChangesReport changes={changes} />}

@@ -6,7 +6,7 @@ import Field from '../../components/forms/Field';
 import HallMap from '../../components/map/HallMap';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { changeLandmark } from '../../services/layouts';
+import { createLandmark, updateLandmark } from '../../services/layouts';
 import {
   convertToLandmark,
   createLandmarkValues,
@@ -47,8 +47,8 @@ export default function LandmarkDialog({ hallLayout, landmark, onClose }) {
   const sizeRules = { validate: (text) => parseCoordinate(text) > 0 || t('validation.positiveNumber') };
 
   function saveLandmark(api, values) {
-    const added = convertToLandmark(values, hallLayout.spaces[0].hall);
-    return changeLandmark(api, event.id, { removed: landmark, added });
+    const definition = convertToLandmark(values, hallLayout.spaces[0].hall);
+    return landmark ? updateLandmark(api, event.id, landmark.id, definition) : createLandmark(api, event.id, definition);
   }
 
   return (

@@ -8,7 +8,7 @@ import DialogButton from '../../components/dialogs/DialogButton';
 import ImportDialog from '../../components/dialogs/ImportDialog';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { changeLandmark, importLandmarks } from '../../services/layouts';
+import { deleteLandmark, importLandmarks } from '../../services/layouts';
 import LandmarkDialog from './LandmarkDialog';
 import LayoutPreview from './LayoutPreview';
 
@@ -21,7 +21,7 @@ function LandmarkImportDialog({ onClose }) {
       kind="landmarks"
       upload={upload}
       onUploadChange={setUpload}
-      sendRequest={(api, { dryRun }) => importLandmarks(api, event.id, upload, { dryRun })}
+      sendRequest={(api, params) => importLandmarks(api, event.id, upload, params)}
       renderReport={(layout) => (
         <>
           <CountList items={[{ label: t('landmarks.title'), count: layout.landmarks.length }]} />
@@ -55,7 +55,7 @@ function LandmarkRow({ hallLayout, landmark }) {
         label={t('landmarks.removeNamed', { name })}
         textKey="landmarks.remove"
         textValues={{ name }}
-        sendRequest={(api) => changeLandmark(api, event.id, { removed: landmark })}
+        sendRequest={(api) => deleteLandmark(api, event.id, landmark.id)}
       />
     </li>
   );

@@ -19,8 +19,8 @@ export default function LayoutImportDialog({ onClose }) {
       upload={upload}
       onUploadChange={setUpload}
       options={{ removeOtherHalls }}
-      sendRequest={(api, { dryRun, isConfirmed }) =>
-        importLayout(api, event.id, upload, { dryRun, removeOtherHalls, allowDisplacement: isConfirmed })
+      sendRequest={(api, params, isConfirmed) =>
+        importLayout(api, event.id, upload, { ...params, removeOtherHalls, allowDisplacement: isConfirmed })
       }
       getConfirmation={(report) => getDisplacementConfirmation(report, t)}
       renderReport={({ changes, layout }) => (

@@ -5,12 +5,7 @@ import ParticipationPreviewTable from '../../components/ParticipationPreviewTabl
 /** Returns the confirmation that allows a layout change to take spaces from circles, if it does. */
 export function getDisplacementConfirmation({ changes }, t) {
   const count = changes.displacedCircles.length;
-  return (
-    count > 0 && {
-      label: t('layout.confirmDisplacement', { count }),
-      participations: changes.displacedCircles,
-    }
-  );
+  return count > 0 && t('layout.confirmDisplacement', { count });
 }
 
 /** @param {{changes: import('@meguri/common/schema').SpaceChanges}} props */

@@ -24,7 +24,7 @@ export default function AutomaticPlacementDialog({ halls, onClose }) {
       title={t('placement.automatic')}
       description={t('placement.automaticDescription')}
       input={scope}
-      sendRequest={(api, { dryRun }) => assignAutomatically(api, event.id, scope, { dryRun })}
+      sendRequest={(api, params) => assignAutomatically(api, event.id, scope, params)}
       renderReport={(report) => <PlacementReport report={report} />}
       canApply={(report) => report.changedPlacements.length > 0}
       submitLabel={t('placement.applyAutomatic')}

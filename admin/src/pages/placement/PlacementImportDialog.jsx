@@ -12,7 +12,7 @@ export default function PlacementImportDialog({ onClose }) {
       kind="placements"
       upload={upload}
       onUploadChange={setUpload}
-      sendRequest={(api, { dryRun }) => importPlacements(api, event.id, upload, { dryRun })}
+      sendRequest={(api, params) => importPlacements(api, event.id, upload, params)}
       renderReport={(report) => <PlacementReport report={report} />}
       onClose={onClose}
     />

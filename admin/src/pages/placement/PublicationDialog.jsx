@@ -40,7 +40,7 @@ export default function PublicationDialog({ onClose }) {
       title={t('placement.publish')}
       description={t('placement.publishDescription')}
       input={{ includeUnplaced }}
-      sendRequest={(api, { dryRun }) => publishPlacements(api, event.id, { includeUnplaced }, { dryRun })}
+      sendRequest={(api, params) => publishPlacements(api, event.id, { includeUnplaced }, params)}
       renderReport={renderReport}
       canApply={hasChanges}
       submitLabel={t('placement.publishAndMail')}

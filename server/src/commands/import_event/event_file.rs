@@ -11,7 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::events::queries::{
     find_event_input, find_last_used_day, insert_event, lock_event, update_event, update_event_status,
 };
-use crate::events::{EventInput, EventRow, EventStatus, require_publishable};
+use crate::events::{EventChanges, EventInput, EventRow, EventStatus, require_publishable};
 use crate::ids::EventId;
 use crate::schema::events;
 use crate::validation::parse_input;
@@ -95,11 +95,7 @@ fn update_fields(
 ) -> ApiResult<EventRow> {
     let event = lock_event(connection, event_id).with_context(|| format!("cannot load event {event_id}"))?;
     let stored_input = find_event_input(connection, event_id)?;
-    let mut merged_fields = json!(stored_input);
-    for (name, value) in fields {
-        merged_fields[name] = value.clone();
-    }
-    let input: EventInput = parse_fields(merged_fields)?;
+    let input = EventChanges(fields.clone()).merge_into(&stored_input).map_err(add_file_name)?;
     if input == stored_input { Ok(event) } else { update_event(connection, event_id, &input) }
 }
 

@@ -79,7 +79,7 @@ fn import_directory(
         report.overlaps = find_overlaps(&list_spaces(connection, event.id)?);
     }
     if let Some(file) = &directory.landmarks {
-        report.landmark_count = Some(import_landmark_file(connection, event.id, file)?);
+        report.landmark_count = Some(import_landmark_file(connection, event.id, file)?.len());
     }
     if let Some(file) = &directory.circles {
         report.circle_list = Some(import_circle_list(connection, &event, file, &HashSet::new())?);

@@ -8,6 +8,7 @@ use crate::support::{TestApp, TestClient};
 async fn collect_statuses(client: &TestClient, event: &OrganizedEvent) -> Vec<u16> {
     let placement_path = format!("placements/{}", event.fetch_placements(1).await[0]["participationId"]);
     let hall_plan = json!({ "hall": "West", "blocks": [{ "label": "B", "tableCount": 2 }], "aisleWidth": 300, "hasSides": true });
+    let landmark = json!({ "hall": "East", "kind": "desk", "label": "", "x": 0, "y": 20, "w": 5, "h": 5 });
     let responses = [
         client.get(&event.build_path("layout")).await,
         client.post_file(&event.build_path("layout/import"), build_layout_csv("West", 1)).await,
@@ -17,6 +18,9 @@ async fn collect_statuses(client: &TestClient, event: &OrganizedEvent) -> Vec<u1
             .post_file(&event.build_path("landmarks/import"), "hall,kind,x,y,w,h\nEast,desk,0,20,5,5")
             .await,
         client.put(&event.build_path("landmarks"), json!({ "landmarks": [] })).await,
+        client.post(&event.build_path("landmarks"), landmark.clone()).await,
+        client.put(&event.build_path("landmarks/1"), landmark).await,
+        client.delete(&event.build_path("landmarks/1")).await,
         client.post_file(&event.build_path("circles/import?allowWithdrawals=true"), "name\nSun").await,
         client.get(&event.build_path("placements?day=1")).await,
         client.put(&event.build_path(&placement_path), json!({ "spaceCode": "A-01b" })).await,
@@ -35,7 +39,7 @@ async fn organizer_of_another_event_gets_403_and_changes_nothing() {
     let catalog = event.fetch_catalog().await;
     let other_organizer = app.create_organized_event().await.organizer;
 
-    assert_eq!(collect_statuses(&other_organizer, &event).await, [403; 12]);
+    assert_eq!(collect_statuses(&other_organizer, &event).await, [403; 15]);
     assert_eq!(event.fetch_catalog().await, catalog);
 }
 

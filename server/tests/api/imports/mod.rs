@@ -5,3 +5,4 @@ mod halls;
 mod landmarks;
 mod layouts;
 mod reimports;
+mod stale_previews;

@@ -1,8 +1,8 @@
 use meguri_server::ids::ParticipationId;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use crate::support::imports::OrganizedEvent;
-use crate::support::{TestApp, TestUser, collect_field};
+use crate::support::{TestApp, TestResponse, TestUser, collect_field};
 
 /// Places one applicant on `East A-01a` for both days, without publishing.
 async fn create_event_with_placed_applicant(app: &TestApp) -> (OrganizedEvent, TestUser) {
@@ -10,6 +10,12 @@ async fn create_event_with_placed_applicant(app: &TestApp) -> (OrganizedEvent, T
     let applicant = app.accept_new_application(event.id, json!({ "days": [1, 2] })).await;
     event.post_json("placements/auto-assign", json!({})).await.expect_success();
     (event, applicant)
+}
+
+fn get_counts(response: TestResponse) -> Value {
+    let mut report = response.expect_success();
+    report.as_object_mut().unwrap().remove("planDigest");
+    report
 }
 
 #[actix_web::test]
@@ -46,7 +52,10 @@ async fn repeated_publication_changes_nothing() {
 
     let response = event.post_json("placements/publish", json!({})).await;
 
-    assert_eq!(response.body, json!({ "publishedCount": 0, "mailedCircleCount": 0, "unplacedCount": 0 }));
+    assert_eq!(
+        get_counts(response),
+        json!({ "publishedCount": 0, "mailedCircleCount": 0, "unplacedCount": 0 })
+    );
     assert_eq!(event.fetch_catalog().await, catalog);
 }
 
@@ -89,7 +98,10 @@ async fn dry_run_counts_but_sends_no_mail() {
 
     let response = event.post_json("placements/publish?dryRun=true", json!({})).await;
 
-    assert_eq!(response.body, json!({ "publishedCount": 2, "mailedCircleCount": 1, "unplacedCount": 0 }));
+    assert_eq!(
+        get_counts(response),
+        json!({ "publishedCount": 2, "mailedCircleCount": 1, "unplacedCount": 0 })
+    );
     assert_eq!(app.list_mails(applicant.id).await.len(), earlier_mail_count);
 }
 
@@ -104,7 +116,7 @@ async fn unplaced_circle_is_published_only_on_request() {
 
     assert_eq!(default_response.body["publishedCount"], 0);
     assert_eq!(
-        inclusive_response.body,
+        get_counts(inclusive_response),
         json!({ "publishedCount": 1, "mailedCircleCount": 0, "unplacedCount": 1 })
     );
 }
