@@ -39,7 +39,7 @@ pub fn apply_placements(
     Ok(changed_records.iter().map(Placement::from).collect())
 }
 
-/// Records a change that attendees see, and sends a live update to each owner, whose application shows the space.
+/// Records a change of the spaces of published `records`, for attendees and applicants.
 pub fn record_public_changes(
     connection: &mut PgConnection,
     event_id: EventId,
@@ -47,6 +47,11 @@ pub fn record_public_changes(
 ) -> ApiResult<()> {
     let participation_ids = records.iter().map(|record| record.participation.id).collect_vec();
     record_participation_changes(connection, event_id, &participation_ids)?;
+    notify_applicants(connection, records)
+}
+
+/// Sends a live update for each application of `records`, because an application shows its spaces.
+pub fn notify_applicants(connection: &mut PgConnection, records: &[&ParticipationRecord]) -> ApiResult<()> {
     let updates = records
         .iter()
         .filter_map(|record| record.owner_user_id.zip(record.participation.application_id))

@@ -84,26 +84,23 @@ pub fn find_other_holder(
     Ok(row.map(|(space, circle_name)| (space.into(), circle_name)))
 }
 
+/// Publishes `records`, and stores the space code of those whose mail is pending. This is one statement, because
+/// PostgreSQL checks every foreign key again when a transaction updates a row twice.
 pub fn mark_published(
     connection: &mut PgConnection,
-    participation_ids: &[ParticipationId],
-) -> QueryResult<usize> {
-    diesel::update(participations::table.filter(participations::id.eq_any(participation_ids)))
-        .set(participations::published.eq(true))
-        .execute(connection)
-}
-
-pub fn store_mailed_space_codes(
-    connection: &mut PgConnection,
     records: &[&ParticipationRecord],
+    catalog_version: i32,
 ) -> QueryResult<usize> {
-    let (ids, space_codes): (Vec<_>, Vec<_>) =
-        records.iter().map(|record| (record.participation.id, record.format_space_code())).unzip();
-    diesel::sql_query(
-        "UPDATE participations SET mailed_space_code = mailed.space_code \
-         FROM unnest($1, $2) AS mailed (id, space_code) WHERE participations.id = mailed.id",
-    )
-    .bind::<Array<Integer>, _>(ids)
-    .bind::<Array<Nullable<Text>>, _>(space_codes)
-    .execute(connection)
+    const STATEMENT: &str = "
+        UPDATE participations
+        SET published = true, catalog_version = $1, mailed_space_code = coalesce(record.space_code, mailed_space_code)
+        FROM unnest($2, $3) AS record (id, space_code)
+        WHERE participations.id = record.id";
+    let mailed_space_codes =
+        records.iter().map(|record| record.format_space_code().filter(|_| record.is_mail_pending()));
+    diesel::sql_query(STATEMENT)
+        .bind::<Integer, _>(catalog_version)
+        .bind::<Array<Integer>, _>(records.iter().map(|record| record.participation.id).collect_vec())
+        .bind::<Array<Nullable<Text>>, _>(mailed_space_codes.collect_vec())
+        .execute(connection)
 }
