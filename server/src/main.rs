@@ -3,7 +3,7 @@ use std::io::{IsTerminal, stderr};
 use clap::Parser;
 use meguri_server::commands::create_admin::{CreateAdminArguments, create_admin};
 use meguri_server::commands::import_event::{ImportEventArguments, import_event};
-use meguri_server::commands::serve::serve;
+use meguri_server::commands::serve::run_server;
 use meguri_server::config::{Config, DatabaseConfig};
 use meguri_server::database::migrations::run_migrations;
 use meguri_server::openapi::render_openapi;
@@ -28,7 +28,7 @@ enum Command {
 async fn main() -> anyhow::Result<()> {
     initialize_logging();
     match Command::parse() {
-        Command::Serve(config) => serve(*config).await,
+        Command::Serve(config) => run_server(*config).await,
         Command::Migrate(database) => run_migrations(&database.database_url).await,
         Command::PrintOpenapi => render_openapi().map(|document| print!("{document}")),
         Command::CreateAdmin(arguments) => create_admin(arguments).await,

@@ -6,8 +6,8 @@ use anyhow::Context;
 use moka::future::Cache;
 use moka::ops::compute::Op;
 use moka::policy::EvictionPolicy;
-use tokio::runtime::{Builder, Handle, Runtime};
 
+use super::build_runtime::BuildRuntime;
 use super::encoding::EncodedCatalog;
 use crate::error::ApiResult;
 use crate::ids::EventId;
@@ -16,8 +16,6 @@ const MAX_CACHE_BYTES: u64 = 128 * 1024 * 1024;
 const MAX_DELTA_CACHE_BYTES: u64 = 16 * 1024 * 1024;
 /// Approximates the size of a cache entry without content, so that such entries are bounded too.
 const EMPTY_ENTRY_BYTES: u32 = 256;
-const BUILD_THREAD_COUNT: usize = 2;
-const BUILD_THREAD_IDLE_TIMEOUT: Duration = Duration::from_hours(24);
 
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]
 pub struct DeltaKey {
@@ -52,7 +50,11 @@ impl CatalogCache {
     }
 
     /// Returns the event's last built catalog, whatever its version, if it is younger than `max_age`.
-    pub(super) async fn get_recent(&self, event_id: EventId, max_age: Duration) -> Option<EncodedCatalog> {
+    pub(super) async fn get_recent_catalog(
+        &self,
+        event_id: EventId,
+        max_age: Duration,
+    ) -> Option<EncodedCatalog> {
         self.entries.get(&event_id).await.filter(|catalog| catalog.built_at.elapsed() < max_age)
     }
 
@@ -73,7 +75,7 @@ impl CatalogCache {
 
     /// Returns the event's catalog at `minimum_version` or later. Awaits `build` only if no earlier or
     /// concurrent call produced one.
-    pub(super) async fn get_or_build(
+    pub(super) async fn get_or_build_catalog(
         &self,
         event_id: EventId,
         minimum_version: i32,
@@ -100,36 +102,6 @@ impl CatalogCache {
     }
 }
 
-/// Dedicated threads for builds. The allocator retains a build's peak memory per thread, so builds on the
-/// shared blocking pool would multiply the resident size.
-struct BuildRuntime {
-    handle: Handle,
-    /// `None` only during drop.
-    runtime: Option<Runtime>,
-}
-
-impl BuildRuntime {
-    fn new() -> std::io::Result<Self> {
-        let runtime = Builder::new_multi_thread()
-            .thread_name("catalog-build")
-            .worker_threads(1)
-            .max_blocking_threads(BUILD_THREAD_COUNT)
-            .thread_keep_alive(BUILD_THREAD_IDLE_TIMEOUT)
-            .enable_time()
-            .build()?;
-        Ok(Self { handle: runtime.handle().clone(), runtime: Some(runtime) })
-    }
-}
-
-impl Drop for BuildRuntime {
-    /// `Runtime`'s own drop blocks, which panics in an async context.
-    fn drop(&mut self) {
-        if let Some(runtime) = self.runtime.take() {
-            runtime.shutdown_background();
-        }
-    }
-}
-
 #[cfg(test)]
 mod tests {
     use std::sync::Arc;
@@ -152,12 +124,12 @@ mod tests {
     #[actix_web::test]
     async fn concurrent_requests_after_a_change_build_once() {
         let cache = CatalogCache::new().unwrap();
-        cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap();
+        cache.get_or_build_catalog(EVENT_ID, 1, build_version(1)).await.unwrap();
         let build_count = Arc::new(AtomicUsize::new(0));
 
         let requests = (0..200).map(|_| {
             let build_count = build_count.clone();
-            cache.get_or_build(EVENT_ID, 2, async move {
+            cache.get_or_build_catalog(EVENT_ID, 2, async move {
                 build_count.fetch_add(1, Ordering::SeqCst);
                 build_version(2).await
             })
@@ -188,9 +160,9 @@ mod tests {
     #[actix_web::test]
     async fn catalog_older_than_max_age_is_not_recent() {
         let cache = CatalogCache::new().unwrap();
-        cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap();
+        cache.get_or_build_catalog(EVENT_ID, 1, build_version(1)).await.unwrap();
 
-        assert!(cache.get_recent(EVENT_ID, Duration::ZERO).await.is_none());
+        assert!(cache.get_recent_catalog(EVENT_ID, Duration::ZERO).await.is_none());
     }
 
     #[actix_web::test]
@@ -205,19 +177,19 @@ mod tests {
         };
 
         tokio::select! {
-            _ = cache.get_or_build(EVENT_ID, 1, paused_build) => panic!("the paused build finished"),
+            _ = cache.get_or_build_catalog(EVENT_ID, 1, paused_build) => panic!("the paused build finished"),
             _ = started_receiver => {}
         }
         resume_sender.send(()).unwrap();
 
-        assert_eq!(cache.get_or_build(EVENT_ID, 1, build_version(2)).await.unwrap().version, 1);
+        assert_eq!(cache.get_or_build_catalog(EVENT_ID, 1, build_version(2)).await.unwrap().version, 1);
     }
 
     #[actix_web::test]
     async fn failed_build_is_retried_by_the_next_request() {
         let cache = CatalogCache::new().unwrap();
-        assert!(cache.get_or_build(EVENT_ID, 1, async { Err(ApiError::Unavailable) }).await.is_err());
+        assert!(cache.get_or_build_catalog(EVENT_ID, 1, async { Err(ApiError::Unavailable) }).await.is_err());
 
-        assert_eq!(cache.get_or_build(EVENT_ID, 1, build_version(1)).await.unwrap().version, 1);
+        assert_eq!(cache.get_or_build_catalog(EVENT_ID, 1, build_version(1)).await.unwrap().version, 1);
     }
 }

@@ -28,7 +28,7 @@ impl EncodedCatalog {
         Self { version, gzip, json_length, built_at: Instant::now(), json: Arc::default() }
     }
 
-    pub async fn encode(catalog: Catalog) -> ApiResult<Self> {
+    pub async fn from_catalog(catalog: Catalog) -> ApiResult<Self> {
         web::block(move || {
             // `CrcWriter` counts the uncompressed bytes.
             let mut writer =

@@ -76,14 +76,15 @@ pub async fn get_catalog(
 
     // During an event, sold-out changes can arrive faster than a large catalog builds.
     if query.allow_stale
-        && let Some(catalog) = cache.get_recent(event_id, MAX_STALE_AGE).await
+        && let Some(catalog) = cache.get_recent_catalog(event_id, MAX_STALE_AGE).await
         && query.since_version.is_none_or(|since_version| catalog.version > since_version)
     {
         return build_catalog_response(&request, catalog, version).await;
     }
 
     let build = build_full_catalog(state, circle_counts, event_id);
-    build_catalog_response(&request, cache.get_or_build(event_id, version, build).await?, version).await
+    build_catalog_response(&request, cache.get_or_build_catalog(event_id, version, build).await?, version)
+        .await
 }
 
 async fn build_delta(
@@ -95,7 +96,7 @@ async fn build_delta(
         load_catalog_delta(connection, &circle_counts, key.event_id, key.since_version)
     });
     match delta.await? {
-        Some(delta) => EncodedCatalog::encode(delta).await.map(Some),
+        Some(delta) => EncodedCatalog::from_catalog(delta).await.map(Some),
         None => Ok(None),
     }
 }
@@ -108,7 +109,7 @@ async fn build_full_catalog(
     let catalog = state
         .database
         .read_snapshot(move |connection| load_full_catalog(connection, &circle_counts, event_id));
-    let catalog = EncodedCatalog::encode(catalog.await?).await?;
+    let catalog = EncodedCatalog::from_catalog(catalog.await?).await?;
     tracing::info!(%event_id, version = catalog.version, "built the full catalog");
     Ok(catalog)
 }

@@ -1,5 +1,6 @@
 //! The public catalog of an event, which is the same for every viewer.
 
+mod build_runtime;
 mod cache;
 mod encoding;
 mod handlers;

@@ -5,7 +5,8 @@ use std::collections::HashMap;
 use serde::Serialize;
 
 use super::errors;
-use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, EventDays, HALL, SPACE_CODE};
+use crate::imports::EventDays;
+use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
 use crate::tables::values::{parse_identifier, parse_optional, parse_required_text, parse_text};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
@@ -157,7 +158,7 @@ impl CircleListBuilder<'_> {
             let space_ids = self.claims.claim_spaces(row, day)?;
             let circle_index = circle_index?;
             if let Some(row_number) =
-                self.row_numbers_by_circle_and_day.insert((circle_index, day), row.row_number())
+                self.row_numbers_by_circle_and_day.insert((circle_index, day), row.get_row_number())
             {
                 row.reject_cell(EXTERNAL_ID, describe_repeated_circle(day, row_number));
                 return None;
@@ -179,7 +180,7 @@ impl CircleListBuilder<'_> {
                 }
                 return first_row.circle_index;
             }
-            let first_row = FirstRow { row_number: row.row_number(), circle_index };
+            let first_row = FirstRow { row_number: row.get_row_number(), circle_index };
             self.first_rows_by_external_id.insert(external_id.clone(), first_row);
         }
         self.list.circles.push(circle);

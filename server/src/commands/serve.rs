@@ -20,7 +20,7 @@ const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 /// How long requests may continue after SIGTERM. An open WebSocket always uses all of it.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
-pub async fn serve(config: Config) -> anyhow::Result<()> {
+pub async fn run_server(config: Config) -> anyhow::Result<()> {
     require_current_schema(&config.database.database_url)?;
     console::validate_directory(&config)?;
     let listener = TcpListener::bind(config.bind_address)

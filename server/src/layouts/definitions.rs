@@ -35,7 +35,7 @@ pub struct SpaceDefinition {
 
 impl SpaceDefinition {
     /// A space keeps its ID across layout changes for as long as this key stays the same.
-    pub fn identity_key(&self) -> (&str, &str, i32, Option<&str>, Option<i32>) {
+    pub fn get_identity_key(&self) -> (&str, &str, i32, Option<&str>, Option<i32>) {
         (&self.hall, &self.block, self.number, self.side.as_deref(), self.day)
     }
 }

@@ -6,8 +6,9 @@ use super::definitions::{
     LandmarkDefinition, MAX_BLOCK_LENGTH, MAX_COORDINATE, MAX_HALL_LENGTH, MAX_LANDMARK_COUNT,
     MAX_LANDMARK_LABEL_LENGTH, MIN_COORDINATE, MIN_SIZE, SpaceDefinition, TABLE_NUMBER_RANGE,
 };
-use super::errors;
-use crate::imports::columns::{self, DAY, EventDays};
+use super::{HallNames, errors};
+use crate::imports::EventDays;
+use crate::imports::columns::{self, DAY};
 use crate::space_codes::WHOLE_TABLE_SIDE;
 use crate::spaces::LandmarkKind;
 use crate::tables::values::{
@@ -27,15 +28,16 @@ const ROTATION: Column = Column::optional("rotation", &["回転", "角度"]);
 const KIND: Column = Column::required("kind", &["type", "種類", "種別"]);
 const LABEL: Column = Column::optional("label", &["ラベル", "名称", "名前"]);
 
-pub fn parse_layout_file(file: &TableFile, days: EventDays) -> Result<Vec<SpaceDefinition>, RowErrors> {
+pub fn parse_layout_file(
+    file: &TableFile,
+    days: EventDays,
+    mut halls: HallNames,
+) -> Result<Vec<SpaceDefinition>, RowErrors> {
     let table = file.read_table(&[HALL, BLOCK, NUMBER, SIDE, X, Y, WIDTH, HEIGHT, ROTATION, DAY])?;
     let mut occurrences_by_code: HashMap<_, Vec<(Option<i32>, usize)>> = HashMap::new();
-    let mut halls_by_lowercase_name = HashMap::new();
     table.parse_rows(|row| {
         let mut space = parse_space(row, days)?;
-        // Unlike block labels, hall names that differ only in case are one hall. The first spelling is kept.
-        space.hall =
-            halls_by_lowercase_name.entry(space.hall.to_ascii_lowercase()).or_insert(space.hall).clone();
+        space.hall = halls.find_or_add_name(&space.hall);
         let code = (space.hall.clone(), space.block.clone(), space.number, space.side.clone());
         let occurrences = occurrences_by_code.entry(code).or_default();
         let shares_day = |day: Option<i32>| day.is_none() || space.day.is_none() || day == space.day;
@@ -43,12 +45,15 @@ pub fn parse_layout_file(file: &TableFile, days: EventDays) -> Result<Vec<SpaceD
             row.reject_cell(NUMBER, errors::describe_repeated_space(row_number));
             return None;
         }
-        occurrences.push((space.day, row.row_number()));
+        occurrences.push((space.day, row.get_row_number()));
         Some(space)
     })
 }
 
-pub fn parse_landmark_file(file: &TableFile, halls: &[String]) -> Result<Vec<LandmarkDefinition>, RowErrors> {
+pub fn parse_landmark_file(
+    file: &TableFile,
+    halls: &HallNames,
+) -> Result<Vec<LandmarkDefinition>, RowErrors> {
     let table = file.read_table(&[HALL, KIND, LABEL, X, Y, WIDTH, HEIGHT])?;
     let landmarks = table.parse_rows(|row| parse_landmark(row, halls))?;
     if landmarks.len() > MAX_LANDMARK_COUNT as usize {
@@ -83,12 +88,9 @@ fn parse_space(row: &mut RowReader, days: EventDays) -> Option<SpaceDefinition> 
     })
 }
 
-fn parse_landmark(row: &mut RowReader, halls: &[String]) -> Option<LandmarkDefinition> {
-    let hall = row.parse_cell(HALL, |text| {
-        let name = fold_width(text);
-        let hall = halls.iter().find(|hall| hall.eq_ignore_ascii_case(&name));
-        hall.cloned().ok_or_else(|| errors::describe_unknown_hall(text))
-    });
+fn parse_landmark(row: &mut RowReader, halls: &HallNames) -> Option<LandmarkDefinition> {
+    let hall =
+        row.parse_cell(HALL, |text| halls.find_name(text).ok_or_else(|| errors::describe_unknown_hall(text)));
     let kind = row.parse_cell(KIND, parse_landmark_kind);
     let label = row.parse_cell(LABEL, |text| parse_text(text, MAX_LANDMARK_LABEL_LENGTH as usize));
     let [x, y, w, h] = parse_rectangle(row)?;

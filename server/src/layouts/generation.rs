@@ -85,7 +85,7 @@ fn generate_island(plan: &HallPlan, block: &BlockPlan, left: f64, top: f64) -> V
         };
         spaces.push(SpaceDefinition {
             day: None,
-            hall: fold_width(&plan.hall),
+            hall: plan.hall.clone(),
             block: fold_width(&block.label),
             number,
             side: side.map(str::to_owned),

@@ -13,7 +13,7 @@ pub struct Vector {
 }
 
 impl Vector {
-    fn dot(self, other: Self) -> f64 {
+    fn compute_dot_product(self, other: Self) -> f64 {
         self.x * other.x + self.y * other.y
     }
 }
@@ -26,14 +26,14 @@ pub struct Bounds {
 }
 
 impl Bounds {
-    pub fn union(self, other: Self) -> Self {
+    pub fn compute_union(self, other: Self) -> Self {
         Self {
             min: Vector { x: self.min.x.min(other.min.x), y: self.min.y.min(other.min.y) },
             max: Vector { x: self.max.x.max(other.max.x), y: self.max.y.max(other.max.y) },
         }
     }
 
-    pub fn intersects(self, other: Self) -> bool {
+    pub fn intersects_bounds(self, other: Self) -> bool {
         self.min.x < other.max.x
             && other.min.x < self.max.x
             && self.min.y < other.max.y
@@ -76,11 +76,12 @@ impl RotatedRectangle {
     }
 
     /// Applies the separating axis theorem: two rectangles overlap if their projections do on all four edge axes.
-    pub fn overlaps(&self, other: &Self) -> bool {
+    pub fn overlaps_rectangle(&self, other: &Self) -> bool {
         let shortest_edge = self.width.min(self.height).min(other.width).min(other.height);
         let offset = Vector { x: other.center.x - self.center.x, y: other.center.y - self.center.y };
         self.axes.into_iter().chain(other.axes).all(|axis| {
-            let depth = self.project_radius(axis) + other.project_radius(axis) - offset.dot(axis).abs();
+            let depth = self.project_radius(axis) + other.project_radius(axis)
+                - offset.compute_dot_product(axis).abs();
             depth > shortest_edge * OVERLAP_TOLERANCE
         })
     }
@@ -88,7 +89,9 @@ impl RotatedRectangle {
     /// Returns half the length of the rectangle's projection onto the unit vector `axis`.
     fn project_radius(&self, axis: Vector) -> f64 {
         let [width_axis, height_axis] = self.axes;
-        (self.width * width_axis.dot(axis).abs() + self.height * height_axis.dot(axis).abs()) / 2.0
+        (self.width * width_axis.compute_dot_product(axis).abs()
+            + self.height * height_axis.compute_dot_product(axis).abs())
+            / 2.0
     }
 }
 
@@ -98,9 +101,10 @@ pub fn are_end_to_end(first: &Space, second: &Space) -> bool {
     let offset = Vector { x: second.center.x - first.center.x, y: second.center.y - first.center.y };
     let max_gap = first.width.min(first.height) * ADJACENCY_TOLERANCE;
     let continues_along = |row_axis: Vector, cross_axis: Vector| {
-        let gap =
-            offset.dot(row_axis).abs() - first.project_radius(row_axis) - second.project_radius(row_axis);
-        gap <= max_gap && offset.dot(cross_axis).abs() <= max_gap
+        let gap = offset.compute_dot_product(row_axis).abs()
+            - first.project_radius(row_axis)
+            - second.project_radius(row_axis);
+        gap <= max_gap && offset.compute_dot_product(cross_axis).abs() <= max_gap
     };
     // A row runs along the longer edge of its tables.
     let [width_axis, height_axis] = first.axes;

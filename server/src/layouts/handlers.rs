@@ -5,7 +5,7 @@ use super::definitions::SpaceDefinition;
 use super::generation::{HallPlan, generate_spaces};
 use super::guard::require_halls;
 use super::model::{DisplacementQuery, HallQuery, Layout, LayoutImportQuery, LayoutReport, load_layout};
-use super::{HallScope, errors, parse_layout_file, replace_spaces};
+use super::{HallNames, HallScope, errors, parse_layout_file, replace_spaces};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::{EventRow, require_organizer};
@@ -57,7 +57,8 @@ pub async fn import_layout(
     let may_displace = displacement.allow_displacement || editor.is_dry_run();
     editor
         .apply_change(move |connection, event| {
-            let spaces = parse_layout_file(&file, event.into())?;
+            let spaces =
+                parse_layout_file(&file, event.into(), HallNames::load_stored_names(connection, event.id)?)?;
             let scope = if query.remove_other_halls {
                 HallScope::WholeEvent
             } else {
@@ -88,7 +89,8 @@ pub async fn generate_hall(
     let may_displace = displacement.allow_displacement || editor.is_dry_run();
     editor
         .apply_change(move |connection, event| {
-            let spaces = generate_spaces(&hall_plan)?;
+            let hall = HallNames::load_stored_names(connection, event.id)?.find_or_add_name(&hall_plan.hall);
+            let spaces = generate_spaces(&HallPlan { hall, ..hall_plan.into_inner() })?;
             change_layout(connection, event, &spaces, &HallScope::from_spaces(&spaces), &plan, may_displace)
         })
         .await

@@ -4,10 +4,9 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::definitions::{LandmarkDefinition, MAX_LANDMARK_COUNT};
-use super::errors;
 use super::files::parse_landmark_file;
 use super::guard::require_halls;
-use super::queries::list_halls;
+use super::{HallNames, errors};
 use crate::catalog::versions::record_layout_change;
 use crate::error::ApiResult;
 use crate::ids::{EventId, LandmarkId};
@@ -80,7 +79,7 @@ pub fn import_landmark_file(
     event_id: EventId,
     file: &TableFile,
 ) -> ApiResult<Vec<LandmarkDefinition>> {
-    let definitions = parse_landmark_file(file, &list_halls(connection, event_id)?)?;
+    let definitions = parse_landmark_file(file, &HallNames::load_stored_names(connection, event_id)?)?;
     replace_landmarks(connection, event_id, &definitions)?;
     Ok(definitions)
 }

@@ -6,6 +6,7 @@ mod files;
 mod generation;
 mod geometry;
 mod guard;
+mod hall_names;
 mod handlers;
 mod landmark_handlers;
 mod landmarks;
@@ -18,6 +19,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::files::parse_layout_file;
 pub use self::geometry::are_end_to_end;
+pub use self::hall_names::HallNames;
 pub use self::landmarks::import_landmark_file;
 pub use self::overlaps::{SpaceOverlap, find_overlaps};
 pub use self::replacement::{HallScope, SpaceChanges, replace_spaces};

@@ -27,15 +27,17 @@ pub fn find_overlaps(spaces: &[Space]) -> Vec<SpaceOverlap> {
 
 fn find_hall_overlaps(spaces: &[Space]) -> Vec<SpaceOverlap> {
     let rectangles: Vec<RotatedRectangle> = spaces.iter().map(RotatedRectangle::from).collect();
-    let tree = BoundsTree::build(&rectangles, &mut Vec::from_iter(0..spaces.len()));
+    let tree = BoundsTree::new(&rectangles, &mut Vec::from_iter(0..spaces.len()));
     let candidate_pairs = rectangles.iter().enumerate().flat_map(|(index, rectangle)| {
         let mut neighbor_indexes = Vec::new();
-        tree.collect_intersecting(rectangle.compute_bounds(), &mut neighbor_indexes);
+        tree.collect_intersecting_indexes(rectangle.compute_bounds(), &mut neighbor_indexes);
         neighbor_indexes.sort_unstable();
         neighbor_indexes.into_iter().map(move |neighbor_index| (index, neighbor_index))
     });
     candidate_pairs
-        .filter(|&(first, second)| first < second && rectangles[first].overlaps(&rectangles[second]))
+        .filter(|&(first, second)| {
+            first < second && rectangles[first].overlaps_rectangle(&rectangles[second])
+        })
         .map(|(first, second)| (&spaces[first], &spaces[second]))
         .filter(|(first, second)| first.day.is_none_or(|day| second.exists_on(day)))
         .map(|(first, second)| SpaceOverlap {
@@ -60,9 +62,9 @@ enum TreeContent {
 
 impl BoundsTree {
     /// Splits `indexes`, which must not be empty, in half along the longer side of their bounds.
-    fn build(rectangles: &[RotatedRectangle], indexes: &mut [usize]) -> Self {
+    fn new(rectangles: &[RotatedRectangle], indexes: &mut [usize]) -> Self {
         let all_bounds = indexes.iter().map(|&index| rectangles[index].compute_bounds());
-        let bounds = all_bounds.reduce(Bounds::union).expect("indexes is not empty");
+        let bounds = all_bounds.reduce(Bounds::compute_union).expect("indexes is not empty");
         if let [index] = *indexes {
             return Self { bounds, content: TreeContent::RectangleIndex(index) };
         }
@@ -75,18 +77,18 @@ impl BoundsTree {
             get_coordinate(first).total_cmp(&get_coordinate(second))
         });
         let (lower_indexes, upper_indexes) = indexes.split_at_mut(middle);
-        let subtrees = [Self::build(rectangles, lower_indexes), Self::build(rectangles, upper_indexes)];
+        let subtrees = [Self::new(rectangles, lower_indexes), Self::new(rectangles, upper_indexes)];
         Self { bounds, content: TreeContent::Subtrees(Box::new(subtrees)) }
     }
 
-    fn collect_intersecting(&self, bounds: Bounds, indexes: &mut Vec<usize>) {
-        if !self.bounds.intersects(bounds) {
+    fn collect_intersecting_indexes(&self, bounds: Bounds, indexes: &mut Vec<usize>) {
+        if !self.bounds.intersects_bounds(bounds) {
             return;
         }
         match &self.content {
             TreeContent::RectangleIndex(index) => indexes.push(*index),
             TreeContent::Subtrees(subtrees) => {
-                subtrees.iter().for_each(|subtree| subtree.collect_intersecting(bounds, indexes));
+                subtrees.iter().for_each(|subtree| subtree.collect_intersecting_indexes(bounds, indexes));
             }
         }
     }
@@ -160,7 +162,7 @@ mod tests {
             rectangles in vec([0.0..100.0, 0.0..100.0, 1.0..30.0, 1.0..30.0, -180.0..180.0], 1..20)
         ) {
             let shapes = build_hall(&rectangles).iter().map(RotatedRectangle::from).collect_vec();
-            let expected_count = shapes.iter().combinations(2).filter(|pair| pair[0].overlaps(pair[1])).count();
+            let expected_count = shapes.iter().combinations(2).filter(|pair| pair[0].overlaps_rectangle(pair[1])).count();
 
             prop_assert_eq!(count_overlaps(&rectangles), expected_count);
         }

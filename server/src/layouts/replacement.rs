@@ -50,10 +50,10 @@ pub fn replace_spaces(
 ) -> ApiResult<SpaceChanges> {
     let stored_spaces = queries::list_stored_spaces(connection, event_id)?;
     let stored_by_key: HashMap<_, _> =
-        stored_spaces.iter().map(|space| (space.definition.identity_key(), space)).collect();
+        stored_spaces.iter().map(|space| (space.definition.get_identity_key(), space)).collect();
     let pairs = merge_spaces(&stored_spaces, new_spaces, scope)
         .into_iter()
-        .map(|definition| (definition, stored_by_key.get(&definition.identity_key()).copied()))
+        .map(|definition| (definition, stored_by_key.get(&definition.get_identity_key()).copied()))
         .collect_vec();
 
     let added_count = pairs.iter().filter(|(_, stored)| stored.is_none()).count();

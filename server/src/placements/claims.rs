@@ -42,7 +42,7 @@ impl<'a> SpaceClaims<'a> {
     /// Returns the spaces that `row` names on `day`: none for an empty cell, and `None` after an error.
     pub fn claim_spaces(&mut self, row: &mut RowReader, day: i32) -> Option<SpaceIdSet> {
         let hall = row.get_text(HALL).to_owned();
-        let row_number = row.row_number();
+        let row_number = row.get_row_number();
         row.parse_cell(SPACE_CODE, |code| {
             if code.is_empty() {
                 return Ok(SpaceIdSet::new());

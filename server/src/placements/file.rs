@@ -11,7 +11,8 @@ use super::records::{RecordScope, load_participation_records};
 use super::{ParticipationRecord, SpaceClaims, SpaceIdSet, errors};
 use crate::error::ApiResult;
 use crate::events::EventRow;
-use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, EventDays, HALL, SPACE_CODE, build_name_key};
+use crate::imports::EventDays;
+use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE, build_name_key};
 use crate::spaces::{Space, list_spaces};
 use crate::tables::values::CellResult;
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
@@ -69,7 +70,8 @@ fn parse_placement_file<'a>(
     table.parse_rows(|row| {
         for record in finder.find_records(row)? {
             let day = record.participation.day;
-            if let Some(row_number) = row_numbers_by_id.insert(record.participation.id, row.row_number()) {
+            if let Some(row_number) = row_numbers_by_id.insert(record.participation.id, row.get_row_number())
+            {
                 row.reject_cell(choose_key_column(row), errors::describe_repeated_circle(day, row_number));
                 return None;
             }

@@ -10,7 +10,8 @@ use crate::tables::values::CellResult;
 /// Looks up the spaces of one event by code.
 pub struct SpaceIndex<'a> {
     blocks: Vec<Block<'a>>,
-    /// Lists each block under its label alone, after its hall, and after its hall without the hall's number.
+    /// Lists each block, in lower case, under its label alone, after its hall, and after its hall without the
+    /// hall's number.
     block_indexes_by_key: HashMap<String, Vec<usize>>,
 }
 
@@ -18,6 +19,7 @@ struct Block<'a> {
     hall: &'a str,
     hall_key: String,
     label: &'a str,
+    label_key: String,
     spaces_by_number: BTreeMap<i32, Vec<&'a Space>>,
 }
 
@@ -51,9 +53,11 @@ impl<'a> SpaceIndex<'a> {
     }
 
     fn find_block(&self, table: &TableReference, hall: &str, hall_key: &str) -> CellResult<&Block<'a>> {
-        let block_indexes = self.block_indexes_by_key.get(&table.block_key).into_iter().flatten();
+        let block_indexes =
+            self.block_indexes_by_key.get(&table.block_key.to_ascii_lowercase()).into_iter().flatten();
         let candidates = block_indexes
             .map(|&block_index| &self.blocks[block_index])
+            .filter(|block| table.block_key.ends_with(&block.label_key))
             .filter(|block| hall_key.is_empty() || block.is_in_hall(hall_key))
             .collect_vec();
         match candidates[..] {
@@ -72,7 +76,13 @@ impl<'a> Block<'a> {
     fn new(spaces: &'a [Space]) -> Self {
         let Space { hall, block, .. } = &spaces[0];
         let spaces_by_number = spaces.iter().into_group_map_by(|space| space.number).into_iter().collect();
-        Self { hall, hall_key: build_label_key(hall), label: block, spaces_by_number }
+        Self {
+            hall,
+            hall_key: build_label_key(hall),
+            label: block,
+            label_key: build_label_key(block),
+            spaces_by_number,
+        }
     }
 
     /// Returns the hall's key in full and without its number: people write `東メ44b` for hall `東1-3`.
@@ -85,9 +95,8 @@ impl<'a> Block<'a> {
     }
 
     fn list_keys(&self) -> Vec<String> {
-        let label_key = build_label_key(self.label);
         let hall_keys = self.list_hall_keys().into_iter().chain([""]).unique();
-        hall_keys.map(|hall_key| format!("{hall_key}{label_key}")).collect()
+        hall_keys.map(|hall_key| format!("{hall_key}{}", self.label_key).to_ascii_lowercase()).collect()
     }
 
     fn resolve_range(&self, range: &TableRange, day: i32) -> CellResult<Vec<&'a Space>> {

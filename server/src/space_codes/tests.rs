@@ -95,6 +95,11 @@ fn case_of_the_hall_column_is_ignored() {
 }
 
 #[test]
+fn case_of_the_hall_in_a_code_is_ignored() {
+    assert_eq!(resolve_code("EAST M-01"), "East M-01");
+}
+
+#[test]
 fn block_of_another_hall_is_refused() {
     assert_eq!(resolve_in_hall("A-01a", "西"), "The layout has no block \"A\" in a hall named \"西\".");
 }

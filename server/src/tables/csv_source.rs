@@ -16,7 +16,7 @@ pub struct CsvSource {
 }
 
 impl CsvSource {
-    pub fn decode(bytes: &[u8], encoding: TextEncoding) -> Result<Self, FileError> {
+    pub fn from_bytes(bytes: &[u8], encoding: TextEncoding) -> Result<Self, FileError> {
         let decoder = match encoding {
             TextEncoding::Utf8 => encoding_rs::UTF_8,
             TextEncoding::ShiftJis => encoding_rs::SHIFT_JIS,

@@ -93,8 +93,8 @@ impl TableFile {
             return Err(FileError::new(errors::describe_unreadable_workbook()));
         }
         if self.bytes.starts_with(ZIP_SIGNATURE) {
-            return Ok(Box::new(XlsxSource::open(&self.bytes)?));
+            return Ok(Box::new(XlsxSource::from_bytes(&self.bytes)?));
         }
-        Ok(Box::new(CsvSource::decode(&self.bytes, self.encoding)?))
+        Ok(Box::new(CsvSource::from_bytes(&self.bytes, self.encoding)?))
     }
 }

@@ -96,7 +96,7 @@ impl RowErrors {
         Self::from_error(file_name, FileError::new(reason))
     }
 
-    pub(super) fn push(&mut self, error: FileError) {
+    pub(super) fn add_error(&mut self, error: FileError) {
         self.error_count += 1;
         if self.listed_errors.len() < MAX_LISTED_ERROR_COUNT {
             self.listed_errors.push(error);

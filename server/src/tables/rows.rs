@@ -72,7 +72,7 @@ pub struct RowReader<'a> {
 }
 
 impl RowReader<'_> {
-    pub fn row_number(&self) -> usize {
+    pub fn get_row_number(&self) -> usize {
         self.row.number
     }
 
@@ -103,7 +103,7 @@ impl RowReader<'_> {
     pub fn reject_cell(&mut self, column: Column, reason: LocalizedText) {
         let label = self.find_cell_index(column).map_or(column.name, |index| &self.columns[index].label);
         let error = FileError::in_cell(self.row.number, label, self.get_text(column), reason);
-        self.errors.push(error);
+        self.errors.add_error(error);
     }
 
     fn find_cell_index(&self, column: Column) -> Option<usize> {

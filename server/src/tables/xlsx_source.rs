@@ -23,7 +23,7 @@ pub struct XlsxSource<'a> {
 }
 
 impl<'a> XlsxSource<'a> {
-    pub fn open(bytes: &'a [u8]) -> Result<Self, FileError> {
+    pub fn from_bytes(bytes: &'a [u8]) -> Result<Self, FileError> {
         check_decompressed_size(bytes)?;
         let workbook = Xlsx::new(Cursor::new(bytes)).map_err(convert_read_error)?;
         Ok(Self { workbook, sheet_name: String::new() })

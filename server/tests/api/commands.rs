@@ -16,7 +16,7 @@ fn run_create_admin(app: &TestApp, standard_input: &str) -> Output {
 }
 
 #[track_caller]
-fn assert_failure(output: Output, expected_text: &str) {
+pub fn assert_failure(output: Output, expected_text: &str) {
     let standard_error = String::from_utf8(output.stderr).unwrap();
     assert!(!output.status.success());
     assert!(standard_error.contains(expected_text), "{standard_error}");

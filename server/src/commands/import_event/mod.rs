@@ -21,7 +21,9 @@ use crate::database::migrations::require_current_schema;
 use crate::error::ApiResult;
 use crate::ids::EventId;
 use crate::imports::columns::SPACE_CODE;
-use crate::layouts::{HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces};
+use crate::layouts::{
+    HallNames, HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces,
+};
 use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
 use crate::spaces::list_spaces;
 use crate::tables::TextEncoding;
@@ -74,7 +76,8 @@ fn import_directory(
     let (event, ignored_fields) = upsert_event(connection, &directory.event_fields, event_id)?;
     let mut report = ImportReport::new(event.clone(), ignored_fields);
     if let Some(file) = &directory.layout {
-        let spaces = parse_layout_file(file, (&event).into())?;
+        let spaces =
+            parse_layout_file(file, (&event).into(), HallNames::load_stored_names(connection, event.id)?)?;
         report.space_changes = Some(replace_spaces(connection, event.id, &spaces, &HallScope::WholeEvent)?);
         report.overlaps = find_overlaps(&list_spaces(connection, event.id)?);
     }

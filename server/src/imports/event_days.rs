@@ -1,0 +1,56 @@
+//! Parses the cells of the day column.
+
+use std::collections::BTreeSet;
+
+use chrono::NaiveDate;
+use itertools::Itertools;
+
+use crate::events::EventRow;
+use crate::language::LocalizedText;
+use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer};
+
+#[derive(Clone, Copy)]
+pub struct EventDays {
+    pub start_date: NaiveDate,
+    pub day_count: i32,
+}
+
+impl From<&EventRow> for EventDays {
+    fn from(event: &EventRow) -> Self {
+        Self { start_date: event.start_date, day_count: event.count_days() }
+    }
+}
+
+impl EventDays {
+    /// Accepts `2`, `Day 2`, `2日目` or the date. An empty cell is `None`, which means every day.
+    pub fn parse_day(self, text: &str) -> CellResult<Option<i32>> {
+        if text.is_empty() {
+            return Ok(None);
+        }
+        let Self { start_date, day_count } = self;
+        let folded_text = fold_width(text).to_lowercase();
+        let number_text = folded_text.trim_start_matches("day").trim_end_matches("日目").trim();
+        let day = parse_integer(number_text, 1..=day_count).ok().or_else(|| {
+            let date = parse_date(text).ok()?;
+            (1..=day_count)
+                .zip(start_date.iter_days())
+                .find(|&(_, day_date)| day_date == date)
+                .map(|(day, _)| day)
+        });
+        day.map(Some).ok_or_else(|| {
+            LocalizedText::new(
+                format!("Enter a day of the event. Its last day is day {day_count}."),
+                format!("開催日を何日目かで入力してください。最終日は{day_count}日目です。"),
+            )
+        })
+    }
+
+    /// Accepts one or more days, as in `1, 2`. An empty cell means every day.
+    pub fn parse_day_list(self, text: &str) -> CellResult<BTreeSet<i32>> {
+        let folded_text = fold_width(text);
+        let parsed_days =
+            folded_text.split([',', '、', '・']).map(|day_text| self.parse_day(day_text.trim()));
+        let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
+        Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
+    }
+}
