@@ -77,7 +77,11 @@ test('automatic placement gives a double space the first whole table', async ({ 
   expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-02ab' });
 });
 
-test('a change after the preview is shown as a new preview, which can be applied', async ({ server, page, fetchSpaceCodes }) => {
+test('a change after the preview is shown as a new preview, which can be applied', async ({
+  server,
+  page,
+  fetchSpaceCodes,
+}) => {
   const dialog = page.getByRole('dialog');
   await getButton(page, 'Place automatically').click();
   await expect(dialog.getByText('East A-02ab')).toBeVisible();

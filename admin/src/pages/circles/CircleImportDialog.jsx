@@ -18,7 +18,11 @@ export default function CircleImportDialog({ onClose }) {
 
   function sendRequest(api, params, isConfirmed) {
     const confirmedRenames = renamedIds.join(',') || undefined;
-    return importCircles(api, event.id, upload, { ...params, allowWithdrawals: isConfirmed, confirmedRenames });
+    return importCircles(api, event.id, upload, {
+      ...params,
+      allowWithdrawals: isConfirmed,
+      confirmedRenames,
+    });
   }
 
   return (

@@ -48,7 +48,9 @@ export default function LandmarkDialog({ hallLayout, landmark, onClose }) {
 
   function saveLandmark(api, values) {
     const definition = convertToLandmark(values, hallLayout.spaces[0].hall);
-    return landmark ? updateLandmark(api, event.id, landmark.id, definition) : createLandmark(api, event.id, definition);
+    return landmark
+      ? updateLandmark(api, event.id, landmark.id, definition)
+      : createLandmark(api, event.id, definition);
   }
 
   return (
