@@ -85,6 +85,8 @@ async fn create_shared_values(
     app.create_user().await.request_deletion().await;
     let layout_path = format!("/admin/events/{}/layout/import", exhibitor.event_id);
     organizer.post_file(&layout_path, build_layout_csv("East", 2)).await.expect_success();
+    let landmarks_path = format!("/admin/events/{}/landmarks/import", exhibitor.event_id);
+    organizer.post_file(&landmarks_path, "hall,kind,x,y,w,h\nEast,entrance,0,20,5,5").await.expect_success();
     let statement_path = "/admin/statements/import?dateColumn=date&amountColumn=amount&payerColumn=payer";
     organizer.post_file(statement_path, "date,amount,payer\n2027-01-04,7000,SATO").await.expect_success();
     let image_url = owner.upload_cut(exhibitor.event_id).await;
@@ -100,7 +102,7 @@ async fn create_shared_values(
         "accountNumber": "1234567", "expectedFeeYen": 7000,
         "aisleWidth": 200, "crossAisleWidth": 300,
         "hall": "East", "halls": ["East"], "allowDisplacement": true, "allowWithdrawals": true,
-        "fileName": "table.csv", "confirmedRenames": "1",
+        "fileName": "table.csv", "confirmedRenames": "1", "expectedPlanDigest": null,
         "dateColumn": "date", "amountColumn": "amount", "payerColumn": "payer", "balanceColumn": "balance",
         "rowIdColumn": "id", "accountColumn": "account",
     })
