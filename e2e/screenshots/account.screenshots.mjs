@@ -9,6 +9,13 @@ function pressRow(page, label) {
   return page.getByRole('button', { name: label }).click();
 }
 
+/** Runs in the browser, where every SQLite call is a message to a worker. */
+function failDatabaseCalls() {
+  Worker.prototype.postMessage = () => {
+    throw new Error('disk I/O error');
+  };
+}
+
 test('sign in and sign up', async ({ openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp({ path: '/settings' });
@@ -124,4 +131,35 @@ test('longest account and unsent changes', async ({ server, openApp, captureScre
   await getButton(page, t('signOut.question.confirm')).click();
   await expect(getButton(page, t('signOut.unsent.confirm'))).toBeVisible();
   await captureScreen('sign-out-unsent');
+});
+
+test('sign-out with an unreadable queue', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({ account: await server.signUp(), path: '/settings' });
+  await getButton(page, t('signOut.action')).click();
+  await page.evaluate(failDatabaseCalls);
+  await getButton(page, t('signOut.question.confirm')).click();
+  await expect(page.getByText(t('signOut.unreadable.title'))).toBeVisible();
+  await captureScreen('sign-out-unreadable');
+});
+
+test('a form that saves slowly and fails', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({ account: await server.signUp(), path: '/settings/password' });
+  const pendingRoute = new Promise((resolve) => page.route(`${server.url}/me/password`, resolve));
+  await fillField(page, t('auth.currentPassword'), 'current-password');
+  await fillField(page, t('auth.newPassword'), 'another-password');
+  await getButton(page, t('common.save')).click();
+  await expect(getButton(page, t('common.save'))).toBeDisabled();
+  await captureScreen('settings-password-saving');
+
+  await (await pendingRoute).abort();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('settings-password-failed');
+});
+
+test('a link that needs an account', async ({ openApp, captureScreen, locale }) => {
+  const page = await openApp({ path: '/applications/1' });
+  await expect(page.getByText(createTranslator(locale)('forms.signInTitle'))).toBeVisible();
+  await captureScreen('sign-in-required');
 });

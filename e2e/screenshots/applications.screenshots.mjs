@@ -52,6 +52,10 @@ test('application form', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('apply-3-cut-added');
   await finishStep('cut');
 
+  await page.getByRole('checkbox').uncheck();
+  await getButton(page, t('apply.steps.details.action')).click();
+  await getVisibleText(page, t('apply.consentRequired')).scrollIntoViewIfNeeded();
+  await captureScreen('apply-4-invalid');
   await page.getByRole('button', { name: t('apply.genre') }).click();
   await page.getByRole('radio').first().click();
   await page.getByRole('checkbox').check();
@@ -84,6 +88,11 @@ test('applications list', async ({ server, openApp, captureScreen, context, loca
   await page.getByRole('button', { name: event.name }).click();
   await captureScreen('application-accepted');
   await getButton(page, t('common.back')).click();
+  for (const stage of ['draft', 'cancelled']) {
+    await getVisibleText(page, t(`applications.stages.${stage}`)).click();
+    await captureScreen(`application-${stage}`);
+    await getButton(page, t('common.back')).click();
+  }
 
   await context.setOffline(true);
   await getButton(page, t('payment.payNow')).click();
@@ -134,4 +143,23 @@ test('an application with the longest text', async ({ server, openApp, captureSc
   const page = await openApp({ account, path: `/applications/${application.id}` });
   await expect(page.getByText(createTranslator(locale)('applications.spacePending'))).toBeVisible();
   await captureScreen('application-long-text');
+});
+
+test('an application that loads and is not found', async ({
+  page,
+  server,
+  openApp,
+  captureScreen,
+  locale,
+}) => {
+  const pendingRoute = new Promise((resolve) =>
+    page.route(`${server.url}/applications`, resolve, { times: 1 }),
+  );
+  await openApp({ account: await server.signUp(), path: '/applications/1' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('application-loading');
+
+  await (await pendingRoute).continue();
+  await expect(page.getByText(createTranslator(locale)('forms.missingTitle'))).toBeVisible();
+  await captureScreen('application-not-found');
 });

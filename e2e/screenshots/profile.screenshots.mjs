@@ -9,6 +9,13 @@ async function openProductList(page, t) {
   await expect(page.getByText(t('productList.hint'))).toBeAttached();
 }
 
+/** Runs in the browser, which has no photo permission, so opening its file dialog throws the app's refusal. */
+function denyPhotoPermission() {
+  HTMLInputElement.prototype.dispatchEvent = () => {
+    throw Object.assign(new Error('Photo permission denied'), { code: 'photo_permission_denied' });
+  };
+}
+
 test('circle tabs while signed out', async ({ openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp({ path: '/my-circle' });
@@ -44,6 +51,13 @@ test('a new circle', async ({ server, openApp, captureScreen, locale }) => {
   await page.getByRole('button', { name: t('artworks.title') }).click();
   await expect(page.getByText(t('artworks.emptyTitle'))).toBeVisible();
   await captureScreen('artworks-empty');
+
+  await getButton(page, t('artworks.add')).click();
+  await captureScreen('artwork-editor-new');
+  await page.evaluate(denyPhotoPermission);
+  await getButton(page, t('artworks.addImages')).click();
+  await getButton(page, t('uploads.openSettings')).scrollIntoViewIfNeeded();
+  await captureScreen('artwork-permission-denied');
 });
 
 test('profile and artworks', async ({ server, openApp, captureScreen, locale }) => {
@@ -94,6 +108,9 @@ test('product list', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('product-list');
   await getButton(page, t('productList.copy')).click();
   await captureScreen('product-list-copy');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('productList.move', { title: '夜灯り画集' })).click();
+  await captureScreen('product-list-move');
   await getButton(page, t('common.close')).click();
   await getButton(page, /^夜灯り画集 ¥/).click();
   await captureScreen('product-editor');
@@ -148,4 +165,17 @@ test('artworks that fail to load', async ({ page, server, openApp, captureScreen
   await (await pendingRoute).abort();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('artworks-error');
+});
+
+test('a profile that loads slowly', async ({ page, server, openApp, captureScreen }) => {
+  const account = await server.signIn(TEST_LOGINS.representative);
+  await page.route(`${server.url}/me/circle`, () => {});
+  for (const [name, path] of [
+    ['my-circle-loading', '/my-circle'],
+    ['my-circle-editor-loading', '/my-circle/profile'],
+  ]) {
+    await openApp({ account, path });
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(name);
+  }
 });
