@@ -62,7 +62,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
     return runInTransaction(handle, runQueries);
   }
 
-  async function deleteFile() {
+  async function closeAndDeleteFile() {
     await handle?.closeDatabase();
     handle = null;
     isMigrated = false;
@@ -83,7 +83,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
         if (CORRUPTION_MESSAGE.test(error.message)) {
           isCorrupt = true;
           if (!isDisposable) throw new DataError('storage_corrupt', { cause: error });
-          await deleteFile();
+          await closeAndDeleteFile();
         }
         const code = DISK_FULL_MESSAGE.test(error.message) ? 'storage_full' : 'storage_failed';
         throw new DataError(code, { cause: error });
@@ -94,9 +94,18 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
   /** Deletes the file if a transaction has found it corrupt, so that the next transaction starts empty. */
   function deleteFileIfCorrupt() {
     return mutex.runExclusive(async () => {
-      if (isCorrupt) await deleteFile();
+      if (isCorrupt) await closeAndDeleteFile();
     });
   }
 
-  return { runTransaction, deleteFileIfCorrupt };
+  /** Unlike deleting rows, this needs no free space for a journal. The next transaction starts empty. */
+  function deleteFile() {
+    return mutex.runExclusive(async () => {
+      // Opening creates a missing file, which `deleteDatabase` would reject.
+      handle ??= await sqlite.openDatabase(name);
+      await closeAndDeleteFile();
+    });
+  }
+
+  return { runTransaction, deleteFile, deleteFileIfCorrupt };
 }

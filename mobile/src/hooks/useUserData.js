@@ -11,16 +11,29 @@ async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
   return countPendingChanges(userDatabase, userId);
 }
 
+async function deleteUserRecords({ userId, userDatabase, circleDetailCache, offlineCopies }) {
+  await circleDetailCache.eraseDetails(userId);
+  await offlineCopies.eraseProductImages();
+  await deleteUserData(userDatabase, userId);
+}
+
+/**
+ * On a full disk SQLite cannot delete rows, so whole files are deleted. user.db can hold another user's queue, and
+ * is deleted only if erasing the downloads did not free enough space.
+ */
+async function deleteUserFiles({ userId, userDatabase, offlineCopies }) {
+  await offlineCopies.eraseAllDownloads();
+  await deleteUserData(userDatabase, userId).catch(userDatabase.deleteFile);
+}
+
 async function deleteStoredUserData(services) {
   const { userId, queryClient } = services;
   await services.checklistStore.clearCache();
   await queryClient.cancelQueries({ queryKey: getRefreshKey(getUserKey(userId)) });
   await queryClient.cancelQueries({ queryKey: getMessagesKey(userId) });
-  await deleteUserData(services.userDatabase, userId);
-  await services.circleDetailCache.eraseDetails(userId);
-  await services.offlineCopies.eraseProductImages();
-  await eraseUserDrafts(userId);
   await services.documents.deleteSharedFiles();
+  await deleteUserRecords(services).catch(() => deleteUserFiles(services));
+  await eraseUserDrafts(userId);
   queryClient.removeQueries({ queryKey: getUserKey(userId) });
 }
 

@@ -165,6 +165,14 @@ export function createOfflineCopies({
     }
   }
 
+  /** Deletes catalog.db and every image file. It works on a full disk. Call `stopDownloads` first. */
+  async function eraseAllDownloads() {
+    await imageStore.deleteAllFiles();
+    await catalogDatabase.deleteFile();
+    queuedCatalogUrls.clear();
+    queryClient.setQueryData(statusesQuery.queryKey, {});
+  }
+
   function startDownloads() {
     isStopped = false;
   }
@@ -182,6 +190,7 @@ export function createOfflineCopies({
     updateEvent,
     resumePendingEvents,
     eraseProductImages,
+    eraseAllDownloads,
     startDownloads,
     stopDownloads,
   };

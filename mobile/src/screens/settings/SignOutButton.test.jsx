@@ -7,6 +7,9 @@ import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 import { createTestSqlite } from '../../../test/sqlite';
+import { countPendingChanges } from '../../database/checklists';
+import { readCircleDetail } from '../../database/circleDetails';
+import { createDatabases } from '../../database/schema';
 
 async function confirmSignOut() {
   await pressButton('Sign out');
@@ -140,4 +143,51 @@ test('signing out replaces a corrupt user.db, so the next session can store a ch
   await pressControl('radio', 'Blue');
 
   expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeVisible();
+});
+
+describe('on a full disk', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderWithUnsentCheck();
+    device.adapters.sqlite.setDiskFull(true);
+  });
+
+  async function discardAndSignOut() {
+    await confirmSignOut();
+    await pressButton('Discard and sign out');
+    await expectSignedOut(device);
+  }
+
+  function countQueuedChanges() {
+    return countPendingChanges(createDatabases(device.adapters.sqlite).userDatabase, TEST_USER.id);
+  }
+
+  test("signing out erases the user's checks", async () => {
+    await discardAndSignOut();
+
+    expect(await countQueuedChanges()).toBe(0);
+  });
+
+  test('signing out erases the circle details that the user has seen', async () => {
+    await discardAndSignOut();
+
+    const { catalogDatabase } = createDatabases(device.adapters.sqlite);
+    expect(await readCircleDetail(catalogDatabase, { userId: TEST_USER.id, eventId: 1 }, 1)).toBeNull();
+  });
+
+  test("signing out keeps another user's queue if deleting the downloads frees space", async () => {
+    const { sqlite, fileStorage } = device.adapters;
+    const restartedDevice = await restartApp(device.adapters, {
+      path: 'settings',
+      user: { ...TEST_USER, id: 'other-user' },
+    });
+    await pressButton('Sign out');
+    jest.spyOn(fileStorage, 'deleteAllFiles').mockImplementation(async () => sqlite.setDiskFull(false));
+
+    await pressButton('Sign out now');
+
+    await expectSignedOut(restartedDevice);
+    expect(await countQueuedChanges()).toBe(1);
+  });
 });

@@ -111,6 +111,7 @@ export function createImageStore({ catalogDatabase, fileStorage, apiUrl }) {
     openStore,
     replaceImages,
     downloadPendingImages,
+    deleteAllFiles: () => fileStorage.deleteAllFiles(),
     findImageUri: (url) => fileStorage.findFileUri(getFileName(url)),
   };
 }
