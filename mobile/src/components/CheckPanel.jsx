@@ -23,7 +23,7 @@ export default function CheckPanel({ eventId, participationId }) {
     <Panel style={styles.panel}>
       <ColorPicker value={check?.colorLabel} onChange={selectColor} />
       {check ? (
-        <MemoField memo={check.memo} onSave={(memo) => updateCheck(participationId, { memo })} />
+        <MemoField eventId={eventId} check={check} />
       ) : (
         <AppText variant="footnote" color="textSecondary" style={styles.hint}>
           {t('circleDetail.checkHint')}

@@ -1,9 +1,11 @@
+import { pickChangedFields } from '../../utils/changedFields';
 import { parseInteger } from '@meguri/common/validationRules';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useInputDraft } from '../../hooks/useInputDraft';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
@@ -11,25 +13,42 @@ import IconButton from '../IconButton';
 import Notice from '../Notice';
 import ShoppingItemFields from './ShoppingItemFields';
 
-/** An untouched field is left out, because another phone may have changed it while the sheet was open. */
-function pickChangedFields(fields, item) {
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== item[name]));
+/** Edits `item`, or adds it if it has no `id`. Input that was neither saved nor discarded is restored. */
+export default function ShoppingItemSheet({ item, onClose, ...formProps }) {
+  const [draft, setDraft] = useInputDraft(`shoppingItem.${item.participationId}.${item.id ?? 'new'}`);
+
+  function closeSheet() {
+    setDraft(null);
+    onClose();
+  }
+
+  if (draft === undefined) return null;
+  return (
+    <ItemFormSheet {...formProps} item={item} draft={draft} onDraftChange={setDraft} onClose={closeSheet} />
+  );
 }
 
-/** Edits `item`, or adds it if it has no `id`. */
-export default function ShoppingItemSheet({ eventId, item, onRemoved, onClose }) {
+function ItemFormSheet({ eventId, item, draft, onDraftChange, onRemoved, onClose }) {
   const { t } = useTranslation();
   const { addItem, updateItem, removeItem } = useShoppingActions(eventId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { title, priceYen, quantity, status = 'planned' } = item;
+  const savedValues = { title, priceText: priceYen > 0 ? String(priceYen) : '', quantity, status };
   const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { title, priceText: priceYen > 0 ? String(priceYen) : '', quantity, status },
+    defaultValues: { ...savedValues, ...draft },
   });
-  const { isDirty, isSubmitting, errors } = formState;
+  const { isSubmitting, errors } = formState;
+  const formValues = useWatch({ control });
+  const changes = pickChangedFields(formValues, savedValues);
+  const isDirty = Object.keys(changes).length > 0;
   const isNew = item.id === undefined;
+
+  const storeDraft = useEffectEvent(() => onDraftChange(isDirty ? changes : null));
+  useEffect(() => storeDraft(), [formValues]);
 
   async function saveItem({ priceText, ...values }) {
     const fields = { ...values, title: values.title.trim(), priceYen: parseInteger(priceText || '0') };
+    // An untouched field is left out, because another phone may have changed it while the sheet was open.
     const isStored = isNew
       ? await addItem({ ...item, ...fields })
       : await updateItem(item.id, pickChangedFields(fields, item));

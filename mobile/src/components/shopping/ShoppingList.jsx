@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
+import { useIsCurrentUser } from '../../context/SessionContext';
 import { useRequireSignIn } from '../../context/SignInPromptContext';
 import { useCatalogProducts } from '../../hooks/useCatalog';
 import { useCircleItems } from '../../hooks/useCircleItems';
@@ -18,10 +19,13 @@ export default function ShoppingList({ eventId, participationId, onItemRemoved, 
   const requireSignIn = useRequireSignIn();
   const items = useCircleItems(eventId, participationId);
   const products = useCatalogProducts(eventId, participationId);
-  const [editedItem, setEditedItem] = useState(null);
+  const [editor, setEditor] = useState(null);
+  // After an expired session, the sheet reopens only for the user who had opened it.
+  const isEditorOpen = useIsCurrentUser(editor?.userId);
 
-  async function startNewItem() {
-    if (await requireSignIn()) setEditedItem({ participationId, title: '', priceYen: 0, quantity: 1 });
+  async function openEditor(item) {
+    const user = await requireSignIn();
+    if (user) setEditor({ item, userId: user.id });
   }
 
   return (
@@ -33,21 +37,24 @@ export default function ShoppingList({ eventId, participationId, onItemRemoved, 
           eventId={eventId}
           item={item}
           isSoldOut={products.some((product) => product.id === item.productId && product.soldOut)}
-          onEdit={() => setEditedItem(item)}
+          onEdit={() => openEditor(item)}
         />
       ))}
-      <PressableScale style={styles.addButton} onPress={startNewItem}>
+      <PressableScale
+        style={styles.addButton}
+        onPress={() => openEditor({ participationId, title: '', priceYen: 0, quantity: 1 })}
+      >
         <Icon name="plus" color="action" />
         <AppText variant="label" color="action">
           {t('shopping.addItem')}
         </AppText>
       </PressableScale>
-      {editedItem && (
+      {isEditorOpen && (
         <ShoppingItemSheet
           eventId={eventId}
-          item={editedItem}
+          item={editor.item}
           onRemoved={onItemRemoved}
-          onClose={() => setEditedItem(null)}
+          onClose={() => setEditor(null)}
         />
       )}
     </Panel>

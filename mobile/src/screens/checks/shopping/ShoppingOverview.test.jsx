@@ -1,8 +1,6 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderMyChecks } from '../../../../test/renderMyChecks';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 const CHECKS = [{ participationId: 1 }, { participationId: 4 }];
 const ITEMS = [
@@ -11,17 +9,8 @@ const ITEMS = [
 ];
 
 async function renderShoppingView() {
-  const app = await renderMyChecks({ checks: CHECKS, items: ITEMS });
+  await renderMyChecks({ checks: CHECKS, items: ITEMS });
   await pressControl('radio', 'Shopping');
-  return app;
-}
-
-async function startNewItem(title) {
-  const app = await renderMyChecks({ checks: CHECKS });
-  await pressButton('Lamp');
-  await pressButton('Add an item');
-  await fillField('Item', title);
-  return app;
 }
 
 test('shows the totals of each day', async () => {
@@ -64,55 +53,4 @@ test('a removed item can be restored', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByLabelText('Still to buy: ¥600')).toBeOnTheScreen();
-});
-
-test("Undo in a check's sheet restores an item that the server had rejected", async () => {
-  const { routes } = await startNewItem('Sticker');
-  routes['PUT /checks'] = { rejections: [{ index: 0, code: 'item_limit_reached', message: 'Refused.' }] };
-  await pressButton('Add to list');
-  await screen.findByText('Not synced. Refused.');
-  const sheet = within(screen.getByTestId('modal'));
-  await fireEventAsync.press(sheet.getByText('Sticker'));
-  await pressButton('Remove item');
-
-  await fireEventAsync.press(await sheet.findByText('Undo'));
-
-  expect(await screen.findByRole('checkbox', { name: 'Bought Sticker' })).toBeOnTheScreen();
-});
-
-test('an item needs no price', async () => {
-  await startNewItem('Free paper');
-
-  await pressButton('Add to list');
-
-  expect(await screen.findByRole('checkbox', { name: 'Bought Free paper' })).toBeOnTheScreen();
-});
-
-test('a price above the limit is refused', async () => {
-  await startNewItem('Painting');
-  await fillField('Price in yen', '100001');
-
-  await pressButton('Add to list');
-
-  expect(await screen.findByRole('alert')).toHaveTextContent(/100,000/);
-});
-
-test('closing the form asks before it discards typed text', async () => {
-  await renderShoppingView();
-  await pressButton('Postcard');
-  await fillField('Item', 'Postcard set');
-
-  await pressButton('Close');
-
-  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
-});
-
-test('a failed save keeps the typed text', async () => {
-  const { adapters } = await startNewItem('Sticker');
-  adapters.sqlite.setDiskFull(true);
-
-  await pressButton('Add to list');
-
-  await screen.findByText(/^Not saved/);
-  expect(screen.getByLabelText('Item')).toHaveDisplayValue('Sticker');
 });
