@@ -18,22 +18,18 @@ export function useInvalidateApplications() {
   return useUserResourceCache('applications').invalidateValue;
 }
 
-/** The user's applications, newest first, kept current by live updates. `options` are those of `useUserResource`. */
-export function useApplications(options) {
+/** The user's applications, newest first, kept current by live updates. */
+export function useApplications() {
   useLiveUpdates('application', useInvalidateApplications());
-  return useUserResource('applications', fetchApplications, options);
+  return useUserResource('applications', fetchApplications);
 }
 
 /** `data` is null if the user has no application with `applicationId`. */
 export function useApplication(applicationId) {
-  const application = useApplications().data?.find(({ id }) => id === applicationId);
+  const { data: applications, error, isAwaitingRefresh, refetch } = useApplications();
+  const application = applications?.find(({ id }) => id === applicationId);
   // The stored list lacks an application that was made on another phone since.
-  const {
-    data: refreshedApplications,
-    error,
-    refetch,
-  } = useUserResource('applications', fetchApplications, { waitsForRefresh: true });
-  const isMissing = !application && refreshedApplications && !error;
+  const isMissing = !application && applications && !isAwaitingRefresh && !error;
   return { data: isMissing ? null : application, error, refetch };
 }
 

@@ -4,11 +4,11 @@ import { readEventList, saveEventList } from '../database/events';
 import { fetchEvents } from '../services/events';
 import { useOfflineQuery } from './useOfflineQuery';
 
-function useEventList({ waitsForRefresh } = {}) {
+function useEventList({ refreshesOnMount } = {}) {
   const { api, catalogDatabase, clock } = useDataServices();
   return useOfflineQuery({
     queryKey: getEventsKey(),
-    waitsForRefresh,
+    refreshesOnMount,
     async readStoredData() {
       await clock.loadOffset();
       return readEventList(catalogDatabase);
@@ -26,11 +26,11 @@ function useEventList({ waitsForRefresh } = {}) {
 
 /**
  * `events` is undefined until the device or the server has answered. `savedAt` is in milliseconds.
- * @param {{waitsForRefresh?: boolean}} [options] See `useOfflineQuery`.
+ * @param {{refreshesOnMount?: boolean}} [options] See `useOfflineQuery`.
  */
 export function useEvents(options) {
-  const { data, error, refetch } = useEventList(options);
-  return { events: data?.events, savedAt: data?.savedAt, error, refetch };
+  const { data, ...refreshState } = useEventList(options);
+  return { events: data?.events, savedAt: data?.savedAt, ...refreshState };
 }
 
 /** @returns {import('@meguri/common/schema').Event | undefined} */

@@ -26,9 +26,7 @@ export function useStoredQuery({ readStoredData, ...queryOptions }) {
  * @param {(context: {publishData: (data: Data | null) => void, signal: AbortSignal}) => Promise<void>} options.refreshData
  *   Downloads, calls `publishData` to render the result, and stores it.
  * @param {boolean} [options.refreshesOnMount] By default only the first caller starts a request, because the
- *   callers can be list rows.
- * @param {boolean} [options.waitsForRefresh] For a form, which reads its initial values once: `data` is undefined
- *   until a refresh has succeeded or failed since the caller mounted.
+ *   callers can be list rows. With this option, `isAwaitingRefresh` is true until that request has ended.
  * @param {boolean} [options.enabled]
  * @param {boolean} [options.structuralSharing]
  */
@@ -36,8 +34,7 @@ export function useOfflineQuery({
   queryKey,
   readStoredData,
   refreshData,
-  waitsForRefresh = false,
-  refreshesOnMount = waitsForRefresh,
+  refreshesOnMount = false,
   enabled = true,
   structuralSharing = true,
 }) {
@@ -59,8 +56,10 @@ export function useOfflineQuery({
     refetchOnWindowFocus: 'always',
     refetchInterval: (query) => (isTransientError(query.state.error) ? RETRY_INTERVAL_MS : false),
   });
-  const { refetch } = refreshQuery;
-
-  if (waitsForRefresh && !refreshQuery.isFetchedAfterMount) return { data: undefined, error: null, refetch };
-  return { data: data ?? undefined, error: refreshQuery.error, refetch };
+  return {
+    data: data ?? undefined,
+    error: refreshQuery.error,
+    isAwaitingRefresh: refreshesOnMount && !refreshQuery.isFetchedAfterMount,
+    refetch: refreshQuery.refetch,
+  };
 }

@@ -3,9 +3,9 @@ import { useApi } from '../context/SessionContext';
 import { fetchOwnCircle, saveOwnCircle } from '../services/ownCircle';
 import { useUserResource, useUserResourceCache } from './useUserResource';
 
-/** `data` is null for a user who has no circle. `options` are those of `useUserResource`. */
-export function useOwnCircle(options) {
-  return useUserResource('ownCircle', fetchOwnCircle, options);
+/** `data` is null for a user who has no circle. */
+export function useOwnCircle() {
+  return useUserResource('ownCircle', fetchOwnCircle);
 }
 
 export function useSaveOwnCircle() {

@@ -17,11 +17,10 @@ import { useUserQueryKey } from './useUserQuery';
  * Queries a resource of the signed-in user, which stays on the device until sign-out.
  * @param {UserResourceName} resourceName
  * @param {(api: import('axios').AxiosInstance, signal: AbortSignal) => Promise<unknown>} fetchValue
- * @param {{waitsForRefresh?: boolean}} [options] See `useOfflineQuery`.
  */
-export function useUserResource(resourceName, fetchValue, { waitsForRefresh } = {}) {
+export function useUserResource(resourceName, fetchValue) {
   const { api, userId, userDatabase } = useDataServices();
-  const { data, error, refetch } = useOfflineQuery({
+  const { data, ...refreshState } = useOfflineQuery({
     queryKey: useUserQueryKey(resourceName),
     readStoredData: () => readUserResource(userDatabase, userId, resourceName),
     async refreshData({ publishData, signal }) {
@@ -31,9 +30,8 @@ export function useUserResource(resourceName, fetchValue, { waitsForRefresh } = 
     },
     enabled: userId !== null,
     refreshesOnMount: true,
-    waitsForRefresh,
   });
-  return { data: data?.value, error, refetch };
+  return { data: data?.value, ...refreshState };
 }
 
 /** @param {UserResourceName} resourceName */

@@ -1,29 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AccountScreen from '../../components/AccountScreen';
 import CircleInfoFields from '../../components/CircleInfoFields';
 import EditorForm from '../../components/EditorForm';
 import FormSkeleton from '../../components/FormSkeleton';
 import ImageField from '../../components/ImageField';
 import QueryView from '../../components/QueryView';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
 import { radii } from '../../constants/theme';
 import { setFormValue, useBlurValidatedForm } from '../../hooks/useFormField';
 import { useOwnCircle, useSaveOwnCircle } from '../../hooks/useOwnCircle';
+import { useRefreshedValues } from '../../hooks/useRefreshedValues';
 import { useUploads } from '../../hooks/useUploads';
 import { getCircleInfo } from '../../utils/circleInfo';
 
 export default function CircleEditorScreen() {
   const { t } = useTranslation();
-  const circleQuery = useOwnCircle({ waitsForRefresh: true });
+  const circleQuery = useOwnCircle();
 
   return (
-    <Screen>
-      <ScreenHeader title={t('circleForm.title')} />
+    <AccountScreen title={t('circleForm.title')}>
       <QueryView query={circleQuery} skeleton={<FormSkeleton />}>
         {(circle) => <CircleForm circle={circle} />}
       </QueryView>
-    </Screen>
+    </AccountScreen>
   );
 }
 
@@ -31,7 +30,9 @@ export default function CircleEditorScreen() {
 function CircleForm({ circle }) {
   const { t } = useTranslation();
   const saveMutation = useSaveOwnCircle();
-  const form = useBlurValidatedForm({ ...getCircleInfo(circle), iconUrl: circle?.iconUrl ?? null });
+  const savedValues = { ...getCircleInfo(circle), iconUrl: circle?.iconUrl ?? null };
+  const form = useBlurValidatedForm(savedValues);
+  useRefreshedValues(form, savedValues);
   const uploader = useUploads({ purpose: 'icon', onUploaded: (url) => setFormValue(form, 'iconUrl', url) });
 
   return (

@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { createDeferred } from '../../../test/deferred';
 import { openDeepLink } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
@@ -101,13 +102,51 @@ test('a saved profile shows after an offline restart', async () => {
   expect(await screen.findByText('New name')).toBeVisible();
 });
 
-test('the form starts from a profile that another phone has changed', async () => {
-  const routes = createRepresentativeRoutes();
-  await renderApp({ path: 'my-circle', user: TEST_USER, routes });
-  await screen.findByText('夜間飛行社');
-  routes['GET /me/circle'] = { circle: { ...OWN_CIRCLE, name: 'New name' } };
+describe('while the refresh of a stored profile hangs', () => {
+  let response;
 
-  await openDeepLink('my-circle/profile');
+  function finishRefresh() {
+    return act(async () =>
+      response.resolve({ circle: { ...OWN_CIRCLE, name: 'Remote name', repName: 'Yuu' } }),
+    );
+  }
 
-  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
+  beforeEach(async () => {
+    const routes = createRepresentativeRoutes();
+    await renderApp({ path: 'my-circle', user: TEST_USER, routes });
+    await screen.findByText('夜間飛行社');
+    response = createDeferred();
+    routes['GET /me/circle'] = () => response.promise;
+    await openDeepLink('my-circle/profile');
+  });
+
+  afterEach(finishRefresh);
+
+  test('the form opens at once', () => {
+    expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');
+  });
+
+  test('an untouched field takes the value that arrives', async () => {
+    await finishRefresh();
+
+    expect(await screen.findByDisplayValue('Remote name')).toBeVisible();
+  });
+
+  test('typed text is kept when the response arrives', async () => {
+    await fillField('Circle name', 'Typed name');
+
+    await finishRefresh();
+
+    await screen.findByDisplayValue('Yuu');
+    expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('Typed name');
+  });
+
+  test('a value that arrives does not count as an unsaved change', async () => {
+    await finishRefresh();
+    await screen.findByDisplayValue('Remote name');
+
+    await pressButton('Back');
+
+    expect(screen.queryByLabelText('Circle name')).toBeNull();
+  });
 });

@@ -1,5 +1,4 @@
 import { listEventDays } from '@meguri/common/dates';
-import isDeepEqual from 'fast-deep-equal';
 import { getCircleInfo } from '../circleInfo';
 
 /** The steps of a draft, and the fields that each one saves. Payment belongs to the review step. */
@@ -41,12 +40,6 @@ export function getSavedValues({ event, circle, application }) {
   // A day that the organizer has removed could not be deselected.
   const validDays = eventDays.length === 1 ? eventDays : eventDays.filter((day) => days.includes(day));
   return { snapshot, spaceType, days: validDays, cutUrl, genre, notes, termsAccepted };
-}
-
-export function getUnsavedChanges(values, savedValues) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !isDeepEqual(value, savedValues[name])),
-  );
 }
 
 /**

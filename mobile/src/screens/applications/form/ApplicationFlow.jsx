@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyView from '../../../components/EmptyView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { useServerClock } from '../../../hooks/useEvents';
+import { useNow } from '../../../hooks/useNow';
 import { DONE_STEP_NUMBER, PAYMENT_STEP_NUMBER } from '../../../utils/applications/draftForm';
 import { findActiveApplication, isPaymentDue } from '../../../utils/applications/stage';
 import PaymentView from '../payment/PaymentView';
@@ -16,12 +16,14 @@ import StepHeader from './StepHeader';
 /** Chooses between the draft's steps, payment and the last step, by the application's status. */
 export default function ApplicationFlow({ event, circle, applications, storedDraft }) {
   const navigation = useNavigation();
-  const getServerNow = useServerClock();
+  const nowMs = useNow();
   const application = findActiveApplication(applications, event.id);
   const isSubmitted = Boolean(application) && application.status !== 'draft';
-  // Both are fixed at mount: a later submit continues to payment, and a window that closes keeps the form open.
+  // Fixed at mount, so that a later submit continues to payment.
   const [submittedApplicationId] = useState(isSubmitted ? application.id : null);
-  const [canApply] = useState(() => Boolean(application) || isApplicationWindowOpen(event, getServerNow()));
+  // Never returns to false, so that a window that closes keeps the form open.
+  const [canApply, setCanApply] = useState(false);
+  if (!canApply && (application || isApplicationWindowOpen(event, nowMs))) setCanApply(true);
 
   useEffect(() => {
     if (submittedApplicationId) navigation.popTo('Application', { applicationId: submittedApplicationId });

@@ -33,18 +33,24 @@ export default function ApplyScreen({ route }) {
 
 /** Combines everything that the form starts from into one query result. */
 function useApplyData(eventId) {
-  // The organizer may have changed the window or the fees, and another phone the profile or the draft.
-  const options = { waitsForRefresh: true };
-  const { events, error: eventsError, refetch: refetchEvents } = useEvents(options);
-  const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle(options);
-  const { data: applications, error, refetch } = useApplications(options);
+  // The organizer may have changed the window or the fees.
+  const {
+    events,
+    error: eventsError,
+    isAwaitingRefresh,
+    refetch: refetchEvents,
+  } = useEvents({ refreshesOnMount: true });
+  const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle();
+  const { data: applications, error, refetch } = useApplications();
   const { data: storedDraft } = useStoredDraft(eventId);
-  const isLoaded = ![events, circle, applications, storedDraft].includes(undefined);
   const event = events?.find(({ id }) => id === eventId);
+  // The stored list lacks an event that was published since.
+  const isEventLoaded = Boolean(event ?? (events && !isAwaitingRefresh && !eventsError));
+  const isLoaded = isEventLoaded && ![circle, applications, storedDraft].includes(undefined);
 
   return {
     data: isLoaded ? { event, circle, applications, storedDraft } : undefined,
-    error: error ?? circleError ?? (events ? null : eventsError),
+    error: error ?? circleError ?? (event ? null : eventsError),
     refetch: () => Promise.all([refetch(), refetchCircle(), refetchEvents()]),
   };
 }

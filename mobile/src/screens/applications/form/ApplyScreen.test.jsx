@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { TEST_EVENT } from '../../../../test/catalogFixtures';
 import {
   createApplication,
   createRepresentativeRoutes,
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
+import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
@@ -84,6 +85,39 @@ test('a draft resumes after an offline restart', async () => {
   await restartApp(adapters, { path });
 
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
+});
+
+test('a stored draft opens before its refresh ends, and then takes the new values', async () => {
+  const path = 'events/1/apply';
+  const draft = createApplication();
+  const routes = createRepresentativeRoutes({ applications: [draft] });
+  const { adapters } = await renderApp({ path, user: TEST_USER, routes });
+  await screen.findByText('Draft saved');
+  const response = createDeferred();
+  await restartApp(adapters, { path, routes: { 'GET /applications': () => response.promise } });
+  await screen.findByDisplayValue('夜間飛行社');
+
+  const changedDraft = createApplication({ snapshot: { ...draft.snapshot, name: 'Remote name' } });
+  await act(async () => response.resolve({ applications: [changedDraft] }));
+
+  expect(await screen.findByDisplayValue('Remote name')).toBeVisible();
+});
+
+test("the genre defaults to the circle's, which the first step has just set", async () => {
+  const savedDraft = createApplication({ genre: '' });
+  const routes = await resumeDraft('circle', { genre: '', snapshot: { ...savedDraft.snapshot, genre: '' } });
+  Object.assign(routes, {
+    'PATCH /applications/1': savedDraft,
+    'GET /applications': { applications: [savedDraft] },
+  });
+  await fillField('Main genre (optional)', 'Comics');
+
+  for (const stepNumber of [2, 3, 4]) {
+    await pressButton(/^Next/);
+    await screen.findByText(`Step ${stepNumber} of 6`);
+  }
+
+  expect(screen.getByText('Comics')).toBeVisible();
 });
 
 test('a step that cannot be saved stays open with its text', async () => {

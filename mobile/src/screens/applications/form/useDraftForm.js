@@ -5,27 +5,29 @@ import { useDraftPersistence, useSaveDraft } from '../../../hooks/useApplication
 import { useSubmitApplication } from '../../../hooks/useApplications';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useFormMutation } from '../../../hooks/useFormMutation';
+import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
 import {
   DRAFT_STEPS,
   findStepIndex,
   getResumeState,
   getSavedValues,
-  getUnsavedChanges,
 } from '../../../utils/applications/draftForm';
+import { pickChangedFields } from '../../../utils/changedFields';
 
 /** The state of the application form. The device stores every change, and the server each finished step. */
 export function useDraftForm({ event, circle, application, storedDraft }) {
   const savedValues = getSavedValues({ event, circle, application });
   const resumeState = getResumeState(storedDraft, application);
   const form = useBlurValidatedForm({ ...savedValues, ...resumeState.changes });
+  useRefreshedValues(form, savedValues);
   const [requestedStepIndex, setStepIndex] = useState(resumeState.stepIndex);
   // Only the first step can create the application, which another phone may have cancelled.
   const stepIndex = application ? requestedStepIndex : 0;
   const [invalidStepIndex, setInvalidStepIndex] = useState(null);
   const { errors } = form.formState;
 
-  const changes = getUnsavedChanges(useWatch({ control: form.control }), savedValues);
+  const changes = pickChangedFields(useWatch({ control: form.control }), savedValues);
   const hasChanges = Object.keys(changes).length > 0;
   const { hasWriteFailed } = useDraftPersistence(event.id, {
     applicationId: application?.id ?? null,
@@ -42,7 +44,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   function saveCut(cutUrl) {
     setFormValue(form, 'cutUrl', cutUrl);
     // The server deletes an upload that no record refers to, so this does not wait for the end of the step.
-    save.submitValues({ cutUrl });
+    save.enqueueValues({ cutUrl });
   }
 
   function openStep(index) {
@@ -52,14 +54,6 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     setStepIndex(index);
   }
 
-  function openNextStep(savedApplication) {
-    // The genre defaults to the circle's, which the first step may have just set.
-    if (stepIndex === 0 && form.getValues('genre') === '') {
-      form.setValue('genre', savedApplication.snapshot.genre);
-    }
-    openStep(stepIndex + 1);
-  }
-
   async function saveStep() {
     const { fieldNames } = DRAFT_STEPS[stepIndex];
     const isValid = await form.trigger(fieldNames, { shouldFocus: true });
@@ -67,7 +61,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     if (!isValid) return;
 
     const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
-    save.submitValues(stepValues, { onSuccess: openNextStep });
+    save.submitValues(stepValues, { onSuccess: () => openStep(stepIndex + 1) });
   }
 
   function submitDraft() {
