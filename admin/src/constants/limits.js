@@ -1,16 +1,11 @@
+export * from '@meguri/common/limits';
+
 // Limits that the back office repeats for feedback before a request. The server checks all the others.
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_DECISION_COUNT = 1000;
-export const MAX_LINK_COUNT = 5;
-export const MAX_ARTWORK_IMAGE_COUNT = 10;
-export const MAX_PRODUCT_COUNT = 100;
-export const BYTES_PER_MEGABYTE = 1_048_576;
 export const MAX_TABLE_MEGABYTES = 20;
-export const MAX_IMAGE_MEGABYTES = 10;
-export const MAX_CUT_MEGABYTES = 2;
 export const FEE_RANGE = { min: 0, max: 1_000_000 };
-export const PRICE_RANGE = { min: 0, max: 100_000 };
 export const CUT_SIZE_RANGE = { min: 100, max: 4000 };
 export const AISLE_WIDTH_RANGE = { min: 50, max: 2000 };
 export const TABLE_COUNT_RANGE = { min: 1, max: 200 };

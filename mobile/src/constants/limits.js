@@ -1,3 +1,5 @@
+export * from '@meguri/common/limits';
+
 // Limits that the app repeats for feedback before a request. Lengths count code points.
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -15,15 +17,10 @@ export const MAX_CIRCLE_NAME_LENGTH = 60;
 export const MAX_READING_LENGTH = 120;
 export const MAX_GENRE_LENGTH = 60;
 export const MAX_BIO_LENGTH = 1000;
-export const MAX_LINK_COUNT = 5;
 export const MAX_LINK_LENGTH = 300;
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_ARTWORK_COUNT = 100;
 export const MAX_ARTWORK_TITLE_LENGTH = 100;
 export const MAX_ARTWORK_DESCRIPTION_LENGTH = 1000;
-export const MAX_ARTWORK_IMAGE_COUNT = 10;
-export const MAX_PRODUCT_COUNT = 100;
 export const MAX_PRODUCT_TITLE_LENGTH = 100;
-export const MAX_PRODUCT_PRICE_YEN = 100_000;
 export const MAX_VIDEO_SECONDS = 60;
-export const MAX_MEGABYTES_BY_PURPOSE = { cut: 2, icon: 10, artwork: 10, product: 10, video: 100 };

@@ -4,7 +4,7 @@ import { ImageIcon, UploadIcon } from 'lucide-react';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MEGABYTE, MAX_CUT_MEGABYTES, MAX_IMAGE_MEGABYTES } from '../../constants/limits';
+import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE } from '../../constants/limits';
 import { useApi } from '../../context/SessionContext';
 import { IMAGE_UPLOAD_KEY } from '../../hooks/useApiForm';
 import { useCurrentEvent } from '../../hooks/useEvents';
@@ -29,7 +29,7 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio, pr
     mutationFn: (file) => uploadImage(api, file, { purpose, eventId: event.id }),
     onSuccess: (url) => onChange(url),
   });
-  const maxMegabytes = purpose === 'cut' ? MAX_CUT_MEGABYTES : MAX_IMAGE_MEGABYTES;
+  const maxMegabytes = MAX_MEGABYTES_BY_PURPOSE[purpose];
 
   function selectFile(file) {
     const exceedsLimit = file.size > maxMegabytes * BYTES_PER_MEGABYTE;

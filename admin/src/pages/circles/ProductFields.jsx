@@ -8,8 +8,9 @@ import IntegerField from '../../components/forms/IntegerField';
 import RequiredField from '../../components/forms/RequiredField';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
-import { MAX_PRODUCT_COUNT, PRICE_RANGE } from '../../constants/limits';
+import { MAX_PRODUCT_COUNT, MAX_PRODUCT_PRICE_YEN } from '../../constants/limits';
 
+const PRICE_RANGE = { min: 0, max: MAX_PRODUCT_PRICE_YEN };
 const NEW_PRODUCT = { title: '', priceYen: '', imageUrl: null, adult: false, soldOut: false };
 
 function ProductCard({ index, actions }) {

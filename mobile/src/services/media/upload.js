@@ -1,8 +1,7 @@
-import { MAX_MEGABYTES_BY_PURPOSE, MAX_VIDEO_SECONDS } from '../../constants/limits';
+import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE, MAX_VIDEO_SECONDS } from '../../constants/limits';
 import { DataError } from '../../utils/dataError';
 import { convertToJpeg } from './imageEditing';
 
-const BYTES_PER_MEGABYTE = 1_048_576;
 const ACCEPTED_IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const UNCONVERTED_PURPOSES = ['cut', 'video'];
 
