@@ -7,7 +7,6 @@ import {
   createLaunchOptions,
   HEADLESS_SHELL_COMMAND,
 } from './support/baseConfig.mjs';
-import { FONT_SCALE_LAUNCH_ARGUMENT } from './support/fontScale.mjs';
 
 const COLOR_SCHEMES = ['light', 'dark'];
 const LANGUAGES = ['en', 'ja'];
@@ -60,7 +59,7 @@ export default defineConfig(baseConfig, {
   testMatch: 'screenshots/*.screenshots.mjs',
   globalSetup: './setup/createDemoTemplate.mjs',
   use: {
-    launchOptions: { ...launchOptions, args: [...launchOptions.args, FONT_SCALE_LAUNCH_ARGUMENT] },
+    launchOptions,
     deviceScaleFactor: 2,
     contextOptions: { reducedMotion: 'reduce' },
   },

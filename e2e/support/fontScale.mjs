@@ -1,13 +1,11 @@
-/** Desktop Chromium ignores `text-size-adjust` without this argument. */
-export const FONT_SCALE_LAUNCH_ARGUMENT = '--blink-settings=textSizeAdjustEnabled=true';
-
 /**
  * Runs in the browser before the app. Multiplies font size and line height by `fontScale`, as a phone's text size
  * setting does, within the limits of each text's `allowFontScaling` and `maxFontSizeMultiplier`.
  */
 export function emulateFontScale(fontScale) {
-  // react-native-web renders a Text with a `dir` attribute, and a nested Text as a span.
-  const TEXT_SELECTOR = '#root :is([dir], span, input, textarea)';
+  // react-native-web renders a Text with a `dir` attribute, and a nested Text as a span. Sheets are outside #root.
+  const TEXT_SELECTOR = 'body :is([dir], span, input, textarea)';
+  const scaledElements = new WeakSet();
 
   // react-native-web passes neither prop to the DOM, so they are read from the components that rendered `element`.
   function getMaxScale(element) {
@@ -22,10 +20,25 @@ export function emulateFontScale(fontScale) {
     return Infinity;
   }
 
+  function getScaledStyle(element) {
+    const scale = Math.min(fontScale, getMaxScale(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `calc(${fontSize} * ${scale})`,
+      lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
+    };
+  }
+
   function scaleTextElements() {
-    for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
-      element.style.textSizeAdjust = `${Math.min(fontScale, getMaxScale(element)) * 100}%`;
-    }
+    const elements = [...document.querySelectorAll(TEXT_SELECTOR)].filter(
+      (element) => !scaledElements.has(element),
+    );
+    // All styles are read first, so that a nested Text does not inherit a size that is already scaled.
+    const styles = elements.map(getScaledStyle);
+    elements.forEach((element, index) => {
+      Object.assign(element.style, styles[index]);
+      scaledElements.add(element);
+    });
   }
 
   new MutationObserver(scaleTextElements).observe(document, { childList: true, subtree: true });
