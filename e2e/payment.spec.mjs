@@ -1,6 +1,7 @@
 import { confirmPayment } from '../dev/support/applicationSteps.mjs';
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { getButton, getVisibleText } from './support/controls.mjs';
+import { matchDeposit } from './support/deposits.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { createRepresentative, createSubmittedApplication } from './support/representative.mjs';
 
@@ -41,4 +42,14 @@ test('a confirmed payment replaces the transfer details with the receipt', async
   await confirmPayment((await server.createAdministrator()).api, application);
 
   await expect(page.getByText('¥7,000 paid')).toBeVisible();
+});
+
+test('a short deposit changes the open transfer details to the remainder', async ({ server, openApp }) => {
+  const { page, account, application } = await openTransferDetails({ server, openApp });
+  const { api } = await server.createAdministrator();
+
+  await matchDeposit(api, await account.api.get(`/applications/${application.id}`), 6780);
+
+  await expect(getVisibleText(page, '¥220')).toBeVisible();
+  await expect(getVisibleText(page, '¥7,000')).toHaveCount(0);
 });

@@ -33,10 +33,10 @@ export function useApplication(applicationId) {
   return { data: isMissing ? null : application, error, refetch };
 }
 
-/** The request is idempotent: it returns the same transfer details each time and moves no money. */
-export function usePaymentInstructions(applicationId) {
-  const queryKey = useUserQueryKey('paymentInstructions', applicationId);
-  return useUserQuery(queryKey, (api) => requestPaymentInstructions(api, applicationId));
+/** The request is idempotent and moves no money. Its amount depends on `receivedYen`. */
+export function usePaymentInstructions({ id, receivedYen }) {
+  const queryKey = useUserQueryKey('paymentInstructions', id, receivedYen);
+  return useUserQuery(queryKey, (api) => requestPaymentInstructions(api, id));
 }
 
 /** `sendRequest(api, variables)` resolves to the changed application. */

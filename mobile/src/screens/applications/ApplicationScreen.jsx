@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import ConnectionNotice from '../../components/ConnectionNotice';
 import DestructiveAction from '../../components/DestructiveAction';
-import ListRow from '../../components/ListRow';
 import MissingRecordView from '../../components/MissingRecordView';
 import Panel from '../../components/Panel';
 import QueryView from '../../components/QueryView';
@@ -12,8 +11,7 @@ import ScreenContent from '../../components/ScreenContent';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
-import { useToast } from '../../context/ToastContext';
-import { useApplication, useCancelApplication, useRetractTransferReport } from '../../hooks/useApplications';
+import { useApplication, useCancelApplication } from '../../hooks/useApplications';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { getApplicationStage, isCancellable } from '../../utils/applications/stage';
 import ApplicationDetails from './ApplicationDetails';
@@ -21,6 +19,7 @@ import ApplicationTicket from './ApplicationTicket';
 import ApplicationTimeline from './ApplicationTimeline';
 import CardSkeleton from './CardSkeleton';
 import PaymentNotice from './payment/PaymentNotice';
+import RetractReportRow from './payment/RetractReportRow';
 import { useNextAction } from './useNextAction';
 
 export default function ApplicationScreen({ route }) {
@@ -83,21 +82,6 @@ function ApplicationView({ application, onRefresh }) {
         </ScreenFooter>
       )}
     </>
-  );
-}
-
-function RetractReportRow({ application }) {
-  const { t } = useTranslation();
-  const { showErrorToast } = useToast();
-  const { mutate, isPending } = useRetractTransferReport();
-  return (
-    <ListRow
-      icon="rotate-ccw"
-      label={t('payment.retractReport')}
-      trailing={null}
-      disabled={isPending}
-      onPress={() => mutate(application, { onError: showErrorToast })}
-    />
   );
 }
 

@@ -1,21 +1,18 @@
-import { formatYen } from '@meguri/common/yen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import FeeRows from './payment/FeeRows';
 import SummaryRow from './SummaryRow';
 
 const NOTCH_RADIUS = 10;
 
 /** @param {{application: import('@meguri/common/schema').Application}} props */
-export default function TicketStub({
-  application: { spaceType, days, feeYen, paidAt, paymentRef, refundStatus },
-}) {
+export default function TicketStub({ application }) {
   const { t } = useTranslation();
-  const amount = formatYen(feeYen);
-  const paidKey = refundStatus === 'refunded' ? 'applications.amountRefunded' : 'applications.amountPaid';
+  const { days, paymentRef } = application;
 
   return (
     <>
@@ -24,11 +21,7 @@ export default function TicketStub({
         {days.length === 0 ? (
           <AppText color="textSecondary">{t('applications.daysNotChosen')}</AppText>
         ) : (
-          <SummaryRow
-            label={t(`applications.spaceSummary.${spaceType}`, { count: days.length })}
-            value={paidAt && feeYen > 0 ? t(paidKey, { amount }) : amount}
-            valueVariant="subheading"
-          />
+          <FeeRows application={application} />
         )}
         {paymentRef && <SummaryRow label={t('payment.reference')} value={paymentRef} />}
       </View>

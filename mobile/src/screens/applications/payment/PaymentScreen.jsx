@@ -5,6 +5,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useApplication } from '../../../hooks/useApplications';
 import { isPaymentDue } from '../../../utils/applications/stage';
+import CardSkeleton from '../CardSkeleton';
 import PaymentView from './PaymentView';
 
 export default function PaymentScreen({ route, navigation }) {
@@ -22,7 +23,7 @@ export default function PaymentScreen({ route, navigation }) {
   return (
     <Screen>
       <ScreenHeader title={t('payment.screenTitle')} />
-      <QueryView query={applicationQuery}>
+      <QueryView query={applicationQuery} skeleton={<CardSkeleton heights={[56, 220, 240]} />}>
         {() =>
           !hasNothingToPay && <PaymentView application={application} onPostpone={() => navigation.goBack()} />
         }

@@ -19,8 +19,8 @@ import TransferDetails from './TransferDetails';
  */
 export default function PaymentView({ application, onPostpone }) {
   const { t } = useTranslation();
-  const { data: instructions, error, isFetching, refetch } = usePaymentInstructions(application.id);
-  const report = useReportTransfer();
+  const { data: instructions, error, isFetching, refetch } = usePaymentInstructions(application);
+  const reportMutation = useReportTransfer();
 
   return (
     <>
@@ -35,12 +35,12 @@ export default function PaymentView({ application, onPostpone }) {
         )}
       </ScreenContent>
       <ScreenFooter>
-        <ErrorNotice error={report.error} />
+        <ErrorNotice error={reportMutation.error} />
         {instructions ? (
           <Button
             label={t('payment.reportTransfer')}
-            isLoading={report.isPending}
-            onPress={() => report.mutate(application)}
+            isLoading={reportMutation.isPending}
+            onPress={() => reportMutation.mutate(application)}
           />
         ) : (
           <Button label={t('payment.payNow')} isLoading={isFetching} onPress={() => refetch()} />

@@ -1,0 +1,28 @@
+import { getButton, getVisibleText } from '../support/controls.mjs';
+import { matchDeposit } from '../support/deposits.mjs';
+import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
+import { createTranslator } from '../support/translations.mjs';
+
+test('a short payment, then an excess and its refund', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const account = await server.signIn(TEST_LOGINS.representative);
+  const { api } = await server.signIn(TEST_LOGINS.administrator);
+  const { applications } = await account.api.get('/applications');
+  const application = applications.find(({ status }) => status === 'submitted_unpaid');
+  const page = await openApp({ account, path: `/applications/${application.id}` });
+
+  async function captureState(name, textKey) {
+    await expect(getVisibleText(page, t(textKey))).toBeVisible();
+    await captureScreen(`payment-${name}`);
+  }
+
+  await matchDeposit(api, application, application.feeYen - 220);
+  await captureState('partial', 'payment.remaining');
+  await getButton(page, t('payment.payNow')).click();
+  await captureState('remainder', 'payment.bankName');
+  await getButton(page, t('payment.postpone')).click();
+  await matchDeposit(api, application, 2200);
+  await captureState('excess', 'payment.refundDue');
+  await api.post(`/admin/applications/${application.id}/refund`);
+  await captureState('excess-refunded', 'payment.refunded');
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { PAYMENT_INSTRUCTIONS } from '../../../../test/circleFixtures';
+import { pressButton } from '../../../../test/interactions';
+import { renderApplication } from '../../../../test/renderApplication';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const PAID_AT = '2027-01-03T00:00:00Z';
+const OVERPAID = { status: 'paid', paidAt: PAID_AT, receivedYen: 8000, refundYen: 1000 };
+
+test('a reported transfer does not invite a second one', async () => {
+  await renderApplication({ transferReportedAt: PAID_AT });
+
+  expect(screen.getByText('Waiting for confirmation')).toBeVisible();
+  expect(screen.queryByText('Pay now')).toBeNull();
+});
+
+test('a failed payment request offers "Pay now" again', async () => {
+  await renderApplication();
+
+  await pressButton('Pay now');
+
+  await screen.findByText('Payment could not start');
+  expect(screen.getByRole('button', { name: 'Pay now' })).toBeEnabled();
+});
+
+test('the amount is copied as plain digits', async () => {
+  const routes = await renderApplication();
+  routes['POST /applications/1/pay'] = PAYMENT_INSTRUCTIONS;
+  await pressButton('Pay now');
+
+  await pressButton('Copy: Amount');
+
+  expect(setStringAsync).toHaveBeenCalledWith('7000');
+});
+
+test('a rejected application shows the refund that is due', async () => {
+  await renderApplication({
+    status: 'rejected',
+    paidAt: PAID_AT,
+    decidedAt: '2027-01-04T00:00:00Z',
+    refundStatus: 'due',
+    refundYen: 7000,
+  });
+
+  expect(screen.getByText('Refund of ¥7,000 due')).toBeVisible();
+});
+
+test('a partial payment shows what was received and what remains', async () => {
+  await renderApplication({ receivedYen: 6780, payment: { ...PAYMENT_INSTRUCTIONS, amountYen: 220 } });
+
+  expect(screen.getByLabelText('Received: ¥6,780')).toBeVisible();
+  expect(screen.getByLabelText('Left to pay: ¥220')).toBeVisible();
+});
+
+test('an excess payment shows its refund due', async () => {
+  await renderApplication({ ...OVERPAID, refundStatus: 'due' });
+
+  expect(screen.getByLabelText('Refund due: ¥1,000')).toBeVisible();
+});
+
+test('a refunded excess does not show the fee as refunded', async () => {
+  await renderApplication({ ...OVERPAID, refundStatus: 'refunded', refundedYen: 1000 });
+
+  expect(screen.getByLabelText('Refunded: ¥1,000')).toBeVisible();
+  expect(screen.queryByText('¥7,000 refunded')).toBeNull();
+});
