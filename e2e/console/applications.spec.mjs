@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { confirmAction, getTopDialog } from '../support/console.mjs';
-import { expect, test } from '../support/consoleFixtures.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { downloadFile } from '../support/files.mjs';
 import {
@@ -9,12 +10,18 @@ import {
   createUnpaidApplication,
 } from '../support/organizer.mjs';
 
-test.beforeEach(async ({ server, openConsole }) => {
-  const { event, organizer } = await createOrganizedEvent(server);
-  await createPaidApplication(server, { event, organizer }, { name: 'ツキヨ工房' });
-  await createPaidApplication(server, { event, organizer }, { name: '海猫通信' });
-  await createUnpaidApplication(server, event, { name: '雨宿り文庫' });
-  await openConsole({ account: organizer, path: `/events/${event.id}/applications` });
+const test = base.extend({
+  scenario: [
+    async ({ server, openConsole }, provide) => {
+      const { event, organizer } = await createOrganizedEvent(server);
+      const application = await createPaidApplication(server, { event, organizer }, { name: 'ツキヨ工房' });
+      await createPaidApplication(server, { event, organizer }, { name: '海猫通信' });
+      await createUnpaidApplication(server, event, { name: '雨宿り文庫' });
+      await openConsole({ account: organizer, path: `/events/${event.id}/applications` });
+      await provide({ application });
+    },
+    { auto: true },
+  ],
 });
 
 test('the export has only the applications that the search found', async ({ page }) => {
@@ -47,6 +54,20 @@ test('accepting all paid applications leaves the unpaid one unchanged', async ({
 
   await expect(page.getByRole('row', { name: 'Accepted' })).toHaveCount(2);
   await expect(page.getByRole('row', { name: '雨宿り文庫' })).toContainText('Unpaid');
+});
+
+test('an application that a colleague decided leaves the selection, even if it is not listed', async ({
+  server,
+  page,
+  scenario,
+}) => {
+  await page.getByRole('checkbox', { name: 'Select the paid applications' }).check();
+  await expect(page.getByText('2 selected')).toBeVisible();
+  await decideApplication((await server.createAdministrator()).api, scenario.application, 'accept');
+
+  await page.getByRole('searchbox').fill('海猫');
+
+  await expect(page.getByText('1 selected')).toBeVisible();
 });
 
 test('a decision is recorded with its organizer', async ({ page }) => {

@@ -1,7 +1,9 @@
-import { decideApplication } from '../../dev/support/applicationSteps.mjs';
+import { confirmPayment, decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { confirmAction, getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
+import { importDeposit, RAKUTEN_HEADER } from '../support/deposits.mjs';
+import { eraseAccount } from '../support/erasure.mjs';
 import { createCsvFile } from '../support/files.mjs';
 import {
   createOrganizedEvent,
@@ -9,7 +11,6 @@ import {
   createUnpaidApplication,
 } from '../support/organizer.mjs';
 
-const RAKUTEN_HEADER = '取引日,入出金(円),残高(円),入出金先内容';
 const UNREFERENCED_DEPOSIT = createCsvFile([RAKUTEN_HEADER, '20270110,7000,7000,ヤマダ タロウ']);
 
 const test = base.extend({
@@ -70,6 +71,43 @@ test('a deposit without a reference is matched manually', async ({ page, scenari
   await submitDialog(page, 'Match');
 
   expect((await fetchAsApplicant(application)).status).toBe('paid');
+});
+
+test('a matched short deposit leaves the remainder in the unpaid list', async ({ page, scenario }) => {
+  await importDeposit(scenario.organizer.api, scenario.application, 6780);
+  await page.reload();
+
+  await confirmAction(page.getByRole('row', { name: 'Wrong amount' }), 'Match');
+
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+  await expect(page.getByRole('cell', { name: '¥220 ¥6,780 received' })).toBeVisible();
+});
+
+test('a second payment after a manual confirmation becomes a refund due', async ({ page, scenario }) => {
+  await confirmPayment(scenario.organizer.api, scenario.application);
+  await importDeposit(scenario.organizer.api, scenario.application, 7000);
+  await page.reload();
+
+  await getButton(page.getByRole('row', { name: 'Already paid' }), 'Match').click();
+  await page.getByRole('checkbox', { name: 'This is a second payment' }).check();
+  await submitDialog(page, 'Match');
+
+  await expect(page.getByRole('group', { name: 'Refunds due' })).toContainText('¥7,000');
+});
+
+test('a refund to an erased account says to return it through the bank', async ({
+  server,
+  page,
+  scenario,
+}) => {
+  await eraseAccount((await server.createAdministrator()).api, scenario.application.account);
+  await confirmPayment(scenario.organizer.api, scenario.application);
+
+  await page.getByRole('radio', { name: 'Refunds' }).click();
+
+  await expect(page.getByRole('row', { name: 'Deleted account' })).toContainText(
+    'Ask your bank to return it',
+  );
 });
 
 test('a dismissed deposit leaves the review list', async ({ page }) => {

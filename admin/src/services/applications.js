@@ -21,6 +21,17 @@ export async function fetchDecidableApplications(api, eventId, filters) {
   return decidable;
 }
 
+/** Lists those of the once paid `applicationIds` that have been accepted or rejected. */
+export async function fetchDecidedIds(api, eventId, applicationIds) {
+  const decidedIds = [];
+  for (let offset = 0; offset < applicationIds.length; offset += MAX_PAGE_SIZE) {
+    const ids = applicationIds.slice(offset, offset + MAX_PAGE_SIZE).join(',');
+    const { applications } = await fetchApplications(api, eventId, { ids, pageSize: MAX_PAGE_SIZE });
+    decidedIds.push(...applications.filter(({ status }) => status !== 'paid').map(({ id }) => id));
+  }
+  return decidedIds;
+}
+
 /** @returns {Promise<import('@meguri/common/schema').AdminApplicationDetail>} */
 export async function fetchApplication(api, applicationId) {
   return (await api.get(`/admin/applications/${applicationId}`)).data;
@@ -55,6 +66,6 @@ export async function reportNotReceived(api, applicationId) {
   await api.post(`/admin/applications/${applicationId}/not-received`);
 }
 
-export async function recordRefund(api, applicationId) {
-  await api.post(`/admin/applications/${applicationId}/refund`);
+export async function recordRefund(api, applicationId, expectedRefundYen) {
+  await api.post(`/admin/applications/${applicationId}/refund`, undefined, { params: { expectedRefundYen } });
 }

@@ -15,8 +15,8 @@ export async function fetchStatementRows(api, params) {
   return (await api.get('/admin/statement-rows', { params })).data;
 }
 
-export async function matchStatementRow(api, rowId, applicationId) {
-  await api.post(`/admin/statement-rows/${rowId}/match`, { applicationId });
+export async function matchStatementRow(api, rowId, { applicationId, additional }) {
+  await api.post(`/admin/statement-rows/${rowId}/match`, { applicationId, additional });
 }
 
 export async function dismissStatementRow(api, rowId) {

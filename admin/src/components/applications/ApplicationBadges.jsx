@@ -11,12 +11,13 @@ const STATUS_TONES = {
 
 /** @param {{application: import('@meguri/common/schema').AdminApplication}} props */
 export default function ApplicationBadges({
-  application: { status, overdue, refundStatus, transferReportedAt },
+  application: { status, overdue, receivedYen, refundStatus, transferReportedAt },
 }) {
   const { t } = useTranslation();
   return (
     <span className="flex max-w-52 flex-wrap gap-1">
       <Badge tone={STATUS_TONES[status]}>{t(`applications.statuses.${status}`)}</Badge>
+      {status === 'submitted_unpaid' && receivedYen > 0 && <Badge>{t('applications.partlyPaid')}</Badge>}
       {status === 'submitted_unpaid' && transferReportedAt && (
         <Badge>{t('applications.payments.transfer_reported')}</Badge>
       )}

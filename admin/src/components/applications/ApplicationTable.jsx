@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getCircleName } from '../../utils/applications';
 import { joinCaption } from '../../utils/text';
 import CircleCell from '../CircleCell';
 import PagedView from '../PagedView';
@@ -17,19 +18,18 @@ export default function ApplicationTable({
   emptyView,
   page,
   onPageChange,
-  onDecided,
 }) {
   const { t } = useTranslation();
   const [openApplicationId, setOpenApplicationId] = useState(null);
   const circleColumn = {
     header: t('common.circle'),
     canWrap: true,
-    render: ({ id, cutUrl, snapshot, genre }) => (
+    render: (application) => (
       <CircleCell
-        cutUrl={cutUrl}
-        name={snapshot.name || t('common.erased')}
-        caption={joinCaption(snapshot.repName, genre)}
-        onClick={() => setOpenApplicationId(id)}
+        cutUrl={application.cutUrl}
+        name={getCircleName(application, t)}
+        caption={joinCaption(application.snapshot.repName, application.genre)}
+        onClick={() => setOpenApplicationId(application.id)}
       />
     ),
   };
@@ -46,11 +46,7 @@ export default function ApplicationTable({
         )}
       </PagedView>
       {openApplicationId && (
-        <ApplicationDialog
-          applicationId={openApplicationId}
-          onDecided={onDecided}
-          onClose={() => setOpenApplicationId(null)}
-        />
+        <ApplicationDialog applicationId={openApplicationId} onClose={() => setOpenApplicationId(null)} />
       )}
     </>
   );

@@ -3,11 +3,10 @@ import { decideApplications } from '../../services/applications';
 import ConfirmButton from '../dialogs/ConfirmButton';
 
 /** Accepts or rejects the paid `applications` together. */
-export default function DecisionButtons({ applications, isSmall, onSuccess }) {
+export default function DecisionButtons({ applications, onSuccess }) {
   const event = useCurrentEvent();
   const applicationIds = applications.map(({ id }) => id);
   const sharedProps = {
-    isSmall,
     onSuccess,
     textValues: {
       count: applications.length,

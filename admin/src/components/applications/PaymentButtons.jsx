@@ -1,5 +1,7 @@
 import { formatYen } from '@meguri/common/yen';
+import { useTranslation } from 'react-i18next';
 import { confirmPayment, recordRefund, reportNotReceived } from '../../services/applications';
+import { getCircleName, isApplicantErased } from '../../utils/applications';
 import ConfirmButton from '../dialogs/ConfirmButton';
 
 /**
@@ -7,9 +9,16 @@ import ConfirmButton from '../dialogs/ConfirmButton';
  * @param {{application: import('@meguri/common/schema').AdminApplication, isSmall?: boolean}} props
  */
 export default function PaymentButtons({ application, isSmall }) {
-  const { id, status, snapshot, feeYen, paidAt, transferReportedAt, refundStatus, refundYen } = application;
+  const { t } = useTranslation();
+  const { id, status, feeYen, receivedYen, paidAt, transferReportedAt, refundStatus, refundYen } =
+    application;
   const isUnpaid = status === 'submitted_unpaid';
-  const textValues = { name: snapshot.name, fee: formatYen(feeYen), refund: formatYen(refundYen) };
+  const textValues = {
+    name: getCircleName(application, t),
+    amount: formatYen(feeYen - receivedYen),
+    refund: formatYen(refundYen),
+    context: isApplicantErased(application) ? 'erased' : undefined,
+  };
   const sharedProps = { isSmall, textValues };
   return (
     <>
@@ -39,7 +48,7 @@ export default function PaymentButtons({ application, isSmall }) {
         <ConfirmButton
           {...sharedProps}
           textKey="payments.refund"
-          sendRequest={(api) => recordRefund(api, id)}
+          sendRequest={(api) => recordRefund(api, id, refundYen)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import { ChevronDownIcon } from 'lucide-react';
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
+import FieldFrame from '../../components/forms/FieldFrame';
 import PreviewTable from '../../components/PreviewTable';
 import Select from '../../components/Select';
 
@@ -16,7 +16,6 @@ function getSummary({ bank, mapping }, t) {
 /** @param {{preview: import('@meguri/common/schema').StatementPreview}} props */
 export default function ColumnMapping({ preview, mapping, onChange }) {
   const { t } = useTranslation();
-  const id = useId();
   const headers = [...new Set(preview.headers)].filter(Boolean);
   const options = [{ value: '', label: '–' }, ...headers.map((header) => ({ value: header, label: header }))];
   const sampleColumns = preview.headers.map((header, index) => ({ header, render: (cells) => cells[index] }));
@@ -30,17 +29,16 @@ export default function ColumnMapping({ preview, mapping, onChange }) {
       <div className="space-y-4 px-4 pb-4">
         <div className="grid gap-3 sm:grid-cols-3">
           {[...REQUIRED_STATEMENT_COLUMNS, ...OPTIONAL_COLUMNS].map((column) => (
-            <div key={column} className="min-w-0">
-              <label htmlFor={id + column} className="mb-1.5 block font-semibold">
-                {t(`deposits.columns.${column}`)}
-              </label>
-              <Select
-                id={id + column}
-                options={options}
-                value={mapping[column] ?? ''}
-                onChange={({ target }) => onChange({ ...mapping, [column]: target.value || null })}
-              />
-            </div>
+            <FieldFrame key={column} label={t(`deposits.columns.${column}`)}>
+              {(controlProps) => (
+                <Select
+                  {...controlProps}
+                  options={options}
+                  value={mapping[column] ?? ''}
+                  onChange={({ target }) => onChange({ ...mapping, [column]: target.value || null })}
+                />
+              )}
+            </FieldFrame>
           ))}
         </div>
         <PreviewTable label={t('deposits.sampleRows')} columns={sampleColumns} rows={preview.sampleRows} />

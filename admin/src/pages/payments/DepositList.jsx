@@ -10,6 +10,7 @@ import PagedView from '../../components/PagedView';
 import Table from '../../components/Table';
 import { useStatementRows } from '../../hooks/useStatementRows';
 import { dismissStatementRow } from '../../services/statements';
+import { joinCaption } from '../../utils/text';
 import DepositMatchDialog from './DepositMatchDialog';
 import { useDepositColumns } from './useDepositColumns';
 
@@ -26,7 +27,7 @@ function DepositActions({ deposit }) {
           isSmall
           variant="plain"
           textKey="deposits.dismiss"
-          textValues={{ payer, amount: formatYen(amountYen) }}
+          textValues={{ deposit: joinCaption(payer, formatYen(amountYen)) }}
           sendRequest={(api) => dismissStatementRow(api, id)}
         />
       )}

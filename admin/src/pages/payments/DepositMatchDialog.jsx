@@ -2,38 +2,33 @@ import { formatYen } from '@meguri/common/yen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import ApplicationBadges from '../../components/applications/ApplicationBadges';
 import Dialog from '../../components/dialogs/Dialog';
 import DialogActions from '../../components/dialogs/DialogActions';
+import Checkbox from '../../components/forms/Checkbox';
 import Notice from '../../components/Notice';
-import QueryView from '../../components/QueryView';
-import SearchBox from '../../components/SearchBox';
-import Skeleton from '../../components/Skeleton';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useApplications } from '../../hooks/useApplications';
-import { useCurrentEvent } from '../../hooks/useEvents';
 import { useFormat } from '../../hooks/useFormat';
 import { matchStatementRow } from '../../services/statements';
+import { predictMatch } from '../../utils/applications';
 import { joinCaption } from '../../utils/text';
+import ApplicationPicker from './ApplicationPicker';
 
-function getMatchWarning({ amountYen }, { status, feeYen }, t) {
-  const amounts = { amount: formatYen(amountYen), fee: formatYen(feeYen) };
-  if (status === 'cancelled') return t('deposits.matchesCancelled');
-  if (status !== 'submitted_unpaid') return t('deposits.matchesPaid');
-  return feeYen === amountYen ? null : t('deposits.amountDiffers', amounts);
-}
-
-function ApplicationOption({ name, caption, feeYen, badges, ...inputProps }) {
+function MatchOutcome({ deposit, application, isAdditional, onAdditionalChange }) {
+  const { t } = useTranslation();
+  const { outcome, amountYen } = predictMatch(deposit.amountYen, application, isAdditional);
   return (
-    <label className="flex cursor-pointer flex-wrap items-center gap-3 rounded-xl border px-4 py-2.5 has-checked:border-action has-checked:bg-tint/40">
-      <input type="radio" name="application" {...inputProps} />
-      <span className="min-w-0 flex-1 basis-32 wrap-anywhere">
-        <strong className="block font-semibold">{name}</strong>
-        <span className="caption">{caption}</span>
-      </span>
-      {badges}
-      <span className="font-display font-semibold">{formatYen(feeYen)}</span>
-    </label>
+    <div className="w-full space-y-2">
+      {application.manuallyConfirmedYen > 0 && (
+        <Checkbox
+          label={t('deposits.additional', { amount: formatYen(application.manuallyConfirmedYen) })}
+          checked={isAdditional}
+          onChange={({ target }) => onAdditionalChange(target.checked)}
+        />
+      )}
+      <Notice tone={amountYen > 0 ? 'warning' : 'info'}>
+        {t(`deposits.outcomes.${outcome}`, { amount: formatYen(amountYen) })}
+      </Notice>
+    </div>
   );
 }
 
@@ -41,16 +36,10 @@ function ApplicationOption({ name, caption, feeYen, badges, ...inputProps }) {
 export default function DepositMatchDialog({ deposit, onClose }) {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormat();
-  // The deposit's reference can name an application to another of the organizer's events.
-  const referenced = deposit.application;
-  const [selected, setSelected] = useState(referenced);
-  const [searchText, setSearchText] = useState('');
-  const query = useApplications(
-    useCurrentEvent().id,
-    searchText ? { query: searchText } : { status: 'submitted_unpaid' },
-  );
+  const [selected, setSelected] = useState(deposit.application);
+  const [isAdditional, setIsAdditional] = useState(false);
   const { mutate, isPending, error } = useApiMutation(
-    (api) => matchStatementRow(api, deposit.id, selected.id),
+    (api) => matchStatementRow(api, deposit.id, { applicationId: selected.id, additional: isAdditional }),
     {
       onSuccess: () => {
         toast.success(t('deposits.matched'));
@@ -59,32 +48,20 @@ export default function DepositMatchDialog({ deposit, onClose }) {
     },
   );
 
-  function changeQuery(text) {
-    setSearchText(text);
-    setSelected(referenced);
+  function selectApplication(application) {
+    setSelected(application);
+    setIsAdditional(false);
   }
 
-  function renderOption(application, name, caption) {
-    return (
-      <ApplicationOption
-        key={application.id}
-        name={name}
-        caption={caption}
-        feeYen={application.feeYen}
-        badges={<ApplicationBadges application={application} />}
-        checked={selected?.id === application.id}
-        onChange={() => setSelected(application)}
-      />
-    );
-  }
-
-  const warning = selected && getMatchWarning(deposit, selected, t);
   const footer = (
     <>
-      {warning && (
-        <div className="w-full">
-          <Notice tone="warning">{warning}</Notice>
-        </div>
+      {selected && (
+        <MatchOutcome
+          deposit={deposit}
+          application={selected}
+          isAdditional={isAdditional}
+          onAdditionalChange={setIsAdditional}
+        />
       )}
       <DialogActions
         error={error}
@@ -108,28 +85,7 @@ export default function DepositMatchDialog({ deposit, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <SearchBox label={t('applications.search')} value={searchText} onChange={changeQuery} />
-      <div role="radiogroup" aria-label={t('applications.title')} className="space-y-2">
-        {referenced && renderOption(referenced, referenced.circleName, referenced.eventName)}
-        <QueryView query={query} skeleton={<Skeleton count={3} />}>
-          {({ applications }) =>
-            applications.length === 0 ? (
-              <Notice>{t('deposits.noCandidates')}</Notice>
-            ) : (
-              applications
-                .filter(({ id }) => id !== referenced?.id)
-                .map((application) => {
-                  const { name, repName, repNameKana } = application.snapshot;
-                  return renderOption(
-                    application,
-                    name,
-                    joinCaption(repName, repNameKana, application.paymentRef),
-                  );
-                })
-            )
-          }
-        </QueryView>
-      </div>
+      <ApplicationPicker referenced={deposit.application} selected={selected} onSelect={selectApplication} />
     </Dialog>
   );
 }

@@ -7,6 +7,7 @@ import NoResultsView from '../../components/NoResultsView';
 import SearchBox from '../../components/SearchBox';
 import { useApplications } from '../../hooks/useApplications';
 import { useCurrentEvent } from '../../hooks/useEvents';
+import { isApplicantErased } from '../../utils/applications';
 
 /** A searchable list of the applications that match `filters`, with their payment actions. */
 export default function PaymentList({ filters, amountColumn, emptyView, children }) {
@@ -15,7 +16,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   const [page, setPage] = useState(1);
   const query = useApplications(useCurrentEvent().id, { ...filters, query: searchText, page });
 
-  function changeQuery(text) {
+  function changeSearchText(text) {
     setSearchText(text);
     setPage(1);
   }
@@ -23,7 +24,17 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   const columns = [
     { header: t('applications.reference'), render: ({ paymentRef }) => paymentRef ?? '–' },
     { ...amountColumn, isNumeric: true },
-    { header: t('common.status'), render: (application) => <ApplicationBadges application={application} /> },
+    {
+      header: t('common.status'),
+      render: (application) => (
+        <>
+          <ApplicationBadges application={application} />
+          {application.refundStatus === 'due' && isApplicantErased(application) && (
+            <p className="caption mt-1">{t('payments.returnThroughBank')}</p>
+          )}
+        </>
+      ),
+    },
     {
       render: (application) => (
         <div className="flex justify-end gap-1">
@@ -35,7 +46,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   return (
     <>
       <div className="toolbar">
-        <SearchBox label={t('applications.search')} value={searchText} onChange={changeQuery} />
+        <SearchBox label={t('applications.search')} value={searchText} onChange={changeSearchText} />
         {children}
       </div>
       <ApplicationTable
@@ -44,7 +55,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
         page={page}
         onPageChange={setPage}
         emptyView={
-          searchText ? <NoResultsView query={searchText} onClear={() => changeQuery('')} /> : emptyView
+          searchText ? <NoResultsView query={searchText} onClear={() => changeSearchText('')} /> : emptyView
         }
       />
     </>

@@ -9,10 +9,14 @@ import PaymentList from './PaymentList';
 export default function RefundList() {
   const { t } = useTranslation();
   const [payment, setPayment] = useState('refund_due');
+  const amountColumn = {
+    header: t('payments.refundAmount'),
+    render: ({ refundYen, refundedYen }) => formatYen(payment === 'refunded' ? refundedYen : refundYen),
+  };
   return (
     <PaymentList
       filters={{ payment }}
-      amountColumn={{ header: t('payments.refundAmount'), render: ({ refundYen }) => formatYen(refundYen) }}
+      amountColumn={amountColumn}
       emptyView={
         <EmptyView
           icon={CircleCheckIcon}

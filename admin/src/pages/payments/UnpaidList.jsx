@@ -4,15 +4,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
 import FilterSelect from '../../components/FilterSelect';
+import { getOutstandingYen } from '../../utils/applications';
 import PaymentList from './PaymentList';
 
 export default function UnpaidList() {
   const { t } = useTranslation();
   const [payment, setPayment] = useState('');
+  const amountColumn = {
+    header: t('applications.outstanding'),
+    render: (application) => (
+      <>
+        {formatYen(getOutstandingYen(application))}
+        {application.receivedYen > 0 && (
+          <p className="caption">
+            {t('payments.receivedAmount', { amount: formatYen(application.receivedYen) })}
+          </p>
+        )}
+      </>
+    ),
+  };
   return (
     <PaymentList
       filters={{ status: 'submitted_unpaid', payment: payment || undefined }}
-      amountColumn={{ header: t('applications.fee'), render: ({ feeYen }) => formatYen(feeYen) }}
+      amountColumn={amountColumn}
       emptyView={
         <EmptyView
           icon={CircleCheckIcon}

@@ -12,10 +12,14 @@ export function useDepositColumns() {
   const { formatCalendarDate } = useFormat();
   return [
     {
+      header: t('deposits.columns.payerColumn'),
+      canWrap: true,
+      render: ({ payer }) => <span className="font-semibold">{payer || '–'}</span>,
+    },
+    {
       header: t('deposits.columns.dateColumn'),
       render: ({ depositDate }) => formatCalendarDate(depositDate),
     },
-    { header: t('deposits.columns.payerColumn'), canWrap: true, render: ({ payer }) => payer || '–' },
     {
       header: t('deposits.columns.amountColumn'),
       isNumeric: true,
