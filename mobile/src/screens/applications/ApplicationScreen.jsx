@@ -54,8 +54,8 @@ function ApplicationView({ application, onRefresh }) {
     <>
       <ScreenContent refreshControl={refreshControl}>
         <ConnectionNotice message={t('applications.offline')} />
-        <ApplicationTicket application={application} />
         <PaymentNotice application={application} />
+        <ApplicationTicket application={application} />
         <ApplicationTimeline application={application} />
         <Panel style={styles.details}>
           <ApplicationDetails application={application} />
