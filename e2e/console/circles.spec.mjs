@@ -134,6 +134,35 @@ test('an edited product keeps its ID', async ({ server, page, event }) => {
   ]);
 });
 
+test('the upload of a removed product does not reach the next product', async ({ server, page, event }) => {
+  await openEditor(page, 'Products');
+  await getButton(page, 'Add product').click();
+  await getButton(page, 'Add product').click();
+  await page.getByLabel('Title').last().fill('月のしおり');
+  await page.getByLabel('Price').last().fill('300');
+  const pendingUpload = new Promise((resolve) => page.route('**/media?*', resolve));
+  await pickFiles(getButton(page, 'Choose image').first(), await createImageFile());
+
+  await getButton(page, 'Remove product').first().click();
+  const uploadRoute = await pendingUpload;
+  await uploadRoute.continue();
+  await (await uploadRoute.request().response()).finished();
+  await submitDialog(page, 'Save');
+
+  expect((await fetchPublicDetail(server, event)).products).toMatchObject([
+    { title: '月のしおり', imageUrl: null },
+  ]);
+});
+
+test('clearing the search lists every circle again', async ({ page }) => {
+  await page.getByRole('searchbox').fill('星屑');
+  await expect(page.getByText('1–1 of 1')).toBeVisible();
+
+  await getButton(page, 'Clear search').click();
+
+  await expect(page.getByText('1–3 of 3')).toBeVisible();
+});
+
 test.describe('an added artwork', () => {
   test.beforeEach(async ({ page }) => {
     await openEditor(page, 'Artworks');
@@ -148,6 +177,10 @@ test.describe('an added artwork', () => {
     expect((await fetchPublicDetail(server, event)).artworks).toMatchObject([
       { title: '星図ノート', imageUrls: [expect.stringMatching(/^\/media\//)] },
     ]);
+  });
+
+  test('is confirmed by a toast above the open dialog', async ({ page }) => {
+    await expect(getTopDialog(page).getByText('Saved')).toBeVisible();
   });
 
   test('can be deleted', async ({ server, page, event }) => {

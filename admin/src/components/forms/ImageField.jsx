@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { clsx } from 'clsx';
-import { ImageIcon, UploadIcon } from 'lucide-react';
-import { useState } from 'react';
+import { ImageIcon, UploadIcon, XIcon } from 'lucide-react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE } from '../../constants/limits';
@@ -24,12 +24,22 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio, pr
     fieldState,
   } = useController({ name });
   const [isTooLarge, setIsTooLarge] = useState(false);
-  const { mutate, isPending, error } = useMutation({
+  const {
+    mutate,
+    data: uploadedUrl,
+    isPending,
+    error,
+  } = useMutation({
     mutationKey: IMAGE_UPLOAD_KEY,
     mutationFn: (file) => uploadImage(api, file, { purpose, eventId: event.id }),
-    onSuccess: (url) => onChange(url),
   });
   const maxMegabytes = MAX_MEGABYTES_BY_PURPOSE[purpose];
+
+  // `onSuccess` would also run after this field is removed, when `name` can belong to the next item of a list.
+  const handleUpload = useEffectEvent(onChange);
+  useEffect(() => {
+    if (uploadedUrl) handleUpload(uploadedUrl);
+  }, [uploadedUrl]);
 
   function selectFile(file) {
     const exceedsLimit = file.size > maxMegabytes * BYTES_PER_MEGABYTE;
@@ -68,7 +78,7 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio, pr
             {t('images.choose')}
           </FileButton>
           {imageUrl && (
-            <Button isSmall variant="plain" onClick={() => onChange(null)}>
+            <Button isSmall variant="plain" icon={XIcon} onClick={() => onChange(null)}>
               {t('images.remove')}
             </Button>
           )}
