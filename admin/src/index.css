@@ -89,7 +89,8 @@
   @media not (pointer: coarse) {
     @supports (appearance: base-select) {
       .select {
-        @apply flex items-center;
+        @apply flex items-center overflow-clip;
+        overflow-clip-margin: content-box;
 
         &,
         &::picker(select) {
@@ -99,7 +100,8 @@
           display: none;
         }
         &::picker(select) {
-          @apply my-1.5 max-h-80 rounded-xl border border-border bg-surface p-1.5 text-text shadow-xl;
+          @apply my-1.5 max-h-80 rounded-xl border border-input-border/50 bg-surface p-1.5 text-text shadow-xl;
+          position-try-order: normal;
         }
         option {
           @apply min-h-9 gap-4 rounded-lg px-2.5 font-medium -outline-offset-2 checked:bg-tint checked:text-action not-checked:hover:bg-fill;
@@ -114,7 +116,7 @@
     @apply inline-grid size-10 shrink-0 place-items-center rounded-xl text-text-secondary -outline-offset-2 transition hover:bg-border/50 hover:text-text active:bg-border disabled:pointer-events-none disabled:opacity-35 pointer-coarse:size-11;
   }
   .popover {
-    @apply m-auto rounded-2xl border bg-surface text-text shadow-xl;
+    @apply m-auto rounded-2xl border border-input-border/50 bg-surface text-text shadow-xl;
 
     /* A browser without anchor positioning centers it in the window. */
     @supports (position-area: bottom) {

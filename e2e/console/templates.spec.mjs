@@ -6,7 +6,7 @@ import { createConsoleTranslator } from '../support/translations.mjs';
 
 const IMPORTS = [
   { pageName: 'layout', buttonKey: 'layout.import' },
-  { pageName: 'layout', buttonKey: 'imports.kinds.landmarks.title' },
+  { pageName: 'layout', buttonKey: 'landmarks.import' },
   { pageName: 'circles', buttonKey: 'circles.import' },
   { pageName: 'placement', buttonKey: 'placement.import' },
 ];

@@ -178,6 +178,12 @@ test('narrow screen', async ({ page, steps }) => {
   await steps.capture('circle-products-narrow');
 });
 
+test('tablet', async ({ page, steps }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await steps.openAs(TEST_LOGINS.administrator, '/events/1');
+  await captureEventPages(steps, 1, '-tablet');
+});
+
 test('loading and errors', async ({ page, steps, captureScreen }) => {
   const pendingRoute = new Promise((resolve) => page.route('**/admin/events', resolve));
   await steps.openAs(TEST_LOGINS.organizer, '/');

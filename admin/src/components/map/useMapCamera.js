@@ -4,8 +4,8 @@ import { zoom, zoomTransform } from 'd3-zoom';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 /** The margin leaves room for block labels, and the inset keeps the hall above the zoom buttons. */
-const FIT_MARGIN_PX = 24;
-const BOTTOM_INSET_PX = 56;
+const FIT_MARGIN_PX = 30;
+const BOTTOM_INSET_PX = 52;
 const MIN_FIT_RATIO = 0.5;
 const MAX_SPACE_SIZE_PX = 140;
 const MAX_FITTED_SPACE_SIZE_PX = 64;

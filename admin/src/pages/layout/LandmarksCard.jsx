@@ -1,37 +1,13 @@
 import { PencilIcon, PlusIcon, Trash2Icon, UploadIcon } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
-import CountList from '../../components/CountList';
 import ConfirmButton from '../../components/dialogs/ConfirmButton';
 import DialogButton from '../../components/dialogs/DialogButton';
-import ImportDialog from '../../components/dialogs/ImportDialog';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { deleteLandmark, importLandmarks } from '../../services/layouts';
+import { deleteLandmark } from '../../services/layouts';
 import LandmarkDialog from './LandmarkDialog';
-import LayoutPreview from './LayoutPreview';
-
-function LandmarkImportDialog({ onClose }) {
-  const { t } = useTranslation();
-  const event = useCurrentEvent();
-  const [upload, setUpload] = useState(null);
-  return (
-    <ImportDialog
-      kind="landmarks"
-      upload={upload}
-      onUploadChange={setUpload}
-      sendRequest={(api, params) => importLandmarks(api, event.id, upload, params)}
-      renderReport={(layout) => (
-        <>
-          <CountList items={[{ label: t('landmarks.title'), count: layout.landmarks.length }]} />
-          <LayoutPreview layout={layout} />
-        </>
-      )}
-      onClose={onClose}
-    />
-  );
-}
+import LandmarkImportDialog from './LandmarkImportDialog';
 
 function LandmarkRow({ hallLayout, landmark }) {
   const { t } = useTranslation();
@@ -84,7 +60,7 @@ export default function LandmarksCard({ hallLayout }) {
           icon={UploadIcon}
           renderDialog={(closeDialog) => <LandmarkImportDialog onClose={closeDialog} />}
         >
-          {t('imports.kinds.landmarks.title')}
+          {t('landmarks.import')}
         </DialogButton>
       </div>
     </Card>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useHallSelection } from '../../hooks/useLayout';
+import { useHallSelection } from '../../hooks/useHallSelection';
 
 /** Selects the hall and day that a `LayoutMap` shows. */
 export function useLayoutSelection(layout, preferredHall) {

@@ -5,7 +5,7 @@ import DayFilter from '../../components/DayFilter';
 import HallSelect from '../../components/map/HallSelect';
 import QueryView from '../../components/QueryView';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { useHallSelection } from '../../hooks/useLayout';
+import { useHallSelection } from '../../hooks/useHallSelection';
 import { usePlacements } from '../../hooks/usePlacements';
 import { countRequiredSpaces, findSpacesToAssign, indexPlacementsBySpaceId } from '../../utils/placements';
 import AssignmentBar from './AssignmentBar';
@@ -45,13 +45,13 @@ export default function PlacementEditor({ layout }) {
   }
 
   function handleSpaceClick(space) {
-    const holder = placementsBySpaceId.get(space.id);
-    if (holder) return setSelectedId(holder.participationId);
+    const placement = placementsBySpaceId.get(space.id);
+    if (placement) return setSelectedId(placement.participationId);
     if (!selected) return toast.info(t('placement.selectFirst'));
 
     const spaces = findSpacesToAssign(selected, space, hallLayout.spaces, placementsBySpaceId);
     if (!spaces) return toast.error(t('placement.doesNotFit', { spaceCount: countRequiredSpaces(selected) }));
-    // A click on a holder selects it, so a stray second click must not move it without a question.
+    // A click on an occupied space selects its circle, so a stray second click must not move it without a question.
     return selected.spaceCode ? setDestinationSpaces(spaces) : assignSelected(spaces);
   }
 

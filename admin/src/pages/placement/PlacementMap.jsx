@@ -8,10 +8,10 @@ export default function PlacementMap({
   onSpaceClick,
 }) {
   function getSpaceStyle({ id }) {
-    const holder = placementsBySpaceId.get(id);
-    if (!holder) return 'free';
-    if (holder.participationId === selectedId) return 'selected';
-    return holder.published && !holder.isMailPending ? 'published' : 'unpublished';
+    const placement = placementsBySpaceId.get(id);
+    if (!placement) return 'free';
+    if (placement.participationId === selectedId) return 'selected';
+    return placement.published && !placement.isMailPending ? 'published' : 'unpublished';
   }
 
   return (
@@ -21,7 +21,7 @@ export default function PlacementMap({
       getSpaceStyle={getSpaceStyle}
       getCircleName={({ id }) => placementsBySpaceId.get(id)?.circleName}
       onClick={({ space }) => space && onSpaceClick(space)}
-      className="min-h-80 flex-1"
+      className="min-h-80 flex-1 max-md:min-h-120"
     />
   );
 }

@@ -45,7 +45,7 @@ export default function ReportItem({ report }) {
   });
 
   return (
-    <article className="space-y-3 p-5 wrap-anywhere">
+    <article className="space-y-3 p-4 wrap-anywhere">
       <header className="flex flex-wrap items-center gap-2">
         <Badge tone="danger">{t(`reports.reasons.${report.reason}`)}</Badge>
         <h2 className="text-base">{subject}</h2>
