@@ -8,12 +8,14 @@ const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
 const ToastContext = createContext(null);
+const CurrentToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const actions = useMemo(
     () => ({
       showToast: setToast,
+      closeToast: () => setToast(null),
       showErrorToast: (error) => setToast({ message: getErrorMessage(error, i18n.t), isError: true }),
     }),
     [],
@@ -29,8 +31,8 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={actions}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} onClose={() => setToast(null)} />}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      {toast && <Toast key={toast.message} {...toast} onClose={actions.closeToast} />}
     </ToastContext>
   );
 }
@@ -40,8 +42,16 @@ export function ToastProvider({ children }) {
  *   showToast: (toast: {message: string, isError?: boolean, actionLabel?: string, onAction?: () => void,
  *     edge?: 'top' | 'bottom'}) => void,
  *   showErrorToast: (error: Error) => void,
- * }} Both functions are stable.
+ *   closeToast: () => void,
+ * }} The functions are stable.
  */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** For a modal, which covers toasts: returns the current one if it was shown after the caller mounted, else null. */
+export function useCoveredToast() {
+  const toast = useContext(CurrentToastContext);
+  const [toastAtMount] = useState(toast);
+  return toast === toastAtMount ? null : toast;
 }

@@ -30,10 +30,6 @@ export function useShoppingActions(eventId) {
       return applyAction((records) => planItemAddition(records, randomUUID(), item));
     }
 
-    function restoreItem(item) {
-      return applyAction((records) => planItemRestoration(records, item));
-    }
-
     async function removeItem(itemId) {
       let item;
       const isStored = await applyAction((records) => {
@@ -45,7 +41,7 @@ export function useShoppingActions(eventId) {
       showToast({
         message: i18n.t('dataActions.itemRemoved', { title: item.title }),
         actionLabel: i18n.t('common.undo'),
-        onAction: () => restoreItem(item),
+        onAction: () => applyAction((records) => planItemRestoration(records, item)),
       });
       return true;
     }
@@ -53,7 +49,6 @@ export function useShoppingActions(eventId) {
     return {
       addItem,
       removeItem,
-      restoreItem,
       updateItem: (itemId, fields) => applyAction((records) => planItemUpdate(records, itemId, fields)),
       retryItem: (itemId) => updateChecklist((checklist) => clearRejections(checklist, itemId)),
     };

@@ -28,7 +28,7 @@ export default function ShoppingItemSheet({ item, onClose, ...formProps }) {
   );
 }
 
-function ItemFormSheet({ eventId, item, draft, onDraftChange, onRemoved, onClose }) {
+function ItemFormSheet({ eventId, item, draft, onDraftChange, onClose }) {
   const { t } = useTranslation();
   const { addItem, updateItem, removeItem } = useShoppingActions(eventId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -56,9 +56,9 @@ function ItemFormSheet({ eventId, item, draft, onDraftChange, onRemoved, onClose
     else setError('root', { message: t('shopping.saveFailed') });
   }
 
-  async function removeAndClose() {
+  function handleRemove() {
     onClose();
-    if (await removeItem(item.id)) onRemoved?.(item);
+    removeItem(item.id);
   }
 
   const footer = (
@@ -74,12 +74,7 @@ function ItemFormSheet({ eventId, item, draft, onDraftChange, onRemoved, onClose
       )}
       <View style={styles.buttons}>
         {!isNew && (
-          <IconButton
-            icon="trash-2"
-            color="danger"
-            label={t('shopping.removeItem')}
-            onPress={removeAndClose}
-          />
+          <IconButton icon="trash-2" color="danger" label={t('shopping.removeItem')} onPress={handleRemove} />
         )}
         <Button
           label={t(isNew ? 'shopping.addToList' : 'common.save')}

@@ -14,7 +14,7 @@ import ShoppingItemRow from './ShoppingItemRow';
 import ShoppingItemSheet from './ShoppingItemSheet';
 
 /** What the user plans to buy at one circle. `children` head the panel. */
-export default function ShoppingList({ eventId, participationId, onItemRemoved, children }) {
+export default function ShoppingList({ eventId, participationId, children }) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const items = useCircleItems(eventId, participationId);
@@ -50,12 +50,7 @@ export default function ShoppingList({ eventId, participationId, onItemRemoved, 
         </AppText>
       </PressableScale>
       {isEditorOpen && (
-        <ShoppingItemSheet
-          eventId={eventId}
-          item={editor.item}
-          onRemoved={onItemRemoved}
-          onClose={() => setEditor(null)}
-        />
+        <ShoppingItemSheet eventId={eventId} item={editor.item} onClose={() => setEditor(null)} />
       )}
     </Panel>
   );

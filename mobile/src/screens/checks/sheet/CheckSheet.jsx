@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import BottomSheet from '../../../components/BottomSheet';
@@ -7,12 +6,13 @@ import CheckPanel from '../../../components/CheckPanel';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import ShoppingList from '../../../components/shopping/ShoppingList';
+import { useCoveredToast } from '../../../context/ToastContext';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
-import { useShoppingActions } from '../../../hooks/useShoppingItems';
 import { getCircleName } from '../../../utils/checkText';
 import CheckLocation from '../list/CheckLocation';
 import MoveButtons from './MoveButtons';
+import ToastNotice from './ToastNotice';
 
 /** Everything that can be done with one check. */
 export default function CheckSheet({ catalog, check, moveDirections, onMove, onClose }) {
@@ -23,21 +23,20 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
   const entry = catalog.getEntry(participationId);
   const openCircle = useOpenCircle(eventId);
   const { uncheckCircle, acknowledgeMove } = useCheckActions(eventId);
-  const { restoreItem } = useShoppingActions(eventId);
-  // The sheet covers the Undo toast, so it offers its own.
-  const [removedItem, setRemovedItem] = useState(null);
+  const toast = useCoveredToast();
 
-  function closeAndRun(runAction) {
+  function leaveSheet(runAction) {
     onClose();
     runAction();
   }
 
-  async function undoRemoval() {
-    if (await restoreItem(removedItem)) setRemovedItem(null);
-  }
-
   return (
-    <BottomSheet isVisible title={getCircleName(check, t)} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={getCircleName(check, t)}
+      footer={toast && <ToastNotice toast={toast} />}
+      onClose={onClose}
+    >
       {entry ? (
         <CheckLocation check={check} entry={entry} showsDay={catalog.days.length > 1} codeVariant="title" />
       ) : (
@@ -53,29 +52,21 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
         />
       )}
       <CheckPanel eventId={eventId} participationId={participationId} />
-      <ShoppingList eventId={eventId} participationId={participationId} onItemRemoved={setRemovedItem} />
-      {removedItem && (
-        <Notice
-          icon="trash-2"
-          message={t('dataActions.itemRemoved', { title: removedItem.title })}
-          actionLabel={t('common.undo')}
-          onAction={undoRemoval}
-        />
-      )}
+      <ShoppingList eventId={eventId} participationId={participationId} />
       <MoveButtons enabledDirections={moveDirections} onMove={onMove} />
       <View>
         {entry && (
           <ListRow
             icon="book-open"
             label={t('checks.openCircle')}
-            onPress={() => closeAndRun(() => openCircle(entry))}
+            onPress={() => leaveSheet(() => openCircle(entry))}
           />
         )}
         {Boolean(entry?.spaceCode) && (
           <ListRow
             icon="map"
             label={t('circleDetail.showOnMap')}
-            onPress={() => closeAndRun(() => navigation.navigate('Map', { participationId }))}
+            onPress={() => leaveSheet(() => navigation.navigate('Map', { participationId }))}
           />
         )}
         <ListRow
@@ -83,7 +74,7 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
           color="danger"
           label={t('checks.uncheck')}
           trailing={null}
-          onPress={() => closeAndRun(() => uncheckCircle(participationId))}
+          onPress={() => leaveSheet(() => uncheckCircle(participationId))}
         />
       </View>
     </BottomSheet>
