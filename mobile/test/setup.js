@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { resetAsyncStorage } from './asyncStorage';
 import { connectDeviceEvents, resetKeyboard } from './deviceEvents';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -42,7 +42,7 @@ timeoutManager.setTimeoutProvider({
 connectDeviceEvents();
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(resetAsyncStorage);
 beforeEach(resetKeyboard);
 beforeEach(() => focusManager.setFocused(true));
 

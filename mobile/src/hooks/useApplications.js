@@ -8,6 +8,7 @@ import {
   retractTransferReport,
   submitApplication,
 } from '../services/applications';
+import { runInBackground } from '../services/backgroundTask';
 import { removeStoredDraft } from '../services/draftStorage';
 import { upsertById } from '../utils/lists';
 import { useLiveUpdates } from './useLiveUpdates';
@@ -56,7 +57,8 @@ function useDraftEndingMutation(sendRequest) {
   const userId = useOwnerId();
   return useApplicationMutation(async (api, application) => {
     const changedApplication = await sendRequest(api, application);
-    await removeStoredDraft(userId, application.eventId);
+    // The request has succeeded, so a storage failure must not be reported as its error.
+    runInBackground(removeStoredDraft(userId, application.eventId));
     return changedApplication;
   });
 }

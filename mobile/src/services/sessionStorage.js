@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { runInBackground } from './backgroundTask';
 
 /** @typedef {import('@meguri/common/schema').Session} Session */
 
@@ -25,5 +26,6 @@ export async function saveSession(tokenStorage, { token, user }) {
 
 export async function clearSession(tokenStorage) {
   await tokenStorage.clearToken();
-  await AsyncStorage.removeItem(USER_KEY);
+  // This can fail on a full disk. `loadSession` removes a user without a token at the next launch.
+  runInBackground(AsyncStorage.removeItem(USER_KEY));
 }

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { failAsyncStorageRemovals } from '../../../test/asyncStorage';
 import { createChecksResponse } from '../../../test/catalogFixtures';
 import { createRepresentativeRoutes } from '../../../test/circleFixtures';
 import { listRequestBodies } from '../../../test/httpStub';
@@ -10,6 +11,7 @@ import { createTestSqlite } from '../../../test/sqlite';
 import { countPendingChanges } from '../../database/checklists';
 import { readCircleDetail } from '../../database/circleDetails';
 import { createDatabases } from '../../database/schema';
+import { writeInputDraft } from '../../services/draftStorage';
 
 async function confirmSignOut() {
   await pressButton('Sign out');
@@ -37,6 +39,8 @@ async function expectSignedOut({ adapters }) {
 }
 
 beforeEach(() => {
+  // Background tasks log the storage failures that these tests cause.
+  jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearDiskCache').mockReset().mockResolvedValue(true);
 });
@@ -167,6 +171,15 @@ describe('on a full disk', () => {
     await discardAndSignOut();
 
     expect(await countQueuedChanges()).toBe(0);
+  });
+
+  test('a draft that cannot be removed does not block signing out', async () => {
+    await writeInputDraft(TEST_USER.id, 'memo.1', 'New book');
+    failAsyncStorageRemovals();
+
+    await discardAndSignOut();
+
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
   });
 
   test('signing out erases the circle details that the user has seen', async () => {

@@ -1,0 +1,57 @@
+import { deleteUserData } from '../../database/userData';
+import { runInBackground } from '../../services/backgroundTask';
+import { eraseUserDrafts } from '../../services/draftStorage';
+import { getCircleDetailsKey, getMessagesKey, getRefreshKey, getUserKey } from './queryKeys';
+
+async function deleteUserRecords({ userId, userDatabase, circleDetailCache, offlineCopies }) {
+  await circleDetailCache.eraseDetails(userId);
+  await offlineCopies.eraseProductImages();
+  await deleteUserData(userDatabase, userId);
+  await eraseUserDrafts(userId);
+}
+
+/**
+ * On a full disk SQLite cannot delete rows, so whole files are deleted. user.db can hold another user's queue, and
+ * is deleted only if erasing the downloads did not free enough space.
+ */
+async function deleteUserFiles({ userId, userDatabase, offlineCopies }) {
+  await offlineCopies.eraseAllDownloads();
+  await deleteUserData(userDatabase, userId).catch(userDatabase.deleteFile);
+  // Drafts are readable only by their user, so one that cannot be removed does not block sign-out.
+  runInBackground(eraseUserDrafts(userId));
+}
+
+async function deleteStoredUserData(services) {
+  const { userId, queryClient } = services;
+  await services.checklistStore.clearCache();
+  await queryClient.cancelQueries({ queryKey: getRefreshKey(getUserKey(userId)) });
+  await queryClient.cancelQueries({ queryKey: getMessagesKey(userId) });
+  await services.documents.deleteSharedFiles();
+  await deleteUserRecords(services).catch(() => deleteUserFiles(services));
+  queryClient.removeQueries({ queryKey: getUserKey(userId) });
+}
+
+/** Erases the signed-in user's data and stops their sync, so end the session afterwards. */
+export async function eraseUserData(services) {
+  const { syncEngine, offlineCopies } = services;
+  syncEngine.stopSync();
+  offlineCopies.stopDownloads();
+  try {
+    await deleteStoredUserData(services);
+  } catch (error) {
+    // The session continues, so its edits must still be sent.
+    syncEngine.startSync();
+    offlineCopies.startDownloads();
+    throw error;
+  }
+}
+
+/** Call it after the adult content setting changes: details are then downloaded again. */
+export async function eraseCircleDetails({ userId, circleDetailCache, offlineCopies, queryClient }) {
+  const queryKey = getCircleDetailsKey(userId);
+  await circleDetailCache.eraseDetails(userId);
+  await offlineCopies.eraseProductImages();
+  runInBackground(offlineCopies.resumePendingEvents());
+  await queryClient.resetQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey: getRefreshKey(queryKey) });
+}
