@@ -55,7 +55,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
   let isMigrated = false;
   let isCorrupt = false;
 
-  async function runAfterMigrations(runQueries) {
+  async function queryMigratedDatabase(runQueries) {
     handle ??= await sqlite.openDatabase(name);
     if (!isMigrated) await runInTransaction(handle, (connection) => applyMigrations(connection, migrations));
     isMigrated = true;
@@ -78,7 +78,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
   function runTransaction(runQueries) {
     return mutex.runExclusive(async () => {
       try {
-        return await runAfterMigrations(runQueries);
+        return await queryMigratedDatabase(runQueries);
       } catch (error) {
         if (CORRUPTION_MESSAGE.test(error.message)) {
           isCorrupt = true;

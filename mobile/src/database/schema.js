@@ -100,7 +100,7 @@ const USER_MIGRATIONS = [
 ];
 
 /**
- * Two files, so that storing a catalog never delays a check and a corrupt catalog never costs one.
+ * Two files, so that storing a catalog never delays a check and a corrupt catalog never loses one.
  * @param {import('./createDatabase').SqliteAdapter} sqlite
  */
 export function createDatabases(sqlite) {

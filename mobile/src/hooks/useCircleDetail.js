@@ -1,8 +1,7 @@
+import { HttpStatusCode } from 'axios';
 import { getCircleDetailsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { useOfflineQuery } from './useOfflineQuery';
-
-const NOT_FOUND = 404;
 
 /**
  * @returns {{detail: import('@meguri/common/schema').CircleDetail | undefined, error: Error | null,
@@ -17,7 +16,7 @@ export function useCircleDetail(eventId, circleId) {
       publishData(detail);
       await circleDetailCache.saveDetails(eventId, [circleId], [detail]);
     } catch (error) {
-      if (error.status === NOT_FOUND) {
+      if (error.status === HttpStatusCode.NotFound) {
         publishData(null);
         await circleDetailCache.saveDetails(eventId, [circleId], []);
       }

@@ -16,16 +16,16 @@ export function useOfflineCopy(eventId) {
   const { offlineCopies } = useDataServices();
   const status = useSavedStatus(eventId);
   const { data: download } = useQuery({ queryKey: getOfflineDownloadKey(eventId), queryFn: skipToken });
-  const saving = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
-  const pausing = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
+  const saveMutation = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
+  const pauseMutation = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
 
   return {
     status,
     progress: download?.progress,
-    error: saving.error ?? pausing.error ?? (status === 'pending' ? download?.error : null),
-    isPausing: pausing.isPending,
-    startDownload: () => saving.mutate(),
-    pauseDownload: () => pausing.mutate(),
+    error: saveMutation.error ?? pauseMutation.error ?? (status === 'pending' ? download?.error : null),
+    isPausing: pauseMutation.isPending,
+    startDownload: () => saveMutation.mutate(),
+    pauseDownload: () => pauseMutation.mutate(),
   };
 }
 

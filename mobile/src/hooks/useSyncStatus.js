@@ -13,7 +13,7 @@ async function probeServer(api) {
   }
 }
 
-/** Every response updates this state. While it is true, the server is also probed periodically. */
+/** Whether the last request failed to reach the server. While offline, `/health` is probed periodically. */
 export function useIsOffline() {
   const { api } = useDataServices();
   const { data: isServerReachable } = useQuery({

@@ -1,5 +1,3 @@
-import { requireArrays } from './responseBody';
-
 /** @typedef {import('@meguri/common/schema').User} User */
 
 /** @returns {Promise<User>} */
@@ -28,9 +26,4 @@ export async function fetchDataExport(api) {
 /** @returns {Promise<User>} */
 export async function requestDataDeletion(api) {
   return (await api.post('/deletion-requests')).data;
-}
-
-/** @returns {Promise<import('@meguri/common/schema').ServiceInfo>} */
-export async function fetchServiceInfo(api) {
-  return requireArrays(await api.get('/service-info'), ['socialProviders']);
 }

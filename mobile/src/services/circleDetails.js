@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { HttpStatusCode } from 'axios';
 import {
   deleteCircleDetails,
   listFreshCircleIds,
@@ -14,7 +15,6 @@ import { requireArrays } from './responseBody';
 const MAX_CIRCLES_PER_REQUEST = 100;
 /** Messages take one request per circle. A later call continues with the remaining circles. */
 const MAX_MESSAGE_REQUEST_COUNT = 100;
-const NOT_FOUND = 404;
 
 /** Downloads and stores circle details and messages as the viewer `userId`, which is null when signed out. */
 export function createCircleDetailCache({ api, catalogDatabase, userId }) {
@@ -67,7 +67,7 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
     try {
       return (await fetchCircleMessages(api, circleId, { signal })).messages;
     } catch (error) {
-      if (error.status === NOT_FOUND) return [];
+      if (error.status === HttpStatusCode.NotFound) return [];
       throw error;
     }
   }

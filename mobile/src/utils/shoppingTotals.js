@@ -10,12 +10,12 @@ export function sumPrices(items) {
  * @param {ShoppingItem[]} items
  */
 export function calculateTotals(items) {
-  const sumWithStatus = (status) => sumPrices(items.filter((item) => item.status === status));
+  const sumPricesWithStatus = (status) => sumPrices(items.filter((item) => item.status === status));
   return {
     plannedYen: sumPrices(items),
-    spentYen: sumWithStatus('bought'),
-    remainingYen: sumWithStatus('planned'),
-    missedYen: sumWithStatus('missed'),
+    spentYen: sumPricesWithStatus('bought'),
+    remainingYen: sumPricesWithStatus('planned'),
+    missedYen: sumPricesWithStatus('missed'),
   };
 }
 

@@ -27,7 +27,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     return openCatalog;
   }
 
-  async function downloadAndPublish(eventId) {
+  async function refreshCatalog(eventId) {
     const current = getOpenCatalog(eventId);
     const setProgress = (fraction) => queryClient.setQueryData(getCatalogProgressKey(eventId), fraction);
     try {
@@ -42,7 +42,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
   function updateCatalog(eventId, signal) {
     if (!mutexes.has(eventId)) mutexes.set(eventId, new Mutex());
     return mutexes.get(eventId).runExclusive(async () => {
-      if (!signal.aborted) await downloadAndPublish(eventId);
+      if (!signal.aborted) await refreshCatalog(eventId);
     });
   }
 

@@ -1,6 +1,6 @@
-import { readClockOffset, saveClockOffset } from '../../database/userData';
+import { readClockOffset, saveClockOffset } from '../../database/clockOffset';
 
-/** Smaller changes are network latency, and not worth a write. */
+/** Smaller changes are network latency, and are not stored. */
 const MIN_SAVED_CHANGE_MS = 1000;
 
 /**

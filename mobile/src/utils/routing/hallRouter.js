@@ -20,7 +20,7 @@ import { createPathSearch } from './pathSearch';
 const MAX_CACHE_SIZE = 5000;
 const routerByLayout = new WeakMap();
 
-function getOrCompute(cache, key, computeValue) {
+function getCachedValue(cache, key, computeValue) {
   if (!cache.has(key)) {
     if (cache.size >= MAX_CACHE_SIZE) cache.clear();
     cache.set(key, computeValue());
@@ -81,7 +81,7 @@ function createHallRouter(hallLayout) {
   /** Null `spaceIds` means the entrance. Returns null if the hall has no such entrance or space. */
   function getWaypoint(spaceIds) {
     if (!spaceIds) return entranceWaypoint;
-    return getOrCompute(waypointCache, spaceIds.join(), () =>
+    return getCachedValue(waypointCache, spaceIds.join(), () =>
       createStopWaypoint(hall, spaceIds.map(locateSpace).filter(Boolean)),
     );
   }
@@ -109,7 +109,7 @@ function createHallRouter(hallLayout) {
      * @returns {Leg}
      */
     findLeg(fromSpaceIds, toSpaceIds) {
-      return getOrCompute(legCache, `${fromSpaceIds}>${toSpaceIds}`, () =>
+      return getCachedValue(legCache, `${fromSpaceIds}>${toSpaceIds}`, () =>
         computeLeg(getWaypoint(fromSpaceIds), getWaypoint(toSpaceIds)),
       );
     },
