@@ -16,9 +16,9 @@ import {
   sendRequest,
 } from './support/server';
 
-const [P, Q] = participationIds;
+const [firstId, secondId, thirdId] = participationIds;
 /** Far more than the error of a clock offset on a busy machine, and less than the server's 60 s limit. */
-const LATER_MS = 30_000;
+const CLOCK_ADVANCE_MS = 30_000;
 
 let account;
 let phone1;
@@ -32,16 +32,16 @@ beforeEach(async () => {
 
 afterEach(() => Promise.all([phone1.uninstallApp(), phone2.uninstallApp()]));
 
-async function syncInOrder(...phones) {
+async function syncPhones(...phones) {
   for (const phone of phones) {
     const { error } = await phone.syncEvent();
     if (error) throw error;
   }
 }
 
-async function checkOnBothPhones(ids) {
+async function createSyncedChecks(ids) {
   await phone1.applyAction((records) => ids.flatMap((id) => planCheck(records, id)));
-  await syncInOrder(phone1, phone2);
+  await syncPhones(phone1, phone2);
 }
 
 async function fetchServerChecks() {
@@ -52,65 +52,72 @@ describe('two phones', () => {
   test.each([1, 2])(
     'a memo and a later reorder both survive when phone %i syncs first',
     async (phoneNumber) => {
-      await checkOnBothPhones([P, Q]);
-      await phone1.updateCheck(P, { memo: 'New book' });
-      phone2.clockErrorMs += LATER_MS;
-      await phone2.applyAction((records) => planReorder(records, [Q, P]));
+      await createSyncedChecks([firstId, secondId]);
+      await phone1.updateCheck(firstId, { memo: 'New book' });
+      phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+      await phone2.applyAction((records) => planReorder(records, [secondId, firstId]));
 
       const [first, second] = phoneNumber === 1 ? [phone1, phone2] : [phone2, phone1];
-      await syncInOrder(first, second, first);
+      await syncPhones(first, second, first);
 
       expect(await first.listChecks()).toMatchObject([
-        { participationId: Q, sortOrder: 10 },
-        { participationId: P, sortOrder: 20, memo: 'New book' },
+        { participationId: secondId, sortOrder: 10 },
+        { participationId: firstId, sortOrder: 20, memo: 'New book' },
       ]);
     },
   );
 
   test('a later offline check keeps the memo of the first', async () => {
-    await phone1.checkCircle(P);
-    await phone1.updateCheck(P, { memo: 'New book' });
-    phone2.clockErrorMs += LATER_MS;
-    await phone2.checkCircle(P);
+    await phone1.checkCircle(firstId);
+    await phone1.updateCheck(firstId, { memo: 'New book' });
+    phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+    await phone2.checkCircle(firstId);
 
-    await syncInOrder(phone1, phone2);
+    await syncPhones(phone1, phone2);
 
     expect(await phone2.listChecks()).toMatchObject([{ memo: 'New book' }]);
   });
 
   test('checking red and then blue gives one blue check', async () => {
-    await phone1.checkCircle(P, 'red');
-    phone2.clockErrorMs += LATER_MS;
-    await phone2.checkCircle(P, 'blue');
+    await phone1.checkCircle(firstId, 'red');
+    phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+    await phone2.checkCircle(firstId, 'blue');
 
-    await syncInOrder(phone2, phone1);
+    await syncPhones(phone2, phone1);
 
     expect(await phone1.listChecks()).toMatchObject([{ colorLabel: 'blue' }]);
   });
 
-  test('a later memo does not revive an unchecked circle, and shows when it is checked again', async () => {
-    await checkOnBothPhones([P]);
-    await phone1.updateCheck(P, { checked: false });
-    phone2.clockErrorMs += LATER_MS;
-    await phone2.updateCheck(P, { memo: 'From phone 2' });
+  describe('a memo written after the other phone unchecked the circle', () => {
+    beforeEach(async () => {
+      await createSyncedChecks([firstId]);
+      await phone1.updateCheck(firstId, { checked: false });
+      phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+      await phone2.updateCheck(firstId, { memo: 'From phone 2' });
+      await syncPhones(phone1, phone2, phone1);
+    });
 
-    await syncInOrder(phone1, phone2, phone1);
-    expect(await phone2.listChecks()).toEqual([]);
+    test('leaves the circle unchecked', async () => {
+      expect(await phone2.listChecks()).toEqual([]);
+    });
 
-    await phone1.checkCircle(P);
-    expect(await phone1.listChecks()).toMatchObject([{ memo: 'From phone 2' }]);
+    test('shows when the circle is checked again', async () => {
+      await phone1.checkCircle(firstId);
+
+      expect(await phone1.listChecks()).toMatchObject([{ memo: 'From phone 2' }]);
+    });
   });
 
   test('edits to different fields of a shopping item both survive', async () => {
     const itemId = crypto.randomUUID();
     await phone1.applyAction((records) =>
-      planItemAddition(records, itemId, { participationId: P, title: 'Zine', priceYen: 500 }),
+      planItemAddition(records, itemId, { participationId: firstId, title: 'Zine', priceYen: 500 }),
     );
-    await syncInOrder(phone1, phone2);
+    await syncPhones(phone1, phone2);
     await phone1.applyAction((records) => planItemUpdate(records, itemId, { quantity: 2 }));
     await phone2.applyAction((records) => planItemUpdate(records, itemId, { status: 'bought' }));
 
-    await syncInOrder(phone1, phone2);
+    await syncPhones(phone1, phone2);
 
     expect(await phone2.listItems()).toMatchObject([
       { title: 'Zine', priceYen: 500, quantity: 2, status: 'bought' },
@@ -121,43 +128,51 @@ describe('two phones', () => {
 describe('a wrong clock', () => {
   test('is corrected by the stored offset, after a restart too', async () => {
     phone1.clockErrorMs = YEAR_MS;
-    await checkOnBothPhones([P]);
+    await createSyncedChecks([firstId]);
     phone1.restartApp();
-    await phone1.updateCheck(P, { memo: 'old' });
-    phone2.clockErrorMs += LATER_MS;
-    await phone2.updateCheck(P, { memo: 'new' });
+    await phone1.updateCheck(firstId, { memo: 'old' });
+    phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+    await phone2.updateCheck(firstId, { memo: 'new' });
 
-    await syncInOrder(phone2, phone1);
+    await syncPhones(phone2, phone1);
 
     expect(await phone1.listChecks()).toMatchObject([{ memo: 'new' }]);
   });
 
-  test('that jumps a year ahead blocks neither its own edit nor a later one', async () => {
-    await checkOnBothPhones([P]);
-    phone1.clockErrorMs = YEAR_MS;
-    await phone1.updateCheck(P, { memo: 'old' });
+  describe('that jumps a year ahead', () => {
+    beforeEach(async () => {
+      await createSyncedChecks([firstId]);
+      phone1.clockErrorMs = YEAR_MS;
+      await phone1.updateCheck(firstId, { memo: 'old' });
+      await syncPhones(phone1);
+    });
 
-    await syncInOrder(phone1);
-    expect(await fetchServerChecks()).toMatchObject([{ memo: 'old' }]);
-    expect((await phone1.getChecklist()).queue).toEqual([]);
+    test('does not block its own edit', async () => {
+      expect(await fetchServerChecks()).toMatchObject([{ memo: 'old' }]);
+      expect((await phone1.getChecklist()).queue).toEqual([]);
+    });
 
-    phone2.clockErrorMs += LATER_MS;
-    await phone2.updateCheck(P, { memo: 'new' });
-    await syncInOrder(phone2);
-    expect(await fetchServerChecks()).toMatchObject([{ memo: 'new' }]);
+    test("does not block another phone's later edit", async () => {
+      phone2.clockErrorMs += CLOCK_ADVANCE_MS;
+      await phone2.updateCheck(firstId, { memo: 'new' });
+
+      await syncPhones(phone2);
+
+      expect(await fetchServerChecks()).toMatchObject([{ memo: 'new' }]);
+    });
   });
 });
 
-describe('a bad network', () => {
-  beforeEach(() => checkOnBothPhones([P]));
+describe('an unreliable network', () => {
+  beforeEach(() => createSyncedChecks([firstId]));
 
   test('a delayed duplicate does not overwrite a later memo', async () => {
     const recordRequest = jest.fn(sendRequest);
     phone1.interceptNextPut(recordRequest);
-    await phone1.updateCheck(P, { memo: 'a' });
-    await syncInOrder(phone1);
-    await phone1.updateCheck(P, { memo: 'b' });
-    await syncInOrder(phone1);
+    await phone1.updateCheck(firstId, { memo: 'a' });
+    await syncPhones(phone1);
+    await phone1.updateCheck(firstId, { memo: 'b' });
+    await syncPhones(phone1);
 
     await sendRequest(...recordRequest.mock.lastCall);
 
@@ -166,13 +181,13 @@ describe('a bad network', () => {
 
   test('the retry after a lost response does not overwrite a later memo', async () => {
     phone1.clockErrorMs = 2000;
-    await phone1.updateCheck(P, { memo: 'a' });
+    await phone1.updateCheck(firstId, { memo: 'a' });
     phone1.interceptNextPut(dropResponse);
     await phone1.syncEvent();
-    await syncInOrder(phone2);
-    await phone2.updateCheck(P, { memo: 'b' });
+    await syncPhones(phone2);
+    await phone2.updateCheck(firstId, { memo: 'b' });
 
-    await syncInOrder(phone2, phone1);
+    await syncPhones(phone2, phone1);
 
     expect(await phone1.listChecks()).toMatchObject([{ memo: 'b' }]);
   });
@@ -180,12 +195,12 @@ describe('a bad network', () => {
   test('a memo written while a response is delayed reaches screen and server', async () => {
     phone1.interceptNextPut(async (config) => {
       const response = await sendRequest(config);
-      await phone1.updateCheck(P, { memo: 'b' });
+      await phone1.updateCheck(firstId, { memo: 'b' });
       return response;
     });
-    await phone1.updateCheck(P, { memo: 'a' });
+    await phone1.updateCheck(firstId, { memo: 'a' });
 
-    await syncInOrder(phone1);
+    await syncPhones(phone1);
 
     expect(await phone1.listChecks()).toMatchObject([{ memo: 'b' }]);
     expect(await fetchServerChecks()).toMatchObject([{ memo: 'b' }]);
@@ -194,13 +209,12 @@ describe('a bad network', () => {
 
 describe('invalid edits', () => {
   test('are rejected one by one, and the valid edit of their batch applies', async () => {
-    const [, , S] = participationIds;
-    await checkOnBothPhones([P, Q, S]);
-    await phone1.updateCheck(P, { memo: 'a\0b' });
-    await phone1.updateCheck(S, { sortOrder: 2_147_483_648 });
-    await phone1.updateCheck(Q, { memo: '𠮷'.repeat(200) });
+    await createSyncedChecks([firstId, secondId, thirdId]);
+    await phone1.updateCheck(firstId, { memo: 'a\0b' });
+    await phone1.updateCheck(thirdId, { sortOrder: 2_147_483_648 });
+    await phone1.updateCheck(secondId, { memo: '𠮷'.repeat(200) });
 
-    await syncInOrder(phone1);
+    await syncPhones(phone1);
 
     const syncError = expect.any(String);
     expect(await phone1.listChecks()).toMatchObject([{ syncError }, { syncError: null }, { syncError }]);
@@ -213,15 +227,15 @@ describe('invalid edits', () => {
 });
 
 describe('two new checks when the server holds 999', () => {
-  const [checkNumber999, X, Y] = participationIds.slice(998);
+  const [phone2CheckId, acceptedId, rejectedId] = participationIds.slice(998);
 
   beforeEach(async () => {
-    await checkOnBothPhones(participationIds.slice(0, 998));
-    await phone2.checkCircle(checkNumber999);
-    await phone1.checkCircle(X);
-    await phone1.checkCircle(Y);
-    await phone1.updateCheck(P, { memo: 'New book' });
-    await syncInOrder(phone2, phone1);
+    await createSyncedChecks(participationIds.slice(0, 998));
+    await phone2.checkCircle(phone2CheckId);
+    await phone1.checkCircle(acceptedId);
+    await phone1.checkCircle(rejectedId);
+    await phone1.updateCheck(firstId, { memo: 'New book' });
+    await syncPhones(phone2, phone1);
   });
 
   async function listUnsyncedIds() {
@@ -234,19 +248,19 @@ describe('two new checks when the server holds 999', () => {
     const serverChecks = await fetchServerChecks();
 
     expect(serverChecks).toHaveLength(1000);
-    expect(serverChecks[0]).toMatchObject({ participationId: P, memo: 'New book' });
-    expect(await listUnsyncedIds()).toEqual([Y]);
+    expect(serverChecks[0]).toMatchObject({ participationId: firstId, memo: 'New book' });
+    expect(await listUnsyncedIds()).toEqual([rejectedId]);
   });
 
   test('Retry saves the second after another check is removed', async () => {
-    await phone1.updateCheck(Q, { checked: false });
-    await syncInOrder(phone1);
+    await phone1.updateCheck(secondId, { checked: false });
+    await syncPhones(phone1);
 
-    await phone1.store.updateChecklist(eventId, (checklist) => clearRejections(checklist, Y));
-    await syncInOrder(phone1);
+    await phone1.store.updateChecklist(eventId, (checklist) => clearRejections(checklist, rejectedId));
+    await syncPhones(phone1);
 
     expect(await fetchServerChecks()).toContainEqual(
-      expect.objectContaining({ participationId: Y, checked: true }),
+      expect.objectContaining({ participationId: rejectedId, checked: true }),
     );
     expect(await listUnsyncedIds()).toEqual([]);
   });
@@ -261,7 +275,7 @@ describe('five queued edits after a 401', () => {
     await phone1.syncEvent();
     otherAccount = await createAccount();
     phone1.restartApp(otherAccount);
-    await syncInOrder(phone1);
+    await syncPhones(phone1);
   });
 
   test('are neither shown to nor sent by another user', async () => {
@@ -273,7 +287,7 @@ describe('five queued edits after a 401', () => {
     ({ data: account } = await createApi().post('/auth/login', account.credentials));
     phone1.restartApp(account);
 
-    await syncInOrder(phone1);
+    await syncPhones(phone1);
 
     expect(await fetchServerChecks()).toHaveLength(5);
   });

@@ -8,7 +8,7 @@ import { createTestSqlite } from '../../../mobile/test/sqlite';
 import { createApi, eventId, sendRequest } from './server';
 
 export const YEAR_MS = 365 * 24 * 3_600_000;
-/** Longer than any test, so that a phone syncs only when the test says so. */
+/** Longer than any test, so that a phone syncs only when the test calls `syncEvent`. */
 const RETRY_DELAY_MS = 3_600_000;
 
 /** The app's storage and sync code, with a clock and a network that the test controls. */

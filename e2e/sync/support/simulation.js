@@ -78,7 +78,7 @@ export async function runSimulation(phones, seed) {
     phone.httpAdapter = network.createHttpAdapter(phoneIndex);
   });
 
-  function planAndLog(records, step) {
+  function planLoggedAction(records, step) {
     const changes = planUserAction(records, step);
     userChanges.push(
       ...changes.map(({ fields, ...target }) => ({ ...target, ...fields, phoneIndex: step.phoneIndex })),
@@ -92,7 +92,7 @@ export async function runSimulation(phones, seed) {
     else if (step.type === 'restart') phone.restartApp();
     else if (step.type === 'setClock') phone.clockErrorMs = step.clockErrorMs;
     else if (step.type === 'transmit') await network.transmitPacket(step.packetIndex, step.fault);
-    else await phone.applyAction((records) => planAndLog(records, step));
+    else await phone.applyAction((records) => planLoggedAction(records, step));
   }
 
   for (const phone of [...phones, ...phones]) {

@@ -56,10 +56,15 @@ async function listStoredEntries() {
 }
 
 describe('a refresh', () => {
-  test('asks for the changes since the stored version, and keeps the catalog on 304', async () => {
-    const { catalog, sinceVersions } = await refreshCatalog({ status: 304, data: '' });
+  test('asks for the changes since the stored version', async () => {
+    const { sinceVersions } = await refreshCatalog({ status: 304, data: '' });
 
     expect(sinceVersions).toEqual([1]);
+  });
+
+  test('keeps the catalog object on 304', async () => {
+    const { catalog } = await refreshCatalog({ status: 304, data: '' });
+
     expect(catalog).toBe(current.catalog);
   });
 

@@ -79,13 +79,20 @@ test('each failure is retried after a longer delay', async () => {
   expect(requests).toHaveLength(3);
 });
 
-test('a 401 is not retried and keeps the queue', async () => {
+test('a 401 is not retried', async () => {
   routes['PUT /checks'] = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
   await engine.syncEvent(EVENT_ID);
 
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(listMethods()).toEqual(['GET', 'PUT']);
+});
+
+test('a 401 keeps the queue', async () => {
+  routes['PUT /checks'] = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
+
+  await engine.syncEvent(EVENT_ID);
+
   expect((await readStoredChecklist()).queue).toHaveLength(1);
 });
 

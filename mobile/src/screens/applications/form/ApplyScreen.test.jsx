@@ -87,7 +87,7 @@ test('a draft resumes after an offline restart', async () => {
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
 });
 
-test('a stored draft opens before its refresh ends, and then takes the new values', async () => {
+test('a draft that opened from stored data takes the values of a slow refresh', async () => {
   const path = 'events/1/apply';
   const draft = createApplication();
   const routes = createRepresentativeRoutes({ applications: [draft] });

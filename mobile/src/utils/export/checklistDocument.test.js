@@ -1,0 +1,41 @@
+import { createTestCatalog } from '../../../test/catalogFixtures';
+import { createExportSource } from '../../../test/exportFixtures';
+import { renderChecklistDocument } from './checklistDocument';
+
+test('has a map only for the halls with a check', async () => {
+  const html = await renderChecklistDocument(
+    createExportSource([{ participationId: 2 }, { participationId: 1 }]),
+  );
+
+  expect(html.match(/(?<=<h2>)\w+/g)).toEqual(['West', 'East', 'Checklist']);
+});
+
+test('numbers a stop in its color on the map and in the table', async () => {
+  const html = await renderChecklistDocument(
+    createExportSource([{ participationId: 2 }, { participationId: 1, colorLabel: 'blue' }]),
+  );
+
+  expect(html.match(/<circle class="marker blue"[^>]*><text[^>]*>2</g)).toHaveLength(2);
+});
+
+test('lists unplaced and withdrawn circles', async () => {
+  const html = await renderChecklistDocument(
+    createExportSource([{ participationId: 4 }, { participationId: 9 }]),
+  );
+
+  expect(html).toMatch(/No space yet.*Withdrawn/s);
+});
+
+test('escapes the text of users and organizers', async () => {
+  const text = '<script>';
+  const catalog = createTestCatalog([{ spaceCodes: [`${text} ${text}-01a`] }], {
+    event: { name: text, venueName: text },
+  });
+  const source = createExportSource(
+    [{ participationId: 1, circleName: text, memo: text }],
+    [{ participationId: 1, title: text }],
+    catalog,
+  );
+
+  expect(await renderChecklistDocument(source)).not.toContain(text);
+});
