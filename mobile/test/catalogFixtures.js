@@ -46,7 +46,10 @@ function createSpaces(codes) {
  * `spaceCodes` lists the whole layout, by default the listings' spaces.
  * @returns {import('@meguri/common/schema').Catalog}
  */
-export function createCatalogResponse(listings, { spaceCodes, event, catalogVersion = 1 } = {}) {
+export function createCatalogResponse(
+  listings,
+  { spaceCodes, landmarks = [], event, catalogVersion = 1 } = {},
+) {
   const layoutCodes = spaceCodes ?? [...new Set(listings.flatMap((listing) => listing.spaceCodes ?? []))];
   const circlesById = new Map();
   const participations = [];
@@ -87,7 +90,7 @@ export function createCatalogResponse(listings, { spaceCodes, event, catalogVers
     products: allProducts,
     removedParticipationIds: [],
     spaces: createSpaces(layoutCodes),
-    landmarks: [],
+    landmarks,
   };
 }
 

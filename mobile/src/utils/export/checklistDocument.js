@@ -47,7 +47,7 @@ async function renderHallMaps({ catalog, t }, day, rows) {
     const hallLayout = catalog.getHallLayout(hall, day);
     const steps = await computeRouteSteps({ hallLayout, hall, stops, startSpaceIds: null });
     const circleCountText = t('circles.count', { count: hallRows.length });
-    figures.push(...renderFigures(hall, circleCountText, renderHallDrawing(hallLayout, hallRows, steps)));
+    figures.push(...renderFigures(hall, circleCountText, renderHallDrawing(hallLayout, hallRows, steps, t)));
   }
   return figures.join('');
 }

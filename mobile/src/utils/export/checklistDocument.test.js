@@ -39,3 +39,12 @@ test('escapes the text of users and organizers', async () => {
 
   expect(await renderChecklistDocument(source)).not.toContain(text);
 });
+
+test('names a landmark without a label by its kind', async () => {
+  const restroom = { id: 1, hall: 'East', kind: 'restroom', label: '', x: 0, y: 30, w: 20, h: 10 };
+  const catalog = createTestCatalog([{ spaceCodes: ['East A-01a'] }], { landmarks: [restroom] });
+
+  const html = await renderChecklistDocument(createExportSource([{ participationId: 1 }], [], catalog));
+
+  expect(html).toContain('>Restroom</text>');
+});

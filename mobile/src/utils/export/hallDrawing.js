@@ -18,12 +18,17 @@ const LANDMARK_FONT_SIZE = 7;
 /** With more stops the line fills every aisle, and the numbers alone are clearer. */
 const MAX_ROUTE_STOP_COUNT = 40;
 
-function renderLandmark(landmark, camera) {
+/** The printed map has no icons, so a landmark without a label is named by its kind. */
+function getLandmarkText({ kind, label }, t) {
+  return label || kind === 'obstacle' ? label : t(`checkExport.landmarks.${kind}`);
+}
+
+function renderLandmark(landmark, camera, t) {
   const className = landmark.kind === 'entrance' ? 'entrance' : 'landmark';
   const center = projectPoint(getCenter(landmark), camera);
   return (
     renderPath(className, formatProjectedPath([landmark], camera)) +
-    renderText({ ...center, text: landmark.label, fontSize: LANDMARK_FONT_SIZE })
+    renderText({ ...center, text: getLandmarkText(landmark, t), fontSize: LANDMARK_FONT_SIZE })
   );
 }
 
@@ -87,7 +92,7 @@ function renderStops(steps, projectedChecks, context) {
  * @param {ReturnType<import('./exportRows').listExportRows>} rows The checks in this hall.
  * @param {import('../map/routeSteps').RouteStep[]} steps
  */
-export function renderHallDrawing(hallLayout, rows, steps) {
+export function renderHallDrawing(hallLayout, rows, steps, t) {
   const plan = getHallPlan(hallLayout);
   const { strips, camera, canvasBounds } = fitHallToPage(plan);
   const context = { plan, camera, canvasBounds, reserveBounds: createBoundsReserver() };
@@ -95,7 +100,7 @@ export function renderHallDrawing(hallLayout, rows, steps) {
 
   const drawing = [
     ...renderRoute(steps, camera),
-    ...plan.landmarks.map((landmark) => renderLandmark(landmark, camera)),
+    ...plan.landmarks.map((landmark) => renderLandmark(landmark, camera, t)),
     ...projectedChecks.map(renderCheckFill),
     renderPath('tables', formatProjectedPath(plan.tables, camera)),
     renderTableNumbers(context),
