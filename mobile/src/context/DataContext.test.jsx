@@ -164,9 +164,13 @@ describe('after a restart with an unreadable catalog.db', () => {
   beforeEach(async () => {
     const app = await openEvent();
     await act(() => app.result.current.checkCircle(2));
+    // Background tasks log the unreadable file.
+    jest.spyOn(console, 'warn').mockImplementation();
     await app.adapters.sqlite.corruptDatabase('catalog.db');
     restartedApp = await restartApp(app, createRoutes());
   });
+
+  afterEach(() => console.warn.mockRestore());
 
   test('the catalog is downloaded again', async () => {
     await expectData(restartedApp, { catalog: { participationCount: 3 }, products: [{ title: 'Zine' }] });

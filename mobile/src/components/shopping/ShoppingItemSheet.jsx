@@ -1,4 +1,3 @@
-import { pickChangedFields } from '../../utils/changedFields';
 import { parseInteger } from '@meguri/common/validationRules';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useInputDraft } from '../../hooks/useInputDraft';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
+import { pickChangedFields } from '../../utils/changedFields';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import IconButton from '../IconButton';

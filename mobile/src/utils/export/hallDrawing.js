@@ -20,7 +20,8 @@ const MAX_ROUTE_STOP_COUNT = 40;
 
 /** The printed map has no icons, so a landmark without a label is named by its kind. */
 function getLandmarkText({ kind, label }, t) {
-  return label || kind === 'obstacle' ? label : t(`checkExport.landmarks.${kind}`);
+  if (kind === 'obstacle') return label;
+  return label || t(`checkExport.landmarks.${kind}`);
 }
 
 function renderLandmark(landmark, camera, t) {
