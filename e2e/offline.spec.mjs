@@ -22,7 +22,7 @@ test('search and checks work after a restart while every request hangs', async (
   await page.route(`${server.url}/**`, () => {});
   await page.reload();
 
-  await page.getByPlaceholder('Name, reading or space').fill('ｂ－３');
+  await page.getByRole('searchbox').fill('ｂ－３');
   await expect(getStar(page, FIRST_CIRCLE)).toBeHidden();
   await getStar(page, THIRD_CIRCLE).click();
 
@@ -47,7 +47,7 @@ test('a check follows its circle when the organizer swaps two spaces', async ({ 
       THIRD_CIRCLE,
     ],
   });
-  await page.getByPlaceholder('Name, reading or space').fill(SECOND_CIRCLE.space_code);
+  await page.getByRole('searchbox').fill(SECOND_CIRCLE.space_code);
 
   await expect(getStar(page, SECOND_CIRCLE)).toBeHidden();
   await expect(getStar(page, FIRST_CIRCLE)).toBeChecked();

@@ -14,7 +14,7 @@ async function tapMap(point) {
 }
 
 async function typeQuery(query) {
-  const searchBox = screen.getByPlaceholderText('Find a circle or space');
+  const searchBox = screen.getByPlaceholderText('Circle or space');
   await fireEventAsync(searchBox, 'focus');
   await fireEventAsync.changeText(searchBox, query);
 }
