@@ -3,9 +3,9 @@ import { radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 
 /** An outlined, rounded container for one record. */
-export default function Card({ style, children }) {
+export default function Card({ style, ...viewProps }) {
   const styles = useStyles(createStyles);
-  return <View style={[styles.card, style]}>{children}</View>;
+  return <View style={[styles.card, style]} {...viewProps} />;
 }
 
 const createStyles = (colors) =>

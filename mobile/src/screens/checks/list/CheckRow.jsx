@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
 import CutImage from '../../../components/CutImage';
 import IconButton from '../../../components/IconButton';
-import Notice from '../../../components/Notice';
 import PressableScale from '../../../components/PressableScale';
 import RoundCheckbox from '../../../components/RoundCheckbox';
 import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
-import { radii, spacing } from '../../../constants/theme';
-import { useStyles } from '../../../context/ThemeContext';
+import SyncErrorNotice from '../../../components/SyncErrorNotice';
+import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { useCircleItems } from '../../../hooks/useCircleItems';
@@ -26,7 +26,6 @@ const HANDLE_DRAG_DELAY_MS = 80;
 
 function CheckRow({ catalog, check, showsDay, onSelect }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { event } = catalog;
   const { participationId } = check;
   const entry = catalog.getEntry(participationId);
@@ -44,7 +43,7 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
   }
 
   return (
-    <View testID="check-row" style={styles.card}>
+    <Card testID="check-row" style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: LABEL_COLORS[check.colorLabel] }]} />
       <View style={styles.row}>
         <RoundCheckbox
@@ -92,37 +91,28 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
           onLongPress={startDrag}
         />
       </View>
-      {Boolean(check.syncError) && (
-        <Notice
-          tone="warning"
-          icon="cloud-off"
-          message={t('circleDetail.notSynced', { reason: check.syncError })}
-          actionLabel={t('checks.retry')}
-          style={styles.notice}
-          onAction={() => retryCheck(participationId)}
-        />
-      )}
-    </View>
+      <SyncErrorNotice
+        reason={check.syncError}
+        style={styles.notice}
+        onRetry={() => retryCheck(participationId)}
+      />
+    </Card>
   );
 }
 
 export default memo(CheckRow);
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    card: {
-      marginHorizontal: spacing.lg,
-      marginVertical: spacing.xs,
-      paddingLeft: spacing.xs,
-      borderRadius: radii.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-      overflow: 'hidden',
-    },
-    stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
-    row: { flexDirection: 'row', alignItems: 'center' },
-    summary: { flex: 1, gap: 10, paddingVertical: spacing.sm },
-    text: { flex: 1, gap: 2 },
-    notice: { margin: spacing.sm, marginTop: 0 },
-  });
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    padding: 0,
+    paddingLeft: spacing.xs,
+    overflow: 'hidden',
+  },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, gap: 10, paddingVertical: spacing.sm },
+  text: { flex: 1, gap: 2 },
+  notice: { margin: spacing.sm, marginTop: 0 },
+});
