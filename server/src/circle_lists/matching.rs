@@ -139,6 +139,14 @@ mod tests {
     }
 
     #[test]
+    fn name_matches_despite_curly_quotes() {
+        let matches =
+            match_identities(&[build_identity("Tom’s “Den”", 1)], &[build_identity("Tom's \"Den\"", 2)]);
+
+        assert_eq!(matches, [Some(0)]);
+    }
+
+    #[test]
     fn name_on_another_day_does_not_match() {
         let listed = [Identity { day: 2, ..build_identity("Moon", 1) }];
 

@@ -18,7 +18,7 @@ pub const CIRCLE_NAME: Column = Column::optional(
 pub const EXTERNAL_ID: Column =
     Column::optional("external_id", &["外部ID", "サークルID", "管理番号", "受付番号"]);
 
-/// Ignores width and spaces, which change when a list is retyped or saved in another encoding.
+/// Ignores width, spaces and the style of quotes, which change when a list is retyped or saved in another encoding.
 pub fn build_name_key(name: &str) -> String {
-    fold_width(name).replace(' ', "")
+    fold_width(name).replace(' ', "").replace(['‘', '’'], "'").replace(['“', '”'], "\"")
 }

@@ -22,14 +22,15 @@ impl From<&EventRow> for EventDays {
 }
 
 impl EventDays {
-    /// Accepts `2`, `Day 2`, `2日目` or the date. An empty cell is `None`, which means every day.
+    /// Accepts `2`, `Day 2`, `2日目（日）` or the date. An empty cell is `None`, which means every day.
     pub fn parse_day(self, text: &str) -> CellResult<Option<i32>> {
         if text.is_empty() {
             return Ok(None);
         }
         let Self { start_date, day_count } = self;
         let folded_text = fold_width(text).to_lowercase();
-        let number_text = folded_text.trim_start_matches("day").trim_end_matches("日目").trim();
+        let day_text = folded_text.split('(').next().unwrap_or_default().trim();
+        let number_text = day_text.trim_start_matches("day").trim_end_matches("日目").trim();
         let day = parse_integer(number_text, 1..=day_count).ok().or_else(|| {
             let date = parse_date(text).ok()?;
             (1..=day_count)
@@ -39,8 +40,8 @@ impl EventDays {
         });
         day.map(Some).ok_or_else(|| {
             LocalizedText::new(
-                format!("Enter a day of the event. Its last day is day {day_count}."),
-                format!("開催日を何日目かで入力してください。最終日は{day_count}日目です。"),
+                format!("Enter a day of the event, such as 1 or {start_date}. Its last day is day {day_count}. For every day, leave the cell empty."),
+                format!("開催日を「1」「{start_date}」のように入力してください。最終日は{day_count}日目です。全日の場合は空欄にしてください。"),
             )
         })
     }
@@ -52,5 +53,26 @@ impl EventDays {
             folded_text.split([',', '、', '・']).map(|day_text| self.parse_day(day_text.trim()));
         let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
         Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn parse_day(text: &str) -> CellResult<Option<i32>> {
+        EventDays { start_date: "2099-08-14".parse().unwrap(), day_count: 2 }.parse_day(text)
+    }
+
+    #[test]
+    fn day_is_read_however_it_is_written() {
+        for text in ["2", "Day 2", "Day 2 (Sat)", "２日目", "2日目（土）", "2099/8/15"] {
+            assert_eq!(parse_day(text), Ok(Some(2)), "{text}");
+        }
+    }
+
+    #[test]
+    fn ambiguous_date_gets_examples() {
+        assert!(parse_day("8/14/2099").unwrap_err().english.contains("such as 1 or 2099-08-14"));
     }
 }

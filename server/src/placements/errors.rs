@@ -26,6 +26,13 @@ pub fn describe_repeated_circle(day: i32, row_number: usize) -> LocalizedText {
     )
 }
 
+pub fn describe_unnamed_circle() -> LocalizedText {
+    LocalizedText::new(
+        "This row names no circle. Fill in a column headed application_id, external_id or name.",
+        "この行にはサークルの指定がありません。「申込ID」「外部ID」「サークル名」のいずれかの列に入力してください。",
+    )
+}
+
 pub fn describe_unknown_circle() -> LocalizedText {
     LocalizedText::new(
         "No such circle takes part on this day. Enter the application ID, external ID or name of an accepted or imported circle.",

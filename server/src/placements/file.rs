@@ -14,7 +14,7 @@ use crate::events::EventRow;
 use crate::imports::EventDays;
 use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE, build_name_key};
 use crate::spaces::{Space, list_spaces};
-use crate::tables::values::CellResult;
+use crate::tables::values::{CellResult, parse_identifier};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const APPLICATION_ID: Column = Column::optional("application_id", &["申込ID", "申込番号"]);
@@ -86,6 +86,16 @@ fn choose_key_column(row: &RowReader) -> Column<'static> {
     KEY_COLUMNS.into_iter().find(|&column| !row.get_text(column).is_empty()).unwrap_or(CIRCLE_NAME)
 }
 
+fn parse_key(column: Column, text: &str) -> CellResult<String> {
+    if text.is_empty() {
+        return Err(errors::describe_unnamed_circle());
+    }
+    if column.name == CIRCLE_NAME.name {
+        return Ok(build_name_key(text));
+    }
+    Ok(build_name_key(&parse_identifier(text)?))
+}
+
 struct RecordFinder<'a> {
     days: EventDays,
     /// Keyed by a key column's name and its normalized value.
@@ -111,7 +121,7 @@ impl<'a> RecordFinder<'a> {
     fn find_records(&self, row: &mut RowReader) -> Option<Vec<&'a ParticipationRecord>> {
         let days = row.parse_cell(DAY, |text| self.days.parse_day_list(text))?;
         let column = choose_key_column(row);
-        row.parse_cell(column, |text| self.look_up_key(&(column.name, build_name_key(text)), &days))
+        row.parse_cell(column, |text| self.look_up_key(&(column.name, parse_key(column, text)?), &days))
     }
 
     fn look_up_key(

@@ -8,6 +8,8 @@ use super::rows::{Row, clean_cell};
 use super::{HEADER_SEARCH_ROW_COUNT, HeaderScorer, MAX_ROW_COUNT, TableSource, TextEncoding, errors};
 
 const DELIMITERS: [u8; 3] = [b',', b';', b'\t'];
+/// What a spreadsheet saves in place of a formula that failed.
+const FORMULA_ERRORS: [&str; 7] = ["#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#ERROR!"];
 
 pub struct CsvSource {
     /// Every line ends in LF alone.
@@ -72,11 +74,21 @@ impl TableSource for CsvSource {
             if rows.len() == MAX_ROW_COUNT {
                 return Err(FileError::new(errors::describe_excess_rows()));
             }
+            check_formula_errors(&row, column_indexes, header)?;
             rows.push(row);
             field_counts.push(record.fields.len());
         }
         check_field_counts(&rows, &field_counts, header)?;
         Ok(rows)
+    }
+}
+
+fn check_formula_errors(row: &Row, column_indexes: &[usize], header: &Header) -> Result<(), FileError> {
+    match row.cells.iter().zip(column_indexes).find(|(text, _)| FORMULA_ERRORS.contains(&text.as_str())) {
+        Some((text, &index)) => {
+            Err(FileError::in_cell(row.number, &header.labels[index], text, errors::describe_formula_error()))
+        }
+        None => Ok(()),
     }
 }
 

@@ -1,4 +1,6 @@
-use super::{MAX_FILE_MEGABYTES, TextEncoding};
+use itertools::Itertools;
+
+use super::{Column, MAX_FILE_MEGABYTES, TextEncoding};
 use crate::language::LocalizedText;
 
 pub fn describe_oversized_file() -> LocalizedText {
@@ -78,10 +80,12 @@ pub fn describe_excess_cells(cell_count: usize, header_cell_count: usize) -> Loc
     )
 }
 
-pub fn describe_missing_columns(column_names: &str) -> LocalizedText {
+pub fn describe_missing_columns(columns: &[&Column]) -> LocalizedText {
+    let english_labels = columns.iter().map(|column| column.name).join(", ");
+    let japanese_labels = columns.iter().map(|column| column.get_japanese_label()).join("、");
     LocalizedText::new(
-        format!("The header lacks these columns: {column_names}."),
-        format!("見出し行に次の列がありません：{column_names}"),
+        format!("The header lacks these columns: {english_labels}."),
+        format!("見出し行に次の列がありません：{japanese_labels}"),
     )
 }
 

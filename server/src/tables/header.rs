@@ -8,8 +8,10 @@ use super::values::fold_width;
 use super::{HeaderScorer, errors};
 
 const SAMPLE_ROW_COUNT: usize = 5;
+/// Forms add these to their labels.
+const REQUIREMENT_MARKERS: [&str; 6] = ["(required)", "(optional)", "必須", "任意", "*", "※"];
 
-/// A column that an importer reads. Header labels match regardless of case, width, spaces, `_` and `-`.
+/// A column that an importer reads. Header labels match regardless of case, width, separators and brackets.
 #[derive(Clone, Copy, Debug)]
 pub struct Column<'a> {
     pub name: &'a str,
@@ -31,6 +33,10 @@ impl<'a> Column<'a> {
         Self { is_required: true, ..self }
     }
 
+    pub(super) fn get_japanese_label(&self) -> &'a str {
+        self.aliases.iter().copied().find(|alias| !alias.is_ascii()).unwrap_or(self.name)
+    }
+
     /// Returns the indexes in `label_keys` of the most preferred label that occurs there.
     fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
         std::iter::once(&self.name)
@@ -43,7 +49,10 @@ impl<'a> Column<'a> {
 }
 
 fn build_header_key(label: &str) -> String {
-    fold_width(label).to_lowercase().replace([' ', '_', '-'], "")
+    let folded_label = fold_width(label).to_lowercase();
+    let plain_label =
+        REQUIREMENT_MARKERS.iter().fold(folded_label, |label, marker| label.replace(marker, ""));
+    plain_label.replace([' ', '_', '-', '(', ')', '【', '】'], "")
 }
 
 fn build_header_keys(labels: &[String]) -> Vec<String> {
@@ -89,10 +98,10 @@ impl Header {
     pub fn locate_columns<'a>(&self, columns: &[Column<'a>]) -> Result<Vec<LocatedColumn<'a>>, FileError> {
         let label_keys = build_header_keys(&self.labels);
         let mut located_columns = Vec::new();
-        let mut missing_names = Vec::new();
+        let mut missing_columns = Vec::new();
         for column in columns {
             match column.find_indexes(&label_keys)[..] {
-                [] if column.is_required => missing_names.push(column.name),
+                [] if column.is_required => missing_columns.push(column),
                 [] => {}
                 [index] => {
                     let label = self.labels[index].clone();
@@ -104,8 +113,8 @@ impl Header {
                 }
             }
         }
-        if !missing_names.is_empty() {
-            let reason = errors::describe_missing_columns(&missing_names.join(", "));
+        if !missing_columns.is_empty() {
+            let reason = errors::describe_missing_columns(&missing_columns);
             return Err(FileError::in_row(self.row_number, reason));
         }
         Ok(located_columns)

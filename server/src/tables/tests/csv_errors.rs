@@ -60,6 +60,21 @@ fn missing_required_column_is_named() {
 }
 
 #[test]
+fn missing_column_is_named_in_japanese() {
+    let errors = try_read_rows(&build_file("スペース\nA-01")).unwrap_err();
+
+    assert_eq!(errors.build_summary().japanese, "circles 1行目: 見出し行に次の列がありません：サークル名");
+}
+
+#[test]
+fn saved_formula_error_names_its_cell() {
+    assert_eq!(
+        read_error("space_code,name\nA-01,#REF!"),
+        "circles, row 2, column name, value \"#REF!\": The cell's formula has an error."
+    );
+}
+
+#[test]
 fn repeated_column_is_refused() {
     assert!(
         read_error("name,Name\nOne,Two")

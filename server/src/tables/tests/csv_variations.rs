@@ -38,6 +38,13 @@ fn japanese_headers_are_accepted() {
 }
 
 #[test]
+fn requirement_markers_in_headers_are_ignored() {
+    for header in ["Name *,Space code (optional)", "【必須】サークル名,スペース（任意）"] {
+        assert_eq!(read_rows(CLEAN_CSV.replace("name,space_code", header)), CLEAN_ROWS, "{header}");
+    }
+}
+
+#[test]
 fn white_space_around_values_is_removed() {
     assert_eq!(read_rows("name,space_code\n　星の 栞 ,\" A-01a,b\" \n Tales & Co.\u{A0}, A-02"), CLEAN_ROWS);
 }
