@@ -377,6 +377,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    taken_down_images (owner_user_id, digest) {
+        owner_user_id -> Uuid,
+        digest -> Bytea,
+    }
+}
+
+diesel::table! {
     users (id) {
         id -> Uuid,
         email -> Nullable<Text>,
@@ -431,6 +438,7 @@ diesel::joinable!(spaces -> events (event_id));
 diesel::joinable!(statement_mappings -> users (organizer_user_id));
 diesel::joinable!(statement_rows -> applications (application_id));
 diesel::joinable!(statement_rows -> users (organizer_user_id));
+diesel::joinable!(taken_down_images -> users (owner_user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     applications,
@@ -460,5 +468,6 @@ diesel::allow_tables_to_appear_in_same_query!(
     spaces,
     statement_mappings,
     statement_rows,
+    taken_down_images,
     users,
 );

@@ -1,15 +1,14 @@
 //! Cancelling a draft or an unpaid application.
 
 use chrono::Utc;
-use diesel::prelude::*;
+use diesel::PgConnection;
 
 use super::notifications::{ComposeMail, save_and_notify};
 use super::refunds::update_refund_due;
 use super::status::ApplicationAction;
-use super::{ApplicationRow, ApplicationStatus, payment_mails};
+use super::{ApplicationRow, ApplicationStatus, payment_mails, queries};
 use crate::error::ApiResult;
 use crate::ids::CircleId;
-use crate::schema::applications;
 
 /// Cancels a locked `application`. A partial payment becomes a refund due.
 pub fn cancel_application(
@@ -30,14 +29,8 @@ pub fn cancel_circle_applications(
     circle_id: CircleId,
     statuses: &[ApplicationStatus],
 ) -> ApiResult<()> {
-    let rows = applications::table
-        .filter(applications::circle_id.eq(circle_id))
-        .filter(applications::status.eq_any(statuses))
-        .order(applications::id)
-        .select(ApplicationRow::as_select())
-        .for_no_key_update()
-        .load(connection)?;
-    for application in rows {
+    let rows = queries::lock_circle_applications(connection, circle_id)?;
+    for application in rows.into_iter().filter(|application| statuses.contains(&application.status)) {
         cancel_application(connection, application)?;
     }
     Ok(())

@@ -182,3 +182,13 @@ pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
         ),
     )
 }
+
+pub fn cut_not_replaceable() -> ApiError {
+    ApiError::conflict(
+        "cut_not_replaceable",
+        LocalizedText::new(
+            "A submitted cut can be replaced once the application is accepted.",
+            "申込済みのカットは、当選後に差し替えられます。",
+        ),
+    )
+}

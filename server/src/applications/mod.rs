@@ -2,6 +2,8 @@
 
 mod admin;
 mod cancellation;
+mod cut_handlers;
+mod cuts;
 mod draft_handlers;
 mod drafts;
 mod erasure;
@@ -28,6 +30,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::admin::find_submitted_application;
 pub use self::cancellation::cancel_circle_applications;
+pub use self::cuts::remove_taken_down_cuts;
 pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType, is_refund_due};
 pub use self::payment_reference::is_valid_payment_reference;
@@ -44,6 +47,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(draft_handlers::create_application)
         .service(draft_handlers::update_draft)
         .service(draft_handlers::copy_past_application)
+        .service(cut_handlers::replace_application_cut)
         .service(payment_handlers::get_payment_instructions)
         .service(payment_handlers::report_transfer)
         .service(payment_handlers::retract_transfer_report)

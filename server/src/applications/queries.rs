@@ -59,6 +59,19 @@ pub(super) fn lock_applications(
         .load(connection)?)
 }
 
+/// Locks all of a circle's applications, in ID order.
+pub(super) fn lock_circle_applications(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+) -> ApiResult<Vec<ApplicationRow>> {
+    Ok(applications::table
+        .filter(applications::circle_id.eq(circle_id))
+        .order(applications::id)
+        .select(ApplicationRow::as_select())
+        .for_no_key_update()
+        .load(connection)?)
+}
+
 pub(super) fn find_active_application(
     connection: &mut PgConnection,
     event_id: EventId,

@@ -6,6 +6,7 @@ use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use super::cuts::can_replace_cut;
 use super::model::{ApplicationRow, RefundStatus};
 use super::{ApplicationStatus, queries};
 use crate::circles::queries::find_own_circle;
@@ -27,6 +28,8 @@ pub struct Application {
     /// Unpaid after the event's payment deadline. The application is still payable.
     overdue: bool,
     refund_status: Option<RefundStatus>,
+    /// True once accepted, and before that if a take-down removed the submitted cut.
+    can_replace_cut: bool,
     /// One per day, once accepted.
     participations: Vec<OwnParticipation>,
 }
@@ -42,6 +45,8 @@ pub struct ApplicationEvent {
     time_zone: String,
     banner_url: Option<String>,
     status: EventStatus,
+    cut_width: i32,
+    cut_height: i32,
 }
 
 /// What the applicant needs to make the bank transfer.
@@ -80,6 +85,7 @@ impl Application {
             payment: PaymentInstructions::new(&fields, &event),
             overdue: fields.is_overdue(&event),
             refund_status: fields.get_refund_status(),
+            can_replace_cut: can_replace_cut(&fields),
             event: event.into(),
             participations,
             fields,
@@ -89,9 +95,18 @@ impl Application {
 
 impl From<EventRow> for ApplicationEvent {
     fn from(event: EventRow) -> Self {
-        let EventRow { id, name, start_date, end_date, venue_name, time_zone, banner_url, status, .. } =
-            event;
-        Self { id, name, start_date, end_date, venue_name, time_zone, banner_url, status }
+        Self {
+            id: event.id,
+            name: event.name,
+            start_date: event.start_date,
+            end_date: event.end_date,
+            venue_name: event.venue_name,
+            time_zone: event.time_zone,
+            banner_url: event.banner_url,
+            status: event.status,
+            cut_width: event.cut_width,
+            cut_height: event.cut_height,
+        }
     }
 }
 

@@ -154,3 +154,13 @@ pub fn unknown_media() -> ApiError {
         ),
     )
 }
+
+pub fn image_taken_down() -> ApiError {
+    ApiError::invalid(
+        "image_taken_down",
+        LocalizedText::new(
+            "This image was removed after a report and can't be used again. Choose another one.",
+            "この画像は通報により削除されたため使用できません。別の画像を選んでください。",
+        ),
+    )
+}

@@ -15,7 +15,7 @@ use crate::error::ApiResult;
 /// An accepted upload, ready to be stored.
 pub struct PreparedMedia {
     pub row: NewMedia,
-    file: NamedTempFile,
+    pub file: NamedTempFile,
     thumbnail: Option<Vec<u8>>,
 }
 

@@ -71,7 +71,12 @@ pub async fn update_imported_cut(
                 require_valid_cut(connection, user.id, cut_url, &event)
                     .map_err(|error| error.with_field("cutUrl"))?;
             }
-            queries::update_cut(connection, &participation, input.cut_url.as_deref())
+            queries::update_cuts(
+                connection,
+                participation.event_id,
+                &[participation.id],
+                input.cut_url.as_deref(),
+            )
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

@@ -9,7 +9,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
 use super::ParticipationRow;
-use super::queries::count_products;
+use super::queries::{count_products, list_application_participation_ids};
 use crate::circles::{Circle, choose_event_genre};
 use crate::error::ApiResult;
 use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId, SpaceId};
@@ -86,10 +86,7 @@ pub fn list_application_participations(
     connection: &mut PgConnection,
     application_id: ApplicationId,
 ) -> ApiResult<Vec<AdminParticipation>> {
-    let participation_ids: Vec<ParticipationId> = participations::table
-        .filter(participations::application_id.eq(application_id))
-        .select(participations::id)
-        .load(connection)?;
+    let participation_ids = list_application_participation_ids(connection, application_id)?;
     load_participations(connection, &participation_ids)
 }
 

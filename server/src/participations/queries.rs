@@ -10,7 +10,7 @@ use crate::catalog::is_listed;
 use crate::catalog::versions::record_participation_changes;
 use crate::error::ApiResult;
 use crate::events::{compute_day_date, is_public};
-use crate::ids::{CircleId, EventId, ParticipationId};
+use crate::ids::{ApplicationId, CircleId, EventId, ParticipationId};
 use crate::schema::{applications, circles, events, participations, products, users};
 use crate::spaces::{format_space_codes, list_placed_spaces};
 
@@ -94,13 +94,24 @@ pub(super) fn count_products(
     Ok(counts.into_iter().collect())
 }
 
-pub(super) fn update_cut(
+pub fn list_application_participation_ids(
     connection: &mut PgConnection,
-    participation: &ParticipationRow,
+    application_id: ApplicationId,
+) -> ApiResult<Vec<ParticipationId>> {
+    Ok(participations::table
+        .filter(participations::application_id.eq(application_id))
+        .select(participations::id)
+        .load(connection)?)
+}
+
+pub fn update_cuts(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    participation_ids: &[ParticipationId],
     cut_url: Option<&str>,
 ) -> ApiResult<()> {
-    record_participation_changes(connection, participation.event_id, &[participation.id])?;
-    diesel::update(participations::table.find(participation.id))
+    record_participation_changes(connection, event_id, participation_ids)?;
+    diesel::update(participations::table.filter(participations::id.eq_any(participation_ids)))
         .set(participations::cut_url.eq(cut_url))
         .execute(connection)?;
     Ok(())

@@ -7,7 +7,6 @@ use super::queries;
 use super::take_down::take_down_target;
 use crate::auth::Administrator;
 use crate::error::ApiResult;
-use crate::media::delete_media_unless_referenced;
 use crate::pagination::PageQuery;
 use crate::state::AppState;
 
@@ -68,7 +67,7 @@ pub async fn dismiss_report(
 /// Delete the reported content and its media permanently, as an administrator.
 ///
 /// A circle loses its profile text, links, icon, cuts and products; its name, spaces and artworks stay. The
-/// author gets a mail, and every open report of the same content is resolved.
+/// author gets a mail and cannot upload the removed images again. Every open report of the same content is resolved.
 ///
 /// Refusal: 409 `report_already_resolved`.
 #[utoipa::path(
@@ -89,9 +88,8 @@ pub async fn take_down_reported_content(
         .write(move |connection| {
             let report = queries::find_report(connection, *report_id)?;
             let report_ids = queries::lock_open_reports(connection, &report)?;
-            take_down_target(connection, &report)?;
             queries::resolve_reports(connection, &report_ids, ReportStatus::TakenDown, administrator.0.id)?;
-            delete_media_unless_referenced(connection, &media_directory, report.list_media_urls())
+            take_down_target(connection, &media_directory, &report)
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

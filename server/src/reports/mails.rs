@@ -12,6 +12,13 @@ pub fn compose_content_removed(target_type: ReportTargetType) -> MailContent {
             "サークルの紹介文・リンク・アイコン・サークルカット・お品書き",
         ),
     };
+    let (english_advice, japanese_advice) = match target_type {
+        ReportTargetType::Circle => (
+            " You can add a different cut from each of your applications in the app.",
+            "アプリの申込内容から、別のサークルカットを登録できます。",
+        ),
+        _ => ("", ""),
+    };
     MailContent {
         subject: LocalizedText::new(
             "Some of your content was removed from Meguri",
@@ -19,11 +26,11 @@ pub fn compose_content_removed(target_type: ReportTargetType) -> MailContent {
         ),
         body: LocalizedText::new(
             format!(
-                "After reviewing a report, we removed {english_target}.\n\n\
+                "After reviewing a report, we removed {english_target}.{english_advice}\n\n\
                  If you think this was a mistake, please contact us."
             ),
             format!(
-                "通報の内容を確認した結果、投稿された{japanese_target}を削除しました。\n\n\
+                "通報の内容を確認した結果、投稿された{japanese_target}を削除しました。{japanese_advice}\n\n\
                  ご不明な点がございましたら、お問い合わせください。"
             ),
         ),

@@ -1,33 +1,60 @@
 //! Removes reported content and tells its author.
 
+use std::path::Path;
+
 use diesel::prelude::*;
 
 use super::mails::compose_content_removed;
 use super::model::{ReportRow, ReportTargetType};
+use super::targets::list_cut_urls;
+use crate::applications::remove_taken_down_cuts;
 use crate::artworks::queries::delete_artwork;
 use crate::catalog::versions::record_circle_change;
 use crate::circles::queries::clear_circle_content;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::ArtworkId;
 use crate::mail::enqueue_mail;
+use crate::media::{delete_media_unless_referenced, record_taken_down_images};
 use crate::messages::MessageId;
 use crate::messages::queries::{delete_message, delete_reply};
-use crate::schema::{applications, products};
+use crate::schema::products;
+use crate::users::queries::lock_user;
 
-pub fn take_down_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
-    let result = match report.target_type {
+pub fn take_down_target(
+    connection: &mut PgConnection,
+    media_directory: &Path,
+    report: &ReportRow,
+) -> ApiResult<()> {
+    // The lock excludes a concurrent replacement of a cut. An imported circle has no author.
+    let author = report.author_user_id.map(|user_id| lock_user(connection, user_id)).transpose()?;
+    let is_circle = report.target_type == ReportTargetType::Circle;
+    let mut media_urls = report.list_media_urls();
+    if is_circle {
+        // A cut can be newer than the report.
+        media_urls.extend(list_cut_urls(connection, report.circle_id)?);
+    }
+    record_taken_down_images(connection, media_directory, &media_urls)?;
+    if is_circle && let Some(author) = &author {
+        media_urls.extend(remove_taken_down_cuts(connection, media_directory, author.id, report.circle_id)?);
+    }
+
+    match (delete_target(connection, report), author) {
+        (Ok(()), Some(author)) => {
+            enqueue_mail(connection, author.id, compose_content_removed(report.target_type))?
+        }
+        // `NotFound` means that the target was deleted after the report.
+        (Ok(()) | Err(ApiError::NotFound), _) => {}
+        (Err(error), _) => return Err(error),
+    }
+    delete_media_unless_referenced(connection, media_directory, media_urls)
+}
+
+fn delete_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
+    match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
         ReportTargetType::Reply => delete_reply(connection, MessageId(report.target_id)),
         ReportTargetType::Artwork => take_down_artwork(connection, report),
-        ReportTargetType::Circle => take_down_circle(connection, report),
-    };
-    match (result, report.author_user_id) {
-        (Ok(()), Some(author_user_id)) => {
-            enqueue_mail(connection, author_user_id, compose_content_removed(report.target_type))
-        }
-        // The target was deleted after the report.
-        (Err(ApiError::NotFound), _) => Ok(()),
-        (result, _) => result,
+        ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
     }
 }
 
@@ -38,13 +65,4 @@ fn take_down_artwork(connection: &mut PgConnection, report: &ReportRow) -> ApiRe
         .set(products::image_url.eq(None::<String>))
         .execute(connection)?;
     delete_artwork(connection, ArtworkId(report.target_id))
-}
-
-/// An application would otherwise keep the cut's file online, and its acceptance would publish the cut again.
-fn take_down_circle(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
-    clear_circle_content(connection, report.circle_id)?;
-    diesel::update(applications::table.filter(applications::cut_url.eq_any(report.list_media_urls())))
-        .set(applications::cut_url.eq(None::<String>))
-        .execute(connection)?;
-    Ok(())
 }

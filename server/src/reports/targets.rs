@@ -69,8 +69,6 @@ fn capture_circle(connection: &mut PgConnection, circle: Circle) -> ApiResult<Re
     let circle_participations = participations::table
         .filter(participations::circle_id.eq(circle.id))
         .order(participations::id.desc());
-    let cut_urls: Vec<Option<String>> =
-        circle_participations.select(participations::cut_url).load(connection)?;
     let products: Vec<(String, Option<String>)> = circle_participations
         .inner_join(products::table)
         .select((products::title, products::image_url))
@@ -79,11 +77,25 @@ fn capture_circle(connection: &mut PgConnection, circle: Circle) -> ApiResult<Re
     let (product_titles, product_image_urls): (Vec<_>, Vec<_>) = products.into_iter().unzip();
 
     let lines = once(circle.bio).chain(circle.links).chain(product_titles);
-    let image_urls = once(circle.icon_url).chain(cut_urls).chain(product_image_urls);
+    let image_urls = circle
+        .icon_url
+        .into_iter()
+        .chain(list_cut_urls(connection, circle.id)?)
+        .chain(product_image_urls.into_iter().flatten());
     Ok(ReportedContent {
         title: Some(circle.name),
         text: lines.filter(|line| !line.is_empty()).unique().join("\n"),
-        image_urls: image_urls.flatten().unique().collect(),
+        image_urls: image_urls.unique().collect(),
         video_url: None,
     })
+}
+
+/// Lists the cuts of a circle's participations, the newest first.
+pub fn list_cut_urls(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<Vec<String>> {
+    Ok(participations::table
+        .filter(participations::circle_id.eq(circle_id))
+        .filter(participations::cut_url.is_not_null())
+        .order(participations::id.desc())
+        .select(participations::cut_url.assume_not_null())
+        .load(connection)?)
 }

@@ -1,3 +1,4 @@
+mod cuts;
 mod decisions;
 mod drafts;
 mod export;

@@ -121,6 +121,10 @@ async fn create_operation_values(
     let draft = json!({ "applicationId": create_own_draft(app, exhibitor, organizer).await.id });
     let rejected = app.create_paid_application(event_id).await;
     rejected.post_decision("reject").await.expect_success();
+    let accepted = create_own_draft(app, exhibitor, organizer).await;
+    accepted.submit_draft().await.expect_success();
+    accepted.post_admin_action("confirm-payment").await.expect_success();
+    accepted.post_decision("accept").await.expect_success();
     let answered_message_id = attendee.create_message(owner.circle_id, "Any new books?").await;
     owner.post_reply(&answered_message_id, "Yes").await.expect_success();
     let imported_circle = create_imported_circle(app, event_id, organizer).await;
@@ -131,6 +135,7 @@ async fn create_operation_values(
         "update_draft": draft, "copy_past_application": draft, "submit_application": draft,
         "decide_applications": { "applicationIds": [app.create_paid_application(event_id).await.id] },
         "mark_application_refunded": { "applicationId": rejected.id },
+        "replace_application_cut": { "applicationId": accepted.id },
         "delete_reply": { "messageId": answered_message_id },
         "sign_up": { "email": "new@example.com" },
         "upload_media": { "purpose": "artwork" },
