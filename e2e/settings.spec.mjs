@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { checkCircles } from './support/builders.mjs';
-import { getButton } from './support/controls.mjs';
+import { fillField, getButton } from './support/controls.mjs';
 import { downloadFile } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
@@ -59,4 +59,22 @@ test('the chosen language becomes the mail language', async ({ server, openApp }
   await page.getByRole('radio', { name: '日本語' }).click();
 
   await expect.poll(async () => (await account.api.get('/me')).language).toBe('ja');
+});
+
+test('changing the password sends another phone to Sign in', async ({
+  server,
+  openApp,
+  openAppOnSecondPhone,
+}) => {
+  const account = await server.signUp();
+  const secondSession = await server.signIn(account);
+  const page = await openApp({ account, path: '/settings/password' });
+
+  await fillField(page, 'Current password', account.password);
+  await fillField(page, 'New password', 'another-password');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+
+  const secondPage = await openAppOnSecondPhone({ account: secondSession });
+  await expect(secondPage.getByText('Your session has ended')).toBeVisible();
 });

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import ConnectionNotice from '../../../components/ConnectionNotice';
 import EmptyView from '../../../components/EmptyView';
 import Notice from '../../../components/Notice';
-import ParticipationRow from '../../../components/ParticipationRow';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
@@ -14,8 +12,8 @@ import SegmentedControl from '../../../components/SegmentedControl';
 import { MAX_PRODUCT_COUNT } from '../../../constants/limits';
 import { spacing } from '../../../constants/theme';
 import { useApplications } from '../../../hooks/useApplications';
-import { useCopyProducts, useProducts } from '../../../hooks/useProducts';
-import CopySheet from '../CopySheet';
+import { useProducts } from '../../../hooks/useProducts';
+import CopyProductsButton from './CopyProductsButton';
 import ProductList from './ProductList';
 
 export default function ProductListScreen({ route, navigation }) {
@@ -23,8 +21,6 @@ export default function ProductListScreen({ route, navigation }) {
   const { participationId } = route.params;
   const productsQuery = useProducts(participationId);
   const { data: applications, error: applicationsError } = useApplications();
-  const copyMutation = useCopyProducts(participationId);
-  const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
 
   const participations = applications?.flatMap((application) => application.participations) ?? [];
   const participation = participations.find(({ id }) => id === participationId);
@@ -74,32 +70,10 @@ export default function ProductListScreen({ route, navigation }) {
             onPress={() => navigation.navigate('ProductEditor', { participationId })}
           />
           {copySources.length > 0 && !isFull && (
-            <Button
-              variant="ghost"
-              isCompact
-              icon="copy"
-              label={t('productList.copy')}
-              onPress={() => setIsCopySheetOpen(true)}
-            />
+            <CopyProductsButton participationId={participationId} sources={copySources} />
           )}
         </ScreenFooter>
       )}
-      <CopySheet
-        isVisible={isCopySheetOpen}
-        title={t('productList.copy')}
-        message={t('productList.copyMessage')}
-        mutation={copyMutation}
-        onClose={() => setIsCopySheetOpen(false)}
-      >
-        {copySources.map((source) => (
-          <ParticipationRow
-            key={source.id}
-            participation={source}
-            disabled={copyMutation.isPending}
-            onPress={() => copyMutation.mutate(source.id, { onSuccess: () => setIsCopySheetOpen(false) })}
-          />
-        ))}
-      </CopySheet>
     </Screen>
   );
 }

@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes, createProduct } from '../../../../test/circleFixtures';
+import {
+  createProduct,
+  createRepresentativeRoutes,
+  createSubmittedApplication,
+} from '../../../../test/circleFixtures';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
-async function renderList(products) {
+async function renderList(products, applications = []) {
   const saveList = jest.fn(() => ({ products }));
   const routes = {
-    ...createRepresentativeRoutes(),
+    ...createRepresentativeRoutes({ applications }),
     'GET /participations/1/products': { products },
     'PUT /participations/1/products': saveList,
   };
@@ -91,4 +95,19 @@ test('a link to another product keeps the typed text', async () => {
   await pressButton('Back');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Postcard');
+});
+
+test('the copy sheet reopens without the error of an earlier attempt', async () => {
+  const participations = [
+    { id: 2, eventId: 2, eventName: 'Winter Market', date: '2026-12-12', productCount: 3 },
+  ];
+  await renderList([], [createSubmittedApplication({ status: 'accepted', participations })]);
+  await pressButton('Copy from another list');
+  await pressButton(/Winter Market/);
+  await screen.findByText(/Check your connection and try again/);
+
+  await pressButton('Close');
+  await pressButton('Copy from another list');
+
+  expect(screen.queryByText(/Check your connection and try again/)).not.toBeOnTheScreen();
 });
