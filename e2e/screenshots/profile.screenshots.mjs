@@ -153,6 +153,9 @@ test('the longest profile and product text', async ({ server, openApp, captureSc
   await captureScreen('my-circle-long-text');
   await openProductList(page, t);
   await captureScreen('product-list-long-text');
+  await getVisibleText(page, product.title).first().click();
+  await getButton(page, t('productList.delete')).click();
+  await captureScreen('product-delete-long-text');
 });
 
 test('artworks that fail to load', async ({ page, server, openApp, captureScreen, locale }) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../constants/theme';
+import { ARTWORK_ASPECT_RATIO, radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import Badge from './Badge';
@@ -46,7 +46,7 @@ export default function ArtworkTile({ artwork, style, onPress }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     tile: { gap: 6 },
-    image: { aspectRatio: 0.71 },
+    image: { aspectRatio: ARTWORK_ASPECT_RATIO },
     adult: { position: 'absolute', top: 6, left: 6 },
     contents: {
       position: 'absolute',

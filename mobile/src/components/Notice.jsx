@@ -7,6 +7,7 @@ import Icon from './Icon';
 import PressableScale from './PressableScale';
 
 const ANNOUNCED_TONES = ['warning', 'danger'];
+const TEXT_PADDING = 10;
 
 /** An inline message with an optional action. `tone` is a key of `TONES`. */
 export default function Notice({ message, tone = 'neutral', icon = 'info', actionLabel, onAction, style }) {
@@ -20,16 +21,18 @@ export default function Notice({ message, tone = 'neutral', icon = 'info', actio
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} size={16} color={foreground} />
-      <AppText variant="caption" color={tone === 'neutral' ? 'text' : foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {onAction && (
-        <PressableScale style={styles.action} onPress={() => onAction()}>
-          <AppText variant="code" color={tone === 'neutral' ? 'action' : foreground}>
-            {actionLabel}
-          </AppText>
-        </PressableScale>
-      )}
+      <View style={styles.content}>
+        <AppText variant="caption" color={tone === 'neutral' ? 'text' : foreground} style={styles.message}>
+          {message}
+        </AppText>
+        {onAction && (
+          <PressableScale style={styles.action} onPress={() => onAction()}>
+            <AppText variant="code" color={tone === 'neutral' ? 'action' : foreground}>
+              {actionLabel}
+            </AppText>
+          </PressableScale>
+        )}
+      </View>
     </View>
   );
 }
@@ -42,11 +45,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: TEXT_PADDING,
+  },
+  // An action that would leave the message less than its basis wraps below it.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    marginVertical: -TEXT_PADDING,
   },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -26,7 +26,12 @@ export default function SheetPanel({ title, footer, isHidden = false, onClose, c
       onAccessibilityEscape={onClose}
     >
       <View style={styles.header}>
-        <AppText role="heading" variant={titleVariant} style={styles.title}>
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -52,12 +57,12 @@ const createStyles = (colors) =>
     hidden: { display: 'none' },
     header: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: spacing.md,
       padding: spacing.lg,
       paddingBottom: spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, alignSelf: 'center' },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   });

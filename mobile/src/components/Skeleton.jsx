@@ -29,7 +29,9 @@ export default function Skeleton({ style, children }) {
   );
 }
 
-export function SkeletonBlock({ width, height, radius = radii.image }) {
+export function SkeletonBlock({ width, height, aspectRatio, radius = radii.image }) {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
+  return (
+    <View style={{ width, height, aspectRatio, borderRadius: radius, backgroundColor: colors.border }} />
+  );
 }

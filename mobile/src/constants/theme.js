@@ -37,6 +37,9 @@ export const radii = { image: 8, control: 12, card: 16, sheet: 20, full: 999 };
 
 export const sizes = { touchTarget: 44, button: 52, input: 56, header: 60 };
 
+/** Width divided by height, as for B5 and A5 paper. */
+export const ARTWORK_ASPECT_RATIO = 0.71;
+
 export const shadows = {
   control: { boxShadow: '0 2px 8px rgba(10, 16, 38, 0.14)' },
   card: { boxShadow: '0 6px 20px rgba(10, 16, 38, 0.16)' },

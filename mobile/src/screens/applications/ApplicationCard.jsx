@@ -43,9 +43,12 @@ export default function ApplicationCard({ application }) {
           </AppText>
           {spaceCodes.length > 0 && <AppText variant="heading">{spaceCodes.join(' · ')}</AppText>}
           {spaceCodes.length === 0 && days.length > 0 && (
-            <AppText variant="footnote" color="textSecondary">
-              {`${t(`applications.spaceSummary.${spaceType}`, { count: days.length })} · ${formatYen(feeYen)}`}
-            </AppText>
+            <View style={styles.fee}>
+              <AppText variant="code">{formatYen(feeYen)}</AppText>
+              <AppText variant="footnote" color="textSecondary">
+                {t(`applications.spaceSummary.${spaceType}`, { count: days.length })}
+              </AppText>
+            </View>
           )}
         </View>
         <Icon name="chevron-right" size={18} color="textSecondary" />
@@ -63,4 +66,5 @@ const styles = StyleSheet.create({
   image: { width: '24%', minHeight: 84, alignSelf: 'stretch' },
   text: { flex: 1, gap: 2 },
   badge: { marginBottom: 2 },
+  fee: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

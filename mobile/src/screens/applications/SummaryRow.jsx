@@ -3,10 +3,12 @@ import AppText from '../../components/AppText';
 import { spacing } from '../../constants/theme';
 
 /** A line of a receipt, which a screen reader reads as one item. `value` wraps below `label` if it does not fit. */
-export default function SummaryRow({ label, value, valueVariant = 'label', style }) {
+export default function SummaryRow({ label, value, valueVariant = 'label', labelProps, style }) {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText color="textSecondary" {...labelProps}>
+        {label}
+      </AppText>
       <AppText variant={valueVariant} selectable>
         {value}
       </AppText>

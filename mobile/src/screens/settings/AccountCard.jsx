@@ -25,12 +25,12 @@ function UserSummary({ user }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.summary}>
-      <Avatar name={user.displayName} size={60} />
+      <Avatar name={user.displayName} size={56} />
       <View style={styles.names}>
         <AppText variant="title" color="onImage" numberOfLines={2}>
           {user.displayName}
         </AppText>
-        <AppText variant="caption" color="onImage" numberOfLines={2}>
+        <AppText variant="footnote" color="onImage" numberOfLines={1} ellipsizeMode="middle">
           {user.email ?? t('settings.socialAccount')}
         </AppText>
         {user.deletionRequestedAt && (
@@ -66,13 +66,14 @@ const createStyles = (colors) =>
   StyleSheet.create({
     card: {
       gap: spacing.xs,
-      padding: 20,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 20,
       borderRadius: radii.card,
       backgroundColor: colors.actionOnImage,
       overflow: 'hidden',
     },
     watermark: { position: 'absolute', right: -18, bottom: -34, opacity: 0.08 },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     names: { flex: 1, gap: 2 },
     status: { marginTop: spacing.xs },
     signIn: { alignSelf: 'flex-start', marginTop: spacing.md, paddingHorizontal: spacing.xl },

@@ -19,7 +19,13 @@ export default function FeeSummary({ spaceType, dayCount, dailyFeeYen }) {
         label={t(`applications.spaceSummary.${spaceType}`, { count: dayCount })}
         value={`${formatYen(dailyFeeYen)} × ${dayCount}`}
       />
-      <SummaryRow label={t('apply.fee')} value={fee} valueVariant="display" style={styles.total} />
+      <SummaryRow
+        label={t('apply.fee')}
+        labelProps={{ variant: 'subheading', color: 'text' }}
+        value={fee}
+        valueVariant="display"
+        style={styles.total}
+      />
     </Panel>
   );
 }

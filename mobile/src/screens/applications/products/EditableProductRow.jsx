@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import ActionSheet from '../../../components/ActionSheet';
 import AppText from '../../../components/AppText';
-import Chip from '../../../components/Chip';
 import IconButton from '../../../components/IconButton';
 import MediaImage from '../../../components/MediaImage';
 import PressableScale from '../../../components/PressableScale';
 import ProductPriceLine from '../../../components/ProductPriceLine';
-import { DIMMED_OPACITY, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
-import { useSetSoldOut } from '../../../hooks/useProducts';
+import SoldOutToggle from './SoldOutToggle';
 
 export const DRAG_DELAY_MS = 250;
 
@@ -80,25 +79,6 @@ export default function EditableProductRow({ product, index, productCount, onMov
         onClose={() => setIsMenuOpen(false)}
       />
     </View>
-  );
-}
-
-function SoldOutToggle({ product }) {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useSetSoldOut(product);
-  return (
-    <Chip
-      role="switch"
-      label={t('common.soldOut')}
-      aria-label={t('productList.soldOutLabel', { title: product.title })}
-      aria-checked={product.soldOut}
-      aria-busy={isPending}
-      icon={product.soldOut ? 'check-circle' : 'circle'}
-      isSelected={product.soldOut}
-      disabled={isPending}
-      style={isPending && { opacity: DIMMED_OPACITY }}
-      onPress={() => mutate(!product.soldOut)}
-    />
   );
 }
 

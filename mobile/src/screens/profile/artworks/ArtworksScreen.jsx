@@ -12,7 +12,7 @@ import ScreenFooter from '../../../components/ScreenFooter';
 import ScreenHeader from '../../../components/ScreenHeader';
 import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import { MAX_ARTWORK_COUNT } from '../../../constants/limits';
-import { spacing } from '../../../constants/theme';
+import { ARTWORK_ASPECT_RATIO, spacing } from '../../../constants/theme';
 import { useArtworks } from '../../../hooks/useArtworks';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 
@@ -76,7 +76,7 @@ function ArtworkGridSkeleton() {
     <Skeleton style={[styles.grid, styles.skeleton]}>
       {Array.from({ length: COLUMN_COUNT * 2 }, (_, index) => (
         <View key={index} style={styles.cell}>
-          <SkeletonBlock width="100%" height={220} />
+          <SkeletonBlock width="100%" aspectRatio={ARTWORK_ASPECT_RATIO} />
           <SkeletonBlock width="60%" height={14} />
         </View>
       ))}
