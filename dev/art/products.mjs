@@ -30,14 +30,17 @@ function drawTitleOnLabel(style, { title }) {
     ${drawText(title, { x: 108, y: 261, size: 26, maxWidth: 164, font: style.font, color: ink })}`;
 }
 
+const BOOK_LAYOUTS = [drawTitleOnTop, drawTitleAtSide, drawTitleOnLabel];
+const ALBUM_COMPOSITIONS = [drawPortrait, drawCloseUp, drawMotifPattern];
+
 function drawBook(style, product) {
-  const drawLayout = [drawTitleOnTop, drawTitleAtSide, drawTitleOnLabel][product.layoutIndex];
+  const drawLayout = BOOK_LAYOUTS[product.layoutIndex % BOOK_LAYOUTS.length];
   return `${drawLayout(style, product)}<path d="M0 0h7V300H0z" ${SHADOW}/>`;
 }
 
 function drawAlbum(style, { title, layoutIndex }) {
   const { ink, primary, accent } = style.palette;
-  const drawComposition = [drawPortrait, drawCloseUp, drawMotifPattern][layoutIndex];
+  const drawComposition = ALBUM_COMPOSITIONS[layoutIndex % ALBUM_COMPOSITIONS.length];
   const sleeve = `<rect x="4" y="5" width="178" height="178" ${SHADOW}/><rect width="178" height="178" fill="${accent}"/>
     ${drawComposition(style, { width: 146, height: 178 })}
     ${drawVerticalText(title, { x: 162, y: 9, size: 20, maxHeight: 160, font: style.font, color: ink })}`;
@@ -88,7 +91,7 @@ const DRAW_BY_PRODUCT_KIND = {
   toteBag: drawToteBag,
 };
 
-/** `layoutIndex`, from 0 to 2, selects the cover of a book or an album. */
+/** `layoutIndex` selects the cover of a book or an album. */
 export function drawProduct({ motifName, kind, title, tagline, layoutIndex = 0 }) {
   return {
     ...PRODUCT_SIZE,

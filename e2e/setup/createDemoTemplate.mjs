@@ -13,7 +13,12 @@ export default async function createDemoTemplate() {
     databaseUrl: generateDatabaseUrl(),
     dataDirectory: resolveRepositoryPath('e2e/.output/demo'),
   };
-  await prepareDemo(demo);
+  try {
+    await prepareDemo(demo);
+  } catch (error) {
+    await deleteServerData(demo);
+    throw error;
+  }
   process.env.E2E_TEMPLATE_DATABASE_URL = demo.databaseUrl;
   process.env.E2E_MEDIA_DIRECTORY = `${demo.dataDirectory}/media`;
   return () => deleteServerData(demo);
