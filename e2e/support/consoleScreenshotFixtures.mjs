@@ -8,7 +8,7 @@ import { createConsoleTranslator } from './translations.mjs';
 export { expect, TEST_LOGINS };
 
 export const test = base.extend(consoleFixtures).extend({
-  /** Steps that find controls by translation key. `capture` waits until nothing is loading. */
+  /** Steps that find controls by translation key. `capturePage` waits until nothing is loading. */
   steps: async ({ server, page, openConsole, captureScreen, locale }, provide) => {
     const t = createConsoleTranslator(locale);
     await provide({
@@ -21,7 +21,7 @@ export const test = base.extend(consoleFixtures).extend({
         await pickFiles(getButton(page, t('imports.chooseFile')), { ...createCsvFile(lines), name });
         await expect(getTopDialog(page).getByText(name, { exact: true })).toBeVisible();
       },
-      async capture(name) {
+      async capturePage(name) {
         await waitUntilLoaded(page);
         await captureScreen(name);
       },

@@ -22,13 +22,13 @@ export default function ErrorNotice({ error, onRetry }) {
   }
 
   const columns = [
-    { header: t('imports.row'), render: ({ row }) => row ?? '–' },
-    { header: t('imports.column'), render: ({ column }) => column ?? '–' },
+    { header: t('imports.row'), renderCell: ({ row }) => row ?? '–' },
+    { header: t('imports.column'), renderCell: ({ column }) => column ?? '–' },
     {
       header: t('imports.value'),
-      render: ({ value }) => <span className="block max-w-48 truncate">{value || '–'}</span>,
+      renderCell: ({ value }) => <span className="block max-w-48 truncate">{value || '–'}</span>,
     },
-    { header: t('imports.problem'), canWrap: true, render: ({ message }) => message },
+    { header: t('imports.problem'), canWrap: true, renderCell: ({ message }) => message },
   ];
   return (
     <div className="space-y-3">

@@ -8,9 +8,9 @@ export default function ParticipationPreviewTable({ label, participations }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const columns = [
-    { header: t('common.circle'), canWrap: true, render: ({ circleName }) => circleName },
-    { header: t('common.day'), render: ({ day }) => formatDay(day) },
-    { header: t('common.space'), render: ({ spaceCode }) => <SpaceCode code={spaceCode} /> },
+    { header: t('common.circle'), canWrap: true, renderCell: ({ circleName }) => circleName },
+    { header: t('common.day'), renderCell: ({ day }) => formatDay(day) },
+    { header: t('common.space'), renderCell: ({ spaceCode }) => <SpaceCode code={spaceCode} /> },
   ];
   return <PreviewTable label={label} columns={columns} rows={participations} />;
 }

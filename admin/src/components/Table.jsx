@@ -5,7 +5,7 @@ import ScrollArea from './ScrollArea';
 /**
  * @typedef {object} Column
  * @property {import('react').ReactNode} [header] Omitted for a column of actions.
- * @property {(row: object) => import('react').ReactNode} render
+ * @property {(row: object) => import('react').ReactNode} renderCell
  * @property {boolean} [canWrap] For free text. Other cells stay on one line.
  * @property {boolean} [isNumeric]
  * @property {boolean} [isNarrow]
@@ -63,7 +63,7 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
                     column.isNumeric && 'font-display font-semibold tabular-nums',
                   )}
                 >
-                  {column.render(row)}
+                  {column.renderCell(row)}
                 </td>
               ))}
             </tr>

@@ -6,72 +6,72 @@ function openCalendar(page, { t }, labelKey) {
 }
 
 async function captureEventPages(steps, eventId, suffix) {
-  await steps.capture(`overview${suffix}`);
+  await steps.capturePage(`overview${suffix}`);
   for (const pageName of EVENT_PAGE_NAMES) {
     await steps.openPath(`/events/${eventId}/${pageName}`);
-    await steps.capture(pageName + suffix);
+    await steps.capturePage(pageName + suffix);
   }
 }
 
 test('pages', async ({ steps }) => {
   await steps.openPath('/');
-  await steps.capture('sign-in');
+  await steps.capturePage('sign-in');
   await steps.openPath('/reset-password');
   await steps.pressButton('passwordReset.sendCode');
-  await steps.capture('reset-password');
+  await steps.capturePage('reset-password');
   await steps.openAs(TEST_LOGINS.organizer, '/events/1');
   await captureEventPages(steps, 1, '');
 });
 
 test('administration', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.administrator, '/');
-  await steps.capture('events');
+  await steps.capturePage('events');
   await steps.pressButton('events.new');
-  await steps.capture('new-event');
+  await steps.capturePage('new-event');
   await openCalendar(page, steps, 'settings.startDate');
-  await steps.capture('new-event-calendar');
+  await steps.capturePage('new-event-calendar');
   await steps.openPath('/reports');
-  await steps.capture('reports');
+  await steps.capturePage('reports');
   await steps.openPath('/deletion-requests');
-  await steps.capture('deletion-requests');
+  await steps.capturePage('deletion-requests');
   await steps.pressButton('deletionRequests.complete.action');
-  await steps.capture('deletion-confirmation');
+  await steps.capturePage('deletion-confirmation');
 });
 
 test('settings', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1/settings');
   await openCalendar(page, steps, 'settings.closesAt');
-  await steps.capture('settings-calendar');
+  await steps.capturePage('settings-calendar');
   await steps.closeDialog();
   await page.getByRole('textbox', { name: steps.t('settings.paymentDeadline') }).fill('2099/02/30');
   await page.getByLabel(steps.t('settings.branchName')).clear();
   await steps.pressButton('common.save');
   await page.getByLabel(steps.t('settings.accountType')).click();
-  await steps.capture('settings-errors');
+  await steps.capturePage('settings-errors');
 });
 
 test('applications and payments', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1/applications');
   await page.getByRole('checkbox').first().check();
-  await steps.capture('applications-selected');
+  await steps.capturePage('applications-selected');
   await page
     .getByRole('row')
     .filter({ has: page.getByRole('checkbox') })
     .getByRole('button')
     .first()
     .click();
-  await steps.capture('application');
+  await steps.capturePage('application');
 
   await steps.openPath('/events/1/payments?view=unpaid');
-  await steps.capture('payments-unpaid');
+  await steps.capturePage('payments-unpaid');
   await steps.openPath('/events/1/payments?view=refunds');
-  await steps.capture('payments-refunds');
+  await steps.capturePage('payments-refunds');
   await steps.openPath('/events/1/payments');
   await steps.pressButton('deposits.match');
-  await steps.capture('deposit-match');
+  await steps.capturePage('deposit-match');
   await steps.closeDialog();
   await steps.pressButton('payments.import');
-  await steps.capture('import-start');
+  await steps.capturePage('import-start');
   await steps.chooseFile(
     [
       '取引日,入出金(円),残高(円),入出金先内容',
@@ -80,32 +80,32 @@ test('applications and payments', async ({ page, steps }) => {
     ],
     'rakuten.csv',
   );
-  await steps.capture('statement-import');
+  await steps.capturePage('statement-import');
   await steps.chooseFile(['日付,金額,振込人', '2027/01/10,7000,ヤマモト アオイ'], 'other-bank.csv');
-  await steps.capture('statement-mapping');
+  await steps.capturePage('statement-mapping');
 });
 
 test('layout and placement', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1/layout');
   await steps.pressButton('landmarks.add');
-  await steps.capture('landmark');
+  await steps.capturePage('landmark');
   await steps.closeDialog();
   await steps.pressButton('layout.import');
   await steps.chooseFile(
     ['hall,block,number,x,y,w,h', 'South,A,one,0,0,90,45', 'South,A,2,90,0,0,45'],
     'errors.csv',
   );
-  await steps.capture('import-errors');
+  await steps.capturePage('import-errors');
   await steps.chooseFile(
     ['hall,block,number,x,y,w,h', 'East,A,1,0,0,90,45', 'East,A,2,40,0,90,45'],
     'layout.csv',
   );
-  await steps.capture('layout-displacement');
+  await steps.capturePage('layout-displacement');
   await steps.closeDialog();
   await steps.pressButton('generator.title');
   await page.getByLabel(steps.t('generator.hall')).fill('South');
   await expect(getTopDialog(page).getByRole('application')).toBeVisible();
-  await steps.capture('hall-generator');
+  await steps.capturePage('hall-generator');
 
   await steps.openPath('/events/1/placement');
   await page
@@ -114,12 +114,12 @@ test('layout and placement', async ({ page, steps }) => {
     .getByRole('radio', { name: steps.t('placement.scopes.all').slice(0, 3) })
     .check();
   await page.getByRole('button', { name: 'East' }).nth(4).click();
-  await steps.capture('placement-selected');
+  await steps.capturePage('placement-selected');
   await steps.pressButton('placement.automatic');
-  await steps.capture('placement-automatic');
+  await steps.capturePage('placement-automatic');
   await steps.closeDialog();
   await steps.pressButton('placement.publish');
-  await steps.capture('placement-publication');
+  await steps.capturePage('placement-publication');
 });
 
 test('circles', async ({ page, steps }) => {
@@ -134,7 +134,7 @@ test('circles', async ({ page, steps }) => {
       .getByRole('button', { name: steps.t(key) })
       .first()
       .click();
-    await steps.capture(`circle-${name}`);
+    await steps.capturePage(`circle-${name}`);
     await steps.closeDialog();
   }
   await steps.pressButton('circles.import');
@@ -142,9 +142,9 @@ test('circles', async ({ page, steps }) => {
     ['name,day,hall,space_code', '月夜工房,1,East,C-01a', '海猫通信,1,East,C-02a'],
     'circles.csv',
   );
-  await steps.capture('circle-import');
+  await steps.capturePage('circle-import');
   await steps.openPath('/events/1/circles?query=zzz');
-  await steps.capture('no-results');
+  await steps.capturePage('no-results');
 });
 
 test('a new event with the longest name', async ({ server, steps }) => {
@@ -166,16 +166,16 @@ test('narrow screen', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1');
   await captureEventPages(steps, 1, '-narrow');
   await openCalendar(page, steps, 'settings.endDate');
-  await steps.capture('settings-calendar-narrow');
+  await steps.capturePage('settings-calendar-narrow');
   await steps.closeDialog();
   await steps.pressButton('navigation.menu');
-  await steps.capture('menu-narrow');
+  await steps.capturePage('menu-narrow');
   await steps.openPath('/events/1/circles');
   await page
     .getByRole('button', { name: steps.t('products.title') })
     .first()
     .click();
-  await steps.capture('circle-products-narrow');
+  await steps.capturePage('circle-products-narrow');
 });
 
 test('tablet', async ({ page, steps }) => {
@@ -190,7 +190,7 @@ test('loading and errors', async ({ page, steps, captureScreen }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('loading');
   await (await pendingRoute).abort();
-  await steps.capture('error');
+  await steps.capturePage('error');
   await steps.openPath('/reports');
-  await steps.capture('not-found');
+  await steps.capturePage('not-found');
 });

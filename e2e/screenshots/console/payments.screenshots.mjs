@@ -23,13 +23,13 @@ test('a partial payment', async ({ server, page, steps }) => {
   await importDeposit(api, application, application.feeYen - 220);
   await steps.openAs(TEST_LOGINS.administrator, path);
   await steps.pressButton('deposits.match');
-  await steps.capture('deposit-match-short');
+  await steps.capturePage('deposit-match-short');
   await submitDialog(page, steps.t('deposits.match'));
 
   await steps.openPath(`${path}?view=unpaid`);
-  await steps.capture('payments-partial');
+  await steps.capturePage('payments-partial');
   await getButton(page, application.snapshot.name).click();
-  await steps.capture('application-partial');
+  await steps.capturePage('application-partial');
 });
 
 test('a deposit after a manual confirmation', async ({ server, page, steps }) => {
@@ -38,12 +38,12 @@ test('a deposit after a manual confirmation', async ({ server, page, steps }) =>
   await importDeposit(api, application, application.feeYen);
   await steps.openAs(TEST_LOGINS.administrator, path);
   await steps.pressButton('deposits.match');
-  await steps.capture('deposit-match-recorded');
+  await steps.capturePage('deposit-match-recorded');
   await getTopDialog(page).getByRole('checkbox').check();
-  await steps.capture('deposit-match-additional');
+  await steps.capturePage('deposit-match-additional');
   await steps.closeDialog();
   await steps.pressButton('deposits.dismiss.action');
-  await steps.capture('deposit-dismissal');
+  await steps.capturePage('deposit-dismissal');
 });
 
 test('a refund to an erased account', async ({ server, steps }) => {
@@ -51,7 +51,7 @@ test('a refund to an erased account', async ({ server, steps }) => {
   await eraseAccount(api, application.account);
   await matchDeposit(api, application, application.feeYen);
   await steps.openAs(TEST_LOGINS.administrator, `${path}?view=refunds`);
-  await steps.capture('payments-refund-erased');
+  await steps.capturePage('payments-refund-erased');
   await steps.pressButton('common.erased');
-  await steps.capture('application-erased');
+  await steps.capturePage('application-erased');
 });

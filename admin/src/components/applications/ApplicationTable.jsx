@@ -24,7 +24,7 @@ export default function ApplicationTable({
   const circleColumn = {
     header: t('common.circle'),
     canWrap: true,
-    render: (application) => (
+    renderCell: (application) => (
       <CircleCell
         cutUrl={application.cutUrl}
         name={getCircleName(application, t)}

@@ -28,16 +28,19 @@ export default function ApplicationsPage() {
   const columns = [
     {
       header: t('applications.request'),
-      render: ({ spaceType, days }) => (
+      renderCell: ({ spaceType, days }) => (
         <>
           {t(`applications.spaceTypes.${spaceType}`)}
           <p className="caption">{formatDays(days)}</p>
         </>
       ),
     },
-    { header: t('applications.fee'), isNumeric: true, render: ({ feeYen }) => formatYen(feeYen) },
-    { header: t('common.status'), render: (application) => <ApplicationBadges application={application} /> },
-    { header: t('applications.submittedAt'), render: ({ submittedAt }) => formatTimestamp(submittedAt) },
+    { header: t('applications.fee'), isNumeric: true, renderCell: ({ feeYen }) => formatYen(feeYen) },
+    {
+      header: t('common.status'),
+      renderCell: (application) => <ApplicationBadges application={application} />,
+    },
+    { header: t('applications.submittedAt'), renderCell: ({ submittedAt }) => formatTimestamp(submittedAt) },
   ];
   const emptyView = hasFilters ? (
     <NoResultsView query={filters.query} onClear={clearFilters} />

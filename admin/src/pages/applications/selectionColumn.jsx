@@ -14,7 +14,7 @@ export function createSelectionColumn({ isSelected, setSelected }, pageApplicati
         onChange={({ target }) => setSelected(paidApplications, target.checked)}
       />
     ),
-    render: (application) =>
+    renderCell: (application) =>
       application.status === 'paid' && (
         <input
           type="checkbox"

@@ -18,14 +18,14 @@ export default function CircleListReport({ report, renamedIds, onRenamedIdsChang
   }
 
   const renameColumns = [
-    { header: t('circles.previousName'), canWrap: true, render: ({ previous }) => previous.circleName },
-    { header: t('circles.newName'), canWrap: true, render: ({ newName }) => newName },
+    { header: t('circles.previousName'), canWrap: true, renderCell: ({ previous }) => previous.circleName },
+    { header: t('circles.newName'), canWrap: true, renderCell: ({ newName }) => newName },
     {
       header: t('common.space'),
-      render: ({ previous }) => joinCaption(formatDay(previous.day), previous.spaceCode),
+      renderCell: ({ previous }) => joinCaption(formatDay(previous.day), previous.spaceCode),
     },
     {
-      render: ({ previous: { participationId } }) => (
+      renderCell: ({ previous: { participationId } }) => (
         <Checkbox
           label={t('circles.sameCircle')}
           checked={renamedIds.includes(participationId)}

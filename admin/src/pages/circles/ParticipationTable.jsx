@@ -57,20 +57,20 @@ export default function ParticipationTable({ participations }) {
     {
       header: t('common.circle'),
       canWrap: true,
-      render: ({ cutUrl, name, repName, genre }) => (
+      renderCell: ({ cutUrl, name, repName, genre }) => (
         <CircleCell cutUrl={cutUrl} name={name || t('common.erased')} caption={joinCaption(repName, genre)} />
       ),
     },
-    { header: t('common.day'), render: ({ day }) => formatDay(day) },
+    { header: t('common.day'), renderCell: ({ day }) => formatDay(day) },
     {
       header: t('common.space'),
-      render: ({ spaceCode, withdrawnAt }) => (withdrawnAt ? '–' : <SpaceCode code={spaceCode} />),
+      renderCell: ({ spaceCode, withdrawnAt }) => (withdrawnAt ? '–' : <SpaceCode code={spaceCode} />),
     },
     {
       header: t('common.status'),
-      render: (participation) => <ParticipationBadge participation={participation} />,
+      renderCell: (participation) => <ParticipationBadge participation={participation} />,
     },
-    { render: (participation) => <ContentButtons participation={participation} /> },
+    { renderCell: (participation) => <ContentButtons participation={participation} /> },
   ];
   return <Table label={t('circles.title')} columns={columns} rows={participations} />;
 }

@@ -40,17 +40,23 @@ export default function DeletionRequestTable({ requests, nowMs }) {
     {
       header: t('deletionRequests.user'),
       canWrap: true,
-      render: ({ displayName, circleName }) => (
+      renderCell: ({ displayName, circleName }) => (
         <>
           <p className="font-semibold">{displayName ?? t('common.erased')}</p>
           <p className="caption">{circleName}</p>
         </>
       ),
     },
-    { header: t('deletionRequests.requestedAt'), render: ({ requestedAt }) => formatTimestamp(requestedAt) },
-    { header: t('common.status'), render: (request) => <RequestStatus request={request} nowMs={nowMs} /> },
     {
-      render: ({ id, status, displayName, refundDueYen }) =>
+      header: t('deletionRequests.requestedAt'),
+      renderCell: ({ requestedAt }) => formatTimestamp(requestedAt),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (request) => <RequestStatus request={request} nowMs={nowMs} />,
+    },
+    {
+      renderCell: ({ id, status, displayName, refundDueYen }) =>
         status === 'pending' && (
           <ConfirmButton
             isSmall

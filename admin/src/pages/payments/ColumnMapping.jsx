@@ -18,7 +18,10 @@ export default function ColumnMapping({ preview, mapping, onChange }) {
   const { t } = useTranslation();
   const headers = [...new Set(preview.headers)].filter(Boolean);
   const options = [{ value: '', label: '–' }, ...headers.map((header) => ({ value: header, label: header }))];
-  const sampleColumns = preview.headers.map((header, index) => ({ header, render: (cells) => cells[index] }));
+  const sampleColumns = preview.headers.map((header, index) => ({
+    header,
+    renderCell: (cells) => cells[index],
+  }));
 
   return (
     <details open={!preview.mapping} className="group rounded-xl border">

@@ -45,7 +45,7 @@ export default function DepositList() {
   const { t } = useTranslation();
   const [filters, setFilters] = useState({ status: 'review', page: 1 });
   const query = useStatementRows(filters);
-  const columns = [...useDepositColumns(), { render: (deposit) => <DepositActions deposit={deposit} /> }];
+  const columns = [...useDepositColumns(), { renderCell: (deposit) => <DepositActions deposit={deposit} /> }];
   const emptyTitle = filters.status === 'review' ? t('deposits.noReviewTitle') : t('deposits.emptyTitle');
 
   return (

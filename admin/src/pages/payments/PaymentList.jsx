@@ -22,11 +22,11 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   }
 
   const columns = [
-    { header: t('applications.reference'), render: ({ paymentRef }) => paymentRef ?? '–' },
+    { header: t('applications.reference'), renderCell: ({ paymentRef }) => paymentRef ?? '–' },
     { ...amountColumn, isNumeric: true },
     {
       header: t('common.status'),
-      render: (application) => (
+      renderCell: (application) => (
         <>
           <ApplicationBadges application={application} />
           {application.refundStatus === 'due' && isApplicantErased(application) && (
@@ -36,7 +36,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
       ),
     },
     {
-      render: (application) => (
+      renderCell: (application) => (
         <div className="flex justify-end gap-1">
           <PaymentButtons isSmall application={application} />
         </div>

@@ -11,7 +11,7 @@ export default function RefundList() {
   const [payment, setPayment] = useState('refund_due');
   const amountColumn = {
     header: t('payments.refundAmount'),
-    render: ({ refundYen, refundedYen }) => formatYen(payment === 'refunded' ? refundedYen : refundYen),
+    renderCell: ({ refundYen, refundedYen }) => formatYen(payment === 'refunded' ? refundedYen : refundYen),
   };
   return (
     <PaymentList

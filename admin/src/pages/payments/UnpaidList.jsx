@@ -12,7 +12,7 @@ export default function UnpaidList() {
   const [payment, setPayment] = useState('');
   const amountColumn = {
     header: t('applications.outstanding'),
-    render: (application) => (
+    renderCell: (application) => (
       <>
         {formatYen(getOutstandingYen(application))}
         {application.receivedYen > 0 && (

@@ -14,21 +14,21 @@ export function useDepositColumns() {
     {
       header: t('deposits.columns.payerColumn'),
       canWrap: true,
-      render: ({ payer }) => <span className="font-semibold">{payer || '–'}</span>,
+      renderCell: ({ payer }) => <span className="font-semibold">{payer || '–'}</span>,
     },
     {
       header: t('deposits.columns.dateColumn'),
-      render: ({ depositDate }) => formatCalendarDate(depositDate),
+      renderCell: ({ depositDate }) => formatCalendarDate(depositDate),
     },
     {
       header: t('deposits.columns.amountColumn'),
       isNumeric: true,
-      render: ({ amountYen }) => formatYen(amountYen),
+      renderCell: ({ amountYen }) => formatYen(amountYen),
     },
     {
       header: t('common.status'),
       canWrap: true,
-      render: ({ status, reviewReason, application }) => (
+      renderCell: ({ status, reviewReason, application }) => (
         <>
           <Badge tone={STATUS_TONES[status]}>
             {status === 'review' ? t(`deposits.reasons.${reviewReason}`) : t(`deposits.statuses.${status}`)}
