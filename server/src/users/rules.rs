@@ -1,6 +1,15 @@
 //! The input rules that several account requests share. Lengths count code points.
 
+use lettre::Address;
+use validator::ValidationError;
+
 pub const MAX_DISPLAY_NAME_LENGTH: u64 = 40;
 pub const MAX_EMAIL_LENGTH: u64 = 254;
 pub const MIN_PASSWORD_LENGTH: u64 = 8;
 pub const MAX_PASSWORD_LENGTH: u64 = 256;
+
+/// The `email` rule accepts addresses that the mailer refuses, such as `hana..sato@example.com`.
+pub fn validate_mail_recipient(email: &str) -> Result<(), ValidationError> {
+    email.parse::<Address>().map_err(|_| ValidationError::new("email"))?;
+    Ok(())
+}
