@@ -66,7 +66,7 @@ pub struct Config {
     #[arg(long, env)]
     pub console_directory: Option<PathBuf>,
 
-    /// Take the client's IP address from the headers of a reverse proxy.
-    #[arg(long, env, value_parser = BoolishValueParser::new())]
-    pub trust_proxy: bool,
+    /// Take the client's IP address from X-Forwarded-For. By default, only on a loopback connection.
+    #[arg(long, env, num_args = 0..=1, default_missing_value = "true", value_parser = BoolishValueParser::new())]
+    pub trust_proxy: Option<bool>,
 }

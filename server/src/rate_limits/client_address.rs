@@ -17,12 +17,19 @@ impl FromRequest for ClientAddress {
     type Future = Ready<Result<Self, Infallible>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let trust_proxy =
-            request.app_data::<web::Data<AppState>>().is_some_and(|state| state.config.trust_proxy);
-        let forwarded_address = if trust_proxy { parse_forwarded_address(request) } else { None };
+        let forwarded_address =
+            if is_trusted_proxy(request) { parse_forwarded_address(request) } else { None };
         let peer_address = request.peer_addr().map(|socket| socket.ip());
         ready(Ok(Self(forwarded_address.or(peer_address).map(truncate_to_network))))
     }
+}
+
+/// A loopback peer is trusted by default. Otherwise every client of a proxy on this host would have the same
+/// address, and one client's failed sign-ins would lock an account for its owner.
+fn is_trusted_proxy(request: &HttpRequest) -> bool {
+    let trust_proxy = request.app_data::<web::Data<AppState>>().and_then(|state| state.config.trust_proxy);
+    let is_loopback = request.peer_addr().is_some_and(|socket| socket.ip().to_canonical().is_loopback());
+    trust_proxy.unwrap_or(is_loopback)
 }
 
 /// Takes the last entry of `X-Forwarded-For`, which the proxy appended. The client controls earlier entries.
