@@ -1,5 +1,8 @@
 //! Substring search for the back office's tables. Like the app's search, it ignores case, character
 //! width, white space, ・ and the difference between hiragana and katakana.
+//!
+//! Query and columns replace ゛ and ゜ with their combining marks before NFKC, which would otherwise insert
+//! a space that prevents composition.
 
 use diesel::dsl::sql;
 use diesel::expression::BoxableExpression;
@@ -23,14 +26,14 @@ pub fn build_search_condition<Source: 'static>(
     }
     // A pattern never matches the newline, so no match spans two columns.
     let text = format!("concat_ws(chr(10), {})", columns.join(", "));
+    let normalized_text = format!("normalize(translate({text}, '゛゜', '\u{3099}\u{309A}'), NFKC)");
     // Most names are already normalized, and the test is much faster than `normalize`.
     let comparison =
-        format!("(CASE WHEN {text} IS NFKC NORMALIZED THEN {text} ELSE normalize({text}, NFKC) END) ~* ");
+        format!("(CASE WHEN {text} IS NFKC NORMALIZED THEN {text} ELSE {normalized_text} END) ~* ");
     Box::new(sql::<Bool>(&comparison).bind::<Text, _>(build_pattern(query)))
 }
 
 fn build_pattern(query: &str) -> String {
-    // NFKC turns a spacing voicing mark into a space and a combining mark, which then does not compose.
     query
         .replace('゛', "\u{3099}")
         .replace('゜', "\u{309A}")
