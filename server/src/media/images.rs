@@ -2,6 +2,7 @@
 
 use std::io::Cursor;
 
+use anyhow::Context;
 use bytes::Bytes;
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageFormat};
@@ -42,16 +43,11 @@ pub fn process_image(bytes: Bytes, cut_size: Option<PixelSize>) -> ApiResult<Pro
     if stripped.orientation != Orientation::NoTransforms {
         pixels = shrink_to_fit(pixels, ROTATED_IMAGE_LONG_SIDE);
         pixels.apply_orientation(stripped.orientation);
-        bytes = encode_like_original(&pixels, format, bytes)?.into();
+        bytes = encode_like_original(&pixels, format, bytes)?;
     }
     let size = PixelSize { width: pixels.width(), height: pixels.height() };
     let thumbnail = shrink_to_fit(composite_onto_white(pixels), THUMBNAIL_LONG_SIDE);
-    Ok(ProcessedImage {
-        bytes,
-        extension,
-        size,
-        thumbnail: encode_jpeg(&thumbnail, THUMBNAIL_QUALITY, None)?,
-    })
+    Ok(ProcessedImage { bytes, extension, size, thumbnail: encode_jpeg(&thumbnail, THUMBNAIL_QUALITY)? })
 }
 
 fn get_upright_size(image: &StrippedImage) -> PixelSize {
@@ -105,19 +101,27 @@ fn composite_onto_white(pixels: DynamicImage) -> DynamicImage {
     buffer.into()
 }
 
-/// Encodes `pixels` in `format`. A color JPEG keeps the color profile of `original`.
+/// Encodes `pixels` in `format`, with the color profile of `original`.
 fn encode_like_original(
     pixels: &DynamicImage,
     format: ImageFormat,
     original: Bytes,
-) -> anyhow::Result<Vec<u8>> {
+) -> anyhow::Result<Bytes> {
+    let mut output = parse_container(encode_image(pixels, format)?.into())?;
+    // `encode_jpeg` writes RGB, for which a grayscale profile is invalid.
+    if format != ImageFormat::Jpeg || pixels.color().has_color() {
+        output.set_icc_profile(parse_container(original)?.icc_profile());
+    }
+    Ok(output.encoder().bytes())
+}
+
+fn parse_container(bytes: Bytes) -> anyhow::Result<DynImage> {
+    DynImage::from_bytes(bytes)?.context("bytes are not a JPEG, PNG or WebP file")
+}
+
+fn encode_image(pixels: &DynamicImage, format: ImageFormat) -> anyhow::Result<Vec<u8>> {
     if format == ImageFormat::Jpeg {
-        let icc_profile = DynImage::from_bytes(original)?.and_then(|container| container.icc_profile());
-        return encode_jpeg(
-            pixels,
-            ROTATED_IMAGE_QUALITY,
-            icc_profile.filter(|_| pixels.color().has_color()),
-        );
+        return encode_jpeg(pixels, ROTATED_IMAGE_QUALITY);
     }
     let mut output = Vec::new();
     pixels.write_to(Cursor::new(&mut output), format)?;
@@ -125,12 +129,9 @@ fn encode_like_original(
 }
 
 /// Uses jpeg-encoder because the encoder of `image` has no chroma subsampling and writes larger files.
-fn encode_jpeg(pixels: &DynamicImage, quality: u8, icc_profile: Option<Bytes>) -> anyhow::Result<Vec<u8>> {
+fn encode_jpeg(pixels: &DynamicImage, quality: u8) -> anyhow::Result<Vec<u8>> {
     let mut output = Vec::new();
-    let mut encoder = jpeg_encoder::Encoder::new(&mut output, quality);
-    if let Some(icc_profile) = icc_profile {
-        encoder.add_icc_profile(&icc_profile)?;
-    }
+    let encoder = jpeg_encoder::Encoder::new(&mut output, quality);
     let (width, height) = (pixels.width().try_into()?, pixels.height().try_into()?);
     encoder.encode(&pixels.to_rgb8(), width, height, jpeg_encoder::ColorType::Rgb)?;
     Ok(output)

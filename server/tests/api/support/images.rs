@@ -6,7 +6,7 @@ use bytes::Bytes;
 use image::{DynamicImage, ImageFormat};
 use img_parts::jpeg::{Jpeg, JpegSegment};
 use img_parts::png::{Png, PngChunk};
-use img_parts::{DynImage, ImageEXIF};
+use img_parts::{DynImage, ImageEXIF, ImageICC};
 
 /// The coordinates that fixtures carry as metadata and that no served file may contain.
 pub const LOCATION: &[u8] = b"+35.6298+139.7941/";
@@ -64,9 +64,19 @@ pub fn add_exif(image: Vec<u8>, orientation: u8) -> Vec<u8> {
         &[0, 0, 0, 0],
         LOCATION,
     ];
-    let mut container = DynImage::from_bytes(image.into()).unwrap().unwrap();
+    let mut container = parse_container(image);
     container.set_exif(Some(exif.concat().into()));
     container.encoder().bytes().to_vec()
+}
+
+pub fn add_icc_profile(image: Vec<u8>, profile: &'static str) -> Vec<u8> {
+    let mut container = parse_container(image);
+    container.set_icc_profile(Some(profile.into()));
+    container.encoder().bytes().to_vec()
+}
+
+pub fn parse_container(image: Vec<u8>) -> DynImage {
+    DynImage::from_bytes(image.into()).unwrap().unwrap()
 }
 
 pub fn add_jpeg_segment(image: Vec<u8>, marker: u8, contents: Vec<u8>) -> Vec<u8> {
