@@ -99,7 +99,7 @@ async fn create_shared_values(
         "videoUrl": owner.upload_valid_media("purpose=video", &build_video(1000)).await,
         "links": ["https://example.com/"], "genre": "Manga", "genres": ["Manga"],
         "timeZone": "Asia/Tokyo", "applyClosesAt": "2099-06-30T15:00:00Z", "cutWidth": 635, "cutHeight": 903,
-        "accountNumber": "1234567", "expectedFeeYen": 7000,
+        "accountNumber": "1234567", "expectedFeeYen": 7000, "expectedRefundYen": 7000, "ids": "1",
         "aisleWidth": 200, "crossAisleWidth": 300,
         "hall": "East", "halls": ["East"], "allowDisplacement": true, "allowWithdrawals": true,
         "fileName": "table.csv", "confirmedRenames": "1", "expectedPlanDigest": null,
