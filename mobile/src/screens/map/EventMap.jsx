@@ -44,7 +44,7 @@ export default function EventMap({ catalog, checks }) {
   }
 
   // In a short window, the toolbar overlaps the sides of the map instead of reducing its height.
-  const toolbar = (
+  const toolbar = hasSpaces && (
     <MapToolbar
       isVertical={isShortWindow}
       onZoom={(factor) => mapRef.current?.zoomBy(factor)}

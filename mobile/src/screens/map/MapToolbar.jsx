@@ -5,8 +5,11 @@ import { radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 
 const ZOOM_FACTOR = 2;
-/** The area that the vertical toolbar covers in each bottom corner of the map. */
-export const VERTICAL_TOOLBAR_CORNER_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget * 2 };
+/** The area that the vertical toolbar covers in each bottom corner of the map, with a margin. */
+export const VERTICAL_TOOLBAR_CORNER_SIZE = {
+  width: spacing.md + sizes.touchTarget + spacing.xs,
+  height: sizes.touchTarget * 2 + spacing.md,
+};
 
 /** The buttons within reach of a thumb, above the card. */
 export default function MapToolbar({ isVertical, onZoom, onOpenList, onShowNextStop }) {

@@ -8,6 +8,7 @@ import { getFocusScale, getMaxScale } from './zoomLevels';
 
 /** Leaves room for the labels of wall blocks. */
 const FRAME_PADDING = 18;
+const CORNER_PADDING = 4;
 /** The controls can leave less than this, for example with large text on a small phone. */
 const MIN_FRAME_HEIGHT = 90;
 /** The smallest scale, relative to the fitted hall. */
@@ -22,15 +23,25 @@ export function getFrame(viewport, insets) {
   return createBounds(center, viewport.width - FRAME_PADDING * 2, height);
 }
 
-/**
- * Returns the part of `frame` in which the whole hall clears the controls of `cornerSize` in both bottom corners:
- * between them or above them, whichever gives the larger scale.
- */
-export function getHallFrame(plan, frame, cornerSize) {
-  if (!cornerSize) return frame;
-  const narrowFrame = { ...frame, minX: frame.minX + cornerSize.width, maxX: frame.maxX - cornerSize.width };
-  const shortFrame = { ...frame, maxY: frame.maxY - cornerSize.height };
-  const isShortFrameLarger = getHallCamera(plan, shortFrame).scale > getHallCamera(plan, narrowFrame).scale;
+/** Returns the screen areas that controls of `cornerSize` cover in the left and right bottom corners, if any. */
+export function listCornerBounds(viewport, insets, cornerSize) {
+  if (!cornerSize) return [];
+  const maxY = viewport.height - insets.bottom;
+  const minY = maxY - cornerSize.height;
+  return [
+    { minX: 0, minY, maxX: cornerSize.width, maxY },
+    { minX: viewport.width - cornerSize.width, minY, maxX: viewport.width, maxY },
+  ];
+}
+
+/** Returns the part of `frame` between or above `cornerBounds`, whichever shows `layoutBounds` at the larger scale. */
+export function getUncoveredFrame(layoutBounds, frame, cornerBounds) {
+  if (cornerBounds.length === 0) return frame;
+  const [left, right] = cornerBounds.map((bounds) => expandBounds(bounds, CORNER_PADDING));
+  const narrowFrame = { ...frame, minX: left.maxX, maxX: right.minX };
+  const shortFrame = { ...frame, maxY: left.minY };
+  const isShortFrameLarger =
+    fitCamera(layoutBounds, shortFrame).scale > fitCamera(layoutBounds, narrowFrame).scale;
   return isShortFrameLarger ? shortFrame : narrowFrame;
 }
 

@@ -1,7 +1,14 @@
 import { getBounds } from '@meguri/common/geometry';
 import { getHallPlan } from '@meguri/common/map/hallPlan';
 import { projectRectangle } from '@meguri/common/map/projection';
-import { getFocusCamera, getFrame, getHallCamera, getHallFrame, getZoomFocalPoint } from './framing';
+import {
+  getFocusCamera,
+  getFrame,
+  getHallCamera,
+  getUncoveredFrame,
+  getZoomFocalPoint,
+  listCornerBounds,
+} from './framing';
 import { getZoomLevel } from './zoomLevels';
 
 const frame = { minX: 0, minY: 0, maxX: 400, maxY: 400 };
@@ -27,10 +34,12 @@ test('the frame keeps a usable height when the controls cover the viewport', () 
 });
 
 test.each([
-  ['between', { width: 20, height: 100 }, { minX: 20, minY: 0, maxX: 380, maxY: 400 }],
-  ['above', { width: 50, height: 60 }, { minX: 0, minY: 0, maxX: 400, maxY: 340 }],
+  ['between', { width: 20, height: 100 }, { minX: 24, minY: 0, maxX: 376, maxY: 400 }],
+  ['above', { width: 50, height: 60 }, { minX: 0, minY: 0, maxX: 400, maxY: 336 }],
 ])('the hall is fitted %s the corner controls when that scale is larger', (_, cornerSize, expectedFrame) => {
-  expect(getHallFrame(createPlan(), frame, cornerSize)).toEqual(expectedFrame);
+  const cornerBounds = listCornerBounds({ width: 400, height: 400 }, { top: 0, bottom: 0 }, cornerSize);
+
+  expect(getUncoveredFrame(createPlan().bounds, frame, cornerBounds)).toEqual(expectedFrame);
 });
 
 test.each([0.001, 1, 1000])('a hall in units scaled by %d opens at the same size', (unitScale) => {

@@ -1,5 +1,6 @@
 import { getBounds, getCenter } from '@meguri/common/geometry';
 import { createBounds, getBoundsCenter, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
+import { sortByDistance } from '@meguri/common/map/distance';
 import { coversTable, estimateTextWidth } from '@meguri/common/map/labels';
 import { formatProjectedPath } from '@meguri/common/map/paths';
 import { projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
@@ -30,6 +31,10 @@ function listAdjacentBounds(target, width) {
   ].map((center) => createBounds(center, width, BADGE_HEIGHT));
 }
 
+function reserveBadgeBounds({ cornerBounds, reserveBounds }, bounds) {
+  return !cornerBounds.some((corner) => hasOverlap(corner, bounds)) && reserveBounds(bounds);
+}
+
 function listVisibleLandmarks({ plan, layoutBounds }) {
   return plan.landmarks.filter((landmark) => hasOverlap(getBounds([landmark]), layoutBounds));
 }
@@ -45,7 +50,8 @@ export function buildLandmarkPaths(context) {
 }
 
 /** The badge has the landmark's label where that hides no table, else only its icon. An obstacle has no icon. */
-function layOutLandmarkBadge({ plan, camera, canvasBounds, reserveBounds }, landmark) {
+function layOutLandmarkBadge(context, landmark) {
+  const { plan, camera, canvasBounds } = context;
   const { id, kind, label } = landmark;
   const rectangle = projectRectangle(landmark, camera);
   const center = getCenter(rectangle);
@@ -55,12 +61,12 @@ function layOutLandmarkBadge({ plan, camera, canvasBounds, reserveBounds }, land
   const [below, above] = listAdjacentBounds(getBounds([rectangle]), width);
   const labelCandidates = label ? [createBounds(center, width, BADGE_HEIGHT), below, above] : [];
   const labelBounds = labelCandidates.find(
-    (bounds) => !coversTable(plan, unprojectBounds(bounds, camera)) && reserveBounds(bounds),
+    (bounds) => !coversTable(plan, unprojectBounds(bounds, camera)) && reserveBadgeBounds(context, bounds),
   );
   if (labelBounds) return { key: id, kind, text: label, bounds: labelBounds };
 
   const iconBounds = createBounds(center, BADGE_HEIGHT);
-  return kind !== 'obstacle' && reserveBounds(iconBounds)
+  return kind !== 'obstacle' && reserveBadgeBounds(context, iconBounds)
     ? { key: id, kind, text: '', bounds: iconBounds }
     : [];
 }
@@ -73,10 +79,16 @@ export function layOutLandmarkBadges(context) {
 }
 
 /** Positions the badge that names the next hall, beside the first marker after which the route leaves this one. */
-export function layOutNextHallBadge({ reserveBounds }, steps, stopMarkers) {
+export function layOutNextHallBadge(context, steps, stopMarkers) {
   const exitStep = steps.find((step) => step.nextHall);
   const marker = stopMarkers.find(({ step }) => step === exitStep);
   if (!marker) return [];
-  const bounds = listAdjacentBounds(marker.bounds, getBadgeWidth(exitStep.nextHall)).find(reserveBounds);
+  // The side that faces the center of the viewport is the farthest from the controls at its edges.
+  const candidates = sortByDistance(
+    listAdjacentBounds(marker.bounds, getBadgeWidth(exitStep.nextHall)),
+    getBoundsCenter(context.viewportBounds),
+    getBoundsCenter,
+  );
+  const bounds = candidates.find((candidate) => reserveBadgeBounds(context, candidate));
   return bounds ? [{ key: 'nextHall', kind: 'nextHall', text: exitStep.nextHall, bounds }] : [];
 }

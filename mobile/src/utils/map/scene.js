@@ -66,9 +66,10 @@ function buildLevelDetail(context, { checkMarks, selectedSpaceIds, findEntry }) 
  * @param {number[]} content.selectedSpaceIds
  * @param {number[]} content.blockedSpaceIds
  * @param {(spaceId: number) => object | undefined} content.findEntry
+ * @param {import('./camera').Bounds[]} [content.cornerBounds] Screen areas under controls, which badges avoid.
  */
 export function buildScene(plan, camera, viewport, content) {
-  const { checkMarks, routeSteps, selectedSpaceIds, blockedSpaceIds } = content;
+  const { checkMarks, routeSteps, selectedSpaceIds, blockedSpaceIds, cornerBounds = [] } = content;
   const viewportBounds = getViewportBounds(viewport);
   const canvasBounds = expandBounds(viewportBounds, CANVAS_MARGIN);
   const context = {
@@ -77,6 +78,7 @@ export function buildScene(plan, camera, viewport, content) {
     level: getZoomLevel(plan, camera.scale),
     viewportBounds,
     canvasBounds,
+    cornerBounds,
     layoutBounds: unprojectBounds(canvasBounds, camera),
     reserveBounds: createBoundsReserver(),
   };

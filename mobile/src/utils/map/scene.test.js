@@ -97,6 +97,25 @@ describe('buildScene', () => {
 
     expect(buildHallScene(TABLE_SCALE, content).badges[0]).toMatchObject({ kind: 'nextHall', text: 'West' });
   });
+
+  it("moves the next hall's badge beside its stop when a control covers the area below", () => {
+    const content = createSceneContent([spaces[0]]);
+    content.routeSteps[0].nextHall = 'West';
+    content.cornerBounds = [{ minX: 0, minY: 30, maxX: 60, maxY: 130 }];
+
+    expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({
+      minX: expect.closeTo(37.5),
+      minY: -3,
+    });
+  });
+
+  it("shows only a landmark's icon when a control would cover its label", () => {
+    const cornerBounds = [{ minX: 50, minY: 0, maxX: 110, maxY: 200 }];
+
+    const { badges } = buildHallScene(OVERVIEW_SCALE, { ...createSceneContent(), cornerBounds });
+
+    expect(badges).toMatchObject([{ kind: 'entrance', text: '' }]);
+  });
 });
 
 describe('buildScene for the largest hall with 1,000 checks', () => {

@@ -7,8 +7,9 @@ import {
   getFocusCamera,
   getFrame,
   getHallCamera,
-  getHallFrame,
+  getUncoveredFrame,
   getZoomFocalPoint,
+  listCornerBounds,
 } from '../../../utils/map/framing';
 import { findTappedSpace } from '../../../utils/map/hitTest';
 import { buildScene } from '../../../utils/map/scene';
@@ -40,22 +41,31 @@ export default function HallMap({
   onSpacePress,
 }) {
   const frame = useMemo(() => getFrame(viewport, insets), [viewport, insets]);
-  const hallFrame = useMemo(() => getHallFrame(plan, frame, cornerSize), [plan, frame, cornerSize]);
+  const cornerBounds = useMemo(
+    () => listCornerBounds(viewport, insets, cornerSize),
+    [viewport, insets, cornerSize],
+  );
+  const hallFrame = useMemo(
+    () => getUncoveredFrame(plan.bounds, frame, cornerBounds),
+    [plan, frame, cornerBounds],
+  );
   const limits = useMemo(() => getCameraLimits(plan, viewport, hallFrame), [plan, viewport, hallFrame]);
   const [initialCamera] = useState(() => getHallCamera(plan, hallFrame));
   const [referenceScale] = useState(() => getFocusScale(plan));
   const cameraControls = useCamera(initialCamera);
   const drawnCamera = useDrawnCamera(cameraControls, initialCamera, viewport);
   const scene = useMemo(
-    () => buildScene(plan, drawnCamera, viewport, content),
-    [plan, drawnCamera, viewport, content],
+    () => buildScene(plan, drawnCamera, viewport, { ...content, cornerBounds }),
+    [plan, drawnCamera, viewport, content, cornerBounds],
   );
   const { getCamera, animateCamera } = cameraControls;
 
   useEffect(() => {
-    if (focusBounds === plan.bounds) animateCamera(getHallCamera(plan, hallFrame));
-    else if (focusBounds) animateCamera(getFocusCamera(plan, frame, focusBounds, getCamera().scale));
-  }, [plan, frame, hallFrame, focusBounds, getCamera, animateCamera]);
+    if (!focusBounds) return;
+    const focusFrame = getUncoveredFrame(focusBounds, frame, cornerBounds);
+    if (focusBounds === plan.bounds) animateCamera(getHallCamera(plan, focusFrame));
+    else animateCamera(getFocusCamera(plan, focusFrame, focusBounds, getCamera().scale));
+  }, [plan, frame, cornerBounds, focusBounds, getCamera, animateCamera]);
 
   useImperativeHandle(ref, () => ({
     zoomBy(factor) {

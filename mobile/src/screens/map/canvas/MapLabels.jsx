@@ -1,5 +1,4 @@
 import { useTheme } from '../../../context/ThemeContext';
-import { ON_LABEL_COLOR } from './labelColors';
 import SvgLabel from './SvgLabel';
 
 /** Block labels and table numbers. Keyed by index, a redraw updates the elements instead of replacing them. */
@@ -15,7 +14,7 @@ export default function MapLabels({ scene }) {
           key={index}
           label={label}
           variant="label"
-          fill={label.isOnFill ? ON_LABEL_COLOR : colors.text}
+          fill={label.isOnFill ? colors.onLabelColor : colors.text}
         />
       ))}
     </>

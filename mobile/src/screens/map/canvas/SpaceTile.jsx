@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import MediaImage from '../../../components/MediaImage';
 import { getTileLayout, TILE_PADDING } from '../../../utils/map/tileLayout';
-import { ON_LABEL_COLOR } from './labelColors';
 
 // Memoized on primitive values: after a pan only the tile's position changes.
 const TileContent = memo(function TileContent({
@@ -21,7 +20,8 @@ const TileContent = memo(function TileContent({
     height,
     Boolean(cutUrl),
   );
-  const textStyle = [{ fontSize, lineHeight }, !isRow && styles.centered, isOnFill && styles.onFill];
+  const textStyle = [{ fontSize, lineHeight }, !isRow && styles.centered];
+  const nameColor = isBlocked ? 'textSecondary' : 'text';
   const initial = cutSize && (
     <AppText variant="badge" color="action" allowFontScaling={false}>
       {[...name][0]}
@@ -34,7 +34,7 @@ const TileContent = memo(function TileContent({
       <View style={isRow ? styles.rowText : styles.columnText}>
         <AppText
           variant="code"
-          color="textSecondary"
+          color={isOnFill ? 'onLabelColor' : 'textSecondary'}
           numberOfLines={1}
           allowFontScaling={false}
           style={textStyle}
@@ -44,7 +44,7 @@ const TileContent = memo(function TileContent({
         {Boolean(name) && nameLineCount > 0 && (
           <AppText
             variant="bodyStrong"
-            color={isBlocked ? 'textSecondary' : 'text'}
+            color={isOnFill ? 'onLabelColor' : nameColor}
             numberOfLines={nameLineCount}
             allowFontScaling={false}
             style={textStyle}
@@ -95,5 +95,4 @@ const styles = StyleSheet.create({
   rowText: { flex: 1 },
   columnText: { alignSelf: 'stretch' },
   centered: { textAlign: 'center' },
-  onFill: { color: ON_LABEL_COLOR },
 });

@@ -1,14 +1,13 @@
 import { LABEL_COLORS } from '@meguri/common/colors';
 import { Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
-import { ON_LABEL_COLOR } from './labelColors';
 import SvgLabel from './SvgLabel';
 
 /** In the overview a marker hides its check mark, so it takes the check's color. */
 function getMarkerColors(marker, level, colors) {
   if (marker.tier === 'current') return { background: colors.action, foreground: colors.onAction };
   if (level === 'overview')
-    return { background: LABEL_COLORS[marker.step.colorLabel], foreground: ON_LABEL_COLOR };
+    return { background: LABEL_COLORS[marker.step.colorLabel], foreground: colors.onLabelColor };
   return { background: colors.text, foreground: colors.background };
 }
 

@@ -48,7 +48,7 @@ export default function NextStopCard({ event, checks, stops, onShowStop }) {
           onPress={postponeStop}
         />
         <Button
-          icon="check"
+          icon={isCompact ? undefined : 'check'}
           isCompact={isCompact}
           label={t('map.visited')}
           style={styles.visited}
@@ -70,5 +70,5 @@ const compactStyles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.sm },
   summary: { flex: 1 },
   buttons: { gap: spacing.sm },
-  visited: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  visited: { flexGrow: 1, paddingHorizontal: spacing.md },
 });
