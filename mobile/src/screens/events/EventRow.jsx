@@ -26,8 +26,11 @@ export default function EventRow({ event, nowMs }) {
         <AppText variant="subheading" numberOfLines={2}>
           {event.name}
         </AppText>
-        <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-          {`${formatEventDates(event, i18n.language)} · ${event.venueName}`}
+        <AppText variant="footnote" color="textSecondary">
+          {formatEventDates(event, i18n.language)}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          {event.venueName}
         </AppText>
         <View style={styles.badges}>
           {isApplicationWindowOpen(event, nowMs) && <Badge label={t('events.applicationsOpen')} />}
@@ -47,6 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   image: { width: 88, height: 88, borderRadius: radii.control },
-  details: { flex: 1, gap: spacing.xs },
+  details: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
 });

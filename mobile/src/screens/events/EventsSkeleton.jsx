@@ -10,7 +10,7 @@ export default function EventsSkeleton() {
   return (
     <>
       <Skeleton style={styles.featured}>
-        <SkeletonBlock width={120} height={22} />
+        <SkeletonBlock width={120} height={24} />
         <SkeletonBlock width={cardWidth} height={cardWidth} radius={radii.card} />
       </Skeleton>
       <ListSkeleton rowCount={2} imageWidth={88} imageHeight={88} />
@@ -18,4 +18,6 @@ export default function EventsSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ featured: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  featured: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});
