@@ -61,7 +61,7 @@ function CheckFrame({ color }) {
   return (
     <View style={[styles.frame, { borderColor: color }]}>
       <View style={[styles.corner, { backgroundColor: color }]}>
-        <StarIcon size={14} isFilled color={colors.onImage} />
+        <StarIcon size={14} isFilled color={colors.onLabelColor} />
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import BackButton from '../../components/BackButton';
-import { sizes, spacing } from '../../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 import SaveOfflineButton from '../offline/SaveOfflineButton';
 import BannerStatusBar from './BannerStatusBar';
@@ -42,10 +42,15 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
         aria-hidden
         style={[styles.layer, styles.title, { height: headerHeight, paddingTop: insetTop }, titleStyle]}
       >
-        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}>
           {event.name}
         </AppText>
-        <AppText variant="footnote" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+        >
           {formatEventDates(event, i18n.language)}
         </AppText>
       </Animated.View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { MAX_ITEM_QUANTITY } from '../../../constants/limits';
-import { radii, spacing } from '../../../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useCircleItems } from '../../../hooks/useCircleItems';
 import { useShoppingActions } from '../../../hooks/useShoppingItems';
@@ -46,7 +46,7 @@ export default function AddProductButton({ eventId, participationId, product }) 
       />
       {plannedItem && (
         <View aria-hidden style={styles.quantity}>
-          <AppText variant="badge" color="onAction" maxFontSizeMultiplier={1.3}>
+          <AppText variant="badge" color="onAction" maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}>
             {quantity}
           </AppText>
         </View>

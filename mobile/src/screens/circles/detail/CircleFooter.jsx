@@ -4,13 +4,19 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import ScreenFooter from '../../../components/ScreenFooter';
 import StarIcon from '../../../components/StarIcon';
+import { spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useCheckToggle } from '../../../hooks/useCheckToggle';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+
+/** Larger labels would wrap, because the two buttons share one row. */
+const MAX_LABEL_SCALE = 1.15;
 
 export default function CircleFooter({ eventId, entry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { participationId } = entry;
   const { check, toggleCheck } = useCheckToggle(eventId, participationId);
 
@@ -23,9 +29,11 @@ export default function CircleFooter({ eventId, entry }) {
       <Button
         variant="secondary"
         icon="map"
-        label={t('circleDetail.showOnMap')}
+        label={t(isNarrow ? 'tabs.map' : 'circleDetail.showOnMap')}
+        aria-label={t('circleDetail.showOnMap')}
         disabled={!entry.spaceCode}
-        style={styles.button}
+        style={isNarrow ? styles.narrowButton : styles.button}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         onPress={showOnMap}
       />
       <Button
@@ -34,10 +42,14 @@ export default function CircleFooter({ eventId, entry }) {
         leading={<StarIcon size={18} color={colors.onAction} isFilled={Boolean(check)} />}
         label={t(check ? 'circleDetail.checked' : 'circleDetail.check')}
         style={styles.button}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         onPress={toggleCheck}
       />
     </ScreenFooter>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: spacing.xs },
+  narrowButton: { paddingHorizontal: spacing.md },
+});
