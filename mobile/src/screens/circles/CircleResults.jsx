@@ -29,7 +29,8 @@ export default function CircleResults({
     () => catalog.searchParticipations({ ...filters, participationIds: checkedIds }),
     [catalog, filters, checkedIds],
   );
-  const isRanked = filters.query.trim() !== '';
+  const query = filters.query.trim();
+  const isRanked = query !== '';
   const items = useMemo(
     () => (isGrid ? createGridRows(catalog, participationIds, isRanked) : participationIds),
     [catalog, participationIds, isGrid, isRanked],
@@ -66,9 +67,7 @@ export default function CircleResults({
           )}
         </>
       }
-      ListEmptyComponent={
-        <NoCirclesView catalog={catalog} query={filters.query} onClearFilters={onClearFilters} />
-      }
+      ListEmptyComponent={<NoCirclesView catalog={catalog} query={query} onClearFilters={onClearFilters} />}
       {...listProps}
     />
   );

@@ -65,6 +65,15 @@ test('a search without results names the query', async () => {
   expect(await screen.findByText(/Nothing matches “ぬぬぬ”/)).toBeVisible();
 });
 
+test('a query of only spaces is not named when the filters leave no circle', async () => {
+  await renderCircles();
+  await pressControl('switch', 'Checked');
+
+  await fireEventAsync.changeText(screen.getByRole('searchbox'), '  ');
+
+  expect(await screen.findByText('No circle matches these filters.')).toBeVisible();
+});
+
 test('"Clear filters" shows every circle again', async () => {
   await renderCircles();
   await fireEventAsync.changeText(await screen.findByRole('searchbox'), 'ぬぬぬ');
