@@ -12,7 +12,7 @@ async function renderWithUnreadableChecks(path) {
   return sqlite;
 }
 
-test.each(['map', 'checks'])(
+test.each(['circles', 'map', 'checks'])(
   'the %s tab shows an error when the stored checks are unreadable',
   async (tab) => {
     await renderWithUnreadableChecks(`events/1/${tab}`);
@@ -20,6 +20,13 @@ test.each(['map', 'checks'])(
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
   },
 );
+
+test('no toast repeats the error', async () => {
+  await renderWithUnreadableChecks('events/1/checks');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  expect(screen.getAllByText(/Your data on this phone is damaged/)).toHaveLength(1);
+});
 
 test('"Try again" reads the stored checks again', async () => {
   const sqlite = await renderWithUnreadableChecks('events/1/checks');

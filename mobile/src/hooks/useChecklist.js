@@ -9,21 +9,11 @@ const SIGNED_OUT_VIEW = { checksById: {}, items: [] };
 
 function useChecklistQuery(eventId, select) {
   const { userId, checklistStore } = useDataServices();
-  const { showErrorToast } = useToast();
   useEventSubscription(eventId);
-
-  async function loadView() {
-    try {
-      return await checklistStore.getView(eventId);
-    } catch (error) {
-      showErrorToast(error);
-      throw error;
-    }
-  }
 
   return useQuery({
     queryKey: getChecklistKey(userId, eventId),
-    queryFn: loadView,
+    queryFn: () => checklistStore.getView(eventId),
     enabled: userId !== null,
     initialData: userId ? undefined : SIGNED_OUT_VIEW,
     staleTime: Infinity,

@@ -6,6 +6,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import { sizes, spacing } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStoredSetting } from '../../hooks/useStoredSetting';
+import ChecklistErrorNotice from './ChecklistErrorNotice';
 import CircleResults from './CircleResults';
 import EventBanner from './EventBanner';
 import SearchControls, { SEARCH_CONTROLS_HEIGHT } from './SearchControls';
@@ -46,7 +47,8 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
       <View style={[styles.banner, { height: bannerHeight }]}>
         {hasBanner && <EventBanner event={event} />}
       </View>
-      <OfflineBanner eventId={event.id} savedAt={savedAt} style={styles.offline} />
+      <OfflineBanner eventId={event.id} savedAt={savedAt} style={styles.notice} />
+      <ChecklistErrorNotice eventId={event.id} style={styles.notice} />
     </>
   );
 
@@ -83,5 +85,5 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   banner: { marginBottom: SEARCH_CONTROLS_HEIGHT },
-  offline: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -4,6 +4,7 @@ import Screen from '../../../components/Screen';
 import ScreenContent from '../../../components/ScreenContent';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useCircleBlock } from '../../../hooks/useBlocks';
+import ChecklistErrorNotice from '../ChecklistErrorNotice';
 import CircleContent from './CircleContent';
 import CircleFooter from './CircleFooter';
 import CircleMenu from './CircleMenu';
@@ -24,6 +25,7 @@ export default function CircleDetailView({ catalog, entry }) {
       <ScreenContent key={entry.participationId}>
         <CircleSummary event={event} entry={entry} />
         <OtherDayLinks catalog={catalog} entry={entry} />
+        <ChecklistErrorNotice eventId={event.id} />
         <CheckPanel eventId={event.id} participationId={entry.participationId} />
         {block ? <BlockedCirclePanel block={block} /> : <CircleContent eventId={event.id} entry={entry} />}
       </ScreenContent>
