@@ -6,6 +6,9 @@ test('events', async ({ openApp, captureScreen, locale }) => {
   const page = await openApp();
   await expect(page.getByText(t('events.featured'))).toBeVisible();
   await captureScreen('events');
+
+  await page.getByText(t('events.upcoming')).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen('events-list');
 });
 
 test('events states', async ({ page, server, openApp, captureScreen, locale }) => {
@@ -51,6 +54,30 @@ test('circles', async ({ server, openApp, captureScreen, context, locale }) => {
   await captureScreen('circles-no-results-offline');
 });
 
+test('circles states', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const catalogUrl = `${server.url}/events/1/catalog*`;
+  const pendingRoute = new Promise((resolve) => page.route(catalogUrl, resolve));
+  await openApp({ path: '/events/1/circles' });
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen('circles-loading');
+
+  await (await pendingRoute).abort();
+  await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
+  await captureScreen('circles-error');
+
+  const catalog = await server.api.get('/events/1/catalog');
+  const json = { ...catalog, circles: [], participations: [], products: [] };
+  await page.route(catalogUrl, (route) => route.fulfill({ json }));
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('circles.emptyTitle'))).toBeVisible();
+  await captureScreen('circles-empty');
+
+  await openApp({ path: '/events/1/circles/1' });
+  await expect(page.getByText(t('circleDetail.missingTitle'))).toBeVisible();
+  await captureScreen('circle-detail-missing');
+});
+
 test('circle detail and samples', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp({
@@ -62,10 +89,11 @@ test('circle detail and samples', async ({ server, openApp, captureScreen, local
     .getByRole('button', { name: /星屑ランプ/ })
     .first()
     .click();
-  await expect(page.getByRole('heading', { name: t('circleDetail.artworks'), exact: true })).toBeVisible();
+  const artworksHeading = page.getByRole('heading', { name: t('circleDetail.artworks'), exact: true });
+  await expect(artworksHeading).toBeVisible();
   await captureScreen('circle-detail');
 
-  await page.mouse.wheel(0, 560);
+  await artworksHeading.evaluate((heading) => heading.scrollIntoView());
   await captureScreen('circle-detail-artworks');
 
   await page.getByText(t('circleDetail.sample'), { exact: true }).first().click();

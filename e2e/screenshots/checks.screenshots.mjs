@@ -9,6 +9,15 @@ function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
+/** Runs in the browser, where expo-sqlite opens a database by posting a message to its worker. */
+function failUserDatabaseOpen() {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function postOrThrow(message) {
+    if (message.data?.databasePath?.endsWith('user.db')) throw new Error('disk I/O error');
+    postMessage.call(this, message);
+  };
+}
+
 test('my checks', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: CHECKS_PATH });
@@ -95,6 +104,22 @@ test('my checks states', async ({ page, server, openApp, captureScreen, locale }
   await page.getByRole('button', { name: t('common.day'), exact: true }).click();
   await page.getByRole('radio', { name: t('common.dayNumber', { day: 2 }) }).click();
   await captureScreen('checks-empty-day');
+});
+
+test('unreadable checks', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  await page.addInitScript(failUserDatabaseOpen);
+  await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: CHECKS_PATH });
+  await expect(page.getByRole('heading', { name: t('common.loadFailed') })).toBeVisible();
+  await captureScreen('checks-unreadable');
+
+  await page.getByRole('tab', { name: t('tabs.map') }).click();
+  await expect(page.getByRole('heading', { name: t('tabs.map') })).toBeVisible();
+  await captureScreen('map-unreadable-checks');
+
+  await page.getByRole('tab', { name: t('tabs.circles') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('circles-unreadable-checks');
 });
 
 test('flags and the longest text', async ({ server, openApp, captureScreen, context, locale }) => {

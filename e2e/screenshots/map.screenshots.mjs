@@ -54,6 +54,20 @@ test('map route states', async ({ server, context, openApp, captureScreen, local
   await page.getByRole('button', { name: t('map.visited') }).click();
   await expect(page.getByText(t('map.finishedTitle'))).toBeVisible();
   await captureScreen('map-route-finished');
+
+  await jumpToResult(page, 'B-02a');
+  await measureStableBox(page.getByTestId('map-selection'));
+  await captureScreen('map-vacant-space');
+});
+
+test('map of a hall that is not in use', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const catalog = await server.api.get('/events/1/catalog');
+  const json = { ...catalog, spaces: catalog.spaces.map((space) => ({ ...space, day: 2 })) };
+  await page.route(`${server.url}/events/1/catalog*`, (route) => route.fulfill({ json }));
+  await openApp({ path: '/events/1/map' });
+  await expect(page.getByText(t('map.hallUnusedMessage'))).toBeVisible();
+  await captureScreen('map-hall-unused');
 });
 
 test('map without a layout', async ({ page, server, openApp, captureScreen, locale }) => {
