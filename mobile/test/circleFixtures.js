@@ -47,6 +47,7 @@ export function createApplication(fields) {
     spaceType: 'single',
     days: [1],
     cutUrl: '/media/cut.png',
+    canReplaceCut: false,
     genre: 'Comics',
     notes: '',
     termsAccepted: true,

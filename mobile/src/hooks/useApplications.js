@@ -3,6 +3,7 @@ import { useApi } from '../context/SessionContext';
 import {
   cancelApplication,
   fetchApplications,
+  replaceCut,
   reportTransfer,
   requestPaymentInstructions,
   retractTransferReport,
@@ -69,6 +70,10 @@ export function useSubmitApplication() {
 
 export function useCancelApplication() {
   return useDraftEndingMutation(cancelApplication);
+}
+
+export function useReplaceCut(applicationId) {
+  return useApplicationMutation((api, cutUrl) => replaceCut(api, applicationId, cutUrl));
 }
 
 export function useReportTransfer() {

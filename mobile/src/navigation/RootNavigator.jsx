@@ -4,6 +4,7 @@ import SystemBars from '../components/SystemBars';
 import { useTheme } from '../context/ThemeContext';
 import { useNativeColorScheme } from '../hooks/useNativeColorScheme';
 import ApplicationScreen from '../screens/applications/ApplicationScreen';
+import CutEditorScreen from '../screens/applications/cut/CutEditorScreen';
 import ApplyScreen from '../screens/applications/form/ApplyScreen';
 import PaymentScreen from '../screens/applications/payment/PaymentScreen';
 import ProductEditorScreen from '../screens/applications/products/ProductEditorScreen';
@@ -67,6 +68,11 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen name="Apply" component={ApplyScreen} />
         <Stack.Screen name="Application" component={ApplicationScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
+        <Stack.Screen
+          name="CutEditor"
+          component={CutEditorScreen}
+          getId={({ params }) => String(params.applicationId)}
+        />
         <Stack.Screen name="ProductList" component={ProductListScreen} />
         <Stack.Screen
           name="ProductEditor"

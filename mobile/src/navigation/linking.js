@@ -46,6 +46,7 @@ export const linking = {
       Apply: { path: 'events/:eventId/apply', parse: { eventId: parseId } },
       Application: { path: 'applications/:applicationId', parse: { applicationId: parseId } },
       Payment: { path: 'applications/:applicationId/payment', parse: { applicationId: parseId } },
+      CutEditor: { path: 'applications/:applicationId/cut', parse: { applicationId: parseId } },
       ProductList: { path: 'participations/:participationId/products', parse: { participationId: parseId } },
       ProductEditor: {
         path: 'participations/:participationId/products/edit/:productId?',

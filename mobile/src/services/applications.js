@@ -29,6 +29,11 @@ export async function submitApplication(api, { id, feeYen }) {
   return (await api.post(`/applications/${id}/submit`, { expectedFeeYen: feeYen })).data;
 }
 
+/** @returns {Promise<Application>} */
+export async function replaceCut(api, applicationId, cutUrl) {
+  return (await api.put(`/applications/${applicationId}/cut`, { cutUrl })).data;
+}
+
 export async function cancelApplication(api, { id }) {
   return (await api.post(`/applications/${id}/cancel`)).data;
 }

@@ -18,6 +18,7 @@ import ApplicationDetails from './ApplicationDetails';
 import ApplicationTicket from './ApplicationTicket';
 import ApplicationTimeline from './ApplicationTimeline';
 import CardSkeleton from './CardSkeleton';
+import CutReplacement from './cut/CutReplacement';
 import PaymentNotice from './payment/PaymentNotice';
 import RetractReportRow from './payment/RetractReportRow';
 import { useNextAction } from './useNextAction';
@@ -56,6 +57,7 @@ function ApplicationView({ application, onRefresh }) {
         <ConnectionNotice message={t('applications.offline')} />
         <PaymentNotice application={application} />
         <ApplicationTicket application={application} />
+        {application.canReplaceCut && <CutReplacement application={application} />}
         <ApplicationTimeline application={application} />
         <Panel style={styles.details}>
           <ApplicationDetails application={application} />

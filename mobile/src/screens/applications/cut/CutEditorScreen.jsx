@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import EditorForm from '../../../components/EditorForm';
+import EmptyView from '../../../components/EmptyView';
+import MissingRecordView from '../../../components/MissingRecordView';
+import Notice from '../../../components/Notice';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useApplication, useReplaceCut } from '../../../hooks/useApplications';
+import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useUploads } from '../../../hooks/useUploads';
+import CardSkeleton from '../CardSkeleton';
+import CutStep from '../form/CutStep';
+import RemovedCutNotice from './RemovedCutNotice';
+
+export default function CutEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const applicationQuery = useApplication(route.params.applicationId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('cutEditor.title')} subtitle={applicationQuery.data?.event.name} />
+      <QueryView query={applicationQuery} skeleton={<CardSkeleton heights={[200, 52]} />}>
+        {(application) => (application ? <CutForm application={application} /> : <MissingRecordView />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** @param {{application: import('@meguri/common/schema').Application}} props */
+function CutForm({ application }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, event, snapshot, cutUrl, canReplaceCut, participations } = application;
+  const saveMutation = useReplaceCut(id);
+  const form = useBlurValidatedForm({ cutUrl, snapshot });
+  const uploader = useUploads({
+    purpose: 'cut',
+    eventId: event.id,
+    onUploaded: (url) => setFormValue(form, 'cutUrl', url),
+  });
+
+  // A save can make `canReplaceCut` false, and the form must stay mounted to close the screen.
+  if (!canReplaceCut && saveMutation.isIdle) {
+    return (
+      <EmptyView
+        icon="lock"
+        tone="neutral"
+        title={t('cutEditor.lockedTitle')}
+        message={t('cutEditor.lockedMessage')}
+        actionLabel={t('common.close')}
+        onAction={() => navigation.goBack()}
+      />
+    );
+  }
+  return (
+    <EditorForm
+      form={form}
+      saveMutation={saveMutation}
+      convertValues={(values) => values.cutUrl}
+      savedMessage={t('cutEditor.saved')}
+      hasUploads={uploader.hasUploads}
+    >
+      <RemovedCutNotice application={application} />
+      <CutStep event={event} uploader={uploader} />
+      {participations.some(({ published }) => published) && (
+        <Notice icon="eye" message={t('cutEditor.publicHint')} />
+      )}
+    </EditorForm>
+  );
+}
