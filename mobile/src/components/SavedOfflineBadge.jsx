@@ -10,5 +10,5 @@ export default function SavedOfflineBadge({ eventId }) {
   if (!status) return null;
   if (status !== 'complete')
     return <Badge tone="warning" icon="download" label={t('offlineCopy.partlySaved')} />;
-  return <Badge tone="neutral" icon="download" label={t('offlineCopy.titles.complete')} />;
+  return <Badge tone="neutral" icon="download" label={t('offlineCopy.saved')} />;
 }

@@ -13,6 +13,9 @@ import { useRequireSignIn } from '../../context/SignInPromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useNow';
 
+/** The banner has a fixed height, and its title shares one row with the button. */
+const MAX_FONT_SCALE = 1.1;
+
 /** @param {{event: import('@meguri/common/schema').Event}} props */
 export default function EventBanner({ event }) {
   const { t, i18n } = useTranslation();
@@ -34,12 +37,12 @@ export default function EventBanner({ event }) {
             role="heading"
             variant="title"
             color="onImage"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {event.name}
           </AppText>
-          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={1.05}>
+          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatEventDates(event, i18n.language)}
           </AppText>
         </View>
@@ -48,6 +51,7 @@ export default function EventBanner({ event }) {
             variant="onImage"
             isCompact
             label={t('events.apply')}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.apply}
             onPress={openApplication}
           />
@@ -74,5 +78,5 @@ const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   text: { flex: 1, gap: 2 },
-  apply: { maxWidth: '46%' },
+  apply: { paddingHorizontal: spacing.md },
 });

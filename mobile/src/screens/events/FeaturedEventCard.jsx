@@ -71,7 +71,8 @@ function DetailLine({ icon, text }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     card: { justifyContent: 'space-between', borderRadius: radii.card, overflow: 'hidden', ...shadows.card },
-    top: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.md },
+    // Above the caption's gradient, which reaches this row when the text is long.
+    top: { zIndex: 1, flexDirection: 'row', justifyContent: 'space-between', padding: spacing.md },
     dateTile: {
       minWidth: 48,
       alignItems: 'center',

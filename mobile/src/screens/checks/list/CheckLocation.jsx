@@ -1,8 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { spacing } from '../../../constants/theme';
+import WrappingLine from '../../../components/WrappingLine';
 
 /** One visit renumbers every later stop. As a context, that re-renders this line and not the rows around it. */
 export const StopNumbersContext = createContext(new Map());
@@ -16,7 +15,7 @@ export default function CheckLocation({ check, entry, showsDay, codeVariant = 'c
   if (stopNumber) details.push(t('map.stopNumber', { stopNumber }));
 
   return (
-    <View style={styles.line}>
+    <WrappingLine>
       {entry && (
         <AppText variant={codeVariant} color={color}>
           {entry.spaceCode ?? t('common.unplaced')}
@@ -27,10 +26,6 @@ export default function CheckLocation({ check, entry, showsDay, codeVariant = 'c
           {details.join(' · ')}
         </AppText>
       )}
-    </View>
+    </WrappingLine>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import EmptyView from '../../../components/EmptyView';
+import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
 import { useShoppingItems } from '../../../hooks/useShoppingItems';
 import { listShoppingRows } from '../../../utils/checkRows';
@@ -51,18 +52,23 @@ export default function ShoppingOverview({ catalog, dayChecks, showsDay, header 
 
 function DayTotals({ day, totals }) {
   const { t } = useTranslation();
+  const totalTexts = [
+    t('shopping.plannedTotal', { amount: formatYen(totals.plannedYen) }),
+    t('shopping.spentTotal', { amount: formatYen(totals.spentYen) }),
+    t('shopping.remainingTotal', { amount: formatYen(totals.remainingYen) }),
+  ];
   return (
-    <View style={styles.heading}>
+    <View testID="day-totals" style={styles.heading}>
       <AppText role="heading" variant="subheading">
         {t('common.dayNumber', { day })}
       </AppText>
-      <AppText variant="footnote" color="textSecondary">
-        {t('shopping.dayTotals', {
-          planned: formatYen(totals.plannedYen),
-          spent: formatYen(totals.spentYen),
-          remaining: formatYen(totals.remainingYen),
-        })}
-      </AppText>
+      <WrappingLine style={styles.totals}>
+        {totalTexts.map((text) => (
+          <AppText key={text} variant="footnote" color="textSecondary">
+            {text}
+          </AppText>
+        ))}
+      </WrappingLine>
     </View>
   );
 }
@@ -70,4 +76,5 @@ function DayTotals({ day, totals }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  totals: { columnGap: spacing.md },
 });

@@ -10,10 +10,10 @@ export default function CardMessage({ icon, title, message, trailing }) {
   return (
     <View style={styles.row}>
       <View style={styles.disc}>
-        <Icon name={icon} size={22} color="action" />
+        <Icon name={icon} size={20} color="action" />
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
@@ -29,8 +29,8 @@ const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     disc: {
-      width: 52,
-      height: 52,
+      width: 44,
+      height: 44,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.full,

@@ -6,6 +6,7 @@ import CutImage from '../../../components/CutImage';
 import ListRow from '../../../components/ListRow';
 import PressableScale from '../../../components/PressableScale';
 import StarIcon from '../../../components/StarIcon';
+import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheck } from '../../../hooks/useChecks';
@@ -33,10 +34,14 @@ function CircleRow({ catalog, participationId, stopNumber, onPress }) {
         <AppText variant="bodyStrong" color={entry.isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
           {entry.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <WrappingLine>
           <AppText variant="code">{spaceCode}</AppText>
-          {details.map((detail) => ` · ${detail}`)}
-        </AppText>
+          {details.length > 0 && (
+            <AppText variant="footnote" color="textSecondary">
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </WrappingLine>
       </View>
       {check && <StarIcon isFilled size={20} color={LABEL_COLORS[check.colorLabel]} />}
     </PressableScale>
