@@ -29,10 +29,10 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
 
     let database_url = &app_data.state.config.database.database_url;
     let _live_listener = LiveListener::start_forwarding(database_url, app_data.live_hub.clone());
-    let job_worker = JobWorker::start(app_data.state.clone())?;
+    let job_worker = JobWorker::start_processing(app_data.state.clone())?;
     tokio::spawn(run_periodic_tasks(app_data.state.clone()));
     build_http_server(app_data, listener)?.await?;
-    job_worker.stop().await;
+    job_worker.stop_processing().await;
     Ok(())
 }
 

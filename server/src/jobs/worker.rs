@@ -40,7 +40,7 @@ pub struct JobWorker {
 }
 
 impl JobWorker {
-    pub fn start(state: Data<AppState>) -> anyhow::Result<Self> {
+    pub fn start_processing(state: Data<AppState>) -> anyhow::Result<Self> {
         let pool = PgPool::connect_lazy(&state.config.database.database_url)
             .context("DATABASE_URL is not a PostgreSQL URL")?;
         let (shutdown, shutdown_receiver) = watch::channel(false);
@@ -50,7 +50,7 @@ impl JobWorker {
     }
 
     /// Lets running jobs finish. One that exceeds `SHUTDOWN_TIMEOUT` is cancelled and runs again later.
-    pub async fn stop(self) {
+    pub async fn stop_processing(self) {
         self.shutdown.send_replace(true);
         if timeout(SHUTDOWN_TIMEOUT, self.tasks.join_all()).await.is_err() {
             tracing::warn!("cancelled the jobs that were unfinished after {SHUTDOWN_TIMEOUT:?}");

@@ -45,14 +45,14 @@ impl TestApp {
     }
 
     pub fn start_job_worker(&self) -> JobWorker {
-        JobWorker::start(self.data.state.clone()).unwrap()
+        JobWorker::start_processing(self.data.state.clone()).unwrap()
     }
 
     /// Runs a worker until every enqueued job is done.
     pub async fn run_jobs(&self) {
         let worker = self.start_job_worker();
         self.wait_until_jobs_are_done().await;
-        worker.stop().await;
+        worker.stop_processing().await;
     }
 
     pub async fn wait_until_jobs_are_done(&self) {
