@@ -45,6 +45,24 @@ test('a previewed statement confirms nothing until it is imported', async ({
   expect((await fetchAsApplicant(application)).status).toBe('submitted_unpaid');
 });
 
+test('a statement whose result changed after the preview is previewed again', async ({
+  page,
+  scenario: { application },
+}) => {
+  await previewImport(
+    page,
+    'Import statement',
+    createCsvFile([RAKUTEN_HEADER, `20270110,7000,7000,${application.paymentRef}`]),
+  );
+  await expect(getCount(page, 'Confirmed, ¥7,000')).toHaveText('1');
+  await application.account.api.post(`/applications/${application.id}/cancel`);
+
+  await getButton(getTopDialog(page), 'Import').click();
+
+  await expect(getTopDialog(page).getByText('Something changed after the preview')).toBeVisible();
+  await expect(getCount(page, 'To review')).toHaveText('1');
+});
+
 test('the columns chosen for an unknown bank are used again', async ({ page, scenario: { application } }) => {
   const statement = createCsvFile([
     'Booked,Sender,Credit',

@@ -9,9 +9,9 @@ use crate::mail::MailContent;
 
 pub fn compose_reminder(application: &ApplicationRow, event: &EventRow) -> MailContent {
     let body = LocalizedText::new(
-        "The payment deadline is near, and your fee hasn't arrived yet.\n\
+        "The payment deadline is near, and your fee hasn't arrived in full.\n\
          If you have already paid, open the application in the app and tap \"I have made the transfer\".",
-        "お振込期限が近づいていますが、まだご入金を確認できていません。\n\
+        "お振込期限が近づいていますが、下記の金額のご入金をまだ確認できていません。\n\
          お振込済みの場合は、アプリの申込画面から振込の連絡をお願いします。",
     );
     build_mail(

@@ -15,7 +15,6 @@ pub struct ReferencedApplication {
     pub status: ApplicationStatus,
     /// The fee minus what has arrived.
     pub outstanding_yen: i32,
-    pub is_paid: bool,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -47,18 +46,18 @@ pub fn decide_deposit(
     if let Some(reason) = find_review_reason(application, amount_yen) {
         return Decision::Review(reason, Some(application.id));
     }
-    application.is_paid = true;
+    application.status = ApplicationStatus::Paid;
     Decision::Confirm(application.id)
 }
 
 fn find_review_reason(application: &ReferencedApplication, amount_yen: i64) -> Option<ReviewReason> {
-    if application.is_paid {
-        return Some(ReviewReason::AlreadyPaid);
+    match application.status {
+        ApplicationStatus::SubmittedUnpaid => {
+            (amount_yen != i64::from(application.outstanding_yen)).then_some(ReviewReason::AmountMismatch)
+        }
+        ApplicationStatus::Cancelled => Some(ReviewReason::Cancelled),
+        _ => Some(ReviewReason::AlreadyPaid),
     }
-    if application.status != ApplicationStatus::SubmittedUnpaid {
-        return Some(ReviewReason::Cancelled);
-    }
-    (amount_yen != i64::from(application.outstanding_yen)).then_some(ReviewReason::AmountMismatch)
 }
 
 #[cfg(test)]
@@ -72,7 +71,6 @@ mod tests {
             id: APPLICATION_ID,
             status: ApplicationStatus::SubmittedUnpaid,
             outstanding_yen: 7000,
-            is_paid: false,
         };
         decide_deposit(payer, amount_yen, &mut [("12345674".to_owned(), application)].into())
     }

@@ -5,6 +5,7 @@ use serde_json::json;
 use sha2::{Digest, Sha256};
 
 use super::mapping::{StatementMapping, build_column};
+use crate::language::LocalizedText;
 use crate::tables::values::{
     CellResult, fold_width, parse_date, parse_identifier, parse_integer, parse_optional, parse_text,
 };
@@ -12,6 +13,8 @@ use crate::tables::{RowErrors, RowReader, TableFile};
 
 const MAX_TEXT_LENGTH: usize = 500;
 const MAX_YEN: i64 = 999_999_999_999;
+/// What the date cell of a row of totals holds, in lower case.
+const TOTAL_LABELS: [&str; 3] = ["total", "合計", "小計"];
 
 pub struct Deposit {
     pub date: NaiveDate,
@@ -24,7 +27,7 @@ pub struct Deposit {
 
 pub struct Statement {
     pub deposits: Vec<Deposit>,
-    /// Withdrawals and other rows without a positive amount.
+    /// Withdrawals, totals and other rows without a positive amount.
     pub skipped_count: usize,
 }
 
@@ -34,7 +37,8 @@ pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<S
     let deposits = file.read_table(&mapping.list_columns())?.parse_rows(|row| {
         let amount_yen =
             parse_optional_cell(row, Some(&mapping.amount_column), parse_yen)?.unwrap_or_default();
-        if amount_yen <= 0 {
+        let date_text = row.get_text(build_column(&mapping.date_column)).to_lowercase();
+        if amount_yen <= 0 || TOTAL_LABELS.contains(&date_text.as_str()) {
             skipped_count += 1;
             return None;
         }
@@ -87,5 +91,13 @@ fn parse_folded_text(text: &str) -> CellResult<String> {
 /// The yen sign of Shift_JIS decodes as a backslash, and Japanese accounting marks a negative amount with a triangle.
 fn parse_yen(text: &str) -> CellResult<i64> {
     let number_text = fold_width(text).replace(['¥', '\\', '円', ' '], "").replace(['▲', '△'], "-");
-    if number_text == "-" { Ok(0) } else { parse_integer(&number_text, -MAX_YEN..=MAX_YEN) }
+    if number_text == "-" {
+        return Ok(0);
+    }
+    parse_integer(&number_text, -MAX_YEN..=MAX_YEN).map_err(|_| {
+        LocalizedText::new(
+            "Enter the amount in yen, such as 14000, with at most 12 digits.",
+            "金額を円単位の整数（12桁まで）で入力してください。例：14000",
+        )
+    })
 }

@@ -10,6 +10,7 @@ use super::review_queries::list_rows_by_id;
 use crate::applications::record_exact_deposits;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
+use crate::imports::PlanDigest;
 use crate::users::queries::lock_user;
 
 const MAX_REPORTED_ROW_COUNT: usize = 200;
@@ -55,6 +56,7 @@ pub fn record_deposits(
         duplicate_count: deposit_count - new_rows.len(),
         skipped_count,
         rows: list_rows_by_id(connection, &row_ids)?,
+        plan_digest: PlanDigest::new(&new_rows)?,
     })
 }
 

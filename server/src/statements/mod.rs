@@ -8,6 +8,7 @@ mod guard;
 mod handlers;
 mod import;
 mod mapping;
+mod mapping_query;
 mod model;
 mod payer_names;
 mod queries;

@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use crate::applications::ApplicationStatus;
 use crate::define_id;
 use crate::ids::{ApplicationId, EventId};
+use crate::imports::PlanDigest;
 use crate::schema::{applications, circles, events, statement_rows};
 
 define_id!(StatementRowId);
@@ -102,8 +103,9 @@ pub struct StatementReport {
     pub review_count: usize,
     /// Deposits that an earlier statement contained.
     pub duplicate_count: usize,
-    /// Withdrawals and other rows without a positive amount. They are not stored.
+    /// Withdrawals, totals and other rows without a positive amount. They are not stored.
     pub skipped_count: usize,
     /// The first 200 new deposits, in file order.
     pub rows: Vec<StatementRow>,
+    pub plan_digest: PlanDigest,
 }

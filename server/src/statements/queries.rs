@@ -3,6 +3,7 @@ use std::collections::HashMap;
 use chrono::NaiveDate;
 use diesel::prelude::*;
 use itertools::Itertools;
+use serde::Serialize;
 
 use super::decisions::ReferencedApplication;
 use super::mapping::StatementMapping;
@@ -11,7 +12,7 @@ use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::ids::{ApplicationId, EventId, UserId};
 use crate::schema::{applications, statement_mappings, statement_rows};
 
-#[derive(Insertable)]
+#[derive(Insertable, Serialize)]
 #[diesel(table_name = statement_rows, treat_none_as_default_value = false)]
 pub struct NewStatementRow {
     pub organizer_user_id: UserId,
@@ -53,12 +54,7 @@ pub fn lock_referenced_applications(
         .order(applications::id)
         .select((
             applications::payment_ref.assume_not_null(),
-            (
-                applications::id,
-                applications::status,
-                applications::fee_yen - applications::received_yen,
-                applications::paid_at.is_not_null(),
-            ),
+            (applications::id, applications::status, applications::fee_yen - applications::received_yen),
         ))
         .for_no_key_update()
         .load(connection)?;

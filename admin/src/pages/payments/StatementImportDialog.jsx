@@ -55,7 +55,7 @@ export default function StatementImportDialog({ onClose }) {
       onUploadChange={changeUpload}
       options={isMappingComplete ? mapping : null}
       // The server saves a mapping that it is sent, so a detected one is not sent back.
-      sendRequest={(api, { dryRun }) => importStatement(api, upload, { dryRun, ...editedMapping })}
+      sendRequest={(api, params) => importStatement(api, upload, { ...params, ...editedMapping })}
       renderReport={(report) => <StatementReport report={report} />}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 mod amounts;
 mod confirmation;
+mod dry_runs;
 mod duplicates;
 mod formats;
 mod payer_names;
