@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   compactView: { padding: spacing.lg },
   compactDisc: { width: 64, height: 64, marginBottom: 0 },
   text: { width: '100%', maxWidth: 320, textAlign: 'center' },
-  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+  action: { minWidth: 160, marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

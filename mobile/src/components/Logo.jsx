@@ -8,9 +8,9 @@ export default function Logo() {
   return (
     <View accessible role="img" aria-label="Meguri" style={styles.logo}>
       <Image aria-hidden source={logoImage} style={styles.mark} />
-      <AppText variant="title">
+      <AppText variant="title" allowFontScaling={false}>
         Megu
-        <AppText variant="title" color="action">
+        <AppText variant="title" allowFontScaling={false} color="action">
           ri
         </AppText>
       </AppText>

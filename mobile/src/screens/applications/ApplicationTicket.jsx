@@ -60,9 +60,15 @@ function AssignedSpace({ participation: { day, spaceCode } }) {
       <AppText variant="footnote" color="textSecondary">
         {t('applications.yourSpace', { day })}
       </AppText>
-      <AppText variant={spaceCode ? 'display' : 'heading'} maxFontSizeMultiplier={1.05}>
-        {spaceCode ?? t('applications.spacePending')}
-      </AppText>
+      {spaceCode ? (
+        <AppText variant="display" maxFontSizeMultiplier={1.05}>
+          {spaceCode}
+        </AppText>
+      ) : (
+        <AppText variant="subheading" color="action">
+          {t('applications.spacePending')}
+        </AppText>
+      )}
     </View>
   );
 }

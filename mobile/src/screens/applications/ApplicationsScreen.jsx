@@ -68,6 +68,6 @@ function ApplicationList({ applications, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -6,10 +6,10 @@ import { spacing } from '../../constants/theme';
 export default function SummaryRow({ label, value, valueVariant = 'label', labelProps, style }) {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
-      <AppText color="textSecondary" {...labelProps}>
+      <AppText variant="caption" color="textSecondary" {...labelProps}>
         {label}
       </AppText>
-      <AppText variant={valueVariant} selectable>
+      <AppText variant={valueVariant} selectable style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  value: { flexGrow: 1, textAlign: 'right' },
 });

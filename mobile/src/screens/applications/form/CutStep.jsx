@@ -15,7 +15,7 @@ import { useFormField } from '../../../hooks/useFormField';
 import { pickImageDocument, pickPhotos } from '../../../services/media/pickers';
 import CropSheet from './CropSheet';
 
-const CUT_PREVIEW_WIDTH = 124;
+const CUT_PREVIEW_WIDTH = 108;
 /** The refusals that cropping, resizing and encoding again can resolve. */
 const CROPPABLE_ERROR_CODES = ['wrong_cut_size', 'file_too_large', 'unsupported_format', 'cmyk_image'];
 

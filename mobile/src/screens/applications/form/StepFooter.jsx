@@ -40,6 +40,6 @@ export default function StepFooter({ draft, stepName }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  back: { minWidth: '26%' },
-  next: { flex: 1 },
+  back: { minWidth: '26%', paddingHorizontal: spacing.sm },
+  next: { flex: 1, paddingHorizontal: spacing.sm },
 });

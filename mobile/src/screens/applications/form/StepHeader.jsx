@@ -16,7 +16,8 @@ export default function StepHeader({ stepNumber, children }) {
         title={t('events.apply')}
         subtitle={t('apply.stepNumber', { number: stepNumber, total: DONE_STEP_NUMBER })}
       >
-        {children}
+        {/* The view is always present, because the title's size limit depends on having trailing content. */}
+        <View>{children}</View>
       </ScreenHeader>
       <View aria-hidden style={styles.segments}>
         {Array.from({ length: DONE_STEP_NUMBER }, (_, index) => (
