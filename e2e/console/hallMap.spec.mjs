@@ -46,3 +46,13 @@ test('a resize keeps the user’s zoom', async ({ page }) => {
 
   expect((await measureHall(page)).height / fittedHall.height).toBeCloseTo(2.25, 1);
 });
+
+test('a new landmark starts above the zoom buttons', async ({ page }) => {
+  await getButton(page, 'Add landmark').click();
+  const dialog = page.getByRole('dialog');
+
+  const landmark = await dialog.getByRole('application').locator('rect').boundingBox();
+  const button = await getButton(dialog, 'Zoom in').boundingBox();
+
+  expect(landmark.y + landmark.height).toBeLessThan(button.y);
+});

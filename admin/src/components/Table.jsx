@@ -15,7 +15,7 @@ const ROW_CLASSES = 'flex-wrap items-center gap-x-4 gap-y-2 max-sm:flex max-sm:p
 
 function getCellClasses({ header, isNumeric, isNarrow }) {
   return clsx(
-    'sm:px-4 sm:py-2.5',
+    'sm:px-3 sm:py-2.5 sm:first:pl-4 sm:last:pr-4',
     isNumeric || !header ? 'text-right' : 'text-left',
     !header && 'ml-auto',
     isNarrow && 'max-sm:empty:hidden sm:w-0 sm:pr-0',
@@ -59,7 +59,9 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
                   key={columnIndex}
                   className={clsx(
                     getCellClasses(column),
-                    column.canWrap ? 'grow basis-5/6 wrap-anywhere sm:min-w-52' : 'whitespace-nowrap',
+                    column.canWrap
+                      ? 'grow basis-5/6 wrap-anywhere sm:min-w-40 xl:min-w-52'
+                      : 'whitespace-nowrap',
                     column.isNumeric && 'font-display font-semibold tabular-nums',
                   )}
                 >

@@ -6,7 +6,8 @@ import { Toaster } from 'sonner';
 const TOAST_OPTIONS = {
   unstyled: true,
   classNames: {
-    toast: 'flex w-full items-center gap-3 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg',
+    toast:
+      'flex w-full items-center gap-3 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg ring-1 ring-background/40',
     content: 'min-w-0 wrap-anywhere',
     actionButton: 'ml-auto min-h-6 shrink-0 font-semibold underline',
   },

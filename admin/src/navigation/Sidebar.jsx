@@ -37,7 +37,7 @@ function SidebarLink({ icon: Icon, label, pendingCount, ...linkProps }) {
   return (
     <NavLink
       end
-      className="flex min-h-10 items-center gap-3 rounded-xl px-3 font-semibold text-text-secondary transition hover:bg-fill hover:text-text aria-[current=page]:bg-tint aria-[current=page]:text-action pointer-coarse:min-h-11"
+      className="flex min-h-10 items-center gap-3 rounded-xl px-3 font-semibold text-text-secondary transition hover:bg-fill hover:text-text aria-[current=page]:bg-tint aria-[current=page]:text-action pointer-coarse:min-h-11 not-pointer-coarse:[@media(max-height:50rem)]:min-h-9"
       {...linkProps}
     >
       <Icon size={18} />

@@ -53,18 +53,16 @@ export default function Dialog({ title, description, size = 'medium', footer, on
         SIZE_CLASSES[size],
       )}
     >
-      <header className="flex items-start gap-3 p-5 sm:px-6">
-        <div className="min-w-0 flex-1">
-          <h2 id={`${id}-title`} className="text-[1.375rem] leading-snug">
-            {title}
-          </h2>
-          <p id={`${id}-description`} className="mt-1 leading-relaxed wrap-anywhere text-text-secondary">
-            {description}
-          </p>
-        </div>
+      <header className="flex flex-wrap items-start gap-x-3 p-5 sm:px-6">
+        <h2 id={`${id}-title`} className="flex-1 text-[1.375rem] leading-snug">
+          {title}
+        </h2>
         {onClose && (
-          <IconButton icon={XIcon} label={t('common.close')} className="-mt-1 -mr-2" onClick={onClose} />
+          <IconButton icon={XIcon} label={t('common.close')} className="-my-1.5 -mr-2" onClick={onClose} />
         )}
+        <p id={`${id}-description`} className="mt-1 w-full leading-relaxed wrap-anywhere text-text-secondary">
+          {description}
+        </p>
       </header>
       <ScrollArea label={title}>
         <div className="space-y-4 px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>

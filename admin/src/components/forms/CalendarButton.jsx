@@ -17,7 +17,7 @@ const CLASS_NAMES = {
   weekday: 'caption h-9 font-semibold',
   day: 'group p-0 font-medium data-outside:font-light data-outside:text-text-secondary',
   day_button:
-    'size-10 rounded-full font-display ring-action outline-offset-1 ring-inset group-data-selected:bg-action group-data-selected:font-bold group-data-selected:text-on-action group-data-today:ring-1 not-group-data-selected:hover:bg-tint not-group-data-selected:hover:text-action',
+    'size-10 rounded-full font-display ring-action outline-offset-1 ring-inset group-data-selected:bg-action group-data-selected:font-bold group-data-selected:text-on-action group-data-today:ring-1 not-group-data-selected:hover:bg-tint not-group-data-selected:hover:text-action max-[22rem]:size-9',
 };
 
 function parseDay(date) {

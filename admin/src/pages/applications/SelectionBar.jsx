@@ -37,7 +37,9 @@ export default function SelectionBar({ selection: { applications, replaceSelecti
       >
         {t('applications.selectAll')}
       </Button>
-      <DecisionButtons applications={applications} onSuccess={clearSelection} />
+      <div className="flex gap-2 *:grow max-sm:w-full">
+        <DecisionButtons applications={applications} onSuccess={clearSelection} />
+      </div>
     </StickyBar>
   );
 }

@@ -30,10 +30,11 @@ function ParticipationBadge({ participation: { withdrawnAt, published } }) {
 
 function ContentButtons({ participation }) {
   const { t } = useTranslation();
-  if (participation.applicationId) return <span className="caption px-3">{t('circles.selfManaged')}</span>;
+  if (participation.applicationId)
+    return <span className="caption whitespace-normal xl:px-3">{t('circles.selfManaged')}</span>;
   if (participation.withdrawnAt) return null;
   return (
-    <div className="flex justify-end max-xl:flex-wrap max-sm:*:px-2">
+    <div className="flex grid-cols-[auto_auto] justify-end justify-items-start max-sm:-mx-1.5 max-sm:flex-wrap max-sm:*:px-1.5 sm:max-xl:grid">
       {EDITORS.map(({ labelKey, Editor, countName }) => (
         <DialogButton
           key={labelKey}

@@ -1,4 +1,5 @@
 import { getHallPlan } from '@meguri/common/map/hallPlan';
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialogs/FormDialog';
@@ -19,6 +20,8 @@ function LandmarkPositionMap({ hallLayout, landmarkId }) {
   const draft = { ...convertToLandmark(useWatch()), isSelected: true };
   const isDrawable = Number.isFinite(draft.x + draft.y) && draft.w > 0 && draft.h > 0;
   const otherLandmarks = hallLayout.landmarks.filter(({ id }) => id !== landmarkId);
+  // The camera fits the hall and the landmark's initial position, and stays there while the landmark moves.
+  const [initialLayout] = useState({ ...hallLayout, landmarks: [...otherLandmarks, draft] });
 
   function moveLandmark({ point }) {
     const { tableSize } = getHallPlan(hallLayout);
@@ -29,7 +32,7 @@ function LandmarkPositionMap({ hallLayout, landmarkId }) {
 
   return (
     <HallMap
-      hallLayout={hallLayout}
+      hallLayout={initialLayout}
       landmarks={isDrawable ? [...otherLandmarks, draft] : otherLandmarks}
       onClick={moveLandmark}
       className="h-120 rounded-xl border"

@@ -15,7 +15,7 @@ export default function LayoutMap({ layout, selection, className, children }) {
       <div className="toolbar py-3">
         <HallSelect halls={halls} hall={hall} onChange={selectHall} />
         {differsByDay && <DayFilter isRequired value={day} onChange={(value) => selectDay(Number(value))} />}
-        <p className="ml-auto text-text-secondary">
+        <p className="flex-1 text-right text-text-secondary max-sm:text-xs">
           {t('layout.spaceCount', { count: hallLayout.spaces.length })}
         </p>
         {children}

@@ -21,7 +21,7 @@ function DepositActions({ deposit }) {
   const { id, status, payer, amountYen } = deposit;
   if (status !== 'review' && status !== 'dismissed') return null;
   return (
-    <div className="flex justify-end gap-1">
+    <div className="flex justify-end gap-1 max-xl:flex-wrap">
       {status === 'review' && (
         <ConfirmButton
           isSmall

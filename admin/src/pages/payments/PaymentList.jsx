@@ -37,7 +37,7 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
     },
     {
       renderCell: (application) => (
-        <div className="flex justify-end gap-1">
+        <div className="flex justify-end gap-1 max-xl:flex-wrap">
           <PaymentButtons isSmall application={application} />
         </div>
       ),

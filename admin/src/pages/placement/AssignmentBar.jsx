@@ -27,18 +27,20 @@ export default function AssignmentBar({ placement, isPending, onAssign, onDesele
         <h2 className="truncate text-base">{placement.circleName}</h2>
         <p className="caption truncate">{t('placement.selectedHint')}</p>
       </div>
-      <input
-        autoFocus
-        aria-label={codeLabel}
-        placeholder={codeLabel}
-        value={spaceCode}
-        onChange={({ target }) => setSpaceCode(target.value)}
-        className="input w-36 font-display"
-      />
-      <Button type="submit" variant="primary" disabled={spaceCode.trim() === ''} isLoading={isPending}>
-        {t('placement.assign')}
-      </Button>
-      {placement.spaceCode && <Button onClick={() => onAssign('')}>{t('placement.unassign')}</Button>}
+      <div className="flex gap-2 max-xl:order-last max-xl:w-full max-xl:flex-wrap max-xl:*:grow">
+        <input
+          autoFocus
+          aria-label={codeLabel}
+          placeholder={codeLabel}
+          value={spaceCode}
+          onChange={({ target }) => setSpaceCode(target.value)}
+          className="input w-36 font-display"
+        />
+        <Button type="submit" variant="primary" disabled={spaceCode.trim() === ''} isLoading={isPending}>
+          {t('placement.assign')}
+        </Button>
+        {placement.spaceCode && <Button onClick={() => onAssign('')}>{t('placement.unassign')}</Button>}
+      </div>
       <IconButton icon={XIcon} label={t('common.clearSelection')} onClick={onDeselect} />
     </form>
   );
