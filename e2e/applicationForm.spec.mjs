@@ -23,7 +23,7 @@ async function advanceToCutStep(page, days = [1]) {
 async function advanceFromCutToReview(page) {
   await pickFiles(getButton(page, 'From Files'), await createImageFile());
   await expect(page.getByText('Cut added')).toBeVisible();
-  await getButton(page, 'Next: genre and terms').click();
+  await getButton(page, 'Next: genre').click();
   await page.getByRole('checkbox', { name: 'I agree to the event’s terms' }).click();
   await getButton(page, 'Next: review').click();
   await expect(page.getByText('Step 5 of 6')).toBeVisible();

@@ -17,7 +17,7 @@ export default function EmptyView({ icon, tone = 'success', title, message, acti
       <View style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={isCompact ? 26 : 36} color={foreground} />
       </View>
-      <AppText role="heading" variant="title" style={styles.text}>
+      <AppText role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.text}>
         {title}
       </AppText>
       {Boolean(message) && (

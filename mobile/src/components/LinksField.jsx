@@ -34,7 +34,6 @@ export default function LinksField({ name }) {
           <View key={index} style={styles.row}>
             <TextField
               label={t('circleForm.link', { number: index + 1 })}
-              icon="link"
               value={link}
               inputMode="url"
               autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FIXED_HEIGHT_MAX_FONT_SCALE, sizes, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, FIXED_WIDTH_MAX_FONT_SCALE, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import BackButton from './BackButton';
 
@@ -14,7 +14,7 @@ export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, 
             role="heading"
             variant={isRoot ? 'display' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={children ? 1 : FIXED_HEIGHT_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={children ? 1 : FIXED_WIDTH_MAX_FONT_SCALE}
           >
             {title}
           </AppText>

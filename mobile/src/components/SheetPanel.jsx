@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, spacing } from '../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -9,7 +9,7 @@ import KeyboardAwareScrollView from './KeyboardAwareScrollView';
 import SlideIn from './SlideIn';
 
 /** A longer title uses smaller type. It is not truncated, because a Japanese question ends with its verb. */
-const LONG_TITLE_LENGTH = 50;
+const LONG_TITLE_LENGTH = 40;
 
 /** The title, content and footer of a `BottomSheet`. While `isHidden`, the content keeps its state. */
 export default function SheetPanel({ title, footer, isHidden = false, onClose, children }) {
@@ -29,7 +29,7 @@ export default function SheetPanel({ title, footer, isHidden = false, onClose, c
         <AppText
           role="heading"
           variant={titleVariant}
-          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -57,6 +57,8 @@ const jakartaSemiBold = { fontFamily: 'PlusJakartaSans_600SemiBold', fontWeight:
 /** Limits on the phone's text size setting: for all text, and for text in a bar or pill that cannot grow. */
 export const MAX_FONT_SCALE = 2;
 export const FIXED_HEIGHT_MAX_FONT_SCALE = 1.3;
+/** The limit at which a title or a tile's label still fits on one line at 320 pt. */
+export const FIXED_WIDTH_MAX_FONT_SCALE = 1.15;
 
 export const typography = {
   display: { ...outfitBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

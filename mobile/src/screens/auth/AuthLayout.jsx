@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
-import { spacing } from '../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 
 /** The frame of every sign-in step. `authForm` is the result of `useAuthForm`. */
 export default function AuthLayout({ authForm, illustration, title, message, submitLabel, children }) {
@@ -22,7 +22,7 @@ export default function AuthLayout({ authForm, illustration, title, message, sub
       <ScreenContent>
         {illustration}
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}>
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>

@@ -31,11 +31,13 @@ export default function MessageCard({ message, representativeId, isNew = message
           <AppText variant="bodyStrong" numberOfLines={1}>
             {authorName}
           </AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {formatRecentTime(createdAt, i18n.language)}
-          </AppText>
+          <View style={styles.time}>
+            <AppText variant="footnote" color="textSecondary">
+              {formatRecentTime(createdAt, i18n.language)}
+            </AppText>
+            {isNew && <Badge label={t('messages.new')} style={styles.badge} />}
+          </View>
         </View>
-        {isNew && <Badge label={t('messages.new')} style={styles.badge} />}
         <MessageMenu message={message} isRepresentative={isRepresentative} style={styles.menu} />
       </View>
       <AppText selectable>{body}</AppText>
@@ -68,7 +70,8 @@ const createStyles = (colors) =>
     newCard: { borderColor: colors.brand },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     author: { flex: 1 },
-    badge: { alignSelf: 'center' },
+    time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    badge: { paddingVertical: 1 },
     menu: { marginHorizontal: -spacing.sm },
     reply: {
       gap: spacing.xs,

@@ -22,7 +22,7 @@ export default function CircleIdentity({ circle }) {
       <View style={styles.text}>
         {circle.genre !== '' && <Badge label={circle.genre} />}
         <CircleNameHeading name={circle.name} />
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {circle.repName}
         </AppText>
       </View>

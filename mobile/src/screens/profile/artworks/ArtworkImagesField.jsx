@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
 import UploadStatus from '../../../components/UploadStatus';
 import { MAX_ARTWORK_IMAGE_COUNT, MAX_MEGABYTES_BY_PURPOSE } from '../../../constants/limits';
-import { radii, spacing } from '../../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useFormField } from '../../../hooks/useFormField';
 import { pickPhotos } from '../../../services/media/pickers';
@@ -47,7 +47,12 @@ export default function ArtworkImagesField({ uploader }) {
               onPress={() => uploader.pickAndUpload(() => pickPhotos(remainingCount))}
             >
               <Icon name="plus" size={24} color="action" />
-              <AppText variant="badge" color="action" style={styles.addLabel}>
+              <AppText
+                variant="badge"
+                color="action"
+                maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
+                style={styles.addLabel}
+              >
                 {t('artworks.addImages')}
               </AppText>
             </PressableScale>
@@ -69,7 +74,6 @@ const createStyles = (colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
-      padding: spacing.xs,
       borderRadius: radii.image,
       borderWidth: 1.5,
       borderStyle: 'dashed',
