@@ -29,16 +29,17 @@ function fetchAsApplicant({ id, account }) {
   return account.api.get(`/applications/${id}`);
 }
 
+async function previewExactDeposit(page, { paymentRef }) {
+  const statement = createCsvFile([RAKUTEN_HEADER, `20270110,"7,000",7000,${paymentRef} ﾔﾏﾀﾞ`]);
+  await previewImport(page, 'Import statement', statement);
+  await expect(getCount(page, 'Confirmed, ¥7,000')).toHaveText('1');
+}
+
 test('a previewed statement confirms nothing until it is imported', async ({
   page,
   scenario: { application },
 }) => {
-  await previewImport(
-    page,
-    'Import statement',
-    createCsvFile([RAKUTEN_HEADER, `20270110,"7,000",7000,${application.paymentRef} ﾔﾏﾀﾞ`]),
-  );
-  await expect(getCount(page, 'Confirmed, ¥7,000')).toHaveText('1');
+  await previewExactDeposit(page, application);
 
   await submitDialog(page, 'Cancel');
 
@@ -49,12 +50,7 @@ test('a statement whose result changed after the preview is previewed again', as
   page,
   scenario: { application },
 }) => {
-  await previewImport(
-    page,
-    'Import statement',
-    createCsvFile([RAKUTEN_HEADER, `20270110,7000,7000,${application.paymentRef}`]),
-  );
-  await expect(getCount(page, 'Confirmed, ¥7,000')).toHaveText('1');
+  await previewExactDeposit(page, application);
   await application.account.api.post(`/applications/${application.id}/cancel`);
 
   await getButton(getTopDialog(page), 'Import').click();

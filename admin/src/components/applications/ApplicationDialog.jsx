@@ -36,7 +36,7 @@ export default function ApplicationDialog({ applicationId, onClose }) {
               <Notice tone="warning">{t('payments.refund.message_erased')}</Notice>
             )}
             <div className="flex flex-wrap items-start gap-6">
-              <div className="w-40 space-y-3">
+              <div className={application.cutUrl ? 'w-40 space-y-3' : 'w-full'}>
                 {application.cutUrl && (
                   <a href={application.cutUrl} target="_blank" rel="noreferrer" className="block">
                     <img
