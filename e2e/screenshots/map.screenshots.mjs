@@ -22,7 +22,7 @@ test('map', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('map-list');
 
   await page.getByRole('searchbox').fill('ぬぬぬ');
-  await expect(page.getByText(t('map.noResultsMessage'))).toBeVisible();
+  await expect(page.getByText(t('circles.noResultsTitle'))).toBeVisible();
   await captureScreen('map-no-results');
 
   await jumpToResult(page, 'B-33a');

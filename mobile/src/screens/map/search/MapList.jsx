@@ -35,8 +35,8 @@ export default function MapList({ catalog, checks, stops, day, hall, query, onCl
     return (
       <EmptyView
         icon="search"
-        title={t('map.noResultsTitle', { query: searchText })}
-        message={t('map.noResultsMessage')}
+        title={t('circles.noResultsTitle')}
+        message={t('circles.noResultsForQuery', { query: searchText })}
         actionLabel={t('common.clearSearch')}
         onAction={onClearQuery}
       />
