@@ -13,6 +13,7 @@ use crate::ids::UserId;
 use crate::schema::media;
 
 /// Lists every column with a foreign key to `media`. A missing one makes the statement fail; it loses no file.
+/// The images of an open report stay too, because a take-down records their digests.
 const DELETE_UNREFERENCED_MEDIA: &str = "
     DELETE FROM media WHERE url IN (
         SELECT url FROM media
@@ -24,6 +25,9 @@ const DELETE_UNREFERENCED_MEDIA: &str = "
             AND NOT EXISTS (SELECT FROM events WHERE banner_url = media.url)
             AND NOT EXISTS (SELECT FROM participations WHERE cut_url = media.url)
             AND NOT EXISTS (SELECT FROM products WHERE image_url = media.url)
+            AND url NOT IN (
+                SELECT jsonb_array_elements_text(content -> 'imageUrls') FROM reports WHERE status = 'open'
+            )
         LIMIT $2
         FOR UPDATE SKIP LOCKED
     )
