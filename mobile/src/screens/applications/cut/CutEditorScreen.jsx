@@ -35,6 +35,8 @@ function CutForm({ application }) {
   const { id, event, snapshot, cutUrl, canReplaceCut, participations } = application;
   const saveMutation = useReplaceCut(id);
   const form = useBlurValidatedForm({ cutUrl, snapshot });
+  const { isDirty } = form.formState;
+  const isPublished = participations.some(({ published }) => published);
   const uploader = useUploads({
     purpose: 'cut',
     eventId: event.id,
@@ -62,11 +64,13 @@ function CutForm({ application }) {
       savedMessage={t('cutEditor.saved')}
       hasUploads={uploader.hasUploads}
     >
-      <RemovedCutNotice application={application} />
-      <CutStep event={event} uploader={uploader} />
-      {participations.some(({ published }) => published) && (
-        <Notice icon="eye" message={t('cutEditor.publicHint')} />
-      )}
+      {!isDirty && <RemovedCutNotice application={application} />}
+      {isDirty && isPublished && <Notice icon="eye" message={t('cutEditor.publicHint')} />}
+      <CutStep
+        event={event}
+        uploader={uploader}
+        badgeLabel={t(isDirty ? 'cutEditor.newCut' : 'cutEditor.currentCut')}
+      />
     </EditorForm>
   );
 }

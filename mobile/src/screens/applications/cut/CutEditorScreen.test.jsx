@@ -20,7 +20,7 @@ async function uploadNewCut() {
   const routes = await renderEditor(TAKEN_DOWN_APPLICATION);
   routes['POST /media'] = { url: '/media/new.png' };
   await pressButton('From Files');
-  await screen.findByText('Cut added');
+  await screen.findByText('New cut');
   return routes;
 }
 
@@ -49,7 +49,7 @@ test('a failed save keeps the uploaded cut', async () => {
   await pressButton('Save');
 
   await screen.findByText('Try again later.');
-  expect(screen.getByText('Cut added')).toBeVisible();
+  expect(screen.getByText('New cut')).toBeVisible();
 });
 
 test('a taken-down image gets no offer to crop it', async () => {

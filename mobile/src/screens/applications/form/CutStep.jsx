@@ -20,7 +20,7 @@ const CUT_PREVIEW_WIDTH = 108;
 const CROPPABLE_ERROR_CODES = ['wrong_cut_size', 'file_too_large', 'unsupported_format', 'cmyk_image'];
 
 /** @param {{event: import('@meguri/common/schema').Event}} props */
-export default function CutStep({ event, uploader }) {
+export default function CutStep({ event, uploader, badgeLabel }) {
   const { t } = useTranslation();
   const { value: cutUrl, error } = useFormField('cutUrl', { required: t('apply.cutRequired') });
   const circleName = useWatch({ name: 'snapshot.name' });
@@ -47,7 +47,7 @@ export default function CutStep({ event, uploader }) {
         <Panel style={styles.requirement}>
           <CutImage url={cutUrl} name={circleName} width={CUT_PREVIEW_WIDTH} event={event} isFullSize />
           <View style={styles.requirementText}>
-            {cutUrl && <Badge icon="check" label={t('apply.cutAdded')} style={styles.badge} />}
+            {cutUrl && <Badge icon="check" label={badgeLabel ?? t('apply.cutAdded')} style={styles.badge} />}
             <AppText variant="footnote" color="textSecondary">
               {t('apply.requiredSize')}
             </AppText>
