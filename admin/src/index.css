@@ -120,7 +120,7 @@
 
     /* A browser without anchor positioning centers it in the window. */
     @supports (position-area: bottom) {
-      @apply mx-0 my-2;
+      @apply my-2 -mr-0.5 ml-0;
       position-area: bottom span-left;
       position-try-fallbacks:
         flip-block,

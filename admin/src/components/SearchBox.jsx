@@ -23,7 +23,7 @@ export default function SearchBox({ label, value = '', onChange }) {
   }
 
   return (
-    <div className="relative min-w-48 flex-1">
+    <div className="relative min-w-48 flex-1 max-sm:basis-full">
       <SearchIcon
         size={16}
         className="pointer-events-none absolute top-1/2 left-3.5 -translate-y-1/2 text-text-secondary"

@@ -52,7 +52,7 @@ export default function TableFileField({ templateName, hint, upload, defaultEnco
           upload ? 'py-3' : 'py-9',
         )}
       >
-        <span className="grid size-11 place-items-center rounded-xl bg-tint text-action">
+        <span className="grid size-11 place-items-center rounded-xl bg-tint text-action max-sm:hidden">
           <FileSpreadsheetIcon size={22} />
         </span>
         <div className="min-w-0 flex-1 basis-40">

@@ -25,7 +25,7 @@ export default function AssignmentBar({ placement, isPending, onAssign, onDesele
     <form onSubmit={handleSubmit} className={clsx(BAR_CLASSES, 'bg-map-selection/10')}>
       <div className="min-w-0 flex-1 basis-40">
         <h2 className="truncate text-base">{placement.circleName}</h2>
-        <p className="caption truncate">{t('placement.selectedHint')}</p>
+        <p className="caption">{t('placement.selectedHint')}</p>
       </div>
       <div className="flex gap-2 max-xl:order-last max-xl:w-full max-xl:flex-wrap max-xl:*:grow">
         <input
