@@ -7,7 +7,8 @@ import { mergeRectangles } from '@meguri/common/map/rectangles';
 import { CANVAS_MARGIN, getViewportBounds } from './camera';
 import { buildCheckLayers } from './checkLayers';
 import { clampNumber } from './clampNumber';
-import { buildLandmarkPaths, layOutLandmarkBadges, layOutNextHallBadge } from './landmarkLayers';
+import { buildLandmarkPaths, layOutLandmarkBadges } from './landmarkLayers';
+import { layOutNextHallBadge } from './nextHallBadge';
 import { buildLegLayers, layOutStopMarkers } from './routeLayers';
 import { listSpaceTiles } from './spaceTiles';
 import { layOutTableNumbers } from './tableNumbers';
@@ -87,7 +88,7 @@ export function buildScene(plan, camera, viewport, content) {
 
   // The order is the priority: a label is dropped when an earlier one has reserved its bounds.
   const stopMarkers = layOutStopMarkers(context, routeSteps);
-  const badges = [...layOutNextHallBadge(context, routeSteps, stopMarkers), ...layOutLandmarkBadges(context)];
+  const badges = [...layOutNextHallBadge(context, content, stopMarkers), ...layOutLandmarkBadges(context)];
   const blockLabels = layOutBlockLabels(plan, {
     ...context,
     fontSize: clampNumber(blockFontSize, MIN_BLOCK_FONT_SIZE, MAX_BLOCK_FONT_SIZE),

@@ -98,15 +98,19 @@ describe('buildScene', () => {
     expect(buildHallScene(TABLE_SCALE, content).badges[0]).toMatchObject({ kind: 'nextHall', text: 'West' });
   });
 
-  it("moves the next hall's badge beside its stop when a control covers the area below", () => {
+  it("moves the next hall's badge above its stop when a control covers the area below", () => {
     const content = createSceneContent([spaces[0]]);
     content.routeSteps[0].nextHall = 'West';
     content.cornerBounds = [{ minX: 0, minY: 30, maxX: 60, maxY: 130 }];
 
-    expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({
-      minX: expect.closeTo(37.5),
-      minY: -3,
-    });
+    expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({ minY: -31.5, maxY: -9.5 });
+  });
+
+  it("moves the next hall's badge above its stop when the space below is checked", () => {
+    const { routeSteps, ...content } = createSceneContent([spaces[0], spaces[2]]);
+    content.routeSteps = [{ ...routeSteps[0], nextHall: 'West' }];
+
+    expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({ minY: -31.5, maxY: -9.5 });
   });
 
   it("shows only a landmark's icon when a control would cover its label", () => {

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { radii, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
-import { BADGE_FONT_SIZE } from '../../../utils/map/landmarkLayers';
+import { BADGE_FONT_SIZE } from '../../../utils/map/badgeBounds';
 
 const BADGE_STYLES = {
   entrance: { icon: 'log-in', background: 'action', foreground: 'onAction' },
