@@ -1,6 +1,7 @@
 //! Turns a received file into its `media` row and the files that are served.
 
-use std::fs;
+use std::fs::{self, File};
+use std::io::Write;
 use std::path::Path;
 
 use tempfile::NamedTempFile;
@@ -54,11 +55,17 @@ pub fn prepare_video(file: NamedTempFile, byte_count: u64) -> ApiResult<Prepared
     Ok(PreparedMedia { row, file, thumbnail: None })
 }
 
+/// Flushes each file to disk, so that a power failure cannot truncate an upload that a record refers to.
 pub fn store_files(media_directory: &Path, media: PreparedMedia) -> ApiResult<UploadedMedia> {
     let url = &media.row.url;
     if let Some(thumbnail) = media.thumbnail {
-        fs::write(storage::get_file_path(media_directory, &storage::get_thumbnail_url(url)), thumbnail)?;
+        let mut file =
+            File::create(storage::get_file_path(media_directory, &storage::get_thumbnail_url(url)))?;
+        file.write_all(&thumbnail)?;
+        file.sync_all()?;
     }
-    media.file.persist(storage::get_file_path(media_directory, url)).map_err(|failure| failure.error)?;
+    let file =
+        media.file.persist(storage::get_file_path(media_directory, url)).map_err(|failure| failure.error)?;
+    file.sync_all()?;
     Ok(media.row.into())
 }
