@@ -5,10 +5,10 @@
 
 use bytes::Bytes;
 use image::metadata::Orientation;
-use img_parts::ImageEXIF;
 use img_parts::jpeg::{Jpeg, JpegSegment, markers};
 use img_parts::png::Png;
 use img_parts::webp::WebP;
+use img_parts::{ImageEXIF, ImageICC};
 
 use super::errors;
 use super::limits::PixelSize;
@@ -27,6 +27,7 @@ pub struct StrippedImage {
     pub stored_size: PixelSize,
     /// Read from the EXIF data that `bytes` no longer contains.
     pub orientation: Orientation,
+    pub icc_profile: Option<Bytes>,
 }
 
 pub fn strip_jpeg(bytes: Bytes) -> ApiResult<StrippedImage> {
@@ -36,26 +37,29 @@ pub fn strip_jpeg(bytes: Bytes) -> ApiResult<StrippedImage> {
     }
     let stored_size = require_size(jpeg.dimensions().map(|(width, height)| (width.into(), height.into())))?;
     let orientation = read_orientation(&jpeg);
+    let icc_profile = jpeg.icc_profile();
     jpeg.segments_mut().retain(is_allowed_jpeg_segment);
-    Ok(StrippedImage { bytes: encode_without_trailer(jpeg)?, stored_size, orientation })
+    Ok(StrippedImage { bytes: encode_without_trailer(jpeg)?, stored_size, orientation, icc_profile })
 }
 
 pub fn strip_png(bytes: Bytes) -> ApiResult<StrippedImage> {
     let mut png = Png::from_bytes(bytes).map_err(|_| errors::corrupt_image())?;
     let stored_size = require_size(png.dimensions())?;
     let orientation = read_orientation(&png);
+    let icc_profile = png.icc_profile();
     png.chunks_mut().retain(|chunk| ALLOWED_PNG_CHUNKS.contains(&&chunk.kind()));
-    Ok(StrippedImage { bytes: png.encoder().bytes(), stored_size, orientation })
+    Ok(StrippedImage { bytes: png.encoder().bytes(), stored_size, orientation, icc_profile })
 }
 
 pub fn strip_webp(bytes: Bytes) -> ApiResult<StrippedImage> {
     let mut webp = WebP::from_bytes(bytes).map_err(|_| errors::corrupt_image())?;
     let stored_size = require_size(webp.dimensions())?;
     let orientation = read_orientation(&webp);
+    let icc_profile = webp.icc_profile();
     webp.chunks_mut().retain(|chunk| ALLOWED_WEBP_CHUNKS.contains(&&chunk.id()));
     // `set_exif` also brings the feature flags of the VP8X header up to date.
     webp.set_exif(None);
-    Ok(StrippedImage { bytes: webp.encoder().bytes(), stored_size, orientation })
+    Ok(StrippedImage { bytes: webp.encoder().bytes(), stored_size, orientation, icc_profile })
 }
 
 fn require_size(dimensions: Option<(u32, u32)>) -> ApiResult<PixelSize> {

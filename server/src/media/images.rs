@@ -8,6 +8,7 @@ use image::metadata::Orientation;
 use image::{DynamicImage, ImageFormat};
 use img_parts::{DynImage, ImageICC};
 
+use super::color_profiles::convert_to_srgb;
 use super::errors;
 use super::image_metadata::{StrippedImage, strip_jpeg, strip_png, strip_webp};
 use super::limits::{MAX_IMAGE_MEGAPIXELS, PixelSize};
@@ -39,15 +40,22 @@ pub fn process_image(bytes: Bytes, cut_size: Option<PixelSize>) -> ApiResult<Pro
 
     let mut pixels =
         image::load_from_memory_with_format(&stripped.bytes, format).map_err(|_| errors::corrupt_image())?;
-    let mut bytes = stripped.bytes;
-    if stripped.orientation != Orientation::NoTransforms {
+    let StrippedImage { mut bytes, orientation, icc_profile, .. } = stripped;
+    if orientation != Orientation::NoTransforms {
         pixels = shrink_to_fit(pixels, ROTATED_IMAGE_LONG_SIDE);
-        pixels.apply_orientation(stripped.orientation);
-        bytes = encode_like_original(&pixels, format, bytes)?;
+        pixels.apply_orientation(orientation);
+        bytes = encode_with_profile(&pixels, format, icc_profile.clone())?;
     }
     let size = PixelSize { width: pixels.width(), height: pixels.height() };
-    let thumbnail = shrink_to_fit(composite_onto_white(pixels), THUMBNAIL_LONG_SIDE);
-    Ok(ProcessedImage { bytes, extension, size, thumbnail: encode_jpeg(&thumbnail, THUMBNAIL_QUALITY)? })
+    Ok(ProcessedImage { bytes, extension, size, thumbnail: encode_thumbnail(pixels, icc_profile)? })
+}
+
+/// A thumbnail is converted to sRGB, because an embedded profile can be larger than its pixel data.
+/// Like a browser, this ignores an unusable profile.
+fn encode_thumbnail(pixels: DynamicImage, icc_profile: Option<Bytes>) -> anyhow::Result<Vec<u8>> {
+    let thumbnail = shrink_to_fit(composite_onto_white(pixels), THUMBNAIL_LONG_SIDE).into_rgb8();
+    let converted = icc_profile.and_then(|profile| convert_to_srgb(&thumbnail, &profile).ok());
+    encode_jpeg(&converted.unwrap_or(thumbnail).into(), THUMBNAIL_QUALITY)
 }
 
 fn get_upright_size(image: &StrippedImage) -> PixelSize {
@@ -101,16 +109,15 @@ fn composite_onto_white(pixels: DynamicImage) -> DynamicImage {
     buffer.into()
 }
 
-/// Encodes `pixels` in `format`, with the color profile of `original`.
-fn encode_like_original(
+fn encode_with_profile(
     pixels: &DynamicImage,
     format: ImageFormat,
-    original: Bytes,
+    icc_profile: Option<Bytes>,
 ) -> anyhow::Result<Bytes> {
     let mut output = parse_container(encode_image(pixels, format)?.into())?;
     // `encode_jpeg` writes RGB, for which a grayscale profile is invalid.
     if format != ImageFormat::Jpeg || pixels.color().has_color() {
-        output.set_icc_profile(parse_container(original)?.icc_profile());
+        output.set_icc_profile(icc_profile);
     }
     Ok(output.encoder().bytes())
 }

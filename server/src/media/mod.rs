@@ -1,6 +1,7 @@
 //! Uploaded images and videos.
 
 mod cleanup;
+mod color_profiles;
 mod download;
 mod errors;
 mod image_metadata;

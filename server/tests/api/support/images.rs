@@ -69,7 +69,7 @@ pub fn add_exif(image: Vec<u8>, orientation: u8) -> Vec<u8> {
     container.encoder().bytes().to_vec()
 }
 
-pub fn add_icc_profile(image: Vec<u8>, profile: &'static str) -> Vec<u8> {
+pub fn add_icc_profile(image: Vec<u8>, profile: impl Into<Bytes>) -> Vec<u8> {
     let mut container = parse_container(image);
     container.set_icc_profile(Some(profile.into()));
     container.encoder().bytes().to_vec()
