@@ -34,6 +34,6 @@ export default function ImageField({ name, label, uploader, imageStyle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  button: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { flexShrink: 1, marginLeft: spacing.xs, paddingHorizontal: spacing.md },
 });

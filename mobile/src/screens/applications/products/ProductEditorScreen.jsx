@@ -88,4 +88,4 @@ function ProductForm({ participationId, product: { id, title, priceYen, imageUrl
   );
 }
 
-const styles = StyleSheet.create({ image: { width: 80, height: 113 } });
+const styles = StyleSheet.create({ image: { width: 72, height: 102 } });

@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
 import UploadStatus from '../../../components/UploadStatus';
 import { MAX_ARTWORK_IMAGE_COUNT, MAX_MEGABYTES_BY_PURPOSE } from '../../../constants/limits';
-import { FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
+import { ARTWORK_ASPECT_RATIO, FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useFormField } from '../../../hooks/useFormField';
 import { pickPhotos } from '../../../services/media/pickers';
@@ -40,7 +40,7 @@ export default function ArtworkImagesField({ uploader }) {
           </View>
         ))}
         {remainingCount > 0 && (
-          <View style={[styles.cell, imageUrls.length === 0 && styles.onlyCell]}>
+          <View style={imageUrls.length === 0 ? styles.onlyCell : styles.cell}>
             <PressableScale
               disabled={uploader.isPicking}
               style={styles.add}
@@ -67,8 +67,8 @@ export default function ArtworkImagesField({ uploader }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-    cell: { width: '25%', height: 116, padding: spacing.xs },
-    onlyCell: { width: '100%' },
+    cell: { width: '25%', aspectRatio: ARTWORK_ASPECT_RATIO, padding: spacing.xs },
+    onlyCell: { width: '100%', height: 116, padding: spacing.xs },
     add: {
       flex: 1,
       alignItems: 'center',
