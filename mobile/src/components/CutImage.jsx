@@ -6,8 +6,9 @@ const DEFAULT_CUT_SIZE = { cutWidth: 635, cutHeight: 903 };
 const LARGE_NAME_MIN_WIDTH = 90;
 
 /** A circle cut at the proportions of `event`. Without an image it shows the circle's `name`. */
-export default function CutImage({ url, name, width, event = DEFAULT_CUT_SIZE, isFullSize, isDimmed }) {
-  const height = Math.round((width * event.cutHeight) / event.cutWidth);
+export default function CutImage({ url, name, width, event, isFullSize, isDimmed }) {
+  const { cutWidth, cutHeight } = event?.cutWidth ? event : DEFAULT_CUT_SIZE;
+  const height = Math.round((width * cutHeight) / cutWidth);
   const isLarge = width >= LARGE_NAME_MIN_WIDTH;
   const fallback = (
     <AppText

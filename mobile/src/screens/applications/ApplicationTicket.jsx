@@ -5,7 +5,6 @@ import AppText from '../../components/AppText';
 import CutImage from '../../components/CutImage';
 import { radii, shadows, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
-import { useEvent } from '../../hooks/useEvents';
 import StageBadge from './StageBadge';
 import TicketStub from './TicketStub';
 
@@ -19,7 +18,6 @@ export default function ApplicationTicket({ application }) {
   const { i18n } = useTranslation();
   const styles = useStyles(createStyles);
   const { event, snapshot, cutUrl, status, participations } = application;
-  const eventWithCutSize = useEvent(event.id);
   const isInactive = INACTIVE_STATUSES.includes(status);
   const headerColor = isInactive ? 'text' : 'onImage';
 
@@ -35,7 +33,7 @@ export default function ApplicationTicket({ application }) {
         </AppText>
       </View>
       <View style={styles.body}>
-        <CutImage url={cutUrl} name={snapshot.name} width={70} event={eventWithCutSize} />
+        <CutImage url={cutUrl} name={snapshot.name} width={70} event={event} />
         <View style={styles.bodyText}>
           {participations.length === 0 && (
             <AppText variant="footnote" color="textSecondary">

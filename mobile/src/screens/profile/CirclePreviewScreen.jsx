@@ -10,7 +10,6 @@ import ScreenHeader from '../../components/ScreenHeader';
 import Section from '../../components/Section';
 import { useApplications } from '../../hooks/useApplications';
 import { useArtworks } from '../../hooks/useArtworks';
-import { useEvent } from '../../hooks/useEvents';
 import { useOwnCircle } from '../../hooks/useOwnCircle';
 import { useProducts } from '../../hooks/useProducts';
 import ArtworkSection from '../circles/detail/ArtworkSection';
@@ -39,16 +38,17 @@ function CirclePreview({ circle }) {
   const { t } = useTranslation();
   const { data: artworks = [], error, refetch } = useArtworks();
   const application = useApplications().data?.find(({ participations }) => participations.length > 0);
-  const event = useEvent(application?.eventId);
+  // `CircleIdentity` already shows the icon.
+  const profile = application ? circle : { ...circle, iconUrl: null };
 
   return (
     <ScreenContent>
-      {event ? (
-        <CircleSummary event={event} entry={createPreviewEntry(circle, application)} />
+      {application ? (
+        <CircleSummary event={application.event} entry={createPreviewEntry(circle, application)} />
       ) : (
         <CircleIdentity circle={circle} />
       )}
-      <ProfileSection circle={circle} />
+      <ProfileSection circle={profile} />
       {application ? (
         <PreviewProducts participationId={application.participations[0].id} artworks={artworks} />
       ) : (
