@@ -21,7 +21,7 @@ export default function FilterSelect({
       value={value}
       onChange={({ target }) => onChange(target.value)}
       className={clsx(
-        'field-sizing-content min-h-10 max-w-56 rounded-full font-medium pointer-coarse:min-h-11',
+        'field-sizing-content min-h-10 rounded-full font-medium pointer-coarse:min-h-11',
         emptyLabel && value ? 'border-transparent bg-tint text-action' : 'border-border bg-fill',
       )}
     />
