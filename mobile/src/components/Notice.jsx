@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     paddingVertical: TEXT_PADDING,
   },
   // An action that would leave the message less than its basis wraps below it.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  // With `flexShrink` too, Yoga would replace the basis of this only flexible child with 0, and nothing would wrap.
+  message: { flexGrow: 1, flexBasis: '70%' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
