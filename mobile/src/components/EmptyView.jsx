@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, TONES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
@@ -6,14 +7,23 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** Fills the available area with an icon, a title, one sentence and one action. */
+/**
+ * Fills the available area with an icon, a title, one sentence and one action, and scrolls if they overflow it.
+ * Inside a list or another scroll view it has its content's height, so only the outer view scrolls.
+ */
 export default function EmptyView({ icon, tone = 'success', title, message, actionLabel, onAction }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   const isCompact = useIsShortWindow();
+  const padding = isCompact ? spacing.lg : spacing.xl;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, padding);
 
   return (
-    <View style={[styles.view, isCompact && styles.compactView]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { padding, paddingBottom }]}
+    >
       <View style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={isCompact ? 26 : 36} color={foreground} />
       </View>
@@ -26,12 +36,12 @@ export default function EmptyView({ icon, tone = 'success', title, message, acti
         </AppText>
       )}
       {onAction && <Button label={actionLabel} style={styles.action} onPress={() => onAction()} />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   disc: {
     width: 96,
     height: 96,
@@ -40,7 +50,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
-  compactView: { padding: spacing.lg },
   compactDisc: { width: 64, height: 64, marginBottom: 0 },
   text: { width: '100%', maxWidth: 320, textAlign: 'center' },
   action: { minWidth: 160, marginTop: spacing.sm, paddingHorizontal: spacing.xl },
