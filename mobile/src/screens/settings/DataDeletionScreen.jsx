@@ -34,8 +34,8 @@ function RequestForm() {
     { icon: 'calendar', text: t('deletion.circleWithdrawn') },
   ];
   const laterConsequences = [
+    { icon: 'rotate-ccw', text: t('deletion.refundFirst') },
     { icon: 'trash-2', text: t('deletion.accountErased') },
-    { icon: 'x-circle', text: t('deletion.applicationsCancelled') },
     { icon: 'archive', text: t('deletion.paymentsKept') },
   ];
 

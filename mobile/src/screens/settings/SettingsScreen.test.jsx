@@ -124,6 +124,6 @@ describe('data deletion', () => {
     await screen.findByText(/We received your request/);
     await pressButton('Back');
 
-    expect(await screen.findByText('Requested on Wed 4 March 2020')).toBeVisible();
+    expect(await screen.findByText('On Wed 4 March 2020')).toBeVisible();
   });
 });
