@@ -83,6 +83,14 @@ export function countPendingChanges(userDatabase, userId, eventId = null) {
   });
 }
 
+/** Resolves to whether a user other than `userId` has unsent edits, which an expired session leaves. */
+export function hasOtherUserQueue(userDatabase, userId) {
+  return userDatabase.runTransaction(async (connection) => {
+    const row = await connection.getFirstAsync('SELECT 1 FROM queued_edits WHERE user_id <> ?', [userId]);
+    return row !== null;
+  });
+}
+
 export function listPendingEventIds(userDatabase, userId) {
   return userDatabase.runTransaction(async (connection) => {
     const rows = await connection.getAllAsync(

@@ -1,3 +1,4 @@
+import { hasOtherUserQueue } from '../../database/checklists';
 import { deleteUserData } from '../../database/userData';
 import { runInBackground } from '../../services/backgroundTask';
 import { eraseUserDrafts } from '../../services/draftStorage';
@@ -7,18 +8,21 @@ async function deleteUserRecords({ userId, userDatabase, circleDetailCache, offl
   await circleDetailCache.eraseDetails(userId);
   await offlineCopies.eraseProductImages();
   await deleteUserData(userDatabase, userId);
-  await eraseUserDrafts(userId);
 }
 
 /**
- * On a full disk SQLite cannot delete rows, so whole files are deleted. user.db can hold another user's queue, and
- * is deleted only if erasing the downloads did not free enough space.
+ * On a full disk SQLite cannot delete rows, so whole files are deleted: the downloads, and user.db if that did not
+ * free enough space. Rejects instead of deleting another user's queue, which exists nowhere else.
  */
 async function deleteUserFiles({ userId, userDatabase, offlineCopies }) {
   await offlineCopies.eraseAllDownloads();
-  await deleteUserData(userDatabase, userId).catch(userDatabase.deleteFile);
-  // Drafts are readable only by their user, so one that cannot be removed does not block sign-out.
-  runInBackground(eraseUserDrafts(userId));
+  try {
+    await deleteUserData(userDatabase, userId);
+  } catch (error) {
+    // A queue that cannot be read can never be sent.
+    if (await hasOtherUserQueue(userDatabase, userId).catch(() => false)) throw error;
+    await userDatabase.deleteFile();
+  }
 }
 
 async function deleteStoredUserData(services) {
@@ -28,6 +32,8 @@ async function deleteStoredUserData(services) {
   await queryClient.cancelQueries({ queryKey: getMessagesKey(userId) });
   await services.documents.deleteSharedFiles();
   await deleteUserRecords(services).catch(() => deleteUserFiles(services));
+  // Drafts are readable only by their user, so one that cannot be removed does not block sign-out.
+  runInBackground(eraseUserDrafts(userId));
   queryClient.removeQueries({ queryKey: getUserKey(userId) });
 }
 

@@ -8,6 +8,7 @@ import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 import { createTestSqlite } from '../../../test/sqlite';
+import { listStoredCatalogs } from '../../database/catalogs';
 import { countPendingChanges } from '../../database/checklists';
 import { readCircleDetail } from '../../database/circleDetails';
 import { createDatabases } from '../../database/schema';
@@ -36,6 +37,12 @@ async function renderWithCorruptDatabase() {
 async function expectSignedOut({ adapters }) {
   await screen.findByRole('button', { name: 'Sign in' });
   expect(await adapters.tokenStorage.getToken()).toBeNull();
+}
+
+async function discardAndSignOut(device) {
+  await confirmSignOut();
+  await pressButton('Discard and sign out');
+  await expectSignedOut(device);
 }
 
 beforeEach(() => {
@@ -149,6 +156,17 @@ test('signing out replaces a corrupt user.db, so the next session can store a ch
   expect(await screen.findByRole('checkbox', { name: 'Checked' })).toBeVisible();
 });
 
+test('a draft that cannot be removed does not make sign-out delete the catalogs', async () => {
+  const device = await renderWithUnsentCheck();
+  await writeInputDraft(TEST_USER.id, 'memo.1', 'New book');
+  failAsyncStorageRemovals();
+
+  await discardAndSignOut(device);
+
+  const { catalogDatabase } = createDatabases(device.adapters.sqlite);
+  expect(await listStoredCatalogs(catalogDatabase)).toMatchObject([{ eventId: 1 }]);
+});
+
 describe('on a full disk', () => {
   let device;
 
@@ -157,10 +175,8 @@ describe('on a full disk', () => {
     device.adapters.sqlite.setDiskFull(true);
   });
 
-  async function discardAndSignOut() {
-    await confirmSignOut();
-    await pressButton('Discard and sign out');
-    await expectSignedOut(device);
+  function restartAsOtherUser() {
+    return restartApp(device.adapters, { path: 'settings', user: { ...TEST_USER, id: 'other-user' } });
   }
 
   function countQueuedChanges() {
@@ -168,7 +184,7 @@ describe('on a full disk', () => {
   }
 
   test("signing out erases the user's checks", async () => {
-    await discardAndSignOut();
+    await discardAndSignOut(device);
 
     expect(await countQueuedChanges()).toBe(0);
   });
@@ -177,13 +193,13 @@ describe('on a full disk', () => {
     await writeInputDraft(TEST_USER.id, 'memo.1', 'New book');
     failAsyncStorageRemovals();
 
-    await discardAndSignOut();
+    await discardAndSignOut(device);
 
     expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
   });
 
   test('signing out erases the circle details that the user has seen', async () => {
-    await discardAndSignOut();
+    await discardAndSignOut(device);
 
     const { catalogDatabase } = createDatabases(device.adapters.sqlite);
     expect(await readCircleDetail(catalogDatabase, { userId: TEST_USER.id, eventId: 1 }, 1)).toBeNull();
@@ -191,16 +207,22 @@ describe('on a full disk', () => {
 
   test("signing out keeps another user's queue if deleting the downloads frees space", async () => {
     const { sqlite, fileStorage } = device.adapters;
-    const restartedDevice = await restartApp(device.adapters, {
-      path: 'settings',
-      user: { ...TEST_USER, id: 'other-user' },
-    });
+    const restartedDevice = await restartAsOtherUser();
     await pressButton('Sign out');
     jest.spyOn(fileStorage, 'deleteAllFiles').mockImplementation(async () => sqlite.setDiskFull(false));
 
     await pressButton('Sign out now');
 
     await expectSignedOut(restartedDevice);
+    expect(await countQueuedChanges()).toBe(1);
+  });
+
+  test("signing out fails instead of deleting another user's queue", async () => {
+    await restartAsOtherUser();
+
+    await confirmSignOut();
+
+    await screen.findByText(/This phone is out of storage/);
     expect(await countQueuedChanges()).toBe(1);
   });
 });
