@@ -1,5 +1,14 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useLayoutEffect, useRef } from 'react';
-import { pickChangedFields } from '../utils/changedFields';
+import { get } from 'react-hook-form';
+
+/** Lists the path of each field of `values`, such as `snapshot.name`. An array is one field. */
+function listFieldPaths(values) {
+  return Object.entries(values).flatMap(([name, value]) => {
+    const hasFields = typeof value === 'object' && value !== null && !Array.isArray(value);
+    return hasFields ? listFieldPaths(value).map((path) => `${name}.${path}`) : name;
+  });
+}
 
 /**
  * For a `form` that opens with stored data: when a refresh changes `savedValues`, updates the fields that the user
@@ -9,13 +18,13 @@ export function useRefreshedValues(form, savedValues) {
   const previousValuesRef = useRef(savedValues);
 
   useLayoutEffect(() => {
-    const refreshedFields = Object.entries(pickChangedFields(savedValues, previousValuesRef.current));
-    if (refreshedFields.length === 0) return;
-    const editedFields = pickChangedFields(form.getValues(), previousValuesRef.current);
+    const previousValues = previousValuesRef.current;
+    if (isDeepEqual(savedValues, previousValues)) return;
     previousValuesRef.current = savedValues;
 
-    for (const [name, value] of refreshedFields) {
-      if (!(name in editedFields)) form.setValue(name, value);
+    for (const path of listFieldPaths(savedValues)) {
+      const isEdited = !isDeepEqual(form.getValues(path), get(previousValues, path));
+      if (!isEdited) form.setValue(path, get(savedValues, path));
     }
     form.resetDefaultValues(savedValues);
   }, [form, savedValues]);

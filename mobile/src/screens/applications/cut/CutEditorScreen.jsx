@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useApplication, useReplaceCut } from '../../../hooks/useApplications';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
 import CardSkeleton from '../CardSkeleton';
 import CutStep from '../form/CutStep';
@@ -34,7 +35,9 @@ function CutForm({ application }) {
   const navigation = useNavigation();
   const { id, event, snapshot, cutUrl, canReplaceCut, participations } = application;
   const saveMutation = useReplaceCut(id);
-  const form = useBlurValidatedForm({ cutUrl, snapshot });
+  const savedValues = { cutUrl, snapshot };
+  const form = useBlurValidatedForm(savedValues);
+  useRefreshedValues(form, savedValues);
   const { isDirty } = form.formState;
   const isPublished = participations.some(({ published }) => published);
   const uploader = useUploads({

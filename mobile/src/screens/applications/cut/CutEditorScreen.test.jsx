@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, createSubmittedApplication } from '../../../../test/circleFixtures';
+import { createDeferred } from '../../../../test/deferred';
 import { refuseWith } from '../../../../test/httpStub';
 import { pressButton } from '../../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cut.png', mimeType: 'image/png', size: 1000 }] }),
@@ -60,4 +61,20 @@ test('a taken-down image gets no offer to crop it', async () => {
 
   await screen.findByText('This image was removed.');
   expect(screen.queryByText(/Crop to/)).toBeNull();
+});
+
+test('a stored cut is no longer shown when the refresh reports its take-down', async () => {
+  const path = 'applications/1/cut';
+  const applications = [createSubmittedApplication({ status: 'accepted', canReplaceCut: true })];
+  const routes = createRepresentativeRoutes({ applications });
+  const { adapters } = await renderApp({ path, user: TEST_USER, routes });
+  await screen.findByText('Current cut');
+  const response = createDeferred();
+  await restartApp(adapters, { path, routes: { 'GET /applications': () => response.promise } });
+  await screen.findByText('Current cut');
+
+  await act(async () => response.resolve({ applications: [TAKEN_DOWN_APPLICATION] }));
+
+  await screen.findByText(/removed/);
+  expect(screen.queryByText('Current cut')).not.toBeOnTheScreen();
 });

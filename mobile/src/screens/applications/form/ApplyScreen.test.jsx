@@ -87,20 +87,38 @@ test('a draft resumes after an offline restart', async () => {
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
 });
 
-test('a draft that opened from stored data takes the values of a slow refresh', async () => {
-  const path = 'events/1/apply';
-  const draft = createApplication();
-  const routes = createRepresentativeRoutes({ applications: [draft] });
-  const { adapters } = await renderApp({ path, user: TEST_USER, routes });
-  await screen.findByText('Draft saved');
-  const response = createDeferred();
-  await restartApp(adapters, { path, routes: { 'GET /applications': () => response.promise } });
-  await screen.findByDisplayValue('夜間飛行社');
+describe('while the refresh of a stored draft hangs', () => {
+  let response;
 
-  const changedDraft = createApplication({ snapshot: { ...draft.snapshot, name: 'Remote name' } });
-  await act(async () => response.resolve({ applications: [changedDraft] }));
+  function finishRefresh() {
+    const snapshot = { ...createApplication().snapshot, name: 'Remote name', repName: 'Yuu' };
+    return act(async () => response.resolve({ applications: [createApplication({ snapshot })] }));
+  }
 
-  expect(await screen.findByDisplayValue('Remote name')).toBeVisible();
+  beforeEach(async () => {
+    const path = 'events/1/apply';
+    const routes = createRepresentativeRoutes({ applications: [createApplication()] });
+    const { adapters } = await renderApp({ path, user: TEST_USER, routes });
+    await screen.findByText('Draft saved');
+    response = createDeferred();
+    await restartApp(adapters, { path, routes: { 'GET /applications': () => response.promise } });
+    await screen.findByDisplayValue('夜間飛行社');
+  });
+
+  test('an untouched form takes the values that arrive', async () => {
+    await finishRefresh();
+
+    expect(await screen.findByDisplayValue('Remote name')).toBeVisible();
+  });
+
+  test('only the edited field of the circle info keeps its text', async () => {
+    await fillField('Circle name', 'Typed name');
+
+    await finishRefresh();
+
+    expect(await screen.findByDisplayValue('Yuu')).toBeVisible();
+    expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('Typed name');
+  });
 });
 
 test("the genre defaults to the circle's, which the first step has just set", async () => {
