@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
+import {
+  createApplication,
+  createRepresentativeRoutes,
+  createSubmittedApplication,
+} from '../../../test/circleFixtures';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 import { renderApplication } from '../../../test/renderApplication';
+import { createTestSqlite } from '../../../test/sqlite';
+import { createDatabases } from '../../database/schema';
+import { saveUserResource } from '../../database/userData';
 
 test('an unpaid application is cancelled after a confirmation', async () => {
   const routes = await renderApplication();
@@ -18,6 +25,14 @@ test('an unpaid application is cancelled after a confirmation', async () => {
   expect(await screen.findByRole('listitem', { name: /Cancelled/ })).toBeVisible();
 });
 
+test('a draft can be cancelled', async () => {
+  const routes = createRepresentativeRoutes({ applications: [createApplication()] });
+
+  await renderApp({ path: 'applications/1', user: TEST_USER, routes });
+
+  expect(await screen.findByRole('button', { name: 'Cancel application' })).toBeEnabled();
+});
+
 test('a paid application cannot be cancelled', async () => {
   await renderApplication({ status: 'paid', paidAt: '2027-01-03T00:00:00Z' });
 
@@ -28,4 +43,22 @@ test("a link to another user's application shows that it was not found", async (
   await renderApp({ path: 'applications/2', user: TEST_USER, routes: createRepresentativeRoutes() });
 
   expect(await screen.findByText('Not found')).toBeVisible();
+});
+
+test('a receipt that was stored without payment totals opens offline', async () => {
+  const application = createSubmittedApplication({
+    status: 'paid',
+    paidAt: '2027-01-03T00:00:00Z',
+    receivedYen: undefined,
+    manuallyConfirmedYen: undefined,
+    refundedYen: undefined,
+    canReplaceCut: undefined,
+  });
+  const sqlite = createTestSqlite();
+  const { userDatabase } = createDatabases(sqlite);
+  await saveUserResource(userDatabase, TEST_USER.id, 'applications', { value: [application] });
+
+  await renderApp({ path: 'applications/1', user: TEST_USER, adapters: { sqlite } });
+
+  expect(await screen.findByText('¥7,000 paid')).toBeVisible();
 });

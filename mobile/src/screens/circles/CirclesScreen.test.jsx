@@ -1,11 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+
 const CATALOG = createCatalogResponse([
   { name: '星屑ランプ', repNameKana: 'やまだ', spaceCodes: ['East A-01a'] },
-  { name: '山と珈琲', genre: 'Poetry', spaceCodes: ['East B-02a', 'East B-02b'] },
+  { name: '山と珈琲', repName: '峰まこと', genre: 'Poetry', spaceCodes: ['East B-02a', 'East B-02b'] },
   { name: '海猫通信', day: 2, spaceCodes: ['West あ-01a'] },
 ]);
 
@@ -98,4 +101,23 @@ test('a star pressed while signed out is checked after signing in', async () => 
   await submitSignInForm();
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName('Check 星屑ランプ');
+});
+
+test('a row opens the circle with its representative and space', async () => {
+  await renderCircles();
+
+  await pressButton('East B-02ab');
+
+  await screen.findByRole('heading', { name: '山と珈琲' });
+  expect(screen.getByText('峰まこと')).toBeVisible();
+  expect(screen.getByText('East B-02ab')).toBeVisible();
+});
+
+test('a star gives haptic feedback', async () => {
+  await renderCircles({ user: TEST_USER });
+  impactAsync.mockClear();
+
+  await pressControl('checkbox', 'Check 星屑ランプ');
+
+  expect(impactAsync).toHaveBeenCalledTimes(1);
 });

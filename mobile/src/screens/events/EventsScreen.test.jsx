@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -41,6 +42,17 @@ test('"Try again" loads the events after a failure', async () => {
   routes['GET /events'] = createEventsResponse([TEST_EVENT]);
 
   await pressButton('Try again');
+
+  expect(await screen.findByText('Coming up')).toBeVisible();
+});
+
+test('pulling to refresh shows a new event', async () => {
+  const routes = { 'GET /events': createEventsResponse([]) };
+  await renderApp({ routes });
+  await screen.findByText('No events yet');
+  routes['GET /events'] = createEventsResponse([TEST_EVENT]);
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByText('Coming up')).toBeVisible();
 });

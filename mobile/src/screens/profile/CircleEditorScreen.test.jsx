@@ -2,9 +2,15 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { openDeepLink } from '../../../test/deviceEvents';
-import { refuseWith } from '../../../test/httpStub';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///icon.png', mimeType: 'image/png' }] }),
+}));
 
 const KANA_ERROR = 'Write the reading in hiragana or katakana.';
 
@@ -45,6 +51,17 @@ test('a refusal that names a field replaces the hint of that field', async () =>
 
   expect(await screen.findByText('Use another name.')).toBeVisible();
   expect(screen.queryByText(/A pen name is fine/)).toBeNull();
+});
+
+test('a chosen icon is saved with the profile', async () => {
+  const { requests } = await renderEditor({ 'POST /media': { url: '/media/icon.png' } });
+  await pressButton('Choose image');
+  await screen.findByText('Change image');
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(listRequestBodies(requests, 'PUT /me/circle')).toMatchObject([{ iconUrl: '/media/icon.png' }]);
 });
 
 test('blank links are not sent', async () => {

@@ -64,6 +64,22 @@ test('adding a product keeps one that another phone has just added', async () =>
   expect(getSavedTitles()).toEqual(['New book', 'Postcard']);
 });
 
+test('a product is saved with its sample artwork', async () => {
+  const { routes } = await renderList([]);
+  routes['GET /me/artworks'] = { artworks: [{ id: 7, title: 'Night sky', adult: false }] };
+  await pressButton('Add product');
+  await fillField('Title', 'Postcard');
+  await fillField('Price in yen', '100');
+  await pressButton(/^Sample artwork/);
+  await pressControl('radio', 'Night sky');
+
+  await pressButton('Save');
+
+  await screen.findByText('Product saved');
+  const [{ body }] = routes['PUT /participations/1/products'].mock.lastCall;
+  expect(body.products).toMatchObject([{ title: 'Postcard', artworkId: 7 }]);
+});
+
 test('a price over ¥100,000 is refused with the limit', async () => {
   await renderList([]);
 

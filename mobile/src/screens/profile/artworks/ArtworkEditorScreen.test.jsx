@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { failWithNetworkError } from '../../../../test/httpStub';
-import { fillField, pressButton } from '../../../../test/interactions';
+import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -76,6 +76,31 @@ test('an image over 10 MB is refused with the limit', async () => {
   await pressButton('Add images');
 
   expect(await screen.findByText('This file is too large. The limit is 10 MB.')).toBeVisible();
+});
+
+test('a video over 60 seconds is refused with the limit', async () => {
+  await renderEditor({ assets: [{ uri: 'file:///clip.mp4', mimeType: 'video/mp4', duration: 61_000 }] });
+
+  await pressButton('Add a video');
+
+  expect(await screen.findByText('This video is too long. The limit is 60 seconds.')).toBeVisible();
+});
+
+test('the description and the adult flag are sent', async () => {
+  const { requests } = await renderEditor({ handleUpload: () => ({ url: '/media/photo.jpg' }) });
+  await fillField('Title', 'Night sky');
+  await fillField('Description (optional)', 'Twelve drawings');
+  await pressControl('switch', /Adult content/);
+  await pressButton('Add images');
+  await screen.findByLabelText('Cover, Image 1 of 1');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(listRequestBodies(requests, 'POST /me/artworks')).toMatchObject([
+      { description: 'Twelve drawings', adult: true },
+    ]),
+  );
 });
 
 test('the picker is limited to the number of images that still fit', async () => {
