@@ -1,6 +1,16 @@
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
+/** Runs in the browser. A catalog request reports half of its bytes and then stays pending. */
+function stallCatalogDownload() {
+  const { open } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.open = function openOrStall(method, url) {
+    const progressEvent = new ProgressEvent('progress', { lengthComputable: true, loaded: 1, total: 2 });
+    if (url.includes('/catalog')) this.send = () => this.dispatchEvent(progressEvent);
+    open.call(this, method, url);
+  };
+}
+
 test('events', async ({ openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp();
@@ -78,6 +88,13 @@ test('circles states', async ({ page, server, openApp, captureScreen, locale }) 
   await captureScreen('circle-detail-missing');
 });
 
+test('catalog download', async ({ page, openApp, captureScreen, locale }) => {
+  await page.addInitScript(stallCatalogDownload);
+  await openApp({ path: '/events/1/circles' });
+  await expect(page.getByText(createTranslator(locale)('circles.downloading'))).toBeVisible();
+  await captureScreen('circles-downloading');
+});
+
 test('circle detail and samples', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const page = await openApp({
@@ -99,6 +116,12 @@ test('circle detail and samples', async ({ server, openApp, captureScreen, local
   await page.getByText(t('circleDetail.sample'), { exact: true }).first().click();
   await page.getByRole('button', { name: t('samples.next') }).click();
   await captureScreen('sample-viewer');
+
+  await page.getByRole('radio', { name: t('samples.video') }).click();
+  const video = page.locator('video');
+  await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
+  await video.evaluate((element) => element.pause());
+  await captureScreen('sample-video');
 });
 
 test('longest names without images', async ({ server, openApp, captureScreen }) => {
