@@ -9,7 +9,7 @@ test('a short payment, then an excess and its refund', async ({ server, openApp,
   const { api } = await server.signIn(TEST_LOGINS.administrator);
   const { applications } = await account.api.get('/applications');
   const application = applications.find(({ status }) => status === 'submitted_unpaid');
-  const page = await openApp({ account, path: `/applications/${application.id}` });
+  const page = await openApp({ account, path: '/applications' });
 
   async function captureState(name, textKey) {
     await expect(getVisibleText(page, t(textKey))).toBeVisible();
@@ -17,7 +17,9 @@ test('a short payment, then an excess and its refund', async ({ server, openApp,
   }
 
   await matchDeposit(api, application, application.feeYen - 220);
-  await captureState('partial', 'payment.remaining');
+  await captureState('partial-list', 'payment.remaining');
+  await getVisibleText(page, t('payment.remaining')).click();
+  await captureState('partial', 'payment.received');
   await getButton(page, t('payment.payNow')).click();
   await captureState('remainder', 'payment.bankName');
   await getButton(page, t('payment.postpone')).click();

@@ -14,12 +14,20 @@ import { isPaymentDue } from '../../utils/applications/stage';
 import StageBadge from './StageBadge';
 import { useNextAction } from './useNextAction';
 
+/** The remainder of a partial payment, a refund that is due, or else the fee. */
+function describeAmount({ spaceType, days, feeYen, receivedYen, refundYen, refundStatus, payment }, t) {
+  if (payment && receivedYen > 0) return { amountYen: payment.amountYen, label: t('payment.remaining') };
+  if (refundStatus === 'due') return { amountYen: refundYen, label: t('payment.refundDue') };
+  return { amountYen: feeYen, label: t(`applications.spaceSummary.${spaceType}`, { count: days.length }) };
+}
+
 /** @param {{application: import('@meguri/common/schema').Application}} props */
 export default function ApplicationCard({ application }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const nextAction = useNextAction(application);
-  const { id, event, spaceType, days, feeYen, participations } = application;
+  const { id, event, days, participations } = application;
+  const { amountYen, label: amountLabel } = describeAmount(application, t);
   const spaceCodes = [...new Set(participations.map(({ spaceCode }) => spaceCode).filter(Boolean))];
 
   return (
@@ -44,9 +52,9 @@ export default function ApplicationCard({ application }) {
           {spaceCodes.length > 0 && <AppText variant="heading">{spaceCodes.join(' · ')}</AppText>}
           {spaceCodes.length === 0 && days.length > 0 && (
             <View style={styles.fee}>
-              <AppText variant="code">{formatYen(feeYen)}</AppText>
+              <AppText variant="code">{formatYen(amountYen)}</AppText>
               <AppText variant="footnote" color="textSecondary">
-                {t(`applications.spaceSummary.${spaceType}`, { count: days.length })}
+                {amountLabel}
               </AppText>
             </View>
           )}

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes, createSubmittedApplication } from '../../../test/circleFixtures';
+import {
+  createRepresentativeRoutes,
+  createSubmittedApplication,
+  PAYMENT_INSTRUCTIONS,
+} from '../../../test/circleFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 test('signed out, the tab explains what it is for', async () => {
@@ -29,6 +33,29 @@ test('a live update changes the status', async () => {
   await sendLiveUpdate({ type: 'application', applicationId: 1 });
 
   expect(await screen.findByText('Paid')).toBeVisible();
+});
+
+test('a partly paid application shows the remainder instead of the fee', async () => {
+  const payment = { ...PAYMENT_INSTRUCTIONS, amountYen: 220 };
+  const applications = [createSubmittedApplication({ receivedYen: 6780, payment })];
+  const routes = createRepresentativeRoutes({ applications });
+
+  await renderApp({ path: 'applications', user: TEST_USER, routes });
+
+  expect(await screen.findByText('¥220')).toBeVisible();
+  expect(screen.getByText('Left to pay')).toBeVisible();
+});
+
+test('an application with a refund due shows that amount', async () => {
+  const applications = [
+    createSubmittedApplication({ status: 'paid', payment: null, refundStatus: 'due', refundYen: 1000 }),
+  ];
+  const routes = createRepresentativeRoutes({ applications });
+
+  await renderApp({ path: 'applications', user: TEST_USER, routes });
+
+  expect(await screen.findByText('¥1,000')).toBeVisible();
+  expect(screen.getByText('Refund due')).toBeVisible();
 });
 
 describe('after an offline restart', () => {

@@ -11,7 +11,7 @@ function describeFee({ feeYen, paidAt, refundStatus }, t) {
 }
 
 /**
- * The fee, followed by the balance if a different amount has arrived.
+ * The fee, followed by the balance if a different amount has arrived or a refund is due.
  * @param {{application: import('@meguri/common/schema').Application}} props
  */
 export default function FeeRows({ application }) {
@@ -20,7 +20,7 @@ export default function FeeRows({ application }) {
   const feeLabel = t(`applications.spaceSummary.${spaceType}`, { count: days.length });
   const hasDifference = receivedYen > 0 && receivedYen !== feeYen;
 
-  if (!hasDifference) {
+  if (!hasDifference && refundStatus !== 'due') {
     return <SummaryRow label={feeLabel} value={describeFee(application, t)} valueVariant="subheading" />;
   }
   return (

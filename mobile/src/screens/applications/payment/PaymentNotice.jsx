@@ -9,15 +9,19 @@ import { getApplicationStage, isPaymentDue } from '../../../utils/applications/s
  */
 export default function PaymentNotice({ application }) {
   const { t } = useTranslation();
-  const { feeYen, receivedYen, refundYen, refundStatus, transferNotReceivedAt } = application;
+  const { feeYen, receivedYen, refundYen, refundStatus, payment, transferNotReceivedAt } = application;
   const stage = getApplicationStage(application);
 
   if (stage === 'waiting') return <Notice tone="success" icon="clock" message={t('payment.waiting')} />;
   if (isPaymentDue(application) && transferNotReceivedAt) {
     return <Notice tone="warning" icon="alert-triangle" message={t('payment.notReceived')} />;
   }
-  if (isPaymentDue(application) && receivedYen > 0) {
-    const message = t('payment.partial', { received: formatYen(receivedYen), fee: formatYen(feeYen) });
+  if (payment && receivedYen > 0) {
+    const message = t('payment.partial', {
+      received: formatYen(receivedYen),
+      fee: formatYen(feeYen),
+      remaining: formatYen(payment.amountYen),
+    });
     return <Notice tone="warning" icon="alert-triangle" message={message} />;
   }
   if (stage === 'overdue') return <Notice tone="warning" icon="clock" message={t('payment.overdue')} />;

@@ -40,10 +40,12 @@ test('a rejected application shows the refund that is due', async () => {
     status: 'rejected',
     paidAt: PAID_AT,
     decidedAt: '2027-01-04T00:00:00Z',
+    receivedYen: 7000,
     refundStatus: 'due',
     refundYen: 7000,
   });
 
+  expect(screen.getByLabelText('Refund due: ¥7,000')).toBeVisible();
   expect(screen.getByText('Refund of ¥7,000 due')).toBeVisible();
 });
 
@@ -52,6 +54,7 @@ test('a partial payment shows what was received and what remains', async () => {
 
   expect(screen.getByLabelText('Received: ¥6,780')).toBeVisible();
   expect(screen.getByLabelText('Left to pay: ¥220')).toBeVisible();
+  expect(screen.getByText(/Please transfer the remaining ¥220/)).toBeVisible();
 });
 
 test('an excess payment shows its refund due', async () => {
