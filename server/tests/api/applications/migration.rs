@@ -16,9 +16,8 @@ const INSERT_UNPAID_APPLICATION: &str = "
     INSERT INTO applications (event_id, circle_id, snapshot, status, fee_yen, submitted_at)
     VALUES (1, 1, '{}', 'submitted_unpaid', 7000, now())";
 
-/// Runs `statements` on an unpaid application in the earlier schema, then migrates and returns the application.
-fn migrate_application(statements: &str) -> ApplicationRow {
-    let database = TestDatabase::create_empty();
+/// Runs `statements` on an unpaid application in the earlier schema, then migrates.
+fn migrate_database(database: &TestDatabase, statements: &str) -> PgConnection {
     let mut connection = PgConnection::establish(&database.url).unwrap();
     let source = FileBasedMigrations::find_migrations_directory().unwrap();
     let migrations = connection.pending_migrations(source.clone()).unwrap();
@@ -28,6 +27,12 @@ fn migrate_application(statements: &str) -> ApplicationRow {
     }
     connection.batch_execute(&format!("{INSERT_UNPAID_APPLICATION}; {statements}")).unwrap();
     connection.run_pending_migrations(source).unwrap();
+    connection
+}
+
+fn migrate_application(statements: &str) -> ApplicationRow {
+    let database = TestDatabase::create_empty();
+    let mut connection = migrate_database(&database, statements);
     applications::table.select(ApplicationRow::as_select()).first(&mut connection).unwrap()
 }
 
@@ -78,4 +83,35 @@ fn pending_deletion_request_cancels_the_unpaid_application() {
     let application = migrate_application("UPDATE users SET deletion_requested_at = now()");
 
     assert_eq!(application.status, ApplicationStatus::Cancelled);
+}
+
+#[test]
+fn payment_that_omits_received_yen_is_refused() {
+    let database = TestDatabase::create_empty();
+    let mut connection = migrate_database(&database, "");
+
+    let error = connection.batch_execute("UPDATE applications SET status = 'paid'").unwrap_err();
+
+    assert!(error.to_string().contains("applications_fee_received_check"), "{error}");
+}
+
+#[test]
+fn refund_due_that_omits_received_yen_is_refused() {
+    let database = TestDatabase::create_empty();
+    let mut connection = migrate_database(&database, "UPDATE applications SET status = 'cancelled'");
+
+    let error = connection.batch_execute("UPDATE applications SET refund_yen = 7000").unwrap_err();
+
+    assert!(error.to_string().contains("applications_refund_total_check"), "{error}");
+}
+
+#[test]
+fn sent_refund_that_omits_refunded_yen_is_refused() {
+    let database = TestDatabase::create_empty();
+    let rejection = "UPDATE applications SET status = 'rejected', paid_at = now(), refund_yen = 7000";
+    let mut connection = migrate_database(&database, rejection);
+
+    let error = connection.batch_execute("UPDATE applications SET refunded_at = now()").unwrap_err();
+
+    assert!(error.to_string().contains("applications_refund_total_check"), "{error}");
 }
