@@ -1,10 +1,12 @@
 //! Decides whether a deposit confirms a payment.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 
+use chrono::NaiveDate;
 use diesel::Queryable;
 use itertools::Itertools;
 
+use super::file::Deposit;
 use super::model::ReviewReason;
 use crate::applications::{ApplicationStatus, is_valid_payment_reference};
 use crate::ids::ApplicationId;
@@ -15,6 +17,13 @@ pub struct ReferencedApplication {
     pub status: ApplicationStatus,
     /// The fee minus what has arrived.
     pub outstanding_yen: i32,
+}
+
+#[derive(PartialEq, Eq, Hash, Queryable)]
+pub struct CreditedDeposit {
+    application_id: ApplicationId,
+    date: NaiveDate,
+    amount_yen: i64,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -31,11 +40,11 @@ pub fn find_references(payer: &str) -> Vec<&str> {
 
 /// Marks a confirmed application as paid in `applications_by_reference`, so that a second transfer goes to review.
 pub fn decide_deposit(
-    payer: &str,
-    amount_yen: i64,
+    deposit: &Deposit,
     applications_by_reference: &mut HashMap<String, ReferencedApplication>,
+    credited_deposits: &HashSet<CreditedDeposit>,
 ) -> Decision {
-    let reference = match find_references(payer)[..] {
+    let reference = match find_references(&deposit.payer)[..] {
         [] => return Decision::Review(ReviewReason::NoReference, None),
         [reference] => reference,
         _ => return Decision::Review(ReviewReason::MultipleReferences, None),
@@ -43,8 +52,17 @@ pub fn decide_deposit(
     let Some(application) = applications_by_reference.get_mut(reference) else {
         return Decision::Review(ReviewReason::UnknownReference, None);
     };
-    if let Some(reason) = find_review_reason(application, amount_yen) {
+    if let Some(reason) = find_review_reason(application, deposit.amount_yen) {
         return Decision::Review(reason, Some(application.id));
+    }
+    // In a file with other columns, a deposit of half the fee has a new fingerprint and equals the remainder.
+    let equal_deposit = CreditedDeposit {
+        application_id: application.id,
+        date: deposit.date,
+        amount_yen: deposit.amount_yen,
+    };
+    if credited_deposits.contains(&equal_deposit) {
+        return Decision::Review(ReviewReason::AlreadyPaid, Some(application.id));
     }
     application.status = ApplicationStatus::Paid;
     Decision::Confirm(application.id)
@@ -72,7 +90,13 @@ mod tests {
             status: ApplicationStatus::SubmittedUnpaid,
             outstanding_yen: 7000,
         };
-        decide_deposit(payer, amount_yen, &mut [("12345674".to_owned(), application)].into())
+        let deposit = Deposit {
+            date: NaiveDate::default(),
+            amount_yen,
+            payer: payer.to_owned(),
+            fingerprint: Vec::new(),
+        };
+        decide_deposit(&deposit, &mut [("12345674".to_owned(), application)].into(), &HashSet::new())
     }
 
     #[test]

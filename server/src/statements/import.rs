@@ -31,6 +31,8 @@ pub fn record_deposits(
     let references = deposits.iter().flat_map(|deposit| find_references(&deposit.payer)).collect_vec();
     let mut applications = queries::lock_referenced_applications(connection, event_ids, &references)?;
     let mut known_fingerprints = find_known_fingerprints(connection, organizer_id, event_ids, &fingerprints)?;
+    let application_ids = applications.values().map(|application| application.id).collect_vec();
+    let credited_deposits = queries::load_credited_deposits(connection, &application_ids)?;
 
     let mut new_rows = Vec::new();
     let mut confirmed_ids = Vec::new();
@@ -38,7 +40,7 @@ pub fn record_deposits(
     for deposit in
         deposits.into_iter().filter(|deposit| known_fingerprints.insert(deposit.fingerprint.clone()))
     {
-        let decision = decide_deposit(&deposit.payer, deposit.amount_yen, &mut applications);
+        let decision = decide_deposit(&deposit, &mut applications, &credited_deposits);
         if let Decision::Confirm(application_id) = decision {
             confirmed_ids.push(application_id);
             confirmed_amounts.push(deposit.amount_yen);

@@ -1,11 +1,11 @@
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 
 use chrono::NaiveDate;
 use diesel::prelude::*;
 use itertools::Itertools;
 use serde::Serialize;
 
-use super::decisions::ReferencedApplication;
+use super::decisions::{CreditedDeposit, ReferencedApplication};
 use super::mapping::StatementMapping;
 use super::model::{ApplicationDeposit, ReviewReason, StatementRowId, StatementRowStatus};
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
@@ -59,6 +59,22 @@ pub fn lock_referenced_applications(
         .for_no_key_update()
         .load(connection)?;
     Ok(rows.into_iter().collect())
+}
+
+pub fn load_credited_deposits(
+    connection: &mut PgConnection,
+    application_ids: &[ApplicationId],
+) -> QueryResult<HashSet<CreditedDeposit>> {
+    let deposits: Vec<CreditedDeposit> = statement_rows::table
+        .filter(statement_rows::application_id.eq_any(application_ids))
+        .filter(statement_rows::status.eq_any(StatementRowStatus::CREDITED))
+        .select((
+            statement_rows::application_id.assume_not_null(),
+            statement_rows::deposit_date,
+            statement_rows::amount_yen,
+        ))
+        .load(connection)?;
+    Ok(deposits.into_iter().collect())
 }
 
 pub fn insert_rows(
