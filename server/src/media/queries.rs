@@ -25,8 +25,9 @@ const DELETE_UNREFERENCED_MEDIA: &str = "
             AND NOT EXISTS (SELECT FROM events WHERE banner_url = media.url)
             AND NOT EXISTS (SELECT FROM participations WHERE cut_url = media.url)
             AND NOT EXISTS (SELECT FROM products WHERE image_url = media.url)
-            AND url NOT IN (
-                SELECT jsonb_array_elements_text(content -> 'imageUrls') FROM reports WHERE status = 'open'
+            AND NOT EXISTS (
+                SELECT FROM reports, jsonb_array_elements_text(content -> 'imageUrls') AS image_url
+                WHERE status = 'open' AND image_url = media.url
             )
         LIMIT $2
         FOR UPDATE SKIP LOCKED
