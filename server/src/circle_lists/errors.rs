@@ -8,6 +8,14 @@ pub fn describe_differing_detail(first_row_number: usize) -> LocalizedText {
     )
 }
 
+pub fn describe_totals_row() -> LocalizedText {
+    LocalizedText::new(
+        "This looks like a row of totals. Delete the totals and any subtotals. If it is a circle, move it to \
+         another row.",
+        "合計の行のようです。合計と小計の行を削除してください。サークルの場合は、最終行以外に移動してください。",
+    )
+}
+
 pub fn withdrawals_not_allowed(withdrawal_count: usize) -> ApiError {
     let text = LocalizedText::new(
         format!(

@@ -28,16 +28,10 @@ impl EventDays {
             return Ok(None);
         }
         let Self { start_date, day_count } = self;
-        let folded_text = fold_width(text).to_lowercase();
-        let day_text = folded_text.split('(').next().unwrap_or_default().trim();
-        let number_text = day_text.trim_start_matches("day").trim_end_matches("日目").trim();
-        let day = parse_integer(number_text, 1..=day_count).ok().or_else(|| {
-            let date = parse_date(text).ok()?;
-            (1..=day_count)
-                .zip(start_date.iter_days())
-                .find(|&(_, day_date)| day_date == date)
-                .map(|(day, _)| day)
-        });
+        let words = list_numeric_words(text);
+        // Otherwise `1日目（土）2日目（日）` would mean day 1 only.
+        let day =
+            self.find_day(text).filter(|&day| words.iter().all(|word| self.find_day(word) == Some(day)));
         day.map(Some).ok_or_else(|| {
             LocalizedText::new(
                 format!("Enter a day of the event, such as 1 or {start_date}. Its last day is day {day_count}. For every day, leave the cell empty."),
@@ -54,6 +48,27 @@ impl EventDays {
         let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
         Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
     }
+
+    /// Returns the day that `text` starts with.
+    fn find_day(self, text: &str) -> Option<i32> {
+        let folded_text = fold_width(text).to_lowercase();
+        let day_text = folded_text.split('(').next().unwrap_or_default().trim();
+        let number_text = day_text.trim_start_matches("day").trim_end_matches("日目").trim();
+        parse_integer(number_text, 1..=self.day_count).ok().or_else(|| {
+            let date = parse_date(text).ok()?;
+            (1..=self.day_count)
+                .zip(self.start_date.iter_days())
+                .find(|&(_, day_date)| day_date == date)
+                .map(|(day, _)| day)
+        })
+    }
+}
+
+/// Omits a time of day and any text in parentheses.
+fn list_numeric_words(text: &str) -> Vec<String> {
+    let folded_text = fold_width(text);
+    let words = folded_text.split(['(', ')']).step_by(2).flat_map(str::split_whitespace);
+    words.filter(|word| word.contains(char::is_numeric) && !word.contains(':')).map(str::to_owned).collect()
 }
 
 #[cfg(test)]
@@ -67,6 +82,14 @@ mod tests {
     #[test]
     fn day_is_read_however_it_is_written() {
         for text in ["2", "Day 2", "Day 2 (Sat)", "２日目", "2日目（土）", "2099/8/15"] {
+            assert_eq!(parse_day(text), Ok(Some(2)), "{text}");
+        }
+    }
+
+    #[test]
+    fn time_or_second_notation_is_not_another_day() {
+        for text in ["2099/8/15 0:00", "2099-08-15T10:00", "2日目（8/15）", "2099/8/15（土） 2日目"]
+        {
             assert_eq!(parse_day(text), Ok(Some(2)), "{text}");
         }
     }

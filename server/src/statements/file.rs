@@ -9,12 +9,10 @@ use crate::language::LocalizedText;
 use crate::tables::values::{
     CellResult, fold_width, parse_date, parse_identifier, parse_integer, parse_optional, parse_text,
 };
-use crate::tables::{RowErrors, RowReader, TableFile};
+use crate::tables::{RowErrors, RowReader, TableFile, is_total_label};
 
 const MAX_TEXT_LENGTH: usize = 500;
 const MAX_YEN: i64 = 999_999_999_999;
-/// What the date cell of a row of totals holds, in lower case.
-const TOTAL_LABELS: [&str; 3] = ["total", "合計", "小計"];
 
 pub struct Deposit {
     pub date: NaiveDate,
@@ -37,8 +35,7 @@ pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<S
     let deposits = file.read_table(&mapping.list_columns())?.parse_rows(|row| {
         let amount_yen =
             parse_optional_cell(row, Some(&mapping.amount_column), parse_yen)?.unwrap_or_default();
-        let date_text = row.get_text(build_column(&mapping.date_column)).to_lowercase();
-        if amount_yen <= 0 || TOTAL_LABELS.contains(&date_text.as_str()) {
+        if amount_yen <= 0 || is_total_label(row.get_text(build_column(&mapping.date_column))) {
             skipped_count += 1;
             return None;
         }

@@ -5,6 +5,7 @@ mod errors;
 mod header;
 mod row_errors;
 mod rows;
+mod totals;
 pub mod values;
 mod xlsx_source;
 
@@ -22,6 +23,7 @@ use self::row_errors::FileError;
 pub use self::row_errors::{RowError, RowErrors};
 use self::rows::Row;
 pub use self::rows::{RowReader, Table};
+pub use self::totals::is_total_label;
 use self::xlsx_source::XlsxSource;
 
 const MAX_FILE_MEGABYTES: usize = 20;

@@ -4,6 +4,7 @@ use unicode_normalization::UnicodeNormalization;
 use super::errors;
 use super::header::{Column, LocatedColumn};
 use super::row_errors::{FileError, RowErrors};
+use super::totals::is_totals_row;
 use crate::language::LocalizedText;
 
 pub struct Row {
@@ -48,6 +49,12 @@ impl<'a> Table<'a> {
 
     pub fn has_column(&self, column: Column) -> bool {
         self.columns.iter().any(|located_column| located_column.name == column.name)
+    }
+
+    /// Returns the number of the last row if it holds the totals of the others.
+    pub fn find_totals_row_number(&self) -> Option<usize> {
+        let [_, .., last_row] = &self.rows[..] else { return None };
+        is_totals_row(&last_row.cells, self.rows.len() - 1).then_some(last_row.number)
     }
 
     /// Calls `parse_row` for every row and collects what it returns. Fails if it rejected any cell.
