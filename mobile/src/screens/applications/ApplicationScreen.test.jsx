@@ -45,20 +45,23 @@ test("a link to another user's application shows that it was not found", async (
   expect(await screen.findByText('Not found')).toBeVisible();
 });
 
-test('a receipt that was stored without payment totals opens offline', async () => {
-  const application = createSubmittedApplication({
-    status: 'paid',
-    paidAt: '2027-01-03T00:00:00Z',
-    receivedYen: undefined,
-    manuallyConfirmedYen: undefined,
-    refundedYen: undefined,
-    canReplaceCut: undefined,
-  });
-  const sqlite = createTestSqlite();
-  const { userDatabase } = createDatabases(sqlite);
-  await saveUserResource(userDatabase, TEST_USER.id, 'applications', { value: [application] });
+test.each([{ status: 'paid' }, { status: 'rejected', refundStatus: 'due', refundYen: 7000 }])(
+  'a $status application that was stored without payment totals shows its receipt offline',
+  async (fields) => {
+    const application = createSubmittedApplication({
+      ...fields,
+      paidAt: '2027-01-03T00:00:00Z',
+      receivedYen: undefined,
+      manuallyConfirmedYen: undefined,
+      refundedYen: undefined,
+      canReplaceCut: undefined,
+    });
+    const sqlite = createTestSqlite();
+    const { userDatabase } = createDatabases(sqlite);
+    await saveUserResource(userDatabase, TEST_USER.id, 'applications', { value: [application] });
 
-  await renderApp({ path: 'applications/1', user: TEST_USER, adapters: { sqlite } });
+    await renderApp({ path: 'applications/1', user: TEST_USER, adapters: { sqlite } });
 
-  expect(await screen.findByText('¥7,000 paid')).toBeVisible();
-});
+    expect(await screen.findByText('¥7,000 paid')).toBeVisible();
+  },
+);

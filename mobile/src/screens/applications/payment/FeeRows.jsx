@@ -18,9 +18,10 @@ export default function FeeRows({ application }) {
   const { t } = useTranslation();
   const { spaceType, days, feeYen, receivedYen, refundedYen, refundYen, refundStatus, payment } = application;
   const feeLabel = t(`applications.spaceSummary.${spaceType}`, { count: days.length });
-  const hasDifference = receivedYen > 0 && receivedYen !== feeYen;
+  // A stored application can lack `receivedYen`.
+  const hasBalance = receivedYen > 0 && (receivedYen !== feeYen || refundStatus === 'due');
 
-  if (!hasDifference && refundStatus !== 'due') {
+  if (!hasBalance) {
     return <SummaryRow label={feeLabel} value={describeFee(application, t)} valueVariant="subheading" />;
   }
   return (
