@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { findWcagViolations } from '../support/accessibility.mjs';
 import { EVENT_PAGE_NAMES, getTopDialog, previewImport, waitUntilLoaded } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
@@ -8,8 +8,6 @@ import {
   createPaidApplication,
   createUnpaidApplication,
 } from '../support/organizer.mjs';
-
-const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Each page's buttons that open a dialog or a calendar. */
 const DIALOG_BUTTON_NAMES = {
@@ -22,12 +20,7 @@ const DIALOG_BUTTON_NAMES = {
 
 async function expectNoViolations(page, stateName) {
   await waitUntilLoaded(page);
-  // The legacy mode skips a second browser page, which only frames of another origin need.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_AA_TAGS).analyze();
-  const failures = violations.flatMap(({ nodes }) =>
-    nodes.map(({ html, failureSummary }) => ({ html, failureSummary })),
-  );
-  expect.soft(failures, stateName).toEqual([]);
+  expect.soft(await findWcagViolations(page), stateName).toEqual([]);
 }
 
 for (const colorScheme of ['light', 'dark']) {
