@@ -27,7 +27,7 @@ test('my checks', async ({ server, openApp, captureScreen, locale }) => {
   await page.getByRole('radio', { name: t('checks.viewModes.shopping') }).click();
   await captureScreen('checks-shopping');
 
-  await page.getByRole('radio', { name: t('checks.viewModes.route') }).click();
+  await page.getByRole('radio', { name: t('map.route') }).click();
   await page.getByRole('button', { name: t('common.day'), exact: true }).click();
   await page.getByRole('radio', { name: t('common.dayNumber', { day: 1 }) }).click();
   await captureScreen('checks-route-order');

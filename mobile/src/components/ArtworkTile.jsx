@@ -58,6 +58,6 @@ const createStyles = (colors) =>
       paddingHorizontal: spacing.sm,
       paddingVertical: spacing.xs,
       borderRadius: radii.image,
-      backgroundColor: colors.imageOverlay,
+      backgroundColor: colors.imageBadge,
     },
   });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, shadows, sizes, spacing } from '../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 import AppText from './AppText';
 import PressableScale from './PressableScale';
@@ -21,7 +21,12 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} style={styles.label}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>

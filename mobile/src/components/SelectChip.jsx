@@ -4,7 +4,7 @@ import Chip from './Chip';
 import OptionSheet from './OptionSheet';
 
 /** A chip that opens an `OptionSheet`. While `value` is null it shows `title` and is not highlighted. */
-export default function SelectChip({ title, options, value, onChange, isFloating = false, style }) {
+export default function SelectChip({ title, options, value, onChange, isFloating = false, ...chipProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = value === null ? undefined : options.find((option) => option.value === value);
 
@@ -22,8 +22,8 @@ export default function SelectChip({ title, options, value, onChange, isFloating
         trailingIcon="chevron-down"
         isSelected={Boolean(selectedOption) && !isFloating}
         isFloating={isFloating}
-        style={style}
         onPress={openSheet}
+        {...chipProps}
       />
       <OptionSheet
         isVisible={isOpen}

@@ -8,6 +8,7 @@ const imageColors = {
   imageScrimStart: 'rgba(10, 16, 38, 0)',
   imageScrimEnd: 'rgba(10, 16, 38, 0.82)',
   imageOverlay: 'rgba(10, 16, 38, 0.62)',
+  imageBadge: lightColors.text,
 };
 
 export const palettes = {

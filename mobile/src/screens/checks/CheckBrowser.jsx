@@ -8,23 +8,28 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SegmentedControl from '../../components/SegmentedControl';
-import { spacing } from '../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useServerClock } from '../../hooks/useEvents';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import ChecksMenu from './ChecksMenu';
 import ChecksSummary from './ChecksSummary';
 import CheckList from './list/CheckList';
 import ShoppingOverview from './shopping/ShoppingOverview';
-
-const VIEW_MODES = ['color', 'route', 'shopping'];
 
 /** The My checks tab of a user who has at least one check. */
 export default function CheckBrowser({ catalog, checks, savedAt }) {
   const { t } = useTranslation();
   const { event } = catalog;
   const getServerNow = useServerClock();
+  const isNarrow = useIsNarrowWindow();
   const [day, setDay] = useState(() => getCurrentEventDay(event, getServerNow()));
   const [viewMode, setViewMode] = useState('color');
   const dayChecks = useMemo(() => checks.filter((check) => day === null || check.day === day), [checks, day]);
+  const viewModes = [
+    { value: 'color', label: t('checks.viewModes.color') },
+    { value: 'route', label: t(isNarrow ? 'map.route' : 'checks.viewModes.route') },
+    { value: 'shopping', label: t('checks.viewModes.shopping') },
+  ];
 
   function renderList() {
     if (dayChecks.length === 0) {
@@ -43,7 +48,7 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
         <ChecksSummary eventId={event.id} checks={dayChecks} />
         <SegmentedControl
           label={t('checks.viewMode')}
-          options={VIEW_MODES.map((value) => ({ value, label: t(`checks.viewModes.${value}`) }))}
+          options={viewModes}
           value={viewMode}
           onChange={setViewMode}
         />
@@ -64,7 +69,13 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
   return (
     <Screen>
       <ScreenHeader title={t('checks.title')} subtitle={event.name}>
-        <DayChip event={event} allowsAllDays value={day} onChange={setDay} />
+        <DayChip
+          event={event}
+          allowsAllDays
+          value={day}
+          maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
+          onChange={setDay}
+        />
         <ChecksMenu
           catalog={catalog}
           checks={checks}

@@ -68,13 +68,7 @@ function CheckFrame({ color }) {
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
-    marginTop: 6,
-  },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: 6 },
   frame: { position: 'absolute', inset: -2, borderWidth: 3, borderRadius: radii.image + 2 },
   corner: {
     width: 24,
