@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { Image } from 'expo-image';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -18,6 +19,10 @@ function renderCircles({ user, routes } = {}) {
     user,
     routes: { 'GET /events/1/catalog': CATALOG, ...routes },
   });
+}
+
+function listImageUris() {
+  return screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
 }
 
 async function findOnlyResult() {
@@ -120,4 +125,23 @@ test('a star gives haptic feedback', async () => {
   await pressControl('checkbox', 'Check 星屑ランプ');
 
   expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the event is shown with its banner and dates', async () => {
+  const catalog = createCatalogResponse([{}], { event: { bannerUrl: '/media/banner.jpg' } });
+
+  await renderCircles({ routes: { 'GET /events/1/catalog': catalog } });
+
+  await findOnlyResult();
+  expect(screen.getByText('Fri 14 – Sat 15 August 2037')).toBeVisible();
+  expect(listImageUris()).toContain('https://api.example.com/media/banner.jpg');
+});
+
+test('a row shows the thumbnail of its cut', async () => {
+  const catalog = createCatalogResponse([{ cutUrl: '/media/lamp.jpg' }]);
+
+  await renderCircles({ routes: { 'GET /events/1/catalog': catalog } });
+
+  await findOnlyResult();
+  expect(listImageUris()).toContain('https://api.example.com/media/thumbnails/lamp.jpg');
 });
