@@ -63,18 +63,22 @@ fn describe_transfer(payment: PaymentInstructions, event: &EventRow) -> Localize
 
 /// `CONTACT_EMAIL` is the Reply-To address of every mail, and is in its signature.
 fn describe_refund_due(application: &ApplicationRow) -> Option<LocalizedText> {
-    let reference = application.payment_ref.as_deref().unwrap_or_default();
+    // An application with a fee of zero has no `payment_ref`.
+    let (english_identifier, japanese_identifier) = match &application.payment_ref {
+        Some(reference) => (format!("the reference {reference}"), format!("振込番号（{reference}）")),
+        None => ("your circle name".to_owned(), "サークル名".to_owned()),
+    };
     let refund = format_yen(application.refund_yen);
     (application.get_refund_status() == Some(RefundStatus::Due)).then(|| {
         LocalizedText::new(
             format!(
                 "The organizer will refund {refund}.\n\
-                 To receive it, reply to this email or write to the contact address below. Give the reference \
-                 {reference} and your bank, branch, account type, account number and account holder."
+                 To receive it, reply to this email or write to the contact address below. Give \
+                 {english_identifier} and your bank, branch, account type, account number and account holder."
             ),
             format!(
                 "{refund}は主催者から返金されます。\n\
-                 このメールへの返信、または末尾のお問い合わせ先へのメールで、振込番号（{reference}）と\
+                 このメールへの返信、または末尾のお問い合わせ先へのメールで、{japanese_identifier}と\
                  返金先の口座（金融機関名・支店名・口座種別・口座番号・口座名義）をお知らせください。"
             ),
         )
