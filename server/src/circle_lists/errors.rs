@@ -10,9 +10,9 @@ pub fn describe_differing_detail(first_row_number: usize) -> LocalizedText {
 
 pub fn describe_totals_row() -> LocalizedText {
     LocalizedText::new(
-        "This looks like a row of totals. Delete the totals and any subtotals. If it is a circle, move it to \
-         another row.",
-        "合計の行のようです。合計と小計の行を削除してください。サークルの場合は、最終行以外に移動してください。",
+        "This looks like a row of totals. Delete the totals and any subtotals. If it is a circle, add its \
+         reading or genre.",
+        "合計の行のようです。合計と小計の行を削除してください。サークルの場合は、読みまたはジャンルを入力してください。",
     )
 }
 

@@ -133,10 +133,10 @@ pub fn parse_circle_list(
         first_rows_by_external_id: HashMap::new(),
         row_numbers_by_circle_and_day: HashMap::new(),
     };
-    let totals_row_number = table.find_totals_row_number();
+    let totals_row_numbers = table.find_totals_row_numbers();
     table.parse_rows(|row| {
         // A circle can have any name, so skipping the row could omit one silently.
-        if Some(row.get_row_number()) == totals_row_number {
+        if totals_row_numbers.contains(&row.get_row_number()) {
             row.reject_cell(NAME, errors::describe_totals_row());
             return None;
         }

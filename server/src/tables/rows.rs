@@ -1,3 +1,5 @@
+use std::collections::HashSet;
+
 use itertools::Itertools;
 use unicode_normalization::UnicodeNormalization;
 
@@ -51,10 +53,13 @@ impl<'a> Table<'a> {
         self.columns.iter().any(|located_column| located_column.name == column.name)
     }
 
-    /// Returns the number of the last row if it holds the totals of the others.
-    pub fn find_totals_row_number(&self) -> Option<usize> {
-        let [_, .., last_row] = &self.rows[..] else { return None };
-        is_totals_row(&last_row.cells, self.rows.len() - 1).then_some(last_row.number)
+    /// Returns the numbers of the rows that hold totals or subtotals.
+    pub fn find_totals_row_numbers(&self) -> HashSet<usize> {
+        let totals_rows = self.rows.iter().enumerate().skip(1).filter(|&(index, row)| {
+            let is_last_row = index == self.rows.len() - 1;
+            is_totals_row(&row.cells, is_last_row.then_some(index))
+        });
+        totals_rows.map(|(_, row)| row.number).collect()
     }
 
     /// Calls `parse_row` for every row and collects what it returns. Fails if it rejected any cell.

@@ -1,4 +1,4 @@
-//! Recognizes the totals that people and banks add below a table.
+//! Recognizes the totals that people and banks add to a table.
 
 use itertools::Itertools;
 
@@ -13,12 +13,16 @@ pub fn is_total_label(text: &str) -> bool {
 }
 
 /// True if `cells` hold only a label and counts. Without a label, which can be in a column that is not read, they must
-/// hold only `preceding_row_count`.
-pub(super) fn is_totals_row(cells: &[String], preceding_row_count: usize) -> bool {
+/// hold only `expected_count`, which is `None` if a label is required.
+pub(super) fn is_totals_row(cells: &[String], expected_count: Option<usize>) -> bool {
     let (labels, values): (Vec<_>, Vec<_>) =
         cells.iter().filter(|text| !text.is_empty()).partition(|text| is_total_label(text));
     let counts = values.into_iter().map(|text| parse_count(text)).collect_vec();
-    if labels.is_empty() { counts == [Some(preceding_row_count)] } else { counts.iter().all(Option::is_some) }
+    if labels.is_empty() {
+        expected_count.is_some() && counts == [expected_count]
+    } else {
+        counts.iter().all(Option::is_some)
+    }
 }
 
 /// Ignores a unit, as in `600件`.
@@ -31,7 +35,7 @@ mod tests {
     use super::*;
 
     fn is_total_of_600_rows(cells: [&str; 2]) -> bool {
-        is_totals_row(&cells.map(str::to_owned), 600)
+        is_totals_row(&cells.map(str::to_owned), Some(600))
     }
 
     #[test]
