@@ -169,6 +169,7 @@ diesel::table! {
         width -> Nullable<Int4>,
         height -> Nullable<Int4>,
         created_at -> Timestamptz,
+        taken_down -> Bool,
     }
 }
 

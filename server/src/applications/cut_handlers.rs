@@ -37,10 +37,9 @@ pub async fn replace_application_cut(
     application_id: web::Path<ApplicationId>,
     input: ValidJson<ApplicationCutInput>,
 ) -> ApiResult<web::Json<Application>> {
-    let media_directory = state.config.media_directory.clone();
     let cut_url = input.into_inner().cut_url;
     let change_application = move |connection: &mut PgConnection| {
-        let row = replace_cut(connection, &media_directory, user.id, *application_id, cut_url)?;
+        let row = replace_cut(connection, user.id, *application_id, cut_url)?;
         load_application(connection, row)
     };
     state.database.write(change_application).await.map(web::Json)

@@ -1,7 +1,5 @@
 //! Changes of the cut after submit, when an application's other fields are final.
 
-use std::path::Path;
-
 use diesel::PgConnection;
 
 use super::notifications::save_and_notify;
@@ -9,7 +7,7 @@ use super::{ApplicationRow, ApplicationStatus, errors, queries};
 use crate::error::ApiResult;
 use crate::events::queries::find_event;
 use crate::ids::{ApplicationId, CircleId, UserId};
-use crate::media::{get_file_path, is_taken_down, require_not_taken_down, require_valid_cut};
+use crate::media::require_valid_cut;
 use crate::participations::queries::{list_application_participation_ids, update_cuts};
 use crate::users::queries::lock_user;
 
@@ -25,7 +23,6 @@ pub fn can_replace_cut(application: &ApplicationRow) -> bool {
 /// Sets the cut of an application of `user_id`, and of its participations.
 pub fn replace_cut(
     connection: &mut PgConnection,
-    media_directory: &Path,
     user_id: UserId,
     application_id: ApplicationId,
     cut_url: String,
@@ -37,27 +34,23 @@ pub fn replace_cut(
         return Err(errors::cut_not_replaceable());
     }
     let event = find_event(connection, application.event_id)?;
-    require_valid_cut(connection, user_id, &cut_url, &event)
-        .and_then(|()| require_not_taken_down(connection, user_id, &get_file_path(media_directory, &cut_url)))
-        .map_err(|error| error.with_field("cutUrl"))?;
+    require_valid_cut(connection, user_id, &cut_url, &event).map_err(|error| error.with_field("cutUrl"))?;
 
     let participation_ids = list_application_participation_ids(connection, application.id)?;
     update_cuts(connection, event.id, &participation_ids, Some(&cut_url))?;
     save_and_notify(connection, ApplicationRow { cut_url: Some(cut_url), ..application }, None)
 }
 
-/// Removes every copy of a taken-down image from the circle's applications, whose acceptance would publish it
-/// again. Returns the URLs of the copies.
+/// Removes `taken_down_urls` from the circle's applications, whose acceptance would publish them again. Returns
+/// those that were removed.
 pub fn remove_taken_down_cuts(
     connection: &mut PgConnection,
-    media_directory: &Path,
-    owner_user_id: UserId,
     circle_id: CircleId,
+    taken_down_urls: &[String],
 ) -> ApiResult<Vec<String>> {
     let mut removed_urls = Vec::new();
     for mut application in queries::lock_circle_applications(connection, circle_id)? {
-        let Some(cut_url) = application.cut_url.take() else { continue };
-        if is_taken_down(connection, owner_user_id, &get_file_path(media_directory, &cut_url))? {
+        if let Some(cut_url) = application.cut_url.take_if(|url| taken_down_urls.contains(url)) {
             save_and_notify(connection, application, None)?;
             removed_urls.push(cut_url);
         }

@@ -57,6 +57,7 @@ pub(super) fn insert_artwork(
     circle_id: CircleId,
     input: &ArtworkInput,
 ) -> ApiResult<Artwork> {
+    require_owned_images(connection, user_id, &input.image_urls)?;
     prepare_artwork_write(connection, user_id, circle_id, input)?;
     // The lock on the circle row serializes the count and the insert.
     circles::table.find(circle_id).select(circles::id).for_no_key_update().execute(connection)?;
@@ -85,8 +86,13 @@ pub(super) fn update_artwork(
         .set(input)
         .returning(ArtworkRow::as_returning())
         .get_result(connection)?;
-    diesel::delete(artwork_images::table.filter(artwork_images::artwork_id.eq(artwork_id)))
-        .execute(connection)?;
+    let previous_image_urls: Vec<String> =
+        diesel::delete(artwork_images::table.filter(artwork_images::artwork_id.eq(artwork_id)))
+            .returning(artwork_images::url)
+            .get_results(connection)?;
+    // An artwork stays editable if one of its images was taken down with other content.
+    let new_image_urls = input.image_urls.iter().filter(|url| !previous_image_urls.contains(url));
+    require_owned_images(connection, user_id, new_image_urls)?;
     finish_artwork_write(connection, row, &input.image_urls)
 }
 
@@ -98,15 +104,22 @@ pub fn delete_artwork(connection: &mut PgConnection, artwork_id: ArtworkId) -> A
     Ok(())
 }
 
-/// Checks the media, and records the catalog change that flagging products as adult can cause.
+fn require_owned_images(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    image_urls: impl IntoIterator<Item = impl AsRef<str>>,
+) -> ApiResult<()> {
+    require_owned_media(connection, user_id, image_urls, MediaKind::Image)
+        .map_err(|error| error.with_field("imageUrls"))
+}
+
+/// Checks the video, and records the catalog change that flagging products as adult can cause.
 fn prepare_artwork_write(
     connection: &mut PgConnection,
     user_id: UserId,
     circle_id: CircleId,
     input: &ArtworkInput,
 ) -> ApiResult<()> {
-    require_owned_media(connection, user_id, &input.image_urls, MediaKind::Image)
-        .map_err(|error| error.with_field("imageUrls"))?;
     require_owned_media(connection, user_id, &input.video_url, MediaKind::Video)
         .map_err(|error| error.with_field("videoUrl"))?;
     if input.adult {

@@ -21,8 +21,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use self::cleanup::{delete_media_unless_referenced, delete_unused_media};
 pub use self::model::MediaKind;
 pub use self::queries::{require_owned_media, require_valid_cut};
-pub use self::storage::get_file_path;
-pub use self::take_downs::{is_taken_down, record_taken_down_images, require_not_taken_down};
+pub use self::take_downs::record_taken_down_images;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(upload::upload_media).service(download::get_media_file).service(download::get_thumbnail);

@@ -51,8 +51,8 @@ pub fn insert_media(
     Ok(())
 }
 
-/// Refuses unless `user_id` uploaded each of `urls` and each is of `kind`. The rows stay locked against
-/// cleanup until the transaction ends.
+/// Refuses unless `user_id` uploaded each of `urls` and each is of `kind` and not taken down. The rows stay
+/// locked against cleanup until the transaction ends.
 pub fn require_owned_media(
     connection: &mut PgConnection,
     user_id: UserId,
@@ -63,15 +63,18 @@ pub fn require_owned_media(
     if urls.is_empty() {
         return Ok(());
     }
-    let owned_urls: Vec<String> = media::table
+    let taken_down_flags: Vec<bool> = media::table
         .filter(media::url.eq_any(&urls))
         .filter(media::owner_user_id.eq(user_id))
         .filter(media::kind.eq(kind))
-        .select(media::url)
+        .select(media::taken_down)
         .for_key_share()
         .load(connection)?;
-    if owned_urls.len() != urls.len() {
+    if taken_down_flags.len() != urls.len() {
         return Err(errors::unknown_media());
+    }
+    if taken_down_flags.contains(&true) {
+        return Err(errors::image_taken_down());
     }
     Ok(())
 }

@@ -14,20 +14,32 @@ use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::schema::{media, taken_down_images};
 
-/// Call this before the files of `urls` are deleted. It skips videos and media that no longer exists.
+/// Returns the URLs of the images of `urls` and of their owners' copies. Call this before the files are deleted. It
+/// skips videos and media that no longer exists.
 pub fn record_taken_down_images(
     connection: &mut PgConnection,
     media_directory: &Path,
     urls: &[String],
-) -> ApiResult<()> {
-    let images: Vec<(String, UserId)> = media::table
+) -> ApiResult<Vec<String>> {
+    let images: Vec<(String, UserId, i32)> = media::table
         .filter(media::url.eq_any(urls))
         .filter(media::kind.eq(MediaKind::Image))
         .filter(media::owner_user_id.is_not_null())
-        .select((media::url, media::owner_user_id.assume_not_null()))
+        .select((media::url, media::owner_user_id.assume_not_null(), media::byte_count))
         .load(connection)?;
-    for (url, owner_user_id) in images {
+    let mut taken_down_urls = Vec::new();
+    for (url, owner_user_id, byte_count) in images {
+        if taken_down_urls.contains(&url) {
+            continue;
+        }
         let Some(digest) = compute_file_digest(&get_file_path(media_directory, &url))? else { continue };
+        taken_down_urls.extend(list_copy_urls(
+            connection,
+            media_directory,
+            owner_user_id,
+            byte_count,
+            &digest,
+        )?);
         diesel::insert_into(taken_down_images::table)
             .values((
                 taken_down_images::owner_user_id.eq(owner_user_id),
@@ -36,34 +48,49 @@ pub fn record_taken_down_images(
             .on_conflict_do_nothing()
             .execute(connection)?;
     }
-    Ok(())
+    diesel::update(media::table.filter(media::url.eq_any(&taken_down_urls)))
+        .set(media::taken_down.eq(true))
+        .execute(connection)?;
+    Ok(taken_down_urls)
 }
 
 /// `image_path` is a processed upload, so a copy that differs only in its metadata is recognized too.
-pub fn is_taken_down(
-    connection: &mut PgConnection,
-    owner_user_id: UserId,
-    image_path: &Path,
-) -> ApiResult<bool> {
-    let digests: Vec<Vec<u8>> = taken_down_images::table
-        .filter(taken_down_images::owner_user_id.eq(owner_user_id))
-        .select(taken_down_images::digest)
-        .load(connection)?;
-    if digests.is_empty() {
-        return Ok(false);
-    }
-    Ok(compute_file_digest(image_path)?.is_some_and(|digest| digests.contains(&digest)))
-}
-
 pub fn require_not_taken_down(
     connection: &mut PgConnection,
     owner_user_id: UserId,
     image_path: &Path,
 ) -> ApiResult<()> {
-    if is_taken_down(connection, owner_user_id, image_path)? {
+    let digests: Vec<Vec<u8>> = taken_down_images::table
+        .filter(taken_down_images::owner_user_id.eq(owner_user_id))
+        .select(taken_down_images::digest)
+        .load(connection)?;
+    if !digests.is_empty() && compute_file_digest(image_path)?.is_some_and(|digest| digests.contains(&digest))
+    {
         return Err(errors::image_taken_down());
     }
     Ok(())
+}
+
+/// Lists the uploads of `owner_user_id` whose file has `digest`. It reads only the files of `byte_count` bytes.
+fn list_copy_urls(
+    connection: &mut PgConnection,
+    media_directory: &Path,
+    owner_user_id: UserId,
+    byte_count: i32,
+    digest: &[u8],
+) -> ApiResult<Vec<String>> {
+    let candidate_urls: Vec<String> = media::table
+        .filter(media::owner_user_id.eq(owner_user_id))
+        .filter(media::byte_count.eq(byte_count))
+        .select(media::url)
+        .load(connection)?;
+    let mut copy_urls = Vec::new();
+    for url in candidate_urls {
+        if compute_file_digest(&get_file_path(media_directory, &url))?.as_deref() == Some(digest) {
+            copy_urls.push(url);
+        }
+    }
+    Ok(copy_urls)
 }
 
 /// Returns `None` if the file does not exist.

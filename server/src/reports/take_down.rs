@@ -17,7 +17,7 @@ use crate::mail::enqueue_mail;
 use crate::media::{delete_media_unless_referenced, record_taken_down_images};
 use crate::messages::MessageId;
 use crate::messages::queries::{delete_message, delete_reply};
-use crate::schema::products;
+use crate::schema::{circles, participations, products};
 use crate::users::queries::lock_user;
 
 pub fn take_down_target(
@@ -33,12 +33,12 @@ pub fn take_down_target(
         // A cut can be newer than the report.
         media_urls.extend(list_cut_urls(connection, report.circle_id)?);
     }
-    record_taken_down_images(connection, media_directory, &media_urls)?;
-    if is_circle && let Some(author) = &author {
-        media_urls.extend(remove_taken_down_cuts(connection, media_directory, author.id, report.circle_id)?);
+    let taken_down_urls = record_taken_down_images(connection, media_directory, &media_urls)?;
+    if is_circle {
+        media_urls.extend(remove_taken_down_cuts(connection, report.circle_id, &taken_down_urls)?);
     }
 
-    match (delete_target(connection, report), author) {
+    match (delete_target(connection, report, &taken_down_urls), author) {
         (Ok(()), Some(author)) => {
             enqueue_mail(connection, author.id, compose_content_removed(report.target_type))?
         }
@@ -49,20 +49,37 @@ pub fn take_down_target(
     delete_media_unless_referenced(connection, media_directory, media_urls)
 }
 
-fn delete_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
+fn delete_target(
+    connection: &mut PgConnection,
+    report: &ReportRow,
+    taken_down_urls: &[String],
+) -> ApiResult<()> {
     match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
         ReportTargetType::Reply => delete_reply(connection, MessageId(report.target_id)),
-        ReportTargetType::Artwork => take_down_artwork(connection, report),
+        ReportTargetType::Artwork => take_down_artwork(connection, report, taken_down_urls),
         ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
     }
 }
 
-/// Products would otherwise keep showing an image that they share with the artwork.
-fn take_down_artwork(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
+/// The circle's products and icon would otherwise keep showing an image that they share with the artwork.
+fn take_down_artwork(
+    connection: &mut PgConnection,
+    report: &ReportRow,
+    taken_down_urls: &[String],
+) -> ApiResult<()> {
     record_circle_change(connection, report.circle_id)?;
-    diesel::update(products::table.filter(products::image_url.eq_any(report.list_media_urls())))
+    let participation_ids = participations::table
+        .filter(participations::circle_id.eq(report.circle_id))
+        .select(participations::id);
+    diesel::update(products::table)
+        .filter(products::participation_id.eq_any(participation_ids))
+        .filter(products::image_url.eq_any(taken_down_urls))
         .set(products::image_url.eq(None::<String>))
+        .execute(connection)?;
+    diesel::update(circles::table.find(report.circle_id))
+        .filter(circles::icon_url.eq_any(taken_down_urls))
+        .set(circles::icon_url.eq(None::<String>))
         .execute(connection)?;
     delete_artwork(connection, ArtworkId(report.target_id))
 }

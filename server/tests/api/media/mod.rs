@@ -1,3 +1,4 @@
 mod images;
 mod storage;
+mod take_downs;
 mod videos;
