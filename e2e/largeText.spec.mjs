@@ -2,7 +2,8 @@ import { getButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { emulateFontScale } from './support/fontScale.mjs';
 
-test.use({ viewport: { width: 320, height: 568 } });
+// The area of a 320 × 568 pt phone between its system bars.
+test.use({ viewport: { width: 320, height: 496 } });
 test.beforeEach(({ page }) => page.addInitScript(emulateFontScale, 2));
 
 async function scrollDownOver(locator) {
@@ -16,4 +17,12 @@ test('a signed-out view scrolls to its action at 200% text size', async ({ openA
   await scrollDownOver(page.getByText(/^Sign in to/));
 
   await expect(getButton(page, 'Sign in')).toBeInViewport({ ratio: 1 });
+});
+
+test('an empty list scrolls to its action at 200% text size', async ({ server, openApp }) => {
+  const page = await openApp({ account: await server.signUp(), path: '/applications' });
+
+  await scrollDownOver(page.getByText('No applications yet'));
+
+  await expect(getButton(page, 'Browse events')).toBeInViewport({ ratio: 1 });
 });

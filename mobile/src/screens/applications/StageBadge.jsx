@@ -16,5 +16,12 @@ const TONE_BY_STAGE = {
 export default function StageBadge({ application, style }) {
   const { t } = useTranslation();
   const stage = getApplicationStage(application);
-  return <Badge tone={TONE_BY_STAGE[stage]} label={t(`applications.stages.${stage}`)} style={style} />;
+  return (
+    <Badge
+      tone={TONE_BY_STAGE[stage]}
+      label={t(`applications.stages.${stage}`)}
+      numberOfLines={2}
+      style={style}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { formatYen } from '@meguri/common/yen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { spacing } from '../../../constants/theme';
+import { FIXED_HEIGHT_MAX_FONT_SCALE, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import ChoiceCard from './ChoiceCard';
 
@@ -19,18 +19,23 @@ export default function SpaceTypeCard({ spaceType, dailyFeeYen, isSelected, onPr
         <View style={[styles.half, ownHalfStyle]} />
         <View style={[styles.half, spaceType === 'double' && ownHalfStyle]} />
       </View>
-      <AppText variant="heading">{t(`apply.spaceTypes.${spaceType}.name`)}</AppText>
-      <AppText variant="footnote" color={secondaryColor}>
+      <CardText variant="heading">{t(`apply.spaceTypes.${spaceType}.name`)}</CardText>
+      <CardText variant="footnote" color={secondaryColor}>
         {t(`apply.spaceTypes.${spaceType}.description`)}
-      </AppText>
+      </CardText>
       <View style={styles.fee}>
-        <AppText variant="subheading">{formatYen(dailyFeeYen)}</AppText>
-        <AppText variant="footnote" color={secondaryColor}>
+        <CardText variant="subheading">{formatYen(dailyFeeYen)}</CardText>
+        <CardText variant="footnote" color={secondaryColor}>
           {t('apply.perDay')}
-        </AppText>
+        </CardText>
       </View>
     </ChoiceCard>
   );
+}
+
+/** Two cards share a row, so larger text would break inside a word or a price. */
+function CardText(textProps) {
+  return <AppText maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE} {...textProps} />;
 }
 
 const createStyles = (colors) =>
