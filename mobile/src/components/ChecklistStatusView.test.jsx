@@ -12,6 +12,11 @@ async function renderWithUnreadableChecks(path) {
   return sqlite;
 }
 
+beforeEach(() => {
+  // Background tasks log the unreadable file.
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
 test.each(['circles', 'map', 'checks'])(
   'the %s tab shows an error when the stored checks are unreadable',
   async (tab) => {

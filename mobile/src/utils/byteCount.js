@@ -1,5 +1,6 @@
+import { BYTES_PER_MEGABYTE } from '../constants/limits';
+
 const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 ** 2;
 const BYTES_PER_GIGABYTE = 1024 ** 3;
 
 /** Formats `byteCount` as `640 KB`, `12.5 MB` or `1.2 GB`, with a no-break space. Both languages use this form. */

@@ -1,5 +1,6 @@
 import { ApiError } from '@meguri/common/api/errors';
 import { sendWithInactivityTimeout } from '@meguri/common/api/inactivityTimeout';
+import { BYTES_PER_MEGABYTE } from '../../constants/limits';
 import {
   deleteImageRows,
   insertPendingImages,
@@ -13,7 +14,7 @@ import {
 import { DataError } from '../../utils/dataError';
 
 /** Downloads leave this much storage free, so that checks can still be written. */
-export const RESERVED_BYTE_COUNT = 50 * 1024 ** 2;
+export const RESERVED_BYTE_COUNT = 50 * BYTES_PER_MEGABYTE;
 /** Android runs 5 requests per host. Further ones would wait without progress and time out. */
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 /** Files per transaction. At most this many are downloaded twice if the process is killed. */
