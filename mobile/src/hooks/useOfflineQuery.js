@@ -60,6 +60,7 @@ export function useOfflineQuery({
     data: data ?? undefined,
     error: refreshQuery.error,
     isAwaitingRefresh: refreshesOnMount && !refreshQuery.isFetchedAfterMount,
+    hasRefreshed: refreshQuery.dataUpdatedAt > 0,
     refetch: refreshQuery.refetch,
   };
 }

@@ -41,12 +41,17 @@ function useApplyData(eventId) {
     refetch: refetchEvents,
   } = useEvents({ refreshesOnMount: true });
   const { data: circle, error: circleError, refetch: refetchCircle } = useOwnCircle();
-  const { data: applications, error, refetch } = useApplications();
+  const { data: applications, error, hasRefreshed, refetch } = useApplications();
   const { data: storedDraft } = useStoredDraft(eventId);
   const event = events?.find(({ id }) => id === eventId);
   // The stored list lacks an event that was published since.
   const isEventLoaded = Boolean(event ?? (events && !isAwaitingRefresh && !eventsError));
-  const isLoaded = isEventLoaded && ![circle, applications, storedDraft].includes(undefined);
+  // After a failed write, the stored list lacks the application of `storedDraft`, which the form would overwrite.
+  const applicationId = storedDraft?.applicationId;
+  const isApplicationLoaded =
+    !applicationId || hasRefreshed || applications?.some(({ id }) => id === applicationId);
+  const isLoaded =
+    isEventLoaded && isApplicationLoaded && ![circle, applications, storedDraft].includes(undefined);
 
   return {
     data: isLoaded ? { event, circle, applications, storedDraft } : undefined,

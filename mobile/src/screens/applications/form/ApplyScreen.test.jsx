@@ -87,6 +87,39 @@ test('a draft resumes after an offline restart', async () => {
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
 });
 
+describe('when the stored list lacks the application of the stored draft', () => {
+  const path = 'events/1/apply';
+  const storedDraft = {
+    applicationId: 1,
+    stepIndex: STEP_INDEXES.details,
+    changes: { notes: 'Near a wall' },
+  };
+  let adapters;
+
+  beforeEach(async () => {
+    ({ adapters } = await renderApp({ path, user: TEST_USER, routes: createRepresentativeRoutes() }));
+    await screen.findByDisplayValue('夜間飛行社');
+    await writeStoredDraft(TEST_USER.id, 1, storedDraft);
+  });
+
+  test('the draft resumes after the refresh', async () => {
+    const response = createDeferred();
+    await restartApp(adapters, { path, routes: { 'GET /applications': () => response.promise } });
+    await screen.findByText(/offline/i);
+
+    await act(async () => response.resolve({ applications: [createApplication()] }));
+
+    expect(await screen.findByDisplayValue('Near a wall')).toBeVisible();
+  });
+
+  test('a failed refresh keeps the draft', async () => {
+    await restartApp(adapters, { path, routes: {} });
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(await readStoredDraft(TEST_USER.id, 1)).toEqual(storedDraft);
+  });
+});
+
 describe('while the refresh of a stored draft hangs', () => {
   let response;
 
