@@ -28,7 +28,7 @@ impl EventDays {
             return Ok(None);
         }
         let Self { start_date, day_count } = self;
-        let words = list_numeric_words(text);
+        let words = list_day_words(text);
         // Otherwise `1日目（土）2日目（日）` would mean day 1 only.
         let day =
             self.find_day(text).filter(|&day| words.iter().all(|word| self.find_day(word) == Some(day)));
@@ -64,11 +64,16 @@ impl EventDays {
     }
 }
 
-/// Omits a time of day and any text in parentheses.
-fn list_numeric_words(text: &str) -> Vec<String> {
+/// Lists the words with a number or a range mark, except a time of day and any text in parentheses.
+fn list_day_words(text: &str) -> Vec<String> {
     let folded_text = fold_width(text);
     let words = folded_text.split(['(', ')']).step_by(2).flat_map(str::split_whitespace);
-    words.filter(|word| word.contains(char::is_numeric) && !word.contains(':')).map(str::to_owned).collect()
+    let is_number_or_range_mark =
+        |character: char| character.is_numeric() || ['~', '〜'].contains(&character);
+    words
+        .filter(|word| word.contains(is_number_or_range_mark) && !word.contains(':'))
+        .map(str::to_owned)
+        .collect()
 }
 
 #[cfg(test)]
@@ -92,6 +97,11 @@ mod tests {
         {
             assert_eq!(parse_day(text), Ok(Some(2)), "{text}");
         }
+    }
+
+    #[test]
+    fn range_of_days_is_refused() {
+        assert!(parse_day("1日目（金）〜最終日").unwrap_err().english.contains("leave the cell empty"));
     }
 
     #[test]
