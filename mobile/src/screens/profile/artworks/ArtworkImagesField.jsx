@@ -80,5 +80,5 @@ const createStyles = (colors) =>
       borderColor: colors.action,
       backgroundColor: colors.fill,
     },
-    addLabel: { textAlign: 'center' },
+    addLabel: { paddingHorizontal: spacing.xs, textAlign: 'center' },
   });
