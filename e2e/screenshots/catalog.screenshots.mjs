@@ -72,9 +72,10 @@ test('circles states', async ({ page, server, openApp, captureScreen, locale }) 
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreen('circles-loading');
 
+  const firstRoute = await pendingRoute;
   // A background refetch must fail too: while one is pending, the skeleton replaces the error.
   await page.route(catalogUrl, (route) => route.abort());
-  await (await pendingRoute).abort();
+  await firstRoute.abort();
   await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
   await captureScreen('circles-error');
 
