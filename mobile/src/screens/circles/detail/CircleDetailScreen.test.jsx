@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
+import { changeAppState } from '../../../../test/deviceEvents';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -153,4 +154,28 @@ test('an artwork with a video offers the player', async () => {
   await pressControl('radio', 'Video sample');
 
   expect(screen.getByTestId('video-sample')).toBeVisible();
+});
+
+async function openVideoPlayer() {
+  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
+  await pressButton('試し読み');
+  await pressControl('radio', 'Video sample');
+  return screen.getByTestId('video-sample').props.player;
+}
+
+test('a buffering video is paused when the app enters the background', async () => {
+  const player = await openVideoPlayer();
+
+  await changeAppState('background');
+
+  expect(player.pause).toHaveBeenCalledTimes(1);
+});
+
+test('a playing video continues in full screen, which Android reports as the background', async () => {
+  const player = await openVideoPlayer();
+  player.playing = true;
+
+  await changeAppState('background');
+
+  expect(player.pause).not.toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import EmptyView from '../../../components/EmptyView';
 import { spacing } from '../../../constants/theme';
 import { useMediaUri } from '../../../hooks/useMediaUri';
@@ -16,6 +16,15 @@ export default function VideoSample({ url }) {
 
   useEffect(() => {
     player.play();
+  }, [player]);
+
+  useEffect(() => {
+    // On Android, expo-video pauses only a playing video, so a buffering one would start in the background.
+    // `playing` is checked because Android also reports `background` on entering full screen.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background' && !player.playing) player.pause();
+    });
+    return () => subscription.remove();
   }, [player]);
 
   if (status === 'error') {
