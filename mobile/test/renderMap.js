@@ -25,16 +25,17 @@ function fireLayout(element, height) {
 }
 
 /**
- * Opens the Map tab, signed in, at 390 by 760 points. East is then one row of three spaces, centered at y 430:
+ * Opens the Map tab as `user`, at 390 by 760 points. East is then one row of three spaces, centered at y 430:
  * A-14a at x 130, A-14b at x 195 and the vacant A-15a at x 260.
  */
-export async function renderMap({ checks, items, blocks = [], query = '' } = {}) {
+export async function renderMap({ checks, items, blocks = [], query = '', user = TEST_USER } = {}) {
   const routes = {
     'GET /events/1/catalog': createCatalogResponse(MAP_LISTINGS, { spaceCodes: SPACE_CODES }),
     'GET /checks': createChecksResponse(checks, items),
     'GET /blocks': { blocks },
+    'POST /auth/login': { token: 'new-token', user: TEST_USER },
   };
-  const app = await renderApp({ path: `events/1/map${query}`, routes, user: TEST_USER });
+  const app = await renderApp({ path: `events/1/map${query}`, routes, user });
   await fireLayout(await screen.findByTestId('map-viewport'), 760);
   await fireLayout(screen.getByTestId('map-top-edge'), 100);
   await screen.findByRole('img', { name: /^Map of/ });

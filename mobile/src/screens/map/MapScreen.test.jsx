@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createCatalogResponse } from '../../../test/catalogFixtures';
-import { pressButton, pressControl } from '../../../test/interactions';
+import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
 
@@ -75,6 +75,15 @@ test("the card's star checks the circle", async () => {
   await pressControl('checkbox', /Stardust Lamp/);
 
   expect(await screen.findByRole('img', { name: 'Map of East, day 1, with 1 checked circle' })).toBeVisible();
+});
+
+test("signing in from the card's star keeps the circle selected", async () => {
+  await renderMap({ query: '?participationId=4', user: null });
+
+  await pressControl('checkbox', /Saturn Records/);
+  await submitSignInForm();
+
+  expect(await screen.findByRole('checkbox', { name: /Saturn Records/, checked: true })).toBeVisible();
 });
 
 test('"Show on map" switches to the day and hall of the circle', async () => {
