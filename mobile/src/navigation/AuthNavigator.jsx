@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
@@ -13,11 +14,13 @@ const Stack = createNativeStackNavigator();
 /** Opens above the current screen and returns to it once the user is signed in. */
 export default function AuthNavigator({ navigation }) {
   const isSignedIn = Boolean(useSession().user);
+  const isFocused = useIsFocused();
   useFinishPromptOnUnmount();
 
   useEffect(() => {
-    if (isSignedIn) navigation.goBack();
-  }, [isSignedIn, navigation]);
+    // `goBack` pops the top route, which is Terms or Privacy if the user opened one during the request.
+    if (isSignedIn && isFocused) navigation.goBack();
+  }, [isSignedIn, isFocused, navigation]);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

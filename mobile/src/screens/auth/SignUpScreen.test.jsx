@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 async function submitForm({ displayName = 'Haruka', password = 'test password' } = {}) {
   await fillField('Display name', displayName);
@@ -45,4 +46,19 @@ test('the privacy notice opens with the address of the operator', async () => {
   await pressControl('link', 'Privacy notice');
 
   expect(await screen.findByText('support@example.com')).toBeVisible();
+});
+
+test('a sign-up that succeeds behind the privacy notice closes its form after that notice', async () => {
+  const response = createDeferred();
+  const routes = { 'POST /auth/signup': () => response.promise };
+  const { requests } = await renderApp({ path: 'sign-up', routes });
+  await submitForm();
+  await pressControl('link', 'Privacy notice');
+
+  await act(async () => response.resolve({ token: 'new-token', user: TEST_USER }));
+  await waitFor(() => expect(requests.map(({ route }) => route)).toContain('GET /me'));
+
+  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  await pressButton('Back');
+  expect(await screen.findByRole('tab', { name: 'Events' })).toBeVisible();
 });
