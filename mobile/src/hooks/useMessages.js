@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import isDeepEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 import { getMessagesKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
@@ -24,6 +25,10 @@ import { useLiveUpdates } from './useLiveUpdates';
 
 const PAGINATION = { initialPageParam: undefined, getNextPageParam: (page) => page.nextCursor };
 
+function getCircleMessagesKey(userId, eventId, circleId) {
+  return [...getMessagesKey(userId), 'circle', eventId, circleId];
+}
+
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.messages);
 }
@@ -48,14 +53,21 @@ export function useCircleMessages(eventId, circleId) {
     return page;
   }
 
+  /** Keeps the public messages mounted through a sign-in, so that the action that asked for it can continue. */
+  function keepSignedOutData(previousData, previousQuery) {
+    const signedOutKey = getCircleMessagesKey(null, eventId, circleId);
+    return isDeepEqual(previousQuery?.queryKey, signedOutKey) ? previousData : undefined;
+  }
+
   const { data: storedMessages } = useQuery({
     queryKey: [...getMessagesKey(userId), 'stored', eventId, circleId],
     queryFn: () => readCircleMessages(catalogDatabase, scope, circleId),
   });
   const query = useInfiniteQuery({
     ...PAGINATION,
-    queryKey: [...getMessagesKey(userId), 'circle', eventId, circleId],
+    queryKey: getCircleMessagesKey(userId, eventId, circleId),
     queryFn: downloadPage,
+    placeholderData: keepSignedOutData,
     select: flattenPages,
   });
   return { messages: useUnblockedMessages(query.data ?? storedMessages), query };

@@ -21,7 +21,8 @@ export default function MessageMenu({ message, isRepresentative, style }) {
   const deletion = { deleteMessage, deleteReply }[sheetName];
 
   async function openBlockSheet() {
-    if (await requireSignIn()) setSheetName('block');
+    const user = await requireSignIn();
+    if (user && user.id !== authorUserId) setSheetName('block');
   }
 
   function closeSheet() {

@@ -128,6 +128,27 @@ test('blocking an author hides their downloaded messages', async () => {
   expect(await screen.findByText('No messages yet.')).toBeVisible();
 });
 
+async function signInFromBlockAction(user) {
+  const routes = createCirclePageRoutes({ 'POST /auth/login': { token: 'new-token', user } });
+  await renderApp({ path: CIRCLE_PATH, routes });
+  await pressButton('Options for the message from Aoi');
+  await pressButton('Block Aoi');
+  await submitSignInForm();
+}
+
+test('a block that needed a sign-in continues with its confirmation', async () => {
+  await signInFromBlockAction(TEST_USER);
+
+  expect(await screen.findByRole('button', { name: 'Block' })).toBeVisible();
+});
+
+test('a block is dropped if the author of the message signs in', async () => {
+  await signInFromBlockAction({ ...TEST_USER, id: AUTHOR_ID });
+  await screen.findByRole('button', { name: 'Options for the message from Aoi' });
+
+  expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
+});
+
 test('older messages load from the cursor of the previous page', async () => {
   const firstPage = createMessagePage([createMessage({ id: 9 })], 9);
   const secondPage = createMessagePage([createMessage({ id: 4, body: 'See you in spring.' })]);
