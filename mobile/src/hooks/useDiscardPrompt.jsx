@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -22,7 +22,8 @@ export function useDiscardPrompt(hasChanges) {
 
   function closeScreen() {
     isClosingRef.current = true;
-    navigation.goBack();
+    // Without `target`, the stack pops its top route, which a deep link may have opened during the save.
+    navigation.dispatch({ ...CommonActions.goBack(), target: navigation.getState().key });
   }
 
   function discardChanges() {

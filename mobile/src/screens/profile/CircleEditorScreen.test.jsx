@@ -64,6 +64,20 @@ test('a chosen icon is saved with the profile', async () => {
   expect(listRequestBodies(requests, 'PUT /me/circle')).toMatchObject([{ iconUrl: '/media/icon.png' }]);
 });
 
+test('a save that succeeds behind a deep link closes the form, not the linked screen', async () => {
+  const response = createDeferred();
+  await renderEditor({ 'PUT /me/circle': () => response.promise });
+  await fillField('Circle name', 'New name');
+  await pressButton('Save');
+  await openDeepLink('privacy');
+
+  await act(async () => response.resolve({ ...OWN_CIRCLE, name: 'New name' }));
+  await screen.findByText('Profile saved');
+
+  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  expect(screen.queryByLabelText('Circle name', { includeHiddenElements: true })).toBeNull();
+});
+
 test('blank links are not sent', async () => {
   const { requests } = await renderEditor();
   await pressButton('Add a link');
