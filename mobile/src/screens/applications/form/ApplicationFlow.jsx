@@ -1,5 +1,5 @@
 import { isApplicationWindowOpen } from '@meguri/common/dates';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../../components/EmptyView';
@@ -16,6 +16,7 @@ import StepHeader from './StepHeader';
 /** Chooses between the draft's steps, payment and the last step, by the application's status. */
 export default function ApplicationFlow({ event, circle, applications, storedDraft }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const nowMs = useNow();
   const application = findActiveApplication(applications, event.id);
   const isSubmitted = Boolean(application) && application.status !== 'draft';
@@ -26,8 +27,11 @@ export default function ApplicationFlow({ event, circle, applications, storedDra
   if (!canApply && (application || isApplicationWindowOpen(event, nowMs))) setCanApply(true);
 
   useEffect(() => {
-    if (submittedApplicationId) navigation.popTo('Application', { applicationId: submittedApplicationId });
-  }, [navigation, submittedApplicationId]);
+    // `popTo` removes the top route, which a deep link may have opened above this one.
+    if (submittedApplicationId && isFocused) {
+      navigation.popTo('Application', { applicationId: submittedApplicationId });
+    }
+  }, [submittedApplicationId, isFocused, navigation]);
 
   if (submittedApplicationId) return null;
   if (!canApply) return <ApplicationsClosedView event={event} />;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_EVENT } from '../../../../test/catalogFixtures';
 import {
   createApplication,
@@ -49,6 +49,23 @@ test('step 1 is prefilled from the profile', async () => {
 test('a submitted application opens in place of the form', async () => {
   await renderForm({ applications: [createSubmittedApplication()] });
 
+  expect(await screen.findByText('Cancel application')).toBeVisible();
+});
+
+test('a submitted application that loads behind a deep link does not replace the linked screen', async () => {
+  const response = createDeferred();
+  const routes = { ...createRepresentativeRoutes(), 'GET /applications': () => response.promise };
+  await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+  await screen.findByRole('heading', { name: 'Apply as circle' });
+  await openDeepLink('privacy');
+
+  await act(async () => response.resolve({ applications: [createSubmittedApplication()] }));
+  await waitFor(() =>
+    expect(screen.queryByText('Apply as circle', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+
+  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  await pressButton('Back');
   expect(await screen.findByText('Cancel application')).toBeVisible();
 });
 

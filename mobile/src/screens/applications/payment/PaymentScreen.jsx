@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '../../../components/QueryView';
@@ -11,14 +12,16 @@ import PaymentView from './PaymentView';
 export default function PaymentScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { applicationId } = route.params;
+  const isFocused = useIsFocused();
   const applicationQuery = useApplication(applicationId);
   const { data: application } = applicationQuery;
   const hasNothingToPay = application === null || (Boolean(application) && !isPaymentDue(application));
 
   // Once the transfer is reported or confirmed, its details would invite a second transfer.
   useEffect(() => {
-    if (hasNothingToPay) navigation.popTo('Application', { applicationId });
-  }, [hasNothingToPay, navigation, applicationId]);
+    // `popTo` removes the top route, which a deep link may have opened above this one.
+    if (hasNothingToPay && isFocused) navigation.popTo('Application', { applicationId });
+  }, [hasNothingToPay, isFocused, navigation, applicationId]);
 
   return (
     <Screen>

@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { PAYMENT_INSTRUCTIONS } from '../../../../test/circleFixtures';
+import {
+  createRepresentativeRoutes,
+  createSubmittedApplication,
+  PAYMENT_INSTRUCTIONS,
+} from '../../../../test/circleFixtures';
+import { openDeepLink } from '../../../../test/deviceEvents';
 import { pressButton } from '../../../../test/interactions';
+import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { renderApplication } from '../../../../test/renderApplication';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -33,6 +39,26 @@ test('the amount is copied as plain digits', async () => {
   await pressButton('Copy: Amount');
 
   expect(setStringAsync).toHaveBeenCalledWith('7000');
+});
+
+test('a payment that is confirmed behind a deep link does not close the linked screen', async () => {
+  const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication()] });
+  routes['POST /applications/1/pay'] = PAYMENT_INSTRUCTIONS;
+  const { sendLiveUpdate } = await renderApp({ path: 'applications/1/payment', user: TEST_USER, routes });
+  await screen.findByText('Amount');
+  await openDeepLink('privacy');
+
+  routes['GET /applications'] = {
+    applications: [createSubmittedApplication({ status: 'paid', paidAt: PAID_AT })],
+  };
+  await sendLiveUpdate({ type: 'application' });
+  await waitFor(() =>
+    expect(screen.queryByText('Amount', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+
+  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  await pressButton('Back');
+  expect(await screen.findByText('¥7,000 paid')).toBeVisible();
 });
 
 test('a rejected application shows the refund that is due', async () => {
