@@ -20,7 +20,7 @@ export default function CircleDetailView({ catalog, entry }) {
     <Screen>
       <ScreenHeader>
         <NeighborButtons catalog={catalog} entry={entry} />
-        <CircleMenu eventId={event.id} entry={entry} block={block} />
+        <CircleMenu key={entry.circleId} eventId={event.id} entry={entry} block={block} />
       </ScreenHeader>
       <ScreenContent key={entry.participationId}>
         <CircleSummary event={event} entry={entry} />

@@ -19,11 +19,13 @@ export default function CircleMenu({ eventId, entry, block }) {
   const representativeId = detail?.ownerUserId;
   const isOwnCircle = useIsCurrentUser(representativeId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
+  // After a sign-in, `representativeId` is undefined until `detail` has loaded again.
+  const [userIdToBlock, setUserIdToBlock] = useState(null);
   const name = entry.repName || entry.name;
 
   async function openBlockSheet() {
-    if (await requireSignIn()) setIsConfirmingBlock(true);
+    const user = await requireSignIn();
+    if (user && user.id !== representativeId) setUserIdToBlock(representativeId);
   }
 
   function createBlockAction() {
@@ -57,10 +59,10 @@ export default function CircleMenu({ eventId, entry, block }) {
         onClose={() => setIsMenuOpen(false)}
       />
       <BlockSheet
-        isVisible={isConfirmingBlock}
-        userId={representativeId}
+        isVisible={userIdToBlock !== null}
+        userId={userIdToBlock}
         name={name}
-        onClose={() => setIsConfirmingBlock(false)}
+        onClose={() => setUserIdToBlock(null)}
       />
     </>
   );

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createCatalogResponse } from '../../../../test/catalogFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { listRequestBodies } from '../../../../test/httpStub';
-import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { fillField, pressButton, pressControl, submitSignInForm } from '../../../../test/interactions';
 import {
   CIRCLE_DETAIL,
   CIRCLE_PATH,
@@ -49,6 +50,43 @@ test('the confirmation says that the public listing stays visible', async () => 
   await pressButton('Block the representative');
 
   expect(await screen.findByText(/public catalog listing stays visible/)).toBeOnTheScreen();
+});
+
+describe('a block that needs a sign-in', () => {
+  /** The request for the signed-in user's circle detail stays pending. */
+  async function signInFromBlockAction(user) {
+    const routes = createCirclePageRoutes({
+      'GET /events/1/catalog': createCatalogResponse([
+        { name: '星屑ランプ', spaceCodes: ['East B-09a'] },
+        { name: 'Saturn Records', spaceCodes: ['East B-09b'] },
+      ]),
+      'POST /auth/login': { token: 'new-token', user },
+      'POST /blocks': null,
+    });
+    const { requests } = await renderApp({ path: CIRCLE_PATH, routes });
+    await openMenu();
+    await pressButton('Block the representative');
+    routes['GET /circles/1'] = () => createDeferred().promise;
+    await submitSignInForm();
+    return requests;
+  }
+
+  test('names the representative before the circle detail has loaded again', async () => {
+    const requests = await signInFromBlockAction(TEST_USER);
+
+    await pressButton('Block');
+
+    expect(listRequestBodies(requests, 'POST /blocks')).toEqual([{ blockedUserId: REPRESENTATIVE_ID }]);
+  });
+
+  test('is not offered for the next circle if the representative signs in', async () => {
+    await signInFromBlockAction({ ...TEST_USER, id: REPRESENTATIVE_ID });
+
+    await pressButton('Next circle');
+
+    await screen.findByRole('heading', { name: 'Saturn Records' });
+    expect(screen.queryByRole('button', { name: 'Block' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('a blocked circle after an offline restart', () => {
