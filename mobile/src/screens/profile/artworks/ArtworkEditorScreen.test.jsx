@@ -86,6 +86,20 @@ test('a video over 60 seconds is refused with the limit', async () => {
   expect(await screen.findByText('This video is too long. The limit is 60 seconds.')).toBeVisible();
 });
 
+test('the video player closes while another screen covers the editor', async () => {
+  await renderEditor({
+    assets: [{ uri: 'file:///clip.mp4', mimeType: 'video/mp4', duration: 8000 }],
+    handleUpload: () => ({ url: '/media/clip.mp4' }),
+  });
+  await pressButton('Add a video');
+  await pressButton(/^Play/);
+  await screen.findByTestId('video-sample');
+
+  await openDeepLink('privacy');
+
+  expect(screen.queryByTestId('video-sample', { includeHiddenElements: true })).toBeNull();
+});
+
 test('the description and the adult flag are sent', async () => {
   const { requests } = await renderEditor({ handleUpload: () => ({ url: '/media/photo.jpg' }) });
   await fillField('Title', 'Night sky');

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,6 +43,7 @@ export default function ArtworkVideoField({ uploader }) {
 /** The player is mounted on request, so that opening the editor downloads no video. */
 function UploadedVideo({ url, onRemove }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
 
   return (
@@ -60,7 +62,7 @@ function UploadedVideo({ url, onRemove }) {
         </AppText>
         <IconButton icon="trash-2" variant="plain" label={t('artworks.removeVideo')} onPress={onRemove} />
       </View>
-      {isPlayerOpen && (
+      {isPlayerOpen && isFocused && (
         <View style={styles.player}>
           <VideoSample url={url} />
         </View>
