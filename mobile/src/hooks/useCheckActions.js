@@ -1,21 +1,21 @@
 import { useMemo } from 'react';
-import { useRequireSignIn } from '../context/SignInPromptContext';
 import { useToast } from '../context/ToastContext';
 import { i18n } from '../locales';
 import { planCheck, planCheckUpdate, planReorder } from '../utils/checklist/changes';
 import { clearKnownSpaceCode } from '../utils/checklist/checklistView';
 import { clearRejections } from '../utils/checklist/editQueue';
 import { useChecklistWriter } from './useChecklist';
+import { useRequireChecklist } from './useRequireChecklist';
 
 /** The actions are stable. Each resolves to true once stored, or to false after an error toast or a dismissed Sign in. */
 export function useCheckActions(eventId) {
   const { applyAction, updateChecklist } = useChecklistWriter(eventId);
-  const requireSignIn = useRequireSignIn();
+  const requireChecklist = useRequireChecklist(eventId);
   const { showToast } = useToast();
 
   return useMemo(() => {
     async function checkCircle(participationId, colorLabel) {
-      if (!(await requireSignIn())) return false;
+      if (!(await requireChecklist())) return false;
       return applyAction((records) => planCheck(records, participationId, { colorLabel }));
     }
 
@@ -48,5 +48,5 @@ export function useCheckActions(eventId) {
       acknowledgeMove: (participationId) =>
         updateChecklist((checklist) => clearKnownSpaceCode(checklist, participationId)),
     };
-  }, [applyAction, updateChecklist, requireSignIn, showToast]);
+  }, [applyAction, updateChecklist, requireChecklist, showToast]);
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { useRequireSignIn } from '../context/SignInPromptContext';
 import { useToast } from '../context/ToastContext';
 import { i18n } from '../locales';
 import { planItemAddition, planItemRestoration, planItemUpdate } from '../utils/checklist/changes';
 import { clearRejections } from '../utils/checklist/editQueue';
 import { useChecklistSelector, useChecklistWriter } from './useChecklist';
+import { useRequireChecklist } from './useRequireChecklist';
 
 const selectItems = (view) => view.items;
 
@@ -20,13 +20,13 @@ export function useShoppingItems(eventId) {
 /** The actions are stable. Each resolves to true once stored, or to false after an error toast or a dismissed Sign in. */
 export function useShoppingActions(eventId) {
   const { applyAction, updateChecklist } = useChecklistWriter(eventId);
-  const requireSignIn = useRequireSignIn();
+  const requireChecklist = useRequireChecklist(eventId);
   const { showToast } = useToast();
 
   return useMemo(() => {
     /** @param {{participationId: number, productId?: number, title: string, priceYen: number, quantity?: number}} item */
     async function addItem(item) {
-      if (!(await requireSignIn())) return false;
+      if (!(await requireChecklist())) return false;
       return applyAction((records) => planItemAddition(records, randomUUID(), item));
     }
 
@@ -52,5 +52,5 @@ export function useShoppingActions(eventId) {
       updateItem: (itemId, fields) => applyAction((records) => planItemUpdate(records, itemId, fields)),
       retryItem: (itemId) => updateChecklist((checklist) => clearRejections(checklist, itemId)),
     };
-  }, [applyAction, updateChecklist, requireSignIn, showToast]);
+  }, [applyAction, updateChecklist, requireChecklist, showToast]);
 }

@@ -1,7 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
+import { createDeferred } from '../../../test/deferred';
+import { listRequestBodies } from '../../../test/httpStub';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
@@ -106,6 +108,28 @@ test('a star pressed while signed out is checked after signing in', async () => 
   await submitSignInForm();
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName('Check 星屑ランプ');
+});
+
+test("a star pressed while signed out becomes the last stop of the account's route", async () => {
+  const checksResponse = createDeferred();
+  const routes = {
+    'POST /auth/login': { token: 'new-token', user: TEST_USER },
+    'GET /checks': () => checksResponse.promise,
+  };
+  const { requests } = await renderCircles({ routes });
+  await pressControl('checkbox', 'Check 星屑ランプ');
+  await submitSignInForm();
+  await screen.findByRole('checkbox', { name: 'Check 星屑ランプ' });
+
+  await act(async () =>
+    checksResponse.resolve(createChecksResponse([{ participationId: 2, sortOrder: 10 }])),
+  );
+
+  await waitFor(() =>
+    expect(listRequestBodies(requests, 'PUT /checks')[0]).toMatchObject({
+      edits: [{ participationId: 1, sortOrder: 20 }],
+    }),
+  );
 });
 
 test('a row opens the circle with its representative and space', async () => {
