@@ -77,8 +77,14 @@ export function planReorder(records, participationIds) {
     }));
 }
 
+function findPlannedItem(records, productId) {
+  return Object.values(records.items).find(
+    (item) => item.productId === productId && item.status === 'planned' && !item.deleted,
+  );
+}
+
 /**
- * Adds a shopping item, and checks its circle.
+ * Adds a shopping item, or increases the quantity of the planned item with `productId`, and checks its circle.
  * @param {Records} records
  */
 export function planItemAddition(
@@ -87,6 +93,14 @@ export function planItemAddition(
   { participationId, productId, title, priceYen, quantity = 1 },
 ) {
   validateItem({ title, priceYen, quantity });
+  const plannedItem = productId && findPlannedItem(records, productId);
+  if (plannedItem) {
+    return [
+      ...planCheck(records, participationId),
+      ...planItemUpdate(records, plannedItem.id, { quantity: plannedItem.quantity + quantity }),
+    ];
+  }
+
   // Deleted items count, as on the server, because their rows remain.
   if (Object.keys(records.items).length >= MAX_ITEMS_PER_EVENT) {
     throw new DataError('item_limit_reached', { values: { limit: MAX_ITEMS_PER_EVENT } });

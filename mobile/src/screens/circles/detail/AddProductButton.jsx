@@ -14,7 +14,7 @@ import { useShoppingActions } from '../../../hooks/useShoppingItems';
 export default function AddProductButton({ eventId, participationId, product }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { addItem, updateItem } = useShoppingActions(eventId);
+  const { addItem } = useShoppingActions(eventId);
   const { id: productId, title, priceYen } = product;
   const plannedItem = useCircleItems(eventId, participationId).find(
     (item) => item.productId === productId && item.status === 'planned',
@@ -22,10 +22,7 @@ export default function AddProductButton({ eventId, participationId, product }) 
   const quantity = plannedItem?.quantity ?? 0;
 
   const addition = useMutation({
-    mutationFn: () =>
-      plannedItem
-        ? updateItem(plannedItem.id, { quantity: quantity + 1 })
-        : addItem({ participationId, productId, title, priceYen }),
+    mutationFn: () => addItem({ participationId, productId, title, priceYen }),
   });
 
   function handlePress() {
