@@ -3,13 +3,22 @@ import { groupBy } from './groupBy';
 import { listRouteStops } from './routeStops';
 import { shortenRoute } from './routing';
 
+/** The estimated walk between two halls, in table widths. Each hall has its own coordinates, so it cannot be measured. */
+const HALL_CHANGE_LENGTH = 100;
+
 /** Halls keep the order of their first stop. */
-function listHalls(checks, catalog, day) {
-  const stopsByHall = groupBy(listRouteStops(checks, catalog, day), (stop) => stop.entry.hall);
+function listHalls(dayStops, catalog, day) {
+  const stopsByHall = groupBy(dayStops, (stop) => stop.entry.hall);
   return Array.from(stopsByHall, ([hall, stops]) => ({
     hallLayout: catalog.getHallLayout(hall, day),
     stops: stops.map((stop) => ({ ...stop, spaceIds: stop.entry.spaceIds })),
   }));
+}
+
+function estimateHallChangeLength(participationIds, catalog) {
+  const halls = participationIds.map((participationId) => catalog.getEntry(participationId).hall);
+  const changeCount = halls.filter((hall, index) => index > 0 && hall !== halls[index - 1]).length;
+  return changeCount * HALL_CHANGE_LENGTH;
 }
 
 /**
@@ -22,15 +31,17 @@ export async function shortenDays({ checks, catalog, days, priorityColors = [], 
   let previousLength = 0;
   let length = 0;
   for (const [dayIndex, day] of days.entries()) {
+    const stops = listRouteStops(checks, catalog, day);
+    const previousIds = stops.map((stop) => stop.participationId);
     const route = await shortenRoute({
-      halls: listHalls(checks, catalog, day),
+      halls: listHalls(stops, catalog, day),
       isPriorityStop: (stop) => priorityColors.includes(stop.check.colorLabel),
       signal,
       onProgress: (progress) => onProgress?.((dayIndex + progress) / days.length),
     });
     orderedIds.push(...route.participationIds);
-    previousLength += route.previousLength;
-    length += route.length;
+    previousLength += route.previousLength + estimateHallChangeLength(previousIds, catalog);
+    length += route.length + estimateHallChangeLength(route.participationIds, catalog);
   }
   return {
     participationIds: reorderSubset(checks, orderedIds),

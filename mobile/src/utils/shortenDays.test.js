@@ -28,3 +28,31 @@ test('the length ratio is 1 without any stop', async () => {
     lengthRatio: 1,
   });
 });
+
+describe('with stops in two halls', () => {
+  const twoHallCatalog = createTestCatalog(
+    ['East A-01a', 'East A-02a', 'West B-01a'].map((spaceCode) => ({ spaceCodes: [spaceCode] })),
+  );
+
+  test('an order without a return to a hall is shorter', async () => {
+    const checks = [{ participationId: 1 }, { participationId: 3 }, { participationId: 2 }];
+
+    const route = await shortenDays({ checks, catalog: twoHallCatalog, days: [1] });
+
+    expect(route.participationIds).toEqual([1, 2, 3]);
+    expect(route.lengthRatio).toBeCloseTo(0.5, 1);
+  });
+
+  test('a priority color that adds a return to a hall is longer', async () => {
+    const checks = [
+      { participationId: 1, colorLabel: 'red' },
+      { participationId: 2 },
+      { participationId: 3, colorLabel: 'red' },
+    ];
+
+    const route = await shortenDays({ checks, catalog: twoHallCatalog, days: [1], priorityColors: ['red'] });
+
+    expect(route.participationIds).toEqual([1, 3, 2]);
+    expect(route.lengthRatio).toBeCloseTo(2, 1);
+  });
+});
