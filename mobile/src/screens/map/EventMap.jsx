@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyView from '../../components/EmptyView';
@@ -26,9 +26,8 @@ export default function EventMap({ catalog, checks }) {
   const layout = useMapLayout();
   const isShortWindow = useIsShortWindow();
   const [state, actions] = useMapState(catalog, checks);
-  const [isListOpen, setIsListOpen] = useState(false);
   const [routeSetting, setRouteSetting] = useStoredSetting(`mapRoute.${catalog.event.id}`, 'off');
-  const { day, hall } = state;
+  const { day, hall, isListOpen } = state;
   const isRouteOn = routeSetting === 'on';
   const stops = useMemo(() => listRouteStops(checks, catalog, day), [checks, catalog, day]);
   const routeStops = isRouteOn ? stops : NO_STOPS;
@@ -48,14 +47,14 @@ export default function EventMap({ catalog, checks }) {
     <MapToolbar
       isVertical={isShortWindow}
       onZoom={(factor) => mapRef.current?.zoomBy(factor)}
-      onOpenList={() => setIsListOpen(true)}
+      onOpenList={() => actions.setListOpen(true)}
       onShowNextStop={routeStops.length > 0 ? () => actions.showStop(routeStops[0]) : undefined}
     />
   );
 
   return (
     <View testID="map-viewport" style={styles.screen} onLayout={layout.measureViewport}>
-      <MapSearch {...mapProps} isOpen={isListOpen} onOpenChange={setIsListOpen} />
+      <MapSearch {...mapProps} />
       <View aria-hidden={isListOpen} style={styles.body}>
         {hasSpaces && layout.isMeasured && (
           <HallView

@@ -98,6 +98,17 @@ test('"Show on map" highlights only the side of the circle', async () => {
   expect(await screen.findByTestId('map-selection', IN_DRAWING)).toHaveProp('d', 'M86 400.9H158.7V459.1H86Z');
 });
 
+test('"Show on map" closes a search that was left open', async () => {
+  await renderMap({ checks: [{ participationId: 3 }] });
+  await typeQuery('zebra');
+
+  await pressControl('tab', /My checks/);
+  await pressButton('Drag to reorder Mountain Coffee');
+  await pressButton('Show on map');
+
+  expect(await screen.findByRole('img', { name: /^Map of West, day 1/ })).toBeVisible();
+});
+
 test('the map shows only the checks of the chosen day', async () => {
   await renderMap({ checks: [{ participationId: 1 }, { participationId: 5, day: 2, colorLabel: 'purple' }] });
   await screen.findByTestId('map-checks-red', IN_DRAWING);

@@ -10,6 +10,7 @@ import { getOpeningLocation } from '../../utils/map/openingLocation';
  * @property {string} hall
  * @property {{participationId: number} | {vacantSpace: import('@meguri/common/schema').Space} | null} selection
  * @property {'hall' | 'selection' | 'route' | null} focus What the camera follows, until the user moves it.
+ * @property {boolean} isListOpen Whether the search list covers the map.
  */
 
 function createActions(setState) {
@@ -24,9 +25,10 @@ function createActions(setState) {
       updateState({ hall: space.hall, selection: { vacantSpace: space }, focus: 'selection' }),
     showEntry({ participationId, day, hall }) {
       const location = hall === null ? {} : { day, hall };
-      updateState({ ...location, selection: { participationId }, focus: 'selection' });
+      updateState({ ...location, selection: { participationId }, focus: 'selection', isListOpen: false });
     },
     setSelection: (selection, focus = null) => updateState({ selection, focus }),
+    setListOpen: (isListOpen) => updateState({ isListOpen }),
     // Every gesture calls this. Returning the same state skips the render.
     setFocus: (focus) => setState((state) => (state.focus === focus ? state : { ...state, focus })),
   };
@@ -44,6 +46,7 @@ export function useMapState(catalog, checks) {
     ...getOpeningLocation(checks, catalog, getCurrentEventDay(catalog.event, getServerNow())),
     selection: null,
     focus: 'hall',
+    isListOpen: false,
   }));
   const actions = useMemo(() => createActions(setState), []);
 

@@ -11,18 +11,20 @@ import { useStyles } from '../../../context/ThemeContext';
 import { searchMap } from '../../../utils/map/listItems';
 import MapList from './MapList';
 
-/** The search bar. While `isOpen`, a list covers the map: the results, or without a query the current hall. */
-export default function MapSearch({ catalog, checks, stops, state, actions, isOpen, onOpenChange }) {
+/** The search bar. While `state.isListOpen`, a list covers the map: the results, or without a query the current hall. */
+export default function MapSearch({ catalog, checks, stops, state, actions }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [query, setQuery] = useState('');
+  const isOpen = state.isListOpen;
+  // "Show on map" also closes the list, from another screen.
+  if (!isOpen && query !== '') setQuery('');
 
   function closeList() {
     Keyboard.dismiss();
-    setQuery('');
-    onOpenChange(false);
+    actions.setListOpen(false);
   }
 
   function showItem({ participationId, vacantSpace }) {
@@ -51,7 +53,7 @@ export default function MapSearch({ catalog, checks, stops, state, actions, isOp
           placeholder={t('map.searchPlaceholder')}
           value={query}
           style={styles.searchBox}
-          onFocus={() => onOpenChange(true)}
+          onFocus={() => actions.setListOpen(true)}
           onChangeText={setQuery}
           onSubmitEditing={showFirstResult}
         />
