@@ -124,10 +124,21 @@ export function planItemUpdate(records, itemId, fields) {
 
 /**
  * Undoes the removal of `item`. Removing it also deleted its rejected edits, so their fields are set again.
+ * If its product was added again meanwhile, the new item is merged into it.
  * @param {Records} records
  */
 export function planItemRestoration(records, item) {
   const { id: itemId, participationId, productId, title, priceYen, quantity, status } = item;
   const fields = { productId: productId ?? undefined, title, priceYen, quantity, status, deleted: false };
-  return planFieldChanges({ participationId, itemId }, records.items[itemId], fields);
+  const target = { participationId, itemId };
+  const plannedItem = productId && status === 'planned' && findPlannedItem(records, productId);
+  if (!plannedItem || plannedItem.id === itemId) {
+    return planFieldChanges(target, records.items[itemId], fields);
+  }
+
+  const mergedQuantity = Math.min(quantity + plannedItem.quantity, MAX_ITEM_QUANTITY);
+  return [
+    ...planFieldChanges(target, records.items[itemId], { ...fields, quantity: mergedQuantity }),
+    ...planItemUpdate(records, plannedItem.id, { deleted: true }),
+  ];
 }

@@ -1,5 +1,12 @@
 import { createChecksResponse } from '../../../test/catalogFixtures';
-import { planCheck, planCheckUpdate, planItemAddition, planItemUpdate, planReorder } from './changes';
+import {
+  planCheck,
+  planCheckUpdate,
+  planItemAddition,
+  planItemRestoration,
+  planItemUpdate,
+  planReorder,
+} from './changes';
 import { EMPTY_CHECKLIST } from './checklist';
 import { applyPull } from './syncRules';
 
@@ -80,4 +87,39 @@ test.each([
 ])('the item update %j is refused', (fields) => {
   const records = createRecords([], [{ participationId: 1, title: 'Zine' }]);
   expect(() => planItemUpdate(records, 'item-1', fields)).toThrow('invalid_item');
+});
+
+describe('restoring an item whose product was added again', () => {
+  function planRestoration(removedFields) {
+    const product = { participationId: 1, productId: 100, title: 'Zine' };
+    const records = createRecords(
+      [],
+      [
+        { ...product, ...removedFields, deleted: true },
+        { ...product, quantity: 1 },
+      ],
+    );
+    return planItemRestoration(records, records.items['item-1']);
+  }
+
+  test.each([
+    [2, { quantity: 3, deleted: false }],
+    [99, { deleted: false }],
+  ])('merges the new item into a quantity of %i, up to the limit', (quantity, expectedFields) => {
+    expect(planRestoration({ quantity })).toStrictEqual([
+      { participationId: 1, itemId: 'item-1', fields: expectedFields },
+      { participationId: 1, itemId: 'item-2', fields: { deleted: true } },
+    ]);
+  });
+
+  test('keeps a bought item separate', () => {
+    expect(planRestoration({ status: 'bought' })).toStrictEqual([
+      { participationId: 1, itemId: 'item-1', fields: { deleted: false } },
+    ]);
+  });
+});
+
+test('restoring an item that another phone has restored changes nothing', () => {
+  const records = createRecords([], [{ participationId: 1, productId: 100, title: 'Zine' }]);
+  expect(planItemRestoration(records, records.items['item-1'])).toEqual([]);
 });
