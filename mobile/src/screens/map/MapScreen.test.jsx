@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createCatalogResponse } from '../../../test/catalogFixtures';
+import { openDeepLink } from '../../../test/deviceEvents';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
@@ -107,6 +108,17 @@ test('"Show on map" closes a search that was left open', async () => {
   await pressButton('Show on map');
 
   expect(await screen.findByRole('img', { name: /^Map of West, day 1/ })).toBeVisible();
+});
+
+test('typing reopens a search that a link closed while its input had focus', async () => {
+  await renderMap();
+  await typeQuery('zebra');
+  await openDeepLink('events/1/map?participationId=3');
+  await screen.findByRole('img', { name: /^Map of West, day 1/ });
+
+  await fireEventAsync.changeText(screen.getByPlaceholderText('Circle or space'), 'sakura');
+
+  expect(screen.getByPlaceholderText('Circle or space')).toHaveDisplayValue('sakura');
 });
 
 test('the map shows only the checks of the chosen day', async () => {

@@ -22,6 +22,12 @@ export default function MapSearch({ catalog, checks, stops, state, actions }) {
   // "Show on map" also closes the list, from another screen.
   if (!isOpen && query !== '') setQuery('');
 
+  // A deep link can close the list while the input keeps its focus, and then `onFocus` does not fire again.
+  function changeQuery(text) {
+    actions.setListOpen(true);
+    setQuery(text);
+  }
+
   function closeList() {
     Keyboard.dismiss();
     actions.setListOpen(false);
@@ -54,7 +60,7 @@ export default function MapSearch({ catalog, checks, stops, state, actions }) {
           value={query}
           style={styles.searchBox}
           onFocus={() => actions.setListOpen(true)}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           onSubmitEditing={showFirstResult}
         />
         {!isOpen && (
