@@ -1,17 +1,8 @@
-import { useEffect, useState } from 'react';
-import { useServerClock } from './useEvents';
+import { useClockValue } from './useClockValue';
 
-const UPDATE_INTERVAL_MS = 30_000;
+const selectTime = (nowMs) => nowMs;
 
 /** Returns the server's current time in milliseconds, updated often enough for dates and application windows. */
 export function useNow() {
-  const getServerNow = useServerClock();
-  const [nowMs, setNowMs] = useState(getServerNow);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(getServerNow()), UPDATE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [getServerNow]);
-
-  return nowMs;
+  return useClockValue(selectTime);
 }

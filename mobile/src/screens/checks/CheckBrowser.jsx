@@ -1,4 +1,3 @@
-import { getCurrentEventDay } from '@meguri/common/dates';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,9 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import { FIXED_WIDTH_MAX_FONT_SCALE, spacing } from '../../constants/theme';
-import { useServerClock } from '../../hooks/useEvents';
+import { useCurrentEventDay } from '../../hooks/useCurrentEventDay';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useValueChange } from '../../hooks/useValueChange';
 import ChecksMenu from './ChecksMenu';
 import ChecksSummary from './ChecksSummary';
 import CheckList from './list/CheckList';
@@ -20,9 +20,10 @@ import ShoppingOverview from './shopping/ShoppingOverview';
 export default function CheckBrowser({ catalog, checks, savedAt }) {
   const { t } = useTranslation();
   const { event } = catalog;
-  const getServerNow = useServerClock();
+  const currentDay = useCurrentEventDay(event);
   const isNarrow = useIsNarrowWindow();
-  const [day, setDay] = useState(() => getCurrentEventDay(event, getServerNow()));
+  const [day, setDay] = useState(currentDay);
+  useValueChange(currentDay, setDay);
   const [viewMode, setViewMode] = useState('color');
   const dayChecks = useMemo(() => checks.filter((check) => day === null || check.day === day), [checks, day]);
   const viewModes = [

@@ -1,22 +1,21 @@
-import { getCurrentEventDay } from '@meguri/common/dates';
 import { useDeferredValue, useState } from 'react';
-import { useServerClock } from '../../hooks/useEvents';
+import { useCurrentEventDay } from '../../hooks/useCurrentEventDay';
+import { useValueChange } from '../../hooks/useValueChange';
 
 const NO_FILTERS = { query: '', day: null, hall: null, genre: null, isCheckedOnly: false };
 
 /** Holds the search text and filters. `appliedFilters` lags behind `filters` so that typing never waits. */
 export function useCircleFilters(event) {
-  const getServerNow = useServerClock();
-  const [filters, setFilters] = useState(() => ({
-    ...NO_FILTERS,
-    day: getCurrentEventDay(event, getServerNow()),
-  }));
+  const currentDay = useCurrentEventDay(event);
+  const [filters, setFilters] = useState({ ...NO_FILTERS, day: currentDay });
   const appliedFilters = useDeferredValue(filters);
+  const updateFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
+  useValueChange(currentDay, (day) => updateFilters({ day }));
 
   return {
     filters,
     appliedFilters,
-    updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
+    updateFilters,
     clearFilters: () => setFilters(NO_FILTERS),
   };
 }

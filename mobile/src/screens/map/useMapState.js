@@ -1,7 +1,7 @@
-import { getCurrentEventDay } from '@meguri/common/dates';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useServerClock } from '../../hooks/useEvents';
+import { useCurrentEventDay } from '../../hooks/useCurrentEventDay';
+import { useValueChange } from '../../hooks/useValueChange';
 import { getOpeningLocation } from '../../utils/map/openingLocation';
 
 /**
@@ -41,14 +41,20 @@ function createActions(setState) {
 export function useMapState(catalog, checks) {
   const navigation = useNavigation();
   const participationId = useRoute().params?.participationId;
-  const getServerNow = useServerClock();
+  const currentDay = useCurrentEventDay(catalog.event);
   const [state, setState] = useState(() => ({
-    ...getOpeningLocation(checks, catalog, getCurrentEventDay(catalog.event, getServerNow())),
+    ...getOpeningLocation(checks, catalog, currentDay),
     selection: null,
     focus: 'hall',
     isListOpen: false,
   }));
   const actions = useMemo(() => createActions(setState), []);
+
+  useValueChange(currentDay, () => {
+    if (currentDay === null || currentDay === state.day) return;
+    const { day, hall } = getOpeningLocation(checks, catalog, currentDay);
+    actions.showHall(day, hall);
+  });
 
   useEffect(() => {
     if (participationId === undefined) return;
