@@ -74,9 +74,11 @@ function useBlockMutation({ sendRequest, successTextKey, onError }) {
 
   async function changeBlock({ userId: blockedUserId }) {
     await sendRequest(api, blockedUserId);
+    const queryKey = getRefreshKey(getBlockedUsersKey(userId));
     // A refresh that started earlier would restore the previous list.
-    await queryClient.cancelQueries({ queryKey: getRefreshKey(getBlockedUsersKey(userId)) });
-    await refreshBlockedUsers(services);
+    await queryClient.cancelQueries({ queryKey });
+    // A failed refresh does not reject here: the server has stored the change, and the query retries periodically.
+    await queryClient.invalidateQueries({ queryKey });
     queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
   }
 

@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { createDeferred } from '../../test/deferred';
+import { failWithNetworkError } from '../../test/httpStub';
 import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../test/messageFixtures';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
@@ -26,4 +27,13 @@ test('a list that was requested before a block does not remove that block', asyn
 
   const storedBlocks = await readUserResource(result.current.userDatabase, TEST_USER.id, 'blockedUsers');
   expect(storedBlocks).toEqual([REPRESENTATIVE_BLOCK]);
+});
+
+test('a block succeeds even if the list refresh fails', async () => {
+  const routes = { 'GET /blocks': failWithNetworkError, 'POST /blocks': null };
+  const { result } = await renderDataHook(useBlockData, { routes, user: TEST_USER });
+
+  await act(() =>
+    expect(result.current.blockUser({ userId: REPRESENTATIVE_ID, name: 'Yamada' })).resolves.toBeUndefined(),
+  );
 });
