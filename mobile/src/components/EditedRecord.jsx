@@ -2,10 +2,12 @@ import { useState } from 'react';
 import MissingRecordView from './MissingRecordView';
 
 /**
- * Renders `children(record)` for the record with `recordId`, or for `newRecord` without an ID. The record is read
- * once, so that its form keeps the typed text when another phone deletes it.
+ * Renders `children(record)` for the record with `recordId`, or for `newRecord` without an ID. If another phone
+ * deletes the record, its last version is retained, so that its form keeps the typed text.
  */
 export default function EditedRecord({ records, recordId, newRecord, children }) {
-  const [record] = useState(() => (recordId ? records.find(({ id }) => id === recordId) : newRecord));
+  const currentRecord = recordId ? records.find(({ id }) => id === recordId) : newRecord;
+  const [record, setRecord] = useState(currentRecord);
+  if (currentRecord && currentRecord !== record) setRecord(currentRecord);
   return record ? children(record) : <MissingRecordView />;
 }

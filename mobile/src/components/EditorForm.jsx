@@ -1,5 +1,8 @@
+import { useEffect } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
 import { useToast } from '../context/ToastContext';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useFormMutation } from '../hooks/useFormMutation';
@@ -12,9 +15,9 @@ import ScreenContent from './ScreenContent';
 import ScreenFooter from './ScreenFooter';
 
 /**
- * The body and Save footer of a screen that edits one record. It closes after saving, and asks before it discards
- * input. `convertValues` maps the form's values to the variables of `saveMutation`. `deletion` holds the props of
- * a `DestructiveAction`.
+ * The body and Save footer of a screen that edits one record. It blocks input during a save, closes after it, and
+ * asks before it discards input. `convertValues` maps the form's values to the variables of `saveMutation`.
+ * `deletion` holds the props of a `DestructiveAction`.
  */
 export default function EditorForm({
   form,
@@ -33,28 +36,37 @@ export default function EditorForm({
   const { discardPrompt, closeScreen } = useDiscardPrompt(isDirty || hasUploads);
   const save = useFormMutation(form, saveMutation);
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
+  const refusedField = saveMutation.error?.field;
+
+  // `useFormMutation` requests the focus before the render that enables input again.
+  useEffect(() => {
+    if (refusedField) form.setFocus(refusedField);
+  }, [form, refusedField]);
 
   function closeWithToast(message) {
     showToast({ message });
     closeScreen();
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    save.submitValues(convertValues(values), { onSuccess: () => closeWithToast(savedMessage) }),
-  );
+  const submitForm = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    return save.submitValues(convertValues(values), { onSuccess: () => closeWithToast(savedMessage) });
+  });
 
   return (
     <FormProvider {...form}>
       <ScreenContent>
         <ConnectionNotice message={offlineMessage ?? t('forms.offline')} />
-        {children}
-        {deletion && (
-          <DestructiveAction
-            confirmLabel={t('common.delete')}
-            onSuccess={() => closeWithToast(t('forms.deleted'))}
-            {...deletion}
-          />
-        )}
+        <View collapsable={false} style={[styles.fields, save.isPending && styles.disabled]}>
+          {children}
+          {deletion && (
+            <DestructiveAction
+              confirmLabel={t('common.delete')}
+              onSuccess={() => closeWithToast(t('forms.deleted'))}
+              {...deletion}
+            />
+          )}
+        </View>
       </ScreenContent>
       <ScreenFooter>
         <ErrorNotice error={save.error} />
@@ -71,3 +83,5 @@ export default function EditorForm({
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg }, disabled: { pointerEvents: 'none' } });

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useApi } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import { fetchProducts, saveProduct, updateProductList, updateSoldOut } from '../services/products';
+import { createProductSaver, fetchProducts, updateProductList, updateSoldOut } from '../services/products';
 import { removeById, sortByIds } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
 import { useInvalidateApplications } from './useApplications';
@@ -44,8 +45,9 @@ function useProductListMutation(participationId, options) {
 /** Adds a product if `productId` is undefined. */
 export function useSaveProduct(participationId, productId) {
   const api = useApi();
+  const [saveProduct] = useState(() => createProductSaver(productId));
   return useProductListMutation(participationId, {
-    mutationFn: (fields) => saveProduct(api, participationId, { ...fields, id: productId }),
+    mutationFn: (fields) => saveProduct(api, participationId, fields),
   });
 }
 

@@ -22,21 +22,34 @@ export async function updateProductList(api, participationId, transformList) {
 }
 
 /**
- * Replaces `product` in the list, or appends it if it is new or another phone has deleted it. In a refusal,
- * `field` is relative to the product: `title`, not `products.2.title`.
+ * Creates the function that saves one product. It replaces `productId` in the list, or appends the product if it is
+ * new or another phone has deleted it. In a refusal, `field` is relative to the product: `title`, not
+ * `products.2.title`.
  */
-export async function saveProduct(api, participationId, product) {
-  function insertProduct(products) {
-    const isListed = products.some(({ id }) => id === product.id);
-    return isListed ? upsertById(products, product) : [...products, { ...product, id: undefined }];
+export function createProductSaver(productId) {
+  // After an append, this matches the appended product, whose ID is unknown if the response is lost.
+  let isSavedProduct = ({ id }) => id === productId;
+
+  function upsertProduct(products, fields) {
+    const savedProduct = products.find(isSavedProduct);
+    if (savedProduct) {
+      isSavedProduct = ({ id }) => id === savedProduct.id;
+      return upsertById(products, { ...fields, id: savedProduct.id });
+    }
+    const previousIds = new Set(products.map(({ id }) => id));
+    isSavedProduct = ({ id, title, priceYen }) =>
+      !previousIds.has(id) && title === fields.title.trim() && priceYen === fields.priceYen;
+    return [...products, fields];
   }
 
-  try {
-    return await updateProductList(api, participationId, insertProduct);
-  } catch (error) {
-    error.field = error.field?.replace(/^products\.\d+\./, '');
-    throw error;
-  }
+  return async function saveProduct(api, participationId, fields) {
+    try {
+      return await updateProductList(api, participationId, (products) => upsertProduct(products, fields));
+    } catch (error) {
+      error.field = error.field?.replace(/^products\.\d+\./, '');
+      throw error;
+    }
+  };
 }
 
 /** @returns {Promise<import('@meguri/common/schema').Product>} */

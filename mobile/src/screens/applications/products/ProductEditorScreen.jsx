@@ -12,6 +12,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { MAX_PRODUCT_PRICE_YEN, MAX_PRODUCT_TITLE_LENGTH } from '../../../constants/limits';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useDeleteProduct, useProducts, useSaveProduct } from '../../../hooks/useProducts';
+import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
 import SampleFields from './SampleFields';
 
@@ -41,7 +42,9 @@ function ProductForm({ participationId, product: { id, title, priceYen, imageUrl
   const { t } = useTranslation();
   const saveMutation = useSaveProduct(participationId, id);
   const deleteMutation = useDeleteProduct(participationId, id);
-  const form = useBlurValidatedForm({ title, priceYen: String(priceYen), imageUrl, artworkId, adult });
+  const savedValues = { title, priceYen: String(priceYen), imageUrl, artworkId, adult };
+  const form = useBlurValidatedForm(savedValues);
+  useRefreshedValues(form, savedValues);
   const uploader = useUploads({
     purpose: 'product',
     onUploaded: (url) => setFormValue(form, 'imageUrl', url),

@@ -11,6 +11,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { MAX_ARTWORK_DESCRIPTION_LENGTH, MAX_ARTWORK_TITLE_LENGTH } from '../../../constants/limits';
 import { useArtworks, useDeleteArtwork, useSaveArtwork } from '../../../hooks/useArtworks';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
+import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
 import ArtworkImagesField from './ArtworkImagesField';
 import ArtworkVideoField from './ArtworkVideoField';
@@ -41,7 +42,9 @@ function ArtworkForm({ artwork: { id, title, description, imageUrls, videoUrl, a
   const { t } = useTranslation();
   const saveMutation = useSaveArtwork(id);
   const deleteMutation = useDeleteArtwork(id);
-  const form = useBlurValidatedForm({ title, description, imageUrls, videoUrl, adult });
+  const savedValues = { title, description, imageUrls, videoUrl, adult };
+  const form = useBlurValidatedForm(savedValues);
+  useRefreshedValues(form, savedValues);
   const imageUploader = useUploads({
     purpose: 'artwork',
     isSingle: false,

@@ -136,3 +136,33 @@ test('a link to another artwork keeps the typed text', async () => {
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Night sky');
 });
+
+test('saving a cached artwork keeps the changes of another phone', async () => {
+  const artwork = {
+    id: 7,
+    title: 'Night sky',
+    description: '',
+    imageUrls: ['/media/old.jpg'],
+    videoUrl: null,
+    adult: false,
+  };
+  const remoteChanges = { description: 'Twelve drawings', imageUrls: ['/media/new.jpg'] };
+  const routes = {
+    ...createRepresentativeRoutes(),
+    'GET /me/artworks': { artworks: [artwork] },
+    'PUT /artworks/7': artwork,
+  };
+  const { requests } = await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
+  await screen.findByText('Night sky');
+  const response = createDeferred();
+  routes['GET /me/artworks'] = () => response.promise;
+  await openDeepLink('my-circle/artworks/edit/7');
+  await fillField('Title', 'Dawn');
+  await act(async () => response.resolve({ artworks: [{ ...artwork, ...remoteChanges }] }));
+  await screen.findByDisplayValue('Twelve drawings');
+
+  await pressButton('Save');
+
+  await screen.findByText('Artwork saved');
+  expect(listRequestBodies(requests, 'PUT /artworks/7')).toMatchObject([{ title: 'Dawn', ...remoteChanges }]);
+});
