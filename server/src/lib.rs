@@ -22,6 +22,7 @@ pub mod error;
 pub mod events;
 pub mod formatting;
 pub mod health;
+pub mod idempotency;
 pub mod ids;
 pub mod imports;
 pub mod jobs;

@@ -53,6 +53,7 @@ diesel::table! {
         video_url -> Nullable<Text>,
         adult -> Bool,
         created_at -> Timestamptz,
+        idempotency_key -> Nullable<Uuid>,
     }
 }
 
@@ -183,6 +184,7 @@ diesel::table! {
         is_read -> Bool,
         reply_body -> Nullable<Text>,
         replied_at -> Nullable<Timestamptz>,
+        idempotency_key -> Nullable<Uuid>,
     }
 }
 

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import { createArtwork, deleteArtwork, fetchArtworks, updateArtwork } from '../services/artworks';
 import { removeById, upsertById } from '../utils/lists';
+import { useIdempotencyKey } from './useIdempotencyKey';
 import { useProductListsKey } from './useProducts';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
 
@@ -27,10 +28,11 @@ function useArtworkCacheUpdater() {
 /** Creates an artwork if `artworkId` is undefined. */
 export function useSaveArtwork(artworkId) {
   const api = useApi();
+  const idempotencyKey = useIdempotencyKey();
   const updateCache = useArtworkCacheUpdater();
   return useMutation({
     mutationFn: (artwork) =>
-      artworkId ? updateArtwork(api, artworkId, artwork) : createArtwork(api, artwork),
+      artworkId ? updateArtwork(api, artworkId, artwork) : createArtwork(api, artwork, idempotencyKey),
     onSuccess: (artwork) => updateCache((artworks) => upsertById(artworks, artwork)),
   });
 }

@@ -15,6 +15,7 @@ import {
   markInboxRead,
 } from '../services/messages';
 import { useBlockedUsers } from './useBlocks';
+import { useIdempotencyKey } from './useIdempotencyKey';
 import { useLiveUpdates } from './useLiveUpdates';
 
 /**
@@ -117,7 +118,8 @@ function useMessageMutation(sendRequest) {
 }
 
 export function useCreateMessage() {
-  return useMessageMutation(createMessage);
+  const idempotencyKey = useIdempotencyKey();
+  return useMessageMutation((api, message) => createMessage(api, message, idempotencyKey));
 }
 
 export function useDeleteMessage() {

@@ -6,8 +6,8 @@ export async function fetchArtworks(api) {
 }
 
 /** @param {import('@meguri/common/schema').ArtworkInput} artwork */
-export async function createArtwork(api, artwork) {
-  return (await api.post('/me/artworks', artwork)).data;
+export async function createArtwork(api, artwork, idempotencyKey) {
+  return (await api.post('/me/artworks', artwork, { params: { idempotencyKey } })).data;
 }
 
 /** @param {import('@meguri/common/schema').ArtworkInput} artwork */

@@ -15,8 +15,8 @@ export async function markInboxRead(api, lastMessageId) {
   await api.post('/me/messages/read', { lastMessageId });
 }
 
-export async function createMessage(api, { circleId, body }) {
-  await api.post(`/circles/${circleId}/messages`, { body });
+export async function createMessage(api, { circleId, body }, idempotencyKey) {
+  await api.post(`/circles/${circleId}/messages`, { body }, { params: { idempotencyKey } });
 }
 
 export async function deleteMessage(api, messageId) {

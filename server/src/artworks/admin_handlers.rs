@@ -51,7 +51,7 @@ pub async fn create_imported_artwork(
         .database
         .write(move |connection| {
             let circle = require_imported_circle(connection, &user, *circle_id)?;
-            queries::insert_artwork(connection, user.id, circle.id, &input)
+            queries::insert_artwork(connection, user.id, circle.id, &input, None)
         })
         .await?;
     Ok(HttpResponse::Created().json(artwork))

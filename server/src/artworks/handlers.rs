@@ -6,6 +6,7 @@ use crate::auth::CurrentUser;
 use crate::circles::queries::find_own_circle;
 use crate::circles::require_own_circle;
 use crate::error::ApiResult;
+use crate::idempotency::IdempotencyQuery;
 use crate::ids::ArtworkId;
 use crate::state::AppState;
 use crate::validation::ValidJson;
@@ -28,8 +29,11 @@ pub async fn list_own_artworks(
 }
 
 /// Add an artwork to the signed-in user's circle.
+///
+/// A retry with the same `idempotencyKey` replaces the artwork that the first request added.
 #[utoipa::path(
     tag = "artworks",
+    params(IdempotencyQuery),
     request_body = ArtworkInput,
     responses((status = CREATED, body = Artwork)),
     security(("bearer" = []))
@@ -38,13 +42,14 @@ pub async fn list_own_artworks(
 pub async fn create_artwork(
     state: web::Data<AppState>,
     user: CurrentUser,
+    query: web::Query<IdempotencyQuery>,
     input: ValidJson<ArtworkInput>,
 ) -> ApiResult<HttpResponse> {
     let artwork = state
         .database
         .write(move |connection| {
             let circle = require_own_circle(connection, user.id)?;
-            queries::insert_artwork(connection, user.id, circle.id, &input)
+            queries::insert_artwork(connection, user.id, circle.id, &input, query.idempotency_key)
         })
         .await?;
     Ok(HttpResponse::Created().json(artwork))

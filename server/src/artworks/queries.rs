@@ -1,5 +1,6 @@
 use diesel::prelude::*;
 use itertools::Itertools;
+use uuid::Uuid;
 
 use super::errors;
 use super::model::{Artwork, ArtworkInput, ArtworkRow};
@@ -56,18 +57,24 @@ pub(super) fn insert_artwork(
     user_id: UserId,
     circle_id: CircleId,
     input: &ArtworkInput,
+    idempotency_key: Option<Uuid>,
 ) -> ApiResult<Artwork> {
     require_owned_images(connection, user_id, &input.image_urls)?;
     prepare_artwork_write(connection, user_id, circle_id, input)?;
-    // The lock on the circle row serializes the count and the insert.
+    // The lock on the circle row serializes the lookup, the count and the insert.
     circles::table.find(circle_id).select(circles::id).for_no_key_update().execute(connection)?;
+    if let Some(key) = idempotency_key
+        && let Some(artwork_id) = find_artwork_id_by_key(connection, circle_id, key)?
+    {
+        return update_artwork(connection, user_id, circle_id, artwork_id, input);
+    }
     let artwork_count: i64 =
         artworks::table.filter(artworks::circle_id.eq(circle_id)).count().get_result(connection)?;
     if artwork_count >= MAX_ARTWORKS_PER_CIRCLE {
         return Err(errors::artwork_limit_reached(MAX_ARTWORKS_PER_CIRCLE));
     }
     let row = diesel::insert_into(artworks::table)
-        .values((input, artworks::circle_id.eq(circle_id)))
+        .values((input, artworks::circle_id.eq(circle_id), artworks::idempotency_key.eq(idempotency_key)))
         .returning(ArtworkRow::as_returning())
         .get_result(connection)?;
     finish_artwork_write(connection, row, &input.image_urls)
@@ -102,6 +109,19 @@ pub fn delete_artwork(connection: &mut PgConnection, artwork_id: ArtworkId) -> A
     record_circle_change(connection, circle_id)?;
     diesel::delete(artworks::table.find(artwork_id)).execute(connection)?;
     Ok(())
+}
+
+fn find_artwork_id_by_key(
+    connection: &mut PgConnection,
+    circle_id: CircleId,
+    idempotency_key: Uuid,
+) -> ApiResult<Option<ArtworkId>> {
+    Ok(artworks::table
+        .filter(artworks::circle_id.eq(circle_id))
+        .filter(artworks::idempotency_key.eq(idempotency_key))
+        .select(artworks::id)
+        .first(connection)
+        .optional()?)
 }
 
 fn require_owned_images(

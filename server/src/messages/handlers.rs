@@ -6,6 +6,7 @@ use super::{errors, queries};
 use crate::auth::{CurrentUser, Viewer};
 use crate::circles::queries::find_visible_circle;
 use crate::error::ApiResult;
+use crate::idempotency::IdempotencyQuery;
 use crate::ids::CircleId;
 use crate::rate_limits::RateLimit;
 use crate::state::AppState;
@@ -43,7 +44,7 @@ pub async fn list_circle_messages(
 /// 30 messages an hour.
 #[utoipa::path(
     tag = "messages",
-    params(("circleId" = CircleId, Path)),
+    params(("circleId" = CircleId, Path), IdempotencyQuery),
     request_body = MessageInput,
     responses((status = CREATED, body = Message)),
     security(("bearer" = []))
@@ -53,6 +54,7 @@ pub async fn create_message(
     state: web::Data<AppState>,
     user: CurrentUser,
     circle_id: web::Path<CircleId>,
+    query: web::Query<IdempotencyQuery>,
     input: ValidJson<MessageInput>,
 ) -> ApiResult<HttpResponse> {
     user.require_no_deletion_request()?;
@@ -67,7 +69,7 @@ pub async fn create_message(
             if has_block_with_representative(connection, &circle, Some(user.id))? {
                 return Err(errors::message_not_accepted());
             }
-            queries::insert_message(connection, circle.id, user.id, &input.body)
+            queries::insert_message(connection, circle.id, user.id, &input.body, query.idempotency_key)
         })
         .await?;
     Ok(HttpResponse::Created().json(message))

@@ -1,6 +1,7 @@
 use chrono::{DateTime, Utc};
 use diesel::dsl::now;
 use diesel::prelude::*;
+use uuid::Uuid;
 
 use super::errors;
 use super::model::{Message, MessageId, MessageRow};
@@ -26,17 +27,35 @@ pub(super) fn require_representative(
     Ok(())
 }
 
+/// Returns the existing message if one has the same `idempotency_key` and `body`.
 pub(super) fn insert_message(
     connection: &mut PgConnection,
     circle_id: CircleId,
     author_user_id: UserId,
     body: &str,
+    idempotency_key: Option<Uuid>,
 ) -> ApiResult<Message> {
+    if let Some(key) = idempotency_key {
+        // The lock on the author's row serializes the lookup and the insert.
+        users::table.find(author_user_id).select(users::id).for_no_key_update().execute(connection)?;
+        let existing_row = messages::table
+            .filter(messages::author_user_id.eq(author_user_id))
+            .filter(messages::circle_id.eq(circle_id))
+            .filter(messages::idempotency_key.eq(key))
+            .filter(messages::body.eq(body))
+            .select(MessageRow::as_select())
+            .first(connection)
+            .optional()?;
+        if let Some(row) = existing_row {
+            return attach_author_name(connection, row);
+        }
+    }
     let row = diesel::insert_into(messages::table)
         .values((
             messages::circle_id.eq(circle_id),
             messages::author_user_id.eq(author_user_id),
             messages::body.eq(body),
+            messages::idempotency_key.eq(idempotency_key),
         ))
         .returning(MessageRow::as_returning())
         .get_result(connection)?;

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
 import {
   AUTHOR_ID,
@@ -10,6 +10,8 @@ import {
   createMessagePage,
 } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
+
+jest.mock('expo-crypto', () => jest.requireActual('../../../test/mocks/expoCrypto'));
 
 function renderCircle(routes, user = TEST_USER) {
   return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });
@@ -50,6 +52,18 @@ test('a double tap on Send posts one message', async () => {
 
   await screen.findByRole('button', { name: 'Write a message' });
   expect(listRequestBodies(requests, 'POST /circles/1/messages')).toEqual([{ body: 'Hello' }]);
+});
+
+test('a message sent again after a failure has the same idempotency key', async () => {
+  const { requests } = await renderCircle({ 'POST /circles/1/messages': failWithNetworkError });
+  await sendMessage('Hello');
+  await screen.findByText(/could not be reached/);
+
+  await pressButton('Send');
+
+  const listKeys = () => requests.map(({ params }) => params?.idempotencyKey).filter(Boolean);
+  await waitFor(() => expect(listKeys()).toHaveLength(2));
+  expect(new Set(listKeys()).size).toBe(1);
 });
 
 test('a refused message keeps its text', async () => {

@@ -104,7 +104,7 @@ async fn create_shared_values(
         "hall": "East", "halls": ["East"], "allowDisplacement": true, "allowWithdrawals": true,
         "fileName": "table.csv", "confirmedRenames": "1", "expectedPlanDigest": null,
         "dateColumn": "date", "amountColumn": "amount", "payerColumn": "payer", "balanceColumn": "balance",
-        "rowIdColumn": "id", "accountColumn": "account",
+        "rowIdColumn": "id", "accountColumn": "account", "idempotencyKey": Uuid::nil(),
     })
 }
 

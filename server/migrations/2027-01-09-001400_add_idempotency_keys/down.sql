@@ -1,0 +1,2 @@
+ALTER TABLE artworks DROP COLUMN idempotency_key;
+ALTER TABLE messages DROP COLUMN idempotency_key;
