@@ -34,11 +34,11 @@ export default function EditorForm({
   const { showToast } = useToast();
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const { discardPrompt, closeScreen } = useDiscardPrompt(isDirty || hasUploads);
-  const save = useFormMutation(form, saveMutation);
+  const save = useFormMutation(form, saveMutation, { shouldFocus: false });
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
   const refusedField = saveMutation.error?.field;
 
-  // `useFormMutation` requests the focus before the render that enables input again.
+  // The focus must follow the render that enables input again: React Native ignores a second `focus()` call.
   useEffect(() => {
     if (refusedField) form.setFocus(refusedField);
   }, [form, refusedField]);

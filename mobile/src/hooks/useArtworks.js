@@ -18,7 +18,9 @@ function useArtworkCacheUpdater() {
   const queryClient = useQueryClient();
   const artworksKey = useArtworksKey();
   const productListsKey = useProductListsKey();
-  return function updateCache(transformList) {
+  return async function updateCache(transformList) {
+    // A refetch that started earlier would restore the previous list.
+    await queryClient.cancelQueries({ queryKey: artworksKey });
     queryClient.setQueryData(artworksKey, (artworks) => artworks && transformList(artworks));
     // A product's sample link and adult flag follow its artwork.
     queryClient.invalidateQueries({ queryKey: productListsKey });

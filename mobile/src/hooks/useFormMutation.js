@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 /**
  * Connects a mutation to a react-hook-form `form`. A refusal that names one of the form's fields becomes that
- * field's error. Any other failure is returned as `error`.
+ * field's error, and with `shouldFocus` focuses it. Any other failure is returned as `error`.
  */
-export function useFormMutation(form, mutation) {
+export function useFormMutation(form, mutation, { shouldFocus = true } = {}) {
   const [mutex] = useState(() => new Mutex());
 
   function isFieldError(error) {
@@ -18,7 +18,7 @@ export function useFormMutation(form, mutation) {
       await mutex.runExclusive(() => mutation.mutateAsync(variables, { onSuccess }));
     } catch (error) {
       if (!isFieldError(error)) return;
-      form.setError(error.field, { type: 'server', message: error.message }, { shouldFocus: true });
+      form.setError(error.field, { type: 'server', message: error.message }, { shouldFocus });
       onFieldError?.(error.field);
     }
   }

@@ -34,7 +34,9 @@ function useProductListMutation(participationId, options) {
   return useMutation({
     ...options,
     scope: getMutationScope(participationId),
-    onSuccess(products) {
+    async onSuccess(products) {
+      // A refetch that started earlier would restore the previous list.
+      await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, products);
       // An application contains the product count of each day.
       invalidateApplications();

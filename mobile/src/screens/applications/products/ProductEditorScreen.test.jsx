@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { createProduct, createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -67,6 +68,22 @@ test('a failed save allows input again', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Poster');
 });
 
+test('a refused field is focused only after input is allowed again', async () => {
+  const response = createDeferred();
+  const refuseTitle = refuseWith(422, { code: 'invalid', message: 'Refused.', field: 'products.1.title' });
+  routes[SAVE_ROUTE] = (request) => response.promise.then(() => refuseTitle(request));
+  await submitNewProduct('Postcard');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+  const busyStates = [];
+  jest.spyOn(TextInput.prototype, 'focus').mockImplementationOnce(() => {
+    busyStates.push(screen.queryByRole('button', { name: 'Save', busy: true }) !== null);
+  });
+
+  response.resolve();
+
+  await waitFor(() => expect(busyStates).toEqual([false]));
+});
+
 test.each(['Postcard', 'Poster'])(
   'a retry as "%s" after a lost response updates the added product',
   async (title) => {
@@ -87,6 +104,20 @@ test('a retry replaces neither an older product with the same title nor one from
   const products = await saveProducts();
 
   expect(products.map(({ id }) => id)).toEqual([1, 2, undefined]);
+});
+
+test('a list that was requested before a save does not remove the saved product', async () => {
+  const earlierResponse = createDeferred();
+  const previousList = routes[LIST_ROUTE];
+  routes[LIST_ROUTE] = jest.fn(() => previousList).mockReturnValueOnce(earlierResponse.promise);
+  routes[SAVE_ROUTE] = { products: [createProduct(), createProduct({ id: 2, title: 'Postcard' })] };
+  await submitNewProduct('Postcard');
+  await screen.findByText('Postcard');
+
+  await act(async () => earlierResponse.resolve(previousList));
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+
+  expect(screen.getByText('Postcard')).toBeVisible();
 });
 
 describe('an editor that opened with a cached product', () => {

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
@@ -165,4 +166,34 @@ test('saving a cached artwork keeps the changes of another phone', async () => {
 
   await screen.findByText('Artwork saved');
   expect(listRequestBodies(requests, 'PUT /artworks/7')).toMatchObject([{ title: 'Dawn', ...remoteChanges }]);
+});
+
+test('a list that was requested before a save does not revert that save', async () => {
+  const artwork = {
+    id: 7,
+    title: 'Night sky',
+    description: '',
+    imageUrls: ['/media/old.jpg'],
+    videoUrl: null,
+    adult: false,
+  };
+  const routes = {
+    ...createRepresentativeRoutes(),
+    'GET /me/artworks': { artworks: [artwork] },
+    'PUT /artworks/7': { ...artwork, title: 'Dawn' },
+  };
+  await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
+  await screen.findByText('Night sky');
+  const earlierResponse = createDeferred();
+  routes['GET /me/artworks'] = () => earlierResponse.promise;
+  await pressButton(/^Night sky/);
+  await fillField('Title', 'Dawn');
+  routes['GET /me/artworks'] = { artworks: [routes['PUT /artworks/7']] };
+  await pressButton('Save');
+  await screen.findByText('Dawn');
+
+  await act(async () => earlierResponse.resolve({ artworks: [artwork] }));
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+
+  expect(screen.getByText('Dawn')).toBeVisible();
 });
