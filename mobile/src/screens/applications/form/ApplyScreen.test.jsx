@@ -7,7 +7,7 @@ import {
 } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { refuseWith } from '../../../../test/httpStub';
+import { listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 import { readStoredDraft, writeStoredDraft } from '../../../services/draftStorage';
@@ -204,6 +204,20 @@ test('the fee follows the space type', async () => {
   await pressControl('radio', /Double/);
 
   expect(screen.getByText('¥28,000')).toBeVisible();
+});
+
+test('an unsent choice of a day that the organizer has removed is deselected', async () => {
+  const storedDraft = { applicationId: 1, stepIndex: STEP_INDEXES.space, changes: { days: [2, 3] } };
+  await writeStoredDraft(TEST_USER.id, 1, storedDraft);
+  const routes = createRepresentativeRoutes({ applications: [createApplication({ days: [] })] });
+  routes['PATCH /applications/1'] = createApplication({ days: [2] });
+  const { requests } = await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+  await screen.findByText('Step 2 of 6');
+
+  await pressButton(/^Next/);
+
+  await screen.findByText('Step 3 of 6');
+  expect(listRequestBodies(requests, 'PATCH /applications/1')).toEqual([{ spaceType: 'single', days: [2] }]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { formatDate, getDayDate, listEventDays } from '@meguri/common/dates';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -20,6 +21,12 @@ export default function SpaceStep({ event }) {
   const spaceType = useFormField('spaceType');
   const days = useFormField('days', { validate: (value) => value.length > 0 || t('apply.dayRequired') });
   const eventDays = listEventDays(event);
+
+  // The device's draft can contain a day that the organizer has removed, which has no card to deselect it.
+  useEffect(() => {
+    const validDays = days.value.filter((day) => eventDays.includes(day));
+    if (validDays.length < days.value.length) days.setValue(validDays);
+  }, [days, eventDays]);
 
   function toggleDay(day) {
     const newDays = days.value.includes(day)
