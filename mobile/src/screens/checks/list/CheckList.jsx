@@ -37,6 +37,8 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
     [dayChecks, isGroupedByColor],
   );
   const selectedCheck = dayChecks.find((check) => check.participationId === selectedId);
+  // Another phone can uncheck the selected circle. Checking it again must not reopen the sheet.
+  if (selectedId !== null && !selectedCheck) setSelectedId(null);
 
   const renderRow = useCallback(
     ({ item: row }) => {

@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { createChecksResponse } from '../../../../test/catalogFixtures';
 import { pressButton, pressControl } from '../../../../test/interactions';
-import { renderMyChecks } from '../../../../test/renderMyChecks';
+import { listRowNames, renderMyChecks } from '../../../../test/renderMyChecks';
 
 const CHECKS = [{ participationId: 1 }, { participationId: 2 }];
 
@@ -23,4 +24,22 @@ test("the sheet does not offer to undo another circle's action", async () => {
   await pressButton('Lamp');
 
   expect(within(screen.getByTestId('modal')).queryByText('Undo')).toBeNull();
+});
+
+test('the sheet stays closed when another phone unchecks its circle and checks it again', async () => {
+  const { routes, sendLiveUpdate } = await renderMyChecks({ checks: CHECKS });
+  await pressButton('Lamp');
+  await screen.findByText('Remove check');
+  routes['GET /checks'] = createChecksResponse([
+    { participationId: 1, checked: false },
+    { participationId: 2 },
+  ]);
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
+  await waitFor(() => expect(listRowNames()).toEqual(['Books']));
+
+  routes['GET /checks'] = createChecksResponse(CHECKS);
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
+
+  await waitFor(() => expect(listRowNames()).toEqual(['Lamp', 'Books']));
+  expect(screen.queryByText('Remove check')).not.toBeOnTheScreen();
 });
