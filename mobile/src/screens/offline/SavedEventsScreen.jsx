@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -13,6 +14,18 @@ import { useRemoveSavedEvent, useSavedEvents } from '../../hooks/useSavedEvents'
 import { formatByteCount } from '../../utils/byteCount';
 import SavedEventRow from './SavedEventRow';
 
+const CATALOG_ROUTE_NAMES = ['Event', 'CircleDetail'];
+
+/** A mounted screen would keep the catalog of `eventId` in memory, and never download its deleted rows again. */
+function closeCatalogScreens(navigation, eventId) {
+  navigation.dispatch((state) => {
+    const routes = state.routes.filter(
+      ({ name, params }) => !CATALOG_ROUTE_NAMES.includes(name) || params.eventId !== eventId,
+    );
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
+}
+
 export default function SavedEventsScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: savedEvents, error, refetch } = useSavedEvents();
@@ -22,6 +35,11 @@ export default function SavedEventsScreen({ navigation }) {
   function closeSheet() {
     setSelectedEvent(null);
     removal.reset();
+  }
+
+  function removeSelectedEvent() {
+    closeCatalogScreens(navigation, selectedEvent.eventId);
+    removal.mutate(selectedEvent.eventId, { onSuccess: closeSheet });
   }
 
   function renderState() {
@@ -70,7 +88,7 @@ export default function SavedEventsScreen({ navigation }) {
           confirmLabel={t('savedEvents.remove')}
           isLoading={removal.isPending}
           error={removal.error}
-          onConfirm={() => removal.mutate(selectedEvent.eventId, { onSuccess: closeSheet })}
+          onConfirm={removeSelectedEvent}
           onClose={closeSheet}
         />
       )}

@@ -5,6 +5,7 @@ import {
   createEventsResponse,
   TEST_EVENT,
 } from '../../../test/catalogFixtures';
+import { openDeepLink } from '../../../test/deviceEvents';
 import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -142,6 +143,20 @@ describe('Saved events', () => {
     const { fileStorage } = await saveAndRemoveEvent();
 
     expect(fileStorage.listFileNames()).toEqual([]);
+  });
+
+  test('an event that is removed while open and then saved again opens offline', async () => {
+    const { adapters } = await saveAndRemoveEvent();
+    await pressButton('Back');
+    await openDeepLink('events/1/circles');
+    await screen.findByRole('checkbox', { name: 'Check Lamp' });
+    await pressButton('Save for offline');
+    await pressButton('Download 4.0 MB');
+    await screen.findByRole('heading', { name: 'Saved offline' });
+
+    await restartApp(adapters, { path: 'events/1/circles' });
+
+    expect(await screen.findByRole('checkbox', { name: 'Check Lamp' })).toBeOnTheScreen();
   });
 
   test('removing an event keeps its checks on the device', async () => {
