@@ -15,6 +15,14 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const PHOTO = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg', fileSize: 1000 };
+const ARTWORK = {
+  id: 7,
+  title: 'Night sky',
+  description: '',
+  imageUrls: ['/media/old.jpg'],
+  videoUrl: null,
+  adult: false,
+};
 
 function renderEditor({ granted = true, assets = [PHOTO], handleUpload = failWithNetworkError } = {}) {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
@@ -139,19 +147,11 @@ test('a link to another artwork keeps the typed text', async () => {
 });
 
 test('saving a cached artwork keeps the changes of another phone', async () => {
-  const artwork = {
-    id: 7,
-    title: 'Night sky',
-    description: '',
-    imageUrls: ['/media/old.jpg'],
-    videoUrl: null,
-    adult: false,
-  };
   const remoteChanges = { description: 'Twelve drawings', imageUrls: ['/media/new.jpg'] };
   const routes = {
     ...createRepresentativeRoutes(),
-    'GET /me/artworks': { artworks: [artwork] },
-    'PUT /artworks/7': artwork,
+    'GET /me/artworks': { artworks: [ARTWORK] },
+    'PUT /artworks/7': ARTWORK,
   };
   const { requests } = await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
   await screen.findByText('Night sky');
@@ -159,7 +159,7 @@ test('saving a cached artwork keeps the changes of another phone', async () => {
   routes['GET /me/artworks'] = () => response.promise;
   await openDeepLink('my-circle/artworks/edit/7');
   await fillField('Title', 'Dawn');
-  await act(async () => response.resolve({ artworks: [{ ...artwork, ...remoteChanges }] }));
+  await act(async () => response.resolve({ artworks: [{ ...ARTWORK, ...remoteChanges }] }));
   await screen.findByDisplayValue('Twelve drawings');
 
   await pressButton('Save');
@@ -169,18 +169,10 @@ test('saving a cached artwork keeps the changes of another phone', async () => {
 });
 
 test('a list that was requested before a save does not revert that save', async () => {
-  const artwork = {
-    id: 7,
-    title: 'Night sky',
-    description: '',
-    imageUrls: ['/media/old.jpg'],
-    videoUrl: null,
-    adult: false,
-  };
   const routes = {
     ...createRepresentativeRoutes(),
-    'GET /me/artworks': { artworks: [artwork] },
-    'PUT /artworks/7': { ...artwork, title: 'Dawn' },
+    'GET /me/artworks': { artworks: [ARTWORK] },
+    'PUT /artworks/7': { ...ARTWORK, title: 'Dawn' },
   };
   await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
   await screen.findByText('Night sky');
@@ -192,7 +184,7 @@ test('a list that was requested before a save does not revert that save', async 
   await pressButton('Save');
   await screen.findByText('Dawn');
 
-  await act(async () => earlierResponse.resolve({ artworks: [artwork] }));
+  await act(async () => earlierResponse.resolve({ artworks: [ARTWORK] }));
   await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
 
   expect(screen.getByText('Dawn')).toBeVisible();
