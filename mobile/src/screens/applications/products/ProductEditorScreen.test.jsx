@@ -41,13 +41,15 @@ beforeEach(async () => {
 });
 
 test('a pending save blocks input', async () => {
-  routes[SAVE_ROUTE] = () => createDeferred().promise;
+  const response = createDeferred();
+  routes[SAVE_ROUTE] = () => response.promise;
   await submitNewProduct('Postcard');
   await screen.findByRole('button', { name: 'Save', busy: true });
 
   await userEvent.paste(screen.getByLabelText('Title'), 'Poster');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Postcard');
+  await act(async () => response.resolve(routes[LIST_ROUTE]));
 });
 
 test('a save dismisses the keyboard', async () => {
