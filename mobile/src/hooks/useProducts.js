@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useApi } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { createProductSaver, fetchProducts, updateProductList, updateSoldOut } from '../services/products';
-import { removeById, sortByIds } from '../utils/lists';
+import { removeById, sortByIds, upsertById } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
 import { useInvalidateApplications } from './useApplications';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
@@ -26,18 +26,26 @@ export function useProducts(participationId) {
   return useUserQuery(useProductListKey(participationId), (api) => fetchProducts(api, participationId));
 }
 
-/** The `mutationFn` of `options` resolves to the saved list. */
-function useProductListMutation(participationId, options) {
+/** The returned function takes a product list, or a function from the cached list to the new one. */
+function useProductCacheUpdater(participationId) {
   const queryClient = useQueryClient();
   const queryKey = useProductListKey(participationId);
+  return async function updateCache(update) {
+    // A refetch that started earlier would restore the previous list.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, update);
+  };
+}
+
+/** The `mutationFn` of `options` resolves to the saved list. */
+function useProductListMutation(participationId, options) {
+  const updateCache = useProductCacheUpdater(participationId);
   const invalidateApplications = useInvalidateApplications();
   return useMutation({
     ...options,
     scope: getMutationScope(participationId),
     async onSuccess(products) {
-      // A refetch that started earlier would restore the previous list.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, products);
+      await updateCache(products);
       // An application contains the product count of each day.
       invalidateApplications();
     },
@@ -71,50 +79,26 @@ export function useCopyProducts(participationId) {
   });
 }
 
-function useProductCacheUpdater(participationId) {
-  const queryClient = useQueryClient();
-  const queryKey = useProductListKey(participationId);
-  return async function updateCache(transformList) {
-    // A refetch that is in progress would overwrite the change with older data.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, (products) => products && transformList(products));
-  };
-}
-
-/** Takes `{productIds, previousIds}`. The new order shows at once, and is reverted with a toast on failure. */
+/** Takes the product IDs in their new order. A failure shows a toast. */
 export function useReorderProducts(participationId) {
   const api = useApi();
   const { showErrorToast } = useToast();
-  const updateCache = useProductCacheUpdater(participationId);
   return useProductListMutation(participationId, {
-    mutationFn: ({ productIds }) =>
+    mutationFn: (productIds) =>
       updateProductList(api, participationId, (products) => sortByIds(products, productIds)),
-    onMutate: ({ productIds }) => updateCache((products) => sortByIds(products, productIds)),
-    onError(error, { previousIds }) {
-      showErrorToast(error);
-      return updateCache((products) => sortByIds(products, previousIds));
-    },
+    onError: showErrorToast,
   });
 }
 
-/** Takes the new `soldOut` value, which shows at once and is reverted with a toast on failure. */
+/** Takes the new `soldOut` value. A failure shows a toast. */
 export function useSetSoldOut({ id, participationId }) {
   const api = useApi();
   const { showErrorToast } = useToast();
   const updateCache = useProductCacheUpdater(participationId);
-  const cacheSoldOut = (soldOut) =>
-    updateCache((products) =>
-      products.map((product) => (product.id === id ? { ...product, soldOut } : product)),
-    );
-
   return useMutation({
     scope: getMutationScope(participationId),
     mutationFn: (soldOut) => updateSoldOut(api, id, soldOut),
-    onMutate: cacheSoldOut,
-    onSuccess: (product) => cacheSoldOut(product.soldOut),
-    onError(error, soldOut) {
-      showErrorToast(error);
-      return cacheSoldOut(!soldOut);
-    },
+    onSuccess: (product) => updateCache((products) => products && upsertById(products, product)),
+    onError: showErrorToast,
   });
 }

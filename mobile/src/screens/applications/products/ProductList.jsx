@@ -6,20 +6,21 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import { spacing } from '../../../constants/theme';
 import { useReorderProducts } from '../../../hooks/useProducts';
+import { sortByIds } from '../../../utils/lists';
 import EditableProductRow, { DRAG_DELAY_MS } from './EditableProductRow';
 
 /** The pan starts just after a row's long press, which leaves scrolling and swipe-back to the system. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
-/** @param {{participationId: number, products: import('@meguri/common/schema').Product[]}} props */
-export default function ProductList({ participationId, products }) {
+/** @param {{participationId: number, savedProducts: import('@meguri/common/schema').Product[]}} props */
+export default function ProductList({ participationId, savedProducts }) {
   const { t } = useTranslation();
   const reorder = useReorderProducts(participationId);
+  const products = reorder.isPending ? sortByIds(savedProducts, reorder.variables) : savedProducts;
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
 
   function moveProduct(fromIndex, toIndex) {
-    const previousIds = products.map(({ id }) => id);
-    reorder.mutate({ previousIds, productIds: reorderItems(previousIds, fromIndex, toIndex) });
+    reorder.mutate(reorderItems(products, fromIndex, toIndex).map(({ id }) => id));
   }
 
   return (

@@ -36,7 +36,7 @@ export default function ProductListScreen({ route, navigation }) {
 
   function renderProducts() {
     if (products.length > 0)
-      return <ProductList key={participationId} participationId={participationId} products={products} />;
+      return <ProductList key={participationId} participationId={participationId} savedProducts={products} />;
     return (
       <EmptyView icon="tag" title={t('productList.emptyTitle')} message={t('productList.emptyMessage')} />
     );
@@ -70,7 +70,11 @@ export default function ProductListScreen({ route, navigation }) {
             onPress={() => navigation.navigate('ProductEditor', { participationId })}
           />
           {copySources.length > 0 && !isFull && (
-            <CopyProductsButton participationId={participationId} sources={copySources} />
+            <CopyProductsButton
+              key={participationId}
+              participationId={participationId}
+              sources={copySources}
+            />
           )}
         </ScreenFooter>
       )}

@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createProduct,
   createRepresentativeRoutes,
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
+import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { refuseWith } from '../../../../test/httpStub';
+import { failWithNetworkError, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -126,4 +128,84 @@ test('the copy sheet reopens without the error of an earlier attempt', async () 
   await pressButton('Copy from another list');
 
   expect(screen.queryByText(/Check your connection and try again/)).not.toBeOnTheScreen();
+});
+
+test('a copy that finishes after a change of day leaves the other day as it is', async () => {
+  const day = { eventId: 1, eventName: 'Summer Market', date: '2027-08-14' };
+  const participations = [
+    { ...day, id: 1, day: 1, productCount: 1 },
+    { ...day, id: 2, day: 2, productCount: 1 },
+  ];
+  const book = createProduct();
+  const poster = createProduct({ id: 2, participationId: 2, title: 'Poster' });
+  const { routes } = await renderList([book], [createSubmittedApplication({ participations })]);
+  const response = createDeferred();
+  routes['GET /participations/2/products'] = { products: [poster] };
+  routes['PUT /participations/1/products'] = () => response.promise;
+  await pressControl('radio', 'Day 2');
+  await screen.findByText('Poster');
+  await pressControl('radio', 'Day 1');
+  await pressButton('Copy from another list');
+  await pressButton(/Summer Market/);
+  await pressButton('Close');
+  await pressControl('radio', 'Day 2');
+  routes['GET /applications'] = jest.fn(() => ({
+    applications: [createSubmittedApplication({ participations })],
+  }));
+
+  await act(async () => response.resolve({ products: [book, createProduct({ id: 3, title: 'Poster' })] }));
+
+  await waitFor(() => expect(routes['GET /applications']).toHaveBeenCalled());
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+  expect(screen.queryByText('New book')).not.toBeOnTheScreen();
+});
+
+describe('with a second move queued behind the first', () => {
+  const products = ['A', 'B', 'C'].map((title, index) => createProduct({ id: index + 1, title }));
+  let firstResponse;
+  let secondResponse;
+  let saveList;
+
+  function listTitles() {
+    return screen.getAllByText(/^[ABC]$/).map(({ props }) => props.children);
+  }
+
+  async function moveUp(title, expectedTitles) {
+    await pressButton(`Move ${title}`);
+    await pressButton('Move up');
+    await waitFor(() => expect(listTitles()).toEqual(expectedTitles));
+  }
+
+  beforeEach(async () => {
+    const { routes } = await renderList(products);
+    firstResponse = createDeferred();
+    secondResponse = createDeferred();
+    saveList = jest
+      .fn()
+      .mockReturnValueOnce(firstResponse.promise)
+      .mockReturnValueOnce(secondResponse.promise);
+    routes['PUT /participations/1/products'] = saveList;
+    await moveUp('C', ['A', 'C', 'B']);
+    await moveUp('C', ['C', 'A', 'B']);
+  });
+
+  afterEach(() => act(async () => secondResponse.resolve({ products })));
+
+  test('the response to the first does not undo the second', async () => {
+    await act(async () => firstResponse.resolve({ products: [products[0], products[2], products[1]] }));
+
+    await waitFor(() => expect(saveList).toHaveBeenCalledTimes(2));
+    await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+    expect(listTitles()).toEqual(['C', 'A', 'B']);
+  });
+
+  test('the saved order returns if both fail', async () => {
+    await act(async () => firstResponse.resolve(Promise.resolve().then(failWithNetworkError)));
+    await waitFor(() => expect(saveList).toHaveBeenCalledTimes(2));
+
+    await act(async () => secondResponse.resolve(Promise.resolve().then(failWithNetworkError)));
+
+    await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+    expect(listTitles()).toEqual(['A', 'B', 'C']);
+  });
 });

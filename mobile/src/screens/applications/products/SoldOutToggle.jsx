@@ -11,14 +11,14 @@ import { useSetSoldOut } from '../../../hooks/useProducts';
 export default function SoldOutToggle({ product }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { mutate: setSoldOut, isPending } = useSetSoldOut(product);
-  const { title, soldOut } = product;
+  const { mutate: setSoldOut, isPending, variables: pendingSoldOut } = useSetSoldOut(product);
+  const soldOut = isPending ? pendingSoldOut : product.soldOut;
   const color = soldOut ? 'onAction' : 'textSecondary';
 
   return (
     <PressableScale
       role="switch"
-      aria-label={t('productList.soldOutLabel', { title })}
+      aria-label={t('productList.soldOutLabel', { title: product.title })}
       aria-checked={soldOut}
       aria-busy={isPending}
       disabled={isPending}
