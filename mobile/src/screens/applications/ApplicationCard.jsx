@@ -10,7 +10,7 @@ import Icon from '../../components/Icon';
 import MediaImage from '../../components/MediaImage';
 import PressableScale from '../../components/PressableScale';
 import { spacing } from '../../constants/theme';
-import { isPaymentDue } from '../../utils/applications/stage';
+import { isCancelledDraft, isPaymentDue } from '../../utils/applications/stage';
 import StageBadge from './StageBadge';
 import { useNextAction } from './useNextAction';
 
@@ -50,7 +50,7 @@ export default function ApplicationCard({ application }) {
             {formatEventDates(event, i18n.language)}
           </AppText>
           {spaceCodes.length > 0 && <AppText variant="heading">{spaceCodes.join(' · ')}</AppText>}
-          {spaceCodes.length === 0 && days.length > 0 && (
+          {spaceCodes.length === 0 && days.length > 0 && !isCancelledDraft(application) && (
             <View style={styles.fee}>
               <AppText variant="code">{formatYen(amountYen)}</AppText>
               <AppText variant="footnote" color="textSecondary">

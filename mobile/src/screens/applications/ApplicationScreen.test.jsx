@@ -33,6 +33,20 @@ test('a draft can be cancelled', async () => {
   expect(await screen.findByRole('button', { name: 'Cancel application' })).toBeEnabled();
 });
 
+test.each(['applications', 'applications/1'])('a cancelled draft shows no fee at %s', async (path) => {
+  const application = createApplication({
+    status: 'cancelled',
+    cancelledAt: '2027-01-03T00:00:00Z',
+    feeYen: 0,
+  });
+  const routes = createRepresentativeRoutes({ applications: [application] });
+
+  await renderApp({ path, user: TEST_USER, routes });
+
+  await screen.findByText('Summer Market');
+  expect(screen.queryByText('¥0')).not.toBeOnTheScreen();
+});
+
 test('a paid application cannot be cancelled', async () => {
   await renderApplication({ status: 'paid', paidAt: '2027-01-03T00:00:00Z' });
 

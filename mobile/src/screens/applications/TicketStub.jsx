@@ -4,6 +4,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { isCancelledDraft } from '../../utils/applications/stage';
 import FeeRows from './payment/FeeRows';
 import SummaryRow from './SummaryRow';
 
@@ -12,21 +13,28 @@ const NOTCH_RADIUS = 10;
 /** @param {{application: import('@meguri/common/schema').Application}} props */
 export default function TicketStub({ application }) {
   const { t } = useTranslation();
-  const { days, paymentRef } = application;
+  const { paymentRef } = application;
 
   return (
     <>
       <Perforation />
       <View style={styles.stub}>
-        {days.length === 0 ? (
-          <AppText color="textSecondary">{t('applications.daysNotChosen')}</AppText>
-        ) : (
-          <FeeRows application={application} />
-        )}
+        <FeeContent application={application} />
         {paymentRef && <SummaryRow label={t('payment.reference')} value={paymentRef} />}
       </View>
     </>
   );
+}
+
+function FeeContent({ application }) {
+  const { t } = useTranslation();
+  if (isCancelledDraft(application)) {
+    return <AppText color="textSecondary">{t('applications.cancelledDraft')}</AppText>;
+  }
+  if (application.days.length === 0) {
+    return <AppText color="textSecondary">{t('applications.daysNotChosen')}</AppText>;
+  }
+  return <FeeRows application={application} />;
 }
 
 function Perforation() {

@@ -22,6 +22,14 @@ export function isCancellable({ status }) {
 }
 
 /**
+ * A cancelled draft has a `feeYen` of 0, because only a submit stores the fee.
+ * @param {Application} application
+ */
+export function isCancelledDraft({ status, submittedAt }) {
+  return status === 'cancelled' && submittedAt === null;
+}
+
+/**
  * A circle has at most one application to an event that is not cancelled.
  * @param {Application[]} applications
  */

@@ -12,15 +12,16 @@ function createDatedMilestone(name, timestamp) {
 }
 
 function listAcceptedMilestones({ decidedAt, participations }) {
+  const acceptance = createDatedMilestone('accepted', decidedAt);
+  // The server omits withdrawn participations.
+  if (participations.length === 0) return [acceptance];
+
   const hasProducts = participations.every(({ productCount }) => productCount > 0);
   const hasSpaces = participations.every(({ spaceCode }) => spaceCode !== null);
   const products = { name: 'products', state: hasProducts ? 'done' : 'pending' };
   const space = { name: 'space', state: hasSpaces ? 'done' : 'pending' };
   // Products can be added before the space is announced.
-  return [
-    createDatedMilestone('accepted', decidedAt),
-    ...(hasSpaces ? [space, products] : [products, space]),
-  ];
+  return hasSpaces ? [acceptance, space, products] : [acceptance, products, space];
 }
 
 function listEndedMilestones(application, earlierMilestones) {

@@ -33,3 +33,14 @@ test('products stay pending until every day has one', () => {
     'products pending',
   ]);
 });
+
+test('an accepted application whose days are all withdrawn ends with its acceptance', () => {
+  const milestones = describeMilestones({
+    status: 'accepted',
+    paidAt: '2027-01-03T00:00:00Z',
+    decidedAt: '2027-01-04T00:00:00Z',
+    participations: [],
+  });
+
+  expect(milestones).toEqual(['submission done', 'payment done', 'accepted done']);
+});
