@@ -15,6 +15,11 @@ export async function updateArtwork(api, artworkId, artwork) {
   return (await api.put(`/artworks/${artworkId}`, artwork)).data;
 }
 
+/** Also succeeds if another phone, or a request whose response was lost, has already deleted the artwork. */
 export async function deleteArtwork(api, artworkId) {
-  await api.delete(`/artworks/${artworkId}`);
+  try {
+    await api.delete(`/artworks/${artworkId}`);
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+  }
 }
