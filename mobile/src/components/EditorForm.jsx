@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { Keyboard } from 'react-native';
 import { useToast } from '../context/ToastContext';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useFormMutation } from '../hooks/useFormMutation';
@@ -10,6 +8,7 @@ import Button from './Button';
 import ConnectionNotice from './ConnectionNotice';
 import DestructiveAction from './DestructiveAction';
 import ErrorNotice from './ErrorNotice';
+import FieldSet from './FieldSet';
 import Notice from './Notice';
 import ScreenContent from './ScreenContent';
 import ScreenFooter from './ScreenFooter';
@@ -17,7 +16,7 @@ import ScreenFooter from './ScreenFooter';
 /**
  * The body and Save footer of a screen that edits one record. It blocks input during a save, closes after it, and
  * asks before it discards input. `convertValues` maps the form's values to the variables of `saveMutation`.
- * `deletion` holds the props of a `DestructiveAction`.
+ * Saving waits for the `useUploads` results in `uploaders`. `deletion` holds the props of a `DestructiveAction`.
  */
 export default function EditorForm({
   form,
@@ -26,22 +25,18 @@ export default function EditorForm({
   submitLabel,
   savedMessage,
   offlineMessage,
-  hasUploads = false,
+  uploaders = [],
   deletion,
   children,
 }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
-  const { discardPrompt, closeScreen } = useDiscardPrompt(isDirty || hasUploads);
-  const save = useFormMutation(form, saveMutation, { shouldFocus: false });
+  const hasUploads = uploaders.some((uploader) => uploader.hasUploads);
+  const isPicking = uploaders.some((uploader) => uploader.isPicking);
+  const { discardPrompt, closeScreen } = useDiscardPrompt(isDirty || hasUploads || isPicking);
+  const save = useFormMutation(form, saveMutation);
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
-  const refusedField = saveMutation.error?.field;
-
-  // The focus must follow the render that enables input again: React Native ignores a second `focus()` call.
-  useEffect(() => {
-    if (refusedField) form.setFocus(refusedField);
-  }, [form, refusedField]);
 
   function closeWithToast(message) {
     showToast({ message });
@@ -57,7 +52,7 @@ export default function EditorForm({
     <FormProvider {...form}>
       <ScreenContent>
         <ConnectionNotice message={offlineMessage ?? t('forms.offline')} />
-        <View collapsable={false} style={[styles.fields, save.isPending && styles.disabled]}>
+        <FieldSet disabled={save.isPending}>
           {children}
           {deletion && (
             <DestructiveAction
@@ -66,7 +61,7 @@ export default function EditorForm({
               {...deletion}
             />
           )}
-        </View>
+        </FieldSet>
       </ScreenContent>
       <ScreenFooter>
         <ErrorNotice error={save.error} />
@@ -75,7 +70,7 @@ export default function EditorForm({
         <Button
           label={submitLabel ?? t('common.save')}
           isLoading={save.isPending}
-          disabled={hasUploads}
+          disabled={hasUploads || isPicking}
           onPress={submitForm}
         />
       </ScreenFooter>
@@ -83,5 +78,3 @@ export default function EditorForm({
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: spacing.lg }, disabled: { pointerEvents: 'none' } });

@@ -65,6 +65,7 @@ export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
     uploads,
     hasUploads: uploads.length > 0,
     pickerError: picker.error,
+    /** Stays true after the picker has closed, while the system copies the files or downloads them from iCloud. */
     isPicking: picker.isPending,
     /** `pickFiles` is a function of services/media/pickers. */
     pickAndUpload: (pickFiles) => picker.mutate(pickFiles, { onSuccess: (files) => files.forEach(addFile) }),

@@ -40,7 +40,7 @@ function CircleForm({ circle }) {
       form={form}
       saveMutation={saveMutation}
       savedMessage={t('circleForm.saved')}
-      hasUploads={uploader.hasUploads}
+      uploaders={[uploader]}
     >
       <ImageField name="iconUrl" label={t('circleForm.icon')} uploader={uploader} imageStyle={styles.icon} />
       <CircleInfoFields />

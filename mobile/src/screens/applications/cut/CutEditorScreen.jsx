@@ -65,7 +65,7 @@ function CutForm({ application }) {
       saveMutation={saveMutation}
       convertValues={(values) => values.cutUrl}
       savedMessage={t('cutEditor.saved')}
-      hasUploads={uploader.hasUploads}
+      uploaders={[uploader]}
     >
       {!isDirty && <RemovedCutNotice application={application} />}
       {isDirty && isPublished && <Notice icon="eye" message={t('cutEditor.publicHint')} />}

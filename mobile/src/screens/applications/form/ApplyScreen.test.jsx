@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { TEST_EVENT } from '../../../../test/catalogFixtures';
 import {
   createApplication,
@@ -196,6 +196,33 @@ test('a step that cannot be saved stays open with its text', async () => {
 
   await screen.findByText(/Check your connection and try again/);
   expect(screen.getByDisplayValue('Near the wall')).toBeVisible();
+});
+
+test('a step that is being saved blocks input', async () => {
+  const routes = await resumeDraft('details', { notes: 'Near the wall' });
+  const response = createDeferred();
+  routes['PATCH /applications/1'] = () => response.promise;
+  await pressButton('Next: review');
+  await screen.findByRole('button', { name: 'Next: review', busy: true });
+
+  await userEvent.paste(screen.getByLabelText('Notes for the organizer (optional)'), 'Near the door');
+
+  expect(screen.getByLabelText('Notes for the organizer (optional)')).toHaveDisplayValue('Near the wall');
+  await act(async () => response.resolve(createApplication()));
+});
+
+test('a step that the server refuses for a field says so beside its button', async () => {
+  const routes = await resumeDraft('circle');
+  routes['PATCH /applications/1'] = refuseWith(422, {
+    code: 'invalid_field',
+    field: 'snapshot.links',
+    message: 'Write each link on one line.',
+  });
+
+  await pressButton(/^Next/);
+
+  await screen.findByText('Write each link on one line.');
+  expect(screen.getByText('Correct the marked fields.')).toBeVisible();
 });
 
 test('the fee follows the space type', async () => {

@@ -39,10 +39,6 @@ export default function CutStep({ event, uploader, badgeLabel }) {
 
   return (
     <>
-      <UploadStatus uploader={uploader} />
-      {refusedUpload && (
-        <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
-      )}
       <FieldGroup error={error}>
         <Panel style={styles.requirement}>
           <CutImage url={cutUrl} name={circleName} width={CUT_PREVIEW_WIDTH} event={event} isFullSize />
@@ -58,6 +54,11 @@ export default function CutStep({ event, uploader, badgeLabel }) {
           </View>
         </Panel>
       </FieldGroup>
+      {/* The status appears where the pressed button was, so it is in view at any scroll offset. */}
+      <UploadStatus uploader={uploader} />
+      {refusedUpload && (
+        <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
+      )}
       <View style={styles.sources}>
         {sources.map(({ icon, label, pickFiles }) => (
           <Button

@@ -1,40 +1,56 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { createApplication, createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
-import { readStoredDraft, writeStoredDraft } from '../../../services/draftStorage';
+import { writeStoredDraft } from '../../../services/draftStorage';
 
-jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cut.png', mimeType: 'image/png', size: 1000 }] }),
-}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-async function uploadCut(routes, cutUrl) {
-  routes['POST /media'] = { url: cutUrl };
-  await pressButton('From Files');
-  await waitFor(async () =>
-    expect(await readStoredDraft(TEST_USER.id, 1)).toMatchObject({ changes: { cutUrl } }),
-  );
-}
+const PICKER_RESULT = { assets: [{ uri: 'file:///cut.png', mimeType: 'image/png', size: 1000 }] };
 
-test('a cut that is uploaded while the previous one is being saved is attached after it', async () => {
-  const firstSave = createDeferred();
+async function renderCutStep(saveDraft) {
   const routes = {
-    ...createRepresentativeRoutes({ applications: [createApplication({ cutUrl: null })] }),
-    'PATCH /applications/1': ({ body }) => firstSave.promise.then(() => createApplication(body)),
+    ...createRepresentativeRoutes({ applications: [createApplication()] }),
+    'POST /media': { url: '/media/new.png' },
+    'PATCH /applications/1': saveDraft,
   };
   await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: 2, changes: {} });
-  const { requests } = await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
-  await uploadCut(routes, '/media/first.png');
-  await uploadCut(routes, '/media/second.png');
+  return renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+}
 
-  await act(async () => firstSave.resolve());
+beforeEach(() => getDocumentAsync.mockReset().mockResolvedValue(PICKER_RESULT));
+
+test('an uploaded cut is attached to the draft before the step ends', async () => {
+  const { requests } = await renderCutStep(({ body }) => createApplication(body));
+
+  await pressButton('From Files');
 
   await waitFor(() =>
-    expect(listRequestBodies(requests, 'PATCH /applications/1')).toEqual([
-      { cutUrl: '/media/first.png' },
-      { cutUrl: '/media/second.png' },
-    ]),
+    expect(listRequestBodies(requests, 'PATCH /applications/1')).toEqual([{ cutUrl: '/media/new.png' }]),
   );
+});
+
+test('no second cut can be chosen while the first is being attached', async () => {
+  const response = createDeferred();
+  await renderCutStep(() => response.promise);
+  await pressButton('From Files');
+  await screen.findByRole('button', { name: /^Next/, busy: true });
+
+  await pressButton('From Files');
+
+  expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+  await act(async () => response.resolve(createApplication()));
+});
+
+test('the step cannot end while the picker is still reading the chosen file', async () => {
+  getDocumentAsync.mockReturnValue(createDeferred().promise);
+  await renderCutStep();
+
+  await pressButton('From Files');
+
+  await screen.findByRole('button', { name: 'From Files', disabled: true });
+  expect(screen.getByRole('button', { name: /^Next/ })).toBeDisabled();
 });

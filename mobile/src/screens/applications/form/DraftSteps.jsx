@@ -2,6 +2,7 @@ import { isApplicationWindowOpen } from '@meguri/common/dates';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ConnectionNotice from '../../../components/ConnectionNotice';
+import FieldSet from '../../../components/FieldSet';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScreenContent from '../../../components/ScreenContent';
@@ -40,24 +41,26 @@ export default function DraftSteps({ event, circle, application, pastApplication
           {!isWindowOpen && (
             <Notice tone="warning" icon="clock" message={t('apply.closedMessage', { name: event.name })} />
           )}
-          {stepName === 'circle' && (
-            <CircleStep
-              event={event}
-              circle={circle}
-              application={application}
-              pastApplications={pastApplications}
-            />
-          )}
-          {stepName === 'space' && <SpaceStep event={event} />}
-          {stepName === 'cut' && <CutStep event={event} uploader={cutUploader} />}
-          {stepName === 'details' && <DetailsStep event={event} />}
-          {stepName === 'review' && (
-            <ReviewStep
-              event={event}
-              application={application}
-              onEditField={(name) => openStep(findStepIndex(name))}
-            />
-          )}
+          <FieldSet disabled={draft.isPending}>
+            {stepName === 'circle' && (
+              <CircleStep
+                event={event}
+                circle={circle}
+                application={application}
+                pastApplications={pastApplications}
+              />
+            )}
+            {stepName === 'space' && <SpaceStep event={event} />}
+            {stepName === 'cut' && <CutStep event={event} uploader={cutUploader} />}
+            {stepName === 'details' && <DetailsStep event={event} />}
+            {stepName === 'review' && (
+              <ReviewStep
+                event={event}
+                application={application}
+                onEditField={(name) => openStep(findStepIndex(name))}
+              />
+            )}
+          </FieldSet>
         </ScreenContent>
       </FormProvider>
       <StepFooter draft={draft} stepName={stepName} />

@@ -44,7 +44,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   function saveCut(cutUrl) {
     setFormValue(form, 'cutUrl', cutUrl);
     // The server deletes an upload that no record refers to, so this does not wait for the end of the step.
-    save.enqueueValues({ cutUrl });
+    save.submitValues({ cutUrl });
   }
 
   function openStep(index) {
@@ -60,8 +60,12 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     setInvalidStepIndex(isValid ? null : stepIndex);
     if (!isValid) return;
 
+    Keyboard.dismiss();
     const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
-    save.submitValues(stepValues, { onSuccess: () => openStep(stepIndex + 1) });
+    save.submitValues(stepValues, {
+      onSuccess: () => openStep(stepIndex + 1),
+      onFieldError: () => setInvalidStepIndex(stepIndex),
+    });
   }
 
   function submitDraft() {
@@ -74,7 +78,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     cutUploader,
     hasContent: Boolean(application) || hasChanges,
     isUnsaved: hasChanges && hasWriteFailed,
-    isUploading: cutUploader.uploads.some(({ error }) => !error),
+    isUploading: cutUploader.isPicking || cutUploader.uploads.some(({ error }) => !error),
     hasFieldErrors:
       invalidStepIndex === stepIndex && DRAFT_STEPS[stepIndex].fieldNames.some((name) => errors[name]),
     isPending: save.isPending || submit.isPending,

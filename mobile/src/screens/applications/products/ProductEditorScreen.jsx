@@ -62,7 +62,7 @@ function ProductForm({ participationId, product: { id, title, priceYen, imageUrl
       saveMutation={saveMutation}
       convertValues={(values) => ({ ...values, priceYen: parseInteger(values.priceYen) })}
       savedMessage={t('productList.saved')}
-      hasUploads={uploader.hasUploads}
+      uploaders={[uploader]}
       deletion={id ? deletion : undefined}
     >
       <ImageField

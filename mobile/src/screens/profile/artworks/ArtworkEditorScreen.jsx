@@ -66,7 +66,7 @@ function ArtworkForm({ artwork: { id, title, description, imageUrls, videoUrl, a
       form={form}
       saveMutation={saveMutation}
       savedMessage={t('artworks.saved')}
-      hasUploads={imageUploader.hasUploads || videoUploader.hasUploads}
+      uploaders={[imageUploader, videoUploader]}
       deletion={id ? deletion : undefined}
     >
       <ArtworkImagesField uploader={imageUploader} />

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -60,11 +60,23 @@ test('a failed upload keeps the typed text', async () => {
 });
 
 test('Save is disabled during an upload', async () => {
-  await renderEditor({ handleUpload: () => new Promise(() => {}) });
+  const response = createDeferred();
+  await renderEditor({ handleUpload: () => response.promise });
 
   await pressButton('Add images');
 
   await screen.findByRole('progressbar', { name: 'Uploading' });
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await act(async () => response.resolve({ url: '/media/photo.jpg' }));
+});
+
+test('Save is disabled while the picker is still reading the chosen video', async () => {
+  await renderEditor();
+  launchImageLibraryAsync.mockReturnValue(createDeferred().promise);
+
+  await pressButton('Add a video');
+
+  await screen.findByRole('button', { name: 'Add a video', busy: true });
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
@@ -188,4 +200,16 @@ test('a list that was requested before a save does not revert that save', async 
   await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
 
   expect(screen.getByText('Dawn')).toBeVisible();
+});
+
+test('deleting an artwork that the server no longer has removes it from the grid', async () => {
+  const routes = createRepresentativeRoutes({ artworks: [ARTWORK] });
+  routes['DELETE /artworks/7'] = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+  await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
+  await pressButton(/^Night sky/);
+
+  await pressButton('Delete artwork');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No artworks yet')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import FieldGroup from '../../../components/FieldGroup';
@@ -8,7 +8,7 @@ import PressableScale from '../../../components/PressableScale';
 import UploadStatus from '../../../components/UploadStatus';
 import { MAX_ARTWORK_IMAGE_COUNT, MAX_MEGABYTES_BY_PURPOSE } from '../../../constants/limits';
 import { ARTWORK_ASPECT_RATIO, FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
-import { useStyles } from '../../../context/ThemeContext';
+import { useStyles, useTheme } from '../../../context/ThemeContext';
 import { useFormField } from '../../../hooks/useFormField';
 import { pickPhotos } from '../../../services/media/pickers';
 import ArtworkImageTile from './ArtworkImageTile';
@@ -16,6 +16,7 @@ import ArtworkImageTile from './ArtworkImageTile';
 /** The ordered images of an artwork. A press on one offers to move or remove it. */
 export default function ArtworkImagesField({ uploader }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const validateImages = (urls) => urls.length > 0 || t('artworks.imageRequired');
   const { value: imageUrls, error, setValue } = useFormField('imageUrls', { validate: validateImages });
@@ -42,11 +43,16 @@ export default function ArtworkImagesField({ uploader }) {
         {remainingCount > 0 && (
           <View style={imageUrls.length === 0 ? styles.onlyCell : styles.cell}>
             <PressableScale
+              aria-busy={uploader.isPicking}
               disabled={uploader.isPicking}
               style={styles.add}
               onPress={() => uploader.pickAndUpload(() => pickPhotos(remainingCount))}
             >
-              <Icon name="plus" size={24} color="action" />
+              {uploader.isPicking ? (
+                <ActivityIndicator aria-hidden color={colors.action} />
+              ) : (
+                <Icon name="plus" size={24} color="action" />
+              )}
               <AppText
                 variant="badge"
                 color="action"
