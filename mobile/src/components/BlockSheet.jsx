@@ -3,8 +3,8 @@ import { useBlockUser } from '../hooks/useBlocks';
 import ConfirmSheet from './ConfirmSheet';
 import ConsequenceList from './ConsequenceList';
 
-/** Explains what a block does, and blocks `userId` on confirmation. */
-export default function BlockSheet({ isVisible, userId, name, onClose }) {
+/** Explains what a block does, and blocks `userId` on confirmation. `circleId` is that user's circle, if known. */
+export default function BlockSheet({ isVisible, userId, name, circleId, onClose }) {
   const { t } = useTranslation();
   const block = useBlockUser();
   const consequences = [
@@ -26,7 +26,7 @@ export default function BlockSheet({ isVisible, userId, name, onClose }) {
       confirmLabel={t('blocks.block')}
       isLoading={block.isPending}
       error={block.error}
-      onConfirm={() => block.mutate({ userId, name }, { onSuccess: closeSheet })}
+      onConfirm={() => block.mutate({ userId, name, circleId }, { onSuccess: closeSheet })}
       onClose={closeSheet}
     >
       <ConsequenceList consequences={consequences} />

@@ -34,3 +34,19 @@ export function saveCircleMessages(catalogDatabase, scope, circleId, messages) {
     ),
   );
 }
+
+/** Applies `transformMessages` to the stored page of `circleId` in every event. */
+export function updateCircleMessages(catalogDatabase, userId, circleId, transformMessages) {
+  return catalogDatabase.runTransaction(async (connection) => {
+    const rows = await connection.getAllAsync(
+      'SELECT event_id, messages_json FROM circle_messages WHERE viewer_id = ? AND circle_id = ?',
+      [userId, circleId],
+    );
+    for (const row of rows) {
+      await connection.runAsync(
+        'UPDATE circle_messages SET messages_json = ? WHERE viewer_id = ? AND event_id = ? AND circle_id = ?',
+        [JSON.stringify(transformMessages(JSON.parse(row.messages_json))), userId, row.event_id, circleId],
+      );
+    }
+  });
+}

@@ -11,6 +11,7 @@ import { useDataServices } from '../context/DataContext';
 import { useToast } from '../context/ToastContext';
 import { markCircleDetailsStale } from '../database/circleDetails';
 import { readUserResource, saveUserResource } from '../database/userData';
+import { runInBackground } from '../services/backgroundTask';
 import { createBlock, deleteBlock, fetchBlockedUsers } from '../services/blocks';
 import { useOfflineQuery, useStoredQuery } from './useOfflineQuery';
 
@@ -18,8 +19,8 @@ function getCircleIds(blocks) {
   return new Set(blocks?.flatMap((block) => block.circleId ?? []));
 }
 
-async function refreshBlockedUsers({ api, userId, userDatabase, catalogDatabase, queryClient }, signal) {
-  const blocks = await fetchBlockedUsers(api, signal);
+/** Renders `blocks` at once, and then stores them. */
+async function storeBlocks({ userId, userDatabase, catalogDatabase, queryClient }, blocks) {
   const previousCircleIds = getCircleIds(queryClient.getQueryData(getBlockedUsersKey(userId)));
   queryClient.setQueryData(getBlockedUsersKey(userId), blocks);
   await saveUserResource(userDatabase, userId, 'blockedUsers', blocks);
@@ -50,7 +51,7 @@ export function useBlockedUsers() {
   const services = useDataServices();
   return useOfflineQuery({
     ...getStorageOptions(services),
-    refreshData: ({ signal }) => refreshBlockedUsers(services, signal),
+    refreshData: async ({ signal }) => storeBlocks(services, await fetchBlockedUsers(services.api, signal)),
   });
 }
 
@@ -65,38 +66,66 @@ export function useCircleBlock(circleId) {
   return useBlockedUsers().data?.find((block) => block.circleId === circleId);
 }
 
+function removeBlock(blocks, { userId }) {
+  return blocks.filter((block) => block.userId !== userId);
+}
+
+/** The response has no body. The next refresh completes the entry with the server's names and circle. */
+function addBlock(blocks, { userId, name, circleId = null }) {
+  const block = {
+    userId,
+    displayName: name,
+    circleId,
+    circleName: null,
+    createdAt: new Date().toISOString(),
+  };
+  return [block, ...removeBlock(blocks, block)];
+}
+
 /** The mutation takes `{userId, name}`. It shows its own toast, because success unmounts the calling control. */
-function useBlockMutation({ sendRequest, successTextKey, onError }) {
+function useBlockMutation({ sendRequest, transformBlocks, successTextKey, onError }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const services = useDataServices();
   const { api, userId, queryClient } = services;
+  const queryKey = getBlockedUsersKey(userId);
 
-  async function changeBlock({ userId: blockedUserId }) {
-    await sendRequest(api, blockedUserId);
-    const queryKey = getRefreshKey(getBlockedUsersKey(userId));
+  async function changeBlock(blockedUser) {
+    await sendRequest(api, blockedUser.userId);
     // A refresh that started earlier would restore the previous list.
-    await queryClient.cancelQueries({ queryKey });
-    // A failed refresh does not reject here: the server has stored the change, and the query retries periodically.
-    await queryClient.invalidateQueries({ queryKey });
-    queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
+    await queryClient.cancelQueries({ queryKey: getRefreshKey(queryKey) });
+    const blocks = queryClient.getQueryData(queryKey);
+    // Sign-out removes the query, and a later response must not store the list again.
+    if (blocks === undefined) return;
+    runInBackground(storeBlocks(services, transformBlocks(blocks ?? [], blockedUser)));
   }
 
   return useMutation({
     mutationFn: changeBlock,
     onSuccess: (_, { name }) => showToast({ message: t(successTextKey, { name }) }),
     onError,
+    // Also after a failure: a lost response hides a change that was made.
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey: getRefreshKey(queryKey) });
+      queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
+    },
   });
 }
 
+/** The mutation also takes the blocked user's `circleId`, if it is known. */
 export function useBlockUser() {
-  return useBlockMutation({ sendRequest: createBlock, successTextKey: 'blocks.blocked' });
+  return useBlockMutation({
+    sendRequest: createBlock,
+    transformBlocks: addBlock,
+    successTextKey: 'blocks.blocked',
+  });
 }
 
 export function useUnblockUser() {
   const { showErrorToast } = useToast();
   return useBlockMutation({
     sendRequest: deleteBlock,
+    transformBlocks: removeBlock,
     successTextKey: 'blocks.unblocked',
     onError: showErrorToast,
   });

@@ -29,11 +29,12 @@ test('a list that was requested before a block does not remove that block', asyn
   expect(storedBlocks).toEqual([REPRESENTATIVE_BLOCK]);
 });
 
-test('a block succeeds even if the list refresh fails', async () => {
+test('a block is stored even if the list refresh fails', async () => {
   const routes = { 'GET /blocks': failWithNetworkError, 'POST /blocks': null };
   const { result } = await renderDataHook(useBlockData, { routes, user: TEST_USER });
 
-  await act(() =>
-    expect(result.current.blockUser({ userId: REPRESENTATIVE_ID, name: 'Yamada' })).resolves.toBeUndefined(),
-  );
+  await act(() => result.current.blockUser({ userId: REPRESENTATIVE_ID, name: 'Yamada', circleId: 1 }));
+
+  const storedBlocks = await readUserResource(result.current.userDatabase, TEST_USER.id, 'blockedUsers');
+  expect(storedBlocks).toMatchObject([{ userId: REPRESENTATIVE_ID, displayName: 'Yamada', circleId: 1 }]);
 });

@@ -1,7 +1,18 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
-import { getMessagesKey } from '../context/data/queryKeys';
+import {
+  addCachedMessage,
+  clearCachedUnreadCount,
+  removeCachedMessage,
+  replaceCachedMessage,
+} from '../context/data/messageCache';
+import {
+  getCircleMessagesKey,
+  getInboxKey,
+  getMessagesKey,
+  getUnreadCountKey,
+} from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readCircleMessages, saveCircleMessages } from '../database/circleMessages';
 import { runInBackground } from '../services/backgroundTask';
@@ -25,10 +36,6 @@ import { useLiveUpdates } from './useLiveUpdates';
  */
 
 const PAGINATION = { initialPageParam: undefined, getNextPageParam: (page) => page.nextCursor };
-
-function getCircleMessagesKey(userId, eventId, circleId) {
-  return [...getMessagesKey(userId), 'circle', eventId, circleId];
-}
 
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.messages);
@@ -56,7 +63,7 @@ export function useCircleMessages(eventId, circleId) {
 
   /** Keeps the public messages mounted through a sign-in, so that the action that asked for it can continue. */
   function keepSignedOutData(previousData, previousQuery) {
-    const signedOutKey = getCircleMessagesKey(null, eventId, circleId);
+    const signedOutKey = [...getCircleMessagesKey(null, circleId), eventId];
     return isDeepEqual(previousQuery?.queryKey, signedOutKey) ? previousData : undefined;
   }
 
@@ -66,7 +73,7 @@ export function useCircleMessages(eventId, circleId) {
   });
   const query = useInfiniteQuery({
     ...PAGINATION,
-    queryKey: getCircleMessagesKey(userId, eventId, circleId),
+    queryKey: [...getCircleMessagesKey(userId, circleId), eventId],
     queryFn: downloadPage,
     placeholderData: keepSignedOutData,
     select: flattenPages,
@@ -79,7 +86,7 @@ export function useInbox() {
   const { api, userId } = useDataServices();
   const query = useInfiniteQuery({
     ...PAGINATION,
-    queryKey: [...getMessagesKey(userId), 'inbox'],
+    queryKey: getInboxKey(userId),
     queryFn: ({ pageParam: cursor }) => fetchInbox(api, { cursor }),
     select: flattenPages,
     enabled: userId !== null,
@@ -90,7 +97,7 @@ export function useInbox() {
 export function useUnreadMessageCount() {
   const { api, userId } = useDataServices();
   const { data: page } = useQuery({
-    queryKey: [...getMessagesKey(userId), 'unreadCount'],
+    queryKey: getUnreadCountKey(userId),
     queryFn: () => fetchInbox(api, { limit: 1 }),
     enabled: userId !== null,
   });
@@ -108,32 +115,47 @@ export function useLiveMessages() {
   useLiveUpdates('messages', useInvalidateMessages());
 }
 
-function useMessageMutation(sendRequest) {
-  const { api } = useDataServices();
-  const invalidateMessages = useInvalidateMessages();
-  return useMutation({
-    mutationFn: (variables) => sendRequest(api, variables),
-    onSuccess: invalidateMessages,
-  });
+/** `updateCache(services, result)` receives the result of `sendRequest(api, variables)`. */
+function useMessageMutation(sendRequest, updateCache) {
+  const services = useDataServices();
+  const { api, userId, queryClient } = services;
+
+  async function changeMessages(variables) {
+    const result = await sendRequest(api, variables);
+    // A refetch that started earlier would restore the previous messages.
+    await queryClient.cancelQueries({ queryKey: getMessagesKey(userId) });
+    updateCache(services, result);
+  }
+
+  // Also after a failure: the message may be gone, and a lost response hides a change that was made.
+  return useMutation({ mutationFn: changeMessages, onSettled: useInvalidateMessages() });
 }
 
 export function useCreateMessage() {
   const idempotencyKey = useIdempotencyKey();
-  return useMessageMutation((api, message) => createMessage(api, message, idempotencyKey));
+  return useMessageMutation((api, message) => createMessage(api, message, idempotencyKey), addCachedMessage);
 }
 
+/** The mutation takes the message. */
 export function useDeleteMessage() {
-  return useMessageMutation(deleteMessage);
+  return useMessageMutation(async (api, message) => {
+    await deleteMessage(api, message.id);
+    return message;
+  }, removeCachedMessage);
 }
 
 export function useCreateReply() {
-  return useMessageMutation(createReply);
+  return useMessageMutation(createReply, replaceCachedMessage);
 }
 
+/** The mutation takes the message that has the reply. */
 export function useDeleteReply() {
-  return useMessageMutation(deleteReply);
+  return useMessageMutation(async (api, message) => {
+    await deleteReply(api, message.id);
+    return { ...message, reply: null };
+  }, replaceCachedMessage);
 }
 
 export function useMarkInboxRead() {
-  return useMessageMutation(markInboxRead);
+  return useMessageMutation(markInboxRead, clearCachedUnreadCount);
 }

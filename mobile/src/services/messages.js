@@ -15,16 +15,18 @@ export async function markInboxRead(api, lastMessageId) {
   await api.post('/me/messages/read', { lastMessageId });
 }
 
+/** @returns {Promise<import('@meguri/common/schema').Message>} */
 export async function createMessage(api, { circleId, body }, idempotencyKey) {
-  await api.post(`/circles/${circleId}/messages`, { body }, { params: { idempotencyKey } });
+  return (await api.post(`/circles/${circleId}/messages`, { body }, { params: { idempotencyKey } })).data;
 }
 
 export async function deleteMessage(api, messageId) {
   await api.delete(`/messages/${messageId}`);
 }
 
+/** @returns {Promise<import('@meguri/common/schema').Message>} */
 export async function createReply(api, { messageId, body }) {
-  await api.post(`/messages/${messageId}/reply`, { body });
+  return (await api.post(`/messages/${messageId}/reply`, { body })).data;
 }
 
 export async function deleteReply(api, messageId) {

@@ -15,6 +15,9 @@ export const getPendingCountsKey = (userId) => [...getUserKey(userId), 'pendingC
 export const getBlockedUsersKey = (userId) => [...getUserKey(userId), 'blockedUsers'];
 export const getCircleDetailsKey = (userId) => [...getUserKey(userId), 'circleDetails'];
 export const getMessagesKey = (userId) => [...getUserKey(userId), 'messages'];
+export const getCircleMessagesKey = (userId, circleId) => [...getMessagesKey(userId), 'circle', circleId];
+export const getInboxKey = (userId) => [...getMessagesKey(userId), 'inbox'];
+export const getUnreadCountKey = (userId) => [...getMessagesKey(userId), 'unreadCount'];
 
 /** The key of the request that keeps the data of `deviceKey` current. */
 export const getRefreshKey = (deviceKey) => ['refresh', ...deviceKey];

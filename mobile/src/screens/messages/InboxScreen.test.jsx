@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listRequestBodies } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
 import { CIRCLE_DETAIL, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -78,6 +78,63 @@ test('deleting a reply allows a new one', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: 'Reply to Aoi' })).toBeVisible();
+});
+
+test('deleting a message that its author has deleted removes it', async () => {
+  const messages = [createMessage()];
+  await renderInbox(messages, {
+    'DELETE /messages/1': refuseWith(404, { code: 'not_found', message: 'Not found.' }),
+  });
+  await pressButton('Options for the message from Aoi');
+  await pressButton('Delete message');
+  messages.pop();
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No messages yet')).toBeVisible();
+});
+
+describe('if the refresh after a change fails', () => {
+  /** `route` answers with `responseBody`, and the inbox is unreachable from then on. */
+  function renderUntilChange(message, route, responseBody) {
+    const listMessages = jest.fn(() => createMessagePage([message]));
+    function handleChange() {
+      listMessages.mockImplementation(failWithNetworkError);
+      return responseBody;
+    }
+    return renderInbox([], { 'GET /me/messages': listMessages, [route]: handleChange });
+  }
+
+  const repliedMessage = createMessage({ reply: { body: 'Yes.', createdAt: REPLIED_AT } });
+
+  test('a sent reply shows', async () => {
+    await renderUntilChange(createMessage(), 'POST /messages/1/reply', repliedMessage);
+    await pressButton('Reply to Aoi');
+
+    await fillField('Your reply', 'Yes.');
+    await pressButton('Send');
+
+    expect(await screen.findByText('Yes.')).toBeVisible();
+  });
+
+  test('a deleted reply is gone', async () => {
+    await renderUntilChange(repliedMessage, 'DELETE /messages/1/reply', null);
+    await pressButton('Options for the message from Aoi');
+
+    await pressButton('Delete my reply');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Reply to Aoi' })).toBeVisible();
+  });
+
+  test('the messages that were read are no longer counted', async () => {
+    await renderUntilChange(createMessage({ isUnread: true }), 'POST /me/messages/read', null);
+    await screen.findByText('The latest messages need a connection.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('My circle')).toBeVisible();
+  });
 });
 
 test('an unreachable inbox loads on retry', async () => {

@@ -88,7 +88,7 @@ export default function MessageMenu({ message, isRepresentative, style }) {
           confirmLabel={t('common.delete')}
           isLoading={deletion.isPending}
           error={deletion.error}
-          onConfirm={() => deletion.mutate(id, { onSuccess: closeSheet })}
+          onConfirm={() => deletion.mutate(message, { onSuccess: closeSheet })}
           onClose={closeSheet}
         />
       )}

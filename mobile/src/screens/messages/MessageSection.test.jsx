@@ -25,9 +25,13 @@ async function sendMessage(body) {
 
 test('a sent message of 300 characters shows on the page', async () => {
   const messages = [];
+  function addMessage({ body }) {
+    messages.push(createMessage(body));
+    return messages[0];
+  }
   await renderCircle({
     'GET /circles/1/messages': () => createMessagePage(messages),
-    'POST /circles/1/messages': ({ body }) => messages.push(createMessage(body)),
+    'POST /circles/1/messages': addMessage,
   });
 
   await sendMessage('𠮷'.repeat(300));
@@ -44,7 +48,7 @@ test('a message of 301 characters is refused with the limit', async () => {
 });
 
 test('a double tap on Send posts one message', async () => {
-  const { requests } = await renderCircle({ 'POST /circles/1/messages': null });
+  const { requests } = await renderCircle({ 'POST /circles/1/messages': createMessage({ id: 2 }) });
   await pressButton('Write a message');
   await fillField('Your message', 'Hello');
 
@@ -117,6 +121,51 @@ test('the author can delete a message', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No messages yet.')).toBeVisible();
+});
+
+describe('if the refresh after a change fails', () => {
+  async function renderOwnMessage() {
+    const routes = createCirclePageRoutes({
+      'POST /circles/1/messages': ({ body }) => createMessage({ id: 2, ...body }),
+      'DELETE /messages/1': null,
+    });
+    const device = await renderApp({ path: CIRCLE_PATH, user: { ...TEST_USER, id: AUTHOR_ID }, routes });
+    await screen.findByText('Will you bring postcards?');
+    routes['GET /circles/1/messages'] = failWithNetworkError;
+    return device;
+  }
+
+  async function deleteMessage() {
+    await pressButton('Options for the message from Aoi');
+    await pressButton('Delete message');
+    await pressButton('Delete');
+  }
+
+  test('a sent message shows', async () => {
+    await renderOwnMessage();
+
+    await sendMessage('Hello');
+
+    expect(await screen.findByText('Hello')).toBeVisible();
+  });
+
+  test('a deleted message is gone', async () => {
+    await renderOwnMessage();
+
+    await deleteMessage();
+
+    expect(await screen.findByText('No messages yet.')).toBeVisible();
+  });
+
+  test('a deleted message is still gone after an offline restart', async () => {
+    const { adapters } = await renderOwnMessage();
+    await deleteMessage();
+    await screen.findByText('The latest messages need a connection.');
+
+    await restartApp(adapters, { path: CIRCLE_PATH });
+
+    expect(await screen.findByText('No messages yet.')).toBeVisible();
+  });
 });
 
 test('another attendee cannot delete a message', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { failWithNetworkError } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -26,4 +27,29 @@ test('unblocking offline keeps the block', async () => {
 
   await screen.findByText(/Check your connection and try again/);
   expect(screen.getByText('Yamada')).toBeVisible();
+});
+
+test('unblocking removes the user even if the list refresh fails', async () => {
+  const listBlocks = jest.fn(failWithNetworkError).mockReturnValueOnce({ blocks: [REPRESENTATIVE_BLOCK] });
+  await renderBlockedUsers({ 'GET /blocks': listBlocks, [`DELETE /blocks/${REPRESENTATIVE_ID}`]: null });
+
+  await pressButton('Unblock Yamada');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
+
+test('unblocking removes the user even if its response is lost', async () => {
+  const blocks = [REPRESENTATIVE_BLOCK];
+  function deleteBlockWithoutResponse() {
+    blocks.pop();
+    failWithNetworkError();
+  }
+  await renderBlockedUsers({
+    'GET /blocks': { blocks },
+    [`DELETE /blocks/${REPRESENTATIVE_ID}`]: deleteBlockWithoutResponse,
+  });
+
+  await pressButton('Unblock Yamada');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
 });

@@ -62,6 +62,7 @@ export default function CircleMenu({ eventId, entry, block }) {
         isVisible={userIdToBlock !== null}
         userId={userIdToBlock}
         name={name}
+        circleId={entry.circleId}
         onClose={() => setUserIdToBlock(null)}
       />
     </>

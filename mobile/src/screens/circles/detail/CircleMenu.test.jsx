@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../../../test/catalogFixtures';
 import { createDeferred } from '../../../../test/deferred';
-import { listRequestBodies } from '../../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl, submitSignInForm } from '../../../../test/interactions';
 import {
   CIRCLE_DETAIL,
@@ -41,6 +41,18 @@ test('blocking the representative hides the content of the circle', async () => 
 
   await screen.findByText(BLOCKED_TITLE);
   expect(screen.queryAllByText(CIRCLE_CONTENT)).toHaveLength(0);
+});
+
+test('a block shows before the list of blocks has been downloaded again', async () => {
+  const routes = createCirclePageRoutes({ 'POST /blocks': null });
+  await renderApp({ path: CIRCLE_PATH, user: TEST_USER, routes });
+  await openMenu();
+  routes['GET /blocks'] = failWithNetworkError;
+
+  await pressButton('Block the representative');
+  await pressButton('Block');
+
+  expect(await screen.findByText(BLOCKED_TITLE)).toBeVisible();
 });
 
 test('the confirmation says that the public listing stays visible', async () => {
