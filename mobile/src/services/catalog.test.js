@@ -129,6 +129,12 @@ describe('a delta', () => {
     expect(['りんご', 'apple'].map((query) => catalog.searchParticipations({ query }))).toEqual([[1], []]);
   });
 
+  test('that changes only a reading updates its search keys', async () => {
+    const { catalog } = await storeDelta([{ ...APPLE, nameKana: 'あっぷる' }]);
+
+    expect(catalog.searchParticipations({ query: 'あっぷる' })).toEqual([1]);
+  });
+
   test('that swaps two spaces keeps the participation IDs', async () => {
     const { catalog } = await storeDelta([
       { ...APPLE, spaceCodes: BERRY.spaceCodes },
@@ -158,6 +164,20 @@ describe('a delta', () => {
     await storeDelta([], { removedParticipationIds: [APPLE.id] });
 
     expect(await readCircleDetail(catalogDatabase, DETAIL_SCOPE, 1)).toBeNull();
+  });
+
+  test('applies to a catalog that version 0.2.0 stored with its reading columns', async () => {
+    await catalogDatabase.runTransaction((connection) =>
+      connection.runAsync(
+        `UPDATE catalog_entries SET entry_table_json = json_set(
+           entry_table_json, '$.columns.nameKana', json_array('', ''), '$.columns.repNameKana', json_array('', ''))`,
+      ),
+    );
+    current = await openStoredCatalog(catalogDatabase, EVENT_ID);
+
+    await storeDelta([{ ...APPLE, name: 'Apricot' }]);
+
+    expect(await listStoredEntries()).toEqual(['Apricot East A-01', 'Berry East A-02']);
   });
 
   test('gives the same stored catalog as a full download, for any changes', async () => {

@@ -62,6 +62,15 @@ describe('names', () => {
     expect(searchNames(listings, 'ねこ')).toEqual(['くろねこ', 'ねこじた', 'こねこ']);
   });
 
+  test('matches that are many rows apart are each found', () => {
+    const listings = Array.from({ length: 200 }, () => ({ name: 'いぬ' }));
+    for (const rowIndex of [31, 32, 64, 161, 199]) listings[rowIndex] = { name: 'ねこ' };
+
+    expect(createTestCatalog(listings).searchParticipations({ query: 'ねこ' })).toEqual([
+      32, 33, 65, 162, 200,
+    ]);
+  });
+
   test('results equal a scan of every field, for any names', () => {
     const text = fc.string({ unit: fc.constantFrom(...'あアｱかがカ゛ーaA 　・%𠮷'), maxLength: 4 });
     const listing = fc.record({ name: text, nameKana: text, repName: text, repNameKana: text });

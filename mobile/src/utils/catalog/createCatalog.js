@@ -12,9 +12,7 @@ import { isSpaceOnDay } from './layout';
  * @property {number} circleId
  * @property {number} day
  * @property {string} name
- * @property {string} nameKana
  * @property {string} repName
- * @property {string} repNameKana
  * @property {string} genre
  * @property {string | null} cutUrl
  * @property {string | null} hall

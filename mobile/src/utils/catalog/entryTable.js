@@ -3,7 +3,7 @@ import { createKeyIndex, getRowKeys, joinKeys, listRowKeys } from '../search/key
 
 /**
  * One row per participation, in space order. It is stored as columns, so opening a catalog parses a few
- * arrays and creates no object per circle.
+ * arrays and creates no object per circle. No screen shows a reading, so readings exist only in `nameKeys`.
  * @typedef {object} EntryTable
  * @property {Record<string, unknown[]>} columns
  * @property {import('../search/keyIndex').KeyIndex} nameKeys
@@ -15,9 +15,7 @@ const COLUMN_NAMES = [
   'circleId',
   'day',
   'name',
-  'nameKana',
   'repName',
-  'repNameKana',
   'genre',
   'cutUrl',
   'hall',
@@ -38,9 +36,7 @@ export function createRow(participation, circle, placement) {
     circleId: circle.id,
     day: participation.day,
     name,
-    nameKana,
     repName,
-    repNameKana,
     genre,
     cutUrl: participation.cutUrl ?? null,
     nameKeys: joinKeys(normalizeSearchTexts([name, nameKana, repName, repNameKana])),

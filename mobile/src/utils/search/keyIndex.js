@@ -6,6 +6,8 @@
 
 // Normalized text has no white space, so a query never matches across two keys.
 const SEPARATOR = ' ';
+/** Rows skipped per step, so that a query with few matches does not visit every row. */
+const ROW_STRIDE = 32;
 
 /** Joins one row's normalized keys, with a separator on both sides of each. */
 export function joinKeys(keys) {
@@ -34,6 +36,14 @@ export function listRowKeys({ text, offsets }) {
   return offsets.slice(1).map((rowEnd, rowIndex) => text.slice(offsets[rowIndex], rowEnd));
 }
 
+/** Returns the index of the row that contains `position`, which is `firstRowIndex` or a later one. */
+function findRowIndex(offsets, position, firstRowIndex) {
+  let rowIndex = firstRowIndex;
+  while (offsets[rowIndex + ROW_STRIDE] <= position) rowIndex += ROW_STRIDE;
+  while (offsets[rowIndex + 1] <= position) rowIndex += 1;
+  return rowIndex;
+}
+
 /**
  * Returns the ascending indexes of the rows that contain `query`, grouped by each row's best match.
  * @param {KeyIndex} keyIndex
@@ -47,7 +57,7 @@ export function findMatchingRows({ text, offsets }, query) {
   let rowIndex = 0;
   let position = text.indexOf(query);
   while (position !== -1) {
-    while (offsets[rowIndex + 1] <= position) rowIndex += 1;
+    rowIndex = findRowIndex(offsets, position, rowIndex);
     const rowEnd = offsets[rowIndex + 1];
     const keys = text.slice(position - SEPARATOR.length, rowEnd);
 
