@@ -1,4 +1,10 @@
-import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,13 +17,25 @@ import ConfirmSheet from '../components/ConfirmSheet';
 export function useDiscardPrompt(hasChanges) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState(null);
   const isClosingRef = useRef(false);
 
+  /** A deep link can remove this screen from below others, and a sheet shows only on the top one. */
+  function closeScreensAbove() {
+    const { routes, index } = navigation.getState();
+    const screenCount = index - routes.findIndex(({ key }) => key === route.key);
+    if (screenCount > 0) navigation.dispatch(StackActions.pop(screenCount));
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
     Keyboard.dismiss();
-    if (isClosingRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isClosingRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    closeScreensAbove();
+    setBlockedAction(data.action);
   });
 
   function closeScreen() {

@@ -59,26 +59,13 @@ export default function RootNavigator({ onReady }) {
         <Stack.Screen name="CircleEditor" component={CircleEditorScreen} />
         <Stack.Screen name="CirclePreview" component={CirclePreviewScreen} />
         <Stack.Screen name="Artworks" component={ArtworksScreen} />
-        {/* With `getId`, a link to another record opens above an unsaved form instead of replacing it. */}
-        <Stack.Screen
-          name="ArtworkEditor"
-          component={ArtworkEditorScreen}
-          getId={({ params }) => String(params?.artworkId)}
-        />
+        <Stack.Screen name="ArtworkEditor" component={ArtworkEditorScreen} />
         <Stack.Screen name="Apply" component={ApplyScreen} />
         <Stack.Screen name="Application" component={ApplicationScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} />
-        <Stack.Screen
-          name="CutEditor"
-          component={CutEditorScreen}
-          getId={({ params }) => String(params.applicationId)}
-        />
+        <Stack.Screen name="CutEditor" component={CutEditorScreen} />
         <Stack.Screen name="ProductList" component={ProductListScreen} />
-        <Stack.Screen
-          name="ProductEditor"
-          component={ProductEditorScreen}
-          getId={({ params }) => `${params.participationId}/${params.productId}`}
-        />
+        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
         <Stack.Screen name="CircleMessages" component={CircleMessagesScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="MessageEditor" component={MessageEditorScreen} />

@@ -1,5 +1,6 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getActionFromState, getStateFromPath, StackActions } from '@react-navigation/native';
 import { Linking } from 'react-native';
+import { navigationRef } from './navigationRef';
 
 /** Nine digits always fit the server's integer IDs. */
 const ID_PATTERN = /^[1-9]\d{0,8}$/;
@@ -18,12 +19,29 @@ function parseLinkPath(path, config) {
   return state?.routes.some(hasMalformedId) ? undefined : state;
 }
 
+function isCurrentRoute({ name, params }) {
+  const currentRoute = navigationRef.getCurrentRoute();
+  const paramNames = Object.keys({ ...params, ...currentRoute.params });
+  return currentRoute.name === name && paramNames.every((key) => params[key] === currentRoute.params?.[key]);
+}
+
+/**
+ * The default action replaces the params of an open screen of the same name, whose input and sheets would then
+ * apply to another record. `pop` marks a link into a nested navigator, which is never opened twice.
+ */
+function createLinkAction(state, config) {
+  const action = getActionFromState(state, config);
+  const { name, params, pop } = action.payload;
+  return pop || isCurrentRoute(action.payload) ? action : StackActions.push(name, params);
+}
+
 /** Deep links, such as meguri://events/1/circles/2. Back from a linked screen leads to Events. */
 export const linking = {
   prefixes: ['meguri://'],
   // The default has a timeout of 150 ms, which drops the link when the launch is slow.
   getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath: parseLinkPath,
+  getActionFromState: createLinkAction,
   config: {
     initialRouteName: 'Home',
     screens: {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../test/catalogFixtures';
+import { createRepresentativeRoutes, createSubmittedApplication } from '../../test/circleFixtures';
 import { openDeepLink } from '../../test/deviceEvents';
-import { pressButton } from '../../test/interactions';
-import { renderApp } from '../../test/renderApp';
+import { fillField, pressButton } from '../../test/interactions';
+import { renderApp, TEST_USER } from '../../test/renderApp';
 
 const ROUTES = {
   'GET /events': { serverTime: '2027-01-01T00:00:00Z', events: [] },
@@ -59,4 +60,37 @@ test('an open sheet does not cover the screen that a link opens', async () => {
   await openDeepLink('events/1/circles/1');
 
   expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a confirmation does not carry over to the record that a link opens', async () => {
+  const applications = [createSubmittedApplication(), createSubmittedApplication({ id: 2 })];
+  const routes = createRepresentativeRoutes({ applications });
+  await renderApp({ path: 'applications/1', user: TEST_USER, routes });
+  await pressButton('Cancel application');
+
+  await openDeepLink('applications/2');
+
+  expect(screen.queryByRole('button', { name: 'Yes, cancel it' })).toBeNull();
+});
+
+describe('with typed text in a form', () => {
+  beforeEach(async () => {
+    await renderApp({ path: 'settings/display-name', user: TEST_USER, routes: ROUTES });
+    await fillField('Display name', 'Haruka');
+  });
+
+  test('a link to that form does not open it a second time', async () => {
+    await openDeepLink('settings/display-name');
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Haruka');
+  });
+
+  test('a link that would close the form from below another screen continues after Discard', async () => {
+    await openDeepLink('privacy');
+    await openDeepLink('');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('No events yet')).toBeVisible();
+  });
 });

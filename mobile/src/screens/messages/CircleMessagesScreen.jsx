@@ -35,7 +35,11 @@ export default function CircleMessagesScreen({ route }) {
       )}
       {!block && !isOwnCircle && (
         <ScreenFooter>
-          <WriteMessageButton circleId={circleId} circleName={detail?.name} />
+          <WriteMessageButton
+            circleId={circleId}
+            circleName={detail?.name}
+            representativeId={detail?.ownerUserId}
+          />
         </ScreenFooter>
       )}
     </Screen>

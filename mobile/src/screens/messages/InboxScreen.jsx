@@ -1,24 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AccountScreen from '../../components/AccountScreen';
 import EmptyView from '../../components/EmptyView';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SignedOutView from '../../components/SignedOutView';
 import { useSession } from '../../context/SessionContext';
 import { useInbox, useMarkInboxRead } from '../../hooks/useMessages';
 import MessageList from './MessageList';
 
 export default function InboxScreen() {
   const { t } = useTranslation();
+  const { user } = useSession();
   return (
-    <AccountScreen title={t('messages.title')} subtitle={t('inbox.subtitle')}>
-      <Inbox />
-    </AccountScreen>
+    <Screen>
+      <ScreenHeader title={t('messages.title')} subtitle={t('inbox.subtitle')} />
+      {user ? <Inbox representativeId={user.id} /> : <SignedOutView />}
+    </Screen>
   );
 }
 
-function Inbox() {
+function Inbox({ representativeId }) {
   const { t } = useTranslation();
-  const { user } = useSession();
   const isFocused = useIsFocused();
   const feed = useInbox();
   const { mutate: markRead } = useMarkInboxRead();
@@ -37,7 +40,7 @@ function Inbox() {
   return (
     <MessageList
       feed={feed}
-      representativeId={user?.id}
+      representativeId={representativeId}
       newMessageIds={newMessageIds}
       emptyView={
         <EmptyView icon="inbox" title={t('messages.emptyTitle')} message={t('inbox.emptyMessage')} />

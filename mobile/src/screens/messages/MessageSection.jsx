@@ -35,7 +35,14 @@ export default function MessageSection({ eventId, circleId, circleName, represen
           onPress={() => navigation.navigate('CircleMessages', { eventId, circleId })}
         />
       )}
-      {!isOwnCircle && <WriteMessageButton variant="secondary" circleId={circleId} circleName={circleName} />}
+      {!isOwnCircle && (
+        <WriteMessageButton
+          variant="secondary"
+          circleId={circleId}
+          circleName={circleName}
+          representativeId={representativeId}
+        />
+      )}
       {representativeId === null && (
         <AppText variant="footnote" color="textSecondary">
           {t('messages.noRepresentative')}

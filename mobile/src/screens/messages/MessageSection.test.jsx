@@ -8,6 +8,7 @@ import {
   createCirclePageRoutes,
   createMessage,
   createMessagePage,
+  REPRESENTATIVE_ID,
 } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -87,6 +88,17 @@ test('writing while signed out continues after Sign in', async () => {
   await submitSignInForm();
 
   expect(await screen.findByLabelText('Your message')).toBeVisible();
+});
+
+test('writing is dropped if the representative signs in', async () => {
+  const user = { ...TEST_USER, id: REPRESENTATIVE_ID };
+  await renderCircle({ 'POST /auth/login': { token: 'new-token', user } }, null);
+  await screen.findByText('We draw cities at night.');
+  await pressButton('Write a message');
+
+  await submitSignInForm();
+
+  expect(await screen.findByRole('button', { name: 'Reply to Aoi' })).toBeVisible();
 });
 
 test('the messages of an opened circle show after an offline restart', async () => {

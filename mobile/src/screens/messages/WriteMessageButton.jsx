@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useRequireSignIn } from '../../context/SignInPromptContext';
 
-export default function WriteMessageButton({ circleId, circleName, ...buttonProps }) {
+export default function WriteMessageButton({ circleId, circleName, representativeId, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
 
   async function openEditor() {
-    if (await requireSignIn()) navigation.navigate('MessageEditor', { circleId, circleName });
+    const user = await requireSignIn();
+    if (user && user.id !== representativeId) navigation.navigate('MessageEditor', { circleId, circleName });
   }
 
   return <Button icon="message-circle" label={t('messages.write')} onPress={openEditor} {...buttonProps} />;

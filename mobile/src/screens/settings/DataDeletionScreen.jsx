@@ -1,14 +1,16 @@
 import { formatDate } from '@meguri/common/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AccountScreen from '../../components/AccountScreen';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ConsequenceList from '../../components/ConsequenceList';
 import EmptyView from '../../components/EmptyView';
+import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
 import ScreenFooter from '../../components/ScreenFooter';
+import ScreenHeader from '../../components/ScreenHeader';
 import Section from '../../components/Section';
+import SignedOutView from '../../components/SignedOutView';
 import { useSession } from '../../context/SessionContext';
 import { useRequestDataDeletion } from '../../hooks/useAccount';
 import ContactRow from './ContactRow';
@@ -17,12 +19,19 @@ import SettingsGroup from './SettingsGroup';
 
 export default function DataDeletionScreen() {
   const { t } = useTranslation();
-  const { user } = useSession();
   return (
-    <AccountScreen title={t('deletion.title')}>
-      {user?.deletionRequestedAt ? <RequestStatus requestedAt={user.deletionRequestedAt} /> : <RequestForm />}
-    </AccountScreen>
+    <Screen>
+      <ScreenHeader title={t('deletion.title')} />
+      <DeletionContent />
+    </Screen>
   );
+}
+
+function DeletionContent() {
+  const { user } = useSession();
+  if (!user) return <SignedOutView />;
+  if (user.deletionRequestedAt) return <RequestStatus requestedAt={user.deletionRequestedAt} />;
+  return <RequestForm />;
 }
 
 function RequestForm() {
