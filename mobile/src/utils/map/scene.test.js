@@ -113,6 +113,33 @@ describe('buildScene', () => {
     expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({ minY: -31.5, maxY: -9.5 });
   });
 
+  describe("the next hall's badge", () => {
+    function listBadges(otherStopPoints) {
+      const [step] = createSceneContent([spaces[0]]).routeSteps;
+      const routeSteps = [
+        { ...step, point: { x: 195, y: 300 }, nextHall: 'West' },
+        ...otherStopPoints.map((point, index) => ({ ...step, point, stopNumber: index + 3 })),
+      ];
+      const { badges } = buildHallScene(OVERVIEW_SCALE, { ...createSceneContent(), routeSteps });
+      return badges.filter((badge) => badge.kind === 'nextHall');
+    }
+
+    it("is not adjacent to another stop's marker", () => {
+      expect(listBadges([{ x: 195, y: 352 }])).toMatchObject([{ bounds: { minY: 289, maxY: 311 } }]);
+    });
+
+    it('is omitted when every position is adjacent to another marker', () => {
+      const surroundingPoints = [
+        { x: 195, y: 352 },
+        { x: 195, y: 248 },
+        { x: 118, y: 300 },
+        { x: 272, y: 300 },
+      ];
+
+      expect(listBadges(surroundingPoints)).toEqual([]);
+    });
+  });
+
   it("shows only a landmark's icon when a control would cover its label", () => {
     const cornerBounds = [{ minX: 50, minY: 0, maxX: 110, maxY: 200 }];
 
