@@ -21,6 +21,22 @@ function estimateHallChangeLength(participationIds, catalog) {
   return changeCount * HALL_CHANGE_LENGTH;
 }
 
+function hasPriorityStopsFirst(stops, isPriorityStop) {
+  return stops.slice(0, stops.filter(isPriorityStop).length).every(isPriorityStop);
+}
+
+/** The current order is kept if it has its priority stops first and the computed one is no shorter. */
+async function shortenDay(stops, catalog, day, options) {
+  const route = await shortenRoute({ halls: listHalls(stops, catalog, day), ...options });
+  const previousIds = stops.map((stop) => stop.participationId);
+  const previousLength = route.previousLength + estimateHallChangeLength(previousIds, catalog);
+  const length = route.length + estimateHallChangeLength(route.participationIds, catalog);
+  if (length >= previousLength && hasPriorityStopsFirst(stops, options.isPriorityStop)) {
+    return { participationIds: previousIds, previousLength, length: previousLength };
+  }
+  return { participationIds: route.participationIds, previousLength, length };
+}
+
 /**
  * Reorders the stops of each of `days` for a short walk. Checks that are not stops keep their indexes.
  * @returns {Promise<{participationIds: number[], lengthRatio: number}>} The order of all `checks`, and the new
@@ -31,17 +47,14 @@ export async function shortenDays({ checks, catalog, days, priorityColors = [], 
   let previousLength = 0;
   let length = 0;
   for (const [dayIndex, day] of days.entries()) {
-    const stops = listRouteStops(checks, catalog, day);
-    const previousIds = stops.map((stop) => stop.participationId);
-    const route = await shortenRoute({
-      halls: listHalls(stops, catalog, day),
+    const route = await shortenDay(listRouteStops(checks, catalog, day), catalog, day, {
       isPriorityStop: (stop) => priorityColors.includes(stop.check.colorLabel),
       signal,
       onProgress: (progress) => onProgress?.((dayIndex + progress) / days.length),
     });
     orderedIds.push(...route.participationIds);
-    previousLength += route.previousLength + estimateHallChangeLength(previousIds, catalog);
-    length += route.length + estimateHallChangeLength(route.participationIds, catalog);
+    previousLength += route.previousLength;
+    length += route.length;
   }
   return {
     participationIds: reorderSubset(checks, orderedIds),

@@ -29,6 +29,25 @@ test('the length ratio is 1 without any stop', async () => {
   });
 });
 
+test('an order that already has its priority stops first is not replaced by a longer one', async () => {
+  const entrance = { id: 1, hall: 'East', kind: 'entrance', label: '', x: 18, y: 20, w: 10, h: 4 };
+  const listings = [1, 2, 3, 4].map((number) => ({ spaceCodes: [`East A-0${number}a`] }));
+  const checks = [
+    { participationId: 4, colorLabel: 'red' },
+    { participationId: 2, colorLabel: 'red' },
+    { participationId: 1 },
+  ];
+
+  const route = await shortenDays({
+    checks,
+    catalog: createTestCatalog(listings, { landmarks: [entrance] }),
+    days: [1],
+    priorityColors: ['red'],
+  });
+
+  expect(route).toEqual({ participationIds: [4, 2, 1], lengthRatio: 1 });
+});
+
 describe('with stops in two halls', () => {
   const twoHallCatalog = createTestCatalog(
     ['East A-01a', 'East A-02a', 'West B-01a'].map((spaceCode) => ({ spaceCodes: [spaceCode] })),

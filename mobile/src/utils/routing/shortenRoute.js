@@ -19,7 +19,8 @@ function* computeStopDistances(router, stops) {
   return yield* computeDistanceMatrix(router.network, waypoints);
 }
 
-function* orderHallStops({ hallLayout, stops }, isPriorityStop) {
+/** `isLastPriorityHall` means that the other stops directly follow the priority stops, with no other hall between. */
+function* orderHallStops({ hallLayout, stops }, isPriorityStop, isLastPriorityHall) {
   const router = getHallRouter(hallLayout);
   const matrix = yield* scaleProgress(computeStopDistances(router, stops), 0, PROGRESS_AFTER_MATRIX);
   const getStop = (matrixIndex) => stops[matrixIndex - 1];
@@ -33,7 +34,8 @@ function* orderHallStops({ hallLayout, stops }, isPriorityStop) {
     PROGRESS_AFTER_MATRIX,
     PROGRESS_AFTER_PRIORITY_TOUR,
   );
-  const otherTask = optimizeTour(matrix, [priorityTour.at(-1), ...otherIndexes]);
+  const otherStartIndex = isLastPriorityHall ? priorityTour.at(-1) : ENTRANCE_INDEX;
+  const otherTask = optimizeTour(matrix, [otherStartIndex, ...otherIndexes]);
   const otherTour = yield* scaleProgress(otherTask, PROGRESS_AFTER_PRIORITY_TOUR, 1);
 
   return {
@@ -45,23 +47,24 @@ function* orderHallStops({ hallLayout, stops }, isPriorityStop) {
 }
 
 /** Priority stops of all halls come first. The other stops begin in the hall where those end. */
-function concatenateStops(hallOrders) {
-  const lastPriorityHall = hallOrders.filter((order) => order.priorityStops.length > 0).at(-1);
+function concatenateStops(hallOrders, lastPriorityOrder) {
   return [
     ...hallOrders.flatMap((order) => order.priorityStops),
-    ...(lastPriorityHall?.otherStops ?? []),
-    ...hallOrders.filter((order) => order !== lastPriorityHall).flatMap((order) => order.otherStops),
+    ...(lastPriorityOrder?.otherStops ?? []),
+    ...hallOrders.filter((order) => order !== lastPriorityOrder).flatMap((order) => order.otherStops),
   ];
 }
 
 function* orderStops(halls, isPriorityStop) {
+  const lastPriorityIndex = halls.findLastIndex((hall) => hall.stops.some(isPriorityStop));
   const hallOrders = [];
   for (const [index, hall] of halls.entries()) {
-    const task = orderHallStops(hall, isPriorityStop);
+    const task = orderHallStops(hall, isPriorityStop, index === lastPriorityIndex);
     hallOrders.push(yield* scaleProgress(task, index / halls.length, (index + 1) / halls.length));
   }
+  const orderedStops = concatenateStops(hallOrders, hallOrders[lastPriorityIndex]);
   return {
-    participationIds: concatenateStops(hallOrders).map((stop) => stop.participationId),
+    participationIds: orderedStops.map((stop) => stop.participationId),
     previousLength: hallOrders.reduce((sum, order) => sum + order.previousLength, 0),
     length: hallOrders.reduce((sum, order) => sum + order.length, 0),
   };
@@ -69,7 +72,7 @@ function* orderStops(halls, isPriorityStop) {
 
 /**
  * Reorders stops for a short walk, hall by hall from each entrance. Lengths are in table widths and exclude
- * the walk between halls. `length` can exceed `previousLength` only if priority stops had to move forward.
+ * the walk between halls. `length` can exceed `previousLength` only if there are priority stops.
  * @param {object} options
  * @param {{hallLayout: import('./hallRouter').HallLayout, stops: Stop[]}[]} options.halls In visiting order.
  * @param {(stop: Stop) => boolean} [options.isPriorityStop]

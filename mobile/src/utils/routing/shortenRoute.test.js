@@ -75,6 +75,15 @@ test('visits the priority stops of all halls first, then stays in the last of th
   expect(participationIds).toEqual([5, 105, 108, 8]);
 });
 
+test('starts at the entrance again on returning to a hall', async () => {
+  const { participationIds } = await shortenRoute({
+    halls: [createHall([5, 6, 7, 8]), createHall([5], 100)],
+    isPriorityStop: (stop) => [5, 105].includes(stop.participationId),
+  });
+
+  expect(participationIds).toEqual([5, 105, 8, 7, 6]);
+});
+
 test('reordering keeps every stop exactly once', async () => {
   const property = fc.asyncProperty(hallsArbitrary, async (halls) => {
     const expectedIds = halls.flatMap((hall) => hall.stops.map((stop) => stop.participationId));
