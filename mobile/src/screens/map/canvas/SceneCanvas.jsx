@@ -12,8 +12,8 @@ import RouteLegs, { LegHighlight, RouteStart } from './RouteLegs';
 import SpaceTile from './SpaceTile';
 import StopMarkers from './StopMarkers';
 
-/** Enough for the viewport of a large phone. The tiles beyond, in the canvas margin, are only outlined. */
-const MAX_TILE_COUNT = 150;
+/** A viewport of 430 by 840 pt contains up to 194 tiles at Comiket. Tiles beyond this count are only outlined. */
+const MAX_TILE_COUNT = 200;
 
 /** Draws the result of `buildScene`. Tiles and badges are views, because SVG text cannot wrap or truncate. */
 function SceneCanvas({ scene }) {

@@ -11,7 +11,7 @@ const DOUBLE_TAP_MAX_DISTANCE = 40;
 
 /**
  * Returns the map's pan, pinch, double tap and tap. They move the camera on the UI thread.
- * `onMoveStart()` and `onTap(screenPoint, camera)` run on the JavaScript thread, once per gesture.
+ * `onMoveStart()` and `onTap(screenPoint, camera)` run on the JavaScript thread.
  */
 export function useMapGesture(cameraControls, limits, { onMoveStart, onTap }) {
   return useMemo(() => {
@@ -20,15 +20,16 @@ export function useMapGesture(cameraControls, limits, { onMoveStart, onTap }) {
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .averageTouches(true)
-      // A touch stops a fling.
-      .onBegin(() => setCamera(getCamera()))
-      .onStart(() => scheduleOnRN(onMoveStart))
+      // Every touch begins the pan, also one that becomes a tap or a pinch. It stops a fling or an animation.
+      .onBegin(() => {
+        setCamera(getCamera());
+        scheduleOnRN(onMoveStart);
+      })
       .onChange((event) => setCamera(panCamera(getCamera(), { x: event.changeX, y: event.changeY }, limits)))
       .onEnd((event) => flingCamera({ x: event.velocityX, y: event.velocityY }, limits));
 
     const pinch = Gesture.Pinch()
       .withTestId('map-pinch')
-      .onStart(() => scheduleOnRN(onMoveStart))
       .onChange((event) =>
         setCamera(zoomCamera(getCamera(), { x: event.focalX, y: event.focalY }, event.scaleChange, limits)),
       );
@@ -37,10 +38,7 @@ export function useMapGesture(cameraControls, limits, { onMoveStart, onTap }) {
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
-      .onStart((event) => {
-        scheduleOnRN(onMoveStart);
-        animateCamera(zoomCamera(getCamera(), event, DOUBLE_TAP_ZOOM_FACTOR, limits));
-      });
+      .onStart((event) => animateCamera(zoomCamera(getCamera(), event, DOUBLE_TAP_ZOOM_FACTOR, limits)));
 
     const tap = Gesture.Tap()
       .withTestId('map-tap')
