@@ -39,7 +39,7 @@ export async function renderMap({ checks, items, blocks = [], query = '', user =
   await fireLayout(await screen.findByTestId('map-viewport'), 760);
   await fireLayout(screen.getByTestId('map-top-edge'), 100);
   await screen.findByRole('img', { name: /^Map of/ });
-  return app;
+  return { ...app, routes };
 }
 
 export async function findCardText(text) {

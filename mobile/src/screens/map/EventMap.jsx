@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyView from '../../components/EmptyView';
 import { useStyles } from '../../context/ThemeContext';
+import { useCurrentEventDay } from '../../hooks/useCurrentEventDay';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStoredSetting } from '../../hooks/useStoredSetting';
 import { findFirstStop } from '../../utils/map/openingLocation';
@@ -25,7 +26,8 @@ export default function EventMap({ catalog, checks }) {
   const mapRef = useRef(null);
   const layout = useMapLayout();
   const isShortWindow = useIsShortWindow();
-  const [state, actions] = useMapState(catalog, checks);
+  const currentDay = useCurrentEventDay(catalog.event);
+  const [state, actions] = useMapState(catalog, checks, currentDay);
   const [routeSetting, setRouteSetting] = useStoredSetting(`mapRoute.${catalog.event.id}`, 'off');
   const { day, hall, isListOpen } = state;
   const isRouteOn = routeSetting === 'on';
@@ -37,7 +39,9 @@ export default function EventMap({ catalog, checks }) {
   function toggleRoute() {
     setRouteSetting(isRouteOn ? 'off' : 'on');
     if (isRouteOn) return;
-    const nextEntry = (stops[0] ?? findFirstStop(checks, catalog))?.entry ?? state;
+    // During the event, the first stop of all days can belong to a day that has ended.
+    const nextStop = currentDay === null ? (stops[0] ?? findFirstStop(checks, catalog)) : stops[0];
+    const nextEntry = nextStop?.entry ?? state;
     if (nextEntry.day === day && nextEntry.hall === hall) actions.setSelection(null, state.focus);
     else actions.showHall(nextEntry.day, nextEntry.hall);
   }

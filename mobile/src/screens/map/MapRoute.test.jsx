@@ -79,6 +79,14 @@ describe('while the clock does not advance', () => {
   });
 });
 
+test("before the event, Route on a day without stops opens the first stop's day", async () => {
+  await renderMap({ checks: [{ participationId: 1 }], query: '?participationId=5' });
+
+  await pressControl('switch', 'Route');
+
+  expect(await screen.findByRole('img', { name: /^Map of East, day 1/ })).toBeVisible();
+});
+
 test('turning Route off removes the stop numbers', async () => {
   await renderRoute(TWO_EAST_STOPS);
   await screen.findByTestId('map-stop-1', IN_DRAWING);

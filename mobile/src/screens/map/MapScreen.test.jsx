@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createCatalogResponse } from '../../../test/catalogFixtures';
@@ -175,4 +176,67 @@ test('a blocked circle has no image on its table or card', async () => {
   await findCardText('Comics · Blocked');
 
   expect(within(screen.getByTestId('map-viewport')).UNSAFE_queryAllByType(Image)).toHaveLength(0);
+});
+
+test('the back button closes the list and keeps the map', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderMap();
+  await typeQuery('sakura');
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(await screen.findByRole('img', { name: /^Map of East/ })).toBeVisible();
+});
+
+test('a link to another screen opens while the list is open', async () => {
+  await renderMap();
+  await typeQuery('sakura');
+
+  await openDeepLink('settings');
+
+  expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeVisible();
+});
+
+describe('after a catalog update', () => {
+  async function updateCatalog({ routes, sendLiveUpdate }, listings, options) {
+    routes['GET /events/1/catalog'] = createCatalogResponse(listings, { catalogVersion: 2, ...options });
+    await sendLiveUpdate({ type: 'catalog', eventId: 1 });
+  }
+
+  test('the map follows the selected circle to another hall', async () => {
+    const app = await renderMap({ query: '?participationId=1' });
+
+    await updateCatalog(app, [{ spaceCodes: ['West B-01b'] }], { spaceCodes: ['East A-14a', 'West B-01b'] });
+
+    expect(await screen.findByRole('img', { name: /^Map of West, day 1/ })).toBeVisible();
+  });
+
+  test('a selected vacant space shows its new circle', async () => {
+    const app = await renderMap();
+    await tapMap({ x: 260, y: 430 });
+    await findCardText('No circle here on this day');
+
+    await updateCatalog(app, [{ name: 'Late Press', spaceCodes: ['East A-15a'] }], {
+      spaceCodes: ['East A-14a', 'East A-14b', 'East A-15a'],
+    });
+
+    await waitFor(() => expect(screen.getByTestId('map-card')).toHaveTextContent(/Late Press/));
+  });
+
+  test('the map leaves a hall that no longer exists', async () => {
+    const app = await renderMap();
+
+    await updateCatalog(app, [{ spaceCodes: ['North A-14a'] }]);
+
+    expect(await screen.findByRole('img', { name: /^Map of North, day 1/ })).toBeVisible();
+  });
+
+  test('the map leaves a day that no longer exists', async () => {
+    const app = await renderMap({ query: '?participationId=5' });
+
+    await updateCatalog(app, [{ spaceCodes: ['East A-14a'] }], { event: { endDate: '2037-08-14' } });
+
+    expect(await screen.findByRole('img', { name: /^Map of East, day 1/ })).toBeVisible();
+  });
 });

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useCurrentEventDay } from '../../hooks/useCurrentEventDay';
 import { useValueChange } from '../../hooks/useValueChange';
 import { getOpeningLocation } from '../../utils/map/openingLocation';
 
@@ -34,14 +33,22 @@ function createActions(setState) {
   };
 }
 
+/** Returns the circle that now occupies the selected vacant space, or the selected circle if it is placed elsewhere. */
+function findMovedEntry({ selection, day, hall }, catalog) {
+  if (selection?.vacantSpace)
+    return catalog.getEntry(catalog.findParticipationId(selection.vacantSpace.id, day));
+  const entry = catalog.getEntry(selection?.participationId);
+  return entry?.hall && (entry.hall !== hall || entry.day !== day) ? entry : undefined;
+}
+
 /**
  * Holds what the map shows, and applies the `participationId` route parameter of "Show on map".
+ * @param {number | null} currentDay Today's day number during the event.
  * @returns {[MapState, ReturnType<typeof createActions>]} The actions are stable.
  */
-export function useMapState(catalog, checks) {
+export function useMapState(catalog, checks, currentDay) {
   const navigation = useNavigation();
   const participationId = useRoute().params?.participationId;
-  const currentDay = useCurrentEventDay(catalog.event);
   const [state, setState] = useState(() => ({
     ...getOpeningLocation(checks, catalog, currentDay),
     selection: null,
@@ -50,10 +57,20 @@ export function useMapState(catalog, checks) {
   }));
   const actions = useMemo(() => createActions(setState), []);
 
-  useValueChange(currentDay, () => {
-    if (currentDay === null || currentDay === state.day) return;
+  function showOpeningLocation() {
     const { day, hall } = getOpeningLocation(checks, catalog, currentDay);
     actions.showHall(day, hall);
+  }
+
+  // An update can move the selected circle, fill the selected space, or remove the hall or the day.
+  useValueChange(catalog, () => {
+    const movedEntry = findMovedEntry(state, catalog);
+    if (movedEntry) actions.showEntry(movedEntry);
+    else if (!catalog.halls.includes(state.hall) || !catalog.days.includes(state.day)) showOpeningLocation();
+  });
+
+  useValueChange(currentDay, () => {
+    if (currentDay !== null && currentDay !== state.day) showOpeningLocation();
   });
 
   useEffect(() => {

@@ -29,7 +29,13 @@ function CircleRow({ catalog, participationId, stopNumber, onPress }) {
 
   return (
     <PressableScale aria-label={label.join(', ')} style={styles.row} onPress={onPress}>
-      <CutImage url={entry.cutUrl} name={[...entry.name][0]} width={CUT_WIDTH} event={catalog.event} />
+      <CutImage
+        url={entry.cutUrl}
+        name={[...entry.name][0]}
+        width={CUT_WIDTH}
+        event={catalog.event}
+        isDimmed={entry.isBlocked}
+      />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={entry.isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
           {entry.name}

@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -11,11 +11,14 @@ import { useStyles } from '../../../context/ThemeContext';
 import { searchMap } from '../../../utils/map/listItems';
 import MapList from './MapList';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** The search bar. While `state.isListOpen`, a list covers the map: the results, or without a query the current hall. */
 export default function MapSearch({ catalog, checks, stops, state, actions }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [query, setQuery] = useState('');
   const isOpen = state.isListOpen;
@@ -44,8 +47,11 @@ export default function MapSearch({ catalog, checks, stops, state, actions }) {
     if (firstResult) showItem(firstResult);
   }
 
-  // Android's back button and the iOS swipe close the list instead of the event.
-  usePreventRemove(isOpen && isFocused, closeList);
+  // Android's back button and the iOS swipe close the list instead of the event. A deep link proceeds.
+  usePreventRemove(isOpen && isFocused, ({ data: { action } }) => {
+    closeList();
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+  });
 
   return (
     <KeyboardAvoidingView
