@@ -77,10 +77,28 @@ export function planReorder(records, participationIds) {
     }));
 }
 
+function isPlanned(item) {
+  return item?.status === 'planned' && !item.deleted;
+}
+
 function findPlannedItem(records, productId) {
-  return Object.values(records.items).find(
-    (item) => item.productId === productId && item.status === 'planned' && !item.deleted,
-  );
+  return Object.values(records.items).find((item) => item.productId === productId && isPlanned(item));
+}
+
+/** Sets `fields` of `item`. If that makes it planned, its product's planned item is merged into it. */
+function planItemChanges(records, item, fields) {
+  const target = { participationId: item.participationId, itemId: item.id };
+  const storedItem = records.items[item.id];
+  const updatedItem = { ...item, ...fields };
+  const becomesPlanned = isPlanned(updatedItem) && !isPlanned(storedItem);
+  const plannedItem = becomesPlanned && item.productId && findPlannedItem(records, item.productId);
+  if (!plannedItem) return planFieldChanges(target, storedItem, fields);
+
+  const quantity = Math.min(updatedItem.quantity + plannedItem.quantity, MAX_ITEM_QUANTITY);
+  return [
+    ...planFieldChanges(target, storedItem, { ...fields, quantity }),
+    ...planItemChanges(records, plannedItem, { deleted: true }),
+  ];
 }
 
 /**
@@ -119,26 +137,15 @@ export function planItemUpdate(records, itemId, fields) {
   if (!item) return [];
 
   if (!fields.deleted) validateItem({ ...item, ...fields });
-  return planFieldChanges({ participationId: item.participationId, itemId }, item, fields);
+  return planItemChanges(records, item, fields);
 }
 
 /**
  * Undoes the removal of `item`. Removing it also deleted its rejected edits, so their fields are set again.
- * If its product was added again meanwhile, the new item is merged into it.
  * @param {Records} records
  */
 export function planItemRestoration(records, item) {
-  const { id: itemId, participationId, productId, title, priceYen, quantity, status } = item;
+  const { productId, title, priceYen, quantity, status } = item;
   const fields = { productId: productId ?? undefined, title, priceYen, quantity, status, deleted: false };
-  const target = { participationId, itemId };
-  const plannedItem = productId && status === 'planned' && findPlannedItem(records, productId);
-  if (!plannedItem || plannedItem.id === itemId) {
-    return planFieldChanges(target, records.items[itemId], fields);
-  }
-
-  const mergedQuantity = Math.min(quantity + plannedItem.quantity, MAX_ITEM_QUANTITY);
-  return [
-    ...planFieldChanges(target, records.items[itemId], { ...fields, quantity: mergedQuantity }),
-    ...planItemUpdate(records, plannedItem.id, { deleted: true }),
-  ];
+  return planItemChanges(records, item, fields);
 }

@@ -123,3 +123,30 @@ test('restoring an item that another phone has restored changes nothing', () => 
   const records = createRecords([], [{ participationId: 1, productId: 100, title: 'Zine' }]);
   expect(planItemRestoration(records, records.items['item-1'])).toEqual([]);
 });
+
+describe('setting an item back to planned', () => {
+  const product = { participationId: 1, productId: 100, title: 'Zine' };
+
+  test.each(['bought', 'missed'])("from %s merges its product's planned item into it", (status) => {
+    const records = createRecords([], [{ ...product, status, quantity: 2 }, product]);
+    expect(planItemUpdate(records, 'item-1', { status: 'planned' })).toStrictEqual([
+      { participationId: 1, itemId: 'item-1', fields: { status: 'planned', quantity: 3 } },
+      { participationId: 1, itemId: 'item-2', fields: { deleted: true } },
+    ]);
+  });
+
+  test('keeps items without a product separate', () => {
+    const item = { participationId: 1, title: 'Zine' };
+    const records = createRecords([], [{ ...item, status: 'bought' }, item]);
+    expect(planItemUpdate(records, 'item-1', { status: 'planned' })).toStrictEqual([
+      { participationId: 1, itemId: 'item-1', fields: { status: 'planned' } },
+    ]);
+  });
+
+  test('merges nothing into an item that another phone has removed', () => {
+    const records = createRecords([], [{ ...product, status: 'bought', deleted: true }, product]);
+    expect(planItemUpdate(records, 'item-1', { status: 'planned' })).toStrictEqual([
+      { participationId: 1, itemId: 'item-1', fields: { status: 'planned' } },
+    ]);
+  });
+});
