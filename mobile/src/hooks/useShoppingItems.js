@@ -24,10 +24,13 @@ export function useShoppingActions(eventId) {
   const { showToast } = useToast();
 
   return useMemo(() => {
-    /** @param {{participationId: number, productId?: number, title: string, priceYen: number, quantity?: number}} item */
-    async function addItem(item) {
+    /**
+     * @param {{participationId: number, productId?: number, title: string, priceYen: number, quantity?: number}} item
+     * @param {string} [itemId] A second call with the same ID overwrites the item that the first one created.
+     */
+    async function addItem(item, itemId = randomUUID()) {
       if (!(await requireChecklist())) return false;
-      return applyAction((records) => planItemAddition(records, randomUUID(), item));
+      return applyAction((records) => planItemAddition(records, itemId, item));
     }
 
     async function removeItem(itemId) {

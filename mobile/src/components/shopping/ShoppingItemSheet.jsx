@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useInputDraft } from '../../hooks/useInputDraft';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
 import { pickChangedFields } from '../../utils/changedFields';
@@ -31,6 +32,7 @@ export default function ShoppingItemSheet({ item, onClose, ...formProps }) {
 function ItemFormSheet({ eventId, item, draft, onDraftChange, onClose }) {
   const { t } = useTranslation();
   const { addItem, updateItem, removeItem } = useShoppingActions(eventId);
+  const newItemId = useIdempotencyKey();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { title, priceYen, quantity, status = 'planned' } = item;
   const savedValues = { title, priceText: priceYen > 0 ? String(priceYen) : '', quantity, status };
@@ -42,16 +44,17 @@ function ItemFormSheet({ eventId, item, draft, onDraftChange, onClose }) {
   const changes = pickChangedFields(formValues, savedValues);
   const isDirty = Object.keys(changes).length > 0;
   const isNew = item.id === undefined;
+  if (isConfirmingDiscard && !isDirty) setIsConfirmingDiscard(false);
 
   const storeDraft = useEffectEvent(() => onDraftChange(isDirty ? changes : null));
   useEffect(() => storeDraft(), [formValues]);
 
   async function saveItem({ priceText, ...values }) {
     const fields = { ...values, title: values.title.trim(), priceYen: parseInteger(priceText || '0') };
-    // An untouched field is left out, because another phone may have changed it while the sheet was open.
+    // While the sheet was open, another phone may have changed an untouched field or removed the item.
     const isStored = isNew
-      ? await addItem({ ...item, ...fields })
-      : await updateItem(item.id, pickChangedFields(fields, item));
+      ? await addItem({ ...item, ...fields }, newItemId)
+      : await updateItem(item.id, { ...pickChangedFields(fields, item), deleted: false });
     if (isStored) onClose();
     else setError('root', { message: t('shopping.saveFailed') });
   }

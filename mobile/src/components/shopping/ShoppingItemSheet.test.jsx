@@ -1,7 +1,8 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { createChecksResponse } from '../../../test/catalogFixtures';
 import { openDeepLink } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
+import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
 import { TEST_USER } from '../../../test/renderApp';
 import { renderMyChecks } from '../../../test/renderMyChecks';
 
@@ -50,6 +51,30 @@ test('an item needs no price', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Bought Free paper' })).toBeOnTheScreen();
 });
 
+test('a double tap on Add to list adds one item', async () => {
+  await startNewItem('Sticker');
+
+  await pressButtonTwice('Add to list');
+
+  expect(await screen.findAllByRole('checkbox', { name: 'Bought Sticker' })).toHaveLength(1);
+});
+
+test('Save restores an item that another phone removed while it was being edited', async () => {
+  const checks = [{ participationId: 1 }];
+  const item = { participationId: 1, title: 'Sticker' };
+  const { routes, sendLiveUpdate } = await renderMyChecks({ checks, items: [item] });
+  await pressButton('Lamp');
+  await fireEventAsync.press(within(screen.getByTestId('modal')).getByText('Sticker'));
+  await fillField('Item', 'Sticker set');
+  routes['GET /checks'] = createChecksResponse(checks, [{ ...item, deleted: true }]);
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
+  await waitFor(() => expect(screen.queryByText('Sticker')).not.toBeOnTheScreen());
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('checkbox', { name: 'Bought Sticker set' })).toBeOnTheScreen();
+});
+
 test('a price above the limit is refused', async () => {
   await startNewItem('Painting');
   await fillField('Price in yen', '100001');
@@ -65,6 +90,15 @@ test('closing the form asks before it discards typed text', async () => {
   await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+test('the question about discarding disappears when the typed text is deleted', async () => {
+  await startNewItem('Sticker');
+  await pressButton('Close');
+
+  await fillField('Item', '');
+
+  expect(screen.queryByText('Your changes are not saved yet.')).not.toBeOnTheScreen();
 });
 
 test('a failed save keeps the typed text', async () => {
