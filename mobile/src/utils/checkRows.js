@@ -40,10 +40,19 @@ export function getOrderAfterDrag(checks, rows, { from, to }) {
   return dropAtCheckIndex(checks, rows, rows[from], listChecks(rowsAbove).length);
 }
 
-/** @returns {MoveDirection[]} The directions in which `check` has another check to pass. */
-export function listMoveDirections(rows, check) {
-  const visibleChecks = listChecks(rows);
-  return MOVE_DIRECTIONS.filter((direction) => check !== visibleChecks.at(direction === 'down' ? -1 : 0));
+/**
+ * @returns {MoveDirection[]} The directions in which `check` moves along `checks`. Color groups can interleave
+ *   there, so passing a row of another group may change nothing, or move `check` the opposite way.
+ */
+export function listMoveDirections(checks, rows, check) {
+  const getIndexChange = (direction) =>
+    getOrderAfterMove(checks, rows, check, direction).indexOf(check.participationId) - checks.indexOf(check);
+  const isEnabled = {
+    top: check !== listChecks(rows)[0],
+    up: getIndexChange('up') < 0,
+    down: getIndexChange('down') > 0,
+  };
+  return MOVE_DIRECTIONS.filter((direction) => isEnabled[direction]);
 }
 
 /** @param {MoveDirection} direction */

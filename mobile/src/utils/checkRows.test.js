@@ -33,11 +33,21 @@ test.each([
 });
 
 test('the first row can only move down', () => {
-  expect(listMoveDirections(COLOR_ROWS, CHECKS[0])).toEqual(['down']);
+  expect(listMoveDirections(CHECKS, COLOR_ROWS, CHECKS[0])).toEqual(['down']);
 });
 
 test('the last row cannot move down', () => {
-  expect(listMoveDirections(COLOR_ROWS, CHECKS[1])).toEqual(['top', 'up']);
+  expect(listMoveDirections(CHECKS, CHECKS, CHECKS[2])).toEqual(['top', 'up']);
+});
+
+test('the last stop cannot move down past a group of earlier stops', () => {
+  expect(listMoveDirections(CHECKS, COLOR_ROWS, CHECKS[2])).toEqual(['top', 'up']);
+});
+
+test('a check cannot move up past a row that is a later stop', () => {
+  const checks = [...CHECKS, { participationId: 4, colorLabel: 'red', day: 1 }];
+
+  expect(listMoveDirections(checks, listRowsByColor(checks), checks[1])).toEqual(['top']);
 });
 
 test('stop numbers start at 1 on each day', () => {
