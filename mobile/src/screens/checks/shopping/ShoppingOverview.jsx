@@ -35,6 +35,8 @@ export default function ShoppingOverview({ catalog, dayChecks, showsDay, header 
       getItemType={(row) => (row.isHeading ? 'heading' : 'circle')}
       // A row's item sheet is a descendant of this list, which would otherwise consume the first tap on it.
       keyboardShouldPersistTaps="handled"
+      // By default the list scrolls past the rows that a change of day inserts above its first row.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
