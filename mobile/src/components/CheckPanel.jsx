@@ -23,7 +23,7 @@ export default function CheckPanel({ eventId, participationId }) {
     <Panel style={styles.panel}>
       <ColorPicker value={check?.colorLabel} onChange={selectColor} />
       {check ? (
-        <MemoField eventId={eventId} check={check} />
+        <MemoField eventId={eventId} participationId={participationId} />
       ) : (
         <AppText variant="footnote" color="textSecondary" style={styles.hint}>
           {t('circleDetail.checkHint')}

@@ -12,12 +12,11 @@ import Notice from './Notice';
 /** A longer memo takes the full width, with its counter below. */
 const INLINE_COUNTER_MAX_LENGTH = 30;
 
-/** @param {{eventId: number, check: import('../utils/checklist/checklistView').CheckView}} props */
-export default function MemoField({ eventId, check }) {
+export default function MemoField({ eventId, participationId }) {
   const { t } = useTranslation();
   const { text, isTooLong, isUnsaved, changeText, discardText, flushSave, retrySave } = useMemoInput(
     eventId,
-    check,
+    participationId,
   );
   const isCounterInline = countCodePoints(text) <= INLINE_COUNTER_MAX_LENGTH;
   const counter = <CharacterCounter text={text} maxLength={MAX_MEMO_LENGTH} />;

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { changeAppState } from '../../test/deviceEvents';
+import { changeAppState, openDeepLink } from '../../test/deviceEvents';
 import { listRequestBodies } from '../../test/httpStub';
 import { fillField, pressButton } from '../../test/interactions';
 import { restartApp } from '../../test/renderApp';
@@ -61,6 +61,22 @@ test('discarding a memo over the limit restores the saved one', async () => {
   await pressButton('Lamp');
 
   await pressButton('Discard');
+
+  expect(await screen.findByDisplayValue('Old memo')).toBeVisible();
+});
+
+test('a memo over the limit is gone after a second screen of its circle has discarded it', async () => {
+  await typeMemo(LONG_MEMO);
+  await pressButton('View circle');
+  await screen.findByRole('button', { name: 'Next circle' });
+  await fillField('Memo', `${LONG_MEMO}b`);
+  await changeAppState('inactive');
+  await openDeepLink('terms');
+  await openDeepLink('events/1/circles/1');
+  await pressButton('Discard');
+
+  await pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByDisplayValue('Old memo')).toBeVisible();
 });

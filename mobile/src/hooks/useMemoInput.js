@@ -1,9 +1,10 @@
 import { countCodePoints } from '@meguri/common/text';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { MAX_MEMO_LENGTH } from '../constants/limits';
 import { useCheckActions } from './useCheckActions';
+import { useCheck } from './useChecks';
 import { useInputDraft } from './useInputDraft';
 
 const SAVE_DELAY_MS = 600;
@@ -16,27 +17,22 @@ function isTooLong(text) {
  * Saves a check's memo after a pause in typing, on unmount and when the app leaves the foreground. Text that
  * cannot be saved becomes a draft, which replaces the memo in the input until it is saved or discarded.
  */
-export function useMemoInput(eventId, { participationId, memo }) {
+export function useMemoInput(eventId, participationId) {
   const { updateCheck } = useCheckActions(eventId);
+  // As a prop, `memo` would change one render after `pendingText` is cleared, and show the old text meanwhile.
+  const memo = useCheck(eventId, participationId)?.memo ?? '';
   const [draftText, setDraftText] = useInputDraft(`memo.${participationId}`);
-  // `edit` is null while nothing is being edited, so a memo from another phone shows when it arrives.
-  const [edit, setEdit] = useState(null);
-  const memoRef = useRef(memo);
-  // `memo` changes after `updateCheck` resolves. Dropping `edit` earlier would restore the old text for one render.
-  if (edit?.isSaved && (memo === edit.text || memo !== edit.previousMemo)) setEdit(null);
-  const text = edit?.text ?? draftText ?? memo;
+  // Null once stored as the memo or the draft, so that a change from another screen or phone shows.
+  const [pendingText, setPendingText] = useState(null);
+  const text = pendingText ?? draftText ?? memo;
 
   async function saveText(newText) {
     const isSaved = !isTooLong(newText) && (await updateCheck(participationId, { memo: newText }));
     setDraftText(isSaved ? null : newText);
-    const finishedEdit = { text: newText, isSaved, previousMemo: memoRef.current };
-    setEdit((current) => (current?.text === newText ? finishedEdit : current));
+    setPendingText((current) => (current === newText ? null : current));
   }
   const scheduleSave = useDebouncedCallback(saveText, SAVE_DELAY_MS);
 
-  useEffect(() => {
-    memoRef.current = memo;
-  }, [memo]);
   useEffect(() => {
     // Timers stop in the background, where the system may terminate the app.
     const subscription = AppState.addEventListener('change', () => scheduleSave.flush());
@@ -47,14 +43,14 @@ export function useMemoInput(eventId, { participationId, memo }) {
   }, [scheduleSave]);
 
   function changeText(newText) {
-    setEdit({ text: newText, isSaved: false });
+    setPendingText(newText);
     scheduleSave(newText);
   }
 
   function discardText() {
     scheduleSave.cancel();
     setDraftText(null);
-    setEdit(null);
+    setPendingText(null);
   }
 
   return {
