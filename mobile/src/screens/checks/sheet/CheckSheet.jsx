@@ -30,13 +30,16 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
     runAction();
   }
 
+  // The sheet grows upward, so the notice of one move leaves the buttons in position for the next tap.
+  const footer = (
+    <>
+      {toast && <ToastNotice toast={toast} />}
+      <MoveButtons enabledDirections={moveDirections} onMove={onMove} />
+    </>
+  );
+
   return (
-    <BottomSheet
-      isVisible
-      title={getCircleName(check, t)}
-      footer={toast && <ToastNotice toast={toast} />}
-      onClose={onClose}
-    >
+    <BottomSheet isVisible title={getCircleName(check, t)} footer={footer} onClose={onClose}>
       {entry ? (
         <CheckLocation check={check} entry={entry} showsDay={catalog.days.length > 1} codeVariant="title" />
       ) : (
@@ -53,7 +56,6 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
       )}
       <CheckPanel eventId={eventId} participationId={participationId} />
       <ShoppingList eventId={eventId} participationId={participationId} />
-      <MoveButtons enabledDirections={moveDirections} onMove={onMove} />
       <View>
         {entry && (
           <ListRow
