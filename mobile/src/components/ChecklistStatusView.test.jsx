@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCatalogResponse } from '../../test/catalogFixtures';
+import { createCatalogResponse, createChecksResponse } from '../../test/catalogFixtures';
 import { pressButton } from '../../test/interactions';
 import { renderApp, TEST_USER } from '../../test/renderApp';
 import { createTestSqlite } from '../../test/sqlite';
@@ -7,7 +7,10 @@ import { createTestSqlite } from '../../test/sqlite';
 async function renderWithUnreadableChecks(path) {
   const sqlite = createTestSqlite();
   await sqlite.corruptDatabase('user.db');
-  const routes = { 'GET /events/1/catalog': createCatalogResponse([{ spaceCodes: ['East A-01a'] }]) };
+  const routes = {
+    'GET /events/1/catalog': createCatalogResponse([{ spaceCodes: ['East A-01a'] }]),
+    'GET /checks': createChecksResponse(),
+  };
   await renderApp({ path, routes, user: TEST_USER, adapters: { sqlite } });
   return sqlite;
 }

@@ -22,8 +22,10 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
   const { event } = catalog;
   const currentDay = useCurrentEventDay(event);
   const isNarrow = useIsNarrowWindow();
-  const [day, setDay] = useState(currentDay);
-  useValueChange(currentDay, setDay);
+  const [selectedDay, setSelectedDay] = useState(currentDay);
+  useValueChange(currentDay, setSelectedDay);
+  // The organizer can remove the selected day.
+  const day = catalog.days.includes(selectedDay) ? selectedDay : null;
   const [viewMode, setViewMode] = useState('color');
   const dayChecks = useMemo(() => checks.filter((check) => day === null || check.day === day), [checks, day]);
   const viewModes = [
@@ -40,7 +42,7 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
           title={t('checks.emptyDayTitle', { day })}
           message={t('checks.emptyDayMessage')}
           actionLabel={t('checks.showAllDays')}
-          onAction={() => setDay(null)}
+          onAction={() => setSelectedDay(null)}
         />
       );
     }
@@ -75,7 +77,7 @@ export default function CheckBrowser({ catalog, checks, savedAt }) {
           allowsAllDays
           value={day}
           maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
-          onChange={setDay}
+          onChange={setSelectedDay}
         />
         <ChecksMenu
           catalog={catalog}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import ChecklistStatusView from '../../components/ChecklistStatusView';
 import EmptyView from '../../components/EmptyView';
+import ErrorView from '../../components/ErrorView';
+import ListSkeleton from '../../components/ListSkeleton';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
@@ -10,6 +12,7 @@ import { useEventId } from '../../context/EventIdContext';
 import { useSession } from '../../context/SessionContext';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useChecks } from '../../hooks/useChecks';
+import { useFirstSync } from '../../hooks/useFirstSync';
 import CheckBrowser from './CheckBrowser';
 
 export default function MyChecksScreen({ navigation }) {
@@ -18,6 +21,7 @@ export default function MyChecksScreen({ navigation }) {
   const eventId = useEventId();
   const { catalog, savedAt } = useCatalog(eventId);
   const checks = useChecks(eventId);
+  const firstSync = useFirstSync(eventId);
 
   if (catalog && checks?.length > 0)
     return <CheckBrowser catalog={catalog} checks={checks} savedAt={savedAt} />;
@@ -32,8 +36,13 @@ export default function MyChecksScreen({ navigation }) {
         />
       );
     }
-    if (!catalog || !checks) {
-      return <ChecklistStatusView eventId={eventId} />;
+    if (!catalog || !checks) return <ChecklistStatusView eventId={eventId} />;
+    if (firstSync.isPending) {
+      return firstSync.error ? (
+        <ErrorView error={firstSync.error} onRetry={firstSync.refetch} />
+      ) : (
+        <ListSkeleton />
+      );
     }
     return (
       <ScreenContent>

@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createCatalogResponse } from '../../../test/catalogFixtures';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
+import { createDeferred } from '../../../test/deferred';
+import { failWithNetworkError, refuseWith } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 import { LISTINGS, listRowNames, renderMyChecks } from '../../../test/renderMyChecks';
 import CutImage from '../../components/CutImage';
 
@@ -37,6 +39,15 @@ describe('states', () => {
     expect(await screen.findByText('Nothing checked yet')).toBeOnTheScreen();
   });
 
+  test('says that nothing is checked yet after an offline restart', async () => {
+    const { adapters } = await renderMyChecks();
+    await screen.findByText('Nothing checked yet');
+
+    await restartApp(adapters, { path: 'events/1/checks' });
+
+    expect(await screen.findByText('Nothing checked yet')).toBeOnTheScreen();
+  });
+
   test('the day filter hides the checks of other days', async () => {
     await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 4 }] });
 
@@ -44,6 +55,52 @@ describe('states', () => {
     await pressControl('radio', 'Day 2');
 
     await expectRowNames(['Records']);
+  });
+
+  test('the day filter is cleared when the organizer removes its day', async () => {
+    const { routes, sendLiveUpdate } = await renderMyChecks({ checks: [{ participationId: 1 }] });
+    await pressButton('Day');
+    await pressControl('radio', 'Day 2');
+    await screen.findByText('Nothing checked for day 2');
+
+    routes['GET /events/1/catalog'] = createCatalogResponse([LISTINGS[0]], {
+      catalogVersion: 2,
+      event: { endDate: '2037-08-14' },
+    });
+    await sendLiveUpdate({ type: 'catalog', eventId: 1 });
+
+    await expectRowNames(['Lamp']);
+  });
+});
+
+describe('before the checks have been downloaded', () => {
+  async function renderWithChecksRoute(checksRoute) {
+    const routes = { 'GET /events/1/catalog': createCatalogResponse(LISTINGS), 'GET /checks': checksRoute };
+    await renderApp({ path: 'events/1/checks', routes, user: TEST_USER });
+    await screen.findByText('Summer Market');
+    return routes;
+  }
+
+  test('shows that they are loading', async () => {
+    await renderWithChecksRoute(() => createDeferred().promise);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('shows the reason of a failure', async () => {
+    await renderWithChecksRoute(refuseWith(429, { code: 'rate_limited', message: 'Wait a minute.' }));
+
+    expect(await screen.findByText('Wait a minute.')).toBeOnTheScreen();
+  });
+
+  test('Try again downloads them', async () => {
+    const routes = await renderWithChecksRoute(failWithNetworkError);
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    routes['GET /checks'] = createChecksResponse([{ participationId: 1 }]);
+
+    await fireEventAsync.press(retryButton);
+
+    await expectRowNames(['Lamp']);
   });
 });
 
@@ -149,7 +206,7 @@ describe('flags', () => {
     await sendLiveUpdate({ type: 'catalog', eventId: 1 });
     await pressButton('Moved');
 
-    expect(await screen.findByText('This circle moved here from East A-01a.')).toBeOnTheScreen();
+    expect(await screen.findByText('This circle has moved from East A-01a.')).toBeOnTheScreen();
   });
 
   test('Try again clears Not synced once the server accepts the edit', async () => {

@@ -3,9 +3,6 @@ import { selectBatch } from '../../utils/checklist/editQueue';
 import { applyAcknowledgement, applyPull, isTimestampRejection } from '../../utils/checklist/syncRules';
 import { fetchChecks, sendEdits } from '../checks';
 
-/** After these the same request fails again: the session ended, or the event is no longer published. */
-const PERMANENT_FAILURE_STATUSES = [401, 403, 404];
-
 /**
  * Syncs one user's checklists with the server. Each event syncs independently, one sync at a time.
  * @param {object} dependencies
@@ -61,7 +58,8 @@ export function createSyncEngine({ api, store, clock, getRetryDelay = getBackoff
   }
 
   function scheduleRetry(eventId, error) {
-    if (isStopped || PERMANENT_FAILURE_STATUSES.includes(error.status)) return;
+    // After a 401 the queue waits for the user's next session.
+    if (isStopped || error.status === 401) return;
     const state = getSyncState(eventId);
     state.failureCount += 1;
     state.retryTimer = setTimeout(() => syncEvent(eventId), getRetryDelay(state.failureCount));
@@ -100,6 +98,11 @@ export function createSyncEngine({ api, store, clock, getRetryDelay = getBackoff
     return state.promise;
   }
 
+  /** Resolves like `syncEvent`, but requests no further sync if one is in progress. */
+  function joinSync(eventId) {
+    return getSyncState(eventId).promise ?? syncEvent(eventId);
+  }
+
   function startSync() {
     isStopped = false;
   }
@@ -109,5 +112,5 @@ export function createSyncEngine({ api, store, clock, getRetryDelay = getBackoff
     for (const state of syncStates.values()) clearTimeout(state.retryTimer);
   }
 
-  return { syncEvent, startSync, stopSync };
+  return { syncEvent, joinSync, startSync, stopSync };
 }

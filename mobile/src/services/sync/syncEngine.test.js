@@ -62,6 +62,12 @@ test('requests made during a sync start one more sync afterwards', async () => {
   expect(listMethods()).toEqual(['GET', 'PUT', 'GET', 'GET']);
 });
 
+test('joining a sync in progress starts no other', async () => {
+  await Promise.all([engine.syncEvent(EVENT_ID), engine.joinSync(EVENT_ID)]);
+
+  expect(listMethods()).toEqual(['GET', 'PUT', 'GET']);
+});
+
 test('a hanging event does not delay another', async () => {
   routes['GET /checks'] = ({ params }) =>
     params.eventId === 2 ? new Promise(() => {}) : createChecksResponse();
@@ -77,6 +83,15 @@ test('each failure is retried after a longer delay', async () => {
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 2999);
 
   expect(requests).toHaveLength(3);
+});
+
+test('a 404, as from a proxy during a deployment, is retried', async () => {
+  routes['GET /checks'] = refuseWith(404, '<html>Not found</html>');
+  await engine.syncEvent(EVENT_ID);
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listMethods()).toEqual(['GET', 'GET']);
 });
 
 test('a 401 is not retried', async () => {

@@ -37,6 +37,11 @@ const NEW_ITEM = { productId: null, title: '', priceYen: 0, quantity: 1, status:
 /** @type {Checklist} */
 export const EMPTY_CHECKLIST = { synced: { checks: {}, items: {} }, queue: [], knownSpaceCodes: {} };
 
+/** `EMPTY_CHECKLIST.synced` stands for records that were never stored. A pull replaces it, even an empty one. */
+export function hasPulled(checklist) {
+  return checklist.synced !== EMPTY_CHECKLIST.synced;
+}
+
 /** Identifies the check or shopping item that `change` edits. */
 export function getRecordKey(change) {
   return change.itemId ?? change.participationId;

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { getLocalRecords, getRecordKey } from './checklist';
+import { getLocalRecords, getRecordKey, hasPulled } from './checklist';
 
 /**
  * @typedef {import('./checklist').Checklist} Checklist
@@ -35,7 +35,7 @@ export function clearKnownSpaceCode(checklist, participationId) {
  * Returns what the screens show: the checked checks and the shopping items that are not deleted.
  * @param {Checklist} checklist
  * @param {GetEntry} getEntry
- * @returns {{checksById: Record<number, CheckView>, items: ShoppingItemView[]}}
+ * @returns {{checksById: Record<number, CheckView>, items: ShoppingItemView[], hasPulled: boolean}}
  */
 export function createChecklistView(checklist, getEntry) {
   const records = getLocalRecords(checklist);
@@ -59,5 +59,5 @@ export function createChecklistView(checklist, getEntry) {
   const items = Object.values(records.items)
     .filter((item) => !item.deleted)
     .map((item) => ({ ...item, syncError: syncErrors.get(item.id) ?? null }));
-  return { checksById, items };
+  return { checksById, items, hasPulled: hasPulled(checklist) };
 }

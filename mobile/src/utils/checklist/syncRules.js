@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { groupBy } from '../groupBy';
-import { applyEdits, getNextTimestamp, getRecordKey, isRemoval } from './checklist';
+import { applyEdits, getNextTimestamp, getRecordKey, hasPulled, isRemoval } from './checklist';
 
 /**
  * @typedef {import('./checklist').Checklist} Checklist
@@ -41,7 +41,8 @@ export function applyPull(checklist, { serverTime, checks, items }) {
     checks: Object.fromEntries(checks.map((check) => [check.participationId, check])),
     items: Object.fromEntries(items.map((item) => [item.id, item])),
   };
-  const synced = isDeepEqual(pulled, checklist.synced) ? checklist.synced : pulled;
+  const isUnchanged = hasPulled(checklist) && isDeepEqual(pulled, checklist.synced);
+  const synced = isUnchanged ? checklist.synced : pulled;
   return reassignFutureTimestamps({ ...checklist, synced }, Date.parse(serverTime));
 }
 
