@@ -16,7 +16,7 @@ use crate::error::ApiResult;
 /// An accepted upload, ready to be stored.
 pub struct PreparedMedia {
     pub row: NewMedia,
-    pub file: NamedTempFile,
+    file: NamedTempFile,
     thumbnail: Option<Vec<u8>>,
 }
 

@@ -7,12 +7,15 @@ use std::path::Path;
 use diesel::prelude::*;
 use sha2::{Digest, Sha256};
 
+use super::cleanup::delete_media_unless_referenced;
 use super::errors;
 use super::model::MediaKind;
 use super::storage::get_file_path;
 use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::schema::{media, taken_down_images};
+use crate::state::AppState;
+use crate::users::queries::lock_user;
 
 /// Returns the URLs of the images of `urls` and of their owners' copies. Call this before the files are deleted. It
 /// skips videos and media that no longer exists.
@@ -26,12 +29,15 @@ pub fn record_taken_down_images(
         .filter(media::kind.eq(MediaKind::Image))
         .filter(media::owner_user_id.is_not_null())
         .select((media::url, media::owner_user_id.assume_not_null(), media::byte_count))
+        .order(media::owner_user_id)
         .load(connection)?;
     let mut taken_down_urls = Vec::new();
     for (url, owner_user_id, byte_count) in images {
         if taken_down_urls.contains(&url) {
             continue;
         }
+        // `refuse_taken_down_upload` waits for this lock.
+        lock_user(connection, owner_user_id)?;
         let Some(digest) = compute_file_digest(&get_file_path(media_directory, &url))? else { continue };
         taken_down_urls.extend(list_copy_urls(
             connection,
@@ -54,21 +60,33 @@ pub fn record_taken_down_images(
     Ok(taken_down_urls)
 }
 
-/// `image_path` is a processed upload, so a copy that differs only in its metadata is recognized too.
-pub fn require_not_taken_down(
-    connection: &mut PgConnection,
-    owner_user_id: UserId,
-    image_path: &Path,
-) -> ApiResult<()> {
+/// Deletes and refuses the stored image `url` if it is a copy of one that was taken down. The stored file has no
+/// metadata, so a copy that differs only in that is recognized too.
+///
+/// A concurrent take-down either commits before the lock and is seen here, or follows it and finds the stored file.
+pub async fn refuse_taken_down_upload(state: &AppState, owner_user_id: UserId, url: String) -> ApiResult<()> {
+    let media_directory = state.config.media_directory.clone();
+    let was_deleted = state.database.write(move |connection| {
+        lock_user(connection, owner_user_id)?;
+        if !is_taken_down(connection, owner_user_id, &get_file_path(&media_directory, &url))? {
+            return Ok(false);
+        }
+        delete_media_unless_referenced(connection, &media_directory, vec![url])?;
+        Ok(true)
+    });
+    if was_deleted.await? {
+        return Err(errors::image_taken_down());
+    }
+    Ok(())
+}
+
+fn is_taken_down(connection: &mut PgConnection, owner_user_id: UserId, image_path: &Path) -> ApiResult<bool> {
     let digests: Vec<Vec<u8>> = taken_down_images::table
         .filter(taken_down_images::owner_user_id.eq(owner_user_id))
         .select(taken_down_images::digest)
         .load(connection)?;
-    if !digests.is_empty() && compute_file_digest(image_path)?.is_some_and(|digest| digests.contains(&digest))
-    {
-        return Err(errors::image_taken_down());
-    }
-    Ok(())
+    Ok(!digests.is_empty()
+        && compute_file_digest(image_path)?.is_some_and(|digest| digests.contains(&digest)))
 }
 
 /// Lists the uploads of `owner_user_id` whose file has `digest`. It reads only the files of `byte_count` bytes.

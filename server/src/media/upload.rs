@@ -5,10 +5,10 @@ use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
 use super::limits::{MediaPurpose, PixelSize, UploadRules};
-use super::model::{MediaKind, UploadedMedia};
+use super::model::UploadedMedia;
 use super::multipart::receive_file;
 use super::preparation::{prepare_image, prepare_video, store_files};
-use super::take_downs::require_not_taken_down;
+use super::take_downs::refuse_taken_down_upload;
 use super::{errors, queries, storage};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
@@ -68,15 +68,13 @@ pub async fn upload_media(
     };
 
     // The row is committed first, so that cleanup finds every stored file even if this process is killed.
-    let (row, file_path) = (media.row.clone(), media.file.path().to_owned());
-    let insertion = state.database.write(move |connection| {
-        if row.kind == MediaKind::Image {
-            require_not_taken_down(connection, user_id, &file_path)?;
-        }
-        queries::insert_media(connection, user_id, &row)
-    });
-    insertion.await?;
-    let uploaded_media = web::block(move || store_files(&state.config.media_directory, media)).await??;
+    let row = media.row.clone();
+    state.database.write(move |connection| queries::insert_media(connection, user_id, &row)).await?;
+    let media_directory = state.config.media_directory.clone();
+    let uploaded_media = web::block(move || store_files(&media_directory, media)).await??;
+    if rules.purpose != MediaPurpose::Video {
+        refuse_taken_down_upload(&state, user_id, uploaded_media.url.clone()).await?;
+    }
     Ok(HttpResponse::Created().json(uploaded_media))
 }
 

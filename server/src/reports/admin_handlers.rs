@@ -66,8 +66,9 @@ pub async fn dismiss_report(
 
 /// Delete the reported content and its media permanently, as an administrator.
 ///
-/// A circle loses its profile text, links, icon, cuts and products; its name, spaces and artworks stay. The
-/// author gets a mail and cannot upload the removed images again. Every open report of the same content is resolved.
+/// A circle loses its profile text, links, icon, cuts and products; its name, spaces and artworks stay. An
+/// artwork's images also leave its circle's icon, cuts and products. The author gets a mail and cannot upload
+/// the removed images again. Every open report of the same content is resolved.
 ///
 /// Refusal: 409 `report_already_resolved`.
 #[utoipa::path(

@@ -17,7 +17,13 @@ pub fn compose_content_removed(target_type: ReportTargetType) -> MailContent {
             " You can add a different cut from each of your applications in the app.",
             "アプリの申込内容から、別のサークルカットを登録できます。",
         ),
-        _ => ("", ""),
+        ReportTargetType::Artwork => (
+            " Its images were also removed from your icon, cuts and products, if they appeared there. \
+             You can add different ones in the app.",
+            "同じ画像をアイコン・サークルカット・お品書きに使っていた場合は、それらの画像も削除されています。\
+             アプリから別の画像を登録できます。",
+        ),
+        ReportTargetType::Message | ReportTargetType::Reply => ("", ""),
     };
     MailContent {
         subject: LocalizedText::new(

@@ -25,16 +25,15 @@ pub fn take_down_target(
     media_directory: &Path,
     report: &ReportRow,
 ) -> ApiResult<()> {
-    // The lock excludes a concurrent replacement of a cut. An imported circle has no author.
+    // The lock excludes a concurrent change of a cut, the icon or an artwork. An imported circle has no author.
     let author = report.author_user_id.map(|user_id| lock_user(connection, user_id)).transpose()?;
-    let is_circle = report.target_type == ReportTargetType::Circle;
     let mut media_urls = report.list_media_urls();
-    if is_circle {
+    if report.target_type == ReportTargetType::Circle {
         // A cut can be newer than the report.
         media_urls.extend(list_cut_urls(connection, report.circle_id)?);
     }
     let taken_down_urls = record_taken_down_images(connection, media_directory, &media_urls)?;
-    if is_circle {
+    if !taken_down_urls.is_empty() {
         media_urls.extend(remove_taken_down_cuts(connection, report.circle_id, &taken_down_urls)?);
     }
 
@@ -62,18 +61,20 @@ fn delete_target(
     }
 }
 
-/// The circle's products and icon would otherwise keep showing an image that they share with the artwork.
+/// The circle's cuts, products and icon would otherwise keep showing an image that they share with the artwork.
 fn take_down_artwork(
     connection: &mut PgConnection,
     report: &ReportRow,
     taken_down_urls: &[String],
 ) -> ApiResult<()> {
     record_circle_change(connection, report.circle_id)?;
-    let participation_ids = participations::table
-        .filter(participations::circle_id.eq(report.circle_id))
-        .select(participations::id);
+    let circle_participations = participations::table.filter(participations::circle_id.eq(report.circle_id));
+    diesel::update(circle_participations)
+        .filter(participations::cut_url.eq_any(taken_down_urls))
+        .set(participations::cut_url.eq(None::<String>))
+        .execute(connection)?;
     diesel::update(products::table)
-        .filter(products::participation_id.eq_any(participation_ids))
+        .filter(products::participation_id.eq_any(circle_participations.select(participations::id)))
         .filter(products::image_url.eq_any(taken_down_urls))
         .set(products::image_url.eq(None::<String>))
         .execute(connection)?;
