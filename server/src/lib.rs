@@ -20,6 +20,7 @@ pub mod database;
 pub mod deletion;
 pub mod error;
 pub mod events;
+pub mod field_changes;
 pub mod formatting;
 pub mod health;
 pub mod idempotency;

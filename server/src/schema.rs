@@ -142,6 +142,7 @@ diesel::table! {
         catalog_version -> Int4,
         layout_catalog_version -> Int4,
         created_at -> Timestamptz,
+        idempotency_key -> Nullable<Uuid>,
     }
 }
 
@@ -156,6 +157,7 @@ diesel::table! {
         y -> Float8,
         w -> Float8,
         h -> Float8,
+        idempotency_key -> Nullable<Uuid>,
     }
 }
 

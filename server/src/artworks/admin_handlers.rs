@@ -5,6 +5,7 @@ use super::queries;
 use crate::auth::CurrentUser;
 use crate::circles::require_imported_circle;
 use crate::error::ApiResult;
+use crate::idempotency::IdempotencyQuery;
 use crate::ids::{ArtworkId, CircleId};
 use crate::state::AppState;
 use crate::validation::ValidJson;
@@ -33,9 +34,11 @@ pub async fn list_imported_artworks(
 }
 
 /// Add an artwork to an imported circle.
+///
+/// A retry with the same `idempotencyKey` replaces the artwork that the first request added.
 #[utoipa::path(
     tag = "admin",
-    params(("circleId" = CircleId, Path)),
+    params(("circleId" = CircleId, Path), IdempotencyQuery),
     request_body = ArtworkInput,
     responses((status = CREATED, body = Artwork)),
     security(("bearer" = []))
@@ -45,13 +48,14 @@ pub async fn create_imported_artwork(
     state: web::Data<AppState>,
     user: CurrentUser,
     circle_id: web::Path<CircleId>,
+    query: web::Query<IdempotencyQuery>,
     input: ValidJson<ArtworkInput>,
 ) -> ApiResult<HttpResponse> {
     let artwork = state
         .database
         .write(move |connection| {
             let circle = require_imported_circle(connection, &user, *circle_id)?;
-            queries::insert_artwork(connection, user.id, circle.id, &input, None)
+            queries::insert_artwork(connection, user.id, circle.id, &input, query.idempotency_key)
         })
         .await?;
     Ok(HttpResponse::Created().json(artwork))

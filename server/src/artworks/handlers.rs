@@ -1,7 +1,7 @@
-use actix_web::{HttpResponse, delete, get, post, put, web};
+use actix_web::{HttpResponse, delete, get, patch, post, put, web};
 
-use super::model::{Artwork, ArtworkInput, ArtworkList};
-use super::queries::{self, require_artwork_owner};
+use super::model::{Artwork, ArtworkChanges, ArtworkInput, ArtworkList};
+use super::queries::{self, lock_own_artwork};
 use crate::auth::CurrentUser;
 use crate::circles::queries::find_own_circle;
 use crate::circles::require_own_circle;
@@ -73,7 +73,33 @@ pub async fn update_artwork(
     let artwork = state
         .database
         .write(move |connection| {
-            let circle_id = require_artwork_owner(connection, user.id, *artwork_id)?;
+            let circle_id = lock_own_artwork(connection, user.id, *artwork_id)?;
+            queries::update_artwork(connection, user.id, circle_id, *artwork_id, &input)
+        })
+        .await?;
+    Ok(web::Json(artwork))
+}
+
+/// Change some fields of an artwork, and keep the others as they are stored.
+#[utoipa::path(
+    tag = "artworks",
+    params(("artworkId" = ArtworkId, Path)),
+    request_body = inline(ArtworkChanges),
+    responses((status = OK, body = Artwork)),
+    security(("bearer" = []))
+)]
+#[patch("/artworks/{artworkId}")]
+pub async fn patch_artwork(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    artwork_id: web::Path<ArtworkId>,
+    changes: web::Json<ArtworkChanges>,
+) -> ApiResult<web::Json<Artwork>> {
+    let artwork = state
+        .database
+        .write(move |connection| {
+            let circle_id = lock_own_artwork(connection, user.id, *artwork_id)?;
+            let input = changes.merge_into(&queries::find_artwork(connection, *artwork_id)?)?;
             queries::update_artwork(connection, user.id, circle_id, *artwork_id, &input)
         })
         .await?;
@@ -96,7 +122,7 @@ pub async fn delete_artwork(
     state
         .database
         .write(move |connection| {
-            require_artwork_owner(connection, user.id, *artwork_id)?;
+            lock_own_artwork(connection, user.id, *artwork_id)?;
             queries::delete_artwork(connection, *artwork_id)
         })
         .await?;

@@ -15,6 +15,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(handlers::list_own_artworks)
         .service(handlers::create_artwork)
         .service(handlers::update_artwork)
+        .service(handlers::patch_artwork)
         .service(handlers::delete_artwork)
         .service(admin_handlers::list_imported_artworks)
         .service(admin_handlers::create_imported_artwork)

@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use validator::Validate;
 
+use crate::field_changes::FieldChanges;
 use crate::ids::{ArtworkId, CircleId};
 use crate::schema::artworks;
 use crate::validation::deserialize_trimmed;
@@ -63,3 +64,5 @@ pub struct ArtworkInput {
     #[serde(default)]
     pub adult: bool,
 }
+
+pub type ArtworkChanges = FieldChanges<ArtworkInput>;

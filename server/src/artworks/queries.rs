@@ -10,6 +10,7 @@ use crate::ids::{ArtworkId, CircleId, UserId};
 use crate::media::{MediaKind, require_owned_media};
 use crate::products::queries::flag_adult_products;
 use crate::schema::{artwork_images, artworks, circles};
+use crate::users::queries::lock_user;
 
 const MAX_ARTWORKS_PER_CIRCLE: i64 = 100;
 
@@ -33,16 +34,29 @@ pub fn list_artworks(connection: &mut PgConnection, circle_ids: &[CircleId]) -> 
     Ok(artworks.collect())
 }
 
+pub fn find_artwork(connection: &mut PgConnection, artwork_id: ArtworkId) -> ApiResult<Artwork> {
+    let row = artworks::table.find(artwork_id).select(ArtworkRow::as_select()).first(connection)?;
+    let image_urls = artwork_images::table
+        .filter(artwork_images::artwork_id.eq(artwork_id))
+        .order(artwork_images::image_index)
+        .select(artwork_images::url)
+        .load(connection)?;
+    Ok(Artwork::new(row, image_urls))
+}
+
 pub fn find_artwork_circle_id(connection: &mut PgConnection, artwork_id: ArtworkId) -> ApiResult<CircleId> {
     Ok(artworks::table.find(artwork_id).select(artworks::circle_id).first(connection)?)
 }
 
 /// Returns the artwork's circle ID if `user_id` owns it. Another user's artwork is `NotFound`.
-pub(super) fn require_artwork_owner(
+///
+/// The lock is on the owner's row: locking the artwork before its circle's events could deadlock.
+pub(super) fn lock_own_artwork(
     connection: &mut PgConnection,
     user_id: UserId,
     artwork_id: ArtworkId,
 ) -> ApiResult<CircleId> {
+    lock_user(connection, user_id)?;
     Ok(artworks::table
         .find(artwork_id)
         .inner_join(circles::table)

@@ -1,11 +1,10 @@
-use actix_web::{get, put, web};
+use actix_web::{get, patch, put, web};
 
-use super::input::ImportedProfileInput;
+use super::input::{ImportedProfileChanges, ImportedProfileInput};
 use super::{Circle, queries, require_imported_circle};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::ids::CircleId;
-use crate::media::{MediaKind, require_owned_media};
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -46,12 +45,33 @@ pub async fn update_imported_circle_profile(
         .database
         .write(move |connection| {
             let circle = require_imported_circle(connection, &user, *circle_id)?;
-            // The current icon may be another organizer's upload.
-            if input.icon_url != circle.icon_url {
-                require_owned_media(connection, user.id, &input.icon_url, MediaKind::Image)
-                    .map_err(|error| error.with_field("iconUrl"))?;
-            }
-            queries::update_imported_profile(connection, circle.id, &input)
+            queries::update_imported_profile(connection, user.id, &circle, &input)
+        })
+        .await?;
+    Ok(web::Json(circle))
+}
+
+/// Change some of the profile text, links and icon of an imported circle, and keep the others as they are stored.
+#[utoipa::path(
+    tag = "admin",
+    params(("circleId" = CircleId, Path)),
+    request_body = inline(ImportedProfileChanges),
+    responses((status = OK, body = Circle)),
+    security(("bearer" = []))
+)]
+#[patch("/admin/circles/{circleId}/profile")]
+pub async fn patch_imported_circle_profile(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    circle_id: web::Path<CircleId>,
+    changes: web::Json<ImportedProfileChanges>,
+) -> ApiResult<web::Json<Circle>> {
+    let circle = state
+        .database
+        .write(move |connection| {
+            require_imported_circle(connection, &user, *circle_id)?;
+            let circle = queries::lock_circle(connection, *circle_id)?;
+            queries::update_imported_profile(connection, user.id, &circle, &changes.merge_into(&circle)?)
         })
         .await?;
     Ok(web::Json(circle))

@@ -1,17 +1,17 @@
 use actix_web::http::header;
-use actix_web::{HttpResponse, get, put, web};
+use actix_web::{HttpResponse, get, patch, put, web};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
 use super::details::{CircleDetail, load_circle_details};
-use super::input::CircleInput;
-use super::{Circle, errors, queries};
+use super::input::{CircleChanges, CircleInput};
+use super::{Circle, CircleInfo, errors, queries};
 use crate::auth::{CurrentUser, Viewer};
 use crate::error::{ApiError, ApiResult};
 use crate::events::queries::find_public_event;
 use crate::ids::{CircleId, EventId};
-use crate::media::{MediaKind, require_owned_media};
 use crate::state::AppState;
+use crate::users::queries::lock_user;
 use crate::validation::ValidJson;
 
 const MAX_BATCH_SIZE: usize = 100;
@@ -69,9 +69,34 @@ pub async fn save_own_circle(
 ) -> ApiResult<web::Json<Circle>> {
     let circle = state
         .database
+        .write(move |connection| queries::upsert_own_circle(connection, user.id, &input))
+        .await?;
+    Ok(web::Json(circle))
+}
+
+/// Change some fields of the signed-in user's circle, and keep the others as they are stored.
+///
+/// For a user without a circle, this creates it, and the omitted fields are empty.
+#[utoipa::path(
+    tag = "circles",
+    request_body = inline(CircleChanges),
+    responses((status = OK, body = Circle)),
+    security(("bearer" = []))
+)]
+#[patch("/me/circle")]
+pub async fn patch_own_circle(
+    state: web::Data<AppState>,
+    user: CurrentUser,
+    changes: web::Json<CircleChanges>,
+) -> ApiResult<web::Json<Circle>> {
+    let circle = state
+        .database
         .write(move |connection| {
-            require_owned_media(connection, user.id, &input.icon_url, MediaKind::Image)
-                .map_err(|error| error.with_field("iconUrl"))?;
+            lock_user(connection, user.id)?;
+            let input = match queries::find_own_circle(connection, user.id)? {
+                Some(circle) => changes.merge_into(&circle)?,
+                None => changes.merge_into(&CircleInfo::default())?,
+            };
             queries::upsert_own_circle(connection, user.id, &input)
         })
         .await?;

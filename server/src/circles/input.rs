@@ -9,6 +9,7 @@ use validator::{Validate, ValidationError, ValidationErrors};
 
 use super::Circle;
 use super::kana::is_kana_reading;
+use crate::field_changes::FieldChanges;
 use crate::impl_jsonb_column;
 use crate::language::LocalizedText;
 use crate::schema::circles;
@@ -64,6 +65,8 @@ pub struct CircleInput {
     pub icon_url: Option<String>,
 }
 
+pub type CircleChanges = FieldChanges<CircleInput>;
+
 /// Not derived, because `#[validate(nested)]` would report the flattened `name` as `info.name`.
 impl Validate for CircleInput {
     fn validate(&self) -> Result<(), ValidationErrors> {
@@ -84,6 +87,8 @@ pub struct ImportedProfileInput {
     pub links: Vec<String>,
     pub icon_url: Option<String>,
 }
+
+pub type ImportedProfileChanges = FieldChanges<ImportedProfileInput>;
 
 fn validate_reading(reading: &str) -> Result<(), ValidationError> {
     if is_kana_reading(reading) {

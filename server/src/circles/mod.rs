@@ -20,8 +20,10 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(handlers::get_own_circle)
         .service(handlers::save_own_circle)
+        .service(handlers::patch_own_circle)
         .service(handlers::get_circle_detail)
         .service(handlers::list_circle_details)
         .service(admin_handlers::get_imported_circle)
-        .service(admin_handlers::update_imported_circle_profile);
+        .service(admin_handlers::update_imported_circle_profile)
+        .service(admin_handlers::patch_imported_circle_profile);
 }

@@ -5,6 +5,7 @@ use super::input::{CircleInput, ImportedProfileInput};
 use crate::catalog::versions::record_circle_change;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::{CircleId, EventId, UserId};
+use crate::media::{MediaKind, require_owned_media};
 use crate::participations::queries::list_public_participations;
 use crate::schema::{circles, participations, products};
 use crate::users::queries::lock_user;
@@ -70,6 +71,7 @@ pub(super) fn upsert_own_circle(
     // An acceptance waits for this lock. Otherwise it could add a participation that `record_circle_change`
     // misses, and that event's catalog would keep the previous names.
     lock_user(connection, user_id)?;
+    require_owned_icon(connection, user_id, input.icon_url.as_deref())?;
     if let Some(circle) = find_own_circle(connection, user_id)? {
         record_circle_change(connection, circle.id)?;
     }
@@ -83,15 +85,34 @@ pub(super) fn upsert_own_circle(
         .get_result(connection)?)
 }
 
+/// Reads a circle and locks it until the transaction ends.
+pub(super) fn lock_circle(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<Circle> {
+    Ok(circles::table.find(circle_id).select(Circle::as_select()).for_no_key_update().first(connection)?)
+}
+
 pub(super) fn update_imported_profile(
     connection: &mut PgConnection,
-    circle_id: CircleId,
+    user_id: UserId,
+    circle: &Circle,
     input: &ImportedProfileInput,
 ) -> ApiResult<Circle> {
-    Ok(diesel::update(circles::table.find(circle_id))
+    // The current icon may be another organizer's upload.
+    if input.icon_url != circle.icon_url {
+        require_owned_icon(connection, user_id, input.icon_url.as_deref())?;
+    }
+    Ok(diesel::update(circles::table.find(circle.id))
         .set(input)
         .returning(Circle::as_returning())
         .get_result(connection)?)
+}
+
+fn require_owned_icon(
+    connection: &mut PgConnection,
+    user_id: UserId,
+    icon_url: Option<&str>,
+) -> ApiResult<()> {
+    require_owned_media(connection, user_id, icon_url, MediaKind::Image)
+        .map_err(|error| error.with_field("iconUrl"))
 }
 
 /// Removes the profile text, links, icon, cuts and products. The name and the spaces stay in the catalogs.

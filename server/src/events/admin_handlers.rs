@@ -5,14 +5,14 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::{
-    BankAccount, CircleCounts, Event, EventChanges, EventInput, EventRow, errors, publishing, queries,
+    BankAccount, CircleCounts, Event, EventChanges, EventInput, EventRow, creation, publishing, queries,
     require_organizer,
 };
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
+use crate::idempotency::IdempotencyQuery;
 use crate::ids::EventId;
 use crate::media::{MediaKind, require_owned_media};
-use crate::organizers::queries::{insert_organizer, organizes_any_event};
 use crate::state::AppState;
 use crate::validation::ValidJson;
 
@@ -56,9 +56,12 @@ pub async fn list_admin_events(
 }
 
 /// Create a draft event. An organizer of another event becomes its organizer.
+///
+/// A retry with the same `idempotencyKey` replaces the settings of the event that the first request created.
 #[utoipa::path(
     tag = "admin",
     security(("bearer" = [])),
+    params(IdempotencyQuery),
     request_body = EventInput,
     responses((status = CREATED, body = AdminEvent))
 )]
@@ -67,18 +70,13 @@ pub async fn create_event(
     state: web::Data<AppState>,
     circle_counts: web::Data<CircleCounts>,
     user: CurrentUser,
+    query: web::Query<IdempotencyQuery>,
     input: ValidJson<EventInput>,
 ) -> ApiResult<HttpResponse> {
     let event = state
         .database
         .write(move |connection| {
-            if !user.is_administrator && !organizes_any_event(connection, user.id)? {
-                return Err(errors::event_creation_forbidden());
-            }
-            let row = queries::insert_event(connection, &input)?;
-            if !user.is_administrator {
-                insert_organizer(connection, row.id, user.id)?;
-            }
+            let row = creation::create_event(connection, &user, &input, query.idempotency_key)?;
             build_admin_event(connection, &circle_counts, row)
         })
         .await?;

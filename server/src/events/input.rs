@@ -13,6 +13,7 @@ use validator::{Validate, ValidationError};
 use super::BankAccount;
 use super::model::count_days;
 use crate::database::NonNullArray;
+use crate::field_changes::FieldChanges;
 use crate::language::LocalizedText;
 use crate::schema::events;
 use crate::validation::{build_cross_field_error, build_rule_error, deserialize_trimmed};
@@ -83,6 +84,8 @@ pub struct EventInput {
     #[validate(custom(function = validate_timestamp))]
     pub payment_deadline: Option<DateTime<Utc>>,
 }
+
+pub type EventChanges = FieldChanges<EventInput>;
 
 impl EventInput {
     pub fn count_days(&self) -> i32 {

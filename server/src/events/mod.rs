@@ -2,8 +2,8 @@
 
 mod admin_handlers;
 mod bank_account;
-mod changes;
 mod circle_counts;
+mod creation;
 mod errors;
 mod guard;
 mod handlers;
@@ -15,10 +15,9 @@ pub mod queries;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::bank_account::{BankAccount, BankAccountType};
-pub use self::changes::EventChanges;
 pub use self::circle_counts::CircleCounts;
 pub use self::guard::require_organizer;
-pub use self::input::EventInput;
+pub use self::input::{EventChanges, EventInput};
 pub use self::model::{Event, EventRow, EventStatus, compute_day_date};
 pub use self::publishing::{PublishBlocker, list_publish_blockers, require_publishable};
 pub use self::queries::is_public;

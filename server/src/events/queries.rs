@@ -1,5 +1,6 @@
 use diesel::dsl::{NotEq, max};
 use diesel::prelude::*;
+use uuid::Uuid;
 
 use super::{EventInput, EventRow, EventStatus};
 use crate::applications::ApplicationStatus;
@@ -80,10 +81,25 @@ pub fn find_event_input(connection: &mut PgConnection, event_id: EventId) -> Api
     Ok(events::table.find(event_id).select(EventInput::as_select()).first(connection)?)
 }
 
+pub fn find_event_id_by_key(
+    connection: &mut PgConnection,
+    idempotency_key: Uuid,
+) -> ApiResult<Option<EventId>> {
+    Ok(events::table
+        .filter(events::idempotency_key.eq(idempotency_key))
+        .select(events::id)
+        .first(connection)
+        .optional()?)
+}
+
 /// Inserts a draft.
-pub fn insert_event(connection: &mut PgConnection, input: &EventInput) -> ApiResult<EventRow> {
+pub fn insert_event(
+    connection: &mut PgConnection,
+    input: &EventInput,
+    idempotency_key: Option<Uuid>,
+) -> ApiResult<EventRow> {
     Ok(diesel::insert_into(events::table)
-        .values(input)
+        .values((input, events::idempotency_key.eq(idempotency_key)))
         .returning(EventRow::as_returning())
         .get_result(connection)?)
 }

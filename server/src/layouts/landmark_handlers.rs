@@ -4,6 +4,7 @@ use super::definitions::LandmarkDefinition;
 use super::landmarks;
 use super::model::{LandmarkReport, LandmarksRequest, Layout, load_layout};
 use crate::error::ApiResult;
+use crate::idempotency::IdempotencyQuery;
 use crate::ids::{EventId, LandmarkId};
 use crate::imports::{DryRunQuery, EventEditor, FileBytes, PlanDigest, PlanQuery, Upload, UploadQuery};
 use crate::spaces::Landmark;
@@ -56,20 +57,25 @@ pub async fn update_landmarks(
 }
 
 /// Add a landmark.
+///
+/// A retry with the same `idempotencyKey` replaces the landmark that the first request added.
 #[utoipa::path(
     tag = "layouts",
     security(("bearer" = [])),
-    params(("eventId" = EventId, Path), DryRunQuery),
+    params(("eventId" = EventId, Path), DryRunQuery, IdempotencyQuery),
     request_body = LandmarkDefinition,
     responses((status = CREATED, body = Landmark))
 )]
 #[post("/admin/events/{eventId}/landmarks")]
 pub async fn create_landmark(
     editor: EventEditor,
+    query: web::Query<IdempotencyQuery>,
     body: ValidJson<LandmarkDefinition>,
 ) -> ApiResult<HttpResponse> {
     let landmark = editor
-        .apply_change(move |connection, event| landmarks::insert_landmark(connection, event.id, &body))
+        .apply_change(move |connection, event| {
+            landmarks::insert_landmark(connection, event.id, &body, query.idempotency_key)
+        })
         .await?;
     Ok(HttpResponse::Created().json(landmark))
 }

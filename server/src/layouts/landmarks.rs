@@ -2,6 +2,7 @@
 
 use diesel::prelude::*;
 use itertools::Itertools;
+use uuid::Uuid;
 
 use super::definitions::{LandmarkDefinition, MAX_LANDMARK_COUNT};
 use super::files::parse_landmark_file;
@@ -18,14 +19,24 @@ pub fn insert_landmark(
     connection: &mut PgConnection,
     event_id: EventId,
     definition: &LandmarkDefinition,
+    idempotency_key: Option<Uuid>,
 ) -> ApiResult<Landmark> {
+    if let Some(key) = idempotency_key
+        && let Some(landmark_id) = find_landmark_id_by_key(connection, event_id, key)?
+    {
+        return update_landmark(connection, event_id, landmark_id, definition);
+    }
     require_halls(connection, event_id, [&definition.hall])?;
     if list_definitions(connection, event_id)?.len() as u64 >= MAX_LANDMARK_COUNT {
         return Err(errors::too_many_landmarks());
     }
     record_layout_change(connection, event_id)?;
     Ok(diesel::insert_into(landmarks::table)
-        .values((landmarks::event_id.eq(event_id), definition))
+        .values((
+            landmarks::event_id.eq(event_id),
+            definition,
+            landmarks::idempotency_key.eq(idempotency_key),
+        ))
         .returning(Landmark::as_returning())
         .get_result(connection)?)
 }
@@ -82,6 +93,19 @@ pub fn import_landmark_file(
     let definitions = parse_landmark_file(file, &HallNames::load_stored_names(connection, event_id)?)?;
     replace_landmarks(connection, event_id, &definitions)?;
     Ok(definitions)
+}
+
+fn find_landmark_id_by_key(
+    connection: &mut PgConnection,
+    event_id: EventId,
+    idempotency_key: Uuid,
+) -> QueryResult<Option<LandmarkId>> {
+    landmarks::table
+        .filter(landmarks::event_id.eq(event_id))
+        .filter(landmarks::idempotency_key.eq(idempotency_key))
+        .select(landmarks::id)
+        .first(connection)
+        .optional()
 }
 
 fn list_definitions(

@@ -30,7 +30,7 @@ pub async fn list_imported_products(
             queries::list_products(connection, &[participation.id])
         })
         .await?;
-    Ok(web::Json(ProductList { products }))
+    Ok(web::Json(ProductList::new(products)))
 }
 
 /// Replace the product list of an imported circle's participation.
@@ -52,8 +52,8 @@ pub async fn replace_imported_products(
         .database
         .write(move |connection| {
             let participation = require_imported_participation(connection, &user, *participation_id)?;
-            replace_products(connection, user.id, &participation, &input.products)
+            replace_products(connection, user.id, &participation, &input)
         })
         .await?;
-    Ok(web::Json(ProductList { products }))
+    Ok(web::Json(ProductList::new(products)))
 }

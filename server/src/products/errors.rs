@@ -22,3 +22,13 @@ pub fn unknown_artwork(index: usize) -> ApiError {
     )
     .with_field(format!("products.{index}.artworkId"))
 }
+
+pub fn product_list_changed() -> ApiError {
+    ApiError::conflict(
+        "product_list_changed",
+        LocalizedText::new(
+            "The product list was just changed on another device. Try again.",
+            "お品書きがほかの端末で変更されました。もう一度お試しください。",
+        ),
+    )
+}

@@ -40,7 +40,7 @@ pub async fn list_own_products(
             queries::list_products(connection, &[participation.id])
         })
         .await?;
-    Ok(web::Json(ProductList { products }))
+    Ok(web::Json(ProductList::new(products)))
 }
 
 /// Replace the product list of one of the signed-in user's participations.
@@ -62,10 +62,10 @@ pub async fn replace_own_products(
         .database
         .write(move |connection| {
             let participation = require_own_participation(connection, user.id, *participation_id)?;
-            replace_products(connection, user.id, &participation, &input.products)
+            replace_products(connection, user.id, &participation, &input)
         })
         .await?;
-    Ok(web::Json(ProductList { products }))
+    Ok(web::Json(ProductList::new(products)))
 }
 
 /// Mark a product as sold out, or as available again.

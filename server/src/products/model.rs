@@ -1,5 +1,9 @@
+use base64::Engine;
+use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
+use serde_json::json;
+use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 use validator::Validate;
 
@@ -26,6 +30,15 @@ pub struct Product {
 #[derive(Serialize, ToSchema)]
 pub struct ProductList {
     pub products: Vec<Product>,
+    /// Changes whenever `products` does.
+    pub digest: String,
+}
+
+impl ProductList {
+    pub fn new(products: Vec<Product>) -> Self {
+        let digest = URL_SAFE_NO_PAD.encode(Sha256::digest(json!(products).to_string()));
+        Self { products, digest }
+    }
 }
 
 /// A row to upsert. Without `id`, it is a new product.
@@ -62,8 +75,12 @@ pub struct ProductInput {
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct ProductListInput {
     /// The whole list, in order. An omitted product is deleted.
     #[validate(length(max = 100), nested)]
     pub products: Vec<ProductInput>,
+    /// The `digest` of the list that `products` is based on. If the stored list differs, the request fails with
+    /// 409 `product_list_changed`.
+    pub expected_digest: Option<String>,
 }

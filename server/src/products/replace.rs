@@ -4,7 +4,7 @@ use std::collections::HashSet;
 
 use diesel::PgConnection;
 
-use super::model::{Product, ProductInput, ProductValues};
+use super::model::{Product, ProductInput, ProductList, ProductListInput, ProductValues};
 use super::{errors, queries};
 use crate::catalog::versions::record_participation_changes;
 use crate::error::ApiResult;
@@ -14,16 +14,22 @@ use crate::participations::ParticipationRow;
 
 const SORT_ORDER_STEP: i32 = 10;
 
-/// Each image of `inputs` must be in the current list or be an upload of `user_id`.
+/// Each image of `list_input` must be in the current list or be an upload of `user_id`.
 pub fn replace_products(
     connection: &mut PgConnection,
     user_id: UserId,
     participation: &ParticipationRow,
-    inputs: &[ProductInput],
+    list_input: &ProductListInput,
 ) -> ApiResult<Vec<Product>> {
     // This also serializes the write with other edits of the list and of the circle's artworks.
     record_participation_changes(connection, participation.event_id, &[participation.id])?;
-    let current_products = queries::list_products(connection, &[participation.id])?;
+    let ProductList { products: current_products, digest } =
+        ProductList::new(queries::list_products(connection, &[participation.id])?);
+    if list_input.expected_digest.as_ref().is_some_and(|expected_digest| *expected_digest != digest) {
+        return Err(errors::product_list_changed());
+    }
+
+    let inputs = &list_input.products;
     check_references(
         inputs,
         &current_products,

@@ -6,7 +6,7 @@ use diesel::prelude::*;
 use itertools::Itertools;
 
 use super::model::{ReportInput, ReportTarget, ReportTargetType, ReportedContent};
-use crate::artworks::queries::{find_artwork_circle_id, list_artworks};
+use crate::artworks::queries::{find_artwork, find_artwork_circle_id};
 use crate::circles::Circle;
 use crate::circles::queries::find_visible_circle;
 use crate::error::{ApiError, ApiResult};
@@ -43,20 +43,15 @@ pub fn capture_target(
             (circle.owner_user_id, ReportedContent { text, ..Default::default() })
         }
         ReportTargetType::Artwork => {
-            (circle.owner_user_id, capture_artwork(connection, circle_id, ArtworkId(target_id))?)
+            (circle.owner_user_id, capture_artwork(connection, ArtworkId(target_id))?)
         }
         ReportTargetType::Circle => (circle.owner_user_id, capture_circle(connection, circle)?),
     };
     Ok(ReportTarget { circle_id, author_user_id, content })
 }
 
-fn capture_artwork(
-    connection: &mut PgConnection,
-    circle_id: CircleId,
-    artwork_id: ArtworkId,
-) -> ApiResult<ReportedContent> {
-    let artworks = list_artworks(connection, &[circle_id])?;
-    let artwork = artworks.into_iter().find(|artwork| artwork.id == artwork_id).ok_or(ApiError::NotFound)?;
+fn capture_artwork(connection: &mut PgConnection, artwork_id: ArtworkId) -> ApiResult<ReportedContent> {
+    let artwork = find_artwork(connection, artwork_id)?;
     Ok(ReportedContent {
         title: Some(artwork.title),
         text: artwork.description,

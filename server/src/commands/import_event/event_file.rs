@@ -34,7 +34,7 @@ pub fn upsert_event(
     let event_id = if event_id.is_some() { event_id } else { find_event_id(connection, &input)? };
     let mut event = match event_id {
         Some(event_id) => update_fields(connection, event_id, fields)?,
-        None => insert_event(connection, &input)?,
+        None => insert_event(connection, &input, None)?,
     };
     if let Some(status) = status.filter(|&status| status != event.status) {
         event = change_status(connection, event.id, status)?;
@@ -95,7 +95,7 @@ fn update_fields(
 ) -> ApiResult<EventRow> {
     let event = lock_event(connection, event_id).with_context(|| format!("cannot load event {event_id}"))?;
     let stored_input = find_event_input(connection, event_id)?;
-    let input = EventChanges(fields.clone()).merge_into(&stored_input).map_err(add_file_name)?;
+    let input = EventChanges::new(fields.clone()).merge_into(&stored_input).map_err(add_file_name)?;
     if input == stored_input { Ok(event) } else { update_event(connection, event_id, &input) }
 }
 

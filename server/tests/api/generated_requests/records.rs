@@ -102,7 +102,7 @@ async fn create_shared_values(
         "accountNumber": "1234567", "expectedFeeYen": 7000, "expectedRefundYen": 7000, "ids": "1",
         "aisleWidth": 200, "crossAisleWidth": 300,
         "hall": "East", "halls": ["East"], "allowDisplacement": true, "allowWithdrawals": true,
-        "fileName": "table.csv", "confirmedRenames": "1", "expectedPlanDigest": null,
+        "fileName": "table.csv", "confirmedRenames": "1", "expectedPlanDigest": null, "expectedDigest": null,
         "dateColumn": "date", "amountColumn": "amount", "payerColumn": "payer", "balanceColumn": "balance",
         "rowIdColumn": "id", "accountColumn": "account", "idempotencyKey": Uuid::nil(),
     })
@@ -149,6 +149,7 @@ async fn create_operation_values(
         "import_placements": { "file": "name,day,hall,space_code\nMoon Press,1,East,A-01a" },
         "import_statement": { "file": STATEMENT_CSV }, "preview_statement": { "file": STATEMENT_CSV },
         "get_imported_circle": imported_circle, "update_imported_circle_profile": imported_circle,
+        "patch_imported_circle_profile": imported_circle,
         "list_imported_artworks": imported_circle, "create_imported_artwork": imported_circle,
         "delete_imported_artwork": imported_circle, "update_imported_cut": imported_circle,
         "list_imported_products": imported_circle, "replace_imported_products": imported_circle,

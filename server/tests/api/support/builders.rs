@@ -73,7 +73,7 @@ impl TestApp {
         let status: Option<EventStatus> = serde_json::from_value(overrides["status"].clone()).unwrap();
         let input: EventInput = serde_json::from_value(build_event_input(overrides)).unwrap();
         self.run_query(move |connection| {
-            let event = insert_event(connection, &input)?;
+            let event = insert_event(connection, &input, None)?;
             Ok(update_event_status(connection, event.id, status.unwrap_or(EventStatus::Published))?.id)
         })
         .await
