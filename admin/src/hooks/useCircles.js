@@ -3,6 +3,9 @@ import { useApi } from '../context/SessionContext';
 import { fetchArtworks, fetchParticipations, fetchProducts, fetchProfile } from '../services/circles';
 import { usePagedQuery } from './usePagedQuery';
 
+/** A form reads its default values once and saves its differences from them, so they are neither cached nor refetched. */
+const FORM_QUERY_OPTIONS = { gcTime: 0, staleTime: 'static' };
+
 export function useParticipations(eventId, filters) {
   return usePagedQuery(
     ['participations', eventId],
@@ -16,11 +19,13 @@ export function useArtworks(circleId) {
   return useQuery({ queryKey: ['artworks', circleId], queryFn: () => fetchArtworks(api, circleId) });
 }
 
-// A form reads its default values once, so these two queries keep no cached value (`gcTime: 0`).
-
 export function useProfile(circleId) {
   const api = useApi();
-  return useQuery({ queryKey: ['profile', circleId], queryFn: () => fetchProfile(api, circleId), gcTime: 0 });
+  return useQuery({
+    queryKey: ['profile', circleId],
+    queryFn: () => fetchProfile(api, circleId),
+    ...FORM_QUERY_OPTIONS,
+  });
 }
 
 export function useProducts(participationId) {
@@ -28,6 +33,6 @@ export function useProducts(participationId) {
   return useQuery({
     queryKey: ['products', participationId],
     queryFn: () => fetchProducts(api, participationId),
-    gcTime: 0,
+    ...FORM_QUERY_OPTIONS,
   });
 }

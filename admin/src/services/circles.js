@@ -1,3 +1,4 @@
+import { mergeProductEdits } from '../utils/productEdits';
 import { postTable } from './uploads';
 
 /** @returns {Promise<import('@meguri/common/schema').AdminParticipationPage>} */
@@ -19,8 +20,9 @@ export async function fetchProfile(api, circleId) {
   return (await api.get(`/admin/circles/${circleId}/profile`)).data;
 }
 
-export async function updateProfile(api, circleId, profile) {
-  await api.put(`/admin/circles/${circleId}/profile`, profile);
+/** The fields that `changes` omits keep their stored values. */
+export async function updateProfile(api, circleId, changes) {
+  await api.patch(`/admin/circles/${circleId}/profile`, changes);
 }
 
 /** @returns {Promise<import('@meguri/common/schema').Product[]>} */
@@ -28,8 +30,12 @@ export async function fetchProducts(api, participationId) {
   return (await api.get(`/admin/participations/${participationId}/products`)).data.products;
 }
 
-export async function replaceProducts(api, participationId, products) {
-  await api.put(`/admin/participations/${participationId}/products`, { products });
+/** The request replaces the whole list, so the edits are applied to the server's current one. */
+export async function saveProductEdits(api, participationId, { loadedProducts, editedProducts }) {
+  const path = `/admin/participations/${participationId}/products`;
+  const { products: currentProducts, digest } = (await api.get(path)).data;
+  const products = mergeProductEdits({ loadedProducts, editedProducts, currentProducts });
+  await api.put(path, { products, expectedDigest: digest });
 }
 
 /** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */
@@ -38,8 +44,8 @@ export async function fetchArtworks(api, circleId) {
 }
 
 /** @param {import('@meguri/common/schema').ArtworkInput} artwork */
-export async function createArtwork(api, circleId, artwork) {
-  await api.post(`/admin/circles/${circleId}/artworks`, artwork);
+export async function createArtwork(api, circleId, artwork, idempotencyKey) {
+  await api.post(`/admin/circles/${circleId}/artworks`, artwork, { params: { idempotencyKey } });
 }
 
 export async function deleteArtwork(api, artworkId) {

@@ -18,8 +18,8 @@ export async function fetchOverview(api, eventId) {
 }
 
 /** @returns {Promise<AdminEvent>} */
-export async function createEvent(api, input) {
-  return (await api.post('/admin/events', input)).data;
+export async function createEvent(api, input, idempotencyKey) {
+  return (await api.post('/admin/events', input, { params: { idempotencyKey } })).data;
 }
 
 /**

@@ -31,8 +31,8 @@ export function importLandmarks(api, eventId, upload, params) {
 }
 
 /** @param {LandmarkDefinition} definition */
-export async function createLandmark(api, eventId, definition) {
-  await api.post(`/admin/events/${eventId}/landmarks`, definition);
+export async function createLandmark(api, eventId, definition, idempotencyKey) {
+  await api.post(`/admin/events/${eventId}/landmarks`, definition, { params: { idempotencyKey } });
 }
 
 /** @param {LandmarkDefinition} definition */

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { convertToZonedTime } from '@meguri/common/dates';
 import { parseInteger } from '@meguri/common/validationRules';
-import isEqual from 'fast-deep-equal';
 import { splitLines } from './text';
 
 /**
@@ -83,6 +83,5 @@ function convertToEventInput(values, storedEvent) {
  * @param {AdminEvent} loadedEvent
  */
 export function collectChangedFields(values, loadedEvent) {
-  const fields = Object.entries(convertToEventInput(values, loadedEvent));
-  return Object.fromEntries(fields.filter(([name, value]) => !isEqual(value, loadedEvent[name])));
+  return pickChangedFields(convertToEventInput(values, loadedEvent), loadedEvent);
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { copyIntoDraft, startApplication, updateDraft } from '../services/applications';
 import { readStoredDraft, writeStoredDraft } from '../services/draftStorage';
+import { getCircleInfo } from '../utils/circleInfo';
 import { useApplicationMutation } from './useApplications';
 import { useSaveOwnCircle } from './useOwnCircle';
 import { useOwnerId, useUserQueryKey } from './useUserQuery';
@@ -34,7 +35,7 @@ export function useDraftPersistence(eventId, draft) {
 
 /** Saves `DraftChanges`. The first save creates the application, and the circle if the user has none. */
 export function useSaveDraft({ event, circle, application }) {
-  const saveCircle = useSaveOwnCircle();
+  const saveCircle = useSaveOwnCircle(getCircleInfo(circle));
   return useApplicationMutation(async (api, changes) => {
     if (!circle && !application) await saveCircle.mutateAsync(changes.snapshot);
     const { id } = application ?? (await startApplication(api, event.id));

@@ -27,14 +27,14 @@ function useArtworkCacheUpdater() {
   };
 }
 
-/** Creates an artwork if `artworkId` is undefined. */
-export function useSaveArtwork(artworkId) {
+/** Creates an artwork if `savedArtwork` has no ID. */
+export function useSaveArtwork(savedArtwork) {
   const api = useApi();
   const idempotencyKey = useIdempotencyKey();
   const updateCache = useArtworkCacheUpdater();
   return useMutation({
-    mutationFn: (artwork) =>
-      artworkId ? updateArtwork(api, artworkId, artwork) : createArtwork(api, artwork, idempotencyKey),
+    mutationFn: (values) =>
+      savedArtwork.id ? updateArtwork(api, values, savedArtwork) : createArtwork(api, values, idempotencyKey),
     onSuccess: (artwork) => updateCache((artworks) => upsertById(artworks, artwork)),
   });
 }

@@ -8,11 +8,12 @@ export function useOwnCircle() {
   return useUserResource('ownCircle', fetchOwnCircle);
 }
 
-export function useSaveOwnCircle() {
+/** `savedValues` are the values that the form shows without edits. */
+export function useSaveOwnCircle(savedValues) {
   const api = useApi();
   const { updateValue } = useUserResourceCache('ownCircle');
   return useMutation({
-    mutationFn: (circle) => saveOwnCircle(api, circle),
+    mutationFn: (values) => saveOwnCircle(api, values, savedValues),
     onSuccess: (circle) => updateValue(() => circle),
   });
 }

@@ -52,12 +52,12 @@ function useProductListMutation(participationId, options) {
   });
 }
 
-/** Adds a product if `productId` is undefined. */
+/** Takes `{fields, savedFields}`. Adds a product if `productId` is undefined. */
 export function useSaveProduct(participationId, productId) {
   const api = useApi();
   const [saveProduct] = useState(() => createProductSaver(productId));
   return useProductListMutation(participationId, {
-    mutationFn: (fields) => saveProduct(api, participationId, fields),
+    mutationFn: (edit) => saveProduct(api, participationId, edit),
   });
 }
 

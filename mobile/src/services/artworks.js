@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { requireArrays } from './responseBody';
 
 /** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */
@@ -10,9 +11,12 @@ export async function createArtwork(api, artwork, idempotencyKey) {
   return (await api.post('/me/artworks', artwork, { params: { idempotencyKey } })).data;
 }
 
-/** @param {import('@meguri/common/schema').ArtworkInput} artwork */
-export async function updateArtwork(api, artworkId, artwork) {
-  return (await api.put(`/artworks/${artworkId}`, artwork)).data;
+/**
+ * Sends only the `values` that differ from `savedArtwork`, so that another phone's changes to the rest remain.
+ * @param {import('@meguri/common/schema').ArtworkInput} values
+ */
+export async function updateArtwork(api, values, savedArtwork) {
+  return (await api.patch(`/artworks/${savedArtwork.id}`, pickChangedFields(values, savedArtwork))).data;
 }
 
 /** Also succeeds if another phone, or a request whose response was lost, has already deleted the artwork. */

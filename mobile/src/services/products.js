@@ -1,40 +1,47 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { upsertById } from '../utils/lists';
 import { requireArrays } from './responseBody';
 
-/** @returns {Promise<import('@meguri/common/schema').Product[]>} */
-export async function fetchProducts(api, participationId) {
-  return requireArrays(await api.get(`/participations/${participationId}/products`), ['products']).products;
+/** @returns {Promise<import('@meguri/common/schema').ProductList>} */
+async function fetchProductList(api, participationId) {
+  return requireArrays(await api.get(`/participations/${participationId}/products`), ['products']);
 }
 
-/** Omits `soldOut`, so that the server keeps a value that another phone has just set. */
+/** @returns {Promise<import('@meguri/common/schema').Product[]>} */
+export async function fetchProducts(api, participationId) {
+  return (await fetchProductList(api, participationId)).products;
+}
+
 function convertToProductInput({ id, title, priceYen, imageUrl, artworkId, adult }) {
   return { id, title, priceYen, imageUrl, artworkId, adult };
 }
 
 /**
  * Saves the result of `transformList`. The request deletes every product that it omits, so the transform is
- * applied to the server's current list and not to a cached one.
+ * applied to the server's current list and not to a cached one. The server refuses it if that list changes in between.
  * @returns {Promise<import('@meguri/common/schema').Product[]>}
  */
 export async function updateProductList(api, participationId, transformList) {
-  const products = transformList(await fetchProducts(api, participationId)).map(convertToProductInput);
-  return (await api.put(`/participations/${participationId}/products`, { products })).data.products;
+  const { products, digest } = await fetchProductList(api, participationId);
+  const body = { products: transformList(products).map(convertToProductInput), expectedDigest: digest };
+  return (await api.put(`/participations/${participationId}/products`, body)).data.products;
 }
 
 /**
- * Creates the function that saves one product. It replaces `productId` in the list, or appends the product if it is
- * new or another phone has deleted it. In a refusal, `field` is relative to the product: `title`, not
- * `products.2.title`.
+ * Creates the function that saves one product. It applies the `fields` that differ from `savedFields` to `productId`,
+ * or appends the product if it is new or another phone has deleted it. In a refusal, `field` is relative to the
+ * product: `title`, not `products.2.title`.
  */
 export function createProductSaver(productId) {
   // After an append, this matches the appended product, whose ID is unknown if the response is lost.
   let isSavedProduct = ({ id }) => id === productId;
 
-  function upsertProduct(products, fields) {
+  function upsertProduct(products, { fields, savedFields }) {
     const savedProduct = products.find(isSavedProduct);
     if (savedProduct) {
       isSavedProduct = ({ id }) => id === savedProduct.id;
-      return upsertById(products, { ...fields, id: savedProduct.id });
+      const changes = savedProduct.id === productId ? pickChangedFields(fields, savedFields) : fields;
+      return upsertById(products, { ...savedProduct, ...changes });
     }
     const previousIds = new Set(products.map(({ id }) => id));
     isSavedProduct = ({ id, title, priceYen }) =>
@@ -42,9 +49,9 @@ export function createProductSaver(productId) {
     return [...products, fields];
   }
 
-  return async function saveProduct(api, participationId, fields) {
+  return async function saveProduct(api, participationId, edit) {
     try {
-      return await updateProductList(api, participationId, (products) => upsertProduct(products, fields));
+      return await updateProductList(api, participationId, (products) => upsertProduct(products, edit));
     } catch (error) {
       error.field = error.field?.replace(/^products\.\d+\./, '');
       throw error;

@@ -6,6 +6,7 @@ import Field from '../../components/forms/Field';
 import ImageField from '../../components/forms/ImageField';
 import RequiredField from '../../components/forms/RequiredField';
 import { MAX_ARTWORK_IMAGE_COUNT } from '../../constants/limits';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { createArtwork } from '../../services/circles';
 
 const DEFAULT_VALUES = {
@@ -37,13 +38,19 @@ function ImageFields() {
 
 export default function NewArtworkDialog({ circleId, onClose }) {
   const { t } = useTranslation();
+  const idempotencyKey = useIdempotencyKey();
   return (
     <FormDialog
       title={t('artworks.add')}
       description={t('artworks.imagesHint', { maxCount: MAX_ARTWORK_IMAGE_COUNT })}
       defaultValues={DEFAULT_VALUES}
       sendRequest={(api, values) =>
-        createArtwork(api, circleId, { ...values, imageUrls: values.imageUrls.filter(Boolean) })
+        createArtwork(
+          api,
+          circleId,
+          { ...values, imageUrls: values.imageUrls.filter(Boolean) },
+          idempotencyKey,
+        )
       }
       onClose={onClose}
     >

@@ -4,7 +4,7 @@ import FormDialog from '../../components/dialogs/FormDialog';
 import QueryDialog from '../../components/dialogs/QueryDialog';
 import { useProducts } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
-import { replaceProducts } from '../../services/circles';
+import { saveProductEdits } from '../../services/circles';
 import { joinCaption } from '../../utils/text';
 import ProductFields from './ProductFields';
 
@@ -19,11 +19,10 @@ export default function ProductsDialog({ participation, onClose }) {
   };
 
   function saveProducts(api, { products }) {
-    return replaceProducts(
-      api,
-      participation.id,
-      products.map((product) => ({ ...product, priceYen: parseInteger(product.priceYen) })),
-    );
+    return saveProductEdits(api, participation.id, {
+      loadedProducts: query.data,
+      editedProducts: products.map((product) => ({ ...product, priceYen: parseInteger(product.priceYen) })),
+    });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialogs/FormDialog';
 import QueryDialog from '../../components/dialogs/QueryDialog';
@@ -12,15 +13,19 @@ export default function ProfileDialog({ participation: { circleId, name }, onClo
   const { t } = useTranslation();
   const query = useProfile(circleId);
   const dialogProps = { title: name, description: t('circles.profileHint'), onClose };
+
+  function saveProfile(api, values) {
+    const changes = pickChangedFields({ ...values, links: splitLines(values.links) }, query.data);
+    return updateProfile(api, circleId, changes);
+  }
+
   return (
     <QueryDialog query={query} {...dialogProps}>
       {({ bio, links, iconUrl }) => (
         <FormDialog
           {...dialogProps}
           defaultValues={{ bio, links: links.join('\n'), iconUrl }}
-          sendRequest={(api, values) =>
-            updateProfile(api, circleId, { ...values, links: splitLines(values.links) })
-          }
+          sendRequest={saveProfile}
         >
           <ImageField name="iconUrl" purpose="icon" label={t('circles.icon')} previewClassName="w-16" />
           <Field name="bio" rows={5} label={t('circles.bio')} />

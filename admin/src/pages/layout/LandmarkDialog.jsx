@@ -7,6 +7,7 @@ import Field from '../../components/forms/Field';
 import HallMap from '../../components/map/HallMap';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { createLandmark, updateLandmark } from '../../services/layouts';
 import {
   convertToLandmark,
@@ -44,6 +45,7 @@ function LandmarkPositionMap({ hallLayout, landmarkId }) {
 export default function LandmarkDialog({ hallLayout, landmark, onClose }) {
   const { t } = useTranslation();
   const event = useCurrentEvent();
+  const idempotencyKey = useIdempotencyKey();
   const positionRules = {
     validate: (text) => Number.isFinite(parseCoordinate(text)) || t('validation.number'),
   };
@@ -53,7 +55,7 @@ export default function LandmarkDialog({ hallLayout, landmark, onClose }) {
     const definition = convertToLandmark(values, hallLayout.spaces[0].hall);
     return landmark
       ? updateLandmark(api, event.id, landmark.id, definition)
-      : createLandmark(api, event.id, definition);
+      : createLandmark(api, event.id, definition, idempotencyKey);
   }
 
   return (

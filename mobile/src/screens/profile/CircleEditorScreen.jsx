@@ -29,8 +29,8 @@ export default function CircleEditorScreen() {
 /** @param {{circle: import('@meguri/common/schema').Circle | null}} props */
 function CircleForm({ circle }) {
   const { t } = useTranslation();
-  const saveMutation = useSaveOwnCircle();
   const savedValues = { ...getCircleInfo(circle), iconUrl: circle?.iconUrl ?? null };
+  const saveMutation = useSaveOwnCircle(savedValues);
   const form = useBlurValidatedForm(savedValues);
   useRefreshedValues(form, savedValues);
   const uploader = useUploads({ purpose: 'icon', onUploaded: (url) => setFormValue(form, 'iconUrl', url) });

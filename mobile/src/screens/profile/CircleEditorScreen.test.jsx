@@ -19,13 +19,13 @@ function renderEditor(routes) {
   return renderApp({
     path: 'my-circle/profile',
     user: TEST_USER,
-    routes: { ...createRepresentativeRoutes(), 'PUT /me/circle': saveCircle, ...routes },
+    routes: { ...createRepresentativeRoutes(), 'PATCH /me/circle': saveCircle, ...routes },
   });
 }
 
 async function expireSessionAndSignIn(user) {
   await renderEditor({
-    'PUT /me/circle': refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' }),
+    'PATCH /me/circle': refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' }),
     'POST /auth/login': { token: 'new-token', user },
   });
   await fillField('Circle name', 'New name');
@@ -45,7 +45,7 @@ test('a reading is validated on blur, not while typing', async () => {
 
 test('a refusal that names a field replaces the hint of that field', async () => {
   const refusal = { code: 'invalid_field', field: 'repName', message: 'Use another name.' };
-  await renderEditor({ 'PUT /me/circle': refuseWith(422, refusal) });
+  await renderEditor({ 'PATCH /me/circle': refuseWith(422, refusal) });
 
   await pressButton('Save');
 
@@ -61,12 +61,22 @@ test('a chosen icon is saved with the profile', async () => {
   await pressButton('Save');
 
   await screen.findByText('Profile saved');
-  expect(listRequestBodies(requests, 'PUT /me/circle')).toMatchObject([{ iconUrl: '/media/icon.png' }]);
+  expect(listRequestBodies(requests, 'PATCH /me/circle')).toMatchObject([{ iconUrl: '/media/icon.png' }]);
+});
+
+test('only the edited fields are sent', async () => {
+  const { requests } = await renderEditor();
+  await fillField('Circle name', 'New name');
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(listRequestBodies(requests, 'PATCH /me/circle')).toEqual([{ name: 'New name' }]);
 });
 
 test('a save that succeeds behind a deep link closes the form, not the linked screen', async () => {
   const response = createDeferred();
-  await renderEditor({ 'PUT /me/circle': () => response.promise });
+  await renderEditor({ 'PATCH /me/circle': () => response.promise });
   await fillField('Circle name', 'New name');
   await pressButton('Save');
   await openDeepLink('privacy');
@@ -87,7 +97,7 @@ test('blank links are not sent', async () => {
   await pressButton('Save');
 
   await screen.findByText('Profile saved');
-  expect(requests.find(({ route }) => route === 'PUT /me/circle').body.links).toEqual(['@yakan']);
+  expect(requests.find(({ route }) => route === 'PATCH /me/circle').body.links).toEqual(['@yakan']);
 });
 
 test('"Keep editing" after Back keeps the typed text', async () => {

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -13,7 +14,6 @@ import {
   getResumeState,
   getSavedValues,
 } from '../../../utils/applications/draftForm';
-import { pickChangedFields } from '../../../utils/changedFields';
 
 /** The state of the application form. The device stores every change, and the server each finished step. */
 export function useDraftForm({ event, circle, application, storedDraft }) {

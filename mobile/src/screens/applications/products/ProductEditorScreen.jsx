@@ -38,7 +38,8 @@ export default function ProductEditorScreen({ route }) {
   );
 }
 
-function ProductForm({ participationId, product: { id, title, priceYen, imageUrl, artworkId, adult } }) {
+function ProductForm({ participationId, product }) {
+  const { id, title, priceYen, imageUrl, artworkId, adult } = product;
   const { t } = useTranslation();
   const saveMutation = useSaveProduct(participationId, id);
   const deleteMutation = useDeleteProduct(participationId, id);
@@ -60,7 +61,10 @@ function ProductForm({ participationId, product: { id, title, priceYen, imageUrl
     <EditorForm
       form={form}
       saveMutation={saveMutation}
-      convertValues={(values) => ({ ...values, priceYen: parseInteger(values.priceYen) })}
+      convertValues={(values) => ({
+        fields: { ...values, priceYen: parseInteger(values.priceYen) },
+        savedFields: product,
+      })}
       savedMessage={t('productList.saved')}
       uploaders={[uploader]}
       deletion={id ? deletion : undefined}

@@ -122,6 +122,24 @@ test('a list that was requested before a save does not remove the saved product'
   expect(screen.getByText('Postcard')).toBeVisible();
 });
 
+test('a save keeps the price that another phone set after the last refresh', async () => {
+  await openDeepLink('participations/1/products/edit/1');
+  await fillField('Title', 'Second edition');
+  routes[LIST_ROUTE] = { products: [createProduct({ priceYen: 800 })] };
+
+  expect(await saveProducts()).toMatchObject([{ id: 1, title: 'Second edition', priceYen: 800 }]);
+});
+
+test('a save names the digest of the list that it changes', async () => {
+  await openDeepLink('participations/1/products/edit/1');
+  await fillField('Title', 'Second edition');
+  routes[LIST_ROUTE] = { products: [createProduct()], digest: 'current' };
+
+  await saveProducts();
+
+  expect(listRequestBodies(requests, SAVE_ROUTE)).toMatchObject([{ expectedDigest: 'current' }]);
+});
+
 describe('an editor that opened with a cached product', () => {
   async function editTitleDuringRefresh(products) {
     const response = createDeferred();

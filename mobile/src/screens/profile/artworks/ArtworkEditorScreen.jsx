@@ -38,9 +38,10 @@ export default function ArtworkEditorScreen({ route }) {
   );
 }
 
-function ArtworkForm({ artwork: { id, title, description, imageUrls, videoUrl, adult } }) {
+function ArtworkForm({ artwork }) {
+  const { id, title, description, imageUrls, videoUrl, adult } = artwork;
   const { t } = useTranslation();
-  const saveMutation = useSaveArtwork(id);
+  const saveMutation = useSaveArtwork(artwork);
   const deleteMutation = useDeleteArtwork(id);
   const savedValues = { title, description, imageUrls, videoUrl, adult };
   const form = useBlurValidatedForm(savedValues);

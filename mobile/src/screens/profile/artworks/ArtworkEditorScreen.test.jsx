@@ -158,12 +158,12 @@ test('a link to another artwork keeps the typed text', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Night sky');
 });
 
-test('saving a cached artwork keeps the changes of another phone', async () => {
+test('saving a refreshed artwork sends only the edited fields', async () => {
   const remoteChanges = { description: 'Twelve drawings', imageUrls: ['/media/new.jpg'] };
   const routes = {
     ...createRepresentativeRoutes(),
     'GET /me/artworks': { artworks: [ARTWORK] },
-    'PUT /artworks/7': ARTWORK,
+    'PATCH /artworks/7': ARTWORK,
   };
   const { requests } = await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
   await screen.findByText('Night sky');
@@ -177,14 +177,14 @@ test('saving a cached artwork keeps the changes of another phone', async () => {
   await pressButton('Save');
 
   await screen.findByText('Artwork saved');
-  expect(listRequestBodies(requests, 'PUT /artworks/7')).toMatchObject([{ title: 'Dawn', ...remoteChanges }]);
+  expect(listRequestBodies(requests, 'PATCH /artworks/7')).toEqual([{ title: 'Dawn' }]);
 });
 
 test('a list that was requested before a save does not revert that save', async () => {
   const routes = {
     ...createRepresentativeRoutes(),
     'GET /me/artworks': { artworks: [ARTWORK] },
-    'PUT /artworks/7': { ...ARTWORK, title: 'Dawn' },
+    'PATCH /artworks/7': { ...ARTWORK, title: 'Dawn' },
   };
   await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
   await screen.findByText('Night sky');
@@ -192,7 +192,7 @@ test('a list that was requested before a save does not revert that save', async 
   routes['GET /me/artworks'] = () => earlierResponse.promise;
   await pressButton(/^Night sky/);
   await fillField('Title', 'Dawn');
-  routes['GET /me/artworks'] = { artworks: [routes['PUT /artworks/7']] };
+  routes['GET /me/artworks'] = { artworks: [routes['PATCH /artworks/7']] };
   await pressButton('Save');
   await screen.findByText('Dawn');
 

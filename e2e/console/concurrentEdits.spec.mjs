@@ -1,0 +1,72 @@
+import { getTopDialog, submitDialog } from '../support/console.mjs';
+import { expect, test as base } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createImageFile, pickFiles } from '../support/files.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
+
+const test = base.extend({
+  async circle({ server, page, openConsole }, provide) {
+    const { event, organizer } = await createOrganizedEvent(server);
+    await openConsole({ account: organizer, path: `/events/${event.id}/circles` });
+    const { id, circleId } = event.findParticipation('星屑ランプ');
+    await provide({
+      api: organizer.api,
+      path: `/admin/circles/${circleId}`,
+      productsPath: `/admin/participations/${id}/products`,
+      openEditor: (name) =>
+        page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click(),
+    });
+  },
+});
+
+/** The server handles the next request to `urlPattern`, and the browser gets a network error. */
+function dropNextResponse(page, urlPattern) {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  return page.route(urlPattern, dropResponse, { times: 1 });
+}
+
+test('a saved profile keeps the links that were set while its dialog was open', async ({ page, circle }) => {
+  await circle.openEditor('Profile');
+  await page.getByLabel('Profile text').fill('Night scenes');
+  await circle.api.put(`${circle.path}/profile`, { links: ['@lamp'] });
+
+  await submitDialog(page, 'Save');
+
+  expect(await circle.api.get(`${circle.path}/profile`)).toMatchObject({
+    bio: 'Night scenes',
+    links: ['@lamp'],
+  });
+});
+
+test('a saved title keeps the price that was set while its dialog was open', async ({ page, circle }) => {
+  const { products } = await circle.api.put(circle.productsPath, {
+    products: [{ title: 'Book', priceYen: 500 }],
+  });
+  await circle.openEditor('Products');
+  await page.getByLabel('Title').fill('Second edition');
+  await circle.api.put(circle.productsPath, { products: [{ ...products[0], priceYen: 800 }] });
+
+  await submitDialog(page, 'Save');
+
+  expect((await circle.api.get(circle.productsPath)).products).toMatchObject([
+    { title: 'Second edition', priceYen: 800 },
+  ]);
+});
+
+test('an artwork that is saved again after a lost response is added once', async ({ page, circle }) => {
+  await circle.openEditor('Artworks');
+  await getButton(page, 'Add artwork').click();
+  await page.getByLabel('Title').fill('Star map');
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+  await expect(page.getByRole('img', { name: 'Image 1' })).toBeVisible();
+  await dropNextResponse(page, '**/artworks?*');
+  await getButton(page, 'Save').click();
+  await expect(getTopDialog(page).getByRole('alert')).toBeVisible();
+
+  await submitDialog(page, 'Save');
+
+  expect((await circle.api.get(`${circle.path}/artworks`)).artworks).toMatchObject([{ title: 'Star map' }]);
+});
