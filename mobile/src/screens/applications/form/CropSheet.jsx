@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,9 @@ export default function CropSheet({ file, cutSize, onConfirm, onClose }) {
     queryKey: useUserQueryKey('croppedImage', file?.uri, cutSize, alignment),
     queryFn: () => cropImage(file, cutSize, alignment),
     enabled: Boolean(file),
-    placeholderData: file ? keepPreviousData : undefined,
+    // The preview stays while `alignment` changes, but not when `file` does.
+    placeholderData: (previousFile, previousQuery) =>
+      previousQuery?.queryKey.includes(file?.uri) ? previousFile : undefined,
     staleTime: Infinity,
   });
   const scale = PREVIEW_MAX_SIDE / Math.max(cutSize.width, cutSize.height);
