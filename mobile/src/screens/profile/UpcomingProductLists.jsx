@@ -7,7 +7,7 @@ import Section from '../../components/Section';
 import { useNow } from '../../hooks/useNow';
 
 /**
- * Links to the product list of each accepted day that is not over, soonest first.
+ * Links to the product list of each accepted day of the events that are not over, soonest first.
  * @param {{applications: import('@meguri/common/schema').Application[]}} props
  */
 export default function UpcomingProductLists({ applications }) {

@@ -1,3 +1,4 @@
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
@@ -20,6 +21,9 @@ export default function ArtworkImagesField({ uploader }) {
   const styles = useStyles(createStyles);
   const validateImages = (urls) => urls.length > 0 || t('artworks.imageRequired');
   const { value: imageUrls, error, setValue } = useFormField('imageUrls', { validate: validateImages });
+  const { getValues } = useFormContext();
+  // On iOS a menu action runs after its sheet has closed, and an upload may have appended an image since the press.
+  const updateUrls = (transformUrls) => setValue(transformUrls(getValues('imageUrls')));
   const remainingCount = MAX_ARTWORK_IMAGE_COUNT - imageUrls.length - uploader.uploads.length;
   const hint = t('artworks.imagesHint', {
     maxCount: MAX_ARTWORK_IMAGE_COUNT,
@@ -35,8 +39,8 @@ export default function ArtworkImagesField({ uploader }) {
               url={url}
               index={index}
               imageCount={imageUrls.length}
-              onMove={(toIndex) => setValue(reorderItems(imageUrls, index, toIndex))}
-              onRemove={() => setValue(imageUrls.filter((_, otherIndex) => otherIndex !== index))}
+              onMove={(toIndex) => updateUrls((urls) => reorderItems(urls, index, toIndex))}
+              onRemove={() => updateUrls((urls) => urls.filter((_, otherIndex) => otherIndex !== index))}
             />
           </View>
         ))}
