@@ -1,3 +1,4 @@
+import { formatSpaceCode } from '@meguri/common/spaceCodes';
 import { createHall } from '../seed/layouts.mjs';
 import { getDateInDays } from '../support/dates.mjs';
 
@@ -9,7 +10,7 @@ export const SPACES = HALL.layout.map((space, index) => ({
   ...space,
   id: FIRST_ID + index,
   day: null,
-  code: `${space.hall} ${space.block}-${String(space.number).padStart(2, '0')}${space.side}`,
+  code: formatSpaceCode([space]),
 }));
 
 export const LANDMARKS = HALL.landmarks.map((landmark, index) => ({ ...landmark, id: FIRST_ID + index }));

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@meguri/common/api/client';
 import { fetchChecks } from '../../../mobile/src/services/checks';
 
-export const { url, databaseUrl, eventId, participationIds } = JSON.parse(process.env.SYNC_TEST_SERVER);
+const testServer = JSON.parse(process.env.SYNC_TEST_SERVER);
+export const { databaseUrl, eventId, participationIds } = testServer;
 
 /** The axios adapter of a working network. */
 export const sendRequest = axios.getAdapter('http');
@@ -19,7 +20,7 @@ export async function dropResponse(config) {
 
 export function createApi(token, httpAdapter = sendRequest) {
   return createApiClient({
-    apiUrl: url,
+    apiUrl: testServer.url,
     httpAdapter,
     token,
     getLanguage: () => 'en',
