@@ -1,10 +1,10 @@
-import { useAccountRefresh, useEraseAdultContentOnExpiry } from '../hooks/useAccount';
+import { useAccountRefresh, useErasureOnExpiry } from '../hooks/useAccount';
 import { useLiveMessages } from '../hooks/useMessages';
 
 /** Keeps the signed-in user's account and messages current on every screen. */
 export default function AccountSync() {
   useAccountRefresh();
-  useEraseAdultContentOnExpiry();
+  useErasureOnExpiry();
   useLiveMessages();
   return null;
 }

@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createRepresentativeRoutes } from '../../test/circleFixtures';
 import { createDeferred } from '../../test/deferred';
 import { refuseWith } from '../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../test/interactions';
-import { renderApp, TEST_USER } from '../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../test/renderApp';
+import { createDatabases } from '../database/schema';
+import { readUserResource } from '../database/userData';
 
 const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
 
@@ -73,4 +77,29 @@ test.each([
   await dismissSignIn();
 
   expect(await screen.findByText('This page belongs to your account.')).toBeVisible();
+});
+
+describe('after a 401, the stored profile', () => {
+  /** Resolves to a function that reads the profile from the device. */
+  async function expireSession(user) {
+    jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+    jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+    const { adapters } = await renderApp({ path: 'my-circle', user, routes: createRepresentativeRoutes() });
+    await screen.findByText('夜間飛行社');
+    await restartApp(adapters, { routes: { 'GET /me': UNAUTHORIZED } });
+    await screen.findByText(/Your session has ended/);
+    return () => readUserResource(createDatabases(adapters.sqlite).userDatabase, user.id, 'ownCircle');
+  }
+
+  test('waits for the same user', async () => {
+    const readProfile = await expireSession(TEST_USER);
+
+    expect(await readProfile()).toMatchObject({ value: { name: '夜間飛行社' } });
+  });
+
+  test('is erased if the user had requested deletion', async () => {
+    const readProfile = await expireSession({ ...TEST_USER, deletionRequestedAt: '2027-01-02T00:00:00Z' });
+
+    await waitFor(async () => expect(await readProfile()).toBeNull());
+  });
 });

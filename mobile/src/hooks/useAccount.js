@@ -57,34 +57,49 @@ export function useAccountRefresh() {
   });
 }
 
-/** An expired session keeps the user's checks on the device, but not their adult content. */
-export function useEraseAdultContentOnExpiry() {
+/**
+ * An expired session keeps the user's checks on the device, but not their adult content. After a deletion request
+ * it keeps nothing: erasing the account ends the session, and its user can never sign in again to sign out.
+ */
+export function useErasureOnExpiry() {
   const { user, hasExpired } = useSession();
-  const { eraseCircleDetails } = useUserData();
+  const { eraseCircleDetails, eraseExpiredUserData } = useUserData();
   const previousUserRef = useRef(user);
 
   useEffect(() => {
     const previousUser = previousUserRef.current;
     previousUserRef.current = user;
-    if (hasExpired && previousUser?.adultConfirmed) {
+    if (!hasExpired || !previousUser) return;
+
+    if (previousUser.deletionRequestedAt) {
+      runInBackground(eraseExpiredUserData(previousUser.id).then(clearImageCaches));
+    } else if (previousUser.adultConfirmed) {
       runInBackground(eraseCircleDetails(previousUser.id).then(clearImageCaches));
     }
-  }, [user, hasExpired, eraseCircleDetails]);
+  }, [user, hasExpired, eraseCircleDetails, eraseExpiredUserData]);
 }
 
 function useAccountMutation(sendRequest) {
   const api = useApi();
+  const { user } = useSession();
   const queryClient = useQueryClient();
   const storeUser = useStoreUser();
+  const refreshFilter = { queryKey: getAccountRefreshKey(user?.id) };
 
   async function changeAccount(variables) {
     const newUser = await sendRequest(api, variables);
     // A refresh that started earlier would restore the previous values.
-    await queryClient.cancelQueries({ queryKey: getAccountRefreshKey(newUser.id) });
+    await queryClient.cancelQueries(refreshFilter);
     await storeUser(newUser);
   }
 
-  return useMutation({ mutationFn: changeAccount });
+  return useMutation({
+    mutationFn: changeAccount,
+    // A lost response hides a change that was made.
+    onError() {
+      queryClient.invalidateQueries(refreshFilter);
+    },
+  });
 }
 
 export function useUpdateAccount() {

@@ -52,7 +52,7 @@ test('erasing circle details removes the one on screen, offline too', async () =
   const { result, routes } = await openCircle();
   delete routes['GET /circles/7'];
 
-  await act(() => result.current.eraseCircleDetails());
+  await act(() => result.current.eraseCircleDetails(TEST_USER.id));
 
   await waitFor(() =>
     expect(result.current).toMatchObject({ detail: undefined, error: { code: 'network' } }),

@@ -81,7 +81,7 @@ export function useCircleMessages(eventId, circleId) {
   return { messages: useUnblockedMessages(query.data ?? storedMessages), query };
 }
 
-/** @returns {MessageFeed} The messages to the user's circle. */
+/** @returns {MessageFeed} The messages to the signed-in user's circle. */
 export function useInbox() {
   const { api, userId } = useDataServices();
   const query = useInfiniteQuery({
@@ -89,7 +89,6 @@ export function useInbox() {
     queryKey: getInboxKey(userId),
     queryFn: ({ pageParam: cursor }) => fetchInbox(api, { cursor }),
     select: flattenPages,
-    enabled: userId !== null,
   });
   return { messages: useUnblockedMessages(query.data), query };
 }

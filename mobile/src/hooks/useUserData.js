@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { eraseCircleDetails, eraseUserData } from '../context/data/userDataErasure';
+import { eraseCircleDetails, eraseExpiredUserData, eraseUserData } from '../context/data/userDataErasure';
 import { useDataServicesGetter } from '../context/DataContext';
 import { countPendingChanges } from '../database/checklists';
 
@@ -8,7 +8,7 @@ async function syncAllEvents({ userId, userDatabase, syncActiveEvents }) {
   return countPendingChanges(userDatabase, userId);
 }
 
-/** Stable functions for sign-out and the adult content setting. They reject on a storage failure. */
+/** Stable functions for sign-out, expiry and the adult content setting. They reject on a storage failure. */
 export function useUserData() {
   const getServices = useDataServicesGetter();
   return useMemo(
@@ -16,7 +16,8 @@ export function useUserData() {
       /** Resolves to the count of changes that are still unsent. */
       syncAllEvents: () => syncAllEvents(getServices()),
       eraseUserData: () => eraseUserData(getServices()),
-      eraseCircleDetails: (userId = getServices().userId) => eraseCircleDetails({ ...getServices(), userId }),
+      eraseExpiredUserData: (userId) => eraseExpiredUserData(getServices(), userId),
+      eraseCircleDetails: (userId) => eraseCircleDetails({ ...getServices(), userId }),
     }),
     [getServices],
   );

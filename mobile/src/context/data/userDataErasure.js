@@ -52,6 +52,17 @@ export async function eraseUserData(services) {
   }
 }
 
+/** Erases the data of `userId`, whose session has already ended. `services` are those of the current session. */
+export async function eraseExpiredUserData(services, userId) {
+  const { offlineCopies } = services;
+  offlineCopies.stopDownloads();
+  try {
+    await deleteStoredUserData({ ...services, userId });
+  } finally {
+    offlineCopies.startDownloads();
+  }
+}
+
 /** Call it after the adult content setting changes: details are then downloaded again. */
 export async function eraseCircleDetails({ userId, circleDetailCache, offlineCopies, queryClient }) {
   const queryKey = getCircleDetailsKey(userId);

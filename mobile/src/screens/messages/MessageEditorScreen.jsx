@@ -6,17 +6,25 @@ import MessageForm from './MessageForm';
 export default function MessageEditorScreen({ route }) {
   const { t } = useTranslation();
   const { circleId, circleName } = route.params;
-  const createMessage = useCreateMessage();
 
   return (
     <AccountScreen title={t('messages.write')} subtitle={circleName}>
-      <MessageForm
-        mutation={createMessage}
-        target={{ circleId }}
-        label={t('messages.body')}
-        notice={t('messages.publicMessage')}
-        sentMessage={t('messages.sent')}
-      />
+      <NewMessageForm circleId={circleId} />
     </AccountScreen>
+  );
+}
+
+function NewMessageForm({ circleId }) {
+  const { t } = useTranslation();
+  const createMessage = useCreateMessage();
+
+  return (
+    <MessageForm
+      mutation={createMessage}
+      target={{ circleId }}
+      label={t('messages.body')}
+      notice={t('messages.publicMessage')}
+      sentMessage={t('messages.sent')}
+    />
   );
 }

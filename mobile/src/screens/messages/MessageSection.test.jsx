@@ -90,6 +90,19 @@ test('writing while signed out continues after Sign in', async () => {
   expect(await screen.findByLabelText('Your message')).toBeVisible();
 });
 
+test('the failure of a message is not shown to another user who signs in', async () => {
+  await renderCircle({
+    'POST /circles/1/messages': refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' }),
+    'POST /auth/login': { token: 'new-token', user: { ...TEST_USER, id: AUTHOR_ID } },
+  });
+  await sendMessage('Hello');
+
+  await submitSignInForm();
+
+  await screen.findByLabelText('Your message');
+  expect(screen.queryByText(/Try once more/)).toBeNull();
+});
+
 test('writing is dropped if the representative signs in', async () => {
   const user = { ...TEST_USER, id: REPRESENTATIVE_ID };
   await renderCircle({ 'POST /auth/login': { token: 'new-token', user } }, null);

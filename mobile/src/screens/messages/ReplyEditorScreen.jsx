@@ -11,25 +11,33 @@ import MessageForm from './MessageForm';
 export default function ReplyEditorScreen({ route }) {
   const { t } = useTranslation();
   const { messageId, authorName, body } = route.params;
-  const createReply = useCreateReply();
 
   return (
     <AccountScreen title={t('messages.reply')} subtitle={authorName}>
-      <MessageForm
-        mutation={createReply}
-        target={{ messageId }}
-        label={t('messages.replyBody')}
-        notice={t('messages.publicReply')}
-        sentMessage={t('messages.replySent')}
-      >
-        <Panel style={styles.quotation}>
-          <Avatar name={authorName} />
-          <AppText numberOfLines={4} style={styles.body}>
-            {body}
-          </AppText>
-        </Panel>
-      </MessageForm>
+      <ReplyForm messageId={messageId} authorName={authorName} body={body} />
     </AccountScreen>
+  );
+}
+
+function ReplyForm({ messageId, authorName, body }) {
+  const { t } = useTranslation();
+  const createReply = useCreateReply();
+
+  return (
+    <MessageForm
+      mutation={createReply}
+      target={{ messageId }}
+      label={t('messages.replyBody')}
+      notice={t('messages.publicReply')}
+      sentMessage={t('messages.replySent')}
+    >
+      <Panel style={styles.quotation}>
+        <Avatar name={authorName} />
+        <AppText numberOfLines={4} style={styles.body}>
+          {body}
+        </AppText>
+      </Panel>
+    </MessageForm>
   );
 }
 

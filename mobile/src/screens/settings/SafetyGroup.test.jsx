@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -45,6 +45,21 @@ test('adult content stays off without the age confirmation', async () => {
 
 test('confirming the age turns adult content on', async () => {
   await renderApp({ path: 'settings', user: TEST_USER, routes: UPDATE_ROUTES });
+
+  await toggleAdultContent();
+  await pressButton('I am 18 or older');
+
+  expect(await screen.findByRole('switch', { checked: true })).toBeVisible();
+});
+
+test('the switch shows an opt-in whose response was lost', async () => {
+  const account = { ...TEST_USER, language: 'en' };
+  function updateWithoutResponse({ body }) {
+    Object.assign(account, body);
+    failWithNetworkError();
+  }
+  const routes = { 'GET /me': account, 'PATCH /me': updateWithoutResponse };
+  await renderApp({ path: 'settings', user: TEST_USER, routes });
 
   await toggleAdultContent();
   await pressButton('I am 18 or older');
