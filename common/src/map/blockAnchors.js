@@ -69,15 +69,15 @@ function isFacing(end, other) {
 /** Replaces each pair of facing `ends` with one anchor between them. The widest aisles come first. */
 function mergeFacingEnds(ends, tableSize) {
   const findEnds = createRectangleSearch(ends.map((end) => ({ x: end.x, y: end.y, w: 0, h: 0, end })));
-  const unpaired = new Set(ends);
+  const unpairedEnds = new Set(ends);
   const pairs = [];
-  for (const end of unpaired) {
+  for (const end of unpairedEnds) {
     const opposite = findEnds(createBounds(end, tableSize * MAX_CROSS_AISLE_WIDTH * 2))
       .map((match) => match.end)
       .find((other) => other.block === end.block && isFacing(end, other) && isFacing(other, end));
     if (!opposite) continue;
-    unpaired.delete(end);
-    unpaired.delete(opposite);
+    unpairedEnds.delete(end);
+    unpairedEnds.delete(opposite);
     // Rounding keeps the blocks along one aisle in their order, so that thinning drops them evenly.
     pairs.push({ end, opposite, aisleWidth: Math.round(getDistance(end, opposite) / tableSize) });
   }
@@ -89,7 +89,7 @@ function mergeFacingEnds(ends, tableSize) {
       y: (end.y + opposite.y) / 2,
       normal: ZERO_VECTOR,
     }));
-  return [...aisleAnchors, ...unpaired];
+  return [...aisleAnchors, ...unpairedEnds];
 }
 
 /**

@@ -1,6 +1,7 @@
 import { getBounds } from '../geometry.js';
 import { listBlockAnchors } from './blockAnchors.js';
 import { expandBounds } from './bounds.js';
+import { findConnectedComponents } from './connectedComponents.js';
 import { createRectangleSearch, getArea, mergeRectangles } from './rectangles.js';
 
 /**
@@ -42,30 +43,20 @@ function listTables(spaces) {
   });
 }
 
-function findConnectedTables(firstTable, findTables, tolerance) {
-  // A Set's iterator also visits the members added during the loop.
-  const connected = new Set([firstTable]);
-  for (const table of connected) {
-    for (const neighbor of findTables(expandBounds(getBounds([table]), tolerance))) {
-      if (neighbor.block === table.block) connected.add(neighbor);
-    }
-  }
-  return [...connected];
-}
-
 /** @returns {Island[]} */
 function listIslands(tables, findTables, tableSize) {
-  const remaining = new Set(tables);
-  const islands = [];
-  for (const table of remaining) {
-    const connected = findConnectedTables(table, findTables, tableSize * TOUCH_TOLERANCE);
-    connected.forEach((member) => remaining.delete(member));
-    for (const { x, y, w, h, rotation } of mergeRectangles(connected)) {
-      const isSingleRow = Math.round(Math.min(w / table.w, h / table.h)) <= 1;
-      islands.push({ x, y, w, h, rotation, block: table.block, isSingleRow });
-    }
+  function listNeighbors(table) {
+    const searchBounds = expandBounds(getBounds([table]), tableSize * TOUCH_TOLERANCE);
+    return findTables(searchBounds).filter((neighbor) => neighbor.block === table.block);
   }
-  return islands;
+
+  return findConnectedComponents(tables, listNeighbors).flatMap((connectedTables) => {
+    const [table] = connectedTables;
+    return mergeRectangles(connectedTables).map(({ x, y, w, h, rotation }) => {
+      const isSingleRow = Math.round(Math.min(w / table.w, h / table.h)) <= 1;
+      return { x, y, w, h, rotation, block: table.block, isSingleRow };
+    });
+  });
 }
 
 /** @param {HallLayout} hallLayout */

@@ -29,10 +29,10 @@ export function estimateTextWidth(text, fontSize) {
 
 /** Returns a function that reserves bounds for a label, or returns false if an earlier label overlaps them. */
 export function createBoundsReserver() {
-  const reserved = [];
+  const reservedBounds = [];
   return function reserveBounds(bounds) {
-    if (reserved.some((other) => hasOverlap(bounds, other))) return false;
-    reserved.push(bounds);
+    if (reservedBounds.some((other) => hasOverlap(bounds, other))) return false;
+    reservedBounds.push(bounds);
     return true;
   };
 }

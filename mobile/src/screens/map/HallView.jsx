@@ -58,8 +58,8 @@ export default function HallView({ catalog, checks, stops, state, actions, ...ma
     (space, { needsFocus }) => {
       if (!space) return actions.setSelection(null);
       const participationId = catalog.findParticipationId(space.id, day);
-      const tapped = participationId === undefined ? { vacantSpace: space } : { participationId };
-      return actions.setSelection(tapped, needsFocus ? 'selection' : null);
+      const tappedSelection = participationId === undefined ? { vacantSpace: space } : { participationId };
+      return actions.setSelection(tappedSelection, needsFocus ? 'selection' : null);
     },
     [actions, catalog, day],
   );

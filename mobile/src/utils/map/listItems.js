@@ -13,10 +13,10 @@ function createCircleItem(participationId, section = 'all') {
 
 /** A space has one circle per day. Of the circles that share the best match's space, the one on `day` leads. */
 function preferDay(entries, day) {
-  const preferred = entries.find(
+  const preferredEntry = entries.find(
     (entry) => entry.day === day && entry.spaceIds.some((spaceId) => entries[0].spaceIds.includes(spaceId)),
   );
-  return preferred ? [preferred, ...entries.filter((entry) => entry !== preferred)] : entries;
+  return preferredEntry ? [preferredEntry, ...entries.filter((entry) => entry !== preferredEntry)] : entries;
 }
 
 /**

@@ -10,7 +10,7 @@ import { runInTimeSlices } from '../routing/timeSlicing';
  * @property {string | null} nextHall Set when the following stop is in another hall.
  */
 
-/** Further legs would fill every aisle and tell nothing. */
+/** More legs than this overlap in every aisle and cannot be distinguished. */
 const MAX_LEG_COUNT = 100;
 
 function* generateSteps({ hallLayout, hall, stops, startSpaceIds }) {

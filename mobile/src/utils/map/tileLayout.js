@@ -21,7 +21,7 @@ function fitCut(maxWidth, maxHeight) {
   return { width: Math.round(width), height: Math.round(width / CUT_ASPECT_RATIO) };
 }
 
-/** A name is worth more than padding, so the first two lines may take the full height. */
+/** The name has priority over `TILE_PADDING`, so the first two lines may take the full `height`. */
 function countLines(height, lineHeight) {
   const minLineCount = height >= lineHeight * 2 ? 2 : 1;
   return Math.max(minLineCount, Math.floor((height - TILE_PADDING) / lineHeight));

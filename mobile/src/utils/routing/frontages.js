@@ -50,10 +50,10 @@ function splitSide(floorPlan, barrier, sideIndex, segment) {
   }
 
   const frontLine = { direction: segment.direction, offset: segment.offset + minAisleWidth };
-  const blocked = clipPolygonToStrip(collision.barrier.corners, frontLine, minAisleWidth);
+  const blockedExtent = clipPolygonToStrip(collision.barrier.corners, frontLine, minAisleWidth);
   return [
-    ...splitSide(floorPlan, barrier, sideIndex, { ...segment, end: blocked.start }),
-    ...splitSide(floorPlan, barrier, sideIndex, { ...segment, start: blocked.end }),
+    ...splitSide(floorPlan, barrier, sideIndex, { ...segment, end: blockedExtent.start }),
+    ...splitSide(floorPlan, barrier, sideIndex, { ...segment, start: blockedExtent.end }),
   ];
 }
 

@@ -8,9 +8,7 @@ import { findOpenSideLane } from './openSides';
 import { createPathSearch } from './pathSearch';
 
 /**
- * @typedef {object} HallLayout
- * @property {import('@meguri/common/schema').Space[]} spaces
- * @property {import('@meguri/common/schema').Landmark[]} landmarks
+ * @typedef {import('@meguri/common/map/hallPlan').HallLayout} HallLayout
  * @typedef {object} Leg
  * @property {import('./lines').Point[]} points A straight line if the leg is not reachable.
  * @property {number} length In map units.

@@ -1,6 +1,6 @@
+import { findConnectedComponents } from '@meguri/common/map/connectedComponents';
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
 import { createBox, extendBox, getHeight, getWidth, padBox } from './boxes';
-import { findConnectedComponents } from './connectedComponents';
 
 /**
  * @typedef {import('./boxes').Box} Box

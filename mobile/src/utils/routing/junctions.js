@@ -1,5 +1,5 @@
+import { findConnectedComponents } from '@meguri/common/map/connectedComponents';
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
-import { findConnectedComponents } from './connectedComponents';
 import { getPointAt, getSegmentBounds, intersectSegments, projectOntoAxis } from './lines';
 
 /**

@@ -9,18 +9,18 @@ const MAX_SPACES_PER_TABLE = 2;
 function listExposedSides({ space, barrier }, tolerance) {
   const box = padBox(createBox(space), tolerance);
   const { x, y } = convertToBoxPoint(getCenter(space), box.angle);
-  const exposed = { top: true, right: true, bottom: true, left: true };
+  const isExposed = { top: true, right: true, bottom: true, left: true };
   for (const { box: rowBox } of barrier.rows) {
     if (rowBox.minX <= x && x <= rowBox.maxX) {
-      if (rowBox.minY < box.minY) exposed.top = false;
-      if (rowBox.maxY > box.maxY) exposed.bottom = false;
+      if (rowBox.minY < box.minY) isExposed.top = false;
+      if (rowBox.maxY > box.maxY) isExposed.bottom = false;
     }
     if (rowBox.minY <= y && y <= rowBox.maxY) {
-      if (rowBox.minX < box.minX) exposed.left = false;
-      if (rowBox.maxX > box.maxX) exposed.right = false;
+      if (rowBox.minX < box.minX) isExposed.left = false;
+      if (rowBox.maxX > box.maxX) isExposed.right = false;
     }
   }
-  return [exposed.top, exposed.right, exposed.bottom, exposed.left];
+  return [isExposed.top, isExposed.right, isExposed.bottom, isExposed.left];
 }
 
 function isRowHorizontal({ space, row, barrier }) {

@@ -24,8 +24,8 @@ export function useDrawnCamera({ x, y, scale }, initialCamera, viewport) {
     (camera, previousCamera) => {
       if (!previousCamera) return;
       clearTimeout(settleTimeoutId.get());
-      const committed = committedCamera.get();
-      if (committed && isCanvasStale(committed, camera, viewport)) {
+      const canvasCamera = committedCamera.get();
+      if (canvasCamera && isCanvasStale(canvasCamera, camera, viewport)) {
         committedCamera.set(null);
         scheduleOnRN(setDrawnCamera, camera);
         return;
