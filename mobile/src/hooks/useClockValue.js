@@ -6,7 +6,7 @@ const UPDATE_INTERVAL_MS = 30_000;
 
 /**
  * Returns a value derived from the server's current time, and re-renders only when that value changes.
- * @param {(nowMs: number) => unknown} selectValue Must be stable and return a primitive.
+ * @param {(nowMs: number) => unknown} selectValue Must be memoized and return a primitive.
  */
 export function useClockValue(selectValue) {
   const getServerNow = useServerClock();
@@ -14,6 +14,7 @@ export function useClockValue(selectValue) {
 
   useEffect(() => {
     const updateValue = () => setValue(selectValue(getServerNow()));
+    updateValue();
     const timer = setInterval(updateValue, UPDATE_INTERVAL_MS);
     // Timers are suspended in the background.
     const subscription = AppState.addEventListener('change', updateValue);

@@ -18,6 +18,7 @@ async function renderCirclesOnDay1() {
   const routes = { 'GET /events/1/catalog': createCatalogResponse(LISTINGS) };
   await renderApp({ path: 'events/1/circles', routes });
   await screen.findByText('3 circles');
+  return routes;
 }
 
 async function resumeAppAt(timestamp) {
@@ -44,9 +45,21 @@ test('a selected day is kept while the date does not change', async () => {
   expect(screen.getByText('4 circles')).toBeVisible();
 });
 
+test("Circles moves to day 2 as soon as the organizer moves the event's dates", async () => {
+  const routes = await renderCirclesOnDay1();
+  const event = { startDate: '2037-08-13', endDate: '2037-08-14' };
+  routes['GET /events/1/catalog'] = createCatalogResponse(LISTINGS, { catalogVersion: 2, event });
+
+  await resumeAppAt(DAY_1_MORNING);
+
+  await screen.findByText('Thu 13 – Fri 14 August');
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Check Records');
+});
+
 test('My checks moves to the new day', async () => {
-  await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 4 }] });
+  const { routes } = await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 4 }] });
   await waitFor(() => expect(listRowNames()).toEqual(['Lamp', 'Records']));
+  routes['GET /checks'].serverTime = DAY_2_MORNING;
 
   await resumeAppAt(DAY_2_MORNING);
 
