@@ -48,9 +48,12 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
 
   function scheduleRefresh(eventId) {
     if (refreshTimers.has(eventId)) return;
-    const timer = setTimeout(() => {
+    const timer = setTimeout(async () => {
       refreshTimers.delete(eventId);
-      queryClient.invalidateQueries({ queryKey: getRefreshKey(getCatalogKey(eventId)) });
+      const queryKey = getRefreshKey(getCatalogKey(eventId));
+      // Invalidation alone joins a query's first fetch, whose response can be older than the update.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.invalidateQueries({ queryKey });
     }, Math.random() * MAX_REFRESH_DELAY_MS);
     refreshTimers.set(eventId, timer);
   }
