@@ -19,12 +19,17 @@ export function useOfflineCopy(eventId) {
   const saveMutation = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
   const pauseMutation = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
 
+  function startDownload() {
+    pauseMutation.reset();
+    saveMutation.mutate();
+  }
+
   return {
     status,
     progress: download?.progress,
     error: saveMutation.error ?? pauseMutation.error ?? (status === 'pending' ? download?.error : null),
     isPausing: pauseMutation.isPending,
-    startDownload: () => saveMutation.mutate(),
+    startDownload,
     pauseDownload: () => pauseMutation.mutate(),
   };
 }

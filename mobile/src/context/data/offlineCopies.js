@@ -145,8 +145,10 @@ export function createOfflineCopies({
   function removeEvent(eventId) {
     return getTaskQueue(eventId).runPreemptingTask(async () => {
       if (!(await getStatus(eventId))) return;
-      // An interrupted removal must not appear as a complete copy.
-      await setStatus(eventId, 'paused');
+      // An interrupted removal must not appear as a complete copy. On a full disk, files must be deleted first.
+      await setStatus(eventId, 'paused').catch((error) => {
+        if (error.code !== 'storage_full') throw error;
+      });
       queuedCatalogUrls.delete(eventId);
       await imageStore.replaceImages(eventId, 'product', []);
       await imageStore.replaceImages(eventId, 'catalog', []);

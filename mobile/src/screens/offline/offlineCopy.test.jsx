@@ -109,6 +109,21 @@ test('a cancelled download can be resumed', async () => {
   await waitFor(() => expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY));
 });
 
+test('a download that could not be cancelled on a full disk shows as saved after it is resumed', async () => {
+  const { adapters, fileStorage } = await openOffer();
+  fileStorage.downloadFile.mockImplementationOnce(waitUntilAborted);
+  await pressButton('Download 4.0 MB');
+  await screen.findByText('0 of 4');
+  adapters.sqlite.setDiskFull(true);
+  await pressButton('Cancel download');
+  await screen.findByText(/out of storage/);
+  adapters.sqlite.setDiskFull(false);
+
+  await pressButton('Resume download');
+
+  expect(await screen.findByRole('heading', { name: 'Saved offline' })).toBeOnTheScreen();
+});
+
 test('an interrupted download finishes after a restart without the event being opened', async () => {
   const { adapters, fileStorage } = await openOffer();
   fileStorage.downloadFile.mockRejectedValueOnce(new Error('Connection lost'));
@@ -143,6 +158,18 @@ describe('Saved events', () => {
     const { fileStorage } = await saveAndRemoveEvent();
 
     expect(fileStorage.listFileNames()).toEqual([]);
+  });
+
+  test('an event can be removed on a full disk', async () => {
+    const { adapters, fileStorage } = await saveEvent();
+    await pressButton('Manage saved events');
+    await pressButton('Remove Summer Market');
+    adapters.sqlite.setDiskFull(true);
+    jest.spyOn(fileStorage, 'deleteFile').mockImplementation(async () => adapters.sqlite.setDiskFull(false));
+
+    await pressButton('Remove from this phone');
+
+    expect(await screen.findByText('No saved events')).toBeOnTheScreen();
   });
 
   test('an event that is removed while open and then saved again opens offline', async () => {
