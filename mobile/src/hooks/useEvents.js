@@ -1,6 +1,7 @@
 import { getEventsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readEventList, saveEventList } from '../database/events';
+import { runInBackground } from '../services/backgroundTask';
 import { fetchEvents } from '../services/events';
 import { useOfflineQuery } from './useOfflineQuery';
 
@@ -10,16 +11,17 @@ function useEventList({ refreshesOnMount } = {}) {
     queryKey: getEventsKey(),
     refreshesOnMount,
     async readStoredData() {
-      await clock.loadOffset();
+      // The offset is in user.db. If that is unreadable, the list renders by the device's clock.
+      await clock.loadOffset().catch(() => {});
       return readEventList(catalogDatabase);
     },
     async refreshData({ publishData }) {
       const { serverTime, events } = await fetchEvents(api);
       const eventList = { events, savedAt: Date.now() };
       // The offset applies at once, so the application windows of `events` render by the server's clock.
-      const offsetWrite = clock.updateOffset(serverTime);
+      runInBackground(clock.updateOffset(serverTime));
       publishData(eventList);
-      await Promise.all([offsetWrite, saveEventList(catalogDatabase, eventList)]);
+      await saveEventList(catalogDatabase, eventList);
     },
   });
 }

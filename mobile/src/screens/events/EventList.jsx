@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyView from '../../components/EmptyView';
 import OfflineBanner from '../../components/OfflineBanner';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -13,7 +14,7 @@ import FeaturedEvents from './FeaturedEvents';
 const FEATURED_EVENT_COUNT = 3;
 
 /** @param {{events: import('@meguri/common/schema').Event[]}} props */
-export default function EventList({ events, savedAt, onRefresh }) {
+export default function EventList({ events, savedAt, refreshError, onRefresh }) {
   const { t } = useTranslation();
   const nowMs = useNow();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -27,7 +28,8 @@ export default function EventList({ events, savedAt, onRefresh }) {
 
   const header = (
     <>
-      <OfflineBanner savedAt={savedAt} style={styles.banner} />
+      <OfflineBanner savedAt={savedAt} style={styles.notice} />
+      <RefreshErrorNotice error={refreshError} style={styles.notice} onRetry={onRefresh} />
       {upcomingEvents.length > 0 && (
         <>
           <SectionTitle title={t('events.featured')} />
@@ -69,6 +71,6 @@ function SectionTitle({ title }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: spacing.lg },
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   sectionTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -34,7 +34,7 @@ function EventsContent() {
 
   if (!events && error) return <ErrorView error={error} onRetry={refetch} />;
   if (!events) return <EventsSkeleton />;
-  return <EventList events={events} savedAt={savedAt} onRefresh={refetch} />;
+  return <EventList events={events} savedAt={savedAt} refreshError={error} onRefresh={refetch} />;
 }
 
 const styles = StyleSheet.create({

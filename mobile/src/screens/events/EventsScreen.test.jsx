@@ -1,8 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
 
 function renderEvents(events) {
   return renderApp({ routes: { 'GET /events': createEventsResponse(events) } });
@@ -53,6 +54,28 @@ test('pulling to refresh shows a new event', async () => {
   routes['GET /events'] = createEventsResponse([TEST_EVENT]);
 
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Coming up')).toBeVisible();
+});
+
+test('a refresh that the server fails shows its message above the stored events', async () => {
+  const routes = { 'GET /events': createEventsResponse([TEST_EVENT]) };
+  await renderApp({ routes });
+  await screen.findByText('Coming up');
+  routes['GET /events'] = refuseWith(500, { code: 'internal', message: 'The server failed.' });
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('The server failed.')).toBeVisible();
+  expect(screen.getByText('Coming up')).toBeVisible();
+});
+
+test('the stored events show offline when user.db is corrupt', async () => {
+  const { adapters } = await renderEvents([TEST_EVENT]);
+  await screen.findByText('Coming up');
+  await adapters.sqlite.corruptDatabase('user.db');
+
+  await restartApp(adapters);
 
   expect(await screen.findByText('Coming up')).toBeVisible();
 });
