@@ -6,7 +6,6 @@ export const VideoView = View;
 export function useVideoPlayer() {
   const [player] = useState(() => ({
     status: 'readyToPlay',
-    playing: false,
     play: jest.fn(),
     pause: jest.fn(),
     addListener: () => ({ remove: jest.fn() }),

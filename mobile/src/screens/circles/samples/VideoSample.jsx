@@ -2,10 +2,16 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import EmptyView from '../../../components/EmptyView';
 import { spacing } from '../../../constants/theme';
 import { useMediaUri } from '../../../hooks/useMediaUri';
+
+/**
+ * Android's full screen is a separate activity. It keeps a buffering video running when the user leaves the app,
+ * and reports that to neither `AppState` nor the player.
+ */
+const FULLSCREEN_OPTIONS = { enable: Platform.OS !== 'android' };
 
 /** Plays a video sample with the system's controls. `useVideoPlayer` releases the player on unmount. */
 export default function VideoSample({ url }) {
@@ -20,9 +26,8 @@ export default function VideoSample({ url }) {
 
   useEffect(() => {
     // On Android, expo-video pauses only a playing video, so a buffering one would start in the background.
-    // `playing` is checked because Android also reports `background` on entering full screen.
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background' && !player.playing) player.pause();
+      if (appState === 'background') player.pause();
     });
     return () => subscription.remove();
   }, [player]);
@@ -46,6 +51,7 @@ export default function VideoSample({ url }) {
         player={player}
         contentFit="contain"
         nativeControls
+        fullscreenOptions={FULLSCREEN_OPTIONS}
         style={styles.video}
       />
     </View>
