@@ -5,8 +5,6 @@ import { deleteCatalog, readProducts } from '../database/catalogs';
 import { useEventSubscription } from './useLiveUpdates';
 import { useOfflineQuery } from './useOfflineQuery';
 
-const NO_PRODUCTS = [];
-
 /**
  * All callers share one catalog and one download. `progress` runs from 0 to 1 during a first download.
  * @returns {{catalog: import('../utils/catalog/createCatalog').Catalog | undefined, error: Error | null,
@@ -30,7 +28,7 @@ export function useCatalog(eventId) {
   return { catalog: data?.catalog, savedAt: data?.savedAt, error, progress, refetch };
 }
 
-/** @returns {import('@meguri/common/schema').CatalogProduct[]} From the stored catalog; empty while loading. */
+/** @returns {import('@meguri/common/schema').CatalogProduct[] | undefined} Undefined until read from the device. */
 export function useCatalogProducts(eventId, participationId) {
   const { catalogDatabase, catalogUpdater } = useDataServices();
   const { catalog } = useCatalog(eventId);
@@ -46,7 +44,7 @@ export function useCatalogProducts(eventId, participationId) {
     }
   }
 
-  const { data: products = NO_PRODUCTS } = useQuery({
+  const { data: products } = useQuery({
     queryKey: [...getProductsKey(eventId), participationId],
     queryFn: loadProducts,
     enabled: Boolean(catalog && participationId),

@@ -16,7 +16,7 @@ export default function PlannedPurchases({ eventId, participationId, lineCount =
 
   function describeItem({ title, quantity, productId }) {
     const description = quantity > 1 ? `${title} ×\u00A0${quantity}` : title;
-    const isSoldOut = products.some((product) => product.id === productId && product.soldOut);
+    const isSoldOut = products?.some((product) => product.id === productId && product.soldOut);
     return isSoldOut ? t('map.soldOutItem', { description }) : description;
   }
 

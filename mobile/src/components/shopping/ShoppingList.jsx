@@ -36,7 +36,7 @@ export default function ShoppingList({ eventId, participationId, children }) {
           key={item.id}
           eventId={eventId}
           item={item}
-          isSoldOut={products.some((product) => product.id === item.productId && product.soldOut)}
+          isSoldOut={products?.some((product) => product.id === item.productId && product.soldOut)}
           onEdit={() => openEditor(item)}
         />
       ))}

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { Image } from 'expo-image';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
 import { changeAppState } from '../../../../test/deviceEvents';
 import { listRequestBodies } from '../../../../test/httpStub';
@@ -42,6 +43,13 @@ function renderDetail({ circleId = 1, checks = [], routes } = {}) {
   });
 }
 
+async function openVideo() {
+  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
+  await pressButton('試し読み');
+  await pressControl('radio', 'Video sample');
+  return screen.getByTestId('video-sample');
+}
+
 function listSentMemos(requests) {
   const edits = listRequestBodies(requests, 'PUT /checks').flatMap((body) => body.edits);
   return edits.map((edit) => edit.memo);
@@ -66,11 +74,30 @@ test('product prices show without a connection', async () => {
   expect(await screen.findByText('¥1,200')).toBeVisible();
 });
 
+test('a circle is not described as having no products while they load', async () => {
+  await renderDetail({ circleId: 2 });
+  await screen.findByText('No products listed yet.');
+
+  await pressButton('Previous circle');
+
+  expect(screen.queryByText('No products listed yet.')).toBeNull();
+});
+
 test('an external link is shown as text', async () => {
   await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
 
   expect(await screen.findByText('https://example.com/lamp')).toBeVisible();
   expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('the icon is shown without a profile text or links', async () => {
+  const detail = { ...DETAIL, bio: '', links: [], iconUrl: '/media/icon.png' };
+  await renderDetail({ routes: { 'GET /circles/1': detail } });
+  await screen.findByText('Artworks');
+
+  const uris = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
+
+  expect(uris).toContain('https://api.example.com/media/thumbnails/icon.jpg');
 });
 
 test('choosing a color checks the circle in that color', async () => {
@@ -148,34 +175,19 @@ test('a product opens its image followed by its sample pages', async () => {
 });
 
 test('an artwork with a video offers the player', async () => {
-  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
-  await pressButton('試し読み');
-
-  await pressControl('radio', 'Video sample');
-
-  expect(screen.getByTestId('video-sample')).toBeVisible();
+  expect(await openVideo()).toBeVisible();
 });
 
-async function openVideoPlayer() {
-  await renderDetail({ routes: { 'GET /circles/1': DETAIL } });
-  await pressButton('試し読み');
-  await pressControl('radio', 'Video sample');
-  return screen.getByTestId('video-sample').props.player;
-}
-
 test('a buffering video is paused when the app enters the background', async () => {
-  const player = await openVideoPlayer();
+  const { player } = (await openVideo()).props;
 
   await changeAppState('background');
 
   expect(player.pause).toHaveBeenCalledTimes(1);
 });
 
-test('a playing video continues in full screen, which Android reports as the background', async () => {
-  const player = await openVideoPlayer();
-  player.playing = true;
+test('full screen is offered on iOS only', async () => {
+  const video = await openVideo();
 
-  await changeAppState('background');
-
-  expect(player.pause).not.toHaveBeenCalled();
+  expect(video).toHaveProp('fullscreenOptions', { enable: Platform.select({ ios: true, android: false }) });
 });

@@ -24,8 +24,8 @@ export default function ProductSection({ eventId, participationId, detail }) {
   return (
     <>
       <Section title={t('circleDetail.products')}>
-        {products.length === 0 && <AppText color="textSecondary">{t('circleDetail.noProducts')}</AppText>}
-        {products.map(renderProduct)}
+        {products?.length === 0 && <AppText color="textSecondary">{t('circleDetail.noProducts')}</AppText>}
+        {products?.map(renderProduct)}
       </Section>
       <Section title={t('shopping.title')}>
         <ShoppingList eventId={eventId} participationId={participationId} />

@@ -5,15 +5,18 @@ import MediaImage from '../../../components/MediaImage';
 import { radii, spacing } from '../../../constants/theme';
 
 /**
- * Shows a circle's icon, profile text and links. Links are selectable text and never open.
- * @param {{circle: Pick<import('@meguri/common/schema').CircleDetail, 'bio' | 'links' | 'iconUrl'>}} props
+ * Shows a circle's icon with its profile text and links, or else its name. Links are selectable text and never open.
+ * @param {{circle: Pick<import('@meguri/common/schema').CircleDetail, 'name' | 'bio' | 'links' | 'iconUrl'>}} props
  */
-export default function ProfileSection({ circle: { bio, links, iconUrl } }) {
-  if (bio === '' && links.length === 0) return null;
+export default function ProfileSection({ circle: { name, bio, links, iconUrl } }) {
+  const hasText = bio !== '' || links.length > 0;
+
+  if (!hasText && !iconUrl) return null;
   return (
     <View style={styles.profile}>
       {iconUrl && <MediaImage url={iconUrl} style={styles.icon} />}
       <View style={styles.text}>
+        {!hasText && <AppText variant="bodyStrong">{name}</AppText>}
         {bio !== '' && <AppText selectable>{bio}</AppText>}
         {links.map((link, index) => (
           <View key={index} style={styles.link}>
@@ -31,6 +34,6 @@ export default function ProfileSection({ circle: { bio, links, iconUrl } }) {
 const styles = StyleSheet.create({
   profile: { flexDirection: 'row', gap: spacing.md },
   icon: { width: 40, height: 40, borderRadius: radii.full },
-  text: { flex: 1, minWidth: 0, gap: 6 },
+  text: { flex: 1, minWidth: 0, justifyContent: 'center', gap: 6 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
