@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
+import { FIRST_SYNC_TIMEOUT_MS } from '../constants/timeouts';
 import { useDataServicesGetter } from '../context/DataContext';
 import { useRequireSignIn } from '../context/SignInPromptContext';
-
-const FIRST_SYNC_TIMEOUT_MS = 3000;
 
 async function waitForSync(syncEngine, eventId) {
   let timer;

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import OfflineBanner from '../../components/OfflineBanner';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import { sizes, spacing } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStoredSetting } from '../../hooks/useStoredSetting';
@@ -17,9 +18,9 @@ import { useCircleFilters } from './useCircleFilters';
 const BANNER_COLLAPSE_DISTANCE = 140;
 
 /** The event's home: a banner that scrolls away, search controls that stay, and the matching circles. */
-export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
+export default function CircleBrowser({ catalog, savedAt, refreshError, onRefresh }) {
   const { event } = catalog;
-  const { filters, appliedFilters, updateFilters, clearFilters } = useCircleFilters(event);
+  const { filters, appliedFilters, updateFilters, clearFilters } = useCircleFilters(catalog);
   const [viewMode, setViewMode] = useStoredSetting('circleViewMode', 'list');
   const insets = useSafeAreaInsets();
   const [width, setWidth] = useState(useSafeAreaFrame().width);
@@ -48,6 +49,7 @@ export default function CircleBrowser({ catalog, savedAt, onRefresh }) {
         {hasBanner && <EventBanner event={event} />}
       </View>
       <OfflineBanner eventId={event.id} savedAt={savedAt} style={styles.notice} />
+      <RefreshErrorNotice error={refreshError} style={styles.notice} onRetry={onRefresh} />
       <ChecklistErrorNotice eventId={event.id} style={styles.notice} />
     </>
   );

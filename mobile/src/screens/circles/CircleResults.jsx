@@ -29,8 +29,7 @@ export default function CircleResults({
     () => catalog.searchParticipations({ ...filters, participationIds: checkedIds }),
     [catalog, filters, checkedIds],
   );
-  const query = filters.query.trim();
-  const isRanked = query !== '';
+  const isRanked = filters.query.trim() !== '';
   const items = useMemo(
     () => (isGrid ? createGridRows(catalog, participationIds, isRanked) : participationIds),
     [catalog, participationIds, isGrid, isRanked],
@@ -67,7 +66,9 @@ export default function CircleResults({
           )}
         </>
       }
-      ListEmptyComponent={<NoCirclesView catalog={catalog} query={query} onClearFilters={onClearFilters} />}
+      ListEmptyComponent={
+        <NoCirclesView catalog={catalog} filters={filters} onClearFilters={onClearFilters} />
+      }
       {...listProps}
     />
   );

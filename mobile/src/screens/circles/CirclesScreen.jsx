@@ -19,5 +19,5 @@ export default function CirclesScreen() {
       </Screen>
     );
   }
-  return <CircleBrowser catalog={catalog} savedAt={savedAt} onRefresh={refetch} />;
+  return <CircleBrowser catalog={catalog} savedAt={savedAt} refreshError={error} onRefresh={refetch} />;
 }

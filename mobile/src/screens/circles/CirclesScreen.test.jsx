@@ -3,11 +3,14 @@ import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { createDeferred } from '../../../test/deferred';
-import { listRequestBodies } from '../../../test/httpStub';
+import { changeAppState } from '../../../test/deviceEvents';
+import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+// On a busy machine the real value can elapse while a test withholds `GET /checks`.
+jest.mock('../../constants/timeouts', () => ({ FIRST_SYNC_TIMEOUT_MS: 60_000 }));
 
 const CATALOG = createCatalogResponse([
   { name: '星屑ランプ', repNameKana: 'やまだ', spaceCodes: ['East A-01a'] },
@@ -15,12 +18,15 @@ const CATALOG = createCatalogResponse([
   { name: '海猫通信', day: 2, spaceCodes: ['West あ-01a'] },
 ]);
 
-function renderCircles({ user, routes } = {}) {
-  return renderApp({
-    path: 'events/1/circles',
-    user,
-    routes: { 'GET /events/1/catalog': CATALOG, ...routes },
-  });
+async function renderCircles({ user, routes: routeOverrides } = {}) {
+  const routes = { 'GET /events/1/catalog': CATALOG, ...routeOverrides };
+  return { ...(await renderApp({ path: 'events/1/circles', user, routes })), routes };
+}
+
+async function refreshCatalog(routes, response) {
+  routes['GET /events/1/catalog'] = response;
+  await changeAppState('background');
+  await changeAppState('active');
 }
 
 function listImageUris() {
@@ -54,6 +60,35 @@ test.each([
   await pressControl('radio', optionName);
 
   expect(await findOnlyResult()).toHaveAccessibleName(`Check ${expectedName}`);
+});
+
+test.each([
+  ['Day', 'Day 2'],
+  ['Hall', 'West'],
+  ['Genre', 'Poetry'],
+])('the %s filter "%s" ends when the organizer removes that value', async (filterName, optionName) => {
+  const { routes } = await renderCircles();
+  await pressButton(filterName);
+  await pressControl('radio', optionName);
+  const listings = [{ spaceCodes: ['East A-01a'] }, { spaceCodes: ['East A-01b'] }];
+
+  await refreshCatalog(
+    routes,
+    createCatalogResponse(listings, { catalogVersion: 2, event: { endDate: '2037-08-14' } }),
+  );
+
+  expect(await screen.findByText('2 circles')).toBeVisible();
+});
+
+test('the Hall filter ends when its chip disappears with the last other hall', async () => {
+  const { routes } = await renderCircles();
+  await pressButton('Hall');
+  await pressControl('radio', 'West');
+  const listings = [{ spaceCodes: ['West あ-01a'] }, { spaceCodes: [] }];
+
+  await refreshCatalog(routes, createCatalogResponse(listings, { catalogVersion: 2 }));
+
+  expect(await screen.findByText('2 circles')).toBeVisible();
 });
 
 test('the Checked filter leaves checked circles', async () => {
@@ -91,6 +126,35 @@ test('"Clear filters" shows every circle again', async () => {
   await pressButton('Clear filters');
 
   expect(await screen.findByText('3 circles')).toBeVisible();
+});
+
+describe('a search whose only match is on another day', () => {
+  beforeEach(async () => {
+    await renderCircles();
+    await pressButton('Day');
+    await pressControl('radio', 'Day 1');
+    await fireEventAsync.changeText(screen.getByRole('searchbox'), '海猫');
+  });
+
+  test('names the filters as the reason', async () => {
+    expect(await screen.findByText('No circle matches these filters.')).toBeVisible();
+  });
+
+  test('shows that match after "Clear filters"', async () => {
+    await pressButton('Clear filters');
+
+    expect(await findOnlyResult()).toHaveAccessibleName('Check 海猫通信');
+  });
+});
+
+test('a refresh that the server fails shows its message above the stored circles', async () => {
+  const { routes } = await renderCircles();
+  await screen.findByText('3 circles');
+
+  await refreshCatalog(routes, refuseWith(500, { code: 'internal', message: 'The server failed.' }));
+
+  expect(await screen.findByText('The server failed.')).toBeVisible();
+  expect(screen.getByText('3 circles')).toBeVisible();
 });
 
 test('the grid groups cuts by block', async () => {

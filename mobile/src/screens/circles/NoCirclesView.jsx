@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
+import { hasActiveFilter } from './useCircleFilters';
 
-export default function NoCirclesView({ catalog, query, onClearFilters }) {
+export default function NoCirclesView({ catalog, filters, onClearFilters }) {
   const { t } = useTranslation();
 
   if (catalog.participationCount === 0) {
@@ -11,7 +12,11 @@ export default function NoCirclesView({ catalog, query, onClearFilters }) {
     <EmptyView
       icon="search"
       title={t('circles.noResultsTitle')}
-      message={query ? t('circles.noResultsForQuery', { query }) : t('circles.noResultsForFilters')}
+      message={
+        hasActiveFilter(filters)
+          ? t('circles.noResultsForFilters')
+          : t('circles.noResultsForQuery', { query: filters.query.trim() })
+      }
       actionLabel={t('circles.clearFilters')}
       onAction={onClearFilters}
     />
