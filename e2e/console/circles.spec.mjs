@@ -163,6 +163,34 @@ test('clearing the search lists every circle again', async ({ page }) => {
   await expect(page.getByText('1–3 of 3')).toBeVisible();
 });
 
+test('clearing a search without results shows the loading state, not an empty event', async ({
+  page,
+  event,
+  openConsole,
+}) => {
+  await openConsole({ path: `/events/${event.id}/circles?query=none` });
+  await expect(page.getByText('No results for “none”')).toBeVisible();
+  await page.route('**/participations?*', () => {});
+
+  await getButton(page, 'Clear filters').click();
+
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByText('No circles yet')).toBeHidden();
+});
+
+test('an editor keeps its text when a refresh removes its row from the list', async ({ page }) => {
+  await openEditor(page, 'Profile');
+  await page.getByLabel('Profile text').fill('書きかけ');
+  await page.route('**/participations?*', (route) =>
+    route.fulfill({ json: { participations: [], totalCount: 0 } }),
+  );
+
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('No circles yet')).toBeVisible();
+  await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
+});
+
 test.describe('an added artwork', () => {
   test.beforeEach(async ({ page }) => {
     await openEditor(page, 'Artworks');
@@ -188,14 +216,4 @@ test.describe('an added artwork', () => {
 
     expect((await fetchPublicDetail(server, event)).artworks).toEqual([]);
   });
-});
-
-test('Escape asks before it discards typed text', async ({ page }) => {
-  await openEditor(page, 'Profile');
-  await page.getByLabel('Profile text').fill('書きかけ');
-
-  await page.keyboard.press('Escape');
-  await submitDialog(page, 'Keep editing');
-
-  await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
 });

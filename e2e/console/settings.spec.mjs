@@ -42,6 +42,20 @@ test('a chosen banner is saved with the settings', async ({ server, page, event 
   expect((await server.api.get(`/events/${event.id}`)).bannerUrl).toMatch(/^\/media\//);
 });
 
+test('text that is typed during a save stays, as an unsaved change', async ({ page }) => {
+  await page.getByLabel('Venue').fill('Lakeside Hall');
+  const pendingSave = new Promise((resolve) => page.route('**/admin/events/*', resolve, { times: 1 }));
+  await getButton(page, 'Save').click();
+  const saveRoute = await pendingSave;
+
+  await page.getByLabel('Terms').fill('No open flames.');
+  await saveRoute.continue();
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('Terms')).toHaveValue('No open flames.');
+  await expect(page.getByText('You have unsaved changes.')).toBeVisible();
+});
+
 test('the server’s refusal is shown at its field', async ({ page }) => {
   const field = page.getByRole('textbox', { name: 'Applications close' });
   await field.fill('2020-01-01 00:00');

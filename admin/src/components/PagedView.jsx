@@ -1,9 +1,10 @@
 import Pagination from './Pagination';
 import QueryView from './QueryView';
+import Skeleton from './Skeleton';
 
 /** Renders `children(data)` above the page controls, or the loading, error or empty state of a paged `query`. */
 export default function PagedView({ query, page, onPageChange, emptyView, children }) {
-  if (query.data?.totalCount === 0) return emptyView;
+  if (query.data?.totalCount === 0) return query.isPlaceholderData ? <Skeleton /> : emptyView;
   return (
     <QueryView query={query}>
       {(data) => (

@@ -9,11 +9,19 @@ import { moveToastsToTop } from '../Toasts';
 
 const SIZE_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-4xl', wide: 'max-w-6xl' };
 
+/** Reopens all mounted dialogs, oldest first, because `showModal` puts a dialog above those that are open. */
+function reopenDialogs() {
+  const dialogs = [...document.querySelectorAll('dialog')];
+  for (const dialog of dialogs.toReversed()) dialog.close();
+  for (const dialog of dialogs) dialog.showModal();
+  moveToastsToTop();
+}
+
 /**
  * A modal that is open while it is mounted. The browser traps the focus and restores it afterwards.
- * Without `onClose`, it cannot be dismissed.
+ * Without `onClose`, or while `isBusy`, it cannot be dismissed.
  */
-export default function Dialog({ title, description, size = 'medium', footer, onClose, children }) {
+export default function Dialog({ title, description, size = 'medium', footer, isBusy, onClose, children }) {
   const { t } = useTranslation();
   const dialogRef = useRef(null);
   const id = useId();
@@ -33,12 +41,12 @@ export default function Dialog({ title, description, size = 'medium', footer, on
     // A nested dialog and a dismissed file picker also send `cancel` here.
     if (cancelEvent.target !== dialogRef.current) return;
     cancelEvent.preventDefault();
-    onClose?.();
+    if (!isBusy) onClose?.();
   }
 
   // Browsers ignore `preventDefault` on a repeated Escape, which would hide a dialog that is still mounted.
-  function reopenDialog() {
-    if (dialogRef.current?.open === false) dialogRef.current.showModal();
+  function handleClose() {
+    if (dialogRef.current?.open === false) reopenDialogs();
   }
 
   return createPortal(
@@ -47,7 +55,7 @@ export default function Dialog({ title, description, size = 'medium', footer, on
       aria-labelledby={`${id}-title`}
       aria-describedby={`${id}-description`}
       onCancel={handleCancel}
-      onClose={reopenDialog}
+      onClose={handleClose}
       className={clsx(
         'm-auto max-h-[calc(100dvh-2rem)] w-[calc(100%-1.5rem)] flex-col rounded-[1.25rem] border bg-surface text-text shadow-2xl backdrop:bg-black/50 open:flex',
         SIZE_CLASSES[size],
@@ -58,7 +66,13 @@ export default function Dialog({ title, description, size = 'medium', footer, on
           {title}
         </h2>
         {onClose && (
-          <IconButton icon={XIcon} label={t('common.close')} className="-my-1.5 -mr-2" onClick={onClose} />
+          <IconButton
+            icon={XIcon}
+            label={t('common.close')}
+            className="-my-1.5 -mr-2"
+            disabled={isBusy}
+            onClick={onClose}
+          />
         )}
         <p id={`${id}-description`} className="mt-1 w-full leading-relaxed wrap-anywhere text-text-secondary">
           {description}

@@ -79,7 +79,7 @@ export default function DryRunDialog({
   );
 
   return (
-    <Dialog {...dialogProps} footer={footer} onClose={requestClose}>
+    <Dialog {...dialogProps} footer={footer} isBusy={isPending} onClose={requestClose}>
       <div
         className={clsx(
           'grid grid-cols-1 gap-x-6 gap-y-4',

@@ -29,7 +29,8 @@ export default function FormDialog({
       onSuccess?.(result);
     },
   });
-  const { requestClose, discardPrompt } = useDiscardPrompt(form.formState.isDirty, onClose);
+  // `onSuccess` runs while `isPending`, and may navigate.
+  const { requestClose, discardPrompt } = useDiscardPrompt(form.formState.isDirty && !isPending, onClose);
 
   const footer = (
     <DialogActions type="submit" form={formId} error={error} isLoading={isPending} onCancel={requestClose}>
@@ -37,7 +38,7 @@ export default function FormDialog({
     </DialogActions>
   );
   return (
-    <Dialog {...dialogProps} footer={footer} onClose={requestClose}>
+    <Dialog {...dialogProps} footer={footer} isBusy={isPending} onClose={requestClose}>
       <Form id={formId} form={form} onSubmit={submitForm}>
         {children}
       </Form>

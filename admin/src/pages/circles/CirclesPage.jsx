@@ -6,7 +6,6 @@ import EmptyView from '../../components/EmptyView';
 import FilterSelect from '../../components/FilterSelect';
 import NoResultsView from '../../components/NoResultsView';
 import Page from '../../components/Page';
-import PagedView from '../../components/PagedView';
 import SearchBox from '../../components/SearchBox';
 import { useParticipations } from '../../hooks/useCircles';
 import { useCurrentEvent } from '../../hooks/useEvents';
@@ -66,9 +65,7 @@ export default function CirclesPage() {
           />
           <DayFilter value={filters.day} onChange={(day) => updateFilters({ day })} />
         </div>
-        <PagedView query={query} page={page} onPageChange={setPage} emptyView={emptyView}>
-          {({ participations }) => <ParticipationTable participations={participations} />}
-        </PagedView>
+        <ParticipationTable query={query} page={page} onPageChange={setPage} emptyView={emptyView} />
       </div>
     </Page>
   );

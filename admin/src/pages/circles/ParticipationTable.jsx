@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
+import Button from '../../components/Button';
 import CircleCell from '../../components/CircleCell';
-import DialogButton from '../../components/dialogs/DialogButton';
+import PagedView from '../../components/PagedView';
 import SpaceCode from '../../components/SpaceCode';
 import Table from '../../components/Table';
 import { useFormat } from '../../hooks/useFormat';
@@ -28,7 +30,7 @@ function ParticipationBadge({ participation: { withdrawnAt, published } }) {
   );
 }
 
-function ContentButtons({ participation }) {
+function ContentButtons({ participation, onEdit }) {
   const { t } = useTranslation();
   if (participation.applicationId)
     return <span className="caption whitespace-normal xl:px-3">{t('circles.selfManaged')}</span>;
@@ -36,24 +38,29 @@ function ContentButtons({ participation }) {
   return (
     <div className="flex grid-cols-[auto_auto] justify-end justify-items-start max-sm:-mx-1.5 max-sm:flex-wrap max-sm:*:px-1.5 sm:max-xl:grid">
       {EDITORS.map(({ labelKey, Editor, countName }) => (
-        <DialogButton
+        <Button
           key={labelKey}
           isSmall
           variant="plain"
-          renderDialog={(closeDialog) => <Editor participation={participation} onClose={closeDialog} />}
+          aria-haspopup="dialog"
+          onClick={() => onEdit({ Editor, participation })}
         >
           {t(labelKey)}
           {countName && <span className="min-w-3 text-text-secondary">{participation[countName]}</span>}
-        </DialogButton>
+        </Button>
       ))}
     </div>
   );
 }
 
-/** @param {{participations: import('@meguri/common/schema').AdminParticipation[]}} props */
-export default function ParticipationTable({ participations }) {
+/**
+ * One page of participations. The open editor belongs to the table, not to a row, because a refresh can remove
+ * the row from the page.
+ */
+export default function ParticipationTable({ query, emptyView, page, onPageChange }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
+  const [editing, setEditing] = useState(null);
   const columns = [
     {
       header: t('common.circle'),
@@ -71,7 +78,14 @@ export default function ParticipationTable({ participations }) {
       header: t('common.status'),
       renderCell: (participation) => <ParticipationBadge participation={participation} />,
     },
-    { renderCell: (participation) => <ContentButtons participation={participation} /> },
+    { renderCell: (participation) => <ContentButtons participation={participation} onEdit={setEditing} /> },
   ];
-  return <Table label={t('circles.title')} columns={columns} rows={participations} />;
+  return (
+    <>
+      <PagedView query={query} page={page} onPageChange={onPageChange} emptyView={emptyView}>
+        {({ participations }) => <Table label={t('circles.title')} columns={columns} rows={participations} />}
+      </PagedView>
+      {editing && <editing.Editor participation={editing.participation} onClose={() => setEditing(null)} />}
+    </>
+  );
 }

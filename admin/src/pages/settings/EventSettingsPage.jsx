@@ -1,6 +1,8 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import Button from '../../components/Button';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard';
 import ErrorNotice from '../../components/ErrorNotice';
 import Form from '../../components/forms/Form';
 import Page from '../../components/Page';
@@ -12,7 +14,6 @@ import { convertToFormValues } from '../../utils/eventSettings';
 import ApplicationSettingsCard from './ApplicationSettingsCard';
 import DetailsCard from './DetailsCard';
 import PaymentSettingsCard from './PaymentSettingsCard';
-import UnsavedChangesGuard from './UnsavedChangesGuard';
 
 export default function EventSettingsPage() {
   const { t } = useTranslation();
@@ -22,8 +23,10 @@ export default function EventSettingsPage() {
     values: convertToFormValues(event),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     sendRequest: (api, values) => saveSettings(api, event, values),
-    onSuccess: (savedEvent) => {
+    onSuccess: (savedEvent, submittedValues) => {
+      const laterEdits = Object.entries(pickChangedFields(form.getValues(), submittedValues));
       form.reset(convertToFormValues(savedEvent), { keepDirtyValues: false, keepDirty: false });
+      for (const [name, value] of laterEdits) form.setValue(name, value, { shouldDirty: true });
       toast.success(t('common.saved'));
     },
   });

@@ -1,5 +1,5 @@
 import { useBeforeUnload, useBlocker } from 'react-router';
-import DiscardDialog from '../../components/dialogs/DiscardDialog';
+import DiscardDialog from './DiscardDialog';
 
 /** While `isDirty`, asks before a navigation, a reload or the closing of the tab. */
 export default function UnsavedChangesGuard({ isDirty }) {

@@ -1,0 +1,46 @@
+import { followSidebarLink, getTopDialog, submitDialog } from '../support/console.mjs';
+import { expect, test } from '../support/consoleFixtures.mjs';
+import { getButton } from '../support/controls.mjs';
+import { createOrganizedEvent } from '../support/organizer.mjs';
+
+test.beforeEach(async ({ server, page, openConsole }) => {
+  const { event, organizer } = await createOrganizedEvent(server);
+  await openConsole({ account: organizer, path: `/events/${event.id}` });
+  await followSidebarLink(page, 'Circles');
+  await getButton(page.getByRole('row', { name: '星屑ランプ' }), 'Profile').click();
+  await page.getByLabel('Profile text').fill('書きかけ');
+});
+
+test('Escape asks before it discards typed text', async ({ page }) => {
+  await page.keyboard.press('Escape');
+  await submitDialog(page, 'Keep editing');
+
+  await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
+});
+
+test('typed text can still be discarded after repeated presses of Escape', async ({ page }) => {
+  for (let pressCount = 0; pressCount < 5; pressCount += 1) await page.keyboard.press('Escape');
+
+  await getButton(page, 'Discard changes').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('the browser’s Back button asks before it discards typed text', async ({ page }) => {
+  await page.evaluate(() => window.history.back());
+  await submitDialog(page, 'Keep editing');
+
+  await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
+});
+
+test('a dialog cannot be dismissed while it saves, so it shows a failure', async ({ page }) => {
+  const pendingSave = new Promise((resolve) => page.route('**/profile', resolve));
+  await getButton(page, 'Save').click();
+  const saveRoute = await pendingSave;
+  await expect(getButton(page, 'Cancel')).toBeDisabled();
+
+  await page.keyboard.press('Escape');
+  await saveRoute.abort();
+
+  await expect(getTopDialog(page).getByRole('alert')).toContainText('Meguri could not be reached');
+});
