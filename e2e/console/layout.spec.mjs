@@ -1,4 +1,10 @@
-import { getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
+import {
+  followSidebarLink,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createCsvFile } from '../support/files.mjs';
@@ -111,4 +117,39 @@ test('removing a landmark keeps one that another organizer added after the page 
 
   const entrances = (await fetchCatalog()).landmarks.filter(({ kind }) => kind === 'entrance');
   expect(entrances).toMatchObject([{ label: 'North gate' }]);
+});
+
+test.describe('after another organizer removed the landmarks', () => {
+  test.beforeEach(async ({ server, page, fetchCatalog }) => {
+    await expect(getButton(page, 'Remove 入場口')).toBeVisible();
+    const { event } = await fetchCatalog();
+    const { api } = await server.createAdministrator();
+    await api.put(`/admin/events/${event.id}/landmarks`, { landmarks: [] });
+  });
+
+  test('returning from another page shows the current layout', async ({ page }) => {
+    await followSidebarLink(page, 'Circles');
+    await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
+
+    await followSidebarLink(page, 'Layout');
+
+    await expect(getButton(page, 'Add landmark')).toBeVisible();
+    await expect(getButton(page, 'Remove 入場口')).toBeHidden();
+  });
+
+  test('saving an edit of one shows the refusal', async ({ page }) => {
+    await getButton(page, 'Edit 入場口').click();
+
+    await submitDialog(page, 'Save');
+
+    await expect(page.getByText('It may have been removed.')).toBeVisible();
+  });
+
+  test('removing one again refreshes the list', async ({ page }) => {
+    await getButton(page, 'Remove 入場口').click();
+
+    await submitDialog(page, 'Remove');
+
+    await expect(getButton(page, 'Remove 入場口')).toBeHidden();
+  });
 });

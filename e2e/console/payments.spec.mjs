@@ -87,6 +87,43 @@ test('a deposit without a reference is matched manually', async ({ page, scenari
   expect((await fetchAsApplicant(application)).status).toBe('paid');
 });
 
+test('matching a deposit that a colleague has matched shows the refusal', async ({ page, scenario }) => {
+  const { organizer, application } = scenario;
+  const { id } = await importDeposit(organizer.api, application, 6780);
+  await page.reload();
+  await getButton(page, 'Match').click();
+  await organizer.api.post(`/admin/statement-rows/${id}/match`, { applicationId: application.id });
+
+  await submitDialog(page, 'Match');
+
+  await expect(page.getByText('This deposit is already matched to an application.')).toBeVisible();
+});
+
+test('a refresh updates the predicted result of a match', async ({ page, scenario }) => {
+  await importDeposit(scenario.organizer.api, scenario.application, 6780);
+  await page.reload();
+  await getButton(page, 'Match').click();
+  await expect(page.getByText('This is ¥220 short.')).toBeVisible();
+  await confirmPayment(scenario.organizer.api, scenario.application);
+
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('This money was already confirmed by hand.')).toBeVisible();
+});
+
+test('a new filter of the unpaid list starts on the first page', async ({ page }) => {
+  await page.route('**/applications?*', (route) =>
+    route.fulfill({ json: { applications: [], totalCount: 120 } }),
+  );
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+  await getButton(page, 'Next page').click();
+  await expect(page.getByText('51–100 of 120')).toBeVisible();
+
+  await page.getByLabel('Payment', { exact: true }).selectOption('Overdue');
+
+  await expect(page.getByText('1–50 of 120')).toBeVisible();
+});
+
 test('a matched short deposit leaves the remainder in the unpaid list', async ({ page, scenario }) => {
   await importDeposit(scenario.organizer.api, scenario.application, 6780);
   await page.reload();

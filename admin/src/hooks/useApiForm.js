@@ -18,6 +18,8 @@ export function useApiForm({ sendRequest, onSuccess, ...formOptions }) {
   const { mutate, isPending, error } = useApiMutation(sendRequest, {
     onSuccess,
     onError: (failure) => {
+      // The refresh that follows unmounts the form of a removed record, and an error in it.
+      if (failure.isNotFound) toast.error(failure.message);
       if (isFieldError(failure))
         form.setError(failure.field, { message: failure.message }, { shouldFocus: true });
     },

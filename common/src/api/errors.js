@@ -1,3 +1,4 @@
+const NOT_FOUND = 404;
 const CONFLICT = 409;
 const SERVICE_UNAVAILABLE = 503;
 
@@ -11,6 +12,7 @@ export class ApiError extends Error {
     this.code = code;
     this.field = field;
     this.rowErrors = rowErrors;
+    this.isNotFound = status === NOT_FOUND;
     this.isConflict = status === CONFLICT;
     this.isNetworkError = code === 'network' || code === 'timeout';
     /** The server is unreachable, overloaded or without its database: the same request can succeed later. */

@@ -1,23 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDialogMutation } from '../../hooks/useDialogMutation';
 import Dialog from './Dialog';
 import DialogActions from './DialogActions';
 import DialogButton from './DialogButton';
 
 function ConfirmDialog({ getText, isDestructive, sendRequest, onSuccess, onClose }) {
-  const { mutate, isPending, error } = useApiMutation(sendRequest, {
-    onSuccess: () => {
-      toast.success(getText('success'));
-      onClose();
-      onSuccess?.();
-    },
-    onError: ({ isConflict, message }) => {
-      // The refresh after a conflict can unmount this dialog, and its error with it.
-      if (!isConflict) return;
-      toast.error(message);
-      onClose();
-    },
+  const { mutate, isPending, error } = useDialogMutation(sendRequest, {
+    successMessage: getText('success'),
+    onSuccess,
+    onClose,
   });
   const footer = (
     <DialogActions
@@ -36,6 +27,7 @@ function ConfirmDialog({ getText, isDestructive, sendRequest, onSuccess, onClose
       title={getText('title')}
       description={getText('message')}
       footer={footer}
+      isBusy={isPending}
       onClose={onClose}
     />
   );

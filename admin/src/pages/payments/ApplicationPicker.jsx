@@ -1,13 +1,10 @@
 import { formatYen } from '@meguri/common/yen';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ApplicationBadges from '../../components/applications/ApplicationBadges';
 import Notice from '../../components/Notice';
 import QueryView from '../../components/QueryView';
 import SearchBox from '../../components/SearchBox';
 import Skeleton from '../../components/Skeleton';
-import { useApplications } from '../../hooks/useApplications';
-import { useCurrentEvent } from '../../hooks/useEvents';
 import { getOutstandingYen } from '../../utils/applications';
 import { joinCaption } from '../../utils/text';
 
@@ -29,19 +26,11 @@ function ApplicationOption({ application, name, caption, ...inputProps }) {
 }
 
 /**
- * Lists the current event's unpaid applications, or any that a search finds. `referenced` comes first: it is the
- * `StatementApplication` that a deposit's reference names, which can belong to another event.
+ * Lists the applications of `query`. `referenced` comes first: it is the `StatementApplication` that a deposit's
+ * reference names, which can belong to another event.
  */
-export default function ApplicationPicker({ referenced, selected, onSelect }) {
+export default function ApplicationPicker({ query, referenced, searchText, selectedId, onSearch, onSelect }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const filters = searchText ? { query: searchText } : { status: 'submitted_unpaid' };
-  const query = useApplications(useCurrentEvent().id, filters);
-
-  function changeSearchText(text) {
-    setSearchText(text);
-    onSelect(referenced);
-  }
 
   function renderOption(application, name, caption) {
     return (
@@ -50,8 +39,8 @@ export default function ApplicationPicker({ referenced, selected, onSelect }) {
         application={application}
         name={name}
         caption={caption}
-        checked={selected?.id === application.id}
-        onChange={() => onSelect(application)}
+        checked={selectedId === application.id}
+        onChange={() => onSelect(application.id)}
       />
     );
   }
@@ -69,7 +58,7 @@ export default function ApplicationPicker({ referenced, selected, onSelect }) {
 
   return (
     <>
-      <SearchBox label={t('applications.search')} value={searchText} onChange={changeSearchText} />
+      <SearchBox label={t('applications.search')} value={searchText} onChange={onSearch} />
       <div role="radiogroup" aria-label={t('applications.title')} className="space-y-2">
         {referenced && renderOption(referenced, referenced.circleName, referenced.eventName)}
         <QueryView query={query} skeleton={<Skeleton count={3} />}>

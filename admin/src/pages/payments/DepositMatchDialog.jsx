@@ -1,12 +1,13 @@
 import { formatYen } from '@meguri/common/yen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner';
 import Dialog from '../../components/dialogs/Dialog';
 import DialogActions from '../../components/dialogs/DialogActions';
 import Checkbox from '../../components/forms/Checkbox';
 import Notice from '../../components/Notice';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApplications } from '../../hooks/useApplications';
+import { useDialogMutation } from '../../hooks/useDialogMutation';
+import { useCurrentEvent } from '../../hooks/useEvents';
 import { useFormat } from '../../hooks/useFormat';
 import { matchStatementRow } from '../../services/statements';
 import { predictMatch } from '../../utils/applications';
@@ -36,20 +37,20 @@ function MatchOutcome({ deposit, application, isAdditional, onAdditionalChange }
 export default function DepositMatchDialog({ deposit, onClose }) {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormat();
-  const [selected, setSelected] = useState(deposit.application);
+  const [searchText, setSearchText] = useState('');
+  const [selectedId, setSelectedId] = useState(deposit.application?.id);
   const [isAdditional, setIsAdditional] = useState(false);
-  const { mutate, isPending, error } = useApiMutation(
-    (api) => matchStatementRow(api, deposit.id, { applicationId: selected.id, additional: isAdditional }),
-    {
-      onSuccess: () => {
-        toast.success(t('deposits.matched'));
-        onClose();
-      },
-    },
+  const filters = searchText ? { query: searchText } : { status: 'submitted_unpaid' };
+  const query = useApplications(useCurrentEvent().id, filters);
+  const candidates = [deposit.application, ...(query.data?.applications ?? [])].filter(Boolean);
+  const selected = candidates.find(({ id }) => id === selectedId);
+  const { mutate, isPending, error } = useDialogMutation(
+    (api) => matchStatementRow(api, deposit.id, { applicationId: selectedId, additional: isAdditional }),
+    { successMessage: t('deposits.matched'), onClose },
   );
 
-  function selectApplication(application) {
-    setSelected(application);
+  function selectApplication(applicationId) {
+    setSelectedId(applicationId);
     setIsAdditional(false);
   }
 
@@ -83,9 +84,17 @@ export default function DepositMatchDialog({ deposit, onClose }) {
         formatCalendarDate(deposit.depositDate),
       )}
       footer={footer}
+      isBusy={isPending}
       onClose={onClose}
     >
-      <ApplicationPicker referenced={deposit.application} selected={selected} onSelect={selectApplication} />
+      <ApplicationPicker
+        query={query}
+        referenced={deposit.application}
+        searchText={searchText}
+        selectedId={selectedId}
+        onSearch={setSearchText}
+        onSelect={selectApplication}
+      />
     </Dialog>
   );
 }

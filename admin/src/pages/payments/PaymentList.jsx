@@ -3,27 +3,30 @@ import { useTranslation } from 'react-i18next';
 import ApplicationBadges from '../../components/applications/ApplicationBadges';
 import ApplicationTable from '../../components/applications/ApplicationTable';
 import PaymentButtons from '../../components/applications/PaymentButtons';
+import FilterSelect from '../../components/FilterSelect';
 import NoResultsView from '../../components/NoResultsView';
 import SearchBox from '../../components/SearchBox';
 import { useApplications } from '../../hooks/useApplications';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { isApplicantErased } from '../../utils/applications';
 
-/** A searchable list of the applications that match `filters`, with their payment actions. */
-export default function PaymentList({ filters, amountColumn, emptyView, children }) {
+/**
+ * A searchable list of applications with their payment actions. `paymentSelect` has the `label`, `values` and
+ * optional `emptyLabel` of the select that changes the `payment` filter.
+ */
+export default function PaymentList({ initialFilters, paymentSelect, amountColumn, emptyView }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const [page, setPage] = useState(1);
-  const query = useApplications(useCurrentEvent().id, { ...filters, query: searchText, page });
-
-  function changeSearchText(text) {
-    setSearchText(text);
-    setPage(1);
-  }
+  const [filters, setFilters] = useState({ ...initialFilters, page: 1 });
+  const updateFilters = (changes) => setFilters({ ...filters, page: 1, ...changes });
+  const query = useApplications(useCurrentEvent().id, filters);
 
   const columns = [
     { header: t('applications.reference'), renderCell: ({ paymentRef }) => paymentRef ?? '–' },
-    { ...amountColumn, isNumeric: true },
+    {
+      header: amountColumn.header,
+      isNumeric: true,
+      renderCell: (application) => amountColumn.renderCell(application, filters.payment),
+    },
     {
       header: t('common.status'),
       renderCell: (application) => (
@@ -46,16 +49,29 @@ export default function PaymentList({ filters, amountColumn, emptyView, children
   return (
     <>
       <div className="toolbar">
-        <SearchBox label={t('applications.search')} value={searchText} onChange={changeSearchText} />
-        {children}
+        <SearchBox
+          label={t('applications.search')}
+          value={filters.query}
+          onChange={(text) => updateFilters({ query: text })}
+        />
+        <FilterSelect
+          {...paymentSelect}
+          getLabel={(state) => t(`applications.payments.${state}`)}
+          value={filters.payment}
+          onChange={(payment) => updateFilters({ payment: payment || undefined })}
+        />
       </div>
       <ApplicationTable
         query={query}
         columns={columns}
-        page={page}
-        onPageChange={setPage}
+        page={filters.page}
+        onPageChange={(page) => updateFilters({ page })}
         emptyView={
-          searchText ? <NoResultsView query={searchText} onClear={() => changeSearchText('')} /> : emptyView
+          filters.query ? (
+            <NoResultsView query={filters.query} onClear={() => updateFilters({ query: '' })} />
+          ) : (
+            emptyView
+          )
         }
       />
     </>

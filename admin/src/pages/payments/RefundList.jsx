@@ -1,21 +1,20 @@
 import { formatYen } from '@meguri/common/yen';
 import { CircleCheckIcon } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
-import FilterSelect from '../../components/FilterSelect';
 import PaymentList from './PaymentList';
 
 export default function RefundList() {
   const { t } = useTranslation();
-  const [payment, setPayment] = useState('refund_due');
   const amountColumn = {
     header: t('payments.refundAmount'),
-    renderCell: ({ refundYen, refundedYen }) => formatYen(payment === 'refunded' ? refundedYen : refundYen),
+    renderCell: ({ refundYen, refundedYen }, payment) =>
+      formatYen(payment === 'refunded' ? refundedYen : refundYen),
   };
   return (
     <PaymentList
-      filters={{ payment }}
+      initialFilters={{ payment: 'refund_due' }}
+      paymentSelect={{ label: t('common.status'), values: ['refund_due', 'refunded'] }}
       amountColumn={amountColumn}
       emptyView={
         <EmptyView
@@ -24,14 +23,6 @@ export default function RefundList() {
           message={t('payments.noRefundsMessage')}
         />
       }
-    >
-      <FilterSelect
-        label={t('common.status')}
-        values={['refund_due', 'refunded']}
-        getLabel={(state) => t(`applications.payments.${state}`)}
-        value={payment}
-        onChange={setPayment}
-      />
-    </PaymentList>
+    />
   );
 }

@@ -54,8 +54,7 @@ export default function StatementImportDialog({ onClose }) {
       upload={upload}
       onUploadChange={changeUpload}
       options={isMappingComplete ? mapping : null}
-      // The server saves a mapping that it is sent, so a detected one is not sent back.
-      sendRequest={(api, params) => importStatement(api, upload, { ...params, ...editedMapping })}
+      sendRequest={(api, params) => importStatement(api, upload, { ...params, ...mapping })}
       renderReport={(report) => <StatementReport report={report} />}
       onClose={onClose}
     >

@@ -1,15 +1,12 @@
 import { formatYen } from '@meguri/common/yen';
 import { CircleCheckIcon } from 'lucide-react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyView from '../../components/EmptyView';
-import FilterSelect from '../../components/FilterSelect';
 import { getOutstandingYen } from '../../utils/applications';
 import PaymentList from './PaymentList';
 
 export default function UnpaidList() {
   const { t } = useTranslation();
-  const [payment, setPayment] = useState('');
   const amountColumn = {
     header: t('applications.outstanding'),
     renderCell: (application) => (
@@ -25,7 +22,12 @@ export default function UnpaidList() {
   };
   return (
     <PaymentList
-      filters={{ status: 'submitted_unpaid', payment: payment || undefined }}
+      initialFilters={{ status: 'submitted_unpaid' }}
+      paymentSelect={{
+        label: t('applications.payment'),
+        emptyLabel: t('payments.allUnpaid'),
+        values: ['transfer_reported', 'overdue'],
+      }}
       amountColumn={amountColumn}
       emptyView={
         <EmptyView
@@ -34,15 +36,6 @@ export default function UnpaidList() {
           message={t('payments.noUnpaidMessage')}
         />
       }
-    >
-      <FilterSelect
-        label={t('applications.payment')}
-        emptyLabel={t('payments.allUnpaid')}
-        values={['transfer_reported', 'overdue']}
-        getLabel={(state) => t(`applications.payments.${state}`)}
-        value={payment}
-        onChange={setPayment}
-      />
-    </PaymentList>
+    />
   );
 }
