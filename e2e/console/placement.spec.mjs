@@ -51,6 +51,28 @@ test('Undo reverts an assignment', async ({ page, fetchSpaceCodes }) => {
   await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: null });
 });
 
+test('a circle that is selected while another is saved stays selected', async ({ page }) => {
+  const pendingAssignment = new Promise((resolve) => page.route('**/placements/*', resolve));
+  await assignByKeyboard(page, 'A3ab');
+  await clickSpace(page, '01a');
+
+  await (await pendingAssignment).continue();
+
+  await expect(page.getByText('月夜工房 is at East A-03ab')).toBeVisible();
+  await expect(page.getByLabel('Space code')).toHaveValue('East A-01a');
+});
+
+test('an assignment whose response is lost appears in the list', async ({ page }) => {
+  await page.route('**/placements/*', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await assignByKeyboard(page, 'A3ab');
+
+  await expect(page.getByText('Every circle has a space')).toBeVisible();
+});
+
 test('a double space does not fit on a table with an occupied side', async ({ page }) => {
   await page.getByRole('button', { name: '月夜工房' }).click();
 

@@ -15,7 +15,7 @@ export function usePlacements(eventId, day) {
 }
 
 /** Updates the one changed placement in the cache, because a day's list can be megabytes. */
-export function useSpaceAssignment(eventId) {
+export function useSpaceAssignment(eventId, onAssigned) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -28,10 +28,11 @@ export function useSpaceAssignment(eventId) {
           placement.participationId === changed.participationId ? changed : placement,
         ),
       );
+      onAssigned(changed);
     },
     onError: (error) => {
-      // Another organizer may have assigned the space since the list was loaded.
-      if (error.code === 'space_occupied') queryClient.invalidateQueries({ queryKey: ['placements'] });
+      // Unless a typed code was refused, the list or the layout can be stale, or a response can have been lost.
+      if (error.field !== 'spaceCode') queryClient.invalidateQueries();
     },
   });
 }

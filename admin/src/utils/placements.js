@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@meguri/common/searchText';
+import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText';
 
 /**
  * @typedef {import('@meguri/common/schema').Placement} Placement
@@ -12,15 +12,23 @@ export function indexPlacementsBySpaceId(placements) {
   );
 }
 
+function normalizeSpaceCode(text) {
+  return normalizeSearchText(compactSpaceCode(text));
+}
+
 /** Returns a function that lists the `placements` whose name, reading, genre or space code contains a query. */
 export function createPlacementSearch(placements) {
   // A query has no NUL, so it never matches across two fields.
-  const searchKeys = placements.map(({ circleName, circleNameKana, genre, spaceCode }) =>
-    normalizeSearchText([circleName, circleNameKana, genre, spaceCode].join('\0')),
+  const textKeys = placements.map(({ circleName, circleNameKana, genre }) =>
+    normalizeSearchText([circleName, circleNameKana, genre].join('\0')),
   );
+  const codeKeys = placements.map(({ spaceCode }) => normalizeSpaceCode(spaceCode ?? ''));
   return function searchPlacements(query) {
-    const normalizedQuery = normalizeSearchText(query);
-    return placements.filter((_, index) => searchKeys[index].includes(normalizedQuery));
+    const textQuery = normalizeSearchText(query);
+    const codeQuery = normalizeSpaceCode(query);
+    return placements.filter(
+      (_, index) => textKeys[index].includes(textQuery) || codeKeys[index].includes(codeQuery),
+    );
   };
 }
 

@@ -53,6 +53,8 @@ describe('createPlacementSearch', () => {
     ['ﾎｼｸｽﾞ', ['星屑ランプ']],
     ['travel', ['山と珈琲']],
     ['Ａ－０１', ['星屑ランプ']],
+    ['a1a', ['星屑ランプ']],
+    ['Ａー１', ['星屑ランプ']],
     ['珈琲やま', []],
     ['null', []],
   ])('%s finds %j', (query, expectedNames) => {

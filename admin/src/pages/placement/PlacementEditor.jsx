@@ -28,7 +28,10 @@ export default function PlacementEditor({ layout }) {
 
   const placementsBySpaceId = useMemo(() => indexPlacementsBySpaceId(query.data ?? []), [query.data]);
   const selected = query.data?.find(({ participationId }) => participationId === selectedId);
-  const { assignPlacement, isPending } = useUndoableAssignment(clearSelection);
+  const { assignPlacement, isPending } = useUndoableAssignment(({ participationId }) => {
+    // The next circle can have been selected during the request.
+    if (participationId === selectedId) clearSelection();
+  });
   const assignSelected = (spaces) => assignPlacement(selected, { spaceIds: spaces.map(({ id }) => id) });
 
   function clearSelection() {

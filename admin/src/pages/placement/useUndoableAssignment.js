@@ -9,7 +9,7 @@ const UNDO_DURATION_MS = 8000;
 /** `assignPlacement(placement, {spaceIds} or {spaceCode})` reports its result in a toast, which offers Undo. */
 export function useUndoableAssignment(onAssigned) {
   const { t } = useTranslation();
-  const { mutateAsync, isPending } = useSpaceAssignment(useCurrentEvent().id);
+  const { mutateAsync, isPending } = useSpaceAssignment(useCurrentEvent().id, onAssigned);
   const showError = (error) => toast.error(getErrorMessage(error, t));
 
   async function assignPlacement({ participationId, circleName: name, spaceIds }, destination) {
@@ -24,7 +24,6 @@ export function useUndoableAssignment(onAssigned) {
         duration: UNDO_DURATION_MS,
         action: { label: t('common.undo'), onClick: undoAssignment },
       });
-      onAssigned();
     } catch (error) {
       showError(error);
     }
