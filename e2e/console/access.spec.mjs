@@ -78,6 +78,16 @@ test('the next user of a browser sees none of the previous user’s events', asy
   await expect(page.getByText('No events yet')).toBeVisible();
 });
 
+test('signing out does not wait for the server', async ({ server, page, openConsole }) => {
+  await openConsole({ account: await server.createAdministrator() });
+  const pendingRevocation = new Promise((resolve) => page.route('**/auth/logout', resolve));
+
+  await getButton(page, 'Sign out').click();
+  await pendingRevocation;
+
+  expect(await page.evaluate(() => localStorage.getItem('console.session'))).toBe('null');
+});
+
 test('a user who organizes no event cannot create one', async ({ server, page, openConsole }) => {
   await openConsole({ account: await server.signUp() });
 

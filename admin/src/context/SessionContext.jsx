@@ -35,9 +35,9 @@ export function SessionProvider({ children }) {
     queryClient.invalidateQueries();
   }, [queryClient, token]);
 
-  const signOut = useCallback(async () => {
-    // The token leaves this browser even if the server cannot be reached to revoke it.
-    await Promise.allSettled([revokeSession(api)]);
+  const signOut = useCallback(() => {
+    // The token leaves this browser at once, even if the server cannot be reached to revoke it.
+    revokeSession(api).catch(() => {});
     setSession(null);
   }, [api, setSession]);
 

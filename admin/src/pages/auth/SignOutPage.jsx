@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { Navigate } from 'react-router';
-import Skeleton from '../../components/Skeleton';
 import { useSession } from '../../context/SessionContext';
 
 /** Signing out is a navigation, so that a page with unsaved changes can block it. */
@@ -11,5 +10,5 @@ export default function SignOutPage() {
     if (user) signOut();
   }, [user, signOut]);
 
-  return user ? <Skeleton /> : <Navigate to="/sign-in" replace />;
+  return !user && <Navigate to="/sign-in" replace />;
 }
