@@ -1,14 +1,22 @@
 import { readFile } from 'node:fs/promises';
-import { decideApplication } from '../../dev/support/applicationSteps.mjs';
+import { createDraft, decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { confirmAction, getTopDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
-import { downloadFile } from '../support/files.mjs';
+import { eraseAccount } from '../support/erasure.mjs';
+import { createImageFile, downloadFile } from '../support/files.mjs';
 import {
   createOrganizedEvent,
   createPaidApplication,
   createUnpaidApplication,
 } from '../support/organizer.mjs';
+import { createRepresentative } from '../support/representative.mjs';
+
+async function submitFreeApplication({ api }, eventId) {
+  const cutUrl = await api.uploadMedia((await createImageFile()).buffer, { purpose: 'cut', eventId });
+  const { id } = await createDraft(api, eventId, { cutUrl, genre: 'Manga', termsAccepted: true });
+  await api.post(`/applications/${id}/submit`, { expectedFeeYen: 0 });
+}
 
 const test = base.extend({
   scenario: [
@@ -18,7 +26,7 @@ const test = base.extend({
       await createPaidApplication(server, { event, organizer }, { name: '海猫通信' });
       await createUnpaidApplication(server, event, { name: '雨宿り文庫' });
       await openConsole({ account: organizer, path: `/events/${event.id}/applications` });
-      await provide({ application });
+      await provide({ event, application });
     },
     { auto: true },
   ],
@@ -76,6 +84,24 @@ test('a decision is recorded with its organizer', async ({ page }) => {
   await confirmAction(getTopDialog(page), 'Reject');
 
   await expect(getTopDialog(page).getByRole('listitem').last()).toContainText('RejectedFair Office');
+});
+
+test('the decision on a free application of an erased account names it', async ({
+  server,
+  page,
+  scenario: { event },
+}) => {
+  const { api } = await server.createAdministrator();
+  await api.patch(`/admin/events/${event.id}`, { singleFeeYen: 0 });
+  const account = await createRepresentative(server);
+  await submitFreeApplication(account, event.id);
+  await eraseAccount(api, account);
+  await page.reload();
+
+  await page.getByRole('checkbox', { name: 'Deleted account' }).check();
+  await getButton(page, 'Reject').click();
+
+  await expect(page.getByRole('dialog', { name: 'Reject Deleted account?' })).toBeVisible();
 });
 
 test('Escape closes an application and returns the focus to its row', async ({ page }) => {

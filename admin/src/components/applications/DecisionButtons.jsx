@@ -1,16 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { decideApplications } from '../../services/applications';
+import { getCircleName } from '../../utils/applications';
 import ConfirmButton from '../dialogs/ConfirmButton';
 
 /** Accepts or rejects the paid `applications` together. */
 export default function DecisionButtons({ applications, onSuccess }) {
+  const { t } = useTranslation();
   const event = useCurrentEvent();
   const applicationIds = applications.map(({ id }) => id);
   const sharedProps = {
     onSuccess,
     textValues: {
       count: applications.length,
-      name: applications[0].snapshot.name,
+      name: getCircleName(applications[0], t),
       context: applications.length === 1 ? 'named' : undefined,
     },
   };

@@ -1,3 +1,5 @@
+import { getCircleName } from '../../utils/applications';
+
 /** Creates the table column with a checkbox for each paid application. */
 export function createSelectionColumn({ isSelected, setSelected }, pageApplications, t) {
   const paidApplications = pageApplications.filter(({ status }) => status === 'paid');
@@ -19,7 +21,7 @@ export function createSelectionColumn({ isSelected, setSelected }, pageApplicati
         <input
           type="checkbox"
           className="block"
-          aria-label={application.snapshot.name}
+          aria-label={getCircleName(application, t)}
           checked={isSelected(application)}
           onChange={({ target }) => setSelected([application], target.checked)}
         />
