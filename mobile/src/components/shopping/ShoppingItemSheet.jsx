@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@meguri/common/changedFields';
 import { parseInteger } from '@meguri/common/validationRules';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,7 +8,6 @@ import { spacing } from '../../constants/theme';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useInputDraft } from '../../hooks/useInputDraft';
 import { useShoppingActions } from '../../hooks/useShoppingItems';
-import { pickChangedFields } from '../../utils/changedFields';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import IconButton from '../IconButton';

@@ -1,1 +1,0 @@
-export { pickChangedFields } from '@meguri/common/changedFields';
