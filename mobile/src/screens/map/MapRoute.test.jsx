@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { changeAppState } from '../../../test/deviceEvents';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { findCardText, IN_DRAWING, renderMap } from '../../../test/renderMap';
 
@@ -85,6 +86,21 @@ test("before the event, Route on a day without stops opens the first stop's day"
   await pressControl('switch', 'Route');
 
   expect(await screen.findByRole('img', { name: /^Map of East, day 1/ })).toBeVisible();
+});
+
+describe('on day 2 of the event', () => {
+  beforeEach(() => jest.spyOn(Date, 'now'));
+  afterEach(() => Date.now.mockRestore());
+
+  test('turning Route on does not open an unvisited stop of day 1', async () => {
+    await renderMap({ checks: [{ participationId: 1 }, { participationId: 5, day: 2, visited: true }] });
+    Date.now.mockReturnValue(Date.parse('2037-08-15T12:00+09:00'));
+    await changeAppState('active');
+
+    await pressControl('switch', 'Route');
+
+    expect(await findCardText('Route finished')).toBeVisible();
+  });
 });
 
 test('turning Route off removes the stop numbers', async () => {
