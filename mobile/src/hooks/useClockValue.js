@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServerClock } from './useEvents';
+import { useDataServices } from '../context/DataContext';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
@@ -9,7 +9,7 @@ const UPDATE_INTERVAL_MS = 30_000;
  * @param {(nowMs: number) => unknown} selectValue Must be memoized and return a primitive.
  */
 export function useClockValue(selectValue) {
-  const getServerNow = useServerClock();
+  const { getServerNow } = useDataServices().clock;
   const [value, setValue] = useState(() => selectValue(getServerNow()));
 
   useEffect(() => {

@@ -39,8 +39,3 @@ export function useEvents(options) {
 export function useEvent(eventId) {
   return useEventList().data?.events.find((event) => event.id === eventId);
 }
-
-/** @returns {() => number} A stable function that estimates the server's time in milliseconds. */
-export function useServerClock() {
-  return useDataServices().clock.getServerNow;
-}

@@ -66,7 +66,7 @@ test.each([
   ['Day', 'Day 2'],
   ['Hall', 'West'],
   ['Genre', 'Poetry'],
-])('the %s filter "%s" ends when the organizer removes that value', async (filterName, optionName) => {
+])('the %s filter "%s" is cleared when the organizer removes that value', async (filterName, optionName) => {
   const { routes } = await renderCircles();
   await pressButton(filterName);
   await pressControl('radio', optionName);
@@ -80,7 +80,7 @@ test.each([
   expect(await screen.findByText('2 circles')).toBeVisible();
 });
 
-test('the Hall filter ends when its chip disappears with the last other hall', async () => {
+test('the Hall filter is cleared when its chip disappears with the last other hall', async () => {
   const { routes } = await renderCircles();
   await pressButton('Hall');
   await pressControl('radio', 'West');
@@ -147,7 +147,7 @@ describe('a search whose only match is on another day', () => {
   });
 });
 
-test('a refresh that the server fails shows its message above the stored circles', async () => {
+test('a server error during a refresh is shown above the stored circles', async () => {
   const { routes } = await renderCircles();
   await screen.findByText('3 circles');
 

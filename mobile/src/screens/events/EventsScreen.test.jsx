@@ -58,7 +58,7 @@ test('pulling to refresh shows a new event', async () => {
   expect(await screen.findByText('Coming up')).toBeVisible();
 });
 
-test('a refresh that the server fails shows its message above the stored events', async () => {
+test('a server error during a refresh is shown above the stored events', async () => {
   const routes = { 'GET /events': createEventsResponse([TEST_EVENT]) };
   await renderApp({ routes });
   await screen.findByText('Coming up');
