@@ -83,6 +83,20 @@ test('the first row returns below its heading when it is dropped above it', asyn
   await expect.poll(() => firstRow.boundingBox()).toEqual(initialBox);
 });
 
+test('Move up stays in position when the notice of a move appears', async ({ server, openApp }) => {
+  const { page } = await openMyChecks({ server, openApp }, RED_RED_BLUE);
+  await getDragHandle(page, '山と珈琲').click();
+  const moveUpButton = getButton(page, 'Move up');
+  // A trial click waits until the sheet has finished sliding in.
+  await moveUpButton.click({ trial: true });
+  const initialBox = await moveUpButton.boundingBox();
+
+  await moveUpButton.click();
+
+  await expect(page.getByRole('dialog').getByText('Order changed')).toBeVisible();
+  await expect.poll(() => moveUpButton.boundingBox()).toEqual(initialBox);
+});
+
 test('Undo restores the order from before Shorten my route', async ({ server, openApp }) => {
   const checks = SCATTERED_CIRCLES.map(({ name }) => ({ name }));
   const { page, account, event } = await openMyChecks({ server, openApp }, checks, SCATTERED_CIRCLES);

@@ -73,7 +73,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
         <CheckSheet
           catalog={catalog}
           check={selectedCheck}
-          moveDirections={listMoveDirections(checks, rows, selectedCheck)}
+          moveDirections={listMoveDirections(dayChecks, rows, selectedCheck)}
           onMove={(direction) => applyOrder(getOrderAfterMove(checks, rows, selectedCheck, direction))}
           onClose={() => setSelectedId(null)}
         />

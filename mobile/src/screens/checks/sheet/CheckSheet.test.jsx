@@ -26,6 +26,23 @@ test("the sheet does not offer to undo another circle's action", async () => {
   expect(within(screen.getByTestId('modal')).queryByText('Undo')).toBeNull();
 });
 
+test("Move down is disabled when it would pass only another day's checks", async () => {
+  await renderMyChecks({
+    checks: [
+      { participationId: 1 },
+      { participationId: 2, colorLabel: 'blue' },
+      { participationId: 3 },
+      { participationId: 4 },
+    ],
+  });
+  await pressButton('Day');
+  await pressControl('radio', 'Day 1');
+
+  await pressButton('Coffee');
+
+  expect(await screen.findByRole('button', { name: 'Move down' })).toBeDisabled();
+});
+
 test('the sheet stays closed when another phone unchecks its circle and checks it again', async () => {
   const { routes, sendLiveUpdate } = await renderMyChecks({ checks: CHECKS });
   await pressButton('Lamp');
