@@ -4,10 +4,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import ConnectionNotice from '../../components/ConnectionNotice';
 import EmptyView from '../../components/EmptyView';
 import ListSkeleton from '../../components/ListSkeleton';
 import Notice from '../../components/Notice';
 import QueryView from '../../components/QueryView';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import UnblockButton from '../../components/UnblockButton';
@@ -36,7 +38,13 @@ export default function BlockedUsersScreen() {
             keyExtractor={(block) => block.userId}
             renderItem={({ item }) => <BlockedUserRow block={item} />}
             refreshControl={refreshControl}
-            ListHeaderComponent={blocks.length > 0 ? <Notice message={t('blocks.explanation')} /> : null}
+            ListHeaderComponent={
+              <View style={styles.notices}>
+                <ConnectionNotice message={t('forms.offline')} />
+                <RefreshErrorNotice error={blocksQuery.error} onRetry={blocksQuery.refetch} />
+                {blocks.length > 0 && <Notice message={t('blocks.explanation')} />}
+              </View>
+            }
             ListEmptyComponent={
               <EmptyView icon="slash" title={t('blocks.emptyTitle')} message={t('blocks.emptyMessage')} />
             }
@@ -74,6 +82,7 @@ function BlockedUserRow({ block: { userId, displayName, circleName, createdAt } 
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  notices: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { failWithNetworkError } from '../../../test/httpStub';
+import { failWithNetworkError, refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../test/messageFixtures';
-import { renderApp, TEST_USER } from '../../../test/renderApp';
+import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 function renderBlockedUsers(routes) {
   return renderApp({ path: 'settings/blocked-users', user: TEST_USER, routes });
@@ -52,4 +52,15 @@ test('unblocking removes the user even if its response is lost', async () => {
   await pressButton('Unblock Yamada');
 
   expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
+
+test('the stored list says why it could not be refreshed', async () => {
+  const { adapters } = await renderBlockedUsers({ 'GET /blocks': { blocks: [REPRESENTATIVE_BLOCK] } });
+  await screen.findByText('Yamada');
+  const routes = { 'GET /blocks': refuseWith(500, { code: 'internal', message: 'Server error.' }) };
+
+  await restartApp(adapters, { path: 'settings/blocked-users', routes });
+
+  await screen.findByText('Yamada');
+  expect(await screen.findByText('Server error.')).toBeVisible();
 });
