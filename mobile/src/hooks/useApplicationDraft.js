@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { copyIntoDraft, startApplication, updateDraft } from '../services/applications';
 import { readStoredDraft, writeStoredDraft } from '../services/draftStorage';
 import { getCircleInfo } from '../utils/circleInfo';
@@ -10,8 +10,9 @@ import { useOwnerId, useUserQueryKey } from './useUserQuery';
 /** Reads the device's draft once for each mount. `data` is null if there is none, or if it is unreadable. */
 export function useStoredDraft(eventId) {
   const userId = useOwnerId();
+  const mountId = useId();
   return useQuery({
-    queryKey: useUserQueryKey('storedDraft', eventId),
+    queryKey: useUserQueryKey('storedDraft', eventId, mountId),
     queryFn: () => readStoredDraft(userId, eventId).catch(() => null),
     staleTime: Infinity,
     gcTime: 0,

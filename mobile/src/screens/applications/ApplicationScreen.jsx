@@ -33,7 +33,11 @@ export default function ApplicationScreen({ route }) {
       <QueryView query={applicationQuery} skeleton={<CardSkeleton heights={[320, 200]} />}>
         {(application) =>
           application ? (
-            <ApplicationView application={application} onRefresh={applicationQuery.refetch} />
+            <ApplicationView
+              key={application.id}
+              application={application}
+              onRefresh={applicationQuery.refetch}
+            />
           ) : (
             <MissingRecordView />
           )

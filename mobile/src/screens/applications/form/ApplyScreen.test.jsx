@@ -6,7 +6,7 @@ import {
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
-import { openDeepLink } from '../../../../test/deviceEvents';
+import { changeAppState, openDeepLink } from '../../../../test/deviceEvents';
 import { listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
@@ -44,6 +44,20 @@ test('step 1 is prefilled from the profile', async () => {
   await renderForm();
 
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');
+});
+
+test('step 1 creates the application and continues to step 2', async () => {
+  const routes = await renderForm();
+  await screen.findByText('Step 1 of 6');
+  Object.assign(routes, {
+    'POST /applications': createApplication(),
+    'PATCH /applications/1': createApplication(),
+    'GET /applications': { applications: [createApplication()] },
+  });
+
+  await pressButton(/^Next/);
+
+  expect(await screen.findByText('Step 2 of 6')).toBeVisible();
 });
 
 test('a submitted application opens in place of the form', async () => {
@@ -102,6 +116,37 @@ test('a draft resumes after an offline restart', async () => {
   await restartApp(adapters, { path });
 
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
+});
+
+test('a second form that a link opens resumes the text of the first', async () => {
+  await renderForm();
+  await fillField('Circle name', 'New name');
+  await openDeepLink('privacy');
+
+  await openDeepLink('events/1/apply');
+
+  expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
+});
+
+test('a copy that restarts a draft cancelled on another phone stays on step 1', async () => {
+  const pastApplication = createSubmittedApplication({ id: 2, eventId: 2 });
+  const newDraft = createApplication({ id: 3, days: [] });
+  const routes = await resumeDraft('details');
+  routes['GET /applications'] = { applications: [pastApplication] };
+  await changeAppState('background');
+  await changeAppState('active');
+  await pressButton('Copy from past application');
+  Object.assign(routes, {
+    'POST /applications': newDraft,
+    'POST /applications/3/copy': { application: newDraft, cutRefusal: null },
+    'GET /applications': { applications: [newDraft, pastApplication] },
+  });
+
+  await pressButton(/Summer Market/);
+
+  await waitFor(async () =>
+    expect(await readStoredDraft(TEST_USER.id, 1)).toMatchObject({ applicationId: 3, stepIndex: 0 }),
+  );
 });
 
 describe('when the stored list lacks the application of the stored draft', () => {

@@ -8,6 +8,7 @@ import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField'
 import { useFormMutation } from '../../../hooks/useFormMutation';
 import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
+import { useValueChange } from '../../../hooks/useValueChange';
 import {
   DRAFT_STEPS,
   findStepIndex,
@@ -24,6 +25,9 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   const [requestedStepIndex, setStepIndex] = useState(resumeState.stepIndex);
   // Only the first step can create the application, which another phone may have cancelled.
   const stepIndex = application ? requestedStepIndex : 0;
+  useValueChange(application?.id, (applicationId) => {
+    if (!applicationId) setStepIndex(0);
+  });
   const [invalidStepIndex, setInvalidStepIndex] = useState(null);
   const { errors } = form.formState;
 
