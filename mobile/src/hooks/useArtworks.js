@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import { createArtwork, deleteArtwork, fetchArtworks, updateArtwork } from '../services/artworks';
 import { removeById, upsertById } from '../utils/lists';
+import { useEditedFields } from './useEditedFields';
 import { useIdempotencyKey } from './useIdempotencyKey';
 import { useProductListsKey } from './useProducts';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
@@ -30,11 +31,14 @@ function useArtworkCacheUpdater() {
 /** Creates an artwork if `savedArtwork` has no ID. */
 export function useSaveArtwork(savedArtwork) {
   const api = useApi();
+  const pickEditedFields = useEditedFields();
   const idempotencyKey = useIdempotencyKey();
   const updateCache = useArtworkCacheUpdater();
   return useMutation({
     mutationFn: (values) =>
-      savedArtwork.id ? updateArtwork(api, values, savedArtwork) : createArtwork(api, values, idempotencyKey),
+      savedArtwork.id
+        ? updateArtwork(api, savedArtwork.id, pickEditedFields(values, savedArtwork))
+        : createArtwork(api, values, idempotencyKey),
     onSuccess: (artwork) => updateCache((artworks) => upsertById(artworks, artwork)),
   });
 }

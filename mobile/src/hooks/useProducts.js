@@ -6,6 +6,7 @@ import { createProductSaver, fetchProducts, updateProductList, updateSoldOut } f
 import { removeById, sortByIds, upsertById } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
 import { useInvalidateApplications } from './useApplications';
+import { useEditedFields } from './useEditedFields';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
 
 /** The key prefix of all the user's product lists. */
@@ -55,9 +56,11 @@ function useProductListMutation(participationId, options) {
 /** Takes `{fields, savedFields}`. Adds a product if `productId` is undefined. */
 export function useSaveProduct(participationId, productId) {
   const api = useApi();
+  const pickEditedFields = useEditedFields();
   const [saveProduct] = useState(() => createProductSaver(productId));
   return useProductListMutation(participationId, {
-    mutationFn: (edit) => saveProduct(api, participationId, edit),
+    mutationFn: ({ fields, savedFields }) =>
+      saveProduct(api, participationId, { fields, editedFields: pickEditedFields(fields, savedFields) }),
   });
 }
 

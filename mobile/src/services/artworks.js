@@ -1,4 +1,3 @@
-import { pickChangedFields } from '@meguri/common/changedFields';
 import { requireArrays } from './responseBody';
 
 /** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */
@@ -11,12 +10,9 @@ export async function createArtwork(api, artwork, idempotencyKey) {
   return (await api.post('/me/artworks', artwork, { params: { idempotencyKey } })).data;
 }
 
-/**
- * Sends only the `values` that differ from `savedArtwork`, so that another phone's changes to the rest remain.
- * @param {import('@meguri/common/schema').ArtworkInput} values
- */
-export async function updateArtwork(api, values, savedArtwork) {
-  return (await api.patch(`/artworks/${savedArtwork.id}`, pickChangedFields(values, savedArtwork))).data;
+/** @param {Partial<import('@meguri/common/schema').ArtworkInput>} changes */
+export async function updateArtwork(api, artworkId, changes) {
+  return (await api.patch(`/artworks/${artworkId}`, changes)).data;
 }
 
 /** Also succeeds if another phone, or a request whose response was lost, has already deleted the artwork. */

@@ -1,4 +1,3 @@
-import { pickChangedFields } from '@meguri/common/changedFields';
 import { upsertById } from '../utils/lists';
 import { requireArrays } from './responseBody';
 
@@ -28,19 +27,19 @@ export async function updateProductList(api, participationId, transformList) {
 }
 
 /**
- * Creates the function that saves one product. It applies the `fields` that differ from `savedFields` to `productId`,
- * or appends the product if it is new or another phone has deleted it. In a refusal, `field` is relative to the
- * product: `title`, not `products.2.title`.
+ * Creates the function that saves one product. It applies `editedFields` to `productId`, or appends `fields` if the
+ * product is new or another phone has deleted it. In a refusal, `field` is relative to the product: `title`, not
+ * `products.2.title`.
  */
 export function createProductSaver(productId) {
   // After an append, this matches the appended product, whose ID is unknown if the response is lost.
   let isSavedProduct = ({ id }) => id === productId;
 
-  function upsertProduct(products, { fields, savedFields }) {
+  function upsertProduct(products, { fields, editedFields }) {
     const savedProduct = products.find(isSavedProduct);
     if (savedProduct) {
       isSavedProduct = ({ id }) => id === savedProduct.id;
-      const changes = savedProduct.id === productId ? pickChangedFields(fields, savedFields) : fields;
+      const changes = savedProduct.id === productId ? editedFields : fields;
       return upsertById(products, { ...savedProduct, ...changes });
     }
     const previousIds = new Set(products.map(({ id }) => id));

@@ -1,8 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { openDeepLink } from '../../../test/deviceEvents';
-import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -72,6 +72,23 @@ test('only the edited fields are sent', async () => {
 
   await screen.findByText('Profile saved');
   expect(listRequestBodies(requests, 'PATCH /me/circle')).toEqual([{ name: 'New name' }]);
+});
+
+test('an edit that is reverted after a lost response is sent again', async () => {
+  const { requests } = await renderEditor({ 'PATCH /me/circle': failWithNetworkError });
+  await fillField('Circle name', 'New name');
+  await pressButton('Save');
+  await screen.findByText(/Check your connection and try again/);
+  await fillField('Circle name', '夜間飛行社');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(listRequestBodies(requests, 'PATCH /me/circle')).toEqual([
+      { name: 'New name' },
+      { name: '夜間飛行社' },
+    ]),
+  );
 });
 
 test('a save that succeeds behind a deep link closes the form, not the linked screen', async () => {

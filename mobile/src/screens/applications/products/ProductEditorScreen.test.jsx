@@ -130,6 +130,17 @@ test('a save keeps the price that another phone set after the last refresh', asy
   expect(await saveProducts()).toMatchObject([{ id: 1, title: 'Second edition', priceYen: 800 }]);
 });
 
+test('a price that is reverted after a lost response is saved', async () => {
+  await openDeepLink('participations/1/products/edit/1');
+  await fillField('Price in yen', '800');
+  await pressButton('Save');
+  await screen.findByText(NETWORK_ERROR_TEXT);
+  routes[LIST_ROUTE] = { products: [createProduct({ priceYen: 800 })] };
+  await fillField('Price in yen', '500');
+
+  expect(await saveProducts()).toMatchObject([{ id: 1, priceYen: 500 }]);
+});
+
 test('a save names the digest of the list that it changes', async () => {
   await openDeepLink('participations/1/products/edit/1');
   await fillField('Title', 'Second edition');
