@@ -122,6 +122,17 @@ impl ShoppingItemRow {
             deleted_updated_at: None,
         }
     }
+
+    pub fn list_timestamps(&self) -> [Option<DateTime<Utc>>; 6] {
+        [
+            self.product_id_updated_at,
+            self.title_updated_at,
+            self.price_yen_updated_at,
+            self.quantity_updated_at,
+            self.status_updated_at,
+            self.deleted_updated_at,
+        ]
+    }
 }
 
 /// What a check shows of its participation, which the catalog omits after a withdrawal.
@@ -194,14 +205,7 @@ impl From<ShoppingItemRow> for ShoppingItem {
         Self {
             id: row.id,
             participation_id: row.participation_id,
-            updated_at: find_latest_timestamp(&[
-                row.product_id_updated_at,
-                row.title_updated_at,
-                row.price_yen_updated_at,
-                row.quantity_updated_at,
-                row.status_updated_at,
-                row.deleted_updated_at,
-            ]),
+            updated_at: find_latest_timestamp(&row.list_timestamps()),
             product_id: row.product_id,
             title: row.title,
             price_yen: row.price_yen,

@@ -32,18 +32,20 @@ pub fn list_checks(
     Ok(rows.into_iter().map(|(row, participation)| Check::new(row, participation)).collect())
 }
 
-/// Includes deleted items. Omits an item whose title has not arrived yet, which reordered requests can cause.
+/// In the order of creation. Includes deleted items. Omits an item whose title has not arrived yet, which
+/// reordered requests can cause.
 pub fn list_items(
     connection: &mut PgConnection,
     user_id: UserId,
     event_id: EventId,
 ) -> ApiResult<Vec<ShoppingItem>> {
-    let rows = shopping_items::table
+    let mut rows: Vec<ShoppingItemRow> = shopping_items::table
         .filter(shopping_items::user_id.eq(user_id).and(shopping_items::event_id.eq(event_id)))
         .filter(shopping_items::title_updated_at.is_not_null())
-        .order((shopping_items::title_updated_at, shopping_items::id))
         .select(ShoppingItemRow::as_select())
         .load(connection)?;
+    // Adding an item writes several fields, and those that were never edited keep that timestamp.
+    rows.sort_by_key(|row| (row.list_timestamps().into_iter().flatten().min(), row.id));
     Ok(rows.into_iter().map(ShoppingItem::from).collect())
 }
 

@@ -44,6 +44,20 @@ async fn edits_of_different_fields_both_survive() {
 }
 
 #[actix_web::test]
+async fn renamed_item_keeps_its_index() {
+    let fixture = ChecksFixture::new().await;
+    add_item(&fixture).await;
+    fixture.send_edit(2, json!({ "itemId": uuid::Uuid::nil(), "title": "Badge" })).await;
+
+    fixture.send_edit(3, json!({ "itemId": ITEM_ID, "title": "Art book" })).await;
+
+    assert_eq!(
+        collect_field(&fixture.get_check_list().await["items"], "title"),
+        json!(["Art book", "Badge"])
+    );
+}
+
+#[actix_web::test]
 async fn delayed_duplicate_does_not_restore_a_deleted_item() {
     let fixture = ChecksFixture::new().await;
     add_item(&fixture).await;
