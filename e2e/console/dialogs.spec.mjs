@@ -3,6 +3,11 @@ import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createOrganizedEvent } from '../support/organizer.mjs';
 
+/** From the second press on, the browser closes the dialogs itself. */
+async function pressEscapeRepeatedly(page) {
+  for (let pressCount = 0; pressCount < 5; pressCount += 1) await page.keyboard.press('Escape');
+}
+
 test.beforeEach(async ({ server, page, openConsole }) => {
   const { event, organizer } = await createOrganizedEvent(server);
   await openConsole({ account: organizer, path: `/events/${event.id}` });
@@ -18,8 +23,16 @@ test('Escape asks before it discards typed text', async ({ page }) => {
   await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
 });
 
+test('discarding returns the focus to the button that opened the dialog', async ({ page }) => {
+  await pressEscapeRepeatedly(page);
+
+  await getButton(page, 'Discard changes').click();
+
+  await expect(getButton(page.getByRole('row', { name: '星屑ランプ' }), 'Profile')).toBeFocused();
+});
+
 test('typed text can still be discarded after repeated presses of Escape', async ({ page }) => {
-  for (let pressCount = 0; pressCount < 5; pressCount += 1) await page.keyboard.press('Escape');
+  await pressEscapeRepeatedly(page);
 
   await getButton(page, 'Discard changes').click();
 

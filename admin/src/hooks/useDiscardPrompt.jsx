@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { flushSync } from 'react-dom';
 import DiscardDialog from '../components/dialogs/DiscardDialog';
 import UnsavedChangesGuard from '../components/dialogs/UnsavedChangesGuard';
 
@@ -8,11 +9,18 @@ import UnsavedChangesGuard from '../components/dialogs/UnsavedChangesGuard';
  */
 export function useDiscardPrompt(isDirty, onClose) {
   const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  function discardChanges() {
+    // A closing dialog cannot return the focus to the page while the prompt is still open above it.
+    flushSync(() => setIsPromptOpen(false));
+    onClose();
+  }
+
   return {
     requestClose: () => (isDirty ? setIsPromptOpen(true) : onClose()),
     discardPrompt: (
       <>
-        {isPromptOpen && <DiscardDialog onDiscard={onClose} onClose={() => setIsPromptOpen(false)} />}
+        {isPromptOpen && <DiscardDialog onDiscard={discardChanges} onClose={() => setIsPromptOpen(false)} />}
         <UnsavedChangesGuard isDirty={isDirty} />
       </>
     ),

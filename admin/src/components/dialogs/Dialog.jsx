@@ -18,7 +18,7 @@ function reopenDialogs() {
 }
 
 /**
- * A modal that is open while it is mounted. The browser traps the focus and restores it afterwards.
+ * A modal that is open while it is mounted. It traps the focus and restores it afterwards.
  * Without `onClose`, or while `isBusy`, it cannot be dismissed.
  */
 export default function Dialog({ title, description, size = 'medium', footer, isBusy, onClose, children }) {
@@ -28,11 +28,14 @@ export default function Dialog({ title, description, size = 'medium', footer, is
 
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
+    const opener = document.activeElement;
     dialog.showModal();
     dialog.querySelector('input.input:read-write')?.focus();
     moveToastsToTop();
     return () => {
       dialog.close();
+      // The browser forgets `opener` when the dialog is reopened.
+      opener.focus({ preventScroll: true });
       moveToastsToTop();
     };
   }, []);
