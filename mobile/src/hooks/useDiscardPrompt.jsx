@@ -45,6 +45,8 @@ export function useDiscardPrompt(hasChanges) {
   }
 
   function discardChanges() {
+    // A form below may block `blockedAction` too, and then closes this screen with another action.
+    isClosingRef.current = true;
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   }

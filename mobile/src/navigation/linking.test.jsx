@@ -93,4 +93,15 @@ describe('with typed text in a form', () => {
 
     expect(await screen.findByText('No events yet')).toBeVisible();
   });
+
+  test('a link that would close two forms asks once for each', async () => {
+    await openDeepLink('settings/password');
+    await fillField('Current password', 'test password');
+    await openDeepLink('');
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('No events yet')).toBeVisible();
+  });
 });
