@@ -3,21 +3,23 @@ import { sortByDistance } from '@meguri/common/map/distance';
 import { unprojectBounds } from '@meguri/common/map/projection';
 import { getBadgeWidth, listAdjacentBounds, reserveBadgeBounds } from './badgeBounds';
 
-/** Within this many points of another stop's marker, the badge would appear to belong to that stop. */
+/** The preferred distance, in points, between the badge and the markers of other stops. */
 const OTHER_MARKER_CLEARANCE = 8;
+/** Horizontal offsets above and below the marker. At -1 and 1 the badge aligns with one of the marker's edges. */
+const OFFSET_RATIOS = [-1, -2 / 3, -1 / 3, 0, 1 / 3, 2 / 3, 1];
 
 /**
- * Lists bounds on each side of `markerBounds`, and above and below it aligned with either edge. Those nearest to
- * the center of the viewport come first, because the controls are at its edges.
+ * Lists bounds beside, above and below `markerBounds`. Those nearest to the center of the viewport come first,
+ * because the controls are at its edges.
  */
 function listNextHallBounds(markerBounds, width, viewportBounds) {
   const [below, above, right, left] = listAdjacentBounds(markerBounds, width);
   const overhang = markerBounds.minX - below.minX;
   const belowAndAbove = [below, above].flatMap((bounds) =>
-    [0, -overhang, overhang].map((offset) => ({
+    OFFSET_RATIOS.map((offsetRatio) => ({
       ...bounds,
-      minX: bounds.minX + offset,
-      maxX: bounds.maxX + offset,
+      minX: bounds.minX + overhang * offsetRatio,
+      maxX: bounds.maxX + overhang * offsetRatio,
     })),
   );
   return sortByDistance([...belowAndAbove, right, left], getBoundsCenter(viewportBounds), getBoundsCenter);
@@ -25,25 +27,28 @@ function listNextHallBounds(markerBounds, width, viewportBounds) {
 
 /**
  * Positions the badge that names the next hall, beside the first marker after which the route leaves this one.
- * It covers a checked space only when no other position is free, and is omitted rather than adjoin another marker.
+ * It covers a checked space or adjoins another marker only when every other position is taken. It repeats the
+ * stop number, because in the overview its position alone does not identify the stop.
  */
 export function layOutNextHallBadge(context, { routeSteps, checkMarks }, stopMarkers) {
   const exitStep = routeSteps.find((step) => step.nextHall);
   const marker = stopMarkers.find(({ step }) => step === exitStep);
   if (!marker) return [];
-  const excludedBounds = stopMarkers
-    .filter((other) => other !== marker)
-    .map((other) => expandBounds(other.bounds, OTHER_MARKER_CLEARANCE));
-  const width = getBadgeWidth(exitStep.nextHall);
-  const candidates = listNextHallBounds(marker.bounds, width, context.viewportBounds).filter(
-    (candidate) => !excludedBounds.some((bounds) => hasOverlap(bounds, candidate)),
-  );
-  const preferredCandidates = candidates.filter((candidate) => {
+
+  function isUnobstructed(candidate) {
+    const paddedBounds = expandBounds(candidate, OTHER_MARKER_CLEARANCE);
     const layoutBounds = unprojectBounds(candidate, context.camera);
-    return !checkMarks.some((mark) => hasOverlap(mark.bounds, layoutBounds));
-  });
-  const bounds = [...preferredCandidates, ...candidates].find((candidate) =>
+    return (
+      !stopMarkers.some((other) => other !== marker && hasOverlap(other.bounds, paddedBounds)) &&
+      !checkMarks.some((mark) => hasOverlap(mark.bounds, layoutBounds))
+    );
+  }
+
+  const { stopNumber, nextHall } = exitStep;
+  const width = getBadgeWidth(`${stopNumber} ${nextHall}`);
+  const candidates = listNextHallBounds(marker.bounds, width, context.viewportBounds);
+  const bounds = [...candidates.filter(isUnobstructed), ...candidates].find((candidate) =>
     reserveBadgeBounds(context, candidate),
   );
-  return bounds ? [{ key: 'nextHall', kind: 'nextHall', text: exitStep.nextHall, bounds }] : [];
+  return bounds ? [{ key: 'nextHall', kind: 'nextHall', stopNumber, text: nextHall, bounds }] : [];
 }

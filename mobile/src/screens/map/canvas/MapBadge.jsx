@@ -24,6 +24,11 @@ export default function MapBadge({ badge }) {
     <View
       style={[styles.badge, { left: x, top: y, width: w, height: h, backgroundColor: colors[background] }]}
     >
+      {badge.kind === 'nextHall' && (
+        <AppText variant="badge" color={foreground} allowFontScaling={false} style={styles.stopNumber}>
+          {badge.stopNumber}
+        </AppText>
+      )}
       {icon && <Icon name={icon} size={BADGE_FONT_SIZE} color={foreground} />}
       {Boolean(badge.text) && (
         <AppText
@@ -49,5 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.full,
   },
+  stopNumber: { fontSize: BADGE_FONT_SIZE },
   text: { flexShrink: 1, fontSize: BADGE_FONT_SIZE },
 });
