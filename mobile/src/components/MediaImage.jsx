@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIMMED_OPACITY, radii } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
+import { useImageRetry } from '../hooks/useImageRetry';
 import { useMediaUri } from '../hooks/useMediaUri';
 import Icon from './Icon';
 
@@ -24,12 +25,14 @@ export default function MediaImage({
   const thumbnailUri = useMediaUri(url && getThumbnailUrl(url));
   const uri = fullSizeUri ?? thumbnailUri;
   const [loadedUri, setLoadedUri] = useState(undefined);
+  const { retryCount, handleError } = useImageRetry(uri);
 
   return (
     <View aria-hidden style={[styles.tile, isDimmed && styles.dimmedTile, style]}>
       {loadedUri !== uri && fallback}
       {uri && (
         <Image
+          key={retryCount}
           source={{ uri }}
           placeholder={fullSizeUri && { uri: thumbnailUri }}
           placeholderContentFit="cover"
@@ -38,6 +41,7 @@ export default function MediaImage({
           cachePolicy={isFullSize ? 'disk' : 'memory-disk'}
           style={[StyleSheet.absoluteFill, isDimmed && styles.dimmedImage]}
           onLoad={() => setLoadedUri(uri)}
+          onError={handleError}
         />
       )}
     </View>
