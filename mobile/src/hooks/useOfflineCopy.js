@@ -19,17 +19,12 @@ export function useOfflineCopy(eventId) {
   const saveMutation = useMutation({ mutationFn: () => offlineCopies.saveEvent(eventId) });
   const pauseMutation = useMutation({ mutationFn: () => offlineCopies.pauseEvent(eventId) });
 
-  function startDownload() {
-    pauseMutation.reset();
-    saveMutation.mutate();
-  }
-
   return {
     status,
     progress: download?.progress,
-    error: saveMutation.error ?? pauseMutation.error ?? (status === 'pending' ? download?.error : null),
+    error: saveMutation.error ?? (status === 'pending' ? download?.error : null),
     isPausing: pauseMutation.isPending,
-    startDownload,
+    startDownload: () => saveMutation.mutate(),
     pauseDownload: () => pauseMutation.mutate(),
   };
 }

@@ -137,9 +137,11 @@ export function createOfflineCopies({
     await updateEvent(eventId);
   }
 
-  /** Keeps what has been downloaded. Nothing more is until `saveEvent`. */
+  /** Stops the download until `saveEvent`, and keeps its files. A failure becomes its `DownloadState`. */
   function pauseEvent(eventId) {
-    return getTaskQueue(eventId).runPreemptingTask(() => setStatus(eventId, 'paused'));
+    return getTaskQueue(eventId).runPreemptingTask(() =>
+      setStatus(eventId, 'paused').catch((error) => publishDownloadState(eventId, { error })),
+    );
   }
 
   function removeEvent(eventId) {
