@@ -194,8 +194,18 @@ test('an edit that a full disk refuses does not show as stored', async () => {
   expect(app.result.current.checks).toMatchObject([{ memo: 'New book' }]);
 });
 
+test('a catalog that is open when its removal ends is downloaded again', async () => {
+  const { result, routes } = await openEvent();
+  routes['GET /events/1/catalog'] = createCatalogResponse([APPLE], { spaceCodes, catalogVersion: 2 });
+
+  await act(() => result.current.removeEvent(EVENT_ID));
+
+  await expectData({ result }, { catalog: { participationCount: 1 } });
+});
+
 test('removing a stored catalog keeps the checks', async () => {
   const app = await openEvent();
+  delete app.routes['GET /events/1/catalog'];
 
   await act(() => app.result.current.removeEvent(EVENT_ID));
 

@@ -17,7 +17,7 @@ export function useCatalog(eventId) {
   const { data, error, refetch } = useOfflineQuery({
     queryKey: getCatalogKey(eventId),
     readStoredData: () => catalogUpdater.loadCatalog(eventId),
-    refreshData: ({ signal }) => catalogUpdater.updateCatalog(eventId, signal),
+    refreshData: () => catalogUpdater.updateCatalog(eventId),
     // A deep comparison would visit every circle.
     structuralSharing: false,
   });

@@ -1,7 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { getCatalogKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
-import { deleteCatalog, listStoredCatalogs } from '../database/catalogs';
+import { listStoredCatalogs } from '../database/catalogs';
 import { readImageTotals } from '../database/savedEvents';
 
 const QUERY_KEY = ['savedEvents'];
@@ -29,13 +28,12 @@ export function useSavedEvents() {
 
 /** Removes an event's images, circle details and catalog. Its checks are in another database. */
 export function useRemoveSavedEvent() {
-  const { catalogDatabase, offlineCopies, queryClient } = useDataServices();
+  const { catalogUpdater, offlineCopies, queryClient } = useDataServices();
 
   return useMutation({
     async mutationFn(eventId) {
       await offlineCopies.removeEvent(eventId);
-      await deleteCatalog(catalogDatabase, eventId);
-      queryClient.removeQueries({ queryKey: getCatalogKey(eventId), type: 'inactive' });
+      await catalogUpdater.removeCatalog(eventId);
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
   });

@@ -23,9 +23,10 @@ function getTransferredFraction({ progress, loaded, event }) {
  * @returns {Promise<{body: import('@meguri/common/schema').Catalog | null, isStale: boolean}>} `body` is null if
  *   `sinceVersion` is current. `isStale` means that the server has a later version than `body`.
  */
-async function fetchCatalog(api, eventId, { sinceVersion, allowStale, onProgress }) {
+async function fetchCatalog(api, eventId, { sinceVersion, allowStale, signal, onProgress }) {
   const response = await api.get(`/events/${eventId}/catalog`, {
     params: { sinceVersion, allowStale },
+    signal,
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
     onDownloadProgress: (progressEvent) => {
       const fraction = getTransferredFraction(progressEvent);
@@ -74,22 +75,28 @@ export async function storeCatalogDelta(catalogDatabase, current, delta) {
 
 /**
  * Downloads and stores what changed since `current`, or everything. A failure leaves the stored catalog whole.
- * @param {{current?: OpenCatalog | null, allowStale?: boolean, onProgress?: (fraction: number) => void}} [options]
+ * @param {{current?: OpenCatalog | null, allowStale?: boolean, signal?: AbortSignal,
+ *   onProgress?: (fraction: number) => void}} [options]
  * @returns {Promise<OpenCatalog>}
  */
 export async function downloadCatalog(api, catalogDatabase, eventId, options = {}) {
-  const { current, allowStale = true, onProgress } = options;
+  const { current, allowStale = true, signal, onProgress } = options;
   const sinceVersion = current?.catalogVersion;
-  const { body, isStale } = await fetchCatalog(api, eventId, { sinceVersion, allowStale, onProgress });
+  const { body, isStale } = await fetchCatalog(api, eventId, {
+    sinceVersion,
+    allowStale,
+    signal,
+    onProgress,
+  });
   if (current && !body?.full) {
     const next = await storeCatalogDelta(catalogDatabase, current, body);
-    return next ?? downloadCatalog(api, catalogDatabase, eventId, { allowStale, onProgress });
+    return next ?? downloadCatalog(api, catalogDatabase, eventId, { allowStale, signal, onProgress });
   }
 
   const stored = await storeFullCatalog(catalogDatabase, body, onProgress);
   if (!isStale) return stored;
   // `stored` is at most a minute old, so it is usable if this request fails. The next refresh repeats it.
-  return downloadCatalog(api, catalogDatabase, eventId, { current: stored, allowStale: false }).catch(
+  return downloadCatalog(api, catalogDatabase, eventId, { current: stored, allowStale: false, signal }).catch(
     () => stored,
   );
 }

@@ -1,5 +1,6 @@
-import { Mutex } from 'async-mutex';
+import { deleteCatalog } from '../../database/catalogs';
 import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
+import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
 import { getCatalogKey, getCatalogProgressKey, getProductsKey, getRefreshKey } from './queryKeys';
 
 /** Every phone in a hall gets a live update at once. A random delay spreads their requests and merges bursts. */
@@ -7,8 +8,13 @@ const MAX_REFRESH_DELAY_MS = 2000;
 
 /** Keeps the open catalogs in the query cache current. */
 export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChange }) {
-  const mutexes = new Map();
+  const taskQueues = new Map();
   const refreshTimers = new Map();
+
+  function getTaskQueue(eventId) {
+    if (!taskQueues.has(eventId)) taskQueues.set(eventId, createEventTaskQueue());
+    return taskQueues.get(eventId);
+  }
 
   /** @returns {import('../../services/catalog').OpenCatalog | null | undefined} */
   function getOpenCatalog(eventId) {
@@ -27,23 +33,28 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     return openCatalog;
   }
 
-  async function refreshCatalog(eventId) {
+  async function refreshCatalog(eventId, signal) {
     const current = getOpenCatalog(eventId);
     const setProgress = (fraction) => queryClient.setQueryData(getCatalogProgressKey(eventId), fraction);
     try {
-      const onProgress = current ? undefined : setProgress;
-      publishCatalog(eventId, await downloadCatalog(api, catalogDatabase, eventId, { current, onProgress }));
+      const options = { current, signal, onProgress: current ? undefined : setProgress };
+      publishCatalog(eventId, await downloadCatalog(api, catalogDatabase, eventId, options));
     } finally {
       setProgress(null);
     }
   }
 
   /** Downloads of one event run one at a time, because each delta applies to the result of the previous one. */
-  function updateCatalog(eventId, signal) {
-    if (!mutexes.has(eventId)) mutexes.set(eventId, new Mutex());
-    return mutexes.get(eventId).runExclusive(async () => {
-      if (!signal.aborted) await refreshCatalog(eventId);
-    });
+  function updateCatalog(eventId) {
+    return getTaskQueue(eventId).enqueueUpdate((signal) => refreshCatalog(eventId, signal));
+  }
+
+  /** Aborts the event's download first, which would otherwise store the catalog again. */
+  async function removeCatalog(eventId) {
+    await getTaskQueue(eventId).runPreemptingTask(() => deleteCatalog(catalogDatabase, eventId));
+    queryClient.removeQueries({ queryKey: getCatalogKey(eventId), type: 'inactive' });
+    // This affects only a screen that opened the event during its removal, and that needs the deleted rows.
+    scheduleRefresh(eventId);
   }
 
   function scheduleRefresh(eventId) {
@@ -67,6 +78,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     getCatalog: (eventId) => getOpenCatalog(eventId)?.catalog,
     loadCatalog,
     updateCatalog,
+    removeCatalog,
     scheduleRefresh,
     cancelScheduledRefreshes,
   };

@@ -16,7 +16,7 @@ import SavedEventRow from './SavedEventRow';
 
 const CATALOG_ROUTE_NAMES = ['Event', 'CircleDetail'];
 
-/** A mounted screen would keep the catalog of `eventId` in memory, and never download its deleted rows again. */
+/** A mounted screen would download the catalog of `eventId` again after its removal. */
 function closeCatalogScreens(navigation, eventId) {
   navigation.dispatch((state) => {
     const routes = state.routes.filter(

@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createCatalogResponse,
   createChecksResponse,
   createEventsResponse,
   TEST_EVENT,
 } from '../../../test/catalogFixtures';
-import { openDeepLink } from '../../../test/deviceEvents';
+import { createDeferred } from '../../../test/deferred';
+import { changeAppState, openDeepLink } from '../../../test/deviceEvents';
 import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -109,19 +110,30 @@ test('a cancelled download can be resumed', async () => {
   await waitFor(() => expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY));
 });
 
-test('a download that could not be cancelled on a full disk shows as saved after it is resumed', async () => {
-  const { adapters, fileStorage } = await openOffer();
-  fileStorage.downloadFile.mockImplementationOnce(waitUntilAborted);
-  await pressButton('Download 4.0 MB');
-  await screen.findByText('0 of 4');
-  adapters.sqlite.setDiskFull(true);
-  await pressButton('Cancel download');
-  await screen.findByText(/out of storage/);
-  adapters.sqlite.setDiskFull(false);
+describe('a download that could not be cancelled on a full disk shows as saved', () => {
+  beforeEach(async () => {
+    const { adapters, fileStorage } = await openOffer();
+    fileStorage.downloadFile.mockImplementationOnce(waitUntilAborted);
+    await pressButton('Download 4.0 MB');
+    await screen.findByText('0 of 4');
+    adapters.sqlite.setDiskFull(true);
+    await pressButton('Cancel download');
+    await screen.findByText(/out of storage/);
+    adapters.sqlite.setDiskFull(false);
+  });
 
-  await pressButton('Resume download');
+  test('after the user resumes it', async () => {
+    await pressButton('Resume download');
 
-  expect(await screen.findByRole('heading', { name: 'Saved offline' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Saved offline' })).toBeOnTheScreen();
+  });
+
+  test('after it resumes on returning to the foreground', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(await screen.findByRole('heading', { name: 'Saved offline' })).toBeOnTheScreen();
+  });
 });
 
 test('an interrupted download finishes after a restart without the event being opened', async () => {
@@ -170,6 +182,24 @@ describe('Saved events', () => {
     await pressButton('Remove from this phone');
 
     expect(await screen.findByText('No saved events')).toBeOnTheScreen();
+  });
+
+  test('a catalog response that arrives after the removal is not stored', async () => {
+    const { adapters, routes } = await saveEvent();
+    const catalogResponse = createDeferred();
+    routes['GET /events/1/catalog'] = () => catalogResponse.promise;
+    await changeAppState('background');
+    await changeAppState('active');
+    await pressButton('Manage saved events');
+    await pressButton('Remove Summer Market');
+    await pressButton('Remove from this phone');
+    await waitFor(() => expect(adapters.fileStorage.listFileNames()).toEqual([]));
+
+    await act(async () => catalogResponse.resolve(createCatalogResponse(LISTINGS)));
+    await screen.findByText('No saved events');
+
+    await restartApp(adapters, { path: 'events/1/circles' });
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
   });
 
   test('an event that is removed while open and then saved again opens offline', async () => {

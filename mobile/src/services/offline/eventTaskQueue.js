@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-/** Runs the tasks of one saved event one at a time. An update receives an `AbortSignal`. */
+/** Runs the tasks of one event one at a time. An update receives an `AbortSignal`. */
 export function createEventTaskQueue() {
   const mutex = new Mutex();
   let controller = new AbortController();
