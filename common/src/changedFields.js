@@ -6,3 +6,16 @@ export function pickChangedFields(values, baseValues) {
     Object.entries(values).filter(([name, value]) => !isDeepEqual(value, baseValues[name])),
   );
 }
+
+/**
+ * Creates the function that picks the fields which one form sends, so that another device's changes to the rest remain:
+ * those that differ from `savedValues`, and those of an earlier attempt, which a lost response may have saved.
+ */
+export function createEditedFieldPicker() {
+  const editedNames = new Set();
+
+  return function pickEditedFields(values, savedValues) {
+    for (const name of Object.keys(pickChangedFields(values, savedValues))) editedNames.add(name);
+    return Object.fromEntries([...editedNames].map((name) => [name, values[name]]));
+  };
+}

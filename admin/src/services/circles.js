@@ -1,4 +1,3 @@
-import { mergeProductEdits } from '../utils/productEdits';
 import { postTable } from './uploads';
 
 /** @returns {Promise<import('@meguri/common/schema').AdminParticipationPage>} */
@@ -30,12 +29,11 @@ export async function fetchProducts(api, participationId) {
   return (await api.get(`/admin/participations/${participationId}/products`)).data.products;
 }
 
-/** The request replaces the whole list, so the edits are applied to the server's current one. */
-export async function saveProductEdits(api, participationId, { loadedProducts, editedProducts }) {
+/** The request replaces the whole list, so `transformList` is applied to the server's current one. */
+export async function updateProductList(api, participationId, transformList) {
   const path = `/admin/participations/${participationId}/products`;
-  const { products: currentProducts, digest } = (await api.get(path)).data;
-  const products = mergeProductEdits({ loadedProducts, editedProducts, currentProducts });
-  await api.put(path, { products, expectedDigest: digest });
+  const { products, digest } = (await api.get(path)).data;
+  await api.put(path, { products: transformList(products), expectedDigest: digest });
 }
 
 /** @returns {Promise<import('@meguri/common/schema').Artwork[]>} */

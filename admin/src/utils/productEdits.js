@@ -1,4 +1,4 @@
-import { pickChangedFields } from '@meguri/common/changedFields';
+import { createEditedFieldPicker } from '@meguri/common/changedFields';
 import isEqual from 'fast-deep-equal';
 
 function findById(products, productId) {
@@ -12,28 +12,39 @@ function sortByStoredOrder(products) {
 }
 
 /**
- * Applies the differences between `loadedProducts` and `editedProducts` to `currentProducts`, so that another
- * organizer's changes remain. A product that the other organizer deleted is added again only if it was edited.
+ * Creates the function that applies one form's differences between `loadedProducts` and `editedProducts` to
+ * `currentProducts`, so that another organizer's changes remain. A product that the other organizer deleted is added
+ * again only if it was edited. It remembers its earlier attempts, which a lost response may have saved.
  */
-export function mergeProductEdits({ loadedProducts, editedProducts, currentProducts }) {
-  const addedProducts = new Set(currentProducts.filter(({ id }) => !findById(loadedProducts, id)));
+export function createProductMerger() {
+  const fieldPickersById = new Map();
+  const addedTitles = new Set();
+  let wasReordered = false;
 
-  /** An attempt whose response was lost may already have added `product`. */
-  function mergeNewProduct(product) {
-    const addedProduct = [...addedProducts].find(({ title }) => title === product.title.trim());
-    addedProducts.delete(addedProduct);
-    return { ...addedProduct, ...product, id: addedProduct?.id };
+  function pickEditedFields(product, loadedProduct) {
+    if (!fieldPickersById.has(product.id)) fieldPickersById.set(product.id, createEditedFieldPicker());
+    return fieldPickersById.get(product.id)(product, loadedProduct);
   }
 
-  const mergedProducts = editedProducts.flatMap((product) => {
-    if (!product.id) return mergeNewProduct(product);
-    const changes = pickChangedFields(product, findById(loadedProducts, product.id));
-    const currentProduct = findById(currentProducts, product.id);
-    if (currentProduct) return { ...currentProduct, ...changes };
-    return Object.keys(changes).length > 0 ? mergeNewProduct(product) : [];
-  });
+  function addProduct(product) {
+    addedTitles.add(product.title.trim());
+    return { ...product, id: undefined };
+  }
 
-  const products = [...mergedProducts, ...addedProducts];
-  const isReordered = !isEqual(editedProducts, sortByStoredOrder(editedProducts));
-  return isReordered ? products : sortByStoredOrder(products);
+  return function mergeProducts({ loadedProducts, editedProducts, currentProducts }) {
+    const isAddedByOtherOrganizer = ({ id, title }) =>
+      !findById(loadedProducts, id) && !addedTitles.has(title);
+    const otherProducts = currentProducts.filter(isAddedByOtherOrganizer);
+    const mergedProducts = editedProducts.flatMap((product) => {
+      if (!product.id) return addProduct(product);
+      const changes = pickEditedFields(product, findById(loadedProducts, product.id));
+      const currentProduct = findById(currentProducts, product.id);
+      if (currentProduct) return { ...currentProduct, ...changes };
+      return Object.keys(changes).length > 0 ? addProduct(product) : [];
+    });
+
+    const products = [...mergedProducts, ...otherProducts];
+    wasReordered ||= !isEqual(editedProducts, sortByStoredOrder(editedProducts));
+    return wasReordered ? products : sortByStoredOrder(products);
+  };
 }

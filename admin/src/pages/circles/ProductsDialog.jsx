@@ -1,10 +1,12 @@
 import { parseInteger } from '@meguri/common/validationRules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialogs/FormDialog';
 import QueryDialog from '../../components/dialogs/QueryDialog';
 import { useProducts } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
-import { saveProductEdits } from '../../services/circles';
+import { updateProductList } from '../../services/circles';
+import { createProductMerger } from '../../utils/productEdits';
 import { joinCaption } from '../../utils/text';
 import ProductFields from './ProductFields';
 
@@ -12,6 +14,7 @@ export default function ProductsDialog({ participation, onClose }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const query = useProducts(participation.id);
+  const [mergeProducts] = useState(createProductMerger);
   const dialogProps = {
     title: participation.name,
     description: joinCaption(t('products.title'), formatDay(participation.day)),
@@ -19,10 +22,13 @@ export default function ProductsDialog({ participation, onClose }) {
   };
 
   function saveProducts(api, { products }) {
-    return saveProductEdits(api, participation.id, {
-      loadedProducts: query.data,
-      editedProducts: products.map((product) => ({ ...product, priceYen: parseInteger(product.priceYen) })),
-    });
+    const editedProducts = products.map((product) => ({
+      ...product,
+      priceYen: parseInteger(product.priceYen),
+    }));
+    return updateProductList(api, participation.id, (currentProducts) =>
+      mergeProducts({ loadedProducts: query.data, editedProducts, currentProducts }),
+    );
   }
 
   return (

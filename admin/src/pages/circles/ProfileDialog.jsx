@@ -1,4 +1,5 @@
-import { pickChangedFields } from '@meguri/common/changedFields';
+import { createEditedFieldPicker } from '@meguri/common/changedFields';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialogs/FormDialog';
 import QueryDialog from '../../components/dialogs/QueryDialog';
@@ -12,10 +13,11 @@ import { splitLines } from '../../utils/text';
 export default function ProfileDialog({ participation: { circleId, name }, onClose }) {
   const { t } = useTranslation();
   const query = useProfile(circleId);
+  const [pickEditedFields] = useState(createEditedFieldPicker);
   const dialogProps = { title: name, description: t('circles.profileHint'), onClose };
 
   function saveProfile(api, values) {
-    const changes = pickChangedFields({ ...values, links: splitLines(values.links) }, query.data);
+    const changes = pickEditedFields({ ...values, links: splitLines(values.links) }, query.data);
     return updateProfile(api, circleId, changes);
   }
 
