@@ -27,8 +27,8 @@ function listNextHallBounds(markerBounds, width, viewportBounds) {
 
 /**
  * Positions the badge that names the next hall, beside the first marker after which the route leaves this one.
- * It covers a checked space or adjoins another marker only when every other position is taken. It repeats the
- * stop number, because in the overview its position alone does not identify the stop.
+ * It crosses a side of the viewport, covers a checked space or adjoins another marker only when every other position
+ * is taken. It repeats the stop number, because in the overview its position alone does not identify the stop.
  */
 export function layOutNextHallBadge(context, { routeSteps, checkMarks }, stopMarkers) {
   const exitStep = routeSteps.find((step) => step.nextHall);
@@ -39,6 +39,8 @@ export function layOutNextHallBadge(context, { routeSteps, checkMarks }, stopMar
     const paddedBounds = expandBounds(candidate, OTHER_MARKER_CLEARANCE);
     const layoutBounds = unprojectBounds(candidate, context.camera);
     return (
+      candidate.minX >= context.viewportBounds.minX &&
+      candidate.maxX <= context.viewportBounds.maxX &&
       !stopMarkers.some((other) => other !== marker && hasOverlap(other.bounds, paddedBounds)) &&
       !checkMarks.some((mark) => hasOverlap(mark.bounds, layoutBounds))
     );

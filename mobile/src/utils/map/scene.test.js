@@ -129,6 +129,20 @@ describe('buildScene', () => {
     expect(badges[0].bounds).toMatchObject({ minY: 289, maxY: 311 });
   });
 
+  it("keeps the next hall's badge within the viewport's width when only an outer position is clear", () => {
+    const [step] = createSceneContent([spaces[0]]).routeSteps;
+    const routeSteps = [
+      { ...step, point: { x: 370, y: 300 }, nextHall: 'West' },
+      { ...step, point: { x: 345, y: 352 }, stopNumber: 3 },
+      { ...step, point: { x: 345, y: 248 }, stopNumber: 4 },
+      { ...step, point: { x: 262, y: 300 }, stopNumber: 5 },
+    ];
+
+    const { badges } = buildHallScene(OVERVIEW_SCALE, { ...createSceneContent(), routeSteps });
+
+    expect(badges[0].bounds.maxX).toBeLessThanOrEqual(390);
+  });
+
   it("shows only a landmark's icon when a control would cover its label", () => {
     const cornerBounds = [{ minX: 50, minY: 0, maxX: 110, maxY: 200 }];
 
