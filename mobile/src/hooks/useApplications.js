@@ -12,6 +12,7 @@ import {
 import { runInBackground } from '../services/backgroundTask';
 import { removeStoredDraft } from '../services/draftStorage';
 import { upsertById } from '../utils/lists';
+import { useInvalidateEvents } from './useEvents';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useOwnerId, useUserQuery, useUserQueryKey } from './useUserQuery';
 import { useUserResource, useUserResourceCache } from './useUserResource';
@@ -45,9 +46,12 @@ export function usePaymentInstructions({ id, receivedYen }) {
 export function useApplicationMutation(sendRequest) {
   const api = useApi();
   const { updateValue, invalidateValue } = useUserResourceCache('applications');
+  const invalidateEvents = useInvalidateEvents();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     onSuccess: (application) => updateValue((applications) => upsertById(applications, application)),
+    // The form offers the event's days, genres and cut size, which the organizer may have changed.
+    onError: invalidateEvents,
     // A refusal can mean that the fee or the status changed, and a lost response hides a change that was made.
     onSettled: invalidateValue,
   });

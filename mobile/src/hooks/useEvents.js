@@ -1,4 +1,5 @@
-import { getEventsKey } from '../context/data/queryKeys';
+import { useQueryClient } from '@tanstack/react-query';
+import { getEventsKey, getRefreshKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { readEventList, saveEventList } from '../database/events';
 import { runInBackground } from '../services/backgroundTask';
@@ -38,4 +39,11 @@ export function useEvents(options) {
 /** @returns {import('@meguri/common/schema').Event | undefined} */
 export function useEvent(eventId) {
   return useEventList().data?.events.find((event) => event.id === eventId);
+}
+
+export function useInvalidateEvents() {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.invalidateQueries({ queryKey: getRefreshKey(getEventsKey()) });
+  };
 }

@@ -1,9 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { TEST_EVENT } from '../../../../test/catalogFixtures';
+import { createEventsResponse, TEST_EVENT } from '../../../../test/catalogFixtures';
 import {
   createApplication,
   createRepresentativeRoutes,
   createSubmittedApplication,
+  OPEN_EVENT,
 } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { changeAppState, openDeepLink } from '../../../../test/deviceEvents';
@@ -342,6 +343,22 @@ test('a submit refused for a field opens the step of that field', async () => {
 
   await screen.findByText('Step 3 of 6');
   expect(screen.getByText('The cut size changed.')).toBeVisible();
+});
+
+test('a submit refused for a removed genre offers the current genres', async () => {
+  const routes = await resumeDraft('review');
+  routes['POST /applications/1/submit'] = refuseWith(422, {
+    code: 'invalid_genre',
+    field: 'genre',
+    message: 'Choose another genre.',
+  });
+  routes['GET /events'] = createEventsResponse([{ ...OPEN_EVENT, genres: ['Music'] }]);
+  await pressButton('Submit application');
+  await screen.findByText('Step 4 of 6');
+
+  await pressButton(/Genre at this event/);
+
+  expect(await screen.findByRole('radio', { name: 'Music' })).toBeVisible();
 });
 
 test('a free application skips payment', async () => {
