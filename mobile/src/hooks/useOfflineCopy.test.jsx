@@ -32,13 +32,18 @@ async function saveAdultImage() {
   return { result, fileStorage: adapters.fileStorage };
 }
 
-test.each(['eraseCircleDetails', 'eraseUserData'])(
-  '%s deletes the product images and keeps the cuts',
-  async (action) => {
-    const { result, fileStorage } = await saveAdultImage();
+test('eraseCircleDetails deletes the product images and keeps the cuts', async () => {
+  const { result, fileStorage } = await saveAdultImage();
 
-    await act(() => result.current[action]());
+  await act(() => result.current.eraseCircleDetails(TEST_USER.id));
 
-    expect(fileStorage.listFileNames()).toEqual(['thumbnails-cut.jpg']);
-  },
-);
+  expect(fileStorage.listFileNames()).toEqual(['thumbnails-cut.jpg']);
+});
+
+test('eraseUserData deletes the product images and keeps the cuts', async () => {
+  const { result, fileStorage } = await saveAdultImage();
+
+  await act(() => result.current.eraseUserData());
+
+  expect(fileStorage.listFileNames()).toEqual(['thumbnails-cut.jpg']);
+});
