@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import EmptyView from '../../components/EmptyView';
 import ErrorNotice from '../../components/ErrorNotice';
 import MissingRecordView from '../../components/MissingRecordView';
 import Notice from '../../components/Notice';
@@ -8,6 +9,7 @@ import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
 import ScreenHeader from '../../components/ScreenHeader';
 import Section from '../../components/Section';
+import { useSession } from '../../context/SessionContext';
 import { useApplications } from '../../hooks/useApplications';
 import { useArtworks } from '../../hooks/useArtworks';
 import { useOwnCircle } from '../../hooks/useOwnCircle';
@@ -21,14 +23,24 @@ import CircleSkeleton from './CircleSkeleton';
 
 export default function CirclePreviewScreen() {
   const { t } = useTranslation();
+  const { user } = useSession();
   const circleQuery = useOwnCircle();
 
   return (
     <Screen>
       <ScreenHeader title={t('myCircle.preview')} subtitle={t('myCircle.previewSubtitle')} />
-      <QueryView query={circleQuery} skeleton={<CircleSkeleton />}>
-        {(circle) => (circle ? <CirclePreview circle={circle} /> : <MissingRecordView />)}
-      </QueryView>
+      {user?.deletionRequestedAt ? (
+        <EmptyView
+          icon="eye-off"
+          tone="neutral"
+          title={t('deletion.requestedTitle')}
+          message={t('deletion.contentHidden')}
+        />
+      ) : (
+        <QueryView query={circleQuery} skeleton={<CircleSkeleton />}>
+          {(circle) => (circle ? <CirclePreview circle={circle} /> : <MissingRecordView />)}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -12,3 +12,12 @@ test('the preview shows the assigned space even if the event list fails to load'
 
   expect(await screen.findByText('East A-01a')).toBeVisible();
 });
+
+test('the preview says that the circle is hidden after a deletion request', async () => {
+  const user = { ...TEST_USER, deletionRequestedAt: '2027-01-10T00:00:00Z' };
+  const routes = { ...createRepresentativeRoutes(), 'GET /me': user };
+
+  await renderApp({ path: 'my-circle/preview', user, routes });
+
+  expect(await screen.findByText('Your profile, artworks, products and messages are hidden.')).toBeVisible();
+});
