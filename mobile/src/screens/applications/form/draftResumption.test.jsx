@@ -133,3 +133,17 @@ test('an unsent choice of a day that the organizer has removed is deselected', a
   await screen.findByText('Step 3 of 6');
   expect(listRequestBodies(requests, 'PATCH /applications/1')).toEqual([{ spaceType: 'single', days: [2] }]);
 });
+
+test('a saved step leaves no change on the device, although the server trims its text', async () => {
+  const routes = await resumeDraft('circle');
+  const savedDraft = createApplication({ snapshot: { ...createApplication().snapshot, name: 'New name' } });
+  await fillField('Circle name', 'New name ');
+  routes['PATCH /applications/1'] = savedDraft;
+  routes['GET /applications'] = { applications: [savedDraft] };
+
+  await pressButton(/^Next/);
+
+  await waitFor(async () =>
+    expect(await readStoredDraft(TEST_USER.id, 1)).toEqual({ applicationId: 1, stepIndex: 1, changes: {} }),
+  );
+});

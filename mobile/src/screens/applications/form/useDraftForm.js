@@ -15,6 +15,7 @@ import {
   getResumeState,
   getSavedValues,
 } from '../../../utils/applications/draftForm';
+import { getCircleInfo } from '../../../utils/circleInfo';
 
 /** The state of the application form. The device stores every change, and the server each finished step. */
 export function useDraftForm({ event, circle, application, storedDraft }) {
@@ -67,7 +68,11 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     Keyboard.dismiss();
     const stepValues = Object.fromEntries(fieldNames.map((name) => [name, form.getValues(name)]));
     save.submitValues(stepValues, {
-      onSuccess: () => openStep(stepIndex + 1),
+      onSuccess({ snapshot }) {
+        // The saved text is trimmed. The typed text would remain an edit, and hide another phone's later changes.
+        form.setValue('snapshot', getCircleInfo(snapshot));
+        openStep(stepIndex + 1);
+      },
       onFieldError: () => setInvalidStepIndex(stepIndex),
     });
   }
