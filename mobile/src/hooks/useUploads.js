@@ -23,6 +23,8 @@ export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
   const [mutex] = useState(() => new Mutex());
   const [controllersById] = useState(() => new Map());
   const lastIdRef = useRef(0);
+  // `picker.isPending` changes only at the next render, and a second launch would discard the first one's files.
+  const isPickingRef = useRef(false);
 
   useEffect(() => () => controllersById.forEach((controller) => controller.abort()), [controllersById]);
 
@@ -61,14 +63,25 @@ export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
 
   const picker = useMutation({ mutationFn: (pickFiles) => pickFiles() });
 
+  /** `pickFiles` is a function of services/media/pickers. */
+  function pickAndUpload(pickFiles) {
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    picker.mutate(pickFiles, {
+      onSuccess: (files) => files.forEach(addFile),
+      onSettled: () => {
+        isPickingRef.current = false;
+      },
+    });
+  }
+
   return {
     uploads,
     hasUploads: uploads.length > 0,
     pickerError: picker.error,
     /** Stays true after the picker has closed, while the system copies the files or downloads them from iCloud. */
     isPicking: picker.isPending,
-    /** `pickFiles` is a function of services/media/pickers. */
-    pickAndUpload: (pickFiles) => picker.mutate(pickFiles, { onSuccess: (files) => files.forEach(addFile) }),
+    pickAndUpload,
     addFile,
     retryUpload: runUpload,
     removeUpload,

@@ -5,7 +5,7 @@ import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
-import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { fillField, pressButton, pressButtonTwice, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -78,6 +78,18 @@ test('Save is disabled while the picker is still reading the chosen video', asyn
 
   await screen.findByRole('button', { name: 'Add a video', busy: true });
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a double tap uploads the photo that the first picker returns', async () => {
+  await renderEditor({ handleUpload: () => ({ url: '/media/photo.jpg' }) });
+  // Android reports a launch as cancelled while another picker is open.
+  launchImageLibraryAsync
+    .mockResolvedValueOnce({ canceled: false, assets: [PHOTO] })
+    .mockResolvedValue({ canceled: true, assets: null });
+
+  await pressButtonTwice('Add images');
+
+  expect(await screen.findByLabelText('Cover, Image 1 of 1')).toBeVisible();
 });
 
 test('a cancelled upload adds no image', async () => {
