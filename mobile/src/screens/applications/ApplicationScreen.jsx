@@ -6,6 +6,7 @@ import DestructiveAction from '../../components/DestructiveAction';
 import MissingRecordView from '../../components/MissingRecordView';
 import Panel from '../../components/Panel';
 import QueryView from '../../components/QueryView';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import ScreenContent from '../../components/ScreenContent';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -36,6 +37,7 @@ export default function ApplicationScreen({ route }) {
             <ApplicationView
               key={application.id}
               application={application}
+              refreshError={applicationQuery.error}
               onRefresh={applicationQuery.refetch}
             />
           ) : (
@@ -48,7 +50,7 @@ export default function ApplicationScreen({ route }) {
 }
 
 /** @param {{application: import('@meguri/common/schema').Application}} props */
-function ApplicationView({ application, onRefresh }) {
+function ApplicationView({ application, refreshError, onRefresh }) {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(onRefresh);
   const nextAction = useNextAction(application);
@@ -59,6 +61,7 @@ function ApplicationView({ application, onRefresh }) {
     <>
       <ScreenContent refreshControl={refreshControl}>
         <ConnectionNotice message={t('applications.offline')} />
+        <RefreshErrorNotice error={refreshError} onRetry={onRefresh} />
         <PaymentNotice application={application} />
         <ApplicationTicket application={application} />
         {application.canReplaceCut && <CutReplacement application={application} />}

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import ConnectionNotice from '../../components/ConnectionNotice';
 import EmptyView from '../../components/EmptyView';
 import QueryView from '../../components/QueryView';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SignedOutView from '../../components/SignedOutView';
@@ -27,7 +28,11 @@ export default function ApplicationsScreen() {
           <ConnectionNotice message={t('applications.offline')} style={styles.notice} />
           <QueryView query={applicationsQuery} skeleton={<CardSkeleton heights={[168, 168, 168]} />}>
             {(applications) => (
-              <ApplicationList applications={applications} onRefresh={applicationsQuery.refetch} />
+              <ApplicationList
+                applications={applications}
+                refreshError={applicationsQuery.error}
+                onRefresh={applicationsQuery.refetch}
+              />
             )}
           </QueryView>
         </>
@@ -42,7 +47,7 @@ export default function ApplicationsScreen() {
   );
 }
 
-function ApplicationList({ applications, onRefresh }) {
+function ApplicationList({ applications, refreshError, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -57,13 +62,16 @@ function ApplicationList({ applications, onRefresh }) {
   );
 
   return (
-    <FlatList
-      data={applications}
-      renderItem={({ item }) => <ApplicationCard application={item} />}
-      ListEmptyComponent={emptyView}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.list}
-    />
+    <>
+      <RefreshErrorNotice error={refreshError} style={styles.notice} onRetry={onRefresh} />
+      <FlatList
+        data={applications}
+        renderItem={({ item }) => <ApplicationCard application={item} />}
+        ListEmptyComponent={emptyView}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+      />
+    </>
   );
 }
 

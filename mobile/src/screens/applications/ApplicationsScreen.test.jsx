@@ -4,6 +4,8 @@ import {
   createSubmittedApplication,
   PAYMENT_INSTRUCTIONS,
 } from '../../../test/circleFixtures';
+import { changeAppState } from '../../../test/deviceEvents';
+import { refuseWith } from '../../../test/httpStub';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 test('signed out, the tab explains what it is for', async () => {
@@ -33,6 +35,18 @@ test('a live update changes the status', async () => {
   await sendLiveUpdate({ type: 'application', applicationId: 1 });
 
   expect(await screen.findByText('Paid')).toBeVisible();
+});
+
+test.each(['applications', 'applications/1'])('%s says why a refresh failed', async (path) => {
+  const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication()] });
+  await renderApp({ path, user: TEST_USER, routes });
+  await screen.findByText('Payment due');
+  routes['GET /applications'] = refuseWith(500, { code: 'internal', message: 'Server error.' });
+
+  await changeAppState('background');
+  await changeAppState('active');
+
+  expect(await screen.findByText('Server error.')).toBeVisible();
 });
 
 test('a partly paid application shows the remainder instead of the fee', async () => {

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import ConnectionNotice from '../../components/ConnectionNotice';
 import ListPanel from '../../components/ListPanel';
 import ListRow from '../../components/ListRow';
+import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import ScreenContent from '../../components/ScreenContent';
 import { spacing } from '../../constants/theme';
 import { useApplications } from '../../hooks/useApplications';
@@ -16,18 +17,18 @@ import CircleIdentity from './CircleIdentity';
 import UpcomingProductLists from './UpcomingProductLists';
 
 /** @param {{circle: import('@meguri/common/schema').Circle}} props */
-export default function CircleOverview({ circle, onRefresh }) {
+export default function CircleOverview({ circle, refreshError, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const artworks = useArtworks();
   const applications = useApplications();
-  const refreshControl = usePullToRefresh(() =>
-    Promise.all([onRefresh(), artworks.refetch(), applications.refetch()]),
-  );
+  const refetchAll = () => Promise.all([onRefresh(), artworks.refetch(), applications.refetch()]);
+  const refreshControl = usePullToRefresh(refetchAll);
 
   return (
     <ScreenContent refreshControl={refreshControl}>
       <ConnectionNotice message={t('forms.offline')} />
+      <RefreshErrorNotice error={refreshError ?? artworks.error ?? applications.error} onRetry={refetchAll} />
       <CircleIdentity circle={circle} />
       <View style={styles.actions}>
         <Button

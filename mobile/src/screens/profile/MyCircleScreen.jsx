@@ -35,7 +35,11 @@ function MyCircleContent() {
   return (
     <QueryView query={circleQuery} skeleton={<CircleSkeleton />}>
       {(circle) =>
-        circle ? <CircleOverview circle={circle} onRefresh={circleQuery.refetch} /> : <NoCircleView />
+        circle ? (
+          <CircleOverview circle={circle} refreshError={circleQuery.error} onRefresh={circleQuery.refetch} />
+        ) : (
+          <NoCircleView />
+        )
       }
     </QueryView>
   );

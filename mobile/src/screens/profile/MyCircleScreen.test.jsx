@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { changeAppState } from '../../../test/deviceEvents';
+import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -28,6 +30,24 @@ test('after a failed load, "Try again" shows the circle', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('夜間飛行社')).toBeVisible();
+});
+
+test.each([
+  ['my-circle', 'GET /me/circle'],
+  ['my-circle', 'GET /me/artworks'],
+  ['my-circle', 'GET /applications'],
+  ['my-circle/artworks', 'GET /me/artworks'],
+])('%s says why a refresh by %s failed', async (path, route) => {
+  const artworks = [{ id: 7, title: 'Night sky', imageUrls: ['/media/sky.jpg'], videoUrl: null }];
+  const routes = createRepresentativeRoutes({ artworks });
+  await renderApp({ path, user: TEST_USER, routes });
+  await screen.findByText('Night sky');
+  routes[route] = refuseWith(500, { code: 'internal', message: 'Server error.' });
+
+  await changeAppState('background');
+  await changeAppState('active');
+
+  expect(await screen.findByText('Server error.')).toBeVisible();
 });
 
 test.each([

@@ -7,6 +7,7 @@ import ConnectionNotice from '../../../components/ConnectionNotice';
 import EmptyView from '../../../components/EmptyView';
 import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
+import RefreshErrorNotice from '../../../components/RefreshErrorNotice';
 import Screen from '../../../components/Screen';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -27,13 +28,19 @@ export default function ArtworksScreen() {
     <Screen>
       <ScreenHeader title={t('artworks.title')} subtitle={count > 0 && t('artworks.count', { count })} />
       <QueryView query={artworksQuery} skeleton={<ArtworkGridSkeleton />}>
-        {(artworks) => <ArtworkGrid artworks={artworks} onRefresh={artworksQuery.refetch} />}
+        {(artworks) => (
+          <ArtworkGrid
+            artworks={artworks}
+            refreshError={artworksQuery.error}
+            onRefresh={artworksQuery.refetch}
+          />
+        )}
       </QueryView>
     </Screen>
   );
 }
 
-function ArtworkGrid({ artworks, onRefresh }) {
+function ArtworkGrid({ artworks, refreshError, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -56,7 +63,12 @@ function ArtworkGrid({ artworks, onRefresh }) {
       <FlatList
         data={artworks}
         numColumns={COLUMN_COUNT}
-        ListHeaderComponent={<ConnectionNotice message={t('forms.offline')} style={styles.notice} />}
+        ListHeaderComponent={
+          <>
+            <ConnectionNotice message={t('forms.offline')} style={styles.notice} />
+            <RefreshErrorNotice error={refreshError} style={styles.notice} onRetry={onRefresh} />
+          </>
+        }
         renderItem={({ item }) => (
           <ArtworkTile artwork={item} style={styles.cell} onPress={() => openEditor(item.id)} />
         )}
