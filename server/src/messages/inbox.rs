@@ -87,7 +87,7 @@ pub async fn mark_messages_read(
 
 /// Reply to a message, as the circle's representative. This also marks it as read.
 ///
-/// Refusal: 409 `already_replied`.
+/// Repeating the request changes nothing. A reply with another text is 409 `already_replied`.
 #[utoipa::path(
     tag = "messages",
     params(("messageId" = MessageId, Path)),

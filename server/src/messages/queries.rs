@@ -63,18 +63,26 @@ pub(super) fn insert_message(
     attach_author_name(connection, row)
 }
 
+/// Returns the message unchanged if its reply already equals `body`, as it does for a retry.
 pub(super) fn insert_reply(
     connection: &mut PgConnection,
     message_id: MessageId,
     body: &str,
 ) -> ApiResult<Message> {
+    let stored_row: MessageRow = messages::table
+        .find(message_id)
+        .select(MessageRow::as_select())
+        .for_no_key_update()
+        .first(connection)?;
+    match stored_row.reply_body.as_deref() {
+        Some(reply_body) if reply_body == body => return attach_author_name(connection, stored_row),
+        Some(_) => return Err(errors::already_replied()),
+        None => {}
+    }
     let row = diesel::update(messages::table.find(message_id))
-        .filter(messages::reply_body.is_null())
         .set((messages::reply_body.eq(body), messages::replied_at.eq(now), messages::is_read.eq(true)))
         .returning(MessageRow::as_returning())
-        .get_result(connection)
-        .optional()?
-        .ok_or_else(errors::already_replied)?;
+        .get_result(connection)?;
     notify_participants(connection, &row)?;
     attach_author_name(connection, row)
 }
