@@ -7,6 +7,7 @@ import { isToday } from 'date-fns/isToday';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
+import { toDate } from 'date-fns/toDate';
 
 /** @typedef {import('../schema').Event} Event */
 
@@ -36,11 +37,12 @@ const PATTERNS = {
 
 /** A `YYYY-MM-DD` string parses to local midnight, so it formats as the same date in every time zone. */
 function parseDate(value) {
-  return typeof value === 'string' ? parseISO(value) : new Date(value);
+  return typeof value === 'string' ? parseISO(value) : toDate(value);
 }
 
 /**
  * @param {string | number | Date} value A calendar date, or a timestamp to show in the device's time zone.
+ *   A `TZDate` is shown in its own zone.
  * @param {'en' | 'ja'} language
  * @param {keyof typeof PATTERNS.en} patternName
  */

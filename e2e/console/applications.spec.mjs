@@ -112,3 +112,19 @@ test('Escape closes an application and returns the focus to its row', async ({ p
 
   await expect(getButton(page, '海猫通信')).toBeFocused();
 });
+
+test.describe('in a browser in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a time that daylight saving skips there is shown as it is at the venue', async ({ page }) => {
+    await page.route('**/applications?*', async (route) => {
+      const { applications } = await (await route.fetch()).json();
+      const application = { ...applications[0], submittedAt: '2024-03-09T17:30:00Z' };
+      await route.fulfill({ json: { applications: [application], totalCount: 1 } });
+    });
+
+    await page.reload();
+
+    await expect(page.getByRole('cell', { name: '10 Mar 2024' })).toHaveText('10 Mar 2024, 2:30');
+  });
+});

@@ -1,4 +1,5 @@
-import { convertToZonedTime, formatDate, formatDateTime, formatEventDates } from '@meguri/common/dates';
+import { TZDate } from '@date-fns/tz';
+import { formatDate, formatDateTime, formatEventDates } from '@meguri/common/dates';
 import { useTranslation } from 'react-i18next';
 
 /** Returns formatters for the current language. Timestamps are shown in `timeZone`, by default the browser's. */
@@ -14,6 +15,7 @@ export function useFormat(timeZone) {
     formatCount: (count) => count.toLocaleString(language),
     formatCalendarDate: (date) => formatDate(date, language),
     formatDateRange: (event) => formatEventDates(event, language),
-    formatTimestamp: (timestamp) => formatDateTime(convertToZonedTime(timestamp, timeZone), language),
+    formatTimestamp: (timestamp) =>
+      formatDateTime(timeZone ? new TZDate(timestamp, timeZone) : timestamp, language),
   };
 }
