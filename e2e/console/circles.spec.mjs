@@ -1,6 +1,13 @@
 import { resolveRepositoryPath } from '../../dev/support/paths.mjs';
 import { DEFAULT_CIRCLES } from '../support/builders.mjs';
-import { confirmAction, getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
+import {
+  confirmAction,
+  dispatchVisibilityChange,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createCsvFile, createImageFile, pickFiles } from '../support/files.mjs';
@@ -185,7 +192,7 @@ test('an editor keeps its text when a refresh removes its row from the list', as
     route.fulfill({ json: { participations: [], totalCount: 0 } }),
   );
 
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await dispatchVisibilityChange(page);
 
   await expect(page.getByText('No circles yet')).toBeVisible();
   await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');

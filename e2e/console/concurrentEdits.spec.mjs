@@ -1,4 +1,4 @@
-import { getTopDialog, submitDialog } from '../support/console.mjs';
+import { dropNextResponse, getTopDialog, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
@@ -18,15 +18,6 @@ const test = base.extend({
     });
   },
 });
-
-/** The server handles the next request to `urlPattern`, and the browser gets a network error. */
-function dropNextResponse(page, urlPattern) {
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  return page.route(urlPattern, dropResponse, { times: 1 });
-}
 
 test('a saved profile keeps the links that were set while its dialog was open', async ({ page, circle }) => {
   await circle.openEditor('Profile');

@@ -1,4 +1,5 @@
 import {
+  dispatchVisibilityChange,
   followSidebarLink,
   getCount,
   getTopDialog,
@@ -117,6 +118,31 @@ test('removing a landmark keeps one that another organizer added after the page 
 
   const entrances = (await fetchCatalog()).landmarks.filter(({ kind }) => kind === 'entrance');
   expect(entrances).toMatchObject([{ label: 'North gate' }]);
+});
+
+test('the dialog for a new landmark closes when another organizer removes its hall', async ({
+  server,
+  page,
+  fetchCatalog,
+}) => {
+  await getButton(page, 'Add landmark').click();
+  const { event } = await fetchCatalog();
+  const { api } = await server.createAdministrator();
+  const hallsPath = `/admin/events/${event.id}/halls`;
+  await api.post(hallsPath, {
+    hall: 'West',
+    blocks: [{ label: 'C', tableCount: 2 }],
+    blocksPerRow: 1,
+    aisleWidth: 300,
+    crossAisleWidth: 400,
+    hasSides: true,
+  });
+  await api.delete(`${hallsPath}?hall=East&allowDisplacement=true`);
+
+  await dispatchVisibilityChange(page);
+
+  await expect(page.getByRole('radio', { name: 'West' })).toBeChecked();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test.describe('after another organizer removed the landmarks', () => {

@@ -1,4 +1,4 @@
-import { followSidebarLink } from '../support/console.mjs';
+import { dispatchVisibilityChange, followSidebarLink } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createOrganizedEvent } from '../support/organizer.mjs';
@@ -13,6 +13,27 @@ test('a page that failed to load can be retried', async ({ server, page, context
   await getButton(page, 'Try again').click();
 
   await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
+});
+
+test.describe('after a failed refresh', () => {
+  test.beforeEach(async ({ server, page, openConsole }) => {
+    const { event, organizer } = await createOrganizedEvent(server);
+    await openConsole({ account: organizer, path: `/events/${event.id}/circles` });
+    await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
+    await page.route('**/participations?*', (route) => route.abort(), { times: 1 });
+    await dispatchVisibilityChange(page);
+  });
+
+  test('the page keeps its data and says that it may be out of date', async ({ page }) => {
+    await expect(page.getByText('may be out of date')).toBeVisible();
+    await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
+  });
+
+  test('a successful retry removes the notice', async ({ page }) => {
+    await getButton(page, 'Try again').click();
+
+    await expect(page.getByText('may be out of date')).toBeHidden();
+  });
 });
 
 test('no page is wider than a 320 px screen', async ({ server, page, openConsole }) => {

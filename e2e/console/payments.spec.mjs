@@ -1,5 +1,12 @@
 import { confirmPayment, decideApplication } from '../../dev/support/applicationSteps.mjs';
-import { confirmAction, getCount, getTopDialog, previewImport, submitDialog } from '../support/console.mjs';
+import {
+  confirmAction,
+  dispatchVisibilityChange,
+  getCount,
+  getTopDialog,
+  previewImport,
+  submitDialog,
+} from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { importDeposit, RAKUTEN_HEADER } from '../support/deposits.mjs';
@@ -106,7 +113,7 @@ test('a refresh updates the predicted result of a match', async ({ page, scenari
   await expect(page.getByText('This is ¥220 short.')).toBeVisible();
   await confirmPayment(scenario.organizer.api, scenario.application);
 
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await dispatchVisibilityChange(page);
 
   await expect(page.getByText('This money was already confirmed by hand.')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { createHall } from '../../dev/seed/layouts.mjs';
 import { DEFAULT_CIRCLES } from '../support/builders.mjs';
-import { clickSpace, previewImport, submitDialog } from '../support/console.mjs';
+import { clickSpace, dropNextResponse, previewImport, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createCsvFile } from '../support/files.mjs';
@@ -63,10 +63,7 @@ test('a circle that is selected while another is saved stays selected', async ({
 });
 
 test('an assignment whose response is lost appears in the list', async ({ page }) => {
-  await page.route('**/placements/*', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await dropNextResponse(page, '**/placements/*');
 
   await assignByKeyboard(page, 'A3ab');
 
@@ -97,6 +94,17 @@ test('automatic placement gives a double space the first whole table', async ({ 
   await submitDialog(page, 'Place circles');
 
   expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-02ab' });
+});
+
+test('an automatic placement whose response is lost appears in the list', async ({ page }) => {
+  await getButton(page, 'Place automatically').click();
+  await dropNextResponse(page, '**/auto-assign?expectedPlanDigest=*');
+  await getButton(page, 'Place circles').click();
+  await expect(page.getByRole('alert')).toContainText('Meguri could not be reached');
+
+  await submitDialog(page, 'Cancel');
+
+  await expect(page.getByText('Every circle has a space')).toBeVisible();
 });
 
 test('a change after the preview is shown as a new preview, which can be applied', async ({

@@ -1,4 +1,4 @@
-import { followSidebarLink, submitDialog } from '../support/console.mjs';
+import { dispatchVisibilityChange, followSidebarLink, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
@@ -111,7 +111,7 @@ test('an unedited field shows another organizer’s change when the tab becomes 
   await page.getByLabel('Venue').fill('Lakeside Hall');
   await updateAsAdministrator(server, event, { name: 'Sakura Comic Fair 13' });
 
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await dispatchVisibilityChange(page);
 
   await expect(page.getByLabel('Event name')).toHaveValue('Sakura Comic Fair 13');
   await expect(page.getByLabel('Venue')).toHaveValue('Lakeside Hall');

@@ -56,3 +56,17 @@ export async function clickSpace(page, label) {
   await expect(labels).toHaveCount(1);
   await labels.click();
 }
+
+/** The server handles the next request to `urlPattern`, and the browser gets a network error. */
+export function dropNextResponse(page, urlPattern) {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  return page.route(urlPattern, dropResponse, { times: 1 });
+}
+
+/** Refreshes the page's data, as a return from another tab does. */
+export function dispatchVisibilityChange(page) {
+  return page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+}

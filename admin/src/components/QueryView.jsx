@@ -10,7 +10,7 @@ export default function QueryView({ query, skeleton = <Skeleton />, children }) 
   const { t } = useTranslation();
   const { data, error, refetch } = query;
 
-  // A failed background refetch sets `error` while `data` is still usable.
+  // A failed background refetch sets `error` while `data` is still usable. `StaleDataNotice` reports it.
   if (data) return children(data);
   if (!error) return skeleton;
   return (

@@ -3,8 +3,8 @@ import { useApi } from '../context/SessionContext';
 
 /**
  * Sends a change with `sendRequest(api, variables)`. Most changes affect several resources, so every query on
- * screen is refreshed before `onSuccess` runs. A conflict or a missing record refreshes them too: it means
- * that they are stale.
+ * screen is refreshed before `onSuccess` runs. A conflict or a missing record refreshes them too, because they
+ * are stale. So does a network error, because the server may have applied the change.
  */
 export function useApiMutation(sendRequest, { onSuccess, onError } = {}) {
   const api = useApi();
@@ -16,7 +16,7 @@ export function useApiMutation(sendRequest, { onSuccess, onError } = {}) {
       onSuccess?.(result, variables);
     },
     onError: (error) => {
-      if (error.isConflict || error.isNotFound) queryClient.invalidateQueries();
+      if (error.isConflict || error.isNotFound || error.isNetworkError) queryClient.invalidateQueries();
       onError?.(error);
     },
   });

@@ -4,6 +4,7 @@ import Logo from '../components/Logo';
 import { useSession } from '../context/SessionContext';
 import ExpiredSessionDialog from './ExpiredSessionDialog';
 import Sidebar from './Sidebar';
+import StaleDataNotice from './StaleDataNotice';
 import TopBar from './TopBar';
 
 /** The frame of every page that needs a session. */
@@ -27,6 +28,7 @@ export default function ConsoleShell() {
       <TopBar />
       <main id="main" className="lg:ml-65">
         <div className="mx-auto max-w-360 px-4 py-6 sm:p-8">
+          <StaleDataNotice />
           <Outlet />
         </div>
       </main>

@@ -23,7 +23,7 @@ export default function HallEditor({ layout }) {
             key={hall}
           />
         </LayoutMap>
-        {hallLayout.spaces.length > 0 && <LandmarksCard hallLayout={hallLayout} />}
+        {hallLayout.spaces.length > 0 && <LandmarksCard key={hall} hallLayout={hallLayout} />}
       </div>
     </>
   );
