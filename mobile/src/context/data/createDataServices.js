@@ -80,8 +80,19 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     await offlineCopies.updateEvent(eventId);
   }
 
+  /** A check keeps `withdrawnAt`, and stays off the route, until the first pull after its circle is reinstated. */
+  async function syncReinstatedChecks(eventId) {
+    const { checksById } = await checklistStore.getView(eventId);
+    const catalog = catalogUpdater.getCatalog(eventId);
+    const isReinstated = (check) => check.withdrawnAt && catalog?.getEntry(check.participationId);
+    if (Object.values(checksById).some(isReinstated)) syncEngine.syncEvent(eventId);
+  }
+
   async function handleCatalogChange(eventId) {
-    if (userId) await checklistStore.refreshView(eventId);
+    if (userId) {
+      await checklistStore.refreshView(eventId);
+      await syncReinstatedChecks(eventId);
+    }
     await updateCircleDetails(eventId);
   }
 

@@ -189,6 +189,21 @@ describe('flags', () => {
     expect(await screen.findByTestId('check-row')).toHaveTextContent(/Gone Press.*Volume 2.*Withdrawn/);
   });
 
+  test('a circle that returns to the catalog is a stop again', async () => {
+    const { routes, sendLiveUpdate } = await renderMyChecks({
+      checks: [{ participationId: 9, withdrawnAt: '2020-01-01T00:00:00Z' }],
+    });
+    await screen.findByText('Withdrawn');
+    routes['GET /checks'] = createChecksResponse([{ participationId: 9 }]);
+    routes['GET /events/1/catalog'] = createCatalogResponse([{ id: 9, spaceCodes: ['East B-09a'] }], {
+      catalogVersion: 2,
+    });
+
+    await sendLiveUpdate({ type: 'catalog', eventId: 1 });
+
+    await waitFor(() => expect(screen.getByTestId('check-row')).toHaveTextContent(/East B-09a.*Stop 1/));
+  });
+
   test('a blocked circle keeps its check', async () => {
     await renderMyChecks({ checks: [{ participationId: 1 }], blocks: [{ userId: 'owner', circleId: 1 }] });
 
