@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { usePresentationRetry } from '../hooks/usePresentationRetry';
 import SheetPanel from './SheetPanel';
 
 /** Inside a sheet, its value sets the props of a panel that replaces the sheet's own. */
@@ -36,17 +37,21 @@ function ModalSheet({ isVisible, panelProps, onDismiss }) {
   const insets = useSafeAreaInsets();
   // A modal would also cover a screen that a deep link or an expired session opens.
   const isScreenFocused = useIsScreenFocused();
+  const isModalVisible = isVisible && isScreenFocused;
+  const { modalKey, onShow } = usePresentationRetry(isModalVisible);
   const [nestedPanelProps, setNestedPanelProps] = useState(null);
   const { title, onClose } = nestedPanelProps ?? panelProps;
 
   return (
     <Modal
+      key={modalKey}
       aria-label={title}
-      visible={isVisible && isScreenFocused}
+      visible={isModalVisible}
       transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={onShow}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >

@@ -105,3 +105,16 @@ describe('with typed text in a form', () => {
     expect(await screen.findByText('No events yet')).toBeVisible();
   });
 });
+
+test("a link that would close a form asks once the form's open sheet has closed", async () => {
+  const artworks = [{ id: 7, title: 'Night sky', description: '', imageUrls: ['/media/sky.jpg'] }];
+  const routes = createRepresentativeRoutes({ artworks });
+  await renderApp({ path: 'my-circle/artworks/edit/7', user: TEST_USER, routes });
+  await fillField('Title', 'Morning sky');
+  await pressButton('Delete artwork');
+  await openDeepLink('');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
+});
