@@ -175,6 +175,14 @@ describe('buildScene for the largest hall with 1,000 checks', () => {
     fc.assert(property, { seed: 2, numRuns: 60 });
   });
 
+  it('lists the tiles in the viewport before those in the margin', () => {
+    const { tiles } = buildSceneAt(hallLayout.spaces[2400], SPACE_SCALE);
+
+    const visibilities = tiles.map(({ x, y, w, h }) => x + w > 0 && x < 390 && y + h > 0 && y < 760);
+
+    expect(visibilities.lastIndexOf(true)).toBeLessThan(visibilities.indexOf(false));
+  });
+
   it('draws only the tables near the viewport', () => {
     const { floorPlanPath } = buildSceneAt(hallLayout.spaces[2400], TABLE_SCALE);
 

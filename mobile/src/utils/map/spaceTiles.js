@@ -1,5 +1,5 @@
-import { getCenter } from '@meguri/common/geometry';
-import { getBoundsCenter } from '@meguri/common/map/bounds';
+import { getBounds, getCenter } from '@meguri/common/geometry';
+import { getBoundsCenter, hasOverlap } from '@meguri/common/map/bounds';
 import { sortByDistance } from '@meguri/common/map/distance';
 import { getSpaces } from '@meguri/common/map/hallPlan';
 import { projectRectangle } from '@meguri/common/map/projection';
@@ -28,7 +28,7 @@ function getTileShape(plan, space, entry) {
 }
 
 /**
- * Lists the tiles of `tables`, nearest to the center of the viewport first.
+ * Lists the tiles of `tables`: those in the viewport, then those in the canvas margin, both from the center outward.
  * @param {(spaceId: number) => object | undefined} findEntry Returns the catalog entry on a space.
  * @returns {SpaceTile[]}
  */
@@ -47,5 +47,7 @@ export function listSpaceTiles({ plan, camera, viewportBounds }, tables, filledS
       ...normalizeRotation(projectRectangle(outline, camera)),
     });
   }
-  return sortByDistance([...tiles.values()], getBoundsCenter(viewportBounds), getCenter);
+  const sortedTiles = sortByDistance([...tiles.values()], getBoundsCenter(viewportBounds), getCenter);
+  const isInViewport = (tile) => hasOverlap(getBounds([tile]), viewportBounds);
+  return [...sortedTiles.filter(isInViewport), ...sortedTiles.filter((tile) => !isInViewport(tile))];
 }

@@ -12,7 +12,7 @@ import RouteLegs, { LegHighlight, RouteStart } from './RouteLegs';
 import SpaceTile from './SpaceTile';
 import StopMarkers from './StopMarkers';
 
-/** A viewport of 430 by 840 pt contains up to 194 tiles at Comiket. Tiles beyond this count are only outlined. */
+/** A viewport of 430 by 840 pt contains about 180 tiles at Comiket. Tiles beyond this count are only outlined. */
 const MAX_TILE_COUNT = 200;
 
 /** Draws the result of `buildScene`. Tiles and badges are views, because SVG text cannot wrap or truncate. */
