@@ -32,9 +32,9 @@ async function shortenDay(stops, catalog, day, options) {
   const previousLength = route.previousLength + estimateHallChangeLength(previousIds, catalog);
   const length = route.length + estimateHallChangeLength(route.participationIds, catalog);
   if (length >= previousLength && hasPriorityStopsFirst(stops, options.isPriorityStop)) {
-    return { participationIds: previousIds, previousLength, length: previousLength };
+    return { participationIds: previousIds, previousLength, length: previousLength, isReordered: false };
   }
-  return { participationIds: route.participationIds, previousLength, length };
+  return { participationIds: route.participationIds, previousLength, length, isReordered: true };
 }
 
 /**
@@ -46,6 +46,7 @@ export async function shortenDays({ checks, catalog, days, priorityColors = [], 
   const orderedIds = [];
   let previousLength = 0;
   let length = 0;
+  let isReordered = false;
   for (const [dayIndex, day] of days.entries()) {
     const route = await shortenDay(listRouteStops(checks, catalog, day), catalog, day, {
       isPriorityStop: (stop) => priorityColors.includes(stop.check.colorLabel),
@@ -55,9 +56,11 @@ export async function shortenDays({ checks, catalog, days, priorityColors = [], 
     orderedIds.push(...route.participationIds);
     previousLength += route.previousLength;
     length += route.length;
+    isReordered ||= route.isReordered;
   }
   return {
-    participationIds: reorderSubset(checks, orderedIds),
+    // `orderedIds` is grouped by day, which alone is no reason to change the user's order.
+    participationIds: reorderSubset(checks, isReordered ? orderedIds : []),
     lengthRatio: previousLength > 0 ? length / previousLength : 1,
   };
 }

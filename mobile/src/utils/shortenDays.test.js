@@ -48,6 +48,14 @@ test('an order that already has its priority stops first is not replaced by a lo
   expect(route).toEqual({ participationIds: [4, 2, 1], lengthRatio: 1 });
 });
 
+test('interleaved days are not regrouped when no day has a new order', async () => {
+  const checks = [{ participationId: 1, colorLabel: 'red' }, { participationId: 5 }, { participationId: 2 }];
+
+  const { participationIds } = await shortenDays({ checks, catalog, days: [1, 2], priorityColors: ['red'] });
+
+  expect(participationIds).toEqual([1, 5, 2]);
+});
+
 describe('with stops in two halls', () => {
   const twoHallCatalog = createTestCatalog(
     ['East A-01a', 'East A-02a', 'West B-01a'].map((spaceCode) => ({ spaceCodes: [spaceCode] })),
