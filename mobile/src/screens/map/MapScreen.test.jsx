@@ -1,3 +1,4 @@
+import { lightColors } from '@meguri/common/colors';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { BackHandler } from 'react-native';
@@ -176,6 +177,17 @@ test('a blocked circle has no image on its table or card', async () => {
   await findCardText('Comics · Blocked');
 
   expect(within(screen.getByTestId('map-viewport')).UNSAFE_queryAllByType(Image)).toHaveLength(0);
+});
+
+test("a blocked circle's cut is dimmed in the list", async () => {
+  await renderMap({ blocks: [{ userId: 'blocked-user', circleId: 1 }] });
+
+  await pressButton('Show this hall as a list');
+
+  const row = await screen.findByRole('button', { name: 'Stardust Lamp, East A-14a, Day 1, Blocked' });
+  expect(within(row).getByText('S', { includeHiddenElements: true })).toHaveStyle({
+    color: lightColors.textSecondary,
+  });
 });
 
 test('the back button closes the list and keeps the map', async () => {
