@@ -13,9 +13,19 @@ import { useRouteShortening } from './useRouteShortening';
 export default function ShortenRouteSheet({ catalog, checks, days, onClose }) {
   const { t } = useTranslation();
   const [priorityColors, setPriorityColors] = useState([]);
-  const { result, progress, isRunning, error, startShortening, cancelShortening, restoreOrder } =
-    useRouteShortening({ catalog, checks, days });
+  const {
+    result,
+    progress,
+    isRunning,
+    hasJustStarted,
+    error,
+    startShortening,
+    cancelShortening,
+    restoreOrder,
+  } = useRouteShortening({ catalog, checks, days });
   const sheetProps = { isVisible: true, title: t('shortening.title'), onClose };
+  // Cancel, Done and Undo replace the start button, so the second tap of a double tap would press one of them.
+  const buttonProps = { disabled: hasJustStarted };
 
   function undoAndClose() {
     onClose();
@@ -26,7 +36,14 @@ export default function ShortenRouteSheet({ catalog, checks, days, onClose }) {
     return (
       <BottomSheet
         {...sheetProps}
-        footer={<Button variant="secondary" label={t('common.cancel')} onPress={cancelShortening} />}
+        footer={
+          <Button
+            {...buttonProps}
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={cancelShortening}
+          />
+        }
       >
         <AppText color="textSecondary">{t('shortening.running')}</AppText>
         <ProgressBar label={t('shortening.running')} progress={progress} />
@@ -37,8 +54,10 @@ export default function ShortenRouteSheet({ catalog, checks, days, onClose }) {
   if (result) {
     const footer = (
       <>
-        <Button label={t('common.done')} onPress={onClose} />
-        {result.hasChanged && <Button variant="secondary" label={t('common.undo')} onPress={undoAndClose} />}
+        <Button {...buttonProps} label={t('common.done')} onPress={onClose} />
+        {result.hasChanged && (
+          <Button {...buttonProps} variant="secondary" label={t('common.undo')} onPress={undoAndClose} />
+        )}
       </>
     );
     return (

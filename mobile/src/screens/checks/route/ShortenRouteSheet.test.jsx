@@ -36,6 +36,27 @@ test('Cancel returns to the options without an error', async () => {
   expect(screen.queryByText(/^Something went wrong/)).toBeNull();
 });
 
+describe('while the clock does not advance', () => {
+  beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime()));
+  afterEach(() => Date.now.mockRestore());
+
+  test('a second tap on Reorder cannot press Cancel', async () => {
+    shortenDays.mockImplementation(reportProgressUntilAborted);
+
+    await startShortening();
+
+    expect(await screen.findByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
+  test.each(['Done', 'Undo'])('a second tap on Reorder cannot press %s', async (name) => {
+    shortenDays.mockResolvedValue({ participationIds: [2, 1], lengthRatio: 0.5 });
+
+    await startShortening();
+
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  });
+});
+
 test('keeps the order when the new one is no shorter', async () => {
   shortenDays.mockResolvedValue({ participationIds: [2, 1], lengthRatio: 1 });
 

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { DataError } from '../../../utils/dataError';
 import { shortenDays } from '../../../utils/shortenDays';
@@ -34,15 +36,17 @@ export function useRouteShortening({ catalog, checks, days }) {
     return { previousIds, changePercent, hasChanged };
   }
 
-  const { mutate, data: result, error, isPending } = useMutation({ mutationFn: computeAndStoreOrder });
+  const { mutate, data, error, isPending, submittedAt } = useMutation({ mutationFn: computeAndStoreOrder });
+  const [debouncedSubmittedAt] = useDebounce(submittedAt, DOUBLE_TAP_INTERVAL_MS);
 
   return {
-    result,
+    result: data,
     progress,
     isRunning: isPending,
+    hasJustStarted: submittedAt !== debouncedSubmittedAt,
     error: error?.name === 'AbortError' ? null : error,
     startShortening: mutate,
     cancelShortening: () => controllerRef.current?.abort(),
-    restoreOrder: () => reorderChecks(result.previousIds),
+    restoreOrder: () => reorderChecks(data.previousIds),
   };
 }

@@ -1,11 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useThrottledCallback } from 'use-debounce';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
 import { useToast } from '../../../context/ToastContext';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { postponeNextStop } from '../../../utils/map/nextStop';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** "Visited" and "Later" for the first of `stops`. Each moves the map to the following stop and offers Undo. */
 export function useNextStopActions({ eventId, checks, stops, onShowStop }) {
