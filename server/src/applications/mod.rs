@@ -2,6 +2,7 @@
 
 mod admin;
 mod cancellation;
+mod consent;
 mod cut_handlers;
 mod cuts;
 mod draft_handlers;
@@ -30,6 +31,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::admin::find_submitted_application;
 pub use self::cancellation::cancel_circle_applications;
+pub use self::consent::clear_draft_consents;
 pub use self::cuts::remove_taken_down_cuts;
 pub use self::erasure::erase_applications;
 pub use self::model::{ApplicationRow, SpaceType, is_refund_due};

@@ -3,7 +3,7 @@ use diesel::prelude::*;
 use uuid::Uuid;
 
 use super::{EventInput, EventRow, EventStatus};
-use crate::applications::ApplicationStatus;
+use crate::applications::{ApplicationStatus, clear_draft_consents};
 use crate::catalog::versions::increment_catalog_version;
 use crate::database::NonNullArray;
 use crate::error::ApiResult;
@@ -111,6 +111,9 @@ pub fn update_event(
     input: &EventInput,
 ) -> ApiResult<EventRow> {
     increment_catalog_version(connection, event_id)?;
+    if find_event(connection, event_id)?.terms != input.terms {
+        clear_draft_consents(connection, event_id)?;
+    }
     Ok(diesel::update(events::table.find(event_id))
         .set(input)
         .returning(EventRow::as_returning())
