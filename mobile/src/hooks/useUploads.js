@@ -16,7 +16,7 @@ import { removeById } from '../utils/lists';
  * Uploads files one at a time, so `onUploaded(url)` is called in the order of selection. With `isSingle`, a new
  * file replaces the unfinished one. Unmounting cancels every upload.
  */
-export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
+export function useUploads({ purpose, eventId, isSingle = true, onUploaded, onError }) {
   const api = useApi();
   const { createFilePart } = useAdapters();
   const [uploads, setUploads] = useState(/** @type {Upload[]} */ ([]));
@@ -49,6 +49,7 @@ export function useUploads({ purpose, eventId, isSingle = true, onUploaded }) {
       removeUpload(id);
     } catch (error) {
       updateUpload(id, { error });
+      onError?.();
     }
   }
 

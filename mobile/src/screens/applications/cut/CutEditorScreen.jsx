@@ -7,7 +7,7 @@ import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { useApplication, useReplaceCut } from '../../../hooks/useApplications';
+import { useApplication, useInvalidateApplications, useReplaceCut } from '../../../hooks/useApplications';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
 import { useUploads } from '../../../hooks/useUploads';
@@ -40,10 +40,13 @@ function CutForm({ application }) {
   useRefreshedValues(form, savedValues);
   const { isDirty } = form.formState;
   const isPublished = participations.some(({ published }) => published);
+  const invalidateApplications = useInvalidateApplications();
   const uploader = useUploads({
     purpose: 'cut',
     eventId: event.id,
     onUploaded: (url) => setFormValue(form, 'cutUrl', url),
+    // The organizer may have changed the cut size.
+    onError: invalidateApplications,
   });
 
   // A save can make `canReplaceCut` false, and the form must stay mounted to close the screen.

@@ -78,3 +78,15 @@ test('a stored cut is no longer shown when the refresh reports its take-down', a
   await screen.findByText(/removed/);
   expect(screen.queryByText('Current cut')).not.toBeOnTheScreen();
 });
+
+test('a cut refused after the organizer changed its size offers cropping to the new size', async () => {
+  const routes = await renderEditor(TAKEN_DOWN_APPLICATION);
+  await screen.findByText('Required size');
+  const event = { ...TAKEN_DOWN_APPLICATION.event, cutWidth: 600, cutHeight: 800 };
+  routes['POST /media'] = refuseWith(422, { code: 'wrong_cut_size', message: 'Wrong size.' });
+  routes['GET /applications'] = { applications: [{ ...TAKEN_DOWN_APPLICATION, event }] };
+
+  await pressButton('From Files');
+
+  expect(await screen.findByRole('button', { name: 'Crop to 600 × 800' })).toBeVisible();
+});

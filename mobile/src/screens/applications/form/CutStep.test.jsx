@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { createApplication, createRepresentativeRoutes } from '../../../../test/circleFixtures';
+import { createEventsResponse } from '../../../../test/catalogFixtures';
+import { createApplication, createRepresentativeRoutes, OPEN_EVENT } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
-import { listRequestBodies } from '../../../../test/httpStub';
+import { listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { writeStoredDraft } from '../../../services/draftStorage';
@@ -18,7 +19,8 @@ async function renderCutStep(saveDraft) {
     'PATCH /applications/1': saveDraft,
   };
   await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: 2, changes: {} });
-  return renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+  const { requests } = await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+  return { requests, routes };
 }
 
 beforeEach(() => getDocumentAsync.mockReset().mockResolvedValue(PICKER_RESULT));
@@ -53,4 +55,15 @@ test('the step cannot end while the picker is still reading the chosen file', as
 
   await screen.findByRole('button', { name: 'From Files', disabled: true });
   expect(screen.getByRole('button', { name: /^Next/ })).toBeDisabled();
+});
+
+test('a cut refused after the organizer changed its size offers cropping to the new size', async () => {
+  const { routes } = await renderCutStep();
+  await screen.findByText('Step 3 of 6');
+  routes['POST /media'] = refuseWith(422, { code: 'wrong_cut_size', message: 'Wrong size.' });
+  routes['GET /events'] = createEventsResponse([{ ...OPEN_EVENT, cutWidth: 600, cutHeight: 800 }]);
+
+  await pressButton('From Files');
+
+  expect(await screen.findByRole('button', { name: 'Crop to 600 × 800' })).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDraftPersistence, useSaveDraft } from '../../../hooks/useApplicationDraft';
 import { useSubmitApplication } from '../../../hooks/useApplications';
+import { useInvalidateEvents } from '../../../hooks/useEvents';
 import { setFormValue, useBlurValidatedForm } from '../../../hooks/useFormField';
 import { useFormMutation } from '../../../hooks/useFormMutation';
 import { useRefreshedValues } from '../../../hooks/useRefreshedValues';
@@ -44,7 +45,14 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   const submitMutation = useSubmitApplication();
   const save = useFormMutation(form, saveMutation);
   const submit = useFormMutation(form, submitMutation);
-  const cutUploader = useUploads({ purpose: 'cut', eventId: event.id, onUploaded: saveCut });
+  const invalidateEvents = useInvalidateEvents();
+  const cutUploader = useUploads({
+    purpose: 'cut',
+    eventId: event.id,
+    onUploaded: saveCut,
+    // The organizer may have changed the cut size.
+    onError: invalidateEvents,
+  });
 
   function saveCut(cutUrl) {
     setFormValue(form, 'cutUrl', cutUrl);
