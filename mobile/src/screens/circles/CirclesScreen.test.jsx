@@ -10,7 +10,10 @@ import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 // On a busy machine the real value can elapse while a test withholds `GET /checks`.
-jest.mock('../../constants/timeouts', () => ({ FIRST_SYNC_TIMEOUT_MS: 60_000 }));
+jest.mock('../../constants/timeouts', () => ({
+  ...jest.requireActual('../../constants/timeouts'),
+  FIRST_SYNC_TIMEOUT_MS: 60_000,
+}));
 
 const CATALOG = createCatalogResponse([
   { name: '星屑ランプ', repNameKana: 'やまだ', spaceCodes: ['East A-01a'] },

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/timeouts';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { DataError } from '../../../utils/dataError';
 import { shortenDays } from '../../../utils/shortenDays';

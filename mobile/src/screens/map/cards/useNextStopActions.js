@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useThrottledCallback } from 'use-debounce';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/gestures';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../constants/timeouts';
 import { useToast } from '../../../context/ToastContext';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { postponeNextStop } from '../../../utils/map/nextStop';
