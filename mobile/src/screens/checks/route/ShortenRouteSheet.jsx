@@ -17,15 +17,15 @@ export default function ShortenRouteSheet({ catalog, checks, days, onClose }) {
     result,
     progress,
     isRunning,
-    hasJustStarted,
+    hasRecentStatusChange,
     error,
     startShortening,
     cancelShortening,
     restoreOrder,
   } = useRouteShortening({ catalog, checks, days });
   const sheetProps = { isVisible: true, title: t('shortening.title'), onClose };
-  // Cancel, Done and Undo replace the start button, so the second tap of a double tap would press one of them.
-  const buttonProps = { disabled: hasJustStarted };
+  // Each status has its buttons at the same position, so the second tap of a double tap would press a new one.
+  const buttonProps = { disabled: hasRecentStatusChange };
 
   function undoAndClose() {
     onClose();
@@ -73,6 +73,7 @@ export default function ShortenRouteSheet({ catalog, checks, days, onClose }) {
       {...sheetProps}
       footer={
         <Button
+          {...buttonProps}
           icon="navigation"
           label={t('shortening.start', { stopCount: stops.length })}
           onPress={() => startShortening(priorityColors)}

@@ -55,6 +55,17 @@ describe('while the clock does not advance', () => {
 
     expect(await screen.findByRole('button', { name })).toBeDisabled();
   });
+
+  test('a second tap on Cancel cannot press Reorder', async () => {
+    shortenDays.mockImplementation(reportProgressUntilAborted);
+    await startShortening();
+    await screen.findByRole('button', { name: 'Cancel' });
+    Date.now.mockReturnValue(Date.now() + 1000);
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Reorder 2 stops' })).toBeDisabled();
+  });
 });
 
 test('keeps the order when the new one is no shorter', async () => {

@@ -36,14 +36,14 @@ export function useRouteShortening({ catalog, checks, days }) {
     return { previousIds, changePercent, hasChanged };
   }
 
-  const { mutate, data, error, isPending, submittedAt } = useMutation({ mutationFn: computeAndStoreOrder });
-  const [debouncedSubmittedAt] = useDebounce(submittedAt, DOUBLE_TAP_INTERVAL_MS);
+  const { mutate, data, error, isPending, status } = useMutation({ mutationFn: computeAndStoreOrder });
+  const [debouncedStatus] = useDebounce(status, DOUBLE_TAP_INTERVAL_MS);
 
   return {
     result: data,
     progress,
     isRunning: isPending,
-    hasJustStarted: submittedAt !== debouncedSubmittedAt,
+    hasRecentStatusChange: status !== debouncedStatus,
     error: error?.name === 'AbortError' ? null : error,
     startShortening: mutate,
     cancelShortening: () => controllerRef.current?.abort(),
