@@ -1,4 +1,6 @@
-import { AxiosError } from 'axios';
+import { AxiosError, CanceledError } from 'axios';
+
+const requestRejecters = [];
 
 /** A route handler that refuses the request with the API's error body. */
 export function refuseWith(status, body) {
@@ -34,7 +36,19 @@ export function createHttpStub(routes) {
     return { status: 200, data: JSON.stringify(data), headers: {}, config };
   }
 
-  return { httpAdapter: sendRequest, requests };
+  function sendCancellableRequest(config) {
+    return new Promise((resolve, reject) => {
+      requestRejecters.push(reject);
+      sendRequest(config).then(resolve, reject);
+    });
+  }
+
+  return { httpAdapter: sendCancellableRequest, requests };
+}
+
+/** Rejects the unanswered requests of every stub. Their inactivity timers would keep the Jest process alive. */
+export function cancelPendingRequests() {
+  for (const reject of requestRejecters.splice(0)) reject(new CanceledError());
 }
 
 /** Lists the bodies of the `requests` to `route`, such as `PATCH /me`. */

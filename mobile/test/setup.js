@@ -4,6 +4,7 @@ import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { resetAsyncStorage } from './asyncStorage';
 import { connectDeviceEvents, resetKeyboard } from './deviceEvents';
+import { cancelPendingRequests } from './httpStub';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -48,4 +49,7 @@ beforeEach(() => focusManager.setFocused(true));
 
 // The library's own cleanup first waits for a macrotask, during which the timers of lists and navigators would
 // update the tree outside act().
-afterEach(cleanupAsync);
+afterEach(async () => {
+  await cleanupAsync();
+  cancelPendingRequests();
+});
