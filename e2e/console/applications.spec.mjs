@@ -86,7 +86,7 @@ test('a decision is recorded with its organizer', async ({ page }) => {
   await expect(getTopDialog(page).getByRole('listitem').last()).toContainText('RejectedFair Office');
 });
 
-test('the decision on a free application of an erased account names it', async ({
+test('the confirmation of a decision names an erased account “Deleted account”', async ({
   server,
   page,
   scenario: { event },

@@ -94,6 +94,19 @@ export function createProduct(fields) {
   };
 }
 
+/** @returns {import('@meguri/common/schema').Artwork} */
+export function createArtwork(fields) {
+  return {
+    id: 7,
+    title: 'Night sky',
+    description: '',
+    imageUrls: ['/media/sky.jpg'],
+    videoUrl: null,
+    adult: false,
+    ...fields,
+  };
+}
+
 /** The routes of the HTTP stub for a representative. */
 export function createRepresentativeRoutes({
   event = OPEN_EVENT,

@@ -27,6 +27,12 @@ export function changeAppState(appState) {
   return emitDeviceEvent('appState.change', appState);
 }
 
+/** Moves the app to the background and back to the foreground. */
+export async function resumeApp() {
+  await changeAppState('background');
+  await changeAppState('active');
+}
+
 /** Delivers a deep link to the running app. */
 export function openDeepLink(path) {
   return emitDeviceEvent('url', { url: `meguri://${path}` });

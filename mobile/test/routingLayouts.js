@@ -1,5 +1,5 @@
 import { getCenter, rotatePoint } from '@meguri/common/geometry';
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 const TABLE_SIZE = 10;
 const ORIGIN = { x: 0, y: 0 };

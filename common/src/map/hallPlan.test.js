@@ -1,7 +1,7 @@
 import { createIsland, createPlan, createSpace } from '../../test/hallFixtures.js';
 
 describe('getHallPlan', () => {
-  it('joins sides a and b into one table', () => {
+  test('joins sides a and b into one table', () => {
     const plan = createPlan([
       createSpace('A', 1, 0, 0, { side: 'a' }),
       createSpace('A', 1, 0, 10, { side: 'b' }),
@@ -10,7 +10,7 @@ describe('getHallPlan', () => {
     expect(plan.tables).toMatchObject([{ block: 'A', number: 1, x: 0, y: 0, w: 10, h: 20 }]);
   });
 
-  it('keeps sides apart when an aisle separates them', () => {
+  test('keeps sides apart when an aisle separates them', () => {
     const plan = createPlan([
       createSpace('A', 1, 0, 0, { side: 'a' }),
       createSpace('A', 1, 0, 30, { side: 'b' }),
@@ -19,13 +19,13 @@ describe('getHallPlan', () => {
     expect(plan.tables).toHaveLength(2);
   });
 
-  it('keeps the tables of blocks that differ only in script apart', () => {
+  test('keeps the tables of blocks that differ only in script apart', () => {
     const plan = createPlan([createSpace('あ', 2, 0, 0), createSpace('ア', 2, 10, 0)]);
 
     expect(plan.tables.map((table) => table.block)).toEqual(['あ', 'ア']);
   });
 
-  it('merges touching tables into one island per side of a cross aisle', () => {
+  test('merges touching tables into one island per side of a cross aisle', () => {
     const plan = createPlan([...createIsland('A', 1, 0, 0), ...createIsland('A', 9, 0, 60)]);
 
     expect(plan.islands).toMatchObject([
@@ -34,7 +34,7 @@ describe('getHallPlan', () => {
     ]);
   });
 
-  it('gives a diagonal wall one rotated island', () => {
+  test('gives a diagonal wall one rotated island', () => {
     const step = 10 / Math.SQRT2;
     const wall = [0, 1, 2].map((index) =>
       createSpace('A', index + 1, index * step, index * step, { rotation: 45 }),
@@ -45,7 +45,7 @@ describe('getHallPlan', () => {
     ]);
   });
 
-  it('does not cover the floor inside an L-shaped row', () => {
+  test('does not cover the floor inside an L-shaped row', () => {
     const plan = createPlan([
       createSpace('A', 1, 0, 0),
       createSpace('A', 2, 10, 0),

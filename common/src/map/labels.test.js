@@ -11,19 +11,19 @@ describe('layOutBlockLabels', () => {
     });
   }
 
-  it('puts the label in the cross aisle between two islands', () => {
+  test('puts the label in the cross aisle between two islands', () => {
     const labels = layOutLabels([...createIsland('A', 1, 0, 0), ...createIsland('A', 9, 0, 60)]);
 
     expect(labels).toMatchObject([{ text: 'A', x: 10, y: 50 }]);
   });
 
-  it('moves the label to the end of the block when the cross aisle is too narrow for it', () => {
+  test('moves the label to the end of the block when the cross aisle is too narrow for it', () => {
     const labels = layOutLabels([...createIsland('A', 1, 0, 0), ...createIsland('A', 9, 0, 60)], 0.5);
 
     expect(labels).toMatchObject([{ text: 'A', x: 5, y: -9 }]);
   });
 
-  it('alternates between both ends when neighboring labels would overlap', () => {
+  test('alternates between both ends when neighboring labels would overlap', () => {
     const labels = layOutLabels([...createIsland('A', 1, 0, 0), ...createIsland('B', 1, 30, 0)], 0.25);
 
     expect(labels).toMatchObject([
@@ -32,13 +32,13 @@ describe('layOutBlockLabels', () => {
     ]);
   });
 
-  it('repeats the label beside the middle of a long island', () => {
+  test('repeats the label beside the middle of a long island', () => {
     const longIsland = [0, 1, 2, 3].flatMap((index) => createIsland('A', index * 8 + 1, 0, index * 40));
 
     expect(layOutLabels(longIsland, 3).at(-1)).toMatchObject({ text: 'A', x: -9, y: 240 });
   });
 
-  it('puts the label of a wall block behind its tables', () => {
+  test('puts the label of a wall block behind its tables', () => {
     const wall = [0, 1, 2, 3].map((index) => createSpace('W', index + 1, 0, index * 10));
 
     const labels = layOutLabels([...createIsland('A', 1, 50, 0), ...wall]);

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 import { createRepresentativeRoutes } from '../../test/circleFixtures';
 import { createDeferred } from '../../test/deferred';
 import { refuseWith } from '../../test/httpStub';
+import { spyOnImageCache } from '../../test/imageCache';
 import { fillField, pressButton, submitSignInForm } from '../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../test/renderApp';
 import { createDatabases } from '../database/schema';
@@ -15,11 +15,16 @@ async function dismissSignIn() {
   await pressButton('Back');
 }
 
-test('a 401 clears the token and opens Sign in', async () => {
-  const { adapters } = await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+test('a 401 opens Sign in', async () => {
+  await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
 
   expect(await screen.findByText(/Your session has ended/)).toBeVisible();
-  expect(await adapters.tokenStorage.getToken()).toBeNull();
+});
+
+test('a 401 clears the token', async () => {
+  const { adapters } = await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+
+  await waitFor(async () => expect(await adapters.tokenStorage.getToken()).toBeNull());
 });
 
 test('a 401 that arrives before the navigator is ready opens Sign in', async () => {
@@ -82,8 +87,7 @@ test.each([
 describe('after a 401, the stored profile', () => {
   /** Resolves to a function that reads the profile from the device. */
   async function expireSession(user) {
-    jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
-    jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+    spyOnImageCache();
     const { adapters } = await renderApp({ path: 'my-circle', user, routes: createRepresentativeRoutes() });
     await screen.findByText('夜間飛行社');
     await restartApp(adapters, { routes: { 'GET /me': UNAUTHORIZED } });
@@ -91,7 +95,7 @@ describe('after a 401, the stored profile', () => {
     return () => readUserResource(createDatabases(adapters.sqlite).userDatabase, user.id, 'ownCircle');
   }
 
-  test('waits for the same user', async () => {
+  test('is kept', async () => {
     const readProfile = await expireSession(TEST_USER);
 
     expect(await readProfile()).toMatchObject({ value: { name: '夜間飛行社' } });

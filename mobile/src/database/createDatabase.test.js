@@ -63,7 +63,7 @@ test('a corrupt disposable database is created again', async () => {
   expect(await listNotes(database)).toEqual([{ text: 'first' }]);
 });
 
-test('a transaction never deletes any other corrupt database', async () => {
+test('a transaction does not delete a corrupt database that is not disposable', async () => {
   const sqlite = createTestSqlite();
   await sqlite.corruptDatabase('notes.db');
   jest.spyOn(sqlite, 'deleteDatabase');

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { createCatalogResponse } from '../../test/catalogFixtures';
-import { createRepresentativeRoutes, createSubmittedApplication } from '../../test/circleFixtures';
+import { createCatalogResponse, createEventsResponse } from '../../test/catalogFixtures';
+import {
+  createArtwork,
+  createRepresentativeRoutes,
+  createSubmittedApplication,
+} from '../../test/circleFixtures';
 import { openDeepLink } from '../../test/deviceEvents';
 import { fillField, pressButton } from '../../test/interactions';
 import { renderApp, TEST_USER } from '../../test/renderApp';
 
 const ROUTES = {
-  'GET /events': { serverTime: '2027-01-01T00:00:00Z', events: [] },
+  'GET /events': createEventsResponse([]),
   'GET /events/1/catalog': createCatalogResponse([{ name: '星屑ランプ', spaceCodes: ['East A-01a'] }]),
 };
 
@@ -107,7 +111,7 @@ describe('with typed text in a form', () => {
 });
 
 test("a link that would close a form asks once the form's open sheet has closed", async () => {
-  const artworks = [{ id: 7, title: 'Night sky', description: '', imageUrls: ['/media/sky.jpg'] }];
+  const artworks = [createArtwork()];
   const routes = createRepresentativeRoutes({ artworks });
   await renderApp({ path: 'my-circle/artworks/edit/7', user: TEST_USER, routes });
   await fillField('Title', 'Morning sky');

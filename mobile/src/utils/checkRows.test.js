@@ -58,7 +58,7 @@ test('stop numbers start at 1 on each day', () => {
   expect(Object.fromEntries(indexStopNumbers(CHECKS, catalog))).toEqual({ 1: 1, 2: 1, 3: 2 });
 });
 
-test('shopping rows are in day order and leave out checks without items', () => {
+test('shopping rows are grouped in day order, below the totals of their day', () => {
   const items = [1, 3].map((participationId) => ({
     participationId,
     priceYen: 500,
@@ -71,4 +71,8 @@ test('shopping rows are in day order and leave out checks without items', () => 
     { day: 2, totals: { plannedYen: 500 } },
     { participationId: 1 },
   ]);
+});
+
+test('a check without items has no shopping row', () => {
+  expect(listShoppingRows(CHECKS, [])).toEqual([]);
 });

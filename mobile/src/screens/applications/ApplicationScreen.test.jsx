@@ -25,7 +25,7 @@ test('an unpaid application is cancelled after a confirmation', async () => {
   expect(await screen.findByRole('listitem', { name: /Cancelled/ })).toBeVisible();
 });
 
-test('a draft can be cancelled', async () => {
+test('a draft offers "Cancel application"', async () => {
   const routes = createRepresentativeRoutes({ applications: [createApplication()] });
 
   await renderApp({ path: 'applications/1', user: TEST_USER, routes });

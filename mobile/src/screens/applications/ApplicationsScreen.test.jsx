@@ -4,7 +4,7 @@ import {
   createSubmittedApplication,
   PAYMENT_INSTRUCTIONS,
 } from '../../../test/circleFixtures';
-import { changeAppState } from '../../../test/deviceEvents';
+import { resumeApp } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -43,8 +43,7 @@ test.each(['applications', 'applications/1'])('%s says why a refresh failed', as
   await screen.findByText('Payment due');
   routes['GET /applications'] = refuseWith(500, { code: 'internal', message: 'Server error.' });
 
-  await changeAppState('background');
-  await changeAppState('active');
+  await resumeApp();
 
   expect(await screen.findByText('Server error.')).toBeVisible();
 });

@@ -47,8 +47,10 @@ describe('states', () => {
 
     expect(await screen.findByText('Nothing checked yet')).toBeOnTheScreen();
   });
+});
 
-  test('the day filter hides the checks of other days', async () => {
+describe('the day filter', () => {
+  test('hides the checks of other days', async () => {
     await renderMyChecks({ checks: [{ participationId: 1 }, { participationId: 4 }] });
 
     await pressButton('Day');
@@ -57,7 +59,7 @@ describe('states', () => {
     await expectRowNames(['Records']);
   });
 
-  test('the day filter is cleared when the organizer removes its day', async () => {
+  test('is cleared when the organizer removes its day', async () => {
     const { routes, sendLiveUpdate } = await renderMyChecks({ checks: [{ participationId: 1 }] });
     await pressButton('Day');
     await pressControl('radio', 'Day 2');
@@ -160,17 +162,17 @@ describe('order', () => {
 
     expect(await screen.findByText(/^\d+% longer$/)).toBeOnTheScreen();
   });
+});
 
-  test('removing the last check can be undone', async () => {
-    await renderMyChecks({ checks: [{ participationId: 1 }] });
-    await pressButton('Lamp');
-    await pressButton('Remove check');
-    await screen.findByText('Nothing checked yet');
+test('removing the last check can be undone', async () => {
+  await renderMyChecks({ checks: [{ participationId: 1 }] });
+  await pressButton('Lamp');
+  await pressButton('Remove check');
+  await screen.findByText('Nothing checked yet');
 
-    await pressButton('Undo');
+  await pressButton('Undo');
 
-    await expectRowNames(['Lamp']);
-  });
+  await expectRowNames(['Lamp']);
 });
 
 describe('flags', () => {

@@ -3,7 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { createDeferred } from '../../../test/deferred';
-import { changeAppState } from '../../../test/deviceEvents';
+import { resumeApp } from '../../../test/deviceEvents';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -28,8 +28,7 @@ async function renderCircles({ user, routes: routeOverrides } = {}) {
 
 async function refreshCatalog(routes, response) {
   routes['GET /events/1/catalog'] = response;
-  await changeAppState('background');
-  await changeAppState('active');
+  await resumeApp();
 }
 
 function listImageUris() {

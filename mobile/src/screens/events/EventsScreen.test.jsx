@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
+import { OPEN_EVENT } from '../../../test/circleFixtures';
 import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
@@ -23,8 +24,7 @@ test('lists an event with its dates and venue', async () => {
 });
 
 test('marks the card and the row of an event whose application window is open', async () => {
-  const applicationWindow = { applyOpensAt: '2020-01-01T00:00:00Z', applyClosesAt: '2037-01-01T00:00:00Z' };
-  await renderEvents([{ ...TEST_EVENT, applicationsEnabled: true, ...applicationWindow }]);
+  await renderEvents([OPEN_EVENT]);
 
   expect(await screen.findAllByText('Applications open')).toHaveLength(2);
 });

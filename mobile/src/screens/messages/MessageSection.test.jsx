@@ -11,12 +11,9 @@ import {
   REPRESENTATIVE_ID,
 } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
+import { renderCircle } from '../../../test/renderCircle';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../../test/mocks/expoCrypto'));
-
-function renderCircle(routes, user = TEST_USER) {
-  return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });
-}
 
 async function sendMessage(body) {
   await pressButton('Write a message');

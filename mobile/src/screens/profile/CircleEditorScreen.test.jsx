@@ -137,7 +137,7 @@ test('"Discard" after Back closes the editor', async () => {
   expect(screen.queryByLabelText('Circle name')).toBeNull();
 });
 
-test('typed text survives signing in again after the session expires', async () => {
+test('typed text is kept when the same user signs in after the session expires', async () => {
   await expireSessionAndSignIn(TEST_USER);
 
   expect(await screen.findByLabelText('Circle name')).toHaveDisplayValue('New name');
@@ -177,8 +177,6 @@ describe('while the refresh of a stored profile hangs', () => {
     routes['GET /me/circle'] = () => response.promise;
     await openDeepLink('my-circle/profile');
   });
-
-  afterEach(finishRefresh);
 
   test('the form opens at once', () => {
     expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('夜間飛行社');

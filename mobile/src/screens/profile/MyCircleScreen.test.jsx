@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
-import { changeAppState } from '../../../test/deviceEvents';
+import { createArtwork, createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
+import { resumeApp } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -38,14 +38,13 @@ test.each([
   ['my-circle', 'GET /applications'],
   ['my-circle/artworks', 'GET /me/artworks'],
 ])('%s says why a refresh by %s failed', async (path, route) => {
-  const artworks = [{ id: 7, title: 'Night sky', imageUrls: ['/media/sky.jpg'], videoUrl: null }];
+  const artworks = [createArtwork()];
   const routes = createRepresentativeRoutes({ artworks });
   await renderApp({ path, user: TEST_USER, routes });
   await screen.findByText('Night sky');
   routes[route] = refuseWith(500, { code: 'internal', message: 'Server error.' });
 
-  await changeAppState('background');
-  await changeAppState('active');
+  await resumeApp();
 
   expect(await screen.findByText('Server error.')).toBeVisible();
 });

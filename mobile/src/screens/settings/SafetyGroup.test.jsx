@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { spyOnImageCache } from '../../../test/imageCache';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -29,10 +30,7 @@ async function expectAdultContentErased({ adapters }) {
   expect(await screen.findByText('The profile and images need a connection.')).toBeVisible();
 }
 
-beforeEach(() => {
-  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
-  jest.spyOn(Image, 'clearDiskCache').mockReset().mockResolvedValue(true);
-});
+beforeEach(spyOnImageCache);
 
 test('adult content stays off without the age confirmation', async () => {
   const { requests } = await renderApp({ path: 'settings', user: TEST_USER, routes: UPDATE_ROUTES });

@@ -137,7 +137,7 @@ describe('space codes', () => {
     expect(searchSpaceCodes([codes], query)).toEqual([expectedCode]);
   });
 
-  test('numeric blocks are told apart by the hyphen', () => {
+  test('numeric blocks are distinguished by the hyphen', () => {
     expect(searchSpaceCodes(['Main 1-12', 'Main 11-02'], '11-2')).toEqual(['Main 11-02']);
   });
 

@@ -13,13 +13,13 @@ const limits = {
 const camera = { x: -300, y: -100, scale: 1 };
 
 describe('zoomCamera', () => {
-  it('keeps the layout point under the fingers', () => {
+  test('keeps the layout point at the focal point', () => {
     const zoomed = zoomCamera(camera, { x: 120, y: 500 }, 4, limits);
 
     expect(unprojectPoint({ x: 120, y: 500 }, zoomed)).toEqual({ x: 420, y: 600 });
   });
 
-  it.each([
+  test.each([
     [100, 16],
     [0.01, 0.25],
   ])('limits a zoom by %d to the scale %d', (factor, expectedScale) => {
@@ -28,11 +28,11 @@ describe('zoomCamera', () => {
 });
 
 describe('panCamera', () => {
-  it('moves by the offset', () => {
+  test('moves by the offset', () => {
     expect(panCamera(camera, { x: 30, y: -20 }, limits)).toEqual({ x: -270, y: -120, scale: 1 });
   });
 
-  it('keeps part of the hall on screen after any pans and pinches', () => {
+  test('keeps part of the hall on screen after any pans and pinches', () => {
     const coordinate = fc.integer({ min: -20_000, max: 20_000 });
     const gesture = fc.record({
       offset: fc.record({ x: coordinate, y: coordinate }),
@@ -53,7 +53,7 @@ describe('panCamera', () => {
 });
 
 describe('fitCamera', () => {
-  it('centers a wide hall at the full width of the frame', () => {
+  test('centers a wide hall at the full width of the frame', () => {
     const frame = { minX: 0, minY: 100, maxX: 400, maxY: 700 };
 
     expect(fitCamera({ minX: 0, minY: 0, maxX: 800, maxY: 200 }, frame)).toEqual({
@@ -67,7 +67,7 @@ describe('fitCamera', () => {
 describe('isCanvasStale', () => {
   const center = { x: 200, y: 400 };
 
-  it.each([
+  test.each([
     ['a pan within the margin', false, panCamera(camera, { x: 119, y: -119 }, limits)],
     ['a pan beyond the margin', true, panCamera(camera, { x: 0, y: -121 }, limits)],
     ['a slight zoom', false, zoomCamera(camera, center, 1.5, limits)],

@@ -62,7 +62,7 @@ test.each([
 test.each([
   ['the most central table', [], { x: 105, y: 5 }],
   ['the selection', [3], { x: 395, y: 5 }],
-])('the zoom buttons keep %s in place', (_, selectedSpaceIds, expectedPoint) => {
+])('the focal point of the zoom buttons is %s', (_, selectedSpaceIds, expectedPoint) => {
   const content = { selectedSpaceIds, routeSteps: [] };
 
   expect(getZoomFocalPoint(createPlan(), { x: 0, y: 0, scale: 1 }, frame, content)).toEqual(expectedPoint);

@@ -21,19 +21,19 @@ describe('findStartSpaceIds', () => {
     return findStartSpaceIds(checks, catalog, listRouteStops(checks, catalog, 1)[0]);
   }
 
-  it('starts at the entrance before the first visit', () => {
+  test('starts at the entrance before the first visit', () => {
     expect(findStart(createChecks([1, 2]))).toBeNull();
   });
 
-  it('starts at the last visited circle', () => {
+  test('starts at the last visited circle', () => {
     expect(findStart(createChecks([1, 2, 3], [1, 2]))).toEqual([2]);
   });
 
-  it('starts at the entrance after a visit in another hall', () => {
+  test('starts at the entrance after a visit in another hall', () => {
     expect(findStart(createChecks([1, 4, 2], [1, 4]))).toBeNull();
   });
 
-  it('ignores a visit on another day', () => {
+  test('ignores a visit on another day', () => {
     expect(findStart(createChecks([1, 6, 2], [1, 6]))).toEqual([1]);
   });
 });
@@ -43,15 +43,15 @@ describe('postponeNextStop', () => {
     return postponeNextStop(checks, listRouteStops(checks, catalog, 1));
   }
 
-  it('moves the stop behind the others of its hall, before the next hall', () => {
+  test('moves the stop behind the others of its hall, before the next hall', () => {
     expect(postponeFirst(createChecks([1, 2, 3, 4]))).toEqual([2, 3, 1, 4]);
   });
 
-  it('moves the last stop of a hall to the end of the day', () => {
+  test('moves the last stop of a hall to the end of the day', () => {
     expect(postponeFirst(createChecks([1, 2, 4, 5, 6], [1]))).toEqual([1, 4, 5, 2, 6]);
   });
 
-  it('keeps every check, in any list order', () => {
+  test('keeps every check, in any list order', () => {
     const allIds = [1, 2, 3, 4, 5, 6];
     const property = fc.property(fc.shuffledSubarray(allIds, { minLength: 6 }), (order) => {
       expect(postponeFirst(createChecks(order, [2])).sort()).toEqual(allIds);

@@ -18,7 +18,7 @@ describe('buildScene', () => {
     return buildScene(getHallPlan(hallLayout), { x: 0, y: 0, scale }, viewport, content);
   }
 
-  it('draws whole islands in the overview', () => {
+  test('draws whole islands in the overview', () => {
     expect(buildHallScene(OVERVIEW_SCALE).floorPlanPath.split('Z').sort()).toEqual([
       '',
       'M0 0H20V24H0',
@@ -28,7 +28,7 @@ describe('buildScene', () => {
     ]);
   });
 
-  it('labels blocks and landmarks in the overview, but no tables', () => {
+  test('labels blocks and landmarks in the overview, but no tables', () => {
     expect(buildHallScene(OVERVIEW_SCALE)).toMatchObject({
       blockLabels: [{ text: 'A' }, { text: 'B' }],
       badges: [{ kind: 'entrance', text: 'Entrance' }],
@@ -36,7 +36,7 @@ describe('buildScene', () => {
     });
   });
 
-  it('marks a check with a disc of constant size where its space is too small to see', () => {
+  test('marks a check with a disc of constant size where its space is too small to see', () => {
     const scene = buildHallScene(0.2, createSceneContent([spaces[0]]));
 
     expect(scene.checkLayers).toMatchObject([
@@ -44,23 +44,23 @@ describe('buildScene', () => {
     ]);
   });
 
-  it('numbers each table once at the table level', () => {
+  test('numbers each table once at the table level', () => {
     expect(buildHallScene(TABLE_SCALE).tableNumbers).toHaveLength(24);
   });
 
-  it('fills only the checked side of a table', () => {
+  test('fills only the checked side of a table', () => {
     const scene = buildHallScene(TABLE_SCALE, createSceneContent([spaces[1]]));
 
     expect(scene.checkLayers).toMatchObject([{ colorLabel: 'red', path: 'M0 16H40V32H0Z' }]);
   });
 
-  it('highlights only the selected side of a table', () => {
+  test('highlights only the selected side of a table', () => {
     const scene = buildHallScene(TABLE_SCALE, { ...createSceneContent(), selectedSpaceIds: [1] });
 
     expect(scene.selectionPath).toBe('M0 0H40V16H0Z');
   });
 
-  it('gives a double space one tile at the space level', () => {
+  test('gives a double space one tile at the space level', () => {
     const entry = { spaceIds: [1, 2] };
     const findEntry = (spaceId) => (entry.spaceIds.includes(spaceId) ? entry : undefined);
 
@@ -69,7 +69,7 @@ describe('buildScene', () => {
     expect(tiles.filter((tile) => tile.entry)).toMatchObject([{ code: 'A-01ab', w: 100, h: 80 }]);
   });
 
-  it('draws the current leg last, above legs that fade with distance', () => {
+  test('draws the current leg last, above legs that fade with distance', () => {
     const content = createSceneContent(spaces.slice(0, 20));
 
     const solidLayers = buildHallScene(TABLE_SCALE, content).legLayers.filter((layer) => !layer.isDashed);
@@ -77,7 +77,7 @@ describe('buildScene', () => {
     expect(solidLayers.map((layer) => layer.tier)).toEqual(['distant', 'later', 'next', 'current']);
   });
 
-  it('dashes the leg to an unreachable stop', () => {
+  test('dashes the leg to an unreachable stop', () => {
     const content = createSceneContent([spaces[0], spaces[10], spaces[30]]);
 
     const dashedLayers = buildHallScene(TABLE_SCALE, content).legLayers.filter((layer) => layer.isDashed);
@@ -85,13 +85,13 @@ describe('buildScene', () => {
     expect(dashedLayers).toMatchObject([{ path: 'M20 224L156 160' }]);
   });
 
-  it('keeps the earlier of two stop numbers that would overlap', () => {
+  test('keeps the earlier of two stop numbers that would overlap', () => {
     const scene = buildHallScene(OVERVIEW_SCALE, createSceneContent([spaces[0], spaces[1], spaces[47]]));
 
     expect(scene.stopMarkers.map((marker) => marker.text)).toEqual(['1', '3']);
   });
 
-  it('names the next hall beside the last stop in this one', () => {
+  test('names the next hall beside the last stop in this one', () => {
     const content = createSceneContent([spaces[0]]);
     content.routeSteps[0].nextHall = 'West';
 
@@ -102,7 +102,7 @@ describe('buildScene', () => {
     });
   });
 
-  it("moves the next hall's badge above its stop when a control covers the area below", () => {
+  test("moves the next hall's badge above its stop when a control covers the area below", () => {
     const content = createSceneContent([spaces[0]]);
     content.routeSteps[0].nextHall = 'West';
     content.cornerBounds = [{ minX: 0, minY: 30, maxX: 60, maxY: 130 }];
@@ -110,14 +110,14 @@ describe('buildScene', () => {
     expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({ minY: -31.5, maxY: -9.5 });
   });
 
-  it("moves the next hall's badge above its stop when the space below is checked", () => {
+  test("moves the next hall's badge above its stop when the space below is checked", () => {
     const { routeSteps, ...content } = createSceneContent([spaces[0], spaces[2]]);
     content.routeSteps = [{ ...routeSteps[0], nextHall: 'West' }];
 
     expect(buildHallScene(TABLE_SCALE, content).badges[0].bounds).toMatchObject({ minY: -31.5, maxY: -9.5 });
   });
 
-  it("moves the next hall's badge beside its stop when another marker adjoins the area below", () => {
+  test("moves the next hall's badge beside its stop when another marker adjoins the area below", () => {
     const [step] = createSceneContent([spaces[0]]).routeSteps;
     const routeSteps = [
       { ...step, point: { x: 195, y: 300 }, nextHall: 'West' },
@@ -129,7 +129,7 @@ describe('buildScene', () => {
     expect(badges[0].bounds).toMatchObject({ minY: 289, maxY: 311 });
   });
 
-  it("keeps the next hall's badge within the viewport's width when only an outer position is clear", () => {
+  test("keeps the next hall's badge within the viewport's width when only an outer position is clear", () => {
     const [step] = createSceneContent([spaces[0]]).routeSteps;
     const routeSteps = [
       { ...step, point: { x: 370, y: 300 }, nextHall: 'West' },
@@ -143,7 +143,7 @@ describe('buildScene', () => {
     expect(badges[0].bounds.maxX).toBeLessThanOrEqual(390);
   });
 
-  it("shows only a landmark's icon when a control would cover its label", () => {
+  test("shows only a landmark's icon when a control would cover its label", () => {
     const cornerBounds = [{ minX: 50, minY: 0, maxX: 110, maxY: 200 }];
 
     const { badges } = buildHallScene(OVERVIEW_SCALE, { ...createSceneContent(), cornerBounds });
@@ -162,7 +162,7 @@ describe('buildScene for the largest hall with 1,000 checks', () => {
     return buildScene(plan, { x: 195 - x * scale, y: 380 - y * scale, scale }, viewport, content);
   }
 
-  it('never lets two labels overlap', () => {
+  test('never lets two labels overlap', () => {
     const zoomStep = fc.integer({ min: -8, max: 16 });
     const property = fc.property(fc.constantFrom(...hallLayout.spaces), zoomStep, (space, step) => {
       const scene = buildSceneAt(space, 1.2 ** step);
@@ -175,7 +175,7 @@ describe('buildScene for the largest hall with 1,000 checks', () => {
     fc.assert(property, { seed: 2, numRuns: 60 });
   });
 
-  it('lists the tiles in the viewport before those in the margin', () => {
+  test('lists the tiles in the viewport before those in the margin', () => {
     const { tiles } = buildSceneAt(hallLayout.spaces[2400], SPACE_SCALE);
 
     const visibilities = tiles.map(({ x, y, w, h }) => x + w > 0 && x < 390 && y + h > 0 && y < 760);
@@ -183,7 +183,7 @@ describe('buildScene for the largest hall with 1,000 checks', () => {
     expect(visibilities.lastIndexOf(true)).toBeLessThan(visibilities.indexOf(false));
   });
 
-  it('draws only the tables near the viewport', () => {
+  test('draws only the tables near the viewport', () => {
     const { floorPlanPath } = buildSceneAt(hallLayout.spaces[2400], TABLE_SCALE);
 
     expect(floorPlanPath.match(/Z/g).length).toBeLessThan(plan.tables.length / 5);

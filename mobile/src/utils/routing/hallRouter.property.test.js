@@ -1,5 +1,5 @@
 import { getCenter, rotatePoint } from '@meguri/common/geometry';
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 import { createStops, irregularHallArbitrary, regularHallArbitrary } from '../../../test/routingLayouts';
 import { getHallRouter } from './hallRouter';
 

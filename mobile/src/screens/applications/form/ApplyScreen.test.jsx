@@ -7,7 +7,7 @@ import { pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { renderApplicationForm } from '../../../../test/renderApplicationForm';
 
-test('a submitted application opens in place of the form', async () => {
+test('a submitted application opens instead of the form', async () => {
   await renderApplicationForm({ applications: [createSubmittedApplication()] });
 
   expect(await screen.findByText('Cancel application')).toBeVisible();

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { createEventsResponse } from '../../../../test/catalogFixtures';
 import { createApplication, createRepresentativeRoutes, OPEN_EVENT } from '../../../../test/circleFixtures';
@@ -6,6 +6,7 @@ import { createDeferred } from '../../../../test/deferred';
 import { listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
+import { STEP_INDEXES } from '../../../../test/renderApplicationForm';
 import { writeStoredDraft } from '../../../services/draftStorage';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -18,7 +19,7 @@ async function renderCutStep(saveDraft) {
     'POST /media': { url: '/media/new.png' },
     'PATCH /applications/1': saveDraft,
   };
-  await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: 2, changes: {} });
+  await writeStoredDraft(TEST_USER.id, 1, { applicationId: 1, stepIndex: STEP_INDEXES.cut, changes: {} });
   const { requests } = await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
   return { requests, routes };
 }
@@ -36,15 +37,13 @@ test('an uploaded cut is attached to the draft before the step ends', async () =
 });
 
 test('no second cut can be chosen while the first is being attached', async () => {
-  const response = createDeferred();
-  await renderCutStep(() => response.promise);
+  await renderCutStep(() => createDeferred().promise);
   await pressButton('From Files');
   await screen.findByRole('button', { name: /^Next/, busy: true });
 
   await pressButton('From Files');
 
   expect(getDocumentAsync).toHaveBeenCalledTimes(1);
-  await act(async () => response.resolve(createApplication()));
 });
 
 test('the step cannot end while the picker is still reading the chosen file', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createEventsResponse } from '../../../../test/catalogFixtures';
 import { createApplication, createSubmittedApplication, OPEN_EVENT } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
@@ -66,15 +66,13 @@ test('a step that cannot be saved stays open with its text', async () => {
 
 test('a step that is being saved blocks input', async () => {
   const routes = await resumeDraft('details', { notes: 'Near the wall' });
-  const response = createDeferred();
-  routes['PATCH /applications/1'] = () => response.promise;
+  routes['PATCH /applications/1'] = () => createDeferred().promise;
   await pressButton('Next: review');
   await screen.findByRole('button', { name: 'Next: review', busy: true });
 
   await userEvent.paste(screen.getByLabelText('Notes for the organizer (optional)'), 'Near the door');
 
   expect(screen.getByLabelText('Notes for the organizer (optional)')).toHaveDisplayValue('Near the wall');
-  await act(async () => response.resolve(createApplication()));
 });
 
 test('a step that the server refuses for a field says so beside its button', async () => {

@@ -5,7 +5,7 @@ import {
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
-import { changeAppState, openDeepLink } from '../../../../test/deviceEvents';
+import { openDeepLink, resumeApp } from '../../../../test/deviceEvents';
 import { listRequestBodies } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
@@ -37,8 +37,7 @@ test('a copy that restarts a draft cancelled on another phone stays on step 1', 
   const newDraft = createApplication({ id: 3, days: [] });
   const routes = await resumeDraft('details');
   routes['GET /applications'] = { applications: [pastApplication] };
-  await changeAppState('background');
-  await changeAppState('active');
+  await resumeApp();
   await pressButton('Copy from past application');
   Object.assign(routes, {
     'POST /applications': newDraft,

@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
 import { createProduct, createRepresentativeRoutes } from '../../../../test/circleFixtures';
@@ -6,6 +5,7 @@ import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton } from '../../../../test/interactions';
+import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 const LIST_ROUTE = 'GET /participations/1/products';
@@ -41,15 +41,13 @@ beforeEach(async () => {
 });
 
 test('a pending save blocks input', async () => {
-  const response = createDeferred();
-  routes[SAVE_ROUTE] = () => response.promise;
+  routes[SAVE_ROUTE] = () => createDeferred().promise;
   await submitNewProduct('Postcard');
   await screen.findByRole('button', { name: 'Save', busy: true });
 
   await userEvent.paste(screen.getByLabelText('Title'), 'Poster');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Postcard');
-  await act(async () => response.resolve(routes[LIST_ROUTE]));
 });
 
 test('a save dismisses the keyboard', async () => {
@@ -117,7 +115,7 @@ test('a list that was requested before a save does not remove the saved product'
   await screen.findByText('Postcard');
 
   await act(async () => earlierResponse.resolve(previousList));
-  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+  await flushQueryUpdates();
 
   expect(screen.getByText('Postcard')).toBeVisible();
 });

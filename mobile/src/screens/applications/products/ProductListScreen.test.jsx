@@ -1,6 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  createArtwork,
   createProduct,
   createRepresentativeRoutes,
   createSubmittedApplication,
@@ -9,6 +9,7 @@ import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 async function renderList(products, applications = []) {
@@ -68,7 +69,7 @@ test('adding a product keeps one that another phone has just added', async () =>
 
 test('a product is saved with its sample artwork', async () => {
   const { routes } = await renderList([]);
-  routes['GET /me/artworks'] = { artworks: [{ id: 7, title: 'Night sky', adult: false }] };
+  routes['GET /me/artworks'] = { artworks: [createArtwork()] };
   await pressButton('Add product');
   await fillField('Title', 'Postcard');
   await fillField('Price in yen', '100');
@@ -156,7 +157,7 @@ test('a copy that finishes after a change of day leaves the other day as it is',
   await act(async () => response.resolve({ products: [book, createProduct({ id: 3, title: 'Poster' })] }));
 
   await waitFor(() => expect(routes['GET /applications']).toHaveBeenCalled());
-  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+  await flushQueryUpdates();
   expect(screen.queryByText('New book')).not.toBeOnTheScreen();
 });
 
@@ -189,13 +190,11 @@ describe('with a second move queued behind the first', () => {
     await moveUp('C', ['C', 'A', 'B']);
   });
 
-  afterEach(() => act(async () => secondResponse.resolve({ products })));
-
   test('the response to the first does not undo the second', async () => {
     await act(async () => firstResponse.resolve({ products: [products[0], products[2], products[1]] }));
 
     await waitFor(() => expect(saveList).toHaveBeenCalledTimes(2));
-    await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+    await flushQueryUpdates();
     expect(listTitles()).toEqual(['C', 'A', 'B']);
   });
 
@@ -205,7 +204,7 @@ describe('with a second move queued behind the first', () => {
 
     await act(async () => secondResponse.resolve(Promise.resolve().then(failWithNetworkError)));
 
-    await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+    await flushQueryUpdates();
     expect(listTitles()).toEqual(['A', 'B', 'C']);
   });
 });

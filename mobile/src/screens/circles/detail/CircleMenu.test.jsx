@@ -11,13 +11,10 @@ import {
   REPRESENTATIVE_ID,
 } from '../../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
+import { renderCircle } from '../../../../test/renderCircle';
 
 const BLOCKED_TITLE = 'You blocked this circle’s representative';
 const CIRCLE_CONTENT = /We draw cities|Art book|Lanterns|postcards/;
-
-async function renderCircle(routes, user = TEST_USER) {
-  return renderApp({ path: CIRCLE_PATH, user, routes: createCirclePageRoutes(routes) });
-}
 
 async function openMenu() {
   await screen.findByText('We draw cities at night.');

@@ -1,11 +1,11 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
+import { createArtwork, createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
 import { fillField, pressButton, pressButtonTwice, pressControl } from '../../../../test/interactions';
+import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -15,14 +15,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const PHOTO = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg', fileSize: 1000 };
-const ARTWORK = {
-  id: 7,
-  title: 'Night sky',
-  description: '',
-  imageUrls: ['/media/old.jpg'],
-  videoUrl: null,
-  adult: false,
-};
+const ARTWORK = createArtwork();
 
 function renderEditor({ granted = true, assets = [PHOTO], handleUpload = failWithNetworkError } = {}) {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
@@ -60,14 +53,12 @@ test('a failed upload keeps the typed text', async () => {
 });
 
 test('Save is disabled during an upload', async () => {
-  const response = createDeferred();
-  await renderEditor({ handleUpload: () => response.promise });
+  await renderEditor({ handleUpload: () => createDeferred().promise });
 
   await pressButton('Add images');
 
   await screen.findByRole('progressbar', { name: 'Uploading' });
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  await act(async () => response.resolve({ url: '/media/photo.jpg' }));
 });
 
 test('Save is disabled while the picker is still reading the chosen video', async () => {
@@ -209,7 +200,7 @@ test('a list that was requested before a save does not revert that save', async 
   await screen.findByText('Dawn');
 
   await act(async () => earlierResponse.resolve({ artworks: [ARTWORK] }));
-  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+  await flushQueryUpdates();
 
   expect(screen.getByText('Dawn')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createRepresentativeRoutes } from '../../../../test/circleFixtures';
+import { createArtwork, createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -14,8 +14,7 @@ test.each([
   ['Use as cover', 3],
   ['Remove image', 2],
 ])('"%s" keeps an image whose upload ends while the menu closes', async (actionLabel, expectedCount) => {
-  const imageUrls = ['/media/first.jpg', '/media/second.jpg'];
-  const artworks = [{ id: 7, title: 'Night sky', description: '', imageUrls, videoUrl: null, adult: false }];
+  const artworks = [createArtwork({ imageUrls: ['/media/first.jpg', '/media/second.jpg'] })];
   const response = createDeferred();
   const routes = { ...createRepresentativeRoutes({ artworks }), 'POST /media': () => response.promise };
   await renderApp({ path: 'my-circle/artworks/edit/7', user: TEST_USER, routes });
