@@ -6,12 +6,15 @@ import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const test = base.extend({
   async circle({ server, page, openConsole }, provide) {
-    const { event, organizer } = await createOrganizedEvent(server);
+    const { event, administrator, organizer } = await createOrganizedEvent(server);
     await openConsole({ account: organizer, path: `/events/${event.id}/circles` });
     const { id, circleId } = event.findParticipation('星屑ランプ');
     await provide({
+      administrator,
+      eventId: event.id,
       api: organizer.api,
       path: `/admin/circles/${circleId}`,
+      cutPath: `/admin/participations/${id}/cut`,
       productsPath: `/admin/participations/${id}/products`,
       openEditor: (name) =>
         page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click(),
@@ -60,4 +63,17 @@ test('an artwork that is saved again after a lost response is added once', async
   await submitDialog(page, 'Save');
 
   expect((await circle.api.get(`${circle.path}/artworks`)).artworks).toMatchObject([{ title: 'Star map' }]);
+});
+
+test('a cut that another organizer uploaded can be saved unchanged', async ({ page, circle }) => {
+  const { api } = circle.administrator;
+  const { buffer } = await createImageFile();
+  const cutUrl = await api.uploadMedia(buffer, { purpose: 'cut', eventId: circle.eventId });
+  await api.put(circle.cutPath, { cutUrl });
+  await page.reload();
+  await circle.openEditor('Cut');
+
+  await submitDialog(page, 'Save');
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 });

@@ -9,13 +9,20 @@ export default function CutDialog({ participation, onClose }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { cutWidth, cutHeight } = useCurrentEvent();
+
+  async function saveCut(api, { cutUrl }) {
+    // The server takes only the caller's own uploads, and the current cut can be another organizer's.
+    const keepsCurrentCut = cutUrl !== null && cutUrl === participation.cutUrl;
+    if (!keepsCurrentCut) await updateCut(api, participation.id, cutUrl);
+  }
+
   return (
     <FormDialog
       size="small"
       title={participation.name}
       description={formatDay(participation.day)}
       defaultValues={{ cutUrl: participation.cutUrl }}
-      sendRequest={(api, { cutUrl }) => updateCut(api, participation.id, cutUrl)}
+      sendRequest={saveCut}
       onClose={onClose}
     >
       <ImageField
