@@ -1,5 +1,5 @@
 import { decideApplication } from '../../dev/support/applicationSteps.mjs';
-import { confirmAction } from '../support/console.mjs';
+import { confirmAction, followSidebarLink } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createOrganizedEvent, createPaidApplication } from '../support/organizer.mjs';
@@ -30,6 +30,18 @@ test('dismissing a report keeps the content', async ({ server, page, openConsole
 
   await expect(page.getByText('No reports here')).toBeVisible();
   expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('Buy followers here');
+});
+
+test('opening a page updates the count of open reports', async ({ server, page, openConsole }) => {
+  const { administrator } = await createReportedCircle(server);
+  await openConsole({ account: administrator });
+  await expect(page.getByRole('link', { name: 'Reports' })).toHaveText('Reports1');
+  const [report] = (await administrator.api.get('/admin/reports')).reports;
+  await administrator.api.post(`/admin/reports/${report.id}/dismiss`);
+
+  await followSidebarLink(page, 'Reports');
+
+  await expect(page.getByRole('link', { name: 'Reports' })).toHaveText('Reports');
 });
 
 test('a report that another administrator resolved shows the refusal', async ({

@@ -13,7 +13,7 @@ import {
   UserXIcon,
 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, useNavigate, useParams } from 'react-router';
+import { NavLink, useLocation, useNavigate, useParams } from 'react-router';
 import Avatar from '../components/Avatar';
 import Badge from '../components/Badge';
 import IconButton from '../components/IconButton';
@@ -33,7 +33,7 @@ const EVENT_PAGE_ICONS = {
   settings: SettingsIcon,
 };
 
-function SidebarLink({ icon: Icon, label, pendingCount, ...linkProps }) {
+function SidebarLink({ icon: Icon, label, badge, ...linkProps }) {
   return (
     <NavLink
       end
@@ -42,7 +42,7 @@ function SidebarLink({ icon: Icon, label, pendingCount, ...linkProps }) {
     >
       <Icon size={18} />
       <span className="flex-1">{label}</span>
-      {pendingCount > 0 && <Badge tone="warning">{pendingCount}</Badge>}
+      {badge}
     </NavLink>
   );
 }
@@ -81,24 +81,34 @@ function EventLinks({ eventId, onNavigate }) {
   );
 }
 
+function OpenReportBadge() {
+  const { data } = useReports({ status: 'open', pageSize: 1 });
+  return data?.totalCount > 0 && <Badge tone="warning">{data.totalCount}</Badge>;
+}
+
+function PendingDeletionBadge() {
+  const { data } = useDeletionRequests({ status: 'pending', pageSize: 1 });
+  return data?.totalCount > 0 && <Badge tone="warning">{data.totalCount}</Badge>;
+}
+
+/** The `key` of a badge makes each page refetch its count. */
 function AdministratorLinks({ onNavigate }) {
   const { t } = useTranslation();
-  const { data: reports } = useReports({ status: 'open', pageSize: 1 });
-  const { data: requests } = useDeletionRequests({ status: 'pending', pageSize: 1 });
+  const { pathname } = useLocation();
   return (
     <SidebarGroup title={t('navigation.administration')}>
       <SidebarLink
         to="/reports"
         icon={FlagIcon}
         label={t('reports.title')}
-        pendingCount={reports?.totalCount}
+        badge={<OpenReportBadge key={pathname} />}
         onClick={onNavigate}
       />
       <SidebarLink
         to="/deletion-requests"
         icon={UserXIcon}
         label={t('deletionRequests.title')}
-        pendingCount={requests?.totalCount}
+        badge={<PendingDeletionBadge key={pathname} />}
         onClick={onNavigate}
       />
     </SidebarGroup>
