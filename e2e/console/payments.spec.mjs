@@ -53,6 +53,14 @@ test('a previewed statement confirms nothing until it is imported', async ({
   expect((await fetchAsApplicant(application)).status).toBe('submitted_unpaid');
 });
 
+test('a preview says that it lists only the first deposits of a long statement', async ({ page }) => {
+  const rows = Array(201).fill('20270110,7000,7000,ヤマダ タロウ');
+
+  await previewImport(page, 'Import statement', createCsvFile([RAKUTEN_HEADER, ...rows]));
+
+  await expect(page.getByText('The first 200 of 201 are listed. All of them are imported.')).toBeVisible();
+});
+
 test('a statement whose result changed after the preview is previewed again', async ({
   page,
   scenario: { application },

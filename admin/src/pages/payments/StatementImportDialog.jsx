@@ -14,6 +14,8 @@ import { useDepositColumns } from './useDepositColumns';
 function StatementReport({ report }) {
   const { t } = useTranslation();
   const columns = useDepositColumns();
+  const listedCount = report.rows.length;
+  const newCount = report.confirmedCount + report.reviewCount;
   return (
     <>
       <CountList
@@ -27,7 +29,12 @@ function StatementReport({ report }) {
           { label: t('deposits.skipped'), count: report.skippedCount },
         ]}
       />
-      <PreviewTable label={t('deposits.new')} columns={columns} rows={report.rows} />
+      <PreviewTable
+        label={t('deposits.new')}
+        description={listedCount < newCount && t('deposits.partlyListed', { listedCount, newCount })}
+        columns={columns}
+        rows={report.rows}
+      />
     </>
   );
 }
