@@ -88,6 +88,15 @@ test('a circle selected on the map moves after confirmation', async ({ page, fet
   await expect.poll(fetchSpaceCodes).toMatchObject({ 星屑ランプ: 'East A-04b' });
 });
 
+test('the search finds a double space by its second side', async ({ page }) => {
+  await assignByKeyboard(page, 'A3ab');
+  await page.getByRole('radio', { name: 'All (2)' }).check();
+
+  await page.getByRole('searchbox').fill('A-03b');
+
+  await expect(page.getByRole('list', { name: 'Circles' }).getByRole('button')).toHaveText([/月夜工房/]);
+});
+
 test('automatic placement gives a double space the first whole table', async ({ page, fetchSpaceCodes }) => {
   await getButton(page, 'Place automatically').click();
 

@@ -16,13 +16,21 @@ function normalizeSpaceCode(text) {
   return normalizeSearchText(compactSpaceCode(text));
 }
 
-/** Returns a function that lists the `placements` whose name, reading, genre or space code contains a query. */
-export function createPlacementSearch(placements) {
+/**
+ * Returns a function that lists the `placements` whose name, reading, genre or space code contains a query.
+ * The code of each held space counts too, because `A-12ab` does not contain `A-12b`.
+ * @param {Placement[]} placements
+ * @param {Space[]} spaces
+ */
+export function createPlacementSearch(placements, spaces) {
+  const codesBySpaceId = new Map(spaces.map(({ id, code }) => [id, code]));
   // A query has no NUL, so it never matches across two fields.
   const textKeys = placements.map(({ circleName, circleNameKana, genre }) =>
     normalizeSearchText([circleName, circleNameKana, genre].join('\0')),
   );
-  const codeKeys = placements.map(({ spaceCode }) => normalizeSpaceCode(spaceCode ?? ''));
+  const codeKeys = placements.map(({ spaceCode, spaceIds }) =>
+    normalizeSpaceCode([spaceCode, ...spaceIds.map((id) => codesBySpaceId.get(id))].join('\0')),
+  );
   return function searchPlacements(query) {
     const textQuery = normalizeSearchText(query);
     const codeQuery = normalizeSpaceCode(query);

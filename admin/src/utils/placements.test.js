@@ -44,16 +44,36 @@ describe('findSpacesToAssign', () => {
 });
 
 describe('createPlacementSearch', () => {
-  const searchPlacements = createPlacementSearch([
-    { circleName: '星屑ランプ', circleNameKana: 'ほしくずらんぷ', genre: 'Manga', spaceCode: 'East A-01a' },
-    { circleName: '山と珈琲', circleNameKana: 'やまとこーひー', genre: 'Travel', spaceCode: null },
-  ]);
+  const searchPlacements = createPlacementSearch(
+    [
+      {
+        circleName: '星屑ランプ',
+        circleNameKana: 'ほしくずらんぷ',
+        genre: 'Manga',
+        spaceCode: 'East A-01ab',
+        spaceIds: [1, 2],
+      },
+      {
+        circleName: '山と珈琲',
+        circleNameKana: 'やまとこーひー',
+        genre: 'Travel',
+        spaceCode: null,
+        spaceIds: [],
+      },
+    ],
+    [
+      { id: 1, code: 'East A-01a' },
+      { id: 2, code: 'East A-01b' },
+    ],
+  );
 
   test.each([
     ['ﾎｼｸｽﾞ', ['星屑ランプ']],
     ['travel', ['山と珈琲']],
     ['Ａ－０１', ['星屑ランプ']],
     ['a1a', ['星屑ランプ']],
+    ['A-01ab', ['星屑ランプ']],
+    ['A-01b', ['星屑ランプ']],
     ['Ａー１', ['星屑ランプ']],
     ['珈琲やま', []],
     ['null', []],

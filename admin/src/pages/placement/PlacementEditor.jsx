@@ -63,7 +63,12 @@ export default function PlacementEditor({ layout }) {
       <div ref={listRef} tabIndex={-1} className="card flex max-h-128 flex-col overflow-hidden md:max-h-none">
         <QueryView query={query}>
           {(placements) => (
-            <PlacementList placements={placements} selectedId={selectedId} onSelect={selectFromList} />
+            <PlacementList
+              placements={placements}
+              spaces={layout.spaces}
+              selectedId={selectedId}
+              onSelect={selectFromList}
+            />
           )}
         </QueryView>
       </div>

@@ -35,7 +35,7 @@ function PlacementRow({ placement, isSelected, onSelect }) {
 }
 
 /** @param {{placements: import('@meguri/common/schema').Placement[]}} props */
-export default function PlacementList({ placements, selectedId, onSelect }) {
+export default function PlacementList({ placements, spaces, selectedId, onSelect }) {
   const { t } = useTranslation();
   const unplacedCount = placements.filter(({ spaceCode }) => !spaceCode).length;
   const [filters, setFilters] = useState({
@@ -46,7 +46,7 @@ export default function PlacementList({ placements, selectedId, onSelect }) {
   const { query, scope, page } = filters;
   const updateFilters = (changes) => setFilters({ ...filters, page: 1, ...changes });
 
-  const searchPlacements = useMemo(() => createPlacementSearch(placements), [placements]);
+  const searchPlacements = useMemo(() => createPlacementSearch(placements, spaces), [placements, spaces]);
   const matches = searchPlacements(query).filter(({ spaceCode }) => scope === 'all' || !spaceCode);
   const countsByScope = { unplaced: unplacedCount, all: placements.length };
 
