@@ -12,11 +12,11 @@ use crate::artworks::queries::delete_artwork;
 use crate::catalog::versions::record_circle_change;
 use crate::circles::queries::clear_circle_content;
 use crate::error::{ApiError, ApiResult};
-use crate::ids::ArtworkId;
+use crate::ids::{ArtworkId, CircleId};
 use crate::mail::enqueue_mail;
 use crate::media::{delete_media_unless_referenced, record_taken_down_images};
 use crate::messages::MessageId;
-use crate::messages::queries::{delete_message, delete_reply};
+use crate::messages::queries::{delete_message, delete_reply, find_message};
 use crate::schema::{circles, participations, products};
 use crate::users::queries::lock_user;
 
@@ -33,54 +33,63 @@ pub fn take_down_target(
         media_urls.extend(list_cut_urls(connection, report.circle_id)?);
     }
     let taken_down_urls = record_taken_down_images(connection, media_directory, &media_urls)?;
+    let mut removed_image_count = 0;
     if !taken_down_urls.is_empty() {
-        media_urls.extend(remove_taken_down_cuts(connection, report.circle_id, &taken_down_urls)?);
+        let removed_cut_urls = remove_taken_down_cuts(connection, report.circle_id, &taken_down_urls)?;
+        removed_image_count += removed_cut_urls.len();
+        media_urls.extend(removed_cut_urls);
+    }
+    if report.target_type == ReportTargetType::Artwork {
+        removed_image_count += remove_shared_images(connection, report.circle_id, &taken_down_urls)?;
     }
 
-    match (delete_target(connection, report, &taken_down_urls), author) {
-        (Ok(()), Some(author)) => {
-            enqueue_mail(connection, author.id, compose_content_removed(report.target_type))?
-        }
-        // `NotFound` means that the target was deleted after the report.
-        (Ok(()) | Err(ApiError::NotFound), _) => {}
-        (Err(error), _) => return Err(error),
+    let was_target_deleted = match delete_target(connection, report) {
+        Ok(()) => true,
+        // The target was deleted after the report.
+        Err(ApiError::NotFound) => false,
+        Err(error) => return Err(error),
+    };
+    if let Some(author) = author
+        && (was_target_deleted || removed_image_count > 0)
+    {
+        enqueue_mail(connection, author.id, compose_content_removed(report.target_type))?;
     }
     delete_media_unless_referenced(connection, media_directory, media_urls)
 }
 
-fn delete_target(
-    connection: &mut PgConnection,
-    report: &ReportRow,
-    taken_down_urls: &[String],
-) -> ApiResult<()> {
+fn delete_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<()> {
     match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
-        ReportTargetType::Reply => delete_reply(connection, MessageId(report.target_id)),
-        ReportTargetType::Artwork => take_down_artwork(connection, report, taken_down_urls),
+        ReportTargetType::Reply => {
+            let message = find_message(connection, MessageId(report.target_id))?;
+            message.reply_body.ok_or(ApiError::NotFound)?;
+            delete_reply(connection, message.id)
+        }
+        ReportTargetType::Artwork => delete_artwork(connection, ArtworkId(report.target_id)),
         ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
     }
 }
 
-/// The circle's cuts, products and icon would otherwise keep showing an image that they share with the artwork.
-fn take_down_artwork(
+/// Removes an artwork's `taken_down_urls` from the circle's cuts, products and icon. Returns the number of changed rows.
+fn remove_shared_images(
     connection: &mut PgConnection,
-    report: &ReportRow,
+    circle_id: CircleId,
     taken_down_urls: &[String],
-) -> ApiResult<()> {
-    record_circle_change(connection, report.circle_id)?;
-    let circle_participations = participations::table.filter(participations::circle_id.eq(report.circle_id));
-    diesel::update(circle_participations)
+) -> ApiResult<usize> {
+    record_circle_change(connection, circle_id)?;
+    let circle_participations = participations::table.filter(participations::circle_id.eq(circle_id));
+    let cut_count = diesel::update(circle_participations)
         .filter(participations::cut_url.eq_any(taken_down_urls))
         .set(participations::cut_url.eq(None::<String>))
         .execute(connection)?;
-    diesel::update(products::table)
+    let product_count = diesel::update(products::table)
         .filter(products::participation_id.eq_any(circle_participations.select(participations::id)))
         .filter(products::image_url.eq_any(taken_down_urls))
         .set(products::image_url.eq(None::<String>))
         .execute(connection)?;
-    diesel::update(circles::table.find(report.circle_id))
+    let icon_count = diesel::update(circles::table.find(circle_id))
         .filter(circles::icon_url.eq_any(taken_down_urls))
         .set(circles::icon_url.eq(None::<String>))
         .execute(connection)?;
-    delete_artwork(connection, ArtworkId(report.target_id))
+    Ok(cut_count + product_count + icon_count)
 }
