@@ -1,7 +1,7 @@
-import { confirmPayment, decideApplication } from '../../dev/support/applicationSteps.mjs';
+import { confirmPayment, createDraft, decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
-import { createSubmittedApplication, OWN_CIRCLE } from '../support/representative.mjs';
+import { createRepresentative, createSubmittedApplication, OWN_CIRCLE } from '../support/representative.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
@@ -127,6 +127,22 @@ test('an application from payment to refund', async ({ server, openApp, captureS
   await captureStage('paid');
   await decideApplication(api, application, 'reject');
   await captureStage('rejected');
+});
+
+test('a cancelled draft', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const { event } = await findDemoApplication(server, 'draft');
+  const account = await createRepresentative(server);
+  const { id } = await createDraft(account.api, event.id, {});
+  await account.api.post(`/applications/${id}/cancel`);
+  const page = await openApp({ account, path: '/applications' });
+  const stageBadge = getVisibleText(page, t('applications.stages.cancelled'));
+  await expect(stageBadge).toBeVisible();
+  await captureScreen('applications-cancelled-draft');
+
+  await stageBadge.click();
+  await getVisibleText(page, t('applications.cancelledDraft')).last().scrollIntoViewIfNeeded();
+  await captureScreen('application-cancelled-draft');
 });
 
 test('an application with the longest text', async ({ server, openApp, captureScreen, locale }) => {

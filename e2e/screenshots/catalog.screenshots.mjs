@@ -127,6 +127,19 @@ test('circle detail and samples', async ({ server, openApp, captureScreen, local
   await captureScreen('sample-video');
 });
 
+test('a sample that fails to load', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const { circles } = await server.api.get('/events/1/catalog');
+  const circle = circles.find(({ name }) => name === '星屑ランプ');
+  const page = await openApp({ path: `/events/1/circles/${circle.id}` });
+  const sampleButton = page.getByText(t('circleDetail.sample'), { exact: true }).first();
+  await sampleButton.scrollIntoViewIfNeeded();
+  await page.route(`${server.url}/media/**`, (route) => route.abort());
+  await sampleButton.click();
+  await expect(page.getByText(t('samples.imageFailed')).first()).toBeVisible();
+  await captureScreen('sample-failed');
+});
+
 test('longest names without images', async ({ server, openApp, captureScreen }) => {
   const event = await server.importEvent({
     event: { name: '全国創作同人誌即売会'.repeat(10), venueName: '国際総合展示場大ホール'.repeat(9) },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { checkCircles, DEFAULT_CIRCLES } from '../support/builders.mjs';
+import { getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
@@ -104,6 +105,30 @@ test('my checks states', async ({ page, server, openApp, captureScreen, locale }
   await page.getByRole('button', { name: t('common.day'), exact: true }).click();
   await page.getByRole('radio', { name: t('common.dayNumber', { day: 2 }) }).click();
   await captureScreen('checks-empty-day');
+});
+
+test('the first download of checks', async ({ page, server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const checksUrl = `${server.url}/checks?*`;
+  const pendingRoute = new Promise((resolve) => page.route(checksUrl, resolve));
+  await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: CHECKS_PATH });
+  await expect(getVisibleText(page, 'Sakura Comic Fair 12')).toBeVisible();
+  await captureScreen('checks-downloading');
+
+  const firstRoute = await pendingRoute;
+  await page.route(checksUrl, (route) => route.abort());
+  await firstRoute.abort();
+  await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
+  await captureScreen('checks-error');
+});
+
+test('a check that is moved from its sheet', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: CHECKS_PATH });
+  await page.getByText('Sells out before noon').click();
+  await pressButton(page, t('checks.move.top'));
+  await expect(page.getByRole('dialog').getByRole('status')).toBeVisible();
+  await captureScreen('checks-sheet-moved');
 });
 
 test('unreadable checks', async ({ page, server, openApp, captureScreen, locale }) => {

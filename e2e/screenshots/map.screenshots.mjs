@@ -32,6 +32,24 @@ test('map', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('map-spaces');
 });
 
+test('a route that leaves the hall', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({ account: await server.signIn(TEST_LOGINS.attendee), path: '/events/1/map' });
+  await page.getByRole('switch', { name: t('map.route') }).click();
+  await measureStableBox(page.getByTestId('map-stop-1'));
+  await captureScreen('map-next-hall');
+});
+
+test('a blocked circle in the list', async ({ server, openApp, captureScreen, locale }) => {
+  const account = await server.signIn(TEST_LOGINS.attendee);
+  const representative = await server.signIn(TEST_LOGINS.representative);
+  await account.api.post('/blocks', { blockedUserId: representative.user.id });
+  const page = await openApp({ account, path: '/events/1/map' });
+  await page.getByRole('searchbox').fill('ランプ');
+  await expect(page.getByText(createTranslator(locale)('common.blocked'))).toHaveCount(1);
+  await captureScreen('map-list-blocked');
+});
+
 test('map route states', async ({ server, context, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const event = await server.importEvent({

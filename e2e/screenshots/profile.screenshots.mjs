@@ -54,6 +54,12 @@ test('a new circle', async ({ server, openApp, captureScreen, locale }) => {
 
   await getButton(page, t('artworks.add')).click();
   await captureScreen('artwork-editor-new');
+  const pendingFileChooser = page.waitForEvent('filechooser');
+  await getButton(page, t('artworks.addImages')).click();
+  const fileChooser = await pendingFileChooser;
+  await captureScreen('artwork-picking');
+  await fileChooser.element().dispatchEvent('cancel');
+
   await page.evaluate(denyPhotoPermission);
   await getButton(page, t('artworks.addImages')).click();
   await getButton(page, t('uploads.openSettings')).scrollIntoViewIfNeeded();
@@ -96,6 +102,18 @@ test('profile and artworks', async ({ server, openApp, captureScreen, locale }) 
   await (await pendingRoute).abort();
   await getButton(page, t('common.retry')).scrollIntoViewIfNeeded();
   await captureScreen('artwork-upload-failed');
+});
+
+test('a profile with only an icon', async ({ server, openApp, captureScreen, locale }) => {
+  const account = await server.signIn(TEST_LOGINS.representative);
+  const { circle } = await account.api.get('/me/circle');
+  await account.api.put('/me/circle', { ...OWN_CIRCLE, iconUrl: circle.iconUrl, bio: '', links: [] });
+  const page = await openApp({ path: `/events/1/circles/${circle.id}` });
+  await expect(getButton(page, createTranslator(locale)('messages.seeAll'))).toBeVisible();
+  await getVisibleText(page, OWN_CIRCLE.name)
+    .last()
+    .evaluate((name) => name.scrollIntoView({ block: 'center' }));
+  await captureScreen('circle-detail-icon-only');
 });
 
 test('product list', async ({ server, openApp, captureScreen, locale }) => {

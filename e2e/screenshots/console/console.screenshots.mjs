@@ -194,3 +194,16 @@ test('loading and errors', async ({ page, steps, captureScreen }) => {
   await steps.openPath('/reports');
   await steps.capturePage('not-found');
 });
+
+test('a failed refresh', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1/applications');
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await page.route('**/admin/events/**', (route) => route.abort());
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText(steps.t('common.refreshFailed'))).toBeVisible();
+  await steps.capturePage('refresh-failed');
+
+  await page.setViewportSize({ width: 360, height: 780 });
+  await page.mouse.wheel(0, 400);
+  await steps.capturePage('refresh-failed-narrow');
+});
