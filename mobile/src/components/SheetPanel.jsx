@@ -11,8 +11,11 @@ import SlideIn from './SlideIn';
 /** A longer title uses smaller type. It is not truncated, because a Japanese question ends with its verb. */
 const LONG_TITLE_LENGTH = 40;
 
-/** The title, content and footer of a `BottomSheet`. While `isHidden`, the content keeps its state. */
-export default function SheetPanel({ title, footer, isHidden = false, onClose, children }) {
+/**
+ * The title, content and footer of a `BottomSheet`. `hasFooterBorder` marks the edge of content that is likely to
+ * scroll. While `isHidden`, the content keeps its state.
+ */
+export default function SheetPanel({ title, footer, hasFooterBorder, isHidden = false, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -39,7 +42,7 @@ export default function SheetPanel({ title, footer, isHidden = false, onClose, c
       <KeyboardAwareScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </KeyboardAwareScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, hasFooterBorder && styles.footerBorder]}>{footer}</View>}
     </SlideIn>
   );
 }
@@ -65,4 +68,5 @@ const createStyles = (colors) =>
     title: { flex: 1, alignSelf: 'center' },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+    footerBorder: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
   });

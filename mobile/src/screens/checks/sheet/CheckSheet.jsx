@@ -39,7 +39,7 @@ export default function CheckSheet({ catalog, check, moveDirections, onMove, onC
   );
 
   return (
-    <BottomSheet isVisible title={getCircleName(check, t)} footer={footer} onClose={onClose}>
+    <BottomSheet isVisible title={getCircleName(check, t)} footer={footer} hasFooterBorder onClose={onClose}>
       {entry ? (
         <CheckLocation check={check} entry={entry} showsDay={catalog.days.length > 1} codeVariant="title" />
       ) : (
