@@ -48,3 +48,13 @@ test('the file of a taken-down cut is refused', async ({ server, openApp }) => {
 
   await expect(page.getByText('This image was removed after a report')).toBeVisible();
 });
+
+test('the offer to crop a rejected cut is in view on a small phone', async ({ page, server, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPublishedApplication({ server, openApp });
+  await getButton(page, 'Replace circle cut').click();
+
+  await pickFiles(getButton(page, 'From Photos'), await createImageFile({ width: 636 }));
+
+  await expect(getButton(page, 'Crop to 635 × 903')).toBeInViewport({ ratio: 1 });
+});

@@ -1,9 +1,12 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { createContext, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { getRevealingOffset } from '../utils/scrollOffset';
 
 /** Includes the label above an input, and the error or hint below it. */
 const INPUT_MARGIN = 44;
+
+/** Its value is `revealView(view, margin)` of the nearest scroll view. */
+export const RevealViewContext = createContext(null);
 
 /**
  * Scrolls its focused input into view while the keyboard is open. An enclosing `KeyboardAvoidingView` only makes a
@@ -14,15 +17,19 @@ export default function KeyboardAwareScrollView(scrollProps) {
   const focusedInputRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealFocusedInput = useCallback(() => {
+  const revealView = useCallback((view, margin) => {
     const scrollView = scrollViewRef.current;
-    if (!scrollView || !Keyboard.isVisible()) return;
-    focusedInputRef.current?.measureLayout(scrollView.getInnerViewRef(), (_left, top, _width, height) => {
-      const range = { top: top - INPUT_MARGIN, bottom: top + height + INPUT_MARGIN };
+    if (!scrollView) return;
+    view?.measureLayout(scrollView.getInnerViewRef(), (_left, top, _width, height) => {
+      const range = { top: top - margin, bottom: top + height + margin };
       const offset = getRevealingOffset(range, viewportRef.current);
       if (offset !== viewportRef.current.offset) scrollView.scrollTo({ y: offset });
     });
   }, []);
+
+  const revealFocusedInput = useCallback(() => {
+    if (Keyboard.isVisible()) revealView(focusedInputRef.current, INPUT_MARGIN);
+  }, [revealView]);
 
   // On iOS this event follows the change of layout. On Android it precedes it.
   useEffect(() => {
@@ -51,15 +58,17 @@ export default function KeyboardAwareScrollView(scrollProps) {
   }
 
   return (
-    <ScrollView
-      {...scrollProps}
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onFocus={handleFocus}
-      onBlur={handleBlur}
-      onLayout={handleLayout}
-      onScroll={handleScroll}
-    />
+    <RevealViewContext value={revealView}>
+      <ScrollView
+        {...scrollProps}
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+      />
+    </RevealViewContext>
   );
 }

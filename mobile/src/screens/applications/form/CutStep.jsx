@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import CutImage from '../../../components/CutImage';
 import FieldGroup from '../../../components/FieldGroup';
 import Panel from '../../../components/Panel';
+import ScrollIntoView from '../../../components/ScrollIntoView';
 import UploadStatus from '../../../components/UploadStatus';
 import { MAX_MEGABYTES_BY_PURPOSE } from '../../../constants/limits';
 import { spacing } from '../../../constants/theme';
@@ -54,10 +55,13 @@ export default function CutStep({ event, uploader, badgeLabel }) {
           </View>
         </Panel>
       </FieldGroup>
-      {/* The status appears where the pressed button was, so it is in view at any scroll offset. */}
-      <UploadStatus uploader={uploader} />
-      {refusedUpload && (
-        <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
+      {(uploader.hasUploads || uploader.pickerError) && (
+        <ScrollIntoView style={styles.status}>
+          <UploadStatus uploader={uploader} />
+          {refusedUpload && (
+            <Button icon="crop" label={t('apply.offerCrop', cutSize)} onPress={() => setIsCropping(true)} />
+          )}
+        </ScrollIntoView>
       )}
       <View style={styles.sources}>
         {sources.map(({ icon, label, pickFiles }) => (
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
   requirement: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   requirementText: { flex: 1, gap: 2 },
   badge: { marginBottom: spacing.sm },
+  status: { gap: spacing.lg },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   source: { flexGrow: 1 },
 });
