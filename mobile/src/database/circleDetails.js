@@ -39,6 +39,7 @@ export function listFreshCircleIds(catalogDatabase, scope) {
 
 /**
  * Replaces the stored details of `circleIds`. A circle without one in `details` is no longer visible.
+ * Nothing is stored without the event's catalog, because Saved events could neither list nor remove the rows.
  * @param {DetailScope} scope
  */
 export function replaceCircleDetails(catalogDatabase, scope, circleIds, details) {
@@ -50,7 +51,7 @@ export function replaceCircleDetails(catalogDatabase, scope, circleIds, details)
     );
     await connection.runAsync(
       `REPLACE INTO circle_details (viewer_id, event_id, circle_id, detail_json)
-       SELECT ?, ?, value ->> 'id', value FROM json_each(?)`,
+       SELECT ?1, event_id, value ->> 'id', value FROM catalogs, json_each(?3) WHERE event_id = ?2`,
       [...getScopeParameters(scope), JSON.stringify(details)],
     );
   });

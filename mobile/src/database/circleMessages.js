@@ -25,11 +25,15 @@ export function listCircleIdsWithMessagePage(catalogDatabase, scope) {
   });
 }
 
-/** @param {import('./circleDetails').DetailScope} scope */
+/**
+ * Like `replaceCircleDetails`, it stores nothing without the event's catalog.
+ * @param {import('./circleDetails').DetailScope} scope
+ */
 export function saveCircleMessages(catalogDatabase, scope, circleId, messages) {
   return catalogDatabase.runTransaction((connection) =>
     connection.runAsync(
-      'REPLACE INTO circle_messages (viewer_id, event_id, circle_id, messages_json) VALUES (?, ?, ?, ?)',
+      `REPLACE INTO circle_messages (viewer_id, event_id, circle_id, messages_json)
+       SELECT ?1, event_id, ?3, ?4 FROM catalogs WHERE event_id = ?2`,
       [...getScopeParameters(scope), circleId, JSON.stringify(messages)],
     ),
   );

@@ -1,7 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { createCatalogResponse } from '../../test/catalogFixtures';
 import { refuseWith } from '../../test/httpStub';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
+import { createTestSqlite } from '../../test/sqlite';
+import { createDatabases } from '../database/schema';
+import { storeFullCatalog } from '../services/catalog';
 import { useCircleDetail } from './useCircleDetail';
 import { useUserData } from './useUserData';
 
@@ -13,7 +17,9 @@ function useCircleData() {
 
 async function openCircle() {
   const routes = { 'GET /circles/7': DETAIL };
-  const app = await renderDataHook(useCircleData, { routes, user: TEST_USER });
+  const sqlite = createTestSqlite();
+  await storeFullCatalog(createDatabases(sqlite).catalogDatabase, createCatalogResponse([{ name: 'Apple' }]));
+  const app = await renderDataHook(useCircleData, { routes, user: TEST_USER, adapters: { sqlite } });
   await waitFor(() => expect(app.result.current.detail).toBeDefined());
   return { ...app, routes };
 }

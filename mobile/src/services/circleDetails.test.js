@@ -1,25 +1,31 @@
 import { createApiClient } from '@meguri/common/api/client';
+import { createCatalogResponse } from '../../test/catalogFixtures';
 import { createHttpStub, refuseWith } from '../../test/httpStub';
 import { createTestSqlite } from '../../test/sqlite';
+import { deleteCatalog } from '../database/catalogs';
+import { readCircleMessages } from '../database/circleMessages';
 import { createDatabases } from '../database/schema';
+import { storeFullCatalog } from './catalog';
 import { createCircleDetailCache } from './circleDetails';
 
 const EVENT_ID = 1;
 const USER_ID = 'viewer';
 const CIRCLE_IDS = Array.from({ length: 101 }, (_, index) => index + 1);
 
-function createCache() {
+async function createCache() {
   const routes = Object.fromEntries(
     CIRCLE_IDS.map((id) => [`GET /circles/${id}/messages`, { messages: [] }]),
   );
   const { httpAdapter, requests } = createHttpStub(routes);
   const api = createApiClient({ apiUrl: 'https://api.example.com', httpAdapter, getLanguage: () => 'en' });
   const { catalogDatabase } = createDatabases(createTestSqlite());
-  return { cache: createCircleDetailCache({ api, catalogDatabase, userId: USER_ID }), routes, requests };
+  await storeFullCatalog(catalogDatabase, createCatalogResponse([{ name: 'Apple' }]));
+  const cache = createCircleDetailCache({ api, catalogDatabase, userId: USER_ID });
+  return { cache, catalogDatabase, routes, requests };
 }
 
 test('concurrent syncs request the messages of a circle once', async () => {
-  const { cache, requests } = createCache();
+  const { cache, requests } = await createCache();
 
   await Promise.all([
     cache.downloadMissingMessages(EVENT_ID, [1]),
@@ -30,7 +36,7 @@ test('concurrent syncs request the messages of a circle once', async () => {
 });
 
 test('the messages of circle 101 wait for the next sync', async () => {
-  const { cache, requests } = createCache();
+  const { cache, requests } = await createCache();
   await cache.downloadMissingMessages(EVENT_ID, CIRCLE_IDS);
   requests.length = 0;
 
@@ -40,7 +46,7 @@ test('the messages of circle 101 wait for the next sync', async () => {
 });
 
 test('a circle that the server no longer shows does not stop the other downloads', async () => {
-  const { cache, routes, requests } = createCache();
+  const { cache, routes, requests } = await createCache();
   routes['GET /circles/1/messages'] = refuseWith(404, { code: 'not_found', message: 'Not found.' });
 
   await cache.downloadMissingMessages(EVENT_ID, [1, 2]);
@@ -49,10 +55,39 @@ test('a circle that the server no longer shows does not stop the other downloads
 });
 
 test('erasing cancels the download of messages', async () => {
-  const { cache } = createCache();
+  const { cache } = await createCache();
   const download = cache.downloadMissingMessages(EVENT_ID, CIRCLE_IDS);
 
   cache.eraseDetails(USER_ID);
 
   await expect(download).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+describe('a response that arrives after the removal of its event', () => {
+  async function createCacheWithRemoval(route, body) {
+    const { cache, catalogDatabase, routes } = await createCache();
+    routes[route] = async () => {
+      await deleteCatalog(catalogDatabase, EVENT_ID);
+      return body;
+    };
+    return { cache, catalogDatabase };
+  }
+
+  test('stores no details', async () => {
+    const { cache } = await createCacheWithRemoval('GET /events/1/circle-details', { circles: [{ id: 1 }] });
+
+    await cache.downloadStaleDetails(EVENT_ID, [1]);
+
+    expect(await cache.readDetail(EVENT_ID, 1)).toBeNull();
+  });
+
+  test('stores no messages', async () => {
+    const { cache, catalogDatabase } = await createCacheWithRemoval('GET /circles/1/messages', {
+      messages: [],
+    });
+
+    await cache.downloadMissingMessages(EVENT_ID, [1]);
+
+    expect(await readCircleMessages(catalogDatabase, { userId: USER_ID, eventId: EVENT_ID }, 1)).toBeNull();
+  });
 });
