@@ -25,6 +25,8 @@ function createDeviceStorage({ sqlite, fileStorage, apiUrl }) {
   const databases = createDatabases(sqlite);
   return {
     ...databases,
+    // A catalog is the same for every viewer, so its download outlasts the session that started it.
+    catalogTaskQueues: new Map(),
     clock: createServerClock(databases.userDatabase),
     imageStore: createImageStore({ catalogDatabase: databases.catalogDatabase, fileStorage, apiUrl }),
   };

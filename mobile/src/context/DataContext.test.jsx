@@ -3,10 +3,12 @@ import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createCatalogResponse, createChecksResponse, createDeltaResponse } from '../../test/catalogFixtures';
+import { createDeferred } from '../../test/deferred';
 import { refuseWith } from '../../test/httpStub';
 import { pressButton } from '../../test/interactions';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
+import { listStoredCatalogs } from '../database/catalogs';
 import { useBlockedCircleIds } from '../hooks/useBlocks';
 import { useCatalog, useCatalogProducts } from '../hooks/useCatalog';
 import { useCheckActions } from '../hooks/useCheckActions';
@@ -15,6 +17,7 @@ import { useRemoveSavedEvent } from '../hooks/useSavedEvents';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useUserData } from '../hooks/useUserData';
 import { useDataServices } from './DataContext';
+import { useSession } from './SessionContext';
 
 // Otherwise a retry would send the queue, whichever trigger a test is about.
 jest.mock('../utils/backoff', () => ({ getBackoffDelay: () => 3_600_000 }));
@@ -201,6 +204,21 @@ test('a catalog that is open when its removal ends is downloaded again', async (
   await act(() => result.current.removeEvent(EVENT_ID));
 
   await expectData({ result }, { catalog: { participationCount: 1 } });
+});
+
+test('a removal aborts a catalog download that began before a sign-in', async () => {
+  const response = createDeferred();
+  const { result } = await renderDataHook(() => ({ ...useDataServices(), ...useSession() }), {
+    routes: { 'GET /events/1/catalog': () => response.promise },
+  });
+  const download = result.current.catalogUpdater.updateCatalog(EVENT_ID);
+  await act(() => result.current.startSession({ token: 'test-token', user: TEST_USER }));
+
+  const removal = result.current.catalogUpdater.removeCatalog(EVENT_ID);
+  response.resolve(createCatalogResponse([APPLE], { spaceCodes }));
+  await act(() => Promise.allSettled([download, removal]));
+
+  expect(await listStoredCatalogs(result.current.catalogDatabase)).toEqual([]);
 });
 
 test('removing a stored catalog keeps the checks', async () => {

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import mitt from 'mitt';
 import { DataError } from '../utils/dataError';
 
 /**
@@ -51,6 +52,7 @@ async function applyMigrations(connection, migrations) {
  */
 export function createDatabase(sqlite, { name, migrations, isDisposable = false }) {
   const mutex = new Mutex();
+  const emitter = mitt();
   let handle = null;
   let isMigrated = false;
   let isCorrupt = false;
@@ -68,6 +70,7 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
     isMigrated = false;
     await sqlite.deleteDatabase(name);
     isCorrupt = false;
+    emitter.emit('deletion');
   }
 
   /**
@@ -107,5 +110,14 @@ export function createDatabase(sqlite, { name, migrations, isDisposable = false 
     });
   }
 
-  return { runTransaction, deleteFile, deleteFileIfCorrupt };
+  /**
+   * Calls `listener` after each deletion of the file.
+   * @returns {() => void} A function that removes `listener`.
+   */
+  function addDeletionListener(listener) {
+    emitter.on('deletion', listener);
+    return () => emitter.off('deletion', listener);
+  }
+
+  return { runTransaction, deleteFile, deleteFileIfCorrupt, addDeletionListener };
 }

@@ -8,7 +8,7 @@ import { LIVE_CONNECTED } from '../../services/liveConnection';
  * @returns {() => void} A function that stops all of it.
  */
 export function startBackgroundSync(services) {
-  const { liveConnection, catalogUpdater, syncEngine, offlineCopies } = services;
+  const { liveConnection, catalogDatabase, catalogUpdater, syncEngine, offlineCopies } = services;
 
   function setActive(isActive) {
     // A socket can stay half open after a network change, so it is replaced even if it reports no error.
@@ -25,7 +25,15 @@ export function startBackgroundSync(services) {
     runInBackground(offlineCopies.resumePendingEvents());
   }
 
+  /** A catalog in memory reads its products from catalog.db, so it is evicted, or downloaded again if it is open. */
+  function handleCatalogFileDeletion() {
+    catalogUpdater.evictInactiveCatalogs();
+    services.listWatchedEventIds().forEach(catalogUpdater.scheduleRefresh);
+    runInBackground(offlineCopies.discardCopies());
+  }
+
   const listenerRemovers = [
+    catalogDatabase.addDeletionListener(handleCatalogFileDeletion),
     liveConnection.addListener(LIVE_CONNECTED, recoverMissedUpdates),
     liveConnection.addListener('catalog', ({ eventId }) => catalogUpdater.scheduleRefresh(eventId)),
     liveConnection.addListener('checks', ({ eventId }) => syncEngine.syncEvent(eventId)),

@@ -1,14 +1,19 @@
 import { deleteCatalog } from '../../database/catalogs';
 import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
 import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
-import { getCatalogKey, getCatalogProgressKey, getProductsKey, getRefreshKey } from './queryKeys';
+import {
+  getCatalogKey,
+  getCatalogProgressKey,
+  getCatalogsKey,
+  getProductsKey,
+  getRefreshKey,
+} from './queryKeys';
 
 /** Every phone in a hall gets a live update at once. A random delay spreads their requests and merges bursts. */
 const MAX_REFRESH_DELAY_MS = 2000;
 
 /** Keeps the open catalogs in the query cache current. */
-export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChange }) {
-  const taskQueues = new Map();
+export function createCatalogUpdater({ api, catalogDatabase, taskQueues, queryClient, onChange }) {
   const refreshTimers = new Map();
 
   function getTaskQueue(eventId) {
@@ -57,6 +62,10 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     scheduleRefresh(eventId);
   }
 
+  function evictInactiveCatalogs() {
+    queryClient.removeQueries({ queryKey: getCatalogsKey(), type: 'inactive' });
+  }
+
   function scheduleRefresh(eventId) {
     if (refreshTimers.has(eventId)) return;
     const timer = setTimeout(async () => {
@@ -79,6 +88,7 @@ export function createCatalogUpdater({ api, catalogDatabase, queryClient, onChan
     loadCatalog,
     updateCatalog,
     removeCatalog,
+    evictInactiveCatalogs,
     scheduleRefresh,
     cancelScheduledRefreshes,
   };

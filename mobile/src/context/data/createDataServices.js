@@ -15,7 +15,7 @@ import { getChecklistKey, getCircleDetailsKey, getPendingCountsKey } from './que
  * when signed out. Nothing runs until `startBackgroundSync`.
  */
 export function createDataServices({ api, token, userId, adapters, deviceStorage, queryClient }) {
-  const { catalogDatabase, userDatabase, clock, imageStore } = deviceStorage;
+  const { catalogDatabase, userDatabase, catalogTaskQueues, clock, imageStore } = deviceStorage;
   const watcherCounts = new Map();
   const liveConnection = createLiveConnection({
     openSocket: adapters.openSocket,
@@ -25,6 +25,7 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
   const catalogUpdater = createCatalogUpdater({
     api,
     catalogDatabase,
+    taskQueues: catalogTaskQueues,
     queryClient,
     onChange: (eventId) => runInBackground(handleCatalogChange(eventId)),
   });

@@ -173,8 +173,18 @@ export function createOfflineCopies({
   async function eraseAllDownloads() {
     await imageStore.deleteAllFiles();
     await catalogDatabase.deleteFile();
+  }
+
+  function abortDownloads() {
+    for (const taskQueue of taskQueues.values()) taskQueue.abortTasks();
+  }
+
+  /** Call it after a deletion of catalog.db, which held the statuses and the index of the image files. */
+  async function discardCopies() {
+    abortDownloads();
     queuedCatalogUrls.clear();
     queryClient.setQueryData(statusesQuery.queryKey, {});
+    await imageStore.deleteAllFiles();
   }
 
   function startDownloads() {
@@ -183,7 +193,7 @@ export function createOfflineCopies({
 
   function stopDownloads() {
     isStopped = true;
-    for (const taskQueue of taskQueues.values()) taskQueue.abortTasks();
+    abortDownloads();
   }
 
   return {
@@ -195,6 +205,7 @@ export function createOfflineCopies({
     resumePendingEvents,
     eraseProductImages,
     eraseAllDownloads,
+    discardCopies,
     startDownloads,
     stopDownloads,
   };

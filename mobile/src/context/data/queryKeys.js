@@ -2,7 +2,8 @@
 
 export const getEventsKey = () => ['device', 'events'];
 export const getReachabilityKey = () => ['device', 'isServerReachable'];
-export const getCatalogKey = (eventId) => ['device', 'catalog', eventId];
+export const getCatalogsKey = () => ['device', 'catalog'];
+export const getCatalogKey = (eventId) => [...getCatalogsKey(), eventId];
 export const getCatalogProgressKey = (eventId) => ['device', 'catalogProgress', eventId];
 export const getProductsKey = (eventId) => ['device', 'products', eventId];
 export const getSavedStatusesKey = () => ['device', 'savedStatuses'];

@@ -10,6 +10,8 @@ import { changeAppState, openDeepLink } from '../../../test/deviceEvents';
 import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
+import { listStoredCatalogs } from '../../database/catalogs';
+import { createDatabases } from '../../database/schema';
 
 const MEGABYTE = 1024 ** 2;
 const LISTINGS = [
@@ -146,6 +148,44 @@ test('an interrupted download finishes after a restart without the event being o
 
   expect(await screen.findByText('Saved offline')).toBeOnTheScreen();
   expect(fileStorage.listFileNames()).toEqual(COMPLETE_COPY);
+});
+
+describe('after catalog.db is found corrupt', () => {
+  let app;
+
+  beforeEach(async () => {
+    // Background tasks log the unreadable file.
+    jest.spyOn(console, 'warn').mockImplementation();
+    app = await saveEvent();
+    await pressButton('Done');
+    await app.adapters.sqlite.corruptDatabase('catalog.db');
+    await app.sendLiveUpdate({ type: 'checks', eventId: 1 });
+  });
+
+  afterEach(() => console.warn.mockRestore());
+
+  test('the event no longer shows as saved', async () => {
+    expect(await screen.findByRole('button', { name: 'Save for offline' })).toBeOnTheScreen();
+  });
+
+  test('the image files are deleted', async () => {
+    await waitFor(() => expect(app.fileStorage.listFileNames()).toEqual([]));
+  });
+
+  test('the open catalog is stored again', async () => {
+    const { catalogDatabase } = createDatabases(app.adapters.sqlite);
+
+    await waitFor(async () =>
+      expect(await listStoredCatalogs(catalogDatabase)).toMatchObject([{ eventId: 1 }]),
+    );
+  });
+
+  test('saving the event again downloads every image', async () => {
+    await pressButton('Save for offline');
+    await pressButton('Download 4.0 MB');
+
+    await waitFor(() => expect(app.fileStorage.listFileNames()).toEqual(COMPLETE_COPY));
+  });
 });
 
 describe('Saved events', () => {

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { failAsyncStorageRemovals } from '../../../test/asyncStorage';
 import { createChecksResponse } from '../../../test/catalogFixtures';
 import { createRepresentativeRoutes } from '../../../test/circleFixtures';
+import { openDeepLink } from '../../../test/deviceEvents';
 import { listRequestBodies } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
@@ -165,6 +166,21 @@ test('a draft that cannot be removed does not make sign-out delete the catalogs'
 
   const { catalogDatabase } = createDatabases(device.adapters.sqlite);
   expect(await listStoredCatalogs(catalogDatabase)).toMatchObject([{ eventId: 1 }]);
+});
+
+test('an event whose catalog was deleted by a sign-out on a full disk needs a connection', async () => {
+  const routes = createCirclePageRoutes({ 'GET /checks': createChecksResponse() });
+  const device = await renderApp({ path: CIRCLE_PATH, user: TEST_USER, routes });
+  await screen.findByRole('radio', { name: 'Blue' });
+  await openDeepLink('settings');
+  delete routes['GET /events/1/catalog'];
+  device.adapters.sqlite.setDiskFull(true);
+  await confirmSignOut();
+  await expectSignedOut(device);
+
+  await openDeepLink(CIRCLE_PATH);
+
+  expect(await screen.findByText('No connection')).toBeVisible();
 });
 
 describe('on a full disk', () => {
