@@ -15,8 +15,11 @@ const TRANSFER_SHARE = 0.8;
 
 /** A compressed response has no usable total, because `loaded` counts decompressed bytes. */
 function getTransferredFraction({ progress, loaded, event }) {
-  const byteCount = Number(event?.target?.getResponseHeader('X-Uncompressed-Length'));
-  return progress ?? (byteCount > 0 ? Math.min(loaded / byteCount, 1) : null);
+  if (progress) return progress;
+  const request = event?.target;
+  const byteCount = Number(request?.getResponseHeader('X-Uncompressed-Length'));
+  // On Android, `loaded` stays 0 for a text response. The text's length is a lower bound of the received bytes.
+  return byteCount > 0 ? Math.min((loaded || request.responseText.length) / byteCount, 1) : null;
 }
 
 /**

@@ -230,6 +230,24 @@ test.each([
   });
 });
 
+test.each([
+  ['iOS', { loaded: 500 }],
+  ['Android', { loaded: 0 }],
+  ['Android without compression', { loaded: 0, progress: 0 }],
+])('a download reports half of the transfer as 0.4 on %s', async (_, progressEvent) => {
+  const request = { responseText: 'x'.repeat(500), getResponseHeader: () => '1000' };
+  const httpAdapter = async (config) => {
+    config.onDownloadProgress({ ...progressEvent, event: { target: request } });
+    return { status: 200, headers: {}, data: FULL_RESPONSE };
+  };
+  const api = createApiClient({ httpAdapter, getLanguage: () => 'en' });
+  const onProgress = jest.fn();
+
+  await downloadCatalog(api, catalogDatabase, EVENT_ID, { onProgress });
+
+  expect(onProgress).toHaveBeenNthCalledWith(1, 0.4);
+});
+
 test('the size of a stored catalog counts UTF-8 bytes', async () => {
   const [before] = await listStoredCatalogs(catalogDatabase);
 
