@@ -38,15 +38,10 @@ function createRoutes() {
   };
 }
 
-const hangingRequests = [];
-
 function createHangingRoutes() {
-  const hangRequest = () => new Promise((_, reject) => hangingRequests.push({ reject }));
+  const hangRequest = () => createDeferred().promise;
   return Object.fromEntries(Object.keys(createRoutes()).map((route) => [route, hangRequest]));
 }
-
-// Their inactivity timers would keep the Jest process alive.
-afterEach(() => hangingRequests.splice(0).forEach(({ reject }) => reject(new Error('The test ended'))));
 
 function useEventData() {
   return {
@@ -83,7 +78,7 @@ function expectData({ result }, expectedData) {
 }
 
 describe('after a restart while every request hangs', () => {
-  test('search works', async () => {
+  test('search finds a stored circle', async () => {
     const { result } = await restartApp(await openEvent(), createHangingRoutes());
 
     await waitFor(() => expect(result.current.catalog?.searchParticipations({ query: 'ber' })).toEqual([2]));
@@ -95,7 +90,7 @@ describe('after a restart while every request hangs', () => {
     await waitFor(() => expect(result.current.catalog?.getHallLayout('East', 1).spaces).toHaveLength(3));
   });
 
-  test('checks can be read and made', async () => {
+  test('a check is added to the stored checks', async () => {
     const app = await restartApp(await openEvent(), createHangingRoutes());
 
     await act(() => app.result.current.checkCircle(2));
@@ -146,7 +141,7 @@ describe('a queued edit is sent', () => {
     await expectData(app, { pendingCount: 0 });
   });
 
-  test('before signing out', async () => {
+  test('by syncAllEvents', async () => {
     expect(await act(() => app.result.current.syncAllEvents())).toBe(0);
   });
 });

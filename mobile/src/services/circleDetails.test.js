@@ -35,7 +35,7 @@ test('concurrent syncs request the messages of a circle once', async () => {
   expect(requests).toHaveLength(1);
 });
 
-test('the messages of circle 101 wait for the next sync', async () => {
+test('the messages of circle 101 are downloaded by the next sync', async () => {
   const { cache, requests } = await createCache();
   await cache.downloadMissingMessages(EVENT_ID, CIRCLE_IDS);
   requests.length = 0;

@@ -6,7 +6,7 @@ import {
   TEST_EVENT,
 } from '../../../test/catalogFixtures';
 import { createDeferred } from '../../../test/deferred';
-import { changeAppState, openDeepLink } from '../../../test/deviceEvents';
+import { openDeepLink, resumeApp } from '../../../test/deviceEvents';
 import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -131,8 +131,7 @@ describe('a download that could not be cancelled on a full disk shows as saved',
   });
 
   test('after it resumes on returning to the foreground', async () => {
-    await changeAppState('background');
-    await changeAppState('active');
+    await resumeApp();
 
     expect(await screen.findByRole('heading', { name: 'Saved offline' })).toBeOnTheScreen();
   });
@@ -228,8 +227,7 @@ describe('Saved events', () => {
     const { adapters, routes } = await saveEvent();
     const catalogResponse = createDeferred();
     routes['GET /events/1/catalog'] = () => catalogResponse.promise;
-    await changeAppState('background');
-    await changeAppState('active');
+    await resumeApp();
     await pressButton('Manage saved events');
     await pressButton('Remove Summer Market');
     await pressButton('Remove from this phone');

@@ -5,6 +5,7 @@ import { createChecksResponse } from '../../../test/catalogFixtures';
 import { createRepresentativeRoutes } from '../../../test/circleFixtures';
 import { openDeepLink } from '../../../test/deviceEvents';
 import { listRequestBodies } from '../../../test/httpStub';
+import { spyOnImageCache } from '../../../test/imageCache';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -49,8 +50,7 @@ async function discardAndSignOut(device) {
 beforeEach(() => {
   // Background tasks log the storage failures that these tests cause.
   jest.spyOn(console, 'warn').mockImplementation();
-  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
-  jest.spyOn(Image, 'clearDiskCache').mockReset().mockResolvedValue(true);
+  spyOnImageCache();
 });
 
 test('signing out works offline', async () => {
@@ -110,9 +110,7 @@ test('an unsent change keeps the session until the user discards it', async () =
 
 test('a discarded change is gone when the same user returns', async () => {
   const device = await renderWithUnsentCheck();
-  await confirmSignOut();
-  await pressButton('Discard and sign out');
-  await expectSignedOut(device);
+  await discardAndSignOut(device);
 
   const restartedDevice = await restartApp(device.adapters, { path: 'settings', user: TEST_USER });
   await confirmSignOut();
@@ -147,9 +145,7 @@ test('a corrupt user.db keeps the session until the user discards its changes', 
 
 test('signing out replaces a corrupt user.db, so the next session can store a check', async () => {
   const device = await renderWithCorruptDatabase();
-  await confirmSignOut();
-  await pressButton('Discard and sign out');
-  await expectSignedOut(device);
+  await discardAndSignOut(device);
 
   await restartApp(device.adapters, { path: CIRCLE_PATH, user: TEST_USER, routes: createCirclePageRoutes() });
   await pressControl('radio', 'Blue');
