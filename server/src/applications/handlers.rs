@@ -75,10 +75,15 @@ pub async fn submit_application(
     application_id: web::Path<ApplicationId>,
     input: ValidJson<SubmitApplicationInput>,
 ) -> ApiResult<web::Json<Application>> {
-    change_own_application(&state, user.id, *application_id, move |connection, draft| {
-        submission::submit_application(connection, &user, draft, input.expected_fee_yen)
-    })
-    .await
+    let application = state
+        .database
+        .write(move |connection| {
+            let row =
+                submission::submit_application(connection, user.id, *application_id, input.expected_fee_yen)?;
+            load_application(connection, row)
+        })
+        .await?;
+    Ok(web::Json(application))
 }
 
 /// Cancel a draft or an unpaid application. A partial payment becomes a refund due.

@@ -12,26 +12,32 @@ use super::status::ApplicationAction;
 use super::{ApplicationRow, errors, mails, queries};
 use crate::database::is_unique_violation;
 use crate::error::ApiResult;
-use crate::events::queries::find_event;
+use crate::events::queries::lock_event;
+use crate::ids::{ApplicationId, UserId};
 use crate::media::require_valid_cut;
-use crate::users::UserRow;
+use crate::users::queries::lock_user;
 
 const MAX_REFERENCE_ATTEMPTS: usize = 20;
 
-/// Submits a locked draft, freezing its fee and bank account. `expected_fee_yen` is the fee that the user saw.
+/// Submits a draft of `user_id`, freezing its fee and bank account. `expected_fee_yen` is the fee that the user saw.
 pub fn submit_application(
     connection: &mut PgConnection,
-    user: &UserRow,
-    mut application: ApplicationRow,
+    user_id: UserId,
+    application_id: ApplicationId,
     expected_fee_yen: i32,
 ) -> ApiResult<ApplicationRow> {
+    // A deletion request and an edit of the event take these locks before they read the applications.
+    let user = lock_user(connection, user_id)?;
+    let event_id = queries::find_own_application(connection, user_id, application_id)?.event_id;
+    let event = lock_event(connection, event_id)?;
+    let mut application = queries::lock_application(connection, application_id)?;
+
     application.apply_action(ApplicationAction::Submit)?;
-    let event = find_event(connection, application.event_id)?;
-    check_may_apply(user, &event)?;
+    check_may_apply(&user, &event)?;
     check_choices(&application, &event)?;
     // The event's cut size may have changed since the cut was saved.
     let cut_url = application.cut_url.as_deref().ok_or_else(errors::cut_required)?;
-    require_valid_cut(connection, user.id, cut_url, &event).map_err(|error| error.with_field("cutUrl"))?;
+    require_valid_cut(connection, user_id, cut_url, &event).map_err(|error| error.with_field("cutUrl"))?;
 
     application.fee_yen = application.compute_fee_yen(&event);
     if application.fee_yen != expected_fee_yen {

@@ -62,17 +62,18 @@ pub fn list_managed_events(connection: &mut PgConnection, user: &UserRow) -> Api
 
 /// Returns the last day that has a participation or an undecided application.
 pub fn find_last_used_day(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Option<i32>> {
-    let last_participation_day: Option<i32> = participations::table
-        .filter(participations::event_id.eq(event_id))
-        .filter(participations::withdrawn_at.is_null())
-        .select(max(participations::day))
-        .get_result(connection)?;
+    // In this order, a concurrent acceptance cannot hide its days from both queries.
     let requested_days: Vec<NonNullArray<i32>> = applications::table
         .filter(applications::event_id.eq(event_id))
         .filter(applications::status.eq_any([ApplicationStatus::SubmittedUnpaid, ApplicationStatus::Paid]))
         .select(applications::days)
         .distinct()
         .load(connection)?;
+    let last_participation_day: Option<i32> = participations::table
+        .filter(participations::event_id.eq(event_id))
+        .filter(participations::withdrawn_at.is_null())
+        .select(max(participations::day))
+        .get_result(connection)?;
     Ok(requested_days.into_iter().flat_map(Vec::from).chain(last_participation_day).max())
 }
 
