@@ -1,5 +1,6 @@
 use actix_web::{get, patch, put, web};
 
+use super::guard::lock_imported_circle;
 use super::input::{ImportedProfileChanges, ImportedProfileInput};
 use super::{Circle, queries, require_imported_circle};
 use crate::auth::CurrentUser;
@@ -44,7 +45,7 @@ pub async fn update_imported_circle_profile(
     let circle = state
         .database
         .write(move |connection| {
-            let circle = require_imported_circle(connection, &user, *circle_id)?;
+            let circle = lock_imported_circle(connection, &user, *circle_id)?;
             queries::update_imported_profile(connection, user.id, &circle, &input)
         })
         .await?;
@@ -69,8 +70,7 @@ pub async fn patch_imported_circle_profile(
     let circle = state
         .database
         .write(move |connection| {
-            require_imported_circle(connection, &user, *circle_id)?;
-            let circle = queries::lock_circle(connection, *circle_id)?;
+            let circle = lock_imported_circle(connection, &user, *circle_id)?;
             queries::update_imported_profile(connection, user.id, &circle, &changes.merge_into(&circle)?)
         })
         .await?;

@@ -13,6 +13,7 @@ use crate::ids::{EventId, ParticipationId};
 use crate::media::require_valid_cut;
 use crate::pagination::PageQuery;
 use crate::state::AppState;
+use crate::users::queries::lock_user;
 use crate::validation::ValidJson;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -67,6 +68,8 @@ pub async fn update_imported_cut(
         .write(move |connection| {
             let participation = require_imported_participation(connection, &user, *participation_id)?;
             if let Some(cut_url) = &input.cut_url {
+                // A take-down of the organizer's upload holds this lock, so the check below sees its result.
+                lock_user(connection, user.id)?;
                 let event = find_event(connection, participation.event_id)?;
                 require_valid_cut(connection, user.id, cut_url, &event)
                     .map_err(|error| error.with_field("cutUrl"))?;

@@ -25,7 +25,8 @@ pub fn take_down_target(
     media_directory: &Path,
     report: &ReportRow,
 ) -> ApiResult<()> {
-    // The lock excludes a concurrent change of a cut, the icon or an artwork. An imported circle has no author.
+    // The lock excludes a concurrent change of a cut, the icon or an artwork. An imported circle has no author;
+    // there, the lock that `record_taken_down_images` takes on the uploader does.
     let author = report.author_user_id.map(|user_id| lock_user(connection, user_id)).transpose()?;
     let mut media_urls = report.list_media_urls();
     if report.target_type == ReportTargetType::Circle {

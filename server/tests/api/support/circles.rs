@@ -73,6 +73,27 @@ impl TestExhibitor {
     }
 }
 
+/// A circle without an owner, published on day 1 of an event, with an organizer of that event.
+pub struct TestImportedCircle {
+    pub event_id: EventId,
+    pub circle_id: CircleId,
+    pub participation_id: ParticipationId,
+    pub organizer: TestUser,
+}
+
+impl TestImportedCircle {
+    pub async fn create_artwork(&self, overrides: Value) -> Value {
+        let defaults = json!({ "title": "Moon", "imageUrls": [self.organizer.upload_image().await] });
+        let path = format!("/admin/circles/{}/artworks", self.circle_id);
+        self.organizer.post(&path, merge_json(defaults, overrides)).await.expect_success()
+    }
+
+    pub async fn get_public_detail(&self, app: &TestApp) -> Value {
+        let path = format!("/circles/{}?eventId={}", self.circle_id, self.event_id);
+        app.anonymous.get(&path).await.expect_success()
+    }
+}
+
 impl TestApp {
     pub async fn create_representative(&self) -> TestRepresentative {
         self.create_representative_with(json!({})).await
@@ -90,6 +111,14 @@ impl TestApp {
         let owner = self.create_representative().await;
         let participation_id = self.insert_participation(event_id, owner.circle_id, 1).await;
         TestExhibitor { owner, event_id, participation_id }
+    }
+
+    pub async fn create_imported_circle(&self) -> TestImportedCircle {
+        let event_id = self.create_event().await;
+        let circle_id = self.insert_circle("夜間飛行社", None).await;
+        let participation_id = self.insert_participation(event_id, circle_id, 1).await;
+        let organizer = self.create_organizer(event_id).await;
+        TestImportedCircle { event_id, circle_id, participation_id, organizer }
     }
 
     /// Returns the catalog delta that running `change` causes.
