@@ -1,4 +1,5 @@
 use diesel::prelude::*;
+use diesel::sql_types::Integer;
 use diesel::upsert::excluded;
 use itertools::Itertools;
 
@@ -32,7 +33,18 @@ pub fn write_changes(
     for chunk in changes.participations.chunks(INSERT_CHUNK_SIZE) {
         upsert_participations(connection, chunk, catalog_version)?;
     }
+    unlink_artworks_of_other_circles(connection, event_id)?;
     Ok(write_assignments(connection, event_id, &changes.assignments)?)
+}
+
+/// A participation moves to another circle when a list gains or loses its external IDs. The artworks do not move.
+fn unlink_artworks_of_other_circles(connection: &mut PgConnection, event_id: EventId) -> QueryResult<usize> {
+    const STATEMENT: &str = "
+        UPDATE products SET artwork_id = NULL
+        FROM participations, artworks
+        WHERE participations.id = products.participation_id AND artworks.id = products.artwork_id
+            AND participations.event_id = $1 AND artworks.circle_id <> participations.circle_id";
+    diesel::sql_query(STATEMENT).bind::<Integer, _>(event_id).execute(connection)
 }
 
 fn upsert_circles(
