@@ -15,7 +15,7 @@ use crate::ids::{EventId, ParticipationId, SpaceId};
 use crate::schema::{applications, circles, events, participations, placements, products, spaces};
 use crate::spaces::{list_landmarks, list_spaces};
 
-/// A delta is built per request. Above this many changed rows, the cached full catalog is cheaper.
+/// A delta is built per `since_version`. Above this many changed rows, the cached full catalog is cheaper.
 const MAX_DELTA_CHANGES: i64 = 1000;
 /// Lower than the `catalog_version` of every participation.
 const BEFORE_FIRST_VERSION: i32 = -1;

@@ -9,6 +9,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::ids::{CircleId, UserId};
 use crate::live::{self, LiveUpdate};
 use crate::schema::{circles, messages, users};
+use crate::users::queries::lock_user;
 
 pub fn find_message(connection: &mut PgConnection, message_id: MessageId) -> ApiResult<MessageRow> {
     Ok(messages::table.find(message_id).select(MessageRow::as_select()).first(connection)?)
@@ -37,7 +38,7 @@ pub(super) fn insert_message(
 ) -> ApiResult<Message> {
     if let Some(key) = idempotency_key {
         // The lock on the author's row serializes the lookup and the insert.
-        users::table.find(author_user_id).select(users::id).for_no_key_update().execute(connection)?;
+        lock_user(connection, author_user_id)?;
         let existing_row = messages::table
             .filter(messages::author_user_id.eq(author_user_id))
             .filter(messages::circle_id.eq(circle_id))
