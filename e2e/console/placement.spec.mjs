@@ -62,6 +62,17 @@ test('a circle that is selected while another is saved stays selected', async ({
   await expect(page.getByLabel('Space code')).toHaveValue('East A-01a');
 });
 
+test('a second circle is assigned while the first is saved', async ({ page, fetchSpaceCodes }) => {
+  await page.route('**/placements/2', () => {});
+  await assignByKeyboard(page, 'A3ab');
+  await clickSpace(page, '01a');
+
+  await page.getByLabel('Space code').fill('A4b');
+  await getButton(page, 'Assign').click();
+
+  await expect.poll(fetchSpaceCodes).toEqual({ 星屑ランプ: 'East A-04b', 月夜工房: null });
+});
+
 test('an assignment whose response is lost appears in the list', async ({ page }) => {
   await dropNextResponse(page, '**/placements/*');
 

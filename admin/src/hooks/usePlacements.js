@@ -1,6 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../context/SessionContext';
 import { assignSpaces, fetchPlacements } from '../services/placements';
+
+const ASSIGNMENT_KEY = ['spaceAssignment'];
 
 function createQueryKey(eventId, day) {
   return ['placements', eventId, day];
@@ -19,6 +21,7 @@ export function useSpaceAssignment(eventId, onAssigned) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: ASSIGNMENT_KEY,
     mutationFn: (assignment) => assignSpaces(api, eventId, assignment),
     onSuccess: async (changed) => {
       const queryKey = createQueryKey(eventId, changed.day);
@@ -34,5 +37,13 @@ export function useSpaceAssignment(eventId, onAssigned) {
       // Unless a typed code was refused, the list or the layout can be stale, or a response can have been lost.
       if (error.field !== 'spaceCode') queryClient.invalidateQueries();
     },
+  });
+}
+
+/** Returns the IDs of the participations whose assignment is being saved. */
+export function usePendingAssignmentIds() {
+  return useMutationState({
+    filters: { mutationKey: ASSIGNMENT_KEY, status: 'pending' },
+    select: ({ state }) => state.variables.participationId,
   });
 }

@@ -28,7 +28,7 @@ export default function PlacementEditor({ layout }) {
 
   const placementsBySpaceId = useMemo(() => indexPlacementsBySpaceId(query.data ?? []), [query.data]);
   const selected = query.data?.find(({ participationId }) => participationId === selectedId);
-  const { assignPlacement, isPending } = useUndoableAssignment(({ participationId }) => {
+  const { assignPlacement, pendingIds } = useUndoableAssignment(({ participationId }) => {
     // The next circle can have been selected during the request.
     if (participationId === selectedId) clearSelection();
   });
@@ -88,7 +88,7 @@ export default function PlacementEditor({ layout }) {
         <AssignmentBar
           key={selectedId}
           placement={selected}
-          isPending={isPending}
+          isPending={pendingIds.includes(selectedId)}
           onAssign={(spaceCode) => assignPlacement(selected, { spaceCode })}
           onDeselect={clearSelection}
         />

@@ -2,18 +2,19 @@ import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { useSpaceAssignment } from '../../hooks/usePlacements';
+import { usePendingAssignmentIds, useSpaceAssignment } from '../../hooks/usePlacements';
 
 const UNDO_DURATION_MS = 8000;
 
 /** `assignPlacement(placement, {spaceIds} or {spaceCode})` reports its result in a toast, which offers Undo. */
 export function useUndoableAssignment(onAssigned) {
   const { t } = useTranslation();
-  const { mutateAsync, isPending } = useSpaceAssignment(useCurrentEvent().id, onAssigned);
+  const { mutateAsync } = useSpaceAssignment(useCurrentEvent().id, onAssigned);
+  const pendingIds = usePendingAssignmentIds();
   const showError = (error) => toast.error(getErrorMessage(error, t));
 
   async function assignPlacement({ participationId, circleName: name, spaceIds }, destination) {
-    if (isPending) return;
+    if (pendingIds.includes(participationId)) return;
     try {
       const { spaceCode } = await mutateAsync({ participationId, ...destination });
       const message = spaceCode
@@ -29,5 +30,5 @@ export function useUndoableAssignment(onAssigned) {
     }
   }
 
-  return { assignPlacement, isPending };
+  return { assignPlacement, pendingIds };
 }
