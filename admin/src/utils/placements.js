@@ -1,9 +1,13 @@
+import { getCenter, rotatePoint } from '@meguri/common/geometry';
 import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText';
 
 /**
  * @typedef {import('@meguri/common/schema').Placement} Placement
  * @typedef {import('@meguri/common/schema').Space} Space
  */
+
+/** A gap between two tables is an aisle if it is wider than this share of the shorter edge. */
+const ADJACENCY_TOLERANCE = 0.25;
 
 /** @returns {Map<number, Placement>} */
 export function indexPlacementsBySpaceId(placements) {
@@ -47,6 +51,26 @@ export function countRequiredSpaces({ spaceIds, spaceType }) {
 }
 
 /**
+ * Returns whether `second` continues the row of `first`, which runs along its longer edge. Tables that stand back to
+ * back or across an aisle do not. The server's automatic placement has the same rule.
+ */
+function areEndToEnd(first, second) {
+  const firstCenter = getCenter(first);
+  const secondCenter = rotatePoint(getCenter(second), firstCenter, -first.rotation);
+  const offsetX = Math.abs(secondCenter.x - firstCenter.x);
+  const offsetY = Math.abs(secondCenter.y - firstCenter.y);
+  const maxGap = Math.min(first.w, first.h) * ADJACENCY_TOLERANCE;
+  const maxRowOffset = (Math.max(first.w, first.h) + Math.max(second.w, second.h)) / 2 + maxGap;
+  const continuesAlongX = first.w >= first.h && offsetX <= maxRowOffset && offsetY <= maxGap;
+  const continuesAlongY = first.h >= first.w && offsetY <= maxRowOffset && offsetX <= maxGap;
+  return continuesAlongX || continuesAlongY;
+}
+
+function areAdjacent(first, second) {
+  return second.number - first.number <= 1 && (first.side !== null || areEndToEnd(first, second));
+}
+
+/**
  * Returns the consecutive spaces that `placement` takes after a click on `clickedSpace`, or null if they are not
  * all free. Several spaces start at the first side of the clicked table.
  * @param {Placement} placement
@@ -62,7 +86,7 @@ export function findSpacesToAssign(placement, clickedSpace, hallSpaces, placemen
   const spaces = requiredCount === 1 ? [clickedSpace] : followingSpaces.slice(0, requiredCount);
 
   const isAvailable = ({ id }) => !placementsBySpaceId.has(id) || placement.spaceIds.includes(id);
-  const isConsecutive = ({ number }, index) => index === 0 || number - spaces[index - 1].number <= 1;
+  const isConsecutive = (space, index) => index === 0 || areAdjacent(spaces[index - 1], space);
   return spaces.length === requiredCount && spaces.every(isAvailable) && spaces.every(isConsecutive)
     ? spaces
     : null;

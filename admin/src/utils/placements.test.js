@@ -1,13 +1,18 @@
 import { createPlacementSearch, findSpacesToAssign, indexPlacementsBySpaceId } from './placements';
 
+const TABLE = { side: null, x: 0, y: 0, w: 180, h: 130, rotation: 0 };
 const HALL_SPACES = [
   { id: 1, block: 'A', number: 1, side: 'a' },
   { id: 2, block: 'A', number: 1, side: 'b' },
   { id: 3, block: 'A', number: 2, side: 'a' },
   { id: 4, block: 'A', number: 2, side: 'b' },
-  { id: 5, block: 'B', number: 1, side: null },
-  { id: 6, block: 'B', number: 2, side: null },
-  { id: 7, block: 'B', number: 9, side: null },
+  { ...TABLE, id: 5, block: 'B', number: 1 },
+  { ...TABLE, id: 6, block: 'B', number: 2, x: 180 },
+  { ...TABLE, id: 7, block: 'B', number: 9, x: 360 },
+  { ...TABLE, id: 8, block: 'B', number: 10, x: 840 },
+  { ...TABLE, id: 9, block: 'B', number: 11, x: 840, y: 130 },
+  { ...TABLE, id: 10, block: 'C', number: 1, y: 1000, rotation: 90 },
+  { ...TABLE, id: 11, block: 'C', number: 2, y: 1180, rotation: 90 },
 ];
 const SINGLE = { spaceType: 'single', spaceIds: [] };
 const DOUBLE = { spaceType: 'double', spaceIds: [] };
@@ -32,6 +37,18 @@ describe('findSpacesToAssign', () => {
 
   test('a double space does not span a gap in the numbers', () => {
     expect(findSpaceIds(DOUBLE, 6)).toBeUndefined();
+  });
+
+  test('a double space takes two rotated tables of one row', () => {
+    expect(findSpaceIds(DOUBLE, 10)).toEqual([10, 11]);
+  });
+
+  test('a double space does not span an aisle', () => {
+    expect(findSpaceIds(DOUBLE, 7)).toBeUndefined();
+  });
+
+  test('a double space does not take two tables that stand back to back', () => {
+    expect(findSpaceIds(DOUBLE, 8)).toBeUndefined();
   });
 
   test('a double space does not share a table', () => {
