@@ -147,18 +147,44 @@ test('the upload of a removed product does not reach the next product', async ({
   await getButton(page, 'Add product').click();
   await page.getByLabel('Title').last().fill('月のしおり');
   await page.getByLabel('Price').last().fill('300');
-  const pendingUpload = new Promise((resolve) => page.route('**/media?*', resolve));
+  await page.route('**/media?*', () => {});
   await pickFiles(getButton(page, 'Choose image').first(), await createImageFile());
+  const abortedUpload = page.waitForEvent('requestfailed');
 
   await getButton(page, 'Remove product').first().click();
-  const uploadRoute = await pendingUpload;
-  await uploadRoute.continue();
-  await (await uploadRoute.request().response()).finished();
+  await abortedUpload;
   await submitDialog(page, 'Save');
 
   expect((await fetchPublicDetail(server, event)).products).toMatchObject([
     { title: '月のしおり', imageUrl: null },
   ]);
+});
+
+test('the upload of a cancelled dialog does not block another save', async ({ server, page, event }) => {
+  await page.route('**/media?*', () => {});
+  await openEditor(page, 'Cut');
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+  await submitDialog(page, 'Cancel');
+  await openEditor(page, 'Profile');
+  await page.getByLabel('Profile text').fill('夜の街を描いています。');
+
+  await submitDialog(page, 'Save');
+
+  expect((await fetchPublicDetail(server, event)).bio).toBe('夜の街を描いています。');
+});
+
+test('an artwork image finishes uploading after the previous image is removed', async ({ page }) => {
+  await openEditor(page, 'Artworks');
+  await getButton(page, 'Add artwork').click();
+  await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+  await expect(page.getByRole('img', { name: 'Image 1' })).toBeVisible();
+  const pendingUpload = new Promise((resolve) => page.route('**/media?*', resolve));
+  await pickFiles(getButton(page, 'Choose image').last(), await createImageFile());
+
+  await getButton(page, 'Remove image').click();
+  await (await pendingUpload).continue();
+
+  await expect(page.getByRole('img', { name: 'Image 2' })).toBeVisible();
 });
 
 test('clearing the search lists every circle again', async ({ page }) => {

@@ -30,6 +30,6 @@ export async function postTable(api, path, { fileName, content, encoding }, para
 }
 
 /** Resolves to the URL of the stored image. A cut needs `eventId`. */
-export async function uploadImage(api, file, { purpose, eventId }) {
-  return (await api.postForm('/media', { file }, { params: { purpose, eventId } })).data.url;
+export async function uploadImage(api, file, { purpose, eventId, signal }) {
+  return (await api.postForm('/media', { file }, { params: { purpose, eventId }, signal })).data.url;
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import { ImageIcon, UploadIcon, XIcon } from 'lucide-react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE } from '../../constants/limits';
@@ -24,22 +24,23 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio, pr
     fieldState,
   } = useController({ name });
   const [isTooLarge, setIsTooLarge] = useState(false);
-  const {
-    mutate,
-    data: uploadedUrl,
-    isPending,
-    error,
-  } = useMutation({
+  const abortControllerRef = useRef(null);
+  const { mutate, isPending, error } = useMutation({
     mutationKey: IMAGE_UPLOAD_KEY,
-    mutationFn: (file) => uploadImage(api, file, { purpose, eventId: event.id }),
+    mutationFn: (file) => {
+      abortControllerRef.current = new AbortController();
+      return uploadImage(api, file, {
+        purpose,
+        eventId: event.id,
+        signal: abortControllerRef.current.signal,
+      });
+    },
+    onSuccess: (uploadedUrl) => onChange(uploadedUrl),
   });
   const maxMegabytes = MAX_MEGABYTES_BY_PURPOSE[purpose];
 
-  // `onSuccess` would also run after this field is removed, when `name` can belong to the next item of a list.
-  const handleUpload = useEffectEvent(onChange);
-  useEffect(() => {
-    if (uploadedUrl) handleUpload(uploadedUrl);
-  }, [uploadedUrl]);
+  // The upload of a removed field would block every form's save, and `name` can by then belong to another list item.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function selectFile(file) {
     const exceedsLimit = file.size > maxMegabytes * BYTES_PER_MEGABYTE;

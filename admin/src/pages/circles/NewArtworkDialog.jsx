@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialogs/FormDialog';
@@ -16,14 +17,16 @@ const DEFAULT_VALUES = {
   adult: false,
 };
 
-/** The fields up to the last chosen image, and one empty field for the next. */
+/** Adds an empty field after the last chosen image. No field is removed, because it can be uploading. */
 function ImageFields() {
   const { t } = useTranslation();
   const imageUrls = useWatch({ name: 'imageUrls' });
   const nextIndex = imageUrls.findLastIndex(Boolean) + 1;
+  const [fieldCount, setFieldCount] = useState(1);
+  if (nextIndex >= fieldCount) setFieldCount(nextIndex + 1);
   return (
     <div className="grid gap-4 sm:grid-cols-2">
-      {imageUrls.slice(0, nextIndex + 1).map((_, index) => (
+      {imageUrls.slice(0, fieldCount).map((_, index) => (
         <ImageField
           key={index}
           name={`imageUrls.${index}`}
