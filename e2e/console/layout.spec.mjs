@@ -35,6 +35,14 @@ test('a bad file names the row, column and value, and cannot be imported', async
   await expect(getButton(page, 'Import')).toBeDisabled();
 });
 
+test('a file with 1,001 errors says that the list is limited', async ({ page }) => {
+  const rows = Array.from({ length: 1001 }, (_, index) => `West,C,${index},a,left,0,90,45`);
+
+  await previewImport(page, 'Import layout', createCsvFile([HEADER, ...rows]));
+
+  await expect(page.getByText('Only the first 1,000 problems are listed.')).toBeVisible();
+});
+
 test('a file over 20 MB is refused at once', async ({ page }) => {
   await previewImport(page, 'Import layout', {
     name: 'large.csv',
@@ -53,6 +61,32 @@ test('overlapping spaces are reported before the import', async ({ page }) => {
   );
 
   await expect(getTopDialog(page).getByText('West C-01a / West C-01b')).toBeVisible();
+});
+
+test('a file with 210 overlaps says that the list is limited', async ({ page }) => {
+  const rows = Array.from({ length: 21 }, (_, index) => `West,C,${index},a,0,0,90,45`);
+
+  await previewImport(page, 'Import layout', createCsvFile([HEADER, ...rows]));
+
+  await expect(page.getByText('Only the first 200 overlaps are listed and marked.')).toBeVisible();
+});
+
+test('the generator refuses a hall name of 31 characters at its field', async ({ page }) => {
+  await getButton(page, 'Generate a hall').click();
+
+  await page.getByLabel('Hall name').fill('西'.repeat(31));
+
+  await expect(page.getByLabel('Hall name')).toHaveAccessibleDescription('Use at most 30 characters.');
+});
+
+test('the generator refuses a block label of 11 characters at its field', async ({ page }) => {
+  await getButton(page, 'Generate a hall').click();
+
+  await page.getByLabel('Block labels').fill('ABCDEFGHIJK');
+
+  await expect(page.getByLabel('Block labels')).toHaveAccessibleDescription(
+    'Use at most 10 characters for each label, and separate labels with commas.',
+  );
 });
 
 test('the preview opens on the hall that the file adds', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '@meguri/common/errorMessages';
 import { useTranslation } from 'react-i18next';
+import { MAX_LISTED_ROW_ERROR_COUNT } from '../constants/limits';
 import Notice from './Notice';
 import PreviewTable from './PreviewTable';
 
@@ -30,10 +31,16 @@ export default function ErrorNotice({ error, onRetry }) {
     },
     { header: t('imports.problem'), canWrap: true, renderCell: ({ message }) => message },
   ];
+  const listedCount = error.rowErrors.length;
   return (
     <div className="space-y-3">
       <Notice tone="danger">{t('imports.fileRefused')}</Notice>
-      <PreviewTable label={t('imports.problems')} columns={columns} rows={error.rowErrors} />
+      <PreviewTable
+        label={t('imports.problems')}
+        description={listedCount >= MAX_LISTED_ROW_ERROR_COUNT && t('imports.partlyListed', { listedCount })}
+        columns={columns}
+        rows={error.rowErrors}
+      />
     </div>
   );
 }

@@ -1,3 +1,5 @@
+import { countCodePoints } from '@meguri/common/text';
+import { createTextRules } from '@meguri/common/validationRules';
 import { PlusIcon, Trash2Icon } from 'lucide-react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,19 +8,35 @@ import CheckboxField from '../../components/forms/CheckboxField';
 import IntegerField from '../../components/forms/IntegerField';
 import RequiredField from '../../components/forms/RequiredField';
 import IconButton from '../../components/IconButton';
-import { AISLE_WIDTH_RANGE, BLOCKS_PER_ROW_RANGE, TABLE_COUNT_RANGE } from '../../constants/limits';
-import { DEFAULT_BLOCK_GROUP } from '../../utils/hallPlanForm';
+import {
+  AISLE_WIDTH_RANGE,
+  BLOCKS_PER_ROW_RANGE,
+  MAX_BLOCK_LABEL_LENGTH,
+  MAX_HALL_NAME_LENGTH,
+  TABLE_COUNT_RANGE,
+} from '../../constants/limits';
+import { DEFAULT_BLOCK_GROUP, splitBlockLabels } from '../../utils/hallPlanForm';
 
 export default function HallPlanFields() {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ name: 'blockGroups' });
+  const hallRules = createTextRules(t, { isRequired: true, maxLength: MAX_HALL_NAME_LENGTH });
+
+  function validateLabels(text) {
+    const labels = splitBlockLabels(text);
+    if (labels.length === 0) return t('validation.required');
+    const hasLongLabel = labels.some((label) => countCodePoints(label) > MAX_BLOCK_LABEL_LENGTH);
+    return !hasLongLabel || t('generator.labelTooLong', { maxLength: MAX_BLOCK_LABEL_LENGTH });
+  }
+
   return (
     <div className="space-y-4">
-      <RequiredField name="hall" label={t('generator.hall')} />
+      <RequiredField name="hall" rules={hallRules} label={t('generator.hall')} />
       {fields.map(({ id }, index) => (
         <div key={id} className="flex items-start gap-3">
           <RequiredField
             name={`blockGroups.${index}.labels`}
+            rules={{ validate: validateLabels }}
             label={t('generator.labels')}
             hint={t('generator.labelsHint')}
             className="flex-1"

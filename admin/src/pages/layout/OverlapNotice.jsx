@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import ScrollArea from '../../components/ScrollArea';
+import { MAX_LISTED_OVERLAP_COUNT } from '../../constants/limits';
 
 /** @param {{overlaps: import('@meguri/common/schema').SpaceOverlap[]}} props */
 export default function OverlapNotice({ overlaps }) {
@@ -16,6 +17,11 @@ export default function OverlapNotice({ overlaps }) {
           ))}
         </ul>
       </ScrollArea>
+      {overlaps.length >= MAX_LISTED_OVERLAP_COUNT && (
+        <p className="mt-1 font-semibold">
+          {t('layout.overlapsPartlyListed', { listedCount: overlaps.length })}
+        </p>
+      )}
     </Notice>
   );
 }
