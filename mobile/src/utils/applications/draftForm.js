@@ -48,5 +48,10 @@ export function getSavedValues({ event, circle, application }) {
  */
 export function getResumeState(storedDraft, application) {
   const isCurrent = storedDraft && [null, application?.id].includes(storedDraft.applicationId);
-  return isCurrent ? storedDraft : { stepIndex: 0, changes: {} };
+  if (!isCurrent) return { stepIndex: 0, changes: {} };
+
+  const changes = { ...storedDraft.changes };
+  // The terms may have changed since the user agreed to them.
+  if (changes.termsAccepted) delete changes.termsAccepted;
+  return { ...storedDraft, changes };
 }

@@ -17,6 +17,7 @@ import {
   getSavedValues,
 } from '../../../utils/applications/draftForm';
 import { getCircleInfo } from '../../../utils/circleInfo';
+import { useConsentReset } from './useConsentReset';
 
 /** The state of the application form. The device stores every change, and the server each finished step. */
 export function useDraftForm({ event, circle, application, storedDraft }) {
@@ -24,6 +25,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
   const resumeState = getResumeState(storedDraft, application);
   const form = useBlurValidatedForm({ ...savedValues, ...resumeState.changes });
   useRefreshedValues(form, savedValues);
+  useConsentReset(form, event.terms);
   const [requestedStepIndex, setStepIndex] = useState(resumeState.stepIndex);
   // Only the first step can create the application, which another phone may have cancelled.
   const stepIndex = application ? requestedStepIndex : 0;
