@@ -23,8 +23,11 @@ function getMutationScope(participationId) {
   return { id: `productList.${participationId}` };
 }
 
+/** Nothing loads while `participationId` is undefined. */
 export function useProducts(participationId) {
-  return useUserQuery(useProductListKey(participationId), (api) => fetchProducts(api, participationId));
+  return useUserQuery(useProductListKey(participationId), (api) => fetchProducts(api, participationId), {
+    enabled: Boolean(participationId),
+  });
 }
 
 /** The returned function takes a product list, or a function from the cached list to the new one. */

@@ -19,9 +19,9 @@ export function useUserQueryKey(...keyParts) {
   return [...getUserKey(useOwnerId()), ...keyParts];
 }
 
-/** Runs `fetchData(api)` while a user is signed in. */
-export function useUserQuery(queryKey, fetchData) {
+/** Runs `fetchData(api)` while `enabled` is true and a user is signed in. */
+export function useUserQuery(queryKey, fetchData, { enabled = true } = {}) {
   const api = useApi();
   const { user } = useSession();
-  return useQuery({ queryKey, queryFn: () => fetchData(api), enabled: Boolean(user) });
+  return useQuery({ queryKey, queryFn: () => fetchData(api), enabled: enabled && Boolean(user) });
 }

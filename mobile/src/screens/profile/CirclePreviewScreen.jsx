@@ -50,19 +50,24 @@ function CirclePreview({ circle }) {
   const { t } = useTranslation();
   const { data: artworks = [], error, refetch } = useArtworks();
   const application = useApplications().data?.find(({ participations }) => participations.length > 0);
+  const participationId = application?.participations[0].id;
   // `CircleIdentity` already shows the icon.
   const profile = application ? circle : { ...circle, iconUrl: null };
 
   return (
     <ScreenContent>
       {application ? (
-        <CircleSummary event={application.event} entry={createPreviewEntry(circle, application)} />
+        <CircleSummary
+          event={application.event}
+          entry={createPreviewEntry(circle, application)}
+          viewerParams={{ participationId }}
+        />
       ) : (
         <CircleIdentity circle={circle} />
       )}
       <ProfileSection circle={profile} />
       {application ? (
-        <PreviewProducts participationId={application.participations[0].id} artworks={artworks} />
+        <PreviewProducts participationId={participationId} artworks={artworks} />
       ) : (
         <Notice message={t('myCircle.previewWithoutEvent')} />
       )}
@@ -100,6 +105,7 @@ function PreviewProducts({ participationId, artworks }) {
           product={{ ...product, hasSample: product.artworkId !== null }}
           imageUrl={product.imageUrl}
           artwork={artworks.find(({ id }) => id === product.artworkId)}
+          viewerParams={{ participationId }}
         />
       ))}
     </Section>

@@ -5,13 +5,16 @@ import ArtworkTile from '../../../components/ArtworkTile';
 import Section from '../../../components/Section';
 import { spacing } from '../../../constants/theme';
 
-/** @param {{artworks: import('@meguri/common/schema').Artwork[]}} props */
-export default function ArtworkSection({ artworks }) {
+/**
+ * `viewerParams` are the route parameters that locate `artworks` for `SampleViewerScreen`.
+ * @param {{artworks: import('@meguri/common/schema').Artwork[], viewerParams?: object}} props
+ */
+export default function ArtworkSection({ artworks, viewerParams }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function openArtwork({ id: artworkId, circleId, title, description, imageUrls, videoUrl }) {
-    navigation.navigate('SampleViewer', { artworkId, circleId, title, description, imageUrls, videoUrl });
+  function openArtwork({ id: artworkId }) {
+    navigation.navigate('SampleViewer', { ...viewerParams, artworkId });
   }
 
   if (artworks.length === 0) return null;

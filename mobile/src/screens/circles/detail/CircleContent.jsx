@@ -11,13 +11,14 @@ import ProfileSection from './ProfileSection';
 /** The circle's own content. Product titles and prices come from the catalog, so they show without `detail`. */
 export default function CircleContent({ eventId, entry }) {
   const { t } = useTranslation();
+  const { participationId } = entry;
   const { detail, error, refetch } = useCircleDetail(eventId, entry.circleId);
 
   return (
     <>
       {detail ? <ProfileSection circle={detail} /> : <ProfilePlaceholder error={error} onRetry={refetch} />}
-      <ProductSection eventId={eventId} participationId={entry.participationId} detail={detail} />
-      {detail && <ArtworkSection artworks={detail.artworks} />}
+      <ProductSection eventId={eventId} participationId={participationId} detail={detail} />
+      {detail && <ArtworkSection artworks={detail.artworks} viewerParams={{ eventId, participationId }} />}
       {detail?.withheldAdultCount > 0 && <Notice icon="eye-off" message={t('circleDetail.adultWithheld')} />}
       <MessageSection
         eventId={eventId}

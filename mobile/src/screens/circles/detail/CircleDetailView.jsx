@@ -23,7 +23,11 @@ export default function CircleDetailView({ catalog, entry }) {
         <CircleMenu key={entry.circleId} eventId={event.id} entry={entry} block={block} />
       </ScreenHeader>
       <ScreenContent key={entry.participationId}>
-        <CircleSummary event={event} entry={entry} />
+        <CircleSummary
+          event={event}
+          entry={entry}
+          viewerParams={{ eventId: event.id, participationId: entry.participationId }}
+        />
         <OtherDayLinks catalog={catalog} entry={entry} />
         <ChecklistErrorNotice eventId={event.id} />
         <CheckPanel eventId={event.id} participationId={entry.participationId} />

@@ -10,7 +10,8 @@ import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 
-export default function CircleSummary({ event, entry }) {
+/** `viewerParams` are the route parameters that locate the cut for `SampleViewerScreen`. */
+export default function CircleSummary({ event, entry, viewerParams }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const isBlocked = useBlockedCircleIds().has(entry.circleId);
@@ -23,7 +24,7 @@ export default function CircleSummary({ event, entry }) {
       <PressableScale
         aria-label={t('circleDetail.enlargeCut', { name: entry.name })}
         disabled={!cutUrl}
-        onPress={() => navigation.navigate('SampleViewer', { title: entry.name, imageUrls: [cutUrl] })}
+        onPress={() => navigation.navigate('SampleViewer', viewerParams)}
       >
         <CutImage url={cutUrl} name={entry.name} width={112} event={event} isDimmed={isBlocked} />
       </PressableScale>

@@ -10,31 +10,20 @@ import { spacing } from '../../../constants/theme';
 
 /**
  * A press opens the product's image, followed by its sample `artwork`. `children` are trailing controls.
+ * `viewerParams` are the route parameters that locate the product list for `SampleViewerScreen`.
  * @param {{product: import('@meguri/common/schema').CatalogProduct, imageUrl?: string | null,
- *   artwork?: import('@meguri/common/schema').Artwork}} props
+ *   artwork?: import('@meguri/common/schema').Artwork, viewerParams: object}} props
  */
-export default function ProductRow({ product, imageUrl, artwork, children }) {
+export default function ProductRow({ product, imageUrl, artwork, viewerParams, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const imageUrls = [...new Set([imageUrl, ...(artwork?.imageUrls ?? [])])].filter(Boolean);
-
-  function openSamples() {
-    navigation.navigate('SampleViewer', {
-      title: product.title,
-      description: artwork?.description,
-      imageUrls,
-      videoUrl: artwork?.videoUrl,
-      artworkId: artwork?.id,
-      circleId: artwork?.circleId,
-    });
-  }
 
   return (
     <View style={styles.row}>
       <PressableScale
-        disabled={imageUrls.length === 0}
+        disabled={!imageUrl && !artwork}
         style={[styles.row, styles.fill]}
-        onPress={openSamples}
+        onPress={() => navigation.navigate('SampleViewer', { ...viewerParams, productId: product.id })}
       >
         <MediaImage url={imageUrl} style={styles.image} />
         <View style={[styles.fill, styles.text]}>

@@ -15,7 +15,13 @@ export default function ProductSection({ eventId, participationId, detail }) {
     const { imageUrl, artworkId } = detail?.products.find(({ id }) => id === product.id) ?? {};
     const artwork = detail?.artworks.find(({ id }) => id === artworkId);
     return (
-      <ProductRow key={product.id} product={product} imageUrl={imageUrl} artwork={artwork}>
+      <ProductRow
+        key={product.id}
+        product={product}
+        imageUrl={imageUrl}
+        artwork={artwork}
+        viewerParams={{ eventId, participationId }}
+      >
         <AddProductButton eventId={eventId} participationId={participationId} product={product} />
       </ProductRow>
     );

@@ -1,61 +1,73 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../../../components/AppText';
+import EmptyView from '../../../components/EmptyView';
+import ErrorView from '../../../components/ErrorView';
+import ListSkeleton from '../../../components/ListSkeleton';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import SegmentedControl from '../../../components/SegmentedControl';
+import SignedOutView from '../../../components/SignedOutView';
 import SystemBars from '../../../components/SystemBars';
-import { spacing } from '../../../constants/theme';
+import { useSession } from '../../../context/SessionContext';
 import { DarkThemeProvider } from '../../../context/ThemeContext';
-import ImageGallery from './ImageGallery';
-import ReportArtworkButton from './ReportArtworkButton';
-import VideoSample from './VideoSample';
+import SampleView from './SampleView';
+import { useCatalogSample, useOwnSample } from './useSample';
 
-export default function SampleViewerScreen({ route }) {
-  const { t } = useTranslation();
-  const { title, description, imageUrls, videoUrl, artworkId, circleId } = route.params;
+/**
+ * Shows the artwork `artworkId`, the product `productId`, or else the cut of `participationId`. With `eventId` it is
+ * read from that event's catalog, and otherwise from the user's own circle.
+ */
+export default function SampleViewerScreen({ route: { params } }) {
   const isFocused = useIsFocused();
-  const [mediaKind, setMediaKind] = useState('images');
-  // The video must not keep playing behind the report form.
-  const isVideoShown = isFocused && mediaKind === 'video';
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const mediaKinds = [
-    { value: 'images', label: t('samples.images') },
-    { value: 'video', label: t('samples.video') },
-  ];
 
   return (
     <DarkThemeProvider>
       {isFocused && <SystemBars />}
-      <Screen>
-        <ScreenHeader title={title}>
-          {artworkId && <ReportArtworkButton artworkId={artworkId} circleId={circleId} title={title} />}
-        </ScreenHeader>
-        {isVideoShown ? <VideoSample url={videoUrl} /> : <ImageGallery imageUrls={imageUrls} />}
-        <View style={[styles.footer, { paddingBottom }]}>
-          {Boolean(description) && (
-            <ScrollView style={styles.description}>
-              <AppText color="textSecondary">{description}</AppText>
-            </ScrollView>
-          )}
-          {Boolean(videoUrl) && (
-            <SegmentedControl
-              label={t('circleDetail.sample')}
-              options={mediaKinds}
-              value={mediaKind}
-              onChange={setMediaKind}
-            />
-          )}
-        </View>
-      </Screen>
+      <Screen>{params.eventId ? <CatalogSample {...params} /> : <OwnSample {...params} />}</Screen>
     </DarkThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  description: { maxHeight: 76 },
-});
+function CatalogSample(params) {
+  const { sample, error, refetch } = useCatalogSample(params);
+
+  if (sample) return <SampleView sample={sample} />;
+  return (
+    <>
+      <ScreenHeader />
+      <SamplePlaceholder isMissing={sample === null} error={error} onRetry={refetch} />
+    </>
+  );
+}
+
+function OwnSample(params) {
+  const { user } = useSession();
+  const { sample, error, refetch } = useOwnSample(params);
+
+  if (user && sample) return <SampleView sample={sample} />;
+  return (
+    <>
+      <ScreenHeader />
+      {user ? (
+        <SamplePlaceholder isMissing={sample === null} error={error} onRetry={refetch} />
+      ) : (
+        <SignedOutView />
+      )}
+    </>
+  );
+}
+
+function SamplePlaceholder({ isMissing, error, onRetry }) {
+  const { t } = useTranslation();
+
+  if (isMissing) {
+    return (
+      <EmptyView
+        icon="eye-off"
+        tone="neutral"
+        title={t('samples.missingTitle')}
+        message={t('samples.missingMessage')}
+      />
+    );
+  }
+  return error ? <ErrorView error={error} onRetry={onRetry} /> : <ListSkeleton />;
+}
