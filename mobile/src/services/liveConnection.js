@@ -69,7 +69,9 @@ export function createLiveConnection({ openSocket, apiUrl, token }) {
     clearTimeout(reconnectTimer);
     if (!socket) return;
 
-    socket.onopen = null;
+    // On Android, `close` has no effect while the socket is connecting, so it is repeated if the socket opens.
+    const closingSocket = socket;
+    socket.onopen = () => closingSocket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

@@ -39,6 +39,14 @@ test('closing the connection cancels the reconnect', () => {
   expect(sockets).toHaveLength(1);
 });
 
+test('a socket that opens after the connection was closed is closed again', () => {
+  connection.closeConnection();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(2);
+});
+
 test("only a socket's first confirmed subscription counts as connecting", () => {
   const listener = jest.fn();
   connection.addListener(LIVE_CONNECTED, listener);
