@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { failWithNetworkError, refuseWith } from '../../../test/httpStub';
@@ -161,6 +161,20 @@ describe('order', () => {
     await pressButton('Reorder 3 stops');
 
     expect(await screen.findByText(/^\d+% longer$/)).toBeOnTheScreen();
+  });
+});
+
+describe('the drag handle', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test("opens the check's sheet on a press of 130 ms", async () => {
+    await renderMyChecks({ checks: [{ participationId: 1 }] });
+    const handle = await screen.findByRole('button', { name: /^Drag to reorder/ });
+    jest.useFakeTimers();
+
+    await userEvent.longPress(handle, { duration: 130 });
+
+    expect(screen.getByRole('button', { name: 'Show on map' })).toBeOnTheScreen();
   });
 });
 

@@ -21,8 +21,8 @@ import CheckFlags from './CheckFlags';
 import CheckLocation from './CheckLocation';
 
 const ROW_DRAG_DELAY_MS = 250;
-/** A drag that starts after a quick tap has already ended would leave the list unable to scroll. */
-const HANDLE_DRAG_DELAY_MS = 80;
+/** Longer than a typical tap. If a drag starts as its touch ends, the next swipe moves the row instead of scrolling. */
+const HANDLE_DRAG_DELAY_MS = 150;
 
 function CheckRow({ catalog, check, showsDay, onSelect }) {
   const { t } = useTranslation();
