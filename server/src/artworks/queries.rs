@@ -73,6 +73,8 @@ pub(super) fn insert_artwork(
     input: &ArtworkInput,
     idempotency_key: Option<Uuid>,
 ) -> ApiResult<Artwork> {
+    // A take-down of the user's upload holds this lock, so the check below sees its result.
+    lock_user(connection, user_id)?;
     require_owned_images(connection, user_id, &input.image_urls)?;
     prepare_artwork_write(connection, user_id, circle_id, input)?;
     // The lock on the circle row serializes the lookup, the count and the insert.

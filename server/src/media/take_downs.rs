@@ -24,11 +24,10 @@ pub fn record_taken_down_images(
     media_directory: &Path,
     urls: &[String],
 ) -> ApiResult<Vec<String>> {
-    let images: Vec<(String, UserId, i32)> = media::table
+    let images: Vec<(String, Option<UserId>, i32)> = media::table
         .filter(media::url.eq_any(urls))
         .filter(media::kind.eq(MediaKind::Image))
-        .filter(media::owner_user_id.is_not_null())
-        .select((media::url, media::owner_user_id.assume_not_null(), media::byte_count))
+        .select((media::url, media::owner_user_id, media::byte_count))
         .order(media::owner_user_id)
         .load(connection)?;
     let mut taken_down_urls = Vec::new();
@@ -36,9 +35,19 @@ pub fn record_taken_down_images(
         if taken_down_urls.contains(&url) {
             continue;
         }
-        // `refuse_taken_down_upload` waits for this lock.
-        lock_user(connection, owner_user_id)?;
         let Some(digest) = compute_file_digest(&get_file_path(media_directory, &url))? else { continue };
+        // An imported circle keeps the uploads of an erased organizer, which have no owner.
+        if let Some(owner_user_id) = owner_user_id {
+            // `refuse_taken_down_upload` waits for this lock.
+            lock_user(connection, owner_user_id)?;
+            diesel::insert_into(taken_down_images::table)
+                .values((
+                    taken_down_images::owner_user_id.eq(owner_user_id),
+                    taken_down_images::digest.eq(&digest),
+                ))
+                .on_conflict_do_nothing()
+                .execute(connection)?;
+        }
         taken_down_urls.extend(list_copy_urls(
             connection,
             media_directory,
@@ -46,13 +55,6 @@ pub fn record_taken_down_images(
             byte_count,
             &digest,
         )?);
-        diesel::insert_into(taken_down_images::table)
-            .values((
-                taken_down_images::owner_user_id.eq(owner_user_id),
-                taken_down_images::digest.eq(digest),
-            ))
-            .on_conflict_do_nothing()
-            .execute(connection)?;
     }
     diesel::update(media::table.filter(media::url.eq_any(&taken_down_urls)))
         .set(media::taken_down.eq(true))
@@ -89,19 +91,20 @@ fn is_taken_down(connection: &mut PgConnection, owner_user_id: UserId, image_pat
         && compute_file_digest(image_path)?.is_some_and(|digest| digests.contains(&digest)))
 }
 
-/// Lists the uploads of `owner_user_id` whose file has `digest`. It reads only the files of `byte_count` bytes.
+/// Lists the uploads of `owner_user_id`, or of erased users for `None`, whose file has `digest`. It reads only the
+/// files of `byte_count` bytes.
 fn list_copy_urls(
     connection: &mut PgConnection,
     media_directory: &Path,
-    owner_user_id: UserId,
+    owner_user_id: Option<UserId>,
     byte_count: i32,
     digest: &[u8],
 ) -> ApiResult<Vec<String>> {
-    let candidate_urls: Vec<String> = media::table
-        .filter(media::owner_user_id.eq(owner_user_id))
-        .filter(media::byte_count.eq(byte_count))
-        .select(media::url)
-        .load(connection)?;
+    let query = media::table.filter(media::byte_count.eq(byte_count)).select(media::url);
+    let candidate_urls: Vec<String> = match owner_user_id {
+        Some(user_id) => query.filter(media::owner_user_id.eq(user_id)).load(connection)?,
+        None => query.filter(media::owner_user_id.is_null()).load(connection)?,
+    };
     let mut copy_urls = Vec::new();
     for url in candidate_urls {
         if compute_file_digest(&get_file_path(media_directory, &url))?.as_deref() == Some(digest) {

@@ -37,6 +37,26 @@ impl TestApp {
         response
     }
 
+    /// Holds the locks of `statement` until `first`, and then `second`, waits for a lock.
+    pub async fn run_interleaved<First, Second>(
+        &self,
+        statement: &str,
+        first: impl Future<Output = First>,
+        second: impl Future<Output = Second>,
+    ) -> (First, Second) {
+        let transaction = self.begin_transaction(statement);
+        let delayed_second = async {
+            self.wait_until_blocked(1).await;
+            second.await
+        };
+        let delayed_commit = async {
+            self.wait_until_blocked(2).await;
+            transaction.commit();
+        };
+        let (first_output, second_output, ()) = tokio::join!(first, delayed_second, delayed_commit);
+        (first_output, second_output)
+    }
+
     /// Waits until `transaction_count` transactions wait for a lock.
     pub async fn wait_until_blocked(&self, transaction_count: usize) {
         let condition = format!(
