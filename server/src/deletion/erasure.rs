@@ -14,6 +14,7 @@ use crate::reports::erase_report_texts;
 use crate::schema::{artworks, circles, messages, users};
 use crate::state::AppState;
 use crate::statements::erase_payer_names;
+use crate::users::queries::lock_user;
 
 pub async fn erase_account(state: &AppState, request_id: DeletionRequestId) -> ApiResult<()> {
     state
@@ -31,6 +32,8 @@ pub async fn erase_account(state: &AppState, request_id: DeletionRequestId) -> A
 /// Foreign keys delete the sessions, identities, checks, shopping items, messages, blocks and unsent mail.
 fn erase_user(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
     erase_report_texts(connection, user_id)?;
+    // Other transactions lock a user after reports, and before the rows that follow.
+    lock_user(connection, user_id)?;
     erase_payer_names(connection, user_id)?;
     if let Some(circle) = find_own_circle(connection, user_id)? {
         erase_circle(connection, circle.id)?;

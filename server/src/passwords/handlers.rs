@@ -130,6 +130,8 @@ pub async fn confirm_password_reset(
         .database
         .write(move |connection| {
             let user = find_user_by_email(connection, &email)?.ok_or_else(errors::invalid_reset_code)?;
+            // A password change also locks the user before the reset code.
+            lock_user(connection, user.id)?;
             queries::consume_reset_code(connection, user.id, &digits)?;
             queries::replace_password(connection, user.id, &password_hash)?;
             sessions::delete_user_sessions(connection, user.id)?;
