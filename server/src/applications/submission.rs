@@ -12,7 +12,7 @@ use super::status::ApplicationAction;
 use super::{ApplicationRow, errors, mails, queries};
 use crate::database::is_unique_violation;
 use crate::error::ApiResult;
-use crate::events::queries::lock_event;
+use crate::events::queries::lock_event_shared;
 use crate::ids::{ApplicationId, UserId};
 use crate::media::require_valid_cut;
 use crate::users::queries::lock_user;
@@ -29,7 +29,7 @@ pub fn submit_application(
     // A deletion request and an edit of the event take these locks before they read the applications.
     let user = lock_user(connection, user_id)?;
     let event_id = queries::find_own_application(connection, user_id, application_id)?.event_id;
-    let event = lock_event(connection, event_id)?;
+    let event = lock_event_shared(connection, event_id)?;
     let mut application = queries::lock_application(connection, application_id)?;
 
     application.apply_action(ApplicationAction::Submit)?;

@@ -33,6 +33,11 @@ pub fn lock_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult
     Ok(events::table.find(event_id).for_no_key_update().select(EventRow::as_select()).first(connection)?)
 }
 
+/// Like `lock_event`, for a transaction that does not write the event. Such transactions run concurrently.
+pub fn lock_event_shared(connection: &mut PgConnection, event_id: EventId) -> ApiResult<EventRow> {
+    Ok(events::table.find(event_id).for_share().select(EventRow::as_select()).first(connection)?)
+}
+
 /// Lists the latest published and finished events, earliest first.
 pub fn list_public_events(connection: &mut PgConnection) -> ApiResult<Vec<EventRow>> {
     let mut rows = events::table
