@@ -40,7 +40,13 @@ export default function Chip({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    target: { minHeight: sizes.touchTarget, maxWidth: 220, justifyContent: 'center' },
+    // `borderRadius` gives the Android view a background drawable. Without one, a tap also reaches the map below.
+    target: {
+      minHeight: sizes.touchTarget,
+      maxWidth: 220,
+      justifyContent: 'center',
+      borderRadius: radii.full,
+    },
     pill: {
       minHeight: 36,
       flexDirection: 'row',
