@@ -224,6 +224,42 @@ test('an editor keeps its text when a refresh removes its row from the list', as
   await expect(page.getByLabel('Profile text')).toHaveValue('書きかけ');
 });
 
+test.describe('an artwork without images', () => {
+  test.beforeEach(async ({ page }) => {
+    await openEditor(page, 'Artworks');
+    await getButton(page, 'Add artwork').click();
+    await page.getByLabel('Title').fill('星図ノート');
+  });
+
+  test('is refused at the first image field', async ({ page }) => {
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByRole('group', { name: 'Image 1' }).getByRole('alert')).toHaveText(
+      'Add at least one image.',
+    );
+  });
+
+  test('is not refused while its first image is uploading', async ({ page }) => {
+    await page.route('**/media?*', () => {});
+    await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByText('An image is still uploading.')).toBeVisible();
+  });
+
+  test('loses its error when the second field gets an image', async ({ page }) => {
+    await pickFiles(getButton(page, 'Choose image'), await createImageFile());
+    await getButton(page, 'Remove image').click();
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toBeVisible();
+
+    await pickFiles(getButton(page, 'Choose image').last(), await createImageFile());
+
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+});
+
 test.describe('an added artwork', () => {
   test.beforeEach(async ({ page }) => {
     await openEditor(page, 'Artworks');

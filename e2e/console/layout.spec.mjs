@@ -89,6 +89,28 @@ test('the generator refuses a block label of 11 characters at its field', async 
   );
 });
 
+test.describe('a generated hall with 101 blocks in two groups', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Generate a hall').click();
+    await page.getByLabel('Hall name').fill('West');
+    await page.getByLabel('Block labels').fill(Array.from({ length: 100 }, (_, index) => `A${index}`).join());
+    await getButton(page, 'Add blocks of another size').click();
+    await page.getByLabel('Block labels').last().fill('B');
+  });
+
+  test('is refused with the block limit', async ({ page }) => {
+    await expect(page.getByRole('alert')).toHaveText(
+      'A generated hall can have at most 100 blocks. You entered 101.',
+    );
+  });
+
+  test('is previewed after the second group is removed', async ({ page }) => {
+    await getButton(page, 'Remove these blocks').last().click();
+
+    await expect(getCount(page, 'Spaces added')).toHaveText('4,000');
+  });
+});
+
 test('the preview opens on the hall that the file adds', async ({ page }) => {
   await previewImport(page, 'Import layout', createCsvFile([HEADER, 'West,C,1,a,0,0,90,45']));
 

@@ -6,6 +6,7 @@ export const MAX_PAGE_SIZE = 200;
 export const MAX_DECISION_COUNT = 1000;
 export const MAX_TABLE_MEGABYTES = 20;
 export const MAX_HALL_NAME_LENGTH = 30;
+export const MAX_BLOCK_COUNT = 100;
 export const MAX_BLOCK_LABEL_LENGTH = 10;
 export const FEE_RANGE = { min: 0, max: 1_000_000 };
 export const CUT_SIZE_RANGE = { min: 100, max: 4000 };

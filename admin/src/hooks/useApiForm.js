@@ -25,14 +25,13 @@ export function useApiForm({ sendRequest, onSuccess, ...formOptions }) {
     },
   });
 
-  return {
-    form,
-    isPending,
-    error: error && !isFieldError(error) ? error : null,
-    submitForm: form.handleSubmit((values) => {
-      const isUploading = queryClient.isMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
-      if (isUploading) toast.info(t('images.stillUploading'));
-      else if (!isPending) mutate(values);
-    }),
-  };
+  function submitForm(submitEvent) {
+    submitEvent.preventDefault();
+    // This check precedes validation, because a field has no value until its upload ends.
+    const isUploading = queryClient.isMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
+    if (isUploading) toast.info(t('images.stillUploading'));
+    else if (!isPending) form.handleSubmit((values) => mutate(values))();
+  }
+
+  return { form, isPending, error: error && !isFieldError(error) ? error : null, submitForm };
 }

@@ -7,6 +7,10 @@ export function splitBlockLabels(text) {
   return text.split(/[\s,，、]+/).filter(Boolean);
 }
 
+export function countBlocks(blockGroups) {
+  return blockGroups.flatMap(({ labels }) => splitBlockLabels(labels)).length;
+}
+
 /** @returns {import('@meguri/common/schema').HallPlan} */
 export function convertToHallPlan({
   hall,

@@ -15,14 +15,14 @@ import Notice from '../Notice';
 import FileButton from './FileButton';
 
 /** Uploads a chosen image at once, and keeps its URL as the form value. `aspectRatio` crops the preview. */
-export default function ImageField({ name, label, hint, purpose, aspectRatio, previewClassName }) {
+export default function ImageField({ name, label, hint, rules, purpose, aspectRatio, previewClassName }) {
   const { t } = useTranslation();
   const api = useApi();
   const event = useCurrentEvent();
   const {
-    field: { value: imageUrl, onChange },
+    field: { ref, value: imageUrl, onChange },
     fieldState,
-  } = useController({ name });
+  } = useController({ name, rules });
   const [isTooLarge, setIsTooLarge] = useState(false);
   const abortControllerRef = useRef(null);
   const { mutate, isPending, error } = useMutation({
@@ -71,6 +71,7 @@ export default function ImageField({ name, label, hint, purpose, aspectRatio, pr
         </div>
         <div className="flex flex-1 basis-36 flex-wrap gap-1">
           <FileButton
+            ref={ref}
             accept="image/png,image/jpeg"
             icon={UploadIcon}
             isLoading={isPending}

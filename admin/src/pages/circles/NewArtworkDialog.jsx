@@ -24,12 +24,16 @@ function ImageFields() {
   const nextIndex = imageUrls.findLastIndex(Boolean) + 1;
   const [fieldCount, setFieldCount] = useState(1);
   if (nextIndex >= fieldCount) setFieldCount(nextIndex + 1);
+  const firstFieldRules = {
+    validate: (_, values) => values.imageUrls.some(Boolean) || t('artworks.imageRequired'),
+  };
   return (
     <div className="grid gap-4 sm:grid-cols-2">
       {imageUrls.slice(0, fieldCount).map((_, index) => (
         <ImageField
           key={index}
           name={`imageUrls.${index}`}
+          rules={index === 0 ? firstFieldRules : { deps: 'imageUrls.0' }}
           purpose="artwork"
           label={t('artworks.image', { number: index + 1 })}
           previewClassName="w-16"

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import DryRunDialog from '../../components/dialogs/DryRunDialog';
 import EmptyView from '../../components/EmptyView';
+import { MAX_BLOCK_COUNT } from '../../constants/limits';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { generateHall } from '../../services/layouts';
-import { convertToHallPlan, DEFAULT_BLOCK_GROUP } from '../../utils/hallPlanForm';
+import { convertToHallPlan, countBlocks, DEFAULT_BLOCK_GROUP } from '../../utils/hallPlanForm';
 import HallPlanFields from './HallPlanFields';
 import LayoutPreview from './LayoutPreview';
 import SpaceChangesReport, { getDisplacementConfirmation } from './SpaceChangesReport';
@@ -28,7 +29,8 @@ export default function HallGeneratorDialog({ onClose }) {
   const form = useForm({ defaultValues: DEFAULT_VALUES, mode: 'onChange' });
   const { isValid, isDirty } = form.formState;
   const values = useWatch({ control: form.control });
-  const currentPlan = useMemo(() => (isValid ? convertToHallPlan(values) : null), [isValid, values]);
+  const canPreview = isValid && countBlocks(values.blockGroups) <= MAX_BLOCK_COUNT;
+  const currentPlan = useMemo(() => (canPreview ? convertToHallPlan(values) : null), [canPreview, values]);
   const [previewedPlan] = useDebounce(currentPlan, PREVIEW_DEBOUNCE_MS);
 
   return (

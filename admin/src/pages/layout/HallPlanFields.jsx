@@ -1,25 +1,28 @@
 import { countCodePoints } from '@meguri/common/text';
 import { createTextRules } from '@meguri/common/validationRules';
 import { PlusIcon, Trash2Icon } from 'lucide-react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import CheckboxField from '../../components/forms/CheckboxField';
 import IntegerField from '../../components/forms/IntegerField';
 import RequiredField from '../../components/forms/RequiredField';
 import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
 import {
   AISLE_WIDTH_RANGE,
   BLOCKS_PER_ROW_RANGE,
+  MAX_BLOCK_COUNT,
   MAX_BLOCK_LABEL_LENGTH,
   MAX_HALL_NAME_LENGTH,
   TABLE_COUNT_RANGE,
 } from '../../constants/limits';
-import { DEFAULT_BLOCK_GROUP, splitBlockLabels } from '../../utils/hallPlanForm';
+import { countBlocks, DEFAULT_BLOCK_GROUP, splitBlockLabels } from '../../utils/hallPlanForm';
 
 export default function HallPlanFields() {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ name: 'blockGroups' });
+  const blockCount = countBlocks(useWatch({ name: 'blockGroups' }));
   const hallRules = createTextRules(t, { isRequired: true, maxLength: MAX_HALL_NAME_LENGTH });
 
   function validateLabels(text) {
@@ -57,6 +60,11 @@ export default function HallPlanFields() {
           )}
         </div>
       ))}
+      {blockCount > MAX_BLOCK_COUNT && (
+        <Notice tone="danger">
+          {t('generator.tooManyBlocks', { maxCount: MAX_BLOCK_COUNT, blockCount })}
+        </Notice>
+      )}
       <Button isSmall icon={PlusIcon} onClick={() => append(DEFAULT_BLOCK_GROUP)}>
         {t('generator.addGroup')}
       </Button>
