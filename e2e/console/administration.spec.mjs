@@ -32,6 +32,21 @@ test('dismissing a report keeps the content', async ({ server, page, openConsole
   expect((await server.api.get(`/circles/${circleId}`)).bio).toBe('Buy followers here');
 });
 
+test('a report whose image was deleted shows a notice', async ({ server, page, openConsole }) => {
+  const administrator = await server.createAdministrator();
+  const content = { title: '', text: '', imageUrls: ['/media/deleted.jpg'], videoUrl: null };
+  const report = { id: 1, status: 'open', targetType: 'artwork', reason: 'spam', content };
+  await page.route('**/admin/reports?*', (route) =>
+    route.fulfill({ json: { reports: [{ ...report, createdAt: '2027-01-09T00:00:00Z' }], totalCount: 1 } }),
+  );
+
+  await openConsole({ account: administrator, path: '/reports' });
+
+  await expect(page.getByRole('article').getByRole('status')).toHaveText(
+    'Some images or videos cannot be shown. Their author may have deleted them.',
+  );
+});
+
 test('opening a page updates the count of open reports', async ({ server, page, openConsole }) => {
   const { administrator } = await createReportedCircle(server);
   await openConsole({ account: administrator });

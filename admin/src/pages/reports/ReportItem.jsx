@@ -1,4 +1,5 @@
 import { getThumbnailUrl } from '@meguri/common/media';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import ConfirmButton from '../../components/dialogs/ConfirmButton';
@@ -7,28 +8,45 @@ import { useFormat } from '../../hooks/useFormat';
 import { dismissReport, takeDownContent } from '../../services/reports';
 import { joinCaption } from '../../utils/text';
 
+/** A report can outlive its files: the server keeps only the images of an open one. */
+function ReportedMedia({ imageUrls, videoUrl }) {
+  const { t } = useTranslation();
+  const [failedUrls, setFailedUrls] = useState([]);
+  const addFailedUrl = (url) => setFailedUrls((urls) => [...urls, url]);
+  return (
+    <div className="flex flex-wrap items-start gap-2 empty:hidden">
+      {imageUrls.map((url, index) => (
+        <a key={index} href={url} target="_blank" rel="noreferrer" hidden={failedUrls.includes(url)}>
+          <img
+            src={getThumbnailUrl(url)}
+            alt={t('reports.image', { number: index + 1 })}
+            loading="lazy"
+            className="h-32 rounded-lg"
+            onError={() => addFailedUrl(url)}
+          />
+        </a>
+      ))}
+      {videoUrl && !failedUrls.includes(videoUrl) && (
+        <video
+          src={videoUrl}
+          controls
+          preload="metadata"
+          className="h-32 rounded-lg"
+          onError={() => addFailedUrl(videoUrl)}
+        />
+      )}
+      {failedUrls.length > 0 && <Notice tone="warning">{t('reports.mediaUnavailable')}</Notice>}
+    </div>
+  );
+}
+
 /** @param {{content: import('@meguri/common/schema').ReportedContent, showsMedia: boolean}} props */
 function ReportedContent({ content: { title, text, imageUrls, videoUrl }, showsMedia }) {
-  const { t } = useTranslation();
   return (
     <blockquote className="space-y-2 rounded-xl bg-fill p-4 whitespace-pre-line">
       {title && <p className="font-semibold">{title}</p>}
       {text && <p>{text}</p>}
-      {showsMedia && (
-        <div className="flex flex-wrap gap-2 empty:hidden">
-          {imageUrls.map((url, index) => (
-            <a key={index} href={url} target="_blank" rel="noreferrer">
-              <img
-                src={getThumbnailUrl(url)}
-                alt={t('reports.image', { number: index + 1 })}
-                loading="lazy"
-                className="h-32 rounded-lg"
-              />
-            </a>
-          ))}
-          {videoUrl && <video src={videoUrl} controls preload="metadata" className="h-32 rounded-lg" />}
-        </div>
-      )}
+      {showsMedia && <ReportedMedia imageUrls={imageUrls} videoUrl={videoUrl} />}
     </blockquote>
   );
 }
