@@ -6,8 +6,10 @@ import EmptyView from '../../../components/EmptyView';
 import ErrorNotice from '../../../components/ErrorNotice';
 import ScreenContent from '../../../components/ScreenContent';
 import ScreenFooter from '../../../components/ScreenFooter';
+import SignedOutView from '../../../components/SignedOutView';
 import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import { radii } from '../../../constants/theme';
+import { useSession } from '../../../context/SessionContext';
 import { usePaymentInstructions, useReportTransfer } from '../../../hooks/useApplications';
 import StepTitle from '../StepTitle';
 import PaymentNotice from './PaymentNotice';
@@ -19,9 +21,11 @@ import TransferDetails from './TransferDetails';
  */
 export default function PaymentView({ application, onPostpone }) {
   const { t } = useTranslation();
+  const { user } = useSession();
   const { data: instructions, error, isFetching, refetch } = usePaymentInstructions(application);
   const reportMutation = useReportTransfer();
 
+  if (!instructions && !user) return <SignedOutView />;
   return (
     <>
       <ScreenContent>

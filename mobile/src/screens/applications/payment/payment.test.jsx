@@ -6,7 +6,8 @@ import {
   PAYMENT_INSTRUCTIONS,
 } from '../../../../test/circleFixtures';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { pressButton } from '../../../../test/interactions';
+import { refuseWith } from '../../../../test/httpStub';
+import { pressButton, submitSignInForm } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { renderApplication } from '../../../../test/renderApplication';
 
@@ -14,6 +15,12 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const PAID_AT = '2027-01-03T00:00:00Z';
 const OVERPAID = { status: 'paid', paidAt: PAID_AT, receivedYen: 8000, refundYen: 1000 };
+
+async function dismissSignIn() {
+  await screen.findByText(/Your session has ended/);
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByText(/Your session has ended/)).toBeNull());
+}
 
 test('a reported transfer does not invite a second one', async () => {
   await renderApplication({ transferReportedAt: PAID_AT });
@@ -29,6 +36,34 @@ test('a failed payment request offers "Pay now" again', async () => {
 
   await screen.findByText('Payment could not start');
   expect(screen.getByRole('button', { name: 'Pay now' })).toBeEnabled();
+});
+
+describe('after a payment request gets a 401 and Sign in is dismissed', () => {
+  let routes;
+
+  beforeEach(async () => {
+    routes = await renderApplication();
+    routes['POST /applications/1/pay'] = refuseWith(401, {
+      code: 'unauthorized',
+      message: 'Please sign in.',
+    });
+    await pressButton('Pay now');
+    await dismissSignIn();
+  });
+
+  test('"Pay now" is not offered', () => {
+    expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull();
+  });
+
+  test('signing in shows the transfer details', async () => {
+    routes['POST /auth/login'] = { token: 'new-token', user: TEST_USER };
+    routes['POST /applications/1/pay'] = PAYMENT_INSTRUCTIONS;
+
+    await pressButton('Sign in');
+    await submitSignInForm();
+
+    expect(await screen.findByText('Amount')).toBeVisible();
+  });
 });
 
 test('the amount is copied as plain digits', async () => {
