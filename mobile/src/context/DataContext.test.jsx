@@ -216,6 +216,26 @@ test('a removal aborts a catalog download that began before a sign-in', async ()
   expect(await listStoredCatalogs(result.current.catalogDatabase)).toEqual([]);
 });
 
+test('a catalog update that was queued before a sign-in downloads the details of checked circles', async () => {
+  const response = createDeferred();
+  const routes = { ...createRoutes(), 'GET /events/1/catalog': () => response.promise };
+  const { result } = await renderDataHook(() => ({ ...useDataServices(), ...useSession() }), { routes });
+  await act(async () => {
+    result.current.catalogUpdater.updateCatalog(EVENT_ID);
+  });
+  result.current.catalogUpdater.updateCatalog(EVENT_ID);
+  await act(() => result.current.startSession({ token: 'test-token', user: TEST_USER }));
+  await act(() => result.current.syncEngine.syncEvent(EVENT_ID));
+
+  const update = result.current.catalogUpdater.updateCatalog(EVENT_ID);
+  response.resolve(createCatalogResponse([APPLE], { spaceCodes }));
+  await act(() => update);
+
+  await waitFor(async () =>
+    expect(await result.current.circleDetailCache.readDetail(EVENT_ID, 1)).toEqual({ id: 1, bio: 'Hello' }),
+  );
+});
+
 test('removing a stored catalog keeps the checks', async () => {
   const app = await openEvent();
   delete app.routes['GET /events/1/catalog'];

@@ -5,6 +5,7 @@ export function createEventTaskQueue() {
   const mutex = new Mutex();
   let controller = new AbortController();
   let waitingUpdate = null;
+  let runLatestUpdate = null;
 
   function abortTasks() {
     controller.abort();
@@ -12,13 +13,17 @@ export function createEventTaskQueue() {
     waitingUpdate = null;
   }
 
-  /** Calls that arrive while an update is queued share that update. */
+  /**
+   * Calls that arrive while an update is queued share that update. It calls the last `runUpdate`, because an earlier
+   * one can belong to a session that has ended.
+   */
   function enqueueUpdate(runUpdate) {
     const { signal } = controller;
+    runLatestUpdate = runUpdate;
     waitingUpdate ??= mutex.runExclusive(async () => {
       if (signal.aborted) return;
       waitingUpdate = null;
-      await runUpdate(signal);
+      await runLatestUpdate(signal);
     });
     return waitingUpdate;
   }
