@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { runInBackground } from '../../services/backgroundTask';
 import { LIVE_CONNECTED } from '../../services/liveConnection';
+import { getEventsKey, getRefreshKey } from './queryKeys';
 
 /**
  * Syncs now, on reconnect, on returning to the foreground and on live updates.
@@ -8,7 +9,8 @@ import { LIVE_CONNECTED } from '../../services/liveConnection';
  * @returns {() => void} A function that stops all of it.
  */
 export function startBackgroundSync(services) {
-  const { liveConnection, catalogDatabase, catalogUpdater, syncEngine, offlineCopies } = services;
+  const { liveConnection, catalogDatabase, catalogUpdater, syncEngine, offlineCopies, queryClient } =
+    services;
 
   function setActive(isActive) {
     // A socket can stay half open after a network change, so it is replaced even if it reports no error.
@@ -29,6 +31,8 @@ export function startBackgroundSync(services) {
   function handleCatalogFileDeletion() {
     catalogUpdater.evictInactiveCatalogs();
     services.listWatchedEventIds().forEach(catalogUpdater.scheduleRefresh);
+    // Without a stored event list, an offline launch could open no event.
+    queryClient.invalidateQueries({ queryKey: getRefreshKey(getEventsKey()) });
     runInBackground(offlineCopies.discardCopies());
   }
 

@@ -14,7 +14,7 @@ import { useRemoveSavedEvent, useSavedEvents } from '../../hooks/useSavedEvents'
 import { formatByteCount } from '../../utils/byteCount';
 import SavedEventRow from './SavedEventRow';
 
-const CATALOG_ROUTE_NAMES = ['Event', 'CircleDetail'];
+const CATALOG_ROUTE_NAMES = ['Event', 'CircleDetail', 'SampleViewer'];
 
 /** A mounted screen would download the catalog of `eventId` again after its removal. */
 function closeCatalogScreens(navigation, eventId) {

@@ -11,6 +11,7 @@ import { createTestFileStorage } from '../../../test/fileStorage';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 import { listStoredCatalogs } from '../../database/catalogs';
+import { readEventList } from '../../database/events';
 import { createDatabases } from '../../database/schema';
 
 const MEGABYTE = 1024 ** 2;
@@ -30,6 +31,8 @@ function listDetails({ params }) {
   return {
     circles: circleIds.map((id) => ({
       id,
+      bio: '',
+      links: [],
       artworks: [],
       products: [{ imageUrl: `/media/product${id}.png` }, { imageUrl: null }],
     })),
@@ -179,6 +182,14 @@ describe('after catalog.db is found corrupt', () => {
     );
   });
 
+  test('the event list is stored again', async () => {
+    const { catalogDatabase } = createDatabases(app.adapters.sqlite);
+
+    await waitFor(async () =>
+      expect(await readEventList(catalogDatabase)).toMatchObject({ events: [{ id: 1 }] }),
+    );
+  });
+
   test('saving the event again downloads every image', async () => {
     await pressButton('Save for offline');
     await pressButton('Download 4.0 MB');
@@ -252,6 +263,21 @@ describe('Saved events', () => {
     await restartApp(adapters, { path: 'events/1/circles' });
 
     expect(await screen.findByRole('checkbox', { name: 'Check Lamp' })).toBeOnTheScreen();
+  });
+
+  test('removing an event closes its sample viewer', async () => {
+    await saveEvent();
+    await pressButton('Done');
+    await openDeepLink('events/1/circles/1');
+    await pressButton('Enlarge the cut of Lamp');
+    await openDeepLink('settings/saved-events');
+    await pressButton('Remove Summer Market');
+    await pressButton('Remove from this phone');
+    await screen.findByText('No saved events');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Events' })).toBeVisible();
   });
 
   test('removing an event keeps its checks on the device', async () => {
