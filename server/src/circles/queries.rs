@@ -116,21 +116,26 @@ fn require_owned_icon(
 }
 
 /// Removes the profile text, links, icon, cuts and products. The name and the spaces stay in the catalogs.
-pub fn clear_circle_content(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<()> {
+/// Returns the number of changed rows.
+pub fn clear_circle_content(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<usize> {
     record_circle_change(connection, circle_id)?;
     let circle_participations = participations::table.filter(participations::circle_id.eq(circle_id));
-    diesel::delete(products::table)
+    let product_count = diesel::delete(products::table)
         .filter(products::participation_id.eq_any(circle_participations.select(participations::id)))
         .execute(connection)?;
-    diesel::update(circle_participations)
+    let cut_count = diesel::update(circle_participations)
+        .filter(participations::cut_url.is_not_null())
         .set(participations::cut_url.eq(None::<String>))
         .execute(connection)?;
-    diesel::update(circles::table.find(circle_id))
+    let has_profile =
+        circles::bio.ne("").or(circles::links.ne(Vec::<String>::new())).or(circles::icon_url.is_not_null());
+    let profile_count = diesel::update(circles::table.find(circle_id))
+        .filter(has_profile)
         .set((
             circles::bio.eq(""),
             circles::links.eq(Vec::<String>::new()),
             circles::icon_url.eq(None::<String>),
         ))
         .execute(connection)?;
-    Ok(())
+    Ok(product_count + cut_count + profile_count)
 }

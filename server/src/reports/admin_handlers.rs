@@ -88,9 +88,10 @@ pub async fn take_down_reported_content(
         .database
         .write(move |connection| {
             let report = queries::find_report(connection, *report_id)?;
-            let report_ids = queries::lock_open_reports(connection, &report)?;
+            let open_reports = queries::lock_open_reports(connection, &report)?;
+            let report_ids: Vec<ReportId> = open_reports.iter().map(|open_report| open_report.id).collect();
             queries::resolve_reports(connection, &report_ids, ReportStatus::TakenDown, administrator.0.id)?;
-            take_down_target(connection, &media_directory, &report)
+            take_down_target(connection, &media_directory, &report, &open_reports)
         })
         .await?;
     Ok(HttpResponse::NoContent().finish())

@@ -66,20 +66,20 @@ pub fn find_report(connection: &mut PgConnection, report_id: ReportId) -> ApiRes
     Ok(reports::table.find(report_id).select(ReportRow::as_select()).first(connection)?)
 }
 
-/// Locks every open report of the target of `report`, which must be one of them, and returns their IDs.
-pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportId>> {
-    let report_ids = reports::table
+/// Locks every open report of the target of `report`, which must be one of them.
+pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportRow>> {
+    let open_reports: Vec<ReportRow> = reports::table
         .filter(reports::target_type.eq(report.target_type))
         .filter(reports::target_id.eq(report.target_id))
         .filter(reports::status.eq(ReportStatus::Open))
         .order(reports::id)
-        .select(reports::id)
+        .select(ReportRow::as_select())
         .for_update()
         .load(connection)?;
-    if !report_ids.contains(&report.id) {
+    if !open_reports.iter().any(|open_report| open_report.id == report.id) {
         return Err(errors::report_already_resolved());
     }
-    Ok(report_ids)
+    Ok(open_reports)
 }
 
 pub fn resolve_reports(

@@ -3,6 +3,7 @@
 use std::path::Path;
 
 use diesel::prelude::*;
+use itertools::Itertools;
 
 use super::mails::compose_content_removed;
 use super::model::{ReportRow, ReportTargetType};
@@ -20,15 +21,17 @@ use crate::messages::queries::{delete_message, delete_reply, find_message};
 use crate::schema::{circles, participations, products};
 use crate::users::queries::lock_user;
 
+/// `resolved_reports` are `report` and the other reports of its target, which can show other images after an edit.
 pub fn take_down_target(
     connection: &mut PgConnection,
     media_directory: &Path,
     report: &ReportRow,
+    resolved_reports: &[ReportRow],
 ) -> ApiResult<()> {
     // The lock excludes a concurrent change of a cut, the icon or an artwork. An imported circle has no author;
     // there, the lock that `record_taken_down_images` takes on the uploader does.
     let author = report.author_user_id.map(|user_id| lock_user(connection, user_id)).transpose()?;
-    let mut media_urls = report.list_media_urls();
+    let mut media_urls = resolved_reports.iter().flat_map(ReportRow::list_media_urls).unique().collect_vec();
     if report.target_type == ReportTargetType::Circle {
         // A cut can be newer than the report.
         media_urls.extend(list_cut_urls(connection, report.circle_id)?);
@@ -46,7 +49,7 @@ pub fn take_down_target(
 
     let was_target_deleted = match delete_target(connection, report) {
         Ok(()) => true,
-        // The target was deleted after the report.
+        // The target was deleted after the report, or the circle has no content.
         Err(ApiError::NotFound) => false,
         Err(error) => return Err(error),
     };
@@ -67,7 +70,10 @@ fn delete_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult
             delete_reply(connection, message.id)
         }
         ReportTargetType::Artwork => delete_artwork(connection, ArtworkId(report.target_id)),
-        ReportTargetType::Circle => clear_circle_content(connection, report.circle_id),
+        ReportTargetType::Circle => match clear_circle_content(connection, report.circle_id)? {
+            0 => Err(ApiError::NotFound),
+            _ => Ok(()),
+        },
     }
 }
 
