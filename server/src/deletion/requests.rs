@@ -77,7 +77,7 @@ pub fn complete_request(
         ))
         .execute(connection)?;
     delete_user_sessions(connection, user_id)?;
-    jobs::enqueue(connection, &Job::EraseAccount { request_id })
+    jobs::enqueue_job(connection, &Job::EraseAccount { request_id })
 }
 
 pub fn lock_request(

@@ -8,7 +8,7 @@ use actix_web::web::Data;
 use serde::{Deserialize, Serialize};
 
 pub use self::periodic::run_periodic_tasks;
-pub use self::queue::{create_queue_schema, delete_finished_jobs, enqueue, enqueue_all};
+pub use self::queue::{create_queue_schema, delete_finished_jobs, enqueue_job, enqueue_jobs};
 pub use self::worker::JobWorker;
 use crate::deletion::{self, DeletionRequestId};
 use crate::error::ApiResult;

@@ -27,12 +27,12 @@ pub async fn create_queue_schema(database_url: &str) -> anyhow::Result<()> {
 }
 
 /// Enqueues `job` in the caller's transaction: a rollback discards it.
-pub fn enqueue(connection: &mut PgConnection, job: &Job) -> ApiResult<()> {
-    enqueue_all(connection, &[*job])
+pub fn enqueue_job(connection: &mut PgConnection, job: &Job) -> ApiResult<()> {
+    enqueue_jobs(connection, &[*job])
 }
 
 /// Enqueues `jobs` with one statement. A single job, such as a reset code, runs before a waiting batch.
-pub fn enqueue_all(connection: &mut PgConnection, jobs: &[Job]) -> ApiResult<()> {
+pub fn enqueue_jobs(connection: &mut PgConnection, jobs: &[Job]) -> ApiResult<()> {
     let priority = if jobs.len() == 1 { SINGLE_JOB_PRIORITY } else { BULK_JOB_PRIORITY };
     let payloads: Vec<Vec<u8>> =
         jobs.iter().map(serde_json::to_vec).try_collect().context("cannot serialize a job")?;

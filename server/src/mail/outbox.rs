@@ -52,7 +52,7 @@ pub fn enqueue_mails(connection: &mut PgConnection, mails: Vec<(UserId, MailCont
             .returning(outgoing_mails::id)
             .get_results(connection)?;
         let send_jobs = mail_ids.into_iter().map(|mail_id| Job::SendMail { mail_id }).collect_vec();
-        jobs::enqueue_all(connection, &send_jobs)?;
+        jobs::enqueue_jobs(connection, &send_jobs)?;
     }
     Ok(())
 }
