@@ -22,7 +22,9 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
-jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+jest.mock('expo-navigation-bar', () => ({
+  NavigationBar: Object.assign(() => null, { setStyle: () => {} }),
+}));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expoVideo'));
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./mocks/Modal'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import SystemBars from '../components/SystemBars';
 import { useTheme } from '../context/ThemeContext';
 import { useNativeColorScheme } from '../hooks/useNativeColorScheme';
+import { useNavigationBarReset } from '../hooks/useNavigationBarReset';
 import ApplicationScreen from '../screens/applications/ApplicationScreen';
 import CutEditorScreen from '../screens/applications/cut/CutEditorScreen';
 import ApplyScreen from '../screens/applications/form/ApplyScreen';
@@ -39,6 +40,7 @@ export default function RootNavigator({ onReady }) {
   const { colors, isDark } = useTheme();
   const theme = createNavigationTheme(colors, isDark);
   useNativeColorScheme();
+  useNavigationBarReset();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={onReady}>
