@@ -13,7 +13,7 @@ import { spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import SoldOutToggle from './SoldOutToggle';
 
-export const DRAG_DELAY_MS = 250;
+const DRAG_DELAY_MS = 250;
 
 /**
  * A press opens the editor and a long press drags the row. The handle's menu moves it without dragging.

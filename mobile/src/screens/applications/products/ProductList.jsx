@@ -1,23 +1,19 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import { spacing } from '../../../constants/theme';
+import { useDragGesture } from '../../../hooks/useDragGesture';
 import { useReorderProducts } from '../../../hooks/useProducts';
 import { sortByIds } from '../../../utils/lists';
-import EditableProductRow, { DRAG_DELAY_MS } from './EditableProductRow';
-
-/** The pan starts just after a row's long press, which leaves scrolling and swipe-back to the system. */
-const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+import EditableProductRow from './EditableProductRow';
 
 /** @param {{participationId: number, savedProducts: import('@meguri/common/schema').Product[]}} props */
 export default function ProductList({ participationId, savedProducts }) {
   const { t } = useTranslation();
   const reorder = useReorderProducts(participationId);
   const products = reorder.isPending ? sortByIds(savedProducts, reorder.variables) : savedProducts;
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+  const panGesture = useDragGesture();
 
   function moveProduct(fromIndex, toIndex) {
     reorder.mutate(reorderItems(products, fromIndex, toIndex).map(({ id }) => id));

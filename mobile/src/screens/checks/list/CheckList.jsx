@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { spacing } from '../../../constants/theme';
+import { useDragGesture } from '../../../hooks/useDragGesture';
 import {
   getOrderAfterDrag,
   getOrderAfterMove,
@@ -16,8 +16,6 @@ import { StopNumbersContext } from './CheckLocation';
 import CheckRow from './CheckRow';
 import ColorHeading from './ColorHeading';
 
-/** Only vertical movement activates the drag gesture, which leaves the horizontal swipe-back to the navigator. */
-const DRAG_ACTIVATION_OFFSETS = [-10, 10];
 /** In screen heights. Each mounted row has its own animated values, so this is less than the default of 21. */
 const RENDER_WINDOW_SIZE = 7;
 
@@ -30,7 +28,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
   const applyOrder = useReorder(catalog.event.id, checks);
   const [selectedId, setSelectedId] = useState(null);
   const [ignoredDropCount, setIgnoredDropCount] = useState(0);
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_ACTIVATION_OFFSETS), []);
+  const panGesture = useDragGesture();
   const stopNumbers = useMemo(() => indexStopNumbers(checks, catalog), [checks, catalog]);
   const rows = useMemo(
     () => (isGroupedByColor ? listRowsByColor(dayChecks) : dayChecks),
