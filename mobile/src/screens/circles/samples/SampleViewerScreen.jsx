@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import EmptyView from '../../../components/EmptyView';
 import ErrorView from '../../../components/ErrorView';
-import ListSkeleton from '../../../components/ListSkeleton';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SignedOutView from '../../../components/SignedOutView';
+import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import SystemBars from '../../../components/SystemBars';
+import { spacing } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { DarkThemeProvider } from '../../../context/ThemeContext';
 import SampleView from './SampleView';
@@ -69,5 +71,12 @@ function SamplePlaceholder({ isMissing, error, onRetry }) {
       />
     );
   }
-  return error ? <ErrorView error={error} onRetry={onRetry} /> : <ListSkeleton />;
+  if (error) return <ErrorView error={error} onRetry={onRetry} />;
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width="100%" height="75%" />
+    </Skeleton>
+  );
 }
+
+const styles = StyleSheet.create({ skeleton: { flex: 1, justifyContent: 'center', padding: spacing.lg } });
