@@ -71,6 +71,27 @@ test('application form', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('apply-6-done');
 });
 
+test('terms that change before the consent is saved', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const { account, application, event } = await findDemoApplication(server, 'draft');
+  const { buffer } = await createImageFile({ width: event.cutWidth, height: event.cutHeight });
+  const cutUrl = await account.api.uploadMedia(buffer, { purpose: 'cut', eventId: event.id });
+  const fields = { cutUrl, days: [1], genre: event.genres[0], termsAccepted: false };
+  await account.api.patch(`/applications/${application.id}`, fields);
+  const page = await openApp({ account, path: `/events/${event.id}/apply` });
+  for (const stepName of ['circle', 'space', 'cut']) {
+    await getButton(page, t(`apply.steps.${stepName}.action`)).click();
+  }
+  await page.getByRole('checkbox', { name: t('apply.consent') }).check();
+
+  const { api } = await server.signIn(TEST_LOGINS.administrator);
+  await api.patch(`/admin/events/${event.id}`, { terms: `搬入は9時までです。\n${event.terms}` });
+  await getButton(page, t('apply.steps.details.action')).click();
+  await expect(page.getByText(t('errors.terms_changed'))).toBeVisible();
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await captureScreen('apply-4-terms-changed');
+});
+
 test('an event that takes no applications', async ({ server, openApp, captureScreen, locale }) => {
   const { events } = await server.api.get('/events');
   const { id } = events.find(({ status }) => status === 'finished');

@@ -1,3 +1,4 @@
+import { returnToForeground } from '../support/appState.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
@@ -16,14 +17,6 @@ const SCREENS = [
   { name: 'applications', path: '/applications', apiPath: '/applications', loadedText: 'East A-01ab' },
   { name: 'blocked-users', path: '/settings/blocked-users', apiPath: '/blocks', loadedText: 'Aoi' },
 ];
-
-/** Runs in the browser, where `AppState` follows the document's visibility. */
-function returnToForeground() {
-  for (const value of ['hidden', 'visible']) {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }
-}
 
 for (const { name, path, apiPath, loadedText } of SCREENS) {
   test(`a failed refresh of ${name}`, async ({ server, openApp, captureScreen, locale }) => {
