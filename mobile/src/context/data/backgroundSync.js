@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { runInBackground } from '../../services/backgroundTask';
 import { LIVE_CONNECTED } from '../../services/liveConnection';
-import { getEventsKey, getRefreshKey } from './queryKeys';
+import { getEventsKey } from './queryKeys';
+import { restartRefresh } from './restartRefresh';
 
 /**
  * Syncs now, on reconnect, on returning to the foreground and on live updates.
@@ -32,7 +33,7 @@ export function startBackgroundSync(services) {
     catalogUpdater.evictInactiveCatalogs();
     services.listWatchedEventIds().forEach(catalogUpdater.scheduleRefresh);
     // Without a stored event list, an offline launch could open no event.
-    queryClient.invalidateQueries({ queryKey: getRefreshKey(getEventsKey()) });
+    restartRefresh(queryClient, getEventsKey());
     runInBackground(offlineCopies.discardCopies());
   }
 

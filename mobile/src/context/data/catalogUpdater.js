@@ -1,13 +1,8 @@
 import { deleteCatalog } from '../../database/catalogs';
 import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
 import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
-import {
-  getCatalogKey,
-  getCatalogProgressKey,
-  getCatalogsKey,
-  getProductsKey,
-  getRefreshKey,
-} from './queryKeys';
+import { getCatalogKey, getCatalogProgressKey, getCatalogsKey, getProductsKey } from './queryKeys';
+import { restartRefresh } from './restartRefresh';
 
 /** Every phone in a hall gets a live update at once. A random delay spreads their requests and merges bursts. */
 const MAX_REFRESH_DELAY_MS = 2000;
@@ -68,12 +63,9 @@ export function createCatalogUpdater({ api, catalogDatabase, taskQueues, queryCl
 
   function scheduleRefresh(eventId) {
     if (refreshTimers.has(eventId)) return;
-    const timer = setTimeout(async () => {
+    const timer = setTimeout(() => {
       refreshTimers.delete(eventId);
-      const queryKey = getRefreshKey(getCatalogKey(eventId));
-      // Invalidation alone joins a query's first fetch, whose response can be older than the update.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.invalidateQueries({ queryKey });
+      restartRefresh(queryClient, getCatalogKey(eventId));
     }, Math.random() * MAX_REFRESH_DELAY_MS);
     refreshTimers.set(eventId, timer);
   }

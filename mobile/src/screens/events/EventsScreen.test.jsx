@@ -1,10 +1,13 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
 import { OPEN_EVENT } from '../../../test/circleFixtures';
+import { createDeferred } from '../../../test/deferred';
 import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { readEventList } from '../../database/events';
+import { createDatabases } from '../../database/schema';
 
 function renderEvents(events) {
   return renderApp({ routes: { 'GET /events': createEventsResponse(events) } });
@@ -78,4 +81,20 @@ test('the stored events show offline when user.db is corrupt', async () => {
   await restartApp(adapters);
 
   expect(await screen.findByText('Coming up')).toBeVisible();
+});
+
+test('the event list is stored again when its first write finds catalog.db corrupt', async () => {
+  const response = createDeferred();
+  const { adapters } = await renderEvents([TEST_EVENT]);
+  await screen.findByText('Coming up');
+  await restartApp(adapters, { routes: { 'GET /events': () => response.promise } });
+  await screen.findByText('Coming up');
+  await adapters.sqlite.corruptDatabase('catalog.db');
+
+  await act(async () => response.resolve(createEventsResponse([TEST_EVENT])));
+
+  const { catalogDatabase } = createDatabases(adapters.sqlite);
+  await waitFor(async () =>
+    expect(await readEventList(catalogDatabase)).toMatchObject({ events: [{ id: 1 }] }),
+  );
 });
