@@ -13,6 +13,14 @@ async function createReportedCircle(server) {
   return { administrator, circleId };
 }
 
+async function mockArtworkReport(page, { imageUrls = [], videoUrl = null }) {
+  const content = { title: '', text: '', imageUrls, videoUrl };
+  const report = { id: 1, status: 'open', targetType: 'artwork', reason: 'spam', content };
+  await page.route('**/admin/reports?*', (route) =>
+    route.fulfill({ json: { reports: [{ ...report, createdAt: '2027-01-09T00:00:00Z' }], totalCount: 1 } }),
+  );
+}
+
 test('taking reported content down removes it from the app', async ({ server, page, openConsole }) => {
   const { administrator, circleId } = await createReportedCircle(server);
   await openConsole({ account: administrator, path: '/reports' });
@@ -33,17 +41,25 @@ test('dismissing a report keeps the content', async ({ server, page, openConsole
 });
 
 test('a report whose image was deleted shows a notice', async ({ server, page, openConsole }) => {
-  const administrator = await server.createAdministrator();
-  const content = { title: '', text: '', imageUrls: ['/media/deleted.jpg'], videoUrl: null };
-  const report = { id: 1, status: 'open', targetType: 'artwork', reason: 'spam', content };
-  await page.route('**/admin/reports?*', (route) =>
-    route.fulfill({ json: { reports: [{ ...report, createdAt: '2027-01-09T00:00:00Z' }], totalCount: 1 } }),
-  );
+  await mockArtworkReport(page, { imageUrls: ['/media/deleted.jpg'] });
 
-  await openConsole({ account: administrator, path: '/reports' });
+  await openConsole({ account: await server.createAdministrator(), path: '/reports' });
 
   await expect(page.getByRole('article').getByRole('status')).toHaveText(
-    'Some images or videos cannot be shown. Their author may have deleted them.',
+    'Some images or videos cannot be shown. Their author may have deleted them, or this browser may not support their format.',
+  );
+});
+
+test('a reported video that cannot be decoded has a download link', async ({ server, page, openConsole }) => {
+  await mockArtworkReport(page, { videoUrl: '/media/sample.mov' });
+  await page.route('**/media/sample.mov', (route) => route.fulfill({ body: 'unsupported codec' }));
+
+  await openConsole({ account: await server.createAdministrator(), path: '/reports' });
+  await page.getByText('cannot be shown').waitFor();
+
+  await expect(page.getByRole('link', { name: 'Download video' })).toHaveAttribute(
+    'href',
+    '/media/sample.mov',
   );
 });
 

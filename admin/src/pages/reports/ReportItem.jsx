@@ -1,4 +1,5 @@
 import { getThumbnailUrl } from '@meguri/common/media';
+import { DownloadIcon } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
@@ -8,7 +9,10 @@ import { useFormat } from '../../hooks/useFormat';
 import { dismissReport, takeDownContent } from '../../services/reports';
 import { joinCaption } from '../../utils/text';
 
-/** A report can outlive its files: the server keeps only the images of an open one. */
+/**
+ * A report can outlive its files: the server keeps only the images of an open one.
+ * Videos are not transcoded, so a browser without the codec needs the download link.
+ */
 function ReportedMedia({ imageUrls, videoUrl }) {
   const { t } = useTranslation();
   const [failedUrls, setFailedUrls] = useState([]);
@@ -34,6 +38,12 @@ function ReportedMedia({ imageUrls, videoUrl }) {
           className="h-32 rounded-lg"
           onError={() => addFailedUrl(videoUrl)}
         />
+      )}
+      {videoUrl && (
+        <a download href={videoUrl} className="link inline-flex items-center gap-1.5 self-center">
+          <DownloadIcon size={16} />
+          {t('reports.downloadVideo')}
+        </a>
       )}
       {failedUrls.length > 0 && <Notice tone="warning">{t('reports.mediaUnavailable')}</Notice>}
     </div>
