@@ -3,7 +3,10 @@ import { AppState } from 'react-native';
 
 focusManager.setEventListener((setFocused) => {
   // iOS reports `inactive` during a permission prompt or Control Center, which must not restart every request.
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
+  const updateFocus = (state) => setFocused(state !== 'background');
+  // The listener is removed while the app is unmounted, which is when a recreated Android activity reports `active`.
+  updateFocus(AppState.currentState);
+  const subscription = AppState.addEventListener('change', updateFocus);
   return () => subscription.remove();
 });
 

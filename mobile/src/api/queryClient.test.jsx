@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { changeAppState } from '../../test/deviceEvents';
+import { renderApp, restartApp } from '../../test/renderApp';
 import './queryClient';
 
 test.each([
@@ -9,4 +10,13 @@ test.each([
   await changeAppState(appState);
 
   expect(focusManager.isFocused()).toBe(expectedFocus);
+});
+
+test('queries regain focus when a recreated activity resumes before the app mounts', async () => {
+  const { adapters } = await renderApp();
+  await changeAppState('background');
+
+  await restartApp(adapters);
+
+  expect(focusManager.isFocused()).toBe(true);
 });
