@@ -32,6 +32,11 @@ function createDeviceStorage({ sqlite, fileStorage, apiUrl }) {
   };
 }
 
+/** A recreated Android activity mounts a new provider, whose transactions would fail while an old download writes. */
+function abortCatalogDownloads({ catalogTaskQueues }) {
+  for (const taskQueue of catalogTaskQueues.values()) taskQueue.abortTasks();
+}
+
 /** Provides the device's databases, and syncs them for the current session. */
 export function DataProvider({ children }) {
   const adapters = useAdapters();
@@ -49,6 +54,7 @@ export function DataProvider({ children }) {
   const getServices = useCallback(() => servicesRef.current, []);
 
   useEffect(() => connectNetInfo(adapters.apiUrl), [adapters.apiUrl]);
+  useEffect(() => () => abortCatalogDownloads(deviceStorage), [deviceStorage]);
   // Layout effects run before the effects in which screens start their requests.
   useLayoutEffect(() => trackReachability(api, queryClient), [api, queryClient]);
   useLayoutEffect(() => {

@@ -216,6 +216,21 @@ test('a removal aborts a catalog download that began before a sign-in', async ()
   expect(await listStoredCatalogs(result.current.catalogDatabase)).toEqual([]);
 });
 
+test('unmounting the app aborts a catalog download', async () => {
+  const response = createDeferred();
+  const { result, unmountAsync } = await renderDataHook(useDataServices, {
+    routes: { 'GET /events/1/catalog': () => response.promise },
+  });
+  const { catalogUpdater, catalogDatabase } = result.current;
+  const settledDownload = Promise.allSettled([catalogUpdater.updateCatalog(EVENT_ID)]);
+
+  await unmountAsync();
+  response.resolve(createCatalogResponse([APPLE], { spaceCodes }));
+  await settledDownload;
+
+  expect(await listStoredCatalogs(catalogDatabase)).toEqual([]);
+});
+
 test('a catalog update that was queued before a sign-in downloads the details of checked circles', async () => {
   const response = createDeferred();
   const routes = { ...createRoutes(), 'GET /events/1/catalog': () => response.promise };
