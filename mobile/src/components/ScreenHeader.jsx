@@ -4,10 +4,10 @@ import AppText from './AppText';
 import BackButton from './BackButton';
 
 /** A screen's top bar. `children` are its trailing controls. A root tab has a large title and no back button. */
-export default function ScreenHeader({ title, subtitle, isRoot = false, onBack, children }) {
+export default function ScreenHeader({ title, subtitle, isRoot = false, children }) {
   return (
     <View style={styles.header}>
-      {!isRoot && <BackButton style={styles.back} onPress={onBack} />}
+      {!isRoot && <BackButton style={styles.back} />}
       <View style={styles.titles}>
         {Boolean(title) && (
           <AppText
