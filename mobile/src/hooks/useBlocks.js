@@ -7,6 +7,7 @@ import {
   getMessagesKey,
   getRefreshKey,
 } from '../context/data/queryKeys';
+import { restartQueries } from '../context/data/restartRefresh';
 import { useDataServices } from '../context/DataContext';
 import { useToast } from '../context/ToastContext';
 import { markCircleDetailsStale } from '../database/circleDetails';
@@ -29,8 +30,11 @@ async function storeBlocks({ userId, userDatabase, catalogDatabase, queryClient 
   const circleIds = getCircleIds(blocks);
   const unblockedCircleIds = Array.from(previousCircleIds).filter((circleId) => !circleIds.has(circleId));
   if (unblockedCircleIds.length === 0) return;
+  const queryKey = getRefreshKey(getCircleDetailsKey(userId));
+  // A running download stores its response even if it is cancelled, so the new one starts after it.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await markCircleDetailsStale(catalogDatabase, userId, unblockedCircleIds);
-  queryClient.invalidateQueries({ queryKey: getRefreshKey(getCircleDetailsKey(userId)) });
+  queryClient.invalidateQueries({ queryKey });
 }
 
 function getStorageOptions({ userId, userDatabase }) {
@@ -107,7 +111,7 @@ function useBlockMutation({ sendRequest, transformBlocks, successTextKey, onErro
     // Also after a failure: a lost response hides a change that was made.
     onSettled() {
       queryClient.invalidateQueries({ queryKey: getRefreshKey(queryKey) });
-      queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
+      restartQueries(queryClient, getMessagesKey(userId));
     },
   });
 }

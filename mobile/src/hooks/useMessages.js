@@ -13,6 +13,7 @@ import {
   getMessagesKey,
   getUnreadCountKey,
 } from '../context/data/queryKeys';
+import { restartQueries } from '../context/data/restartRefresh';
 import { useDataServices } from '../context/DataContext';
 import { readCircleMessages, saveCircleMessages } from '../database/circleMessages';
 import { runInBackground } from '../services/backgroundTask';
@@ -106,7 +107,7 @@ export function useUnreadMessageCount() {
 function useInvalidateMessages() {
   const { queryClient, userId } = useDataServices();
   return function invalidateMessages() {
-    queryClient.invalidateQueries({ queryKey: getMessagesKey(userId) });
+    restartQueries(queryClient, getMessagesKey(userId));
   };
 }
 

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getRefreshKey } from '../context/data/queryKeys';
+import { restartRefresh } from '../context/data/restartRefresh';
 import { useDataServices } from '../context/DataContext';
 import { readUserResource, saveUserResource } from '../database/userData';
 import { runInBackground } from '../services/backgroundTask';
@@ -39,12 +40,11 @@ export function useUserResourceCache(resourceName) {
   const { userId, userDatabase } = useDataServices();
   const queryClient = useQueryClient();
   const queryKey = useUserQueryKey(resourceName);
-  const refreshFilter = { queryKey: getRefreshKey(queryKey) };
 
   /** Applies a change that the server has confirmed. */
   async function updateValue(transformValue) {
     // A refresh that started earlier would restore the previous value.
-    await queryClient.cancelQueries(refreshFilter);
+    await queryClient.cancelQueries({ queryKey: getRefreshKey(queryKey) });
     const current = queryClient.getQueryData(queryKey);
     // A response that arrives after sign-out must not store the resource again.
     if (!current) return;
@@ -55,7 +55,7 @@ export function useUserResourceCache(resourceName) {
   }
 
   function invalidateValue() {
-    queryClient.invalidateQueries(refreshFilter);
+    restartRefresh(queryClient, queryKey);
   }
 
   return { updateValue, invalidateValue };

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createRepresentativeRoutes,
   createSubmittedApplication,
   PAYMENT_INSTRUCTIONS,
 } from '../../../test/circleFixtures';
+import { createDeferred } from '../../../test/deferred';
 import { resumeApp } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -33,6 +34,20 @@ test('a live update changes the status', async () => {
 
   routes['GET /applications'] = { applications: [createSubmittedApplication({ status: 'paid' })] };
   await sendLiveUpdate({ type: 'application', applicationId: 1 });
+
+  expect(await screen.findByText('Paid')).toBeVisible();
+});
+
+test('a live update during the first download changes the status', async () => {
+  const response = createDeferred();
+  const listApplications = jest.fn(() => response.promise);
+  const routes = { ...createRepresentativeRoutes(), 'GET /applications': listApplications };
+  const { sendLiveUpdate } = await renderApp({ path: 'applications', user: TEST_USER, routes });
+  await waitFor(() => expect(listApplications).toHaveBeenCalled());
+
+  routes['GET /applications'] = { applications: [createSubmittedApplication({ status: 'paid' })] };
+  await sendLiveUpdate({ type: 'application', applicationId: 1 });
+  await act(async () => response.resolve({ applications: [createSubmittedApplication()] }));
 
   expect(await screen.findByText('Paid')).toBeVisible();
 });

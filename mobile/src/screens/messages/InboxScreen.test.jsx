@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
 import { CIRCLE_DETAIL, createMessage, createMessagePage } from '../../../test/messageFixtures';
@@ -28,6 +29,19 @@ test('My circle counts a message that arrives live', async () => {
   await sendLiveUpdate({ type: 'messages' });
 
   expect(await screen.findByText('2 unread')).toBeVisible();
+});
+
+test('a message that arrives during the first download is listed', async () => {
+  const response = createDeferred();
+  const listMessages = jest.fn(() => response.promise);
+  const { sendLiveUpdate } = await renderInbox([], { 'GET /me/messages': listMessages });
+  await screen.findByText('Sent to your circle');
+
+  listMessages.mockReturnValue(createMessagePage([createMessage({ body: 'Any stickers left?' })]));
+  await sendLiveUpdate({ type: 'messages' });
+  await act(async () => response.resolve(createMessagePage([])));
+
+  expect(await screen.findByText('Any stickers left?')).toBeVisible();
 });
 
 test('the My circle tab includes the unread count in its label', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../../../test/catalogFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
@@ -134,6 +134,22 @@ test('unblocking downloads the content that the server withheld', async () => {
   });
 
   await pressButton('Unblock Yamada');
+
+  expect(await screen.findByText('We draw cities at night.')).toBeVisible();
+});
+
+test('unblocking during the first download shows the content that it lacks', async () => {
+  const blocks = [REPRESENTATIVE_BLOCK];
+  const withheldResponse = createDeferred();
+  await renderCircle({
+    'GET /blocks': { blocks },
+    'GET /circles/1': () => (blocks.length > 0 ? withheldResponse.promise : CIRCLE_DETAIL),
+    [`DELETE /blocks/${REPRESENTATIVE_ID}`]: () => blocks.pop(),
+  });
+
+  await pressButton('Unblock Yamada');
+  await screen.findByText('Unblocked Yamada');
+  await act(async () => withheldResponse.resolve({ ...CIRCLE_DETAIL, bio: '' }));
 
   expect(await screen.findByText('We draw cities at night.')).toBeVisible();
 });
