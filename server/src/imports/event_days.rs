@@ -43,8 +43,7 @@ impl EventDays {
     /// Accepts one or more days, as in `1, 2`. An empty cell means every day.
     pub fn parse_day_list(self, text: &str) -> CellResult<BTreeSet<i32>> {
         let folded_text = fold_width(text);
-        let parsed_days =
-            folded_text.split([',', '、', '・']).map(|day_text| self.parse_day(day_text.trim()));
+        let parsed_days = split_day_list(&folded_text).map(|day_text| self.parse_day(day_text.trim()));
         let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
         Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
     }
@@ -64,6 +63,17 @@ impl EventDays {
     }
 }
 
+/// Splits `folded_text` at the separators outside parentheses: `2日目(月・祝)` is one day.
+fn split_day_list(folded_text: &str) -> impl Iterator<Item = &str> {
+    let mut is_in_parentheses = false;
+    folded_text.split(move |character| {
+        if matches!(character, '(' | ')') {
+            is_in_parentheses = character == '(';
+        }
+        !is_in_parentheses && matches!(character, ',' | '、' | '・')
+    })
+}
+
 /// Lists the words with a number or a range mark, except a time of day and any text in parentheses.
 fn list_day_words(text: &str) -> Vec<String> {
     let folded_text = fold_width(text);
@@ -80,8 +90,12 @@ fn list_day_words(text: &str) -> Vec<String> {
 mod tests {
     use super::*;
 
+    fn build_days() -> EventDays {
+        EventDays { start_date: "2099-08-14".parse().unwrap(), day_count: 2 }
+    }
+
     fn parse_day(text: &str) -> CellResult<Option<i32>> {
-        EventDays { start_date: "2099-08-14".parse().unwrap(), day_count: 2 }.parse_day(text)
+        build_days().parse_day(text)
     }
 
     #[test]
@@ -97,6 +111,13 @@ mod tests {
         {
             assert_eq!(parse_day(text), Ok(Some(2)), "{text}");
         }
+    }
+
+    #[test]
+    fn separator_in_parentheses_does_not_split_a_day_list() {
+        assert_eq!(build_days().parse_day_list("2日目（土・祝）"), Ok([2].into()));
+        assert_eq!(build_days().parse_day_list("1日目（金・祝）・2日目（土）"), Ok([1, 2].into()));
+        assert_eq!(build_days().parse_day_list("Day 1 (Fri, 14 August)"), Ok([1].into()));
     }
 
     #[test]
