@@ -13,7 +13,7 @@ use crate::ids::UserId;
 use crate::schema::media;
 
 /// Lists every column with a foreign key to `media`. A missing one makes the statement fail; it loses no file.
-/// The images of an open report stay too, because a take-down records their digests.
+/// The media of an open report stays too: an administrator reviews it, and a take-down records the images' digests.
 const DELETE_UNREFERENCED_MEDIA: &str = "
     DELETE FROM media WHERE url IN (
         SELECT url FROM media
@@ -29,6 +29,7 @@ const DELETE_UNREFERENCED_MEDIA: &str = "
                 SELECT FROM reports, jsonb_array_elements_text(content -> 'imageUrls') AS image_url
                 WHERE status = 'open' AND image_url = media.url
             )
+            AND NOT EXISTS (SELECT FROM reports WHERE status = 'open' AND content ->> 'videoUrl' = media.url)
         LIMIT $2
         FOR UPDATE SKIP LOCKED
     )
