@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getEventsKey, getRefreshKey } from '../context/data/queryKeys';
+import { getEventsKey } from '../context/data/queryKeys';
+import { restartRefresh } from '../context/data/restartRefresh';
 import { useDataServices } from '../context/DataContext';
 import { readEventList, saveEventList } from '../database/events';
 import { runInBackground } from '../services/backgroundTask';
@@ -16,8 +17,8 @@ function useEventList({ refreshesOnMount } = {}) {
       await clock.loadOffset().catch(() => {});
       return readEventList(catalogDatabase);
     },
-    async refreshData({ publishData }) {
-      const { serverTime, events } = await fetchEvents(api);
+    async refreshData({ publishData, signal }) {
+      const { serverTime, events } = await fetchEvents(api, signal);
       const eventList = { events, savedAt: Date.now() };
       // The offset applies at once, so the application windows of `events` render by the server's clock.
       runInBackground(clock.updateOffset(serverTime));
@@ -43,7 +44,5 @@ export function useEvent(eventId) {
 
 export function useInvalidateEvents() {
   const queryClient = useQueryClient();
-  return () => {
-    queryClient.invalidateQueries({ queryKey: getRefreshKey(getEventsKey()) });
-  };
+  return () => restartRefresh(queryClient, getEventsKey());
 }

@@ -3,8 +3,10 @@ import { RefreshControl } from 'react-native';
 import { createEventsResponse, TEST_EVENT } from '../../../test/catalogFixtures';
 import { OPEN_EVENT } from '../../../test/circleFixtures';
 import { createDeferred } from '../../../test/deferred';
+import { resumeApp } from '../../../test/deviceEvents';
 import { refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
+import { flushQueryUpdates } from '../../../test/queries';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { readEventList } from '../../database/events';
 import { createDatabases } from '../../database/schema';
@@ -59,6 +61,23 @@ test('pulling to refresh shows a new event', async () => {
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByText('Coming up')).toBeVisible();
+});
+
+test('a late response of an earlier refresh does not replace a newer list', async () => {
+  const lateResponse = createDeferred();
+  const routes = { 'GET /events': createEventsResponse([]) };
+  await renderApp({ routes });
+  await screen.findByText('No events yet');
+  routes['GET /events'] = () => lateResponse.promise;
+  await resumeApp();
+  routes['GET /events'] = createEventsResponse([TEST_EVENT]);
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await screen.findByText('Coming up');
+
+  await act(async () => lateResponse.resolve(createEventsResponse([])));
+  await flushQueryUpdates();
+
+  expect(screen.getByText('Coming up')).toBeVisible();
 });
 
 test('a server error during a refresh is shown above the stored events', async () => {
