@@ -64,11 +64,12 @@ impl EventDays {
 }
 
 /// Splits `folded_text` at the separators outside parentheses: `2日目(月・祝)` is one day.
+/// It scans from the end, so that an unclosed `(` does not hide the days after it.
 fn split_day_list(folded_text: &str) -> impl Iterator<Item = &str> {
     let mut is_in_parentheses = false;
-    folded_text.split(move |character| {
+    folded_text.rsplit(move |character| {
         if matches!(character, '(' | ')') {
-            is_in_parentheses = character == '(';
+            is_in_parentheses = character == ')';
         }
         !is_in_parentheses && matches!(character, ',' | '、' | '・')
     })
@@ -118,6 +119,12 @@ mod tests {
         assert_eq!(build_days().parse_day_list("2日目（土・祝）"), Ok([2].into()));
         assert_eq!(build_days().parse_day_list("1日目（金・祝）・2日目（土）"), Ok([1, 2].into()));
         assert_eq!(build_days().parse_day_list("Day 1 (Fri, 14 August)"), Ok([1].into()));
+    }
+
+    #[test]
+    fn unclosed_parenthesis_does_not_hide_the_next_day() {
+        assert_eq!(build_days().parse_day_list("1日目（金、2日目（土）"), Ok([1, 2].into()));
+        assert_eq!(build_days().parse_day_list("Day 1 (Fri, Day 2"), Ok([1, 2].into()));
     }
 
     #[test]

@@ -10,7 +10,7 @@ import { dismissReport, takeDownContent } from '../../services/reports';
 import { joinCaption } from '../../utils/text';
 
 /**
- * A report can outlive its files: the server keeps only the images of an open one.
+ * A report can outlive its files: the server keeps them only while it is open.
  * Videos are not transcoded, so a browser without the codec needs the download link.
  */
 function ReportedMedia({ imageUrls, videoUrl }) {
