@@ -1,10 +1,12 @@
-import { expandBounds, getBoundsCenter, hasOverlap } from '@meguri/common/map/bounds';
+import { expandBounds, getBoundsCenter, hasOverlap, isInBounds } from '@meguri/common/map/bounds';
 import { sortByDistance } from '@meguri/common/map/distance';
-import { unprojectBounds } from '@meguri/common/map/projection';
+import { projectPoint, unprojectBounds } from '@meguri/common/map/projection';
 import { getBadgeWidth, listAdjacentBounds, reserveBadgeBounds } from './badgeBounds';
 
 /** The preferred distance, in points, between the badge and the markers of other stops. */
 const OTHER_MARKER_CLEARANCE = 8;
+/** A stop within this distance, in points, of a marker's bounds has no room for its own marker. */
+const MARKER_OVERLAP_DISTANCE = 16;
 /** Horizontal offsets above and below the marker. At -1 and 1 the badge aligns with one of the marker's edges. */
 const OFFSET_RATIOS = [-1, -2 / 3, -1 / 3, 0, 1 / 3, 2 / 3, 1];
 
@@ -25,6 +27,14 @@ function listNextHallBounds(markerBounds, width, viewportBounds) {
   return sortByDistance([...belowAndAbove, right, left], getBoundsCenter(viewportBounds), getBoundsCenter);
 }
 
+/** Returns the marker of `step`, or the overlapping marker that replaced it. */
+function findAnchorMarker(step, stopMarkers, camera) {
+  const center = projectPoint(step.point, camera);
+  return sortByDistance(stopMarkers, center, (marker) => marker).find((marker) =>
+    isInBounds(center, expandBounds(marker.bounds, MARKER_OVERLAP_DISTANCE)),
+  );
+}
+
 /**
  * Positions the badge that names the next hall, beside the first marker after which the route leaves this one.
  * It crosses a side of the viewport, covers a checked space or adjoins another marker only when every other position
@@ -32,7 +42,7 @@ function listNextHallBounds(markerBounds, width, viewportBounds) {
  */
 export function layOutNextHallBadge(context, { routeSteps, checkMarks }, stopMarkers) {
   const exitStep = routeSteps.find((step) => step.nextHall);
-  const marker = stopMarkers.find(({ step }) => step === exitStep);
+  const marker = exitStep && findAnchorMarker(exitStep, stopMarkers, context.camera);
   if (!marker) return [];
 
   function isUnobstructed(candidate) {

@@ -102,6 +102,25 @@ describe('buildScene', () => {
     });
   });
 
+  test("names the next hall when an earlier stop's marker replaces that of the last stop", () => {
+    const content = createSceneContent([spaces[0], spaces[1]]);
+    content.routeSteps[1].nextHall = 'West';
+
+    expect(buildHallScene(OVERVIEW_SCALE, content)).toMatchObject({
+      stopMarkers: [{ text: '1' }],
+      badges: expect.arrayContaining([expect.objectContaining({ stopNumber: 2, text: 'West' })]),
+    });
+  });
+
+  test('omits the next hall when the last stop is outside the canvas', () => {
+    const [step] = createSceneContent([spaces[0]]).routeSteps;
+    const routeSteps = [step, { ...step, point: { x: 2000, y: 300 }, stopNumber: 2, nextHall: 'West' }];
+
+    const { badges } = buildHallScene(OVERVIEW_SCALE, { ...createSceneContent(), routeSteps });
+
+    expect(badges.map((badge) => badge.kind)).not.toContain('nextHall');
+  });
+
   test("moves the next hall's badge above its stop when a control covers the area below", () => {
     const content = createSceneContent([spaces[0]]);
     content.routeSteps[0].nextHall = 'West';
