@@ -32,7 +32,7 @@ function createDeviceStorage({ sqlite, fileStorage, apiUrl }) {
   };
 }
 
-/** A recreated Android activity mounts a new provider, whose transactions would fail while an old download writes. */
+/** A recreated Android activity mounts a new provider, whose catalog an old download would overwrite. */
 function abortCatalogDownloads({ catalogTaskQueues }) {
   for (const taskQueue of catalogTaskQueues.values()) taskQueue.abortTasks();
 }
