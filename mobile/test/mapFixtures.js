@@ -24,13 +24,12 @@ function listSpaceOrigins(blockX, islandsPerBlock, tablesPerColumn) {
 
 /** Generates a hall of two-column islands whose tables have sides a and b, with an entrance below them. */
 export function generateIslandHall({
-  hall = 'East',
-  firstSpaceId = 1,
   blockCount = 2,
   islandsPerBlock = 2,
   tablesPerColumn = 3,
   aisleWidth = 14,
 } = {}) {
+  const hall = 'East';
   const spaces = BLOCK_NAMES.slice(0, blockCount)
     .flatMap((block, blockIndex) =>
       listSpaceOrigins(blockIndex * (SPACE_WIDTH * 2 + aisleWidth), islandsPerBlock, tablesPerColumn).map(
@@ -45,14 +44,14 @@ export function generateIslandHall({
     )
     .map((space, index) => ({
       ...space,
-      id: firstSpaceId + index,
+      id: index + 1,
       day: null,
       code: formatSpaceCode([space]),
       w: SPACE_WIDTH,
       h: SPACE_HEIGHT,
       rotation: 0,
     }));
-  const entrance = { id: firstSpaceId, hall, kind: 'entrance', label: 'Entrance', x: 12, w: 30, h: 6 };
+  const entrance = { id: 1, hall, kind: 'entrance', label: 'Entrance', x: 12, w: 30, h: 6 };
   return { spaces, landmarks: [{ ...entrance, y: spaces.at(-1).y + CROSS_AISLE_WIDTH * 2 }] };
 }
 

@@ -12,6 +12,7 @@ export const TEST_USER = {
   id: '00000000-0000-4000-8000-000000000001',
   email: 'attendee@example.com',
   displayName: 'Attendee',
+  language: 'en',
   hasPassword: true,
   isAdministrator: false,
   adultConfirmed: false,

@@ -1,4 +1,4 @@
-import { CIRCLE_PATH, createCirclePageRoutes } from './messageFixtures';
+import { CIRCLE_PATH, createCirclePageRoutes } from './circlePageFixtures';
 import { renderApp, TEST_USER } from './renderApp';
 
 /** Opens a circle's page as `user`. `routes` overrides those of `createCirclePageRoutes`. */

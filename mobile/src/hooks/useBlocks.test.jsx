@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../test/circlePageFixtures';
 import { createDeferred } from '../../test/deferred';
 import { failWithNetworkError } from '../../test/httpStub';
-import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../test/messageFixtures';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
 import { useDataServices } from '../context/DataContext';

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createEventsResponse } from '../../../test/catalogFixtures';
 import { refuseWith } from '../../../test/httpStub';
 import { submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
@@ -13,6 +14,16 @@ test('signing in stores the token', async () => {
 
   await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
   expect(await adapters.tokenStorage.getToken()).toBe('new-token');
+});
+
+test('signing in leads to Events when no screen has asked for it', async () => {
+  const routes = { 'POST /auth/login': SESSION, 'GET /events': createEventsResponse([]) };
+  await renderApp({ path: 'sign-in', routes });
+
+  await submitSignInForm();
+
+  await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
+  expect(await screen.findByText('No events yet')).toBeVisible();
 });
 
 test('a wrong password is a form error, not an expired session', async () => {

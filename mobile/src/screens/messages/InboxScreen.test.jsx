@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { CIRCLE_DETAIL } from '../../../test/circlePageFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
-import { CIRCLE_DETAIL, createMessage, createMessagePage } from '../../../test/messageFixtures';
+import { createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const REPLIED_AT = '2027-01-06T03:00:00Z';

@@ -1,15 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
-import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
 import {
-  AUTHOR_ID,
   CIRCLE_DETAIL,
   CIRCLE_PATH,
   createCirclePageRoutes,
-  createMessage,
-  createMessagePage,
   REPRESENTATIVE_ID,
-} from '../../../test/messageFixtures';
+} from '../../../test/circlePageFixtures';
+import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
+import { AUTHOR_ID, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 import { renderCircle } from '../../../test/renderCircle';
 

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/circlePageFixtures';
 import { listRequestBodies } from '../../../test/httpStub';
 import { pressButton, pressControl } from '../../../test/interactions';
-import {
-  CIRCLE_PATH,
-  createCirclePageRoutes,
-  createMessage,
-  createMessagePage,
-} from '../../../test/messageFixtures';
+import { createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 async function openReplyReport() {

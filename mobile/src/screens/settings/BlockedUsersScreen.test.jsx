@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../test/circlePageFixtures';
 import { failWithNetworkError, refuseWith } from '../../../test/httpStub';
 import { pressButton } from '../../../test/interactions';
-import { REPRESENTATIVE_BLOCK, REPRESENTATIVE_ID } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 function renderBlockedUsers(routes) {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/circlePageFixtures';
 import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
 import { spyOnImageCache } from '../../../test/imageCache';
 import { pressButton, pressControl } from '../../../test/interactions';
-import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 const ADULT_USER = { ...TEST_USER, adultConfirmed: true };
@@ -51,7 +51,7 @@ test('confirming the age turns adult content on', async () => {
 });
 
 test('the switch shows an opt-in whose response was lost', async () => {
-  const account = { ...TEST_USER, language: 'en' };
+  const account = { ...TEST_USER };
   function updateWithoutResponse({ body }) {
     Object.assign(account, body);
     failWithNetworkError();
@@ -82,7 +82,7 @@ test('opting out erases stored adult content', async () => {
 });
 
 test('opting out on another phone erases stored adult content', async () => {
-  const device = await renderWithStoredArtworks({ 'GET /me': { ...TEST_USER, language: 'en' } });
+  const device = await renderWithStoredArtworks({ 'GET /me': TEST_USER });
 
   await expectAdultContentErased(device);
 });

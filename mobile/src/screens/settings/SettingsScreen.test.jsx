@@ -5,9 +5,7 @@ import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
 jest.mock('expo-constants', () => jest.requireActual('../../../test/mocks/expoConstants'));
 
-const USER = { ...TEST_USER, language: 'en' };
-
-function renderSettings(routes, user = USER) {
+function renderSettings(routes, user = TEST_USER) {
   return renderApp({
     path: 'settings',
     user,
@@ -43,7 +41,7 @@ test('the version of the app is shown', async () => {
 });
 
 test('a name changed on another phone is still shown after an offline restart', async () => {
-  const { adapters } = await renderSettings({ 'GET /me': { ...USER, displayName: 'Haruka' } });
+  const { adapters } = await renderSettings({ 'GET /me': { ...TEST_USER, displayName: 'Haruka' } });
   await screen.findByText('Haruka');
 
   await restartApp(adapters, { path: 'settings' });
@@ -79,7 +77,7 @@ test('a wrong current password keeps the session', async () => {
 });
 
 test('a social account has no password to change', async () => {
-  await renderSettings({}, { ...USER, email: null, hasPassword: false });
+  await renderSettings({}, { ...TEST_USER, email: null, hasPassword: false });
 
   await screen.findByText('Social account');
   expect(screen.queryByText('Change password')).not.toBeOnTheScreen();
@@ -99,7 +97,7 @@ test('"Download my data" shares the export as a JSON file', async () => {
 });
 
 describe('data deletion', () => {
-  const routes = { 'POST /deletion-requests': { ...USER, deletionRequestedAt: '2020-03-04T11:00:00Z' } };
+  const routes = { 'POST /deletion-requests': { ...TEST_USER, deletionRequestedAt: '2020-03-04T11:00:00Z' } };
 
   async function openConfirmation() {
     await pressButton('Request data deletion');

@@ -1,15 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../../../test/catalogFixtures';
-import { createDeferred } from '../../../../test/deferred';
-import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
-import { fillField, pressButton, pressControl, submitSignInForm } from '../../../../test/interactions';
 import {
   CIRCLE_DETAIL,
   CIRCLE_PATH,
   createCirclePageRoutes,
   REPRESENTATIVE_BLOCK,
   REPRESENTATIVE_ID,
-} from '../../../../test/messageFixtures';
+} from '../../../../test/circlePageFixtures';
+import { createDeferred } from '../../../../test/deferred';
+import { failWithNetworkError, listRequestBodies } from '../../../../test/httpStub';
+import { fillField, pressButton, pressControl, submitSignInForm } from '../../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
 import { renderCircle } from '../../../../test/renderCircle';
 
