@@ -1,6 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse } from '../../test/catalogFixtures';
+import { createDeferred } from '../../test/deferred';
+import { resumeApp } from '../../test/deviceEvents';
 import { refuseWith } from '../../test/httpStub';
+import { flushQueryUpdates } from '../../test/queries';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
 import { createTestSqlite } from '../../test/sqlite';
@@ -57,4 +60,18 @@ test('erasing circle details removes the one on screen, offline too', async () =
   await waitFor(() =>
     expect(result.current).toMatchObject({ detail: undefined, error: { code: 'network' } }),
   );
+});
+
+test('a late response of an earlier refresh does not replace a newer detail', async () => {
+  const { result, routes } = await openCircle();
+  const lateResponse = createDeferred();
+  routes['GET /circles/7'] = () => lateResponse.promise;
+  await resumeApp();
+  routes['GET /circles/7'] = { ...DETAIL, bio: 'Updated' };
+  await act(() => result.current.refetch());
+
+  await act(async () => lateResponse.resolve(DETAIL));
+  await flushQueryUpdates();
+
+  expect(result.current.detail.bio).toBe('Updated');
 });

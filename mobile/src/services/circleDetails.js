@@ -21,6 +21,16 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
   // Erasing aborts the downloads in progress, which could otherwise store adult content again.
   let downloadController = new AbortController();
   const messageMutex = new Mutex();
+  // Responses can arrive out of order. A detail is requested again if a later request was answered first.
+  let requestCount = 0;
+  const answeredRequestIndexes = new Map();
+
+  /** Returns false, and records nothing, if a request after `requestIndex` has already answered for `circleId`. */
+  function acceptResponse(circleId, requestIndex) {
+    if (answeredRequestIndexes.get(circleId) > requestIndex) return false;
+    answeredRequestIndexes.set(circleId, requestIndex);
+    return true;
+  }
 
   function readDetail(eventId, circleId) {
     return readCircleDetail(catalogDatabase, { userId, eventId }, circleId);
@@ -28,11 +38,16 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
 
   /** @returns {Promise<CircleDetail>} */
   async function fetchDetail(eventId, circleId) {
-    const response = await api.get(`/circles/${circleId}`, {
-      params: { eventId },
-      signal: downloadController.signal,
-    });
-    return requireArrays(response, ['products', 'artworks']);
+    const { signal } = downloadController;
+    const requestIndex = requestCount++;
+    try {
+      const response = await api.get(`/circles/${circleId}`, { params: { eventId }, signal });
+      const detail = requireArrays(response, ['products', 'artworks']);
+      if (acceptResponse(circleId, requestIndex)) return detail;
+    } catch (error) {
+      if (error.status !== HttpStatusCode.NotFound || acceptResponse(circleId, requestIndex)) throw error;
+    }
+    return fetchDetail(eventId, circleId);
   }
 
   function saveDetails(eventId, circleIds, details) {
@@ -42,15 +57,19 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
   /** @returns {Promise<CircleDetail[]>} */
   async function downloadDetails(eventId, circleIds) {
     const { signal } = downloadController;
-    const uniqueIds = Array.from(new Set(circleIds));
+    const pendingIds = new Set(circleIds);
     const details = [];
-    for (let start = 0; start < uniqueIds.length; start += MAX_CIRCLES_PER_REQUEST) {
-      const chunkIds = uniqueIds.slice(start, start + MAX_CIRCLES_PER_REQUEST);
+    while (pendingIds.size > 0) {
+      const chunkIds = Array.from(pendingIds).slice(0, MAX_CIRCLES_PER_REQUEST);
       const params = { circleIds: chunkIds.join(',') };
+      const requestIndex = requestCount++;
       const response = await api.get(`/events/${eventId}/circle-details`, { params, signal });
       const { circles } = requireArrays(response, ['circles']);
-      await saveDetails(eventId, chunkIds, circles);
-      details.push(...circles);
+      const acceptedIds = chunkIds.filter((circleId) => acceptResponse(circleId, requestIndex));
+      const acceptedDetails = circles.filter(({ id }) => acceptedIds.includes(id));
+      await saveDetails(eventId, acceptedIds, acceptedDetails);
+      details.push(...acceptedDetails);
+      for (const circleId of acceptedIds) pendingIds.delete(circleId);
     }
     return details;
   }

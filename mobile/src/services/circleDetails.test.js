@@ -1,5 +1,6 @@
 import { createApiClient } from '@meguri/common/api/client';
 import { createCatalogResponse } from '../../test/catalogFixtures';
+import { createDeferred } from '../../test/deferred';
 import { createHttpStub, refuseWith } from '../../test/httpStub';
 import { createTestSqlite } from '../../test/sqlite';
 import { deleteCatalog } from '../database/catalogs';
@@ -89,5 +90,51 @@ describe('a response that arrives after the removal of its event', () => {
     await cache.downloadMissingMessages(EVENT_ID, [1]);
 
     expect(await readCircleMessages(catalogDatabase, { userId: USER_ID, eventId: EVENT_ID }, 1)).toBeNull();
+  });
+});
+
+describe('overlapping detail requests', () => {
+  const OLD_DETAIL = { id: 1, bio: 'Old', products: [], artworks: [] };
+  const NEW_DETAIL = { ...OLD_DETAIL, bio: 'New' };
+
+  test('a late single response does not resolve to an older detail than a batch stored', async () => {
+    const { cache, routes } = await createCache();
+    const lateResponse = createDeferred();
+    routes['GET /circles/1'] = jest.fn(() => NEW_DETAIL).mockReturnValueOnce(lateResponse.promise);
+    routes['GET /events/1/circle-details'] = { circles: [NEW_DETAIL] };
+    const earlierRequest = cache.fetchDetail(EVENT_ID, 1);
+    await cache.downloadStaleDetails(EVENT_ID, [1]);
+
+    lateResponse.resolve(OLD_DETAIL);
+
+    expect(await earlierRequest).toMatchObject({ bio: 'New' });
+  });
+
+  test('a late single response does not restore a circle after a 404', async () => {
+    const { cache, routes } = await createCache();
+    const lateResponse = createDeferred();
+    const notFound = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+    routes['GET /circles/1'] = jest.fn(notFound).mockReturnValueOnce(lateResponse.promise);
+    const earlierRequest = cache.fetchDetail(EVENT_ID, 1);
+    await cache.fetchDetail(EVENT_ID, 1).catch(() => {});
+
+    lateResponse.resolve(OLD_DETAIL);
+
+    await expect(earlierRequest).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('a late batch response does not replace a newer stored detail', async () => {
+    const { cache, routes } = await createCache();
+    const lateResponse = createDeferred();
+    routes['GET /events/1/circle-details'] = jest
+      .fn(() => ({ circles: [NEW_DETAIL] }))
+      .mockReturnValueOnce(lateResponse.promise);
+    const earlierDownload = cache.downloadStaleDetails(EVENT_ID, [1]);
+    await cache.downloadStaleDetails(EVENT_ID, [1]);
+
+    lateResponse.resolve({ circles: [OLD_DETAIL] });
+    await earlierDownload;
+
+    expect(await cache.readDetail(EVENT_ID, 1)).toMatchObject({ bio: 'New' });
   });
 });
