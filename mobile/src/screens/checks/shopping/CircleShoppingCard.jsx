@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import PressableScale from '../../../components/PressableScale';
-import ShoppingList from '../../../components/shopping/ShoppingList';
+import ShoppingPanel from '../../../components/shopping/ShoppingPanel';
 import { sizes, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
 import { describeSpace, getCircleName } from '../../../utils/checkText';
 import ColorDot from '../ColorDot';
 
-function CircleShoppingCard({ catalog, check }) {
+function CircleShoppingCard({ catalog, check, onEditItem }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const openCircle = useOpenCircle(catalog.event.id);
@@ -19,7 +19,11 @@ function CircleShoppingCard({ catalog, check }) {
 
   return (
     <View style={styles.card}>
-      <ShoppingList eventId={catalog.event.id} participationId={check.participationId}>
+      <ShoppingPanel
+        eventId={catalog.event.id}
+        participationId={check.participationId}
+        onEditItem={onEditItem}
+      >
         <PressableScale disabled={!entry} style={styles.circle} onPress={() => openCircle(entry)}>
           <ColorDot role="img" aria-label={t(`colors.${check.colorLabel}`)} colorLabel={check.colorLabel} />
           <AppText variant="subheading" style={styles.spaceCode}>
@@ -30,7 +34,7 @@ function CircleShoppingCard({ catalog, check }) {
           </AppText>
           {entry && <Icon name="chevron-right" size={18} color="textSecondary" />}
         </PressableScale>
-      </ShoppingList>
+      </ShoppingPanel>
     </View>
   );
 }

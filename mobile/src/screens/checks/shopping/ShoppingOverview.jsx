@@ -8,6 +8,7 @@ import AppText from '../../../components/AppText';
 import EmptyView from '../../../components/EmptyView';
 import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
+import { useItemEditor } from '../../../hooks/useItemEditor';
 import { useShoppingItems } from '../../../hooks/useShoppingItems';
 import { listShoppingRows } from '../../../utils/checkRows';
 import CircleShoppingCard from './CircleShoppingCard';
@@ -17,6 +18,7 @@ export default function ShoppingOverview({ catalog, dayChecks, showsDay, header 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useShoppingItems(catalog.event.id);
+  const { itemSheet, openEditor } = useItemEditor(catalog.event.id);
   const rows = useMemo(
     () => listShoppingRows(dayChecks, items ?? []).filter((row) => !row.isHeading || (showsDay && row.day)),
     [dayChecks, items, showsDay],
@@ -24,31 +26,32 @@ export default function ShoppingOverview({ catalog, dayChecks, showsDay, header 
 
   function renderRow({ item: row }) {
     if (row.isHeading) return <DayTotals day={row.day} totals={row.totals} />;
-    return <CircleShoppingCard catalog={catalog} check={row} />;
+    return <CircleShoppingCard catalog={catalog} check={row} onEditItem={openEditor} />;
   }
 
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => (row.isHeading ? `day ${row.day}` : String(row.participationId))}
-      getItemType={(row) => (row.isHeading ? 'heading' : 'circle')}
-      // A row's item sheet is a descendant of this list, which would otherwise consume the first tap on it.
-      keyboardShouldPersistTaps="handled"
-      // By default the list scrolls past the rows that a change of day inserts above its first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyView
-          icon="shopping-bag"
-          title={t('shopping.emptyTitle')}
-          message={t('shopping.emptyMessage')}
-          actionLabel={t('map.browseCircles')}
-          onAction={() => navigation.navigate('Circles')}
-        />
-      }
-    />
+    <>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => (row.isHeading ? `day ${row.day}` : String(row.participationId))}
+        getItemType={(row) => (row.isHeading ? 'heading' : 'circle')}
+        // By default the list scrolls past the rows that a change of day inserts above its first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyView
+            icon="shopping-bag"
+            title={t('shopping.emptyTitle')}
+            message={t('shopping.emptyMessage')}
+            actionLabel={t('map.browseCircles')}
+            onAction={() => navigation.navigate('Circles')}
+          />
+        }
+      />
+      {itemSheet}
+    </>
   );
 }
 

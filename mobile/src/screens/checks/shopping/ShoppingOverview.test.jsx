@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { createChecksResponse } from '../../../../test/catalogFixtures';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderMyChecks } from '../../../../test/renderMyChecks';
 
 const CHECKS = [{ participationId: 1 }, { participationId: 4 }];
@@ -9,8 +10,9 @@ const ITEMS = [
 ];
 
 async function renderShoppingView() {
-  await renderMyChecks({ checks: CHECKS, items: ITEMS });
+  const app = await renderMyChecks({ checks: CHECKS, items: ITEMS });
   await pressControl('radio', 'Shopping');
+  return app;
 }
 
 test('shows the totals of each day', async () => {
@@ -55,4 +57,16 @@ test('a removed item can be restored', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByLabelText('Still to buy: ¥600')).toBeOnTheScreen();
+});
+
+test("an open form keeps its input when another phone removes the circle's last item", async () => {
+  const { routes, sendLiveUpdate } = await renderShoppingView();
+  await pressButton('Postcard');
+  await fillField('Item', 'Postcard set');
+
+  routes['GET /checks'] = createChecksResponse(CHECKS, [{ ...ITEMS[0], deleted: true }, ITEMS[1]]);
+  await sendLiveUpdate({ type: 'checks', eventId: 1 });
+  await screen.findByLabelText('Still to buy: ¥0', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Item')).toHaveDisplayValue('Postcard set');
 });
