@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 /** `userEvent` holds a press for real time, which a busy machine can extend to a long press. */
 export async function pressControl(role, name) {
@@ -30,4 +30,11 @@ export async function submitSignInForm() {
   await fillField('Email', 'attendee@example.com');
   await fillField('Password', 'test password');
   await pressButton('Sign in');
+}
+
+/** Closes the Sign in screen that an expired session has opened. */
+export async function dismissSignIn() {
+  await screen.findByText(/Your session has ended/);
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByText(/Your session has ended/)).toBeNull());
 }

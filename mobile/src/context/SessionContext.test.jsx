@@ -3,17 +3,12 @@ import { createRepresentativeRoutes } from '../../test/circleFixtures';
 import { createDeferred } from '../../test/deferred';
 import { refuseWith } from '../../test/httpStub';
 import { spyOnImageCache } from '../../test/imageCache';
-import { fillField, pressButton, submitSignInForm } from '../../test/interactions';
+import { dismissSignIn, fillField, pressButton, submitSignInForm } from '../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../test/renderApp';
 import { createDatabases } from '../database/schema';
 import { readUserResource } from '../database/userData';
 
 const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
-
-async function dismissSignIn() {
-  await screen.findByText(/Your session has ended/);
-  await pressButton('Back');
-}
 
 test('a 401 opens Sign in', async () => {
   await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });

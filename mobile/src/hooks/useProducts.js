@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../context/SessionContext';
-import { useToast } from '../context/ToastContext';
 import { createProductSaver, fetchProducts, updateProductList, updateSoldOut } from '../services/products';
 import { removeById, sortByIds, upsertById } from '../utils/lists';
 import { listProductCopies } from '../utils/productCopies';
 import { useInvalidateApplications } from './useApplications';
 import { useEditedFields } from './useEditedFields';
+import { useRequestErrorToast } from './useRequestErrorToast';
 import { useUserQuery, useUserQueryKey } from './useUserQuery';
 
 /** The key prefix of all the user's product lists. */
@@ -88,7 +88,7 @@ export function useCopyProducts(participationId) {
 /** Takes the product IDs in their new order. A failure shows a toast. */
 export function useReorderProducts(participationId) {
   const api = useApi();
-  const { showErrorToast } = useToast();
+  const showErrorToast = useRequestErrorToast();
   return useProductListMutation(participationId, {
     mutationFn: (productIds) =>
       updateProductList(api, participationId, (products) => sortByIds(products, productIds)),
@@ -99,7 +99,7 @@ export function useReorderProducts(participationId) {
 /** Takes the new `soldOut` value. A failure shows a toast. */
 export function useSetSoldOut({ id, participationId }) {
   const api = useApi();
-  const { showErrorToast } = useToast();
+  const showErrorToast = useRequestErrorToast();
   const updateCache = useProductCacheUpdater(participationId);
   return useMutation({
     scope: getMutationScope(participationId),

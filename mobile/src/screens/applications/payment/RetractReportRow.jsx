@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
-import { useToast } from '../../../context/ToastContext';
 import { useRetractTransferReport } from '../../../hooks/useApplications';
+import { useRequestErrorToast } from '../../../hooks/useRequestErrorToast';
 
 export default function RetractReportRow({ application }) {
   const { t } = useTranslation();
-  const { showErrorToast } = useToast();
+  const showErrorToast = useRequestErrorToast();
   const { mutate, isPending } = useRetractTransferReport();
   return (
     <ListRow

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/circleFixtures';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
-import { pressButton, submitSignInForm } from '../../../../test/interactions';
+import { dismissSignIn, pressButton, submitSignInForm } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { renderApplication } from '../../../../test/renderApplication';
 
@@ -15,12 +15,6 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const PAID_AT = '2027-01-03T00:00:00Z';
 const OVERPAID = { status: 'paid', paidAt: PAID_AT, receivedYen: 8000, refundYen: 1000 };
-
-async function dismissSignIn() {
-  await screen.findByText(/Your session has ended/);
-  await pressButton('Back');
-  await waitFor(() => expect(screen.queryByText(/Your session has ended/)).toBeNull());
-}
 
 test('a reported transfer does not invite a second one', async () => {
   await renderApplication({ transferReportedAt: PAID_AT });
@@ -64,6 +58,20 @@ describe('after a payment request gets a 401 and Sign in is dismissed', () => {
 
     expect(await screen.findByText('Amount')).toBeVisible();
   });
+});
+
+test('retracting a transfer report opens Sign in again after it was dismissed', async () => {
+  const routes = await renderApplication({ transferReportedAt: PAID_AT });
+  routes['DELETE /applications/1/transfer-report'] = refuseWith(401, {
+    code: 'unauthorized',
+    message: 'Please sign in.',
+  });
+  await pressButton('I have not made the transfer yet');
+  await dismissSignIn();
+
+  await pressButton('I have not made the transfer yet');
+
+  expect(await screen.findByText('Welcome back')).toBeVisible();
 });
 
 test('the amount is copied as plain digits', async () => {

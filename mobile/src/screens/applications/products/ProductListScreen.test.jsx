@@ -8,7 +8,7 @@ import {
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
 import { failWithNetworkError, refuseWith } from '../../../../test/httpStub';
-import { fillField, pressButton, pressControl } from '../../../../test/interactions';
+import { dismissSignIn, fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -43,6 +43,17 @@ test('the rows show even if the applications fail to load', async () => {
   await renderApp({ path: 'participations/1/products', user: TEST_USER, routes });
 
   expect(await screen.findByText('New book')).toBeVisible();
+});
+
+test('a sold-out mark opens Sign in again after it was dismissed', async () => {
+  const { routes } = await renderList([createProduct()]);
+  routes['PATCH /products/1'] = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
+  await pressControl('switch', 'Sold out: New book');
+  await dismissSignIn();
+
+  await pressControl('switch', 'Sold out: New book');
+
+  expect(await screen.findByText('Welcome back')).toBeVisible();
 });
 
 test('a sold-out mark that fails to send is reverted', async () => {
