@@ -17,16 +17,31 @@ async function openEvent({ server, openApp }) {
   return { event, account, page };
 }
 
-test('search and checks work after a restart while every request hangs', async ({ server, openApp }) => {
-  const { page } = await openEvent({ server, openApp });
-  await page.route(`${server.url}/**`, () => {});
-  await page.reload();
+test.describe('after a restart while every request hangs', () => {
+  test.beforeEach(async ({ server, openApp }) => {
+    const { page } = await openEvent({ server, openApp });
+    await page.route(`${server.url}/**`, () => {});
+    await page.reload();
+  });
 
-  await page.getByRole('searchbox').fill('ｂ－３');
-  await expect(getStar(page, FIRST_CIRCLE)).toBeHidden();
-  await getStar(page, THIRD_CIRCLE).click();
+  test('search finds a circle', async ({ page }) => {
+    await page.getByRole('searchbox').fill('ｂ－３');
 
-  await expect(getStar(page, THIRD_CIRCLE)).toBeChecked();
+    await expect(page.getByText('1 circle', { exact: true })).toBeVisible();
+    await expect(getStar(page, THIRD_CIRCLE)).toBeVisible();
+  });
+
+  test('the map shows the stored check', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Map' }).click();
+
+    await expect(page.getByTestId('map-checks-red')).toBeVisible();
+  });
+
+  test('a circle can be checked', async ({ page }) => {
+    await getStar(page, THIRD_CIRCLE).click();
+
+    await expect(getStar(page, THIRD_CIRCLE)).toBeChecked();
+  });
 });
 
 test('a check made on another phone appears without a refresh', async ({ server, openApp }) => {

@@ -25,31 +25,48 @@ async function createPublishedCircle(server) {
   };
 }
 
-test('an artwork is saved with its images in the chosen order and its video', async ({ server, openApp }) => {
+async function openNewArtwork({ server, openApp }) {
   const account = await createRepresentative(server);
   const page = await openApp({ account, path: '/my-circle/artworks' });
-  const imageResponses = [];
-  page.on(
-    'response',
-    (response) => response.url().includes('purpose=artwork') && imageResponses.push(response.json()),
-  );
   await getButton(page, 'Add artwork').click();
   await getField(page, 'Title').fill('星図ノート');
+  return { account, page };
+}
+
+test('an artwork is saved with its images in the chosen order', async ({ server, openApp }) => {
+  const { account, page } = await openNewArtwork({ server, openApp });
+  const imageResponses = [];
+  page.on('response', (response) => {
+    if (response.url().includes('purpose=artwork')) imageResponses.push(response.json());
+  });
+
   await pickFiles(getButton(page, 'Add images'), [
     await createImageFile(),
     await createImageFile({ motifName: 'owl' }),
   ]);
   await getButton(page, 'Image 2 of 2').click();
   await getButton(page, 'Use as cover').click();
-  await pickFiles(getButton(page, 'Add a video'), SAMPLE_VIDEO_PATH);
-  await expect(page.getByText('Video added')).toBeVisible();
-
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, '星図ノート, 2 images, Video sample')).toBeVisible();
+  await expect(getButton(page, '星図ノート, 2 images')).toBeVisible();
   const [lantern, owl] = await Promise.all(imageResponses);
   expect((await account.api.get('/me/artworks')).artworks).toMatchObject([
-    { imageUrls: [owl.url, lantern.url], videoUrl: expect.stringMatching(/\.mp4$/) },
+    { imageUrls: [owl.url, lantern.url] },
+  ]);
+});
+
+test('an artwork is saved with its video', async ({ server, openApp }) => {
+  const { account, page } = await openNewArtwork({ server, openApp });
+  await pickFiles(getButton(page, 'Add images'), await createImageFile());
+  await expect(getButton(page, /Image 1 of 1/)).toBeVisible();
+
+  await pickFiles(getButton(page, 'Add a video'), SAMPLE_VIDEO_PATH);
+  await expect(page.getByText('Video added')).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, '星図ノート, 1 image, Video sample')).toBeVisible();
+  expect((await account.api.get('/me/artworks')).artworks).toMatchObject([
+    { videoUrl: expect.stringMatching(/\.mp4$/) },
   ]);
 });
 

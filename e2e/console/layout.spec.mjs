@@ -24,15 +24,20 @@ const test = base.extend({
   ],
 });
 
-test('a bad file names the row, column and value, and cannot be imported', async ({ page }) => {
-  await previewImport(
-    page,
-    'Import layout',
-    createCsvFile([HEADER, 'West,C,1,a,0,0,90,45', 'West,C,1,b,left,0,90,45']),
-  );
+test.describe('a file with an invalid cell', () => {
+  test.beforeEach(async ({ page }) => {
+    const file = createCsvFile([HEADER, 'West,C,1,a,0,0,90,45', 'West,C,1,b,left,0,90,45']);
+    await previewImport(page, 'Import layout', file);
+    await expect(getTopDialog(page).getByRole('table')).toBeVisible();
+  });
 
-  await expect(page.getByRole('row', { name: '3 x left' })).toBeVisible();
-  await expect(getButton(page, 'Import')).toBeDisabled();
+  test('names the row, column and value', async ({ page }) => {
+    await expect(page.getByRole('row', { name: '3 x left' })).toBeVisible();
+  });
+
+  test('cannot be imported', async ({ page }) => {
+    await expect(getButton(page, 'Import')).toBeDisabled();
+  });
 });
 
 test('a file with 1,001 errors says that the list is limited', async ({ page }) => {
