@@ -5,6 +5,7 @@ import {
   dispatchVisibilityChange,
   getCount,
   getTopDialog,
+  openCircleEditor,
   previewImport,
   submitDialog,
 } from '../support/console.mjs';
@@ -28,10 +29,6 @@ const test = base.extend({
     { auto: true },
   ],
 });
-
-function openEditor(page, name) {
-  return page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click();
-}
 
 function fetchPublicDetail(server, event) {
   return server.api.get(`/circles/${event.findParticipation('星屑ランプ').circleId}?eventId=${event.id}`);
@@ -93,7 +90,7 @@ test('a Shift_JIS file is read after switching the encoding', async ({ page }) =
 });
 
 test('a cut of the wrong size is refused with the required size', async ({ page }) => {
-  await openEditor(page, 'Cut');
+  await openCircleEditor(page, 'Cut');
 
   await pickFiles(getButton(page, 'Choose image'), await createImageFile({ width: 636 }));
 
@@ -101,7 +98,7 @@ test('a cut of the wrong size is refused with the required size', async ({ page 
 });
 
 test('a saved cut reaches the catalog', async ({ server, page, event }) => {
-  await openEditor(page, 'Cut');
+  await openCircleEditor(page, 'Cut');
   await pickFiles(getButton(page, 'Choose image'), await createImageFile());
   const cutUrl = await page.getByRole('img', { name: 'Cut' }).getAttribute('src');
 
@@ -112,7 +109,7 @@ test('a saved cut reaches the catalog', async ({ server, page, event }) => {
 });
 
 test('a saved profile is public', async ({ server, page, event }) => {
-  await openEditor(page, 'Profile');
+  await openCircleEditor(page, 'Profile');
   await page.getByLabel('Profile text').fill('夜の街を描いています。');
   await page.getByLabel('Links').fill('https://example.com/lamp\n');
 
@@ -125,14 +122,14 @@ test('a saved profile is public', async ({ server, page, event }) => {
 });
 
 test('an edited product keeps its ID', async ({ server, page, event }) => {
-  await openEditor(page, 'Products');
+  await openCircleEditor(page, 'Products');
   await getButton(page, 'Add product').click();
   await page.getByLabel('Title').fill('夜灯り画集');
   await page.getByLabel('Price').fill('1,200');
   await submitDialog(page, 'Save');
   const [{ id }] = (await fetchPublicDetail(server, event)).products;
 
-  await openEditor(page, 'Products');
+  await openCircleEditor(page, 'Products');
   await page.getByLabel('Sold out').check();
   await submitDialog(page, 'Save');
 
@@ -142,7 +139,7 @@ test('an edited product keeps its ID', async ({ server, page, event }) => {
 });
 
 test('the upload of a removed product does not reach the next product', async ({ server, page, event }) => {
-  await openEditor(page, 'Products');
+  await openCircleEditor(page, 'Products');
   await getButton(page, 'Add product').click();
   await getButton(page, 'Add product').click();
   await page.getByLabel('Title').last().fill('月のしおり');
@@ -162,10 +159,10 @@ test('the upload of a removed product does not reach the next product', async ({
 
 test('the upload of a cancelled dialog does not block another save', async ({ server, page, event }) => {
   await page.route('**/media?*', () => {});
-  await openEditor(page, 'Cut');
+  await openCircleEditor(page, 'Cut');
   await pickFiles(getButton(page, 'Choose image'), await createImageFile());
   await submitDialog(page, 'Cancel');
-  await openEditor(page, 'Profile');
+  await openCircleEditor(page, 'Profile');
   await page.getByLabel('Profile text').fill('夜の街を描いています。');
 
   await submitDialog(page, 'Save');
@@ -174,7 +171,7 @@ test('the upload of a cancelled dialog does not block another save', async ({ se
 });
 
 test('an artwork image finishes uploading after the previous image is removed', async ({ page }) => {
-  await openEditor(page, 'Artworks');
+  await openCircleEditor(page, 'Artworks');
   await getButton(page, 'Add artwork').click();
   await pickFiles(getButton(page, 'Choose image'), await createImageFile());
   await expect(page.getByRole('img', { name: 'Image 1' })).toBeVisible();
@@ -212,7 +209,7 @@ test('clearing a search without results shows the loading state, not an empty ev
 });
 
 test('an editor keeps its text when a refresh removes its row from the list', async ({ page }) => {
-  await openEditor(page, 'Profile');
+  await openCircleEditor(page, 'Profile');
   await page.getByLabel('Profile text').fill('書きかけ');
   await page.route('**/participations?*', (route) =>
     route.fulfill({ json: { participations: [], totalCount: 0 } }),
@@ -226,7 +223,7 @@ test('an editor keeps its text when a refresh removes its row from the list', as
 
 test.describe('an artwork without images', () => {
   test.beforeEach(async ({ page }) => {
-    await openEditor(page, 'Artworks');
+    await openCircleEditor(page, 'Artworks');
     await getButton(page, 'Add artwork').click();
     await page.getByLabel('Title').fill('星図ノート');
   });
@@ -262,7 +259,7 @@ test.describe('an artwork without images', () => {
 
 test.describe('an added artwork', () => {
   test.beforeEach(async ({ page }) => {
-    await openEditor(page, 'Artworks');
+    await openCircleEditor(page, 'Artworks');
     await getButton(page, 'Add artwork').click();
     await page.getByLabel('Title').fill('星図ノート');
     await pickFiles(getButton(page, 'Choose image'), await createImageFile());

@@ -1,11 +1,11 @@
-import { dropNextResponse, getTopDialog, submitDialog } from '../support/console.mjs';
+import { dropNextResponse, getTopDialog, openCircleEditor, submitDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
 import { createOrganizedEvent } from '../support/organizer.mjs';
 
 const test = base.extend({
-  async circle({ server, page, openConsole }, provide) {
+  async circle({ server, openConsole }, provide) {
     const { event, administrator, organizer } = await createOrganizedEvent(server);
     await openConsole({ account: organizer, path: `/events/${event.id}/circles` });
     const { id, circleId } = event.findParticipation('星屑ランプ');
@@ -16,14 +16,12 @@ const test = base.extend({
       path: `/admin/circles/${circleId}`,
       cutPath: `/admin/participations/${id}/cut`,
       productsPath: `/admin/participations/${id}/products`,
-      openEditor: (name) =>
-        page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click(),
     });
   },
 });
 
 test('a saved profile keeps the links that were set while its dialog was open', async ({ page, circle }) => {
-  await circle.openEditor('Profile');
+  await openCircleEditor(page, 'Profile');
   await page.getByLabel('Profile text').fill('Night scenes');
   await circle.api.put(`${circle.path}/profile`, { links: ['@lamp'] });
 
@@ -39,7 +37,7 @@ test('a saved title keeps the price that was set while its dialog was open', asy
   const { products } = await circle.api.put(circle.productsPath, {
     products: [{ title: 'Book', priceYen: 500 }],
   });
-  await circle.openEditor('Products');
+  await openCircleEditor(page, 'Products');
   await page.getByLabel('Title').fill('Second edition');
   await circle.api.put(circle.productsPath, { products: [{ ...products[0], priceYen: 800 }] });
 
@@ -51,7 +49,7 @@ test('a saved title keeps the price that was set while its dialog was open', asy
 });
 
 test('an artwork that is saved again after a lost response is added once', async ({ page, circle }) => {
-  await circle.openEditor('Artworks');
+  await openCircleEditor(page, 'Artworks');
   await getButton(page, 'Add artwork').click();
   await page.getByLabel('Title').fill('Star map');
   await pickFiles(getButton(page, 'Choose image'), await createImageFile());
@@ -71,7 +69,7 @@ test('a cut that another organizer uploaded can be saved unchanged', async ({ pa
   const cutUrl = await api.uploadMedia(buffer, { purpose: 'cut', eventId: circle.eventId });
   await api.put(circle.cutPath, { cutUrl });
   await page.reload();
-  await circle.openEditor('Cut');
+  await openCircleEditor(page, 'Cut');
 
   await submitDialog(page, 'Save');
 

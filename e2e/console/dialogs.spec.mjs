@@ -1,4 +1,4 @@
-import { followSidebarLink, getTopDialog, submitDialog } from '../support/console.mjs';
+import { followSidebarLink, getTopDialog, openCircleEditor, submitDialog } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createOrganizedEvent } from '../support/organizer.mjs';
@@ -12,7 +12,7 @@ test.beforeEach(async ({ server, page, openConsole }) => {
   const { event, organizer } = await createOrganizedEvent(server);
   await openConsole({ account: organizer, path: `/events/${event.id}` });
   await followSidebarLink(page, 'Circles');
-  await getButton(page.getByRole('row', { name: '星屑ランプ' }), 'Profile').click();
+  await openCircleEditor(page, 'Profile');
   await page.getByLabel('Profile text').fill('書きかけ');
 });
 

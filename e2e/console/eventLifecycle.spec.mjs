@@ -9,6 +9,7 @@ import {
 } from '../support/console.mjs';
 import { expect, test } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
+import { RAKUTEN_HEADER } from '../support/deposits.mjs';
 import { createCsvFile } from '../support/files.mjs';
 import { listMail } from '../support/mail.mjs';
 import { jumpToResult } from '../support/map.mjs';
@@ -67,10 +68,7 @@ test('an event made in the back office shows its placed circle on the phone’s 
     await previewImport(
       page,
       'Import statement',
-      createCsvFile([
-        '取引日,入出金(円),残高(円),入出金先内容',
-        `20270110,14000,14000,${application.paymentRef} ヤマダ`,
-      ]),
+      createCsvFile([RAKUTEN_HEADER, `20270110,14000,14000,${application.paymentRef} ヤマダ`]),
     );
     await expect(getCount(page, 'Confirmed, ¥14,000')).toHaveText('1');
     await submitDialog(page, 'Import');

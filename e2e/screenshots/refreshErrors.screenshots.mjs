@@ -1,4 +1,4 @@
-import { returnToForeground } from '../support/appState.mjs';
+import { refreshUntilVisible } from '../support/appState.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
@@ -28,12 +28,7 @@ for (const { name, path, apiPath, loadedText } of SCREENS) {
 
     const json = { code: 'internal_error', message: SERVER_ERROR_MESSAGES[locale] };
     await page.route(server.url + apiPath, (route) => route.fulfill({ status: 500, json }));
-    // A return to the foreground starts no request while the previous refresh is storing its result.
-    await expect(async () => {
-      await page.evaluate(returnToForeground);
-      const retryButton = getButton(page.getByRole('alert'), createTranslator(locale)('common.retry'));
-      await expect(retryButton).toBeVisible({ timeout: 2000 });
-    }).toPass({ timeout: 30_000 });
+    await refreshUntilVisible(getButton(page.getByRole('alert'), createTranslator(locale)('common.retry')));
     await captureScreen(`${name}-refresh-failed`);
   });
 }

@@ -1,4 +1,4 @@
-import { returnToForeground } from '../support/appState.mjs';
+import { refreshUntilVisible } from '../support/appState.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
@@ -8,18 +8,10 @@ async function openSample(page, t) {
   await expect(getButton(page, t('samples.next'))).toBeVisible();
 }
 
-/** A return to the foreground starts no request while the previous refresh is storing its result. */
-function refreshUntilVisible(page, text) {
-  return expect(async () => {
-    await page.evaluate(returnToForeground);
-    await expect(getVisibleText(page, text)).toBeVisible({ timeout: 2000 });
-  }).toPass({ timeout: 30_000 });
-}
-
 /** Ends the session of `account`, and leaves the Sign in screen that the next request opens. */
 async function expireSession(page, t, account) {
   await account.api.post('/auth/logout');
-  await refreshUntilVisible(page, t('auth.sessionExpired'));
+  await refreshUntilVisible(getVisibleText(page, t('auth.sessionExpired')));
   await getButton(page, t('common.back')).click();
 }
 
@@ -33,7 +25,7 @@ test('a sample that is deleted while open', async ({ server, openApp, captureScr
   await expect(getButton(page, t('samples.next'))).toBeVisible();
 
   await account.api.delete(`/artworks/${id}`);
-  await refreshUntilVisible(page, t('samples.missingTitle'));
+  await refreshUntilVisible(getVisibleText(page, t('samples.missingTitle')));
   await captureScreen('sample-missing');
 });
 

@@ -46,6 +46,11 @@ export async function previewImport(page, buttonName, file) {
   await pickFiles(getButton(page, 'Choose file'), file);
 }
 
+/** Presses the button `name`, such as Profile, in the row of 星屑ランプ on the Circles page. */
+export function openCircleEditor(page, name) {
+  return page.getByRole('row', { name: '星屑ランプ' }).getByRole('button', { name }).click();
+}
+
 export function followSidebarLink(page, name) {
   return page.getByRole('navigation', { name: 'Menu' }).getByRole('link', { name }).click();
 }

@@ -1,5 +1,6 @@
-import { EVENT_PAGE_NAMES, getTopDialog } from '../../support/console.mjs';
+import { dispatchVisibilityChange, EVENT_PAGE_NAMES, getTopDialog } from '../../support/console.mjs';
 import { expect, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
+import { RAKUTEN_HEADER } from '../../support/deposits.mjs';
 
 function openCalendar(page, { t }, labelKey) {
   return page.getByRole('button', { name: t(labelKey) }).click();
@@ -73,11 +74,7 @@ test('applications and payments', async ({ page, steps }) => {
   await steps.pressButton('payments.import');
   await steps.capturePage('import-start');
   await steps.chooseFile(
-    [
-      '取引日,入出金(円),残高(円),入出金先内容',
-      '20270110,7000,107000,ヤマモト アオイ',
-      '20270111,-3300,103700,インサツダイ',
-    ],
+    [RAKUTEN_HEADER, '20270110,7000,107000,ヤマモト アオイ', '20270111,-3300,103700,インサツダイ'],
     'rakuten.csv',
   );
   await steps.capturePage('statement-import');
@@ -199,7 +196,7 @@ test('a failed refresh', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1/applications');
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await page.route('**/admin/events/**', (route) => route.abort());
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await dispatchVisibilityChange(page);
   await expect(page.getByText(steps.t('common.refreshFailed'))).toBeVisible();
   await steps.capturePage('refresh-failed');
 

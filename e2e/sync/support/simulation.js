@@ -14,18 +14,18 @@ import { participationIds } from './server';
 
 const STEP_COUNT = 150;
 /** Few circles, so that the phones often edit the same field. */
-const CONTESTED_IDS = participationIds.slice(0, 4);
+const SHARED_PARTICIPATION_IDS = participationIds.slice(0, 4);
 const CLOCK_ERRORS_MS = [0, 2000, 25_000, -20_000, 300_000, -300_000, YEAR_MS, -YEAR_MS];
 
-const participationId = fc.constantFrom(...CONTESTED_IDS);
+const participationId = fc.constantFrom(...SHARED_PARTICIPATION_IDS);
 const colorLabel = fc.constantFrom(...COLOR_LABELS);
-const checkFields = fc.oneof(
+const checkFieldsArbitrary = fc.oneof(
   fc.record({ memo: fc.uuid() }),
   fc.record({ colorLabel }),
   fc.record({ visited: fc.boolean() }),
   fc.constant({ checked: false }),
 );
-const itemFields = fc.oneof(
+const itemFieldsArbitrary = fc.oneof(
   fc.record({ quantity: fc.integer({ min: 1, max: 99 }) }),
   fc.record({ status: fc.constantFrom('planned', 'bought', 'missed') }),
   fc.record({ deleted: fc.boolean() }),
@@ -35,12 +35,12 @@ function defineStep(type, weight, parameters) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), phoneIndex: fc.nat(2), ...parameters }) };
 }
 
-const anyStep = fc.oneof(
+const stepArbitrary = fc.oneof(
   defineStep('check', 3, { participationId, colorLabel }),
-  defineStep('updateCheck', 6, { participationId, fields: checkFields }),
-  defineStep('reorder', 2, { order: fc.shuffledSubarray(CONTESTED_IDS) }),
+  defineStep('updateCheck', 6, { participationId, fields: checkFieldsArbitrary }),
+  defineStep('reorder', 2, { order: fc.shuffledSubarray(SHARED_PARTICIPATION_IDS) }),
   defineStep('addItem', 1, { participationId }),
-  defineStep('updateItem', 2, { itemIndex: fc.nat(1), fields: itemFields }),
+  defineStep('updateItem', 2, { itemIndex: fc.nat(1), fields: itemFieldsArbitrary }),
   defineStep('sync', 5),
   defineStep('restart', 1),
   defineStep('setClock', 1, { clockErrorMs: fc.constantFrom(...CLOCK_ERRORS_MS) }),
@@ -86,7 +86,7 @@ export async function runSimulation(phones, seed) {
     return changes;
   }
 
-  for (const step of fc.sample(anyStep, { seed, numRuns: STEP_COUNT, unbiased: true })) {
+  for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
     const phone = phones[step.phoneIndex];
     if (step.type === 'sync') phone.syncEvent();
     else if (step.type === 'restart') phone.restartApp();
