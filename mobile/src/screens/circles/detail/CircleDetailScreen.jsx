@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import CatalogStatusView from '../../../components/CatalogStatusView';
-import EmptyView from '../../../components/EmptyView';
+import MissingRecordView from '../../../components/MissingRecordView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useCatalog } from '../../../hooks/useCatalog';
@@ -18,9 +18,8 @@ export default function CircleDetailScreen({ route }) {
     <Screen>
       <ScreenHeader />
       {catalog ? (
-        <EmptyView
+        <MissingRecordView
           icon="slash"
-          tone="neutral"
           title={t('circleDetail.missingTitle')}
           message={t('circleDetail.missingMessage')}
         />

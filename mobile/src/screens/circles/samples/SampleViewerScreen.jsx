@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import EmptyView from '../../../components/EmptyView';
 import ErrorView from '../../../components/ErrorView';
+import MissingRecordView from '../../../components/MissingRecordView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SignedOutView from '../../../components/SignedOutView';
@@ -63,9 +63,8 @@ function SamplePlaceholder({ isMissing, error, onRetry }) {
 
   if (isMissing) {
     return (
-      <EmptyView
+      <MissingRecordView
         icon="eye-off"
-        tone="neutral"
         title={t('samples.missingTitle')}
         message={t('samples.missingMessage')}
       />

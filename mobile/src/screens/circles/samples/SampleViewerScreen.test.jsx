@@ -52,6 +52,15 @@ describe("an artwork on a circle's page", () => {
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
 
+  test("returns to the circle's page from Close after its deletion", async () => {
+    routes['GET /circles/1'] = createDetail([]);
+    await returnToForeground();
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('heading', { name: '星屑ランプ' })).toBeVisible();
+  });
+
   test('is removed after the session expires, if it is for adults', async () => {
     routes['GET /circles/1'] = ({ headers }) => (headers.Authorization ? UNAUTHORIZED() : createDetail([]));
 
