@@ -16,9 +16,9 @@ import { useApplication, useCancelApplication } from '../../hooks/useApplication
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { getApplicationStage, isCancellable } from '../../utils/applications/stage';
 import ApplicationDetails from './ApplicationDetails';
+import ApplicationSkeleton from './ApplicationSkeleton';
 import ApplicationTicket from './ApplicationTicket';
 import ApplicationTimeline from './ApplicationTimeline';
-import CardSkeleton from './CardSkeleton';
 import CutReplacement from './cut/CutReplacement';
 import PaymentNotice from './payment/PaymentNotice';
 import RetractReportRow from './payment/RetractReportRow';
@@ -31,7 +31,7 @@ export default function ApplicationScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={t('applications.detailTitle')} />
-      <QueryView query={applicationQuery} skeleton={<CardSkeleton heights={[320, 200]} />}>
+      <QueryView query={applicationQuery} skeleton={<ApplicationSkeleton />}>
         {(application) =>
           application ? (
             <ApplicationView
