@@ -4,15 +4,15 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 
 /** Selects one of `options`, each `{value, label, description?, icon?}`. */
-export default function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
+export default function OptionSheet({ title, options, value, onChange, onClose, ...sheetProps }) {
   function selectOption(option) {
     onClose();
     onChange(option.value);
   }
 
   return (
-    <BottomSheet onClose={onClose} {...sheetProps}>
-      <View role="radiogroup">
+    <BottomSheet title={title} onClose={onClose} {...sheetProps}>
+      <View role="radiogroup" aria-label={title}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

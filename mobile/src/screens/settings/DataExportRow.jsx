@@ -18,7 +18,7 @@ export default function DataExportRow() {
       description={t('settings.downloadDescription')}
       aria-busy={isPending}
       disabled={isPending}
-      trailing={isPending && <ActivityIndicator color={colors.action} />}
+      trailing={isPending && <ActivityIndicator aria-hidden color={colors.action} />}
       onPress={() => shareDataExport(undefined, { onError: showErrorToast })}
     />
   );
