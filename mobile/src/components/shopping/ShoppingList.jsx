@@ -5,8 +5,9 @@ import ShoppingPanel from './ShoppingPanel';
 export default function ShoppingList({ eventId, participationId }) {
   const { itemSheet, openEditor } = useItemEditor(eventId);
   return (
-    <ShoppingPanel eventId={eventId} participationId={participationId} onEditItem={openEditor}>
+    <>
+      <ShoppingPanel eventId={eventId} participationId={participationId} onEditItem={openEditor} />
       {itemSheet}
-    </ShoppingPanel>
+    </>
   );
 }
