@@ -13,21 +13,33 @@ test('a submitted application opens instead of the form', async () => {
   expect(await screen.findByText('Cancel application')).toBeVisible();
 });
 
-test('a submitted application that loads behind a deep link does not replace the linked screen', async () => {
-  const response = createDeferred();
-  const routes = { ...createRepresentativeRoutes(), 'GET /applications': () => response.promise };
-  await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
-  await screen.findByRole('heading', { name: 'Apply as circle' });
-  await openDeepLink('privacy');
+describe('a submitted application that loads behind a deep link', () => {
+  async function loadBehindDeepLink() {
+    const response = createDeferred();
+    const routes = { ...createRepresentativeRoutes(), 'GET /applications': () => response.promise };
+    await renderApp({ path: 'events/1/apply', user: TEST_USER, routes });
+    await screen.findByRole('heading', { name: 'Apply as circle' });
+    await openDeepLink('privacy');
 
-  await act(async () => response.resolve({ applications: [createSubmittedApplication()] }));
-  await waitFor(() =>
-    expect(screen.queryByText('Apply as circle', { includeHiddenElements: true })).not.toBeOnTheScreen(),
-  );
+    await act(async () => response.resolve({ applications: [createSubmittedApplication()] }));
+    await waitFor(() =>
+      expect(screen.queryByText('Apply as circle', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
+  }
 
-  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
-  await pressButton('Back');
-  expect(await screen.findByText('Cancel application')).toBeVisible();
+  test('does not replace the linked screen', async () => {
+    await loadBehindDeepLink();
+
+    expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  });
+
+  test('opens when the linked screen closes', async () => {
+    await loadBehindDeepLink();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Cancel application')).toBeVisible();
+  });
 });
 
 test('an event that takes no applications shows no form', async () => {

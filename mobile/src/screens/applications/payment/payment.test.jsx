@@ -84,24 +84,36 @@ test('the amount is copied as plain digits', async () => {
   expect(setStringAsync).toHaveBeenCalledWith('7000');
 });
 
-test('a payment that is confirmed behind a deep link does not close the linked screen', async () => {
-  const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication()] });
-  routes['POST /applications/1/pay'] = PAYMENT_INSTRUCTIONS;
-  const { sendLiveUpdate } = await renderApp({ path: 'applications/1/payment', user: TEST_USER, routes });
-  await screen.findByText('Amount');
-  await openDeepLink('privacy');
+describe('a payment that is confirmed behind a deep link', () => {
+  async function confirmBehindDeepLink() {
+    const routes = createRepresentativeRoutes({ applications: [createSubmittedApplication()] });
+    routes['POST /applications/1/pay'] = PAYMENT_INSTRUCTIONS;
+    const { sendLiveUpdate } = await renderApp({ path: 'applications/1/payment', user: TEST_USER, routes });
+    await screen.findByText('Amount');
+    await openDeepLink('privacy');
 
-  routes['GET /applications'] = {
-    applications: [createSubmittedApplication({ status: 'paid', paidAt: PAID_AT })],
-  };
-  await sendLiveUpdate({ type: 'application' });
-  await waitFor(() =>
-    expect(screen.queryByText('Amount', { includeHiddenElements: true })).not.toBeOnTheScreen(),
-  );
+    routes['GET /applications'] = {
+      applications: [createSubmittedApplication({ status: 'paid', paidAt: PAID_AT })],
+    };
+    await sendLiveUpdate({ type: 'application' });
+    await waitFor(() =>
+      expect(screen.queryByText('Amount', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
+  }
 
-  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
-  await pressButton('Back');
-  expect(await screen.findByText('¥7,000 paid')).toBeVisible();
+  test('does not close the linked screen', async () => {
+    await confirmBehindDeepLink();
+
+    expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  });
+
+  test('shows its receipt when the linked screen closes', async () => {
+    await confirmBehindDeepLink();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('¥7,000 paid')).toBeVisible();
+  });
 });
 
 test('a rejected application shows the refund that is due', async () => {
