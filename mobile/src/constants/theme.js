@@ -29,7 +29,7 @@ export const TONES = {
   danger: { background: 'dangerTint', foreground: 'danger' },
 };
 
-/** The opacity of a blocked circle or a visited check. */
+/** The opacity of a dimmed image, and of a tile whose action is pending or unavailable. */
 export const DIMMED_OPACITY = 0.5;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -58,7 +58,7 @@ const jakartaSemiBold = { fontFamily: 'PlusJakartaSans_600SemiBold', fontWeight:
 /** Limits on the phone's text size setting: for all text, and for text in a bar or pill that cannot grow. */
 export const MAX_FONT_SCALE = 2;
 export const FIXED_HEIGHT_MAX_FONT_SCALE = 1.3;
-/** The limit at which a title or a tile's label still fits on one line at 320 pt. */
+/** The limit at which a title, a figure or a short label still fits on one line at 320 pt. */
 export const FIXED_WIDTH_MAX_FONT_SCALE = 1.15;
 
 export const typography = {

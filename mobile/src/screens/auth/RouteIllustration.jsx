@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { radii } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
-/** On a shorter screen the form needs the room. */
+/** In a shorter window the form needs the full height. */
 const MIN_WINDOW_HEIGHT = 760;
 const TABLE_SIZE = 20;
 const COLUMN_OFFSETS = [-6, 16, 74, 96, 154, 176, 234, 256, 314, 336];

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Panel from '../../components/Panel';
 import ProgressBar from '../../components/ProgressBar';
-import { spacing } from '../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useShoppingItems } from '../../hooks/useShoppingItems';
 import { calculateTotals, listItemsOfChecks } from '../../utils/shoppingTotals';
 
@@ -36,7 +36,7 @@ export default function ChecksSummary({ eventId, checks }) {
 function Figure({ label, value }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <AppText variant="title" maxFontSizeMultiplier={1.15}>
+      <AppText variant="title" maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}>
         {value}
       </AppText>
       <AppText variant="footnote" color="textSecondary">

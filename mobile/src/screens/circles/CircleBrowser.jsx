@@ -28,7 +28,7 @@ export default function CircleBrowser({ catalog, savedAt, refreshError, onRefres
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((scroll) => scrollOffset.set(scroll.contentOffset.y));
 
-  // During a search the banner gives its room to the results, which share the screen with the keyboard.
+  // The banner is hidden during a search, because the keyboard reduces the height of the results.
   const hasBanner = filters.query === '';
   const collapseDistance = hasBanner ? BANNER_COLLAPSE_DISTANCE : 0;
   const bannerHeight = insets.top + sizes.header + collapseDistance;

@@ -14,7 +14,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useNow';
 
 /** The banner has a fixed height, and its title shares one row with the button. */
-const MAX_FONT_SCALE = 1.1;
+const BANNER_MAX_FONT_SCALE = 1.1;
 
 /** @param {{event: import('@meguri/common/schema').Event}} props */
 export default function EventBanner({ event }) {
@@ -38,11 +38,16 @@ export default function EventBanner({ event }) {
             variant="title"
             color="onImage"
             numberOfLines={3}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
           >
             {event.name}
           </AppText>
-          <AppText variant="caption" color="onImage" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="onImage"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
+          >
             {formatEventDates(event, i18n.language)}
           </AppText>
         </View>
@@ -51,7 +56,7 @@ export default function EventBanner({ event }) {
             variant="onImage"
             isCompact
             label={t('events.apply')}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
             style={styles.apply}
             onPress={openApplication}
           />

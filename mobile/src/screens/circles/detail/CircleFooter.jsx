@@ -4,13 +4,10 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import ScreenFooter from '../../../components/ScreenFooter';
 import StarIcon from '../../../components/StarIcon';
-import { spacing } from '../../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useCheckToggle } from '../../../hooks/useCheckToggle';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-
-/** Larger labels would wrap, because the two buttons share one row. */
-const MAX_LABEL_SCALE = 1.15;
 
 export default function CircleFooter({ eventId, entry }) {
   const { t } = useTranslation();
@@ -33,7 +30,7 @@ export default function CircleFooter({ eventId, entry }) {
         aria-label={t('circleDetail.showOnMap')}
         disabled={!entry.spaceCode}
         style={isNarrow ? styles.narrowButton : styles.button}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
         onPress={showOnMap}
       />
       <Button
@@ -42,7 +39,7 @@ export default function CircleFooter({ eventId, entry }) {
         leading={<StarIcon size={18} color={colors.onAction} isFilled={Boolean(check)} />}
         label={t(check ? 'circleDetail.checked' : 'circleDetail.check')}
         style={styles.button}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}
         onPress={toggleCheck}
       />
     </ScreenFooter>

@@ -2,7 +2,7 @@ import { LABEL_COLORS } from '@meguri/common/colors';
 import { useTheme } from '../../../context/ThemeContext';
 import MergedPath from './MergedPath';
 
-const DIMMED_OPACITY = 0.32;
+const DIMMED_FILL_OPACITY = 0.32;
 
 /** The checks in their label colors, and the selection around them. */
 export default function CheckLayers({ scene }) {
@@ -19,7 +19,7 @@ export default function CheckLayers({ scene }) {
           testID={`map-checks-${key}`}
           d={path}
           fill={LABEL_COLORS[colorLabel]}
-          fillOpacity={isDimmed ? DIMMED_OPACITY : 1}
+          fillOpacity={isDimmed ? DIMMED_FILL_OPACITY : 1}
           stroke={colors.background}
           strokeWidth={outlineWidth}
         />

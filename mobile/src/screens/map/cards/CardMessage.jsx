@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import { radii, spacing } from '../../../constants/theme';
+import { FIXED_WIDTH_MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 
 /** An empty state that is small enough to leave the map visible. */
@@ -13,7 +13,7 @@ export default function CardMessage({ icon, title, message, trailing }) {
         <Icon name={icon} size={20} color="action" />
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={FIXED_WIDTH_MAX_FONT_SCALE}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -8,7 +8,7 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import CircleSummary from './CircleSummary';
 import { useNextStopActions } from './useNextStopActions';
 
-/** In a short window, the buttons are beside the text to leave room for the map. */
+/** In a short window, the buttons are beside the text, so that the card covers less of the map. */
 export default function NextStopCard({ event, checks, stops, onShowStop }) {
   const { t } = useTranslation();
   const { markVisited, postponeStop } = useNextStopActions({ eventId: event.id, checks, stops, onShowStop });
