@@ -5,7 +5,7 @@ import {
   createRepresentativeRoutes,
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
-import { changeAppState } from '../../../../test/deviceEvents';
+import { resumeApp } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -25,11 +25,6 @@ function createDetail(artworks) {
   return { id: 1, bio: '', links: [], iconUrl: null, products: [], artworks, withheldAdultCount: 0 };
 }
 
-async function returnToForeground() {
-  await changeAppState('background');
-  await changeAppState('active');
-}
-
 describe("an artwork on a circle's page", () => {
   let routes;
 
@@ -47,14 +42,14 @@ describe("an artwork on a circle's page", () => {
   test('is removed after its deletion', async () => {
     routes['GET /circles/1'] = createDetail([]);
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
 
   test("returns to the circle's page from Close after its deletion", async () => {
     routes['GET /circles/1'] = createDetail([]);
-    await returnToForeground();
+    await resumeApp();
 
     await pressButton('Close');
 
@@ -64,7 +59,7 @@ describe("an artwork on a circle's page", () => {
   test('is removed after the session expires, if it is for adults', async () => {
     routes['GET /circles/1'] = ({ headers }) => (headers.Authorization ? UNAUTHORIZED() : createDetail([]));
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('No longer available', { includeHiddenElements: true })).toBeTruthy();
   });
@@ -72,7 +67,7 @@ describe("an artwork on a circle's page", () => {
   test('is removed after its representative is blocked on another phone', async () => {
     routes['GET /blocks'] = { blocks: [{ userId: 'other', displayName: 'Yuu', circleId: 1 }] };
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
@@ -81,7 +76,7 @@ describe("an artwork on a circle's page", () => {
     await pressControl('radio', 'Video sample');
     routes['GET /circles/1'] = createDetail([{ ...ARTWORK, videoUrl: null }]);
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('Page 1 of 2')).toBeVisible();
   });
@@ -113,7 +108,7 @@ describe("the user's own circle", () => {
     await pressButton(/^Night pages/);
     routes['GET /me/artworks'] = { artworks: [] };
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
@@ -123,7 +118,7 @@ describe("the user's own circle", () => {
     await screen.findByText('Page 1 of 2');
     routes['GET /me/artworks'] = UNAUTHORIZED;
 
-    await returnToForeground();
+    await resumeApp();
 
     await waitFor(() =>
       expect(screen.queryByText('Page 1 of 2', { includeHiddenElements: true })).toBeNull(),
