@@ -9,6 +9,8 @@ use crate::events::EventRow;
 use crate::language::LocalizedText;
 use crate::tables::values::{CellResult, fold_width, parse_date, parse_integer};
 
+const DAY_SEPARATORS: [char; 3] = [',', '、', '・'];
+
 #[derive(Clone, Copy)]
 pub struct EventDays {
     pub start_date: NaiveDate,
@@ -42,8 +44,8 @@ impl EventDays {
 
     /// Accepts one or more days, as in `1, 2`. An empty cell means every day.
     pub fn parse_day_list(self, text: &str) -> CellResult<BTreeSet<i32>> {
-        let folded_text = fold_width(text);
-        let parsed_days = split_day_list(&folded_text).map(|day_text| self.parse_day(day_text.trim()));
+        let list_text = remove_parenthesized_text(&fold_width(text));
+        let parsed_days = list_text.split(DAY_SEPARATORS).map(|day_text| self.parse_day(day_text.trim()));
         let days: BTreeSet<i32> = parsed_days.flatten_ok().try_collect()?;
         Ok(if days.is_empty() { (1..=self.day_count).collect() } else { days })
     }
@@ -63,22 +65,29 @@ impl EventDays {
     }
 }
 
-/// Splits `folded_text` at the separators outside parentheses: `2日目(月・祝)` is one day.
-/// It scans from the end, so that an unclosed `(` does not hide the days after it.
-fn split_day_list(folded_text: &str) -> impl Iterator<Item = &str> {
-    let mut is_in_parentheses = false;
-    folded_text.rsplit(move |character| {
-        if matches!(character, '(' | ')') {
-            is_in_parentheses = character == ')';
+/// Empties each pair of parentheses: `2日目(月・祝)` becomes `2日目()`. The text after an unclosed `(` stays,
+/// because it can name another day.
+fn remove_parenthesized_text(folded_text: &str) -> String {
+    let mut output = String::new();
+    let mut content_offsets = Vec::new();
+    for character in folded_text.chars() {
+        if character == ')'
+            && let Some(content_offset) = content_offsets.pop()
+        {
+            output.truncate(content_offset);
         }
-        !is_in_parentheses && matches!(character, ',' | '、' | '・')
-    })
+        output.push(character);
+        if character == '(' {
+            content_offsets.push(output.len());
+        }
+    }
+    output
 }
 
 /// Lists the words with a number or a range mark, except a time of day and any text in parentheses.
 fn list_day_words(text: &str) -> Vec<String> {
-    let folded_text = fold_width(text);
-    let words = folded_text.split(['(', ')']).step_by(2).flat_map(str::split_whitespace);
+    let remaining_text = remove_parenthesized_text(&fold_width(text));
+    let words = remaining_text.split(['(', ')']).flat_map(str::split_whitespace);
     let is_number_or_range_mark =
         |character: char| character.is_numeric() || ['~', '〜'].contains(&character);
     words
@@ -125,6 +134,21 @@ mod tests {
     fn unclosed_parenthesis_does_not_hide_the_next_day() {
         assert_eq!(build_days().parse_day_list("1日目（金、2日目（土）"), Ok([1, 2].into()));
         assert_eq!(build_days().parse_day_list("Day 1 (Fri, Day 2"), Ok([1, 2].into()));
+    }
+
+    #[test]
+    fn second_day_after_an_unclosed_parenthesis_is_refused() {
+        for text in ["1日目（金 2日目（土）", "1日目（金〜2日目（土）", "1日目（金、2日目（土）"]
+        {
+            assert!(parse_day(text).is_err(), "{text}");
+        }
+    }
+
+    #[test]
+    fn nested_parentheses_belong_to_one_day() {
+        for text in ["1日目（祝・8/14（金））", "1日目（8/14（金）・祝）"] {
+            assert_eq!(build_days().parse_day_list(text), Ok([1].into()), "{text}");
+        }
     }
 
     #[test]
