@@ -29,8 +29,22 @@ pub fn clean_cell(text: &str) -> String {
     let is_combining_mark = |character| matches!(character, '\u{300}'..='\u{36F}' | '\u{3099}' | '\u{309A}');
     let lines = text.split(['\n', '\r', '\t', '\u{A0}']).map(|line| line.trim_matches(is_padding));
     let joined_text = lines.filter(|line| !line.is_empty()).join(" ");
-    // NFC is not applied to all text, because it also replaces the variant kanji that names use, such as U+FA19.
-    if joined_text.contains(is_combining_mark) { joined_text.nfc().collect() } else { joined_text }
+    if joined_text.contains(is_combining_mark) { compose_marks(&joined_text) } else { joined_text }
+}
+
+/// Applies NFC except to the variant kanji that names use, such as U+FA19, which it would replace.
+fn compose_marks(text: &str) -> String {
+    let is_variant_kanji =
+        |character: &char| matches!(character, '\u{F900}'..='\u{FAFF}' | '\u{2F800}'..='\u{2FA1F}');
+    let mut output = String::new();
+    for (is_variant, characters) in &text.chars().chunk_by(is_variant_kanji) {
+        if is_variant {
+            output.extend(characters);
+        } else {
+            output.extend(characters.nfc());
+        }
+    }
+    output
 }
 
 pub struct Table<'a> {

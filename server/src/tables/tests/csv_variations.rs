@@ -98,6 +98,11 @@ fn variant_kanji_is_kept() {
 }
 
 #[test]
+fn variant_kanji_is_kept_beside_a_separate_voicing_mark() {
+    assert_eq!(read_rows("name\n\u{FA19}田やまた\u{3099}"), ["\u{FA19}田やまだ|"]);
+}
+
+#[test]
 fn quotes_inside_values_are_kept() {
     let text = "name\n\"\"\"Moon\"\", \"\"Sun\"\"\"\n12\" Records\n";
 
