@@ -2,6 +2,7 @@ use std::io::stdin;
 
 use anyhow::Context;
 use clap::Args;
+use serde_json::json;
 
 use crate::auth::{PasswordHasher, SignUpRequest};
 use crate::config::DatabaseConfig;
@@ -9,7 +10,7 @@ use crate::database::Database;
 use crate::database::migrations::require_current_schema;
 use crate::language::Language;
 use crate::users::{self, NewUser};
-use crate::validation::validate_input;
+use crate::validation::parse_input;
 
 #[derive(Args)]
 pub struct CreateAdminArguments {
@@ -28,8 +29,11 @@ pub struct CreateAdminArguments {
 pub async fn create_admin(arguments: CreateAdminArguments) -> anyhow::Result<()> {
     require_current_schema(&arguments.database.database_url)?;
     let password = stdin().lines().next().context("expected the password on standard input")??;
-    let request = SignUpRequest { email: arguments.email, password, display_name: arguments.display_name };
-    validate_input(&request)?;
+    let request: SignUpRequest = parse_input(json!({
+        "email": arguments.email,
+        "password": password,
+        "displayName": arguments.display_name,
+    }))?;
 
     let new_user = NewUser {
         email: Some(request.email),

@@ -60,13 +60,9 @@ pub fn parse_input<T: DeserializeOwned + Validate>(json: Value) -> ApiResult<T> 
         );
         return Err(build_field_error(&path, text));
     }
-    let input = serde_path_to_error::deserialize(json).map_err(convert_deserialization_error)?;
-    validate_input(&input)?;
+    let input: T = serde_path_to_error::deserialize(json).map_err(convert_deserialization_error)?;
+    input.validate().map_err(|errors| convert_validation_errors(&errors))?;
     Ok(input)
-}
-
-pub fn validate_input(input: &impl Validate) -> ApiResult<()> {
-    input.validate().map_err(|errors| convert_validation_errors(&errors))
 }
 
 /// Builds the error of a `#[validate(custom(...))]` function.
