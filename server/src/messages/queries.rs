@@ -15,6 +15,15 @@ pub fn find_message(connection: &mut PgConnection, message_id: MessageId) -> Api
     Ok(messages::table.find(message_id).select(MessageRow::as_select()).first(connection)?)
 }
 
+/// Reads a message and locks it until the transaction ends.
+pub fn lock_message(connection: &mut PgConnection, message_id: MessageId) -> ApiResult<MessageRow> {
+    Ok(messages::table
+        .find(message_id)
+        .select(MessageRow::as_select())
+        .for_no_key_update()
+        .first(connection)?)
+}
+
 /// A message to another user's circle is `NotFound`.
 pub(super) fn require_representative(
     connection: &mut PgConnection,
@@ -70,11 +79,7 @@ pub(super) fn insert_reply(
     message_id: MessageId,
     body: &str,
 ) -> ApiResult<Message> {
-    let stored_row: MessageRow = messages::table
-        .find(message_id)
-        .select(MessageRow::as_select())
-        .for_no_key_update()
-        .first(connection)?;
+    let stored_row = lock_message(connection, message_id)?;
     match stored_row.reply_body.as_deref() {
         Some(reply_body) if reply_body == body => return attach_author_name(connection, stored_row),
         Some(_) => return Err(errors::already_replied()),

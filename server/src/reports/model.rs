@@ -103,6 +103,12 @@ pub struct ReportRow {
 }
 
 impl ReportRow {
+    /// The replies to one message share a `target_id`, so only this text tells a new reply from a deleted one.
+    pub fn get_reply_text(&self) -> Option<&str> {
+        let content = self.content.as_ref()?;
+        (self.target_type == ReportTargetType::Reply).then_some(&content.text)
+    }
+
     pub fn list_media_urls(&self) -> Vec<String> {
         self.content
             .iter()

@@ -68,7 +68,7 @@ pub fn find_report(connection: &mut PgConnection, report_id: ReportId) -> ApiRes
 
 /// Locks every open report of the target of `report`, which must be one of them.
 pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportRow>> {
-    let open_reports: Vec<ReportRow> = reports::table
+    let mut open_reports: Vec<ReportRow> = reports::table
         .filter(reports::target_type.eq(report.target_type))
         .filter(reports::target_id.eq(report.target_id))
         .filter(reports::status.eq(ReportStatus::Open))
@@ -76,6 +76,7 @@ pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> A
         .select(ReportRow::as_select())
         .for_update()
         .load(connection)?;
+    open_reports.retain(|open_report| open_report.get_reply_text() == report.get_reply_text());
     if !open_reports.iter().any(|open_report| open_report.id == report.id) {
         return Err(errors::report_already_resolved());
     }

@@ -17,7 +17,7 @@ use crate::ids::{ArtworkId, CircleId};
 use crate::mail::enqueue_mail;
 use crate::media::{delete_media_unless_referenced, record_taken_down_images};
 use crate::messages::MessageId;
-use crate::messages::queries::{delete_message, delete_reply, find_message};
+use crate::messages::queries::{delete_message, delete_reply, lock_message};
 use crate::schema::{circles, participations, products};
 use crate::users::queries::lock_user;
 
@@ -65,8 +65,11 @@ fn delete_target(connection: &mut PgConnection, report: &ReportRow) -> ApiResult
     match report.target_type {
         ReportTargetType::Message => delete_message(connection, MessageId(report.target_id)),
         ReportTargetType::Reply => {
-            let message = find_message(connection, MessageId(report.target_id))?;
-            message.reply_body.ok_or(ApiError::NotFound)?;
+            let message = lock_message(connection, MessageId(report.target_id))?;
+            let reply_body = message.reply_body.ok_or(ApiError::NotFound)?;
+            if report.get_reply_text() != Some(&reply_body) {
+                return Err(ApiError::NotFound);
+            }
             delete_reply(connection, message.id)
         }
         ReportTargetType::Artwork => delete_artwork(connection, ArtworkId(report.target_id)),
