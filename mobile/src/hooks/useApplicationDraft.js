@@ -2,7 +2,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
 import { copyIntoDraft, startApplication, updateDraft } from '../services/applications';
 import { readStoredDraft, writeStoredDraft } from '../services/draftStorage';
-import { requireCurrentTerms } from '../services/events';
 import { getCircleInfo } from '../utils/circleInfo';
 import { useApplicationMutation } from './useApplications';
 import { useSaveOwnCircle } from './useOwnCircle';
@@ -39,10 +38,9 @@ export function useDraftPersistence(eventId, draft) {
 export function useSaveDraft({ event, circle, application }) {
   const saveCircle = useSaveOwnCircle(getCircleInfo(circle));
   return useApplicationMutation(async (api, changes) => {
-    if (changes.termsAccepted) await requireCurrentTerms(api, event);
     if (!circle && !application) await saveCircle.mutateAsync(changes.snapshot);
     const { id } = application ?? (await startApplication(api, event.id));
-    return updateDraft(api, id, changes);
+    return updateDraft(api, id, changes.termsAccepted ? { ...changes, expectedTerms: event.terms } : changes);
   });
 }
 

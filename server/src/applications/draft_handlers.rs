@@ -5,7 +5,6 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::drafts::{self, DraftChanges, StartedApplication};
-use super::handlers::change_own_application;
 use super::queries;
 use super::response::{Application, load_application};
 use crate::auth::CurrentUser;
@@ -79,10 +78,14 @@ pub async fn update_draft(
     application_id: web::Path<ApplicationId>,
     input: ValidJson<DraftChanges>,
 ) -> ApiResult<web::Json<Application>> {
-    change_own_application(&state, user.id, *application_id, move |connection, draft| {
-        drafts::update_draft(connection, user.id, draft, input.into_inner())
-    })
-    .await
+    let application = state
+        .database
+        .write(move |connection| {
+            let row = drafts::update_draft(connection, user.id, *application_id, input.into_inner())?;
+            load_application(connection, row)
+        })
+        .await?;
+    Ok(web::Json(application))
 }
 
 /// Copy the snapshot and the cut of a past application into a draft.

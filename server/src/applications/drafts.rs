@@ -5,6 +5,7 @@ use serde::{Deserialize, Deserializer};
 use utoipa::ToSchema;
 use validator::Validate;
 
+use super::consent::require_current_terms;
 use super::notifications::save_and_notify;
 use super::rules::check_may_apply;
 use super::status::ApplicationAction;
@@ -38,6 +39,9 @@ pub struct DraftChanges {
     #[validate(length(max = 1000))]
     notes: Option<String>,
     terms_accepted: Option<bool>,
+    /// The terms that the user saw, sent with a consent. If the event's terms differ, the request is 409
+    /// `terms_changed` and saves nothing.
+    expected_terms: Option<String>,
 }
 
 /// Distinguishes `null`, which becomes `Some(None)`, from an omitted field.
@@ -79,9 +83,14 @@ pub fn start_application(
 pub fn update_draft(
     connection: &mut PgConnection,
     user_id: UserId,
-    mut draft: ApplicationRow,
+    application_id: ApplicationId,
     changes: DraftChanges,
 ) -> ApiResult<ApplicationRow> {
+    let event_id = queries::find_own_application(connection, user_id, application_id)?.event_id;
+    if let Some(expected_terms) = &changes.expected_terms {
+        require_current_terms(connection, event_id, expected_terms)?;
+    }
+    let mut draft = queries::lock_application(connection, application_id)?;
     draft.apply_action(ApplicationAction::Edit)?;
     if let Some(Some(cut_url)) = &changes.cut_url {
         let event = find_event(connection, draft.event_id)?;

@@ -92,6 +92,16 @@ pub fn terms_not_accepted() -> ApiError {
     .with_field("termsAccepted")
 }
 
+pub fn terms_changed() -> ApiError {
+    ApiError::conflict(
+        "terms_changed",
+        LocalizedText::new(
+            "The organizer has changed the terms. Read them and agree again.",
+            "主催者が参加規約を変更しました。内容を確認して、もう一度同意してください。",
+        ),
+    )
+}
+
 pub fn fee_changed(fee_yen: i32) -> ApiError {
     let fee = format_yen(fee_yen);
     ApiError::conflict(

@@ -1,3 +1,4 @@
+mod consent;
 mod cuts;
 mod decisions;
 mod drafts;

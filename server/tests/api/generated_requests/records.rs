@@ -132,7 +132,8 @@ async fn create_operation_values(
     let file_name = image_url.trim_start_matches("/media/");
 
     json!({
-        "update_draft": draft, "copy_past_application": draft, "submit_application": draft,
+        "update_draft": { "applicationId": draft["applicationId"], "expectedTerms": "Follow the staff's instructions." },
+        "copy_past_application": draft, "submit_application": draft,
         "decide_applications": { "applicationIds": [app.create_paid_application(event_id).await.id] },
         "mark_application_refunded": { "applicationId": rejected.id },
         "replace_application_cut": { "applicationId": accepted.id },
