@@ -18,42 +18,47 @@ function ReportedMedia({ imageUrls, videoUrl }) {
   const [failedUrls, setFailedUrls] = useState([]);
   const addFailedUrl = (url) => setFailedUrls((urls) => [...urls, url]);
   return (
-    <div className="flex flex-wrap items-start gap-2 empty:hidden">
-      {imageUrls.map((url, index) => (
-        <a key={index} href={url} target="_blank" rel="noreferrer" hidden={failedUrls.includes(url)}>
-          <img
-            src={getThumbnailUrl(url)}
-            alt={t('reports.image', { number: index + 1 })}
-            loading="lazy"
+    <>
+      <div className="flex flex-wrap gap-2 empty:hidden">
+        {imageUrls.map(
+          (url, index) =>
+            !failedUrls.includes(url) && (
+              <a key={index} href={url} target="_blank" rel="noreferrer">
+                <img
+                  src={getThumbnailUrl(url)}
+                  alt={t('reports.image', { number: index + 1 })}
+                  loading="lazy"
+                  className="h-32 rounded-lg object-contain"
+                  onError={() => addFailedUrl(url)}
+                />
+              </a>
+            ),
+        )}
+        {videoUrl && !failedUrls.includes(videoUrl) && (
+          <video
+            src={videoUrl}
+            controls
+            preload="metadata"
             className="h-32 rounded-lg"
-            onError={() => addFailedUrl(url)}
+            onError={() => addFailedUrl(videoUrl)}
           />
-        </a>
-      ))}
-      {videoUrl && !failedUrls.includes(videoUrl) && (
-        <video
-          src={videoUrl}
-          controls
-          preload="metadata"
-          className="h-32 rounded-lg"
-          onError={() => addFailedUrl(videoUrl)}
-        />
-      )}
+        )}
+      </div>
+      {failedUrls.length > 0 && <Notice tone="warning">{t('reports.mediaUnavailable')}</Notice>}
       {videoUrl && (
-        <a download href={videoUrl} className="link inline-flex items-center gap-1.5 self-center">
+        <a download href={videoUrl} className="link flex items-center gap-1.5 self-start">
           <DownloadIcon size={16} />
           {t('reports.downloadVideo')}
         </a>
       )}
-      {failedUrls.length > 0 && <Notice tone="warning">{t('reports.mediaUnavailable')}</Notice>}
-    </div>
+    </>
   );
 }
 
 /** @param {{content: import('@meguri/common/schema').ReportedContent, showsMedia: boolean}} props */
 function ReportedContent({ content: { title, text, imageUrls, videoUrl }, showsMedia }) {
   return (
-    <blockquote className="space-y-2 rounded-xl bg-fill p-4 whitespace-pre-line">
+    <blockquote className="flex flex-col gap-3 rounded-xl bg-fill p-4 whitespace-pre-line">
       {title && <p className="font-semibold">{title}</p>}
       {text && <p>{text}</p>}
       {showsMedia && <ReportedMedia imageUrls={imageUrls} videoUrl={videoUrl} />}
