@@ -214,3 +214,13 @@ test('the refund of a rejected application is recorded', async ({ server, page, 
 
   await expect(page.getByText('¥7,000 of it refunded')).toBeVisible();
 });
+
+test('"Clear filters" also clears the payment filter of the unpaid list', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+  await page.getByRole('combobox', { name: 'Payment' }).selectOption('Overdue');
+  await page.getByRole('searchbox').fill('月夜');
+
+  await getButton(page, 'Clear filters').click();
+
+  await expect(page.getByRole('combobox', { name: 'Payment' })).toHaveValue('');
+});

@@ -20,6 +20,11 @@ export default function PaymentList({ initialFilters, paymentSelect, amountColum
   const updateFilters = (changes) => setFilters({ ...filters, page: 1, ...changes });
   const query = useApplications(useCurrentEvent().id, filters);
 
+  function clearFilters() {
+    // A select without `emptyLabel` always has a value.
+    updateFilters({ query: '', payment: paymentSelect.emptyLabel ? undefined : filters.payment });
+  }
+
   const columns = [
     { header: t('applications.reference'), renderCell: ({ paymentRef }) => paymentRef ?? '–' },
     {
@@ -66,13 +71,7 @@ export default function PaymentList({ initialFilters, paymentSelect, amountColum
         columns={columns}
         page={filters.page}
         onPageChange={(page) => updateFilters({ page })}
-        emptyView={
-          filters.query ? (
-            <NoResultsView query={filters.query} onClear={() => updateFilters({ query: '' })} />
-          ) : (
-            emptyView
-          )
-        }
+        emptyView={filters.query ? <NoResultsView query={filters.query} onClear={clearFilters} /> : emptyView}
       />
     </>
   );
