@@ -68,6 +68,12 @@ test('an XLSX file is imported', async ({ page }) => {
   await expect(page.getByRole('row', { name: '𠮷田文庫 Day 2 East B-01a' })).toBeVisible();
 });
 
+test('the preview of an XLSX file does not ask for a text encoding', async ({ page }) => {
+  await previewImport(page, 'Import circle list', WORKBOOK_PATH);
+
+  await expect(page.getByRole('status').filter({ hasText: '𠮷田文庫' })).not.toContainText('encoding');
+});
+
 test('a confirmed rename keeps the circle’s ID', async ({ server, page, event }) => {
   await previewImport(page, 'Import circle list', createCsvFile([...FIRST_TWO_CIRCLES, '山と紅茶,1,B-03ab']));
 

@@ -17,6 +17,14 @@ export async function readTableUpload(file, encoding) {
 }
 
 /**
+ * An XLSX workbook has no text encoding to choose.
+ * @param {TableUpload} upload
+ */
+export function isWorkbook({ fileName }) {
+  return /\.xlsx$/i.test(fileName);
+}
+
+/**
  * Posts a CSV or XLSX file as the request body.
  * @param {TableUpload} upload
  */

@@ -3,7 +3,7 @@ import { DownloadIcon, FileSpreadsheetIcon, UploadIcon } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE, MAX_TABLE_MEGABYTES } from '../../constants/limits';
-import { readTableUpload } from '../../services/uploads';
+import { isWorkbook, readTableUpload } from '../../services/uploads';
 import FilterSelect from '../FilterSelect';
 import Notice from '../Notice';
 import FileButton from './FileButton';
@@ -59,7 +59,7 @@ export default function TableFileField({ templateName, hint, upload, defaultEnco
           <p className="font-semibold wrap-anywhere">{upload?.fileName ?? t('imports.dropHint')}</p>
           <p className="caption">{t('imports.previewHint')}</p>
         </div>
-        {upload && !/\.xlsx$/i.test(upload.fileName) && (
+        {upload && !isWorkbook(upload) && (
           <FilterSelect
             label={t('imports.encoding')}
             values={Object.keys(ENCODING_NAMES)}

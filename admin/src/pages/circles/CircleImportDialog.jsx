@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ImportDialog from '../../components/dialogs/ImportDialog';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { importCircles } from '../../services/circles';
+import { isWorkbook } from '../../services/uploads';
 import CircleListReport from './CircleListReport';
 
 export default function CircleImportDialog({ onClose }) {
@@ -36,7 +37,12 @@ export default function CircleImportDialog({ onClose }) {
         withdrawals.length > 0 && t('circles.confirmWithdrawals', { count: withdrawals.length })
       }
       renderReport={(report) => (
-        <CircleListReport report={report} renamedIds={renamedIds} onRenamedIdsChange={setRenamedIds} />
+        <CircleListReport
+          report={report}
+          hasEncoding={!isWorkbook(upload)}
+          renamedIds={renamedIds}
+          onRenamedIdsChange={setRenamedIds}
+        />
       )}
       onClose={onClose}
     />

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { joinCaption } from '../../utils/text';
 
 /** @param {{report: import('@meguri/common/schema').CircleListReport, renamedIds: number[]}} props */
-export default function CircleListReport({ report, renamedIds, onRenamedIdsChange }) {
+export default function CircleListReport({ report, hasEncoding, renamedIds, onRenamedIdsChange }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
 
@@ -46,7 +46,7 @@ export default function CircleListReport({ report, renamedIds, onRenamedIdsChang
         ]}
       />
       <Notice>
-        <p>{t('circles.checkNames')}</p>
+        <p>{hasEncoding ? t('circles.checkNames') : t('circles.sampleNames')}</p>
         <p className="my-1 font-semibold text-text">{report.sampleNames.join(' / ')}</p>
         <p className="caption">
           {t('circles.columnsRead', {
