@@ -59,7 +59,7 @@ export default function PlacementEditor({ layout }) {
   }
 
   return (
-    <div className="grid grid-cols-1 gap-4 md:h-[max(34rem,calc(100dvh-9.5rem))] md:grid-cols-[18rem_minmax(0,1fr)] md:grid-rows-1 xl:grid-cols-[21rem_minmax(0,1fr)]">
+    <div className="grid grid-cols-1 gap-4 md:h-[max(34rem,calc(100dvh-17rem))] md:grid-cols-[18rem_minmax(0,1fr)] md:grid-rows-1 lg:h-[max(34rem,calc(100dvh-13rem))] xl:h-[max(34rem,calc(100dvh-9.5rem))] xl:grid-cols-[21rem_minmax(0,1fr)]">
       <div ref={listRef} tabIndex={-1} className="card flex max-h-128 flex-col overflow-hidden md:max-h-none">
         <QueryView query={query}>
           {(placements) => (

@@ -21,7 +21,7 @@ export default function PlacementMap({
       getSpaceStyle={getSpaceStyle}
       getCircleName={({ id }) => placementsBySpaceId.get(id)?.circleName}
       onClick={({ space }) => space && onSpaceClick(space)}
-      className="min-h-80 flex-1 max-md:min-h-120"
+      className="min-h-56 flex-1 max-md:min-h-120"
     />
   );
 }
