@@ -13,10 +13,14 @@ function RequestStatus({ request, nowMs }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormat();
   if (request.status === 'done')
-    return joinCaption(
-      t('deletionRequests.statuses.done'),
-      request.completedByName,
-      formatTimestamp(request.completedAt),
+    return (
+      <span className="wrap-anywhere whitespace-normal">
+        {joinCaption(
+          t('deletionRequests.statuses.done'),
+          request.completedByName,
+          formatTimestamp(request.completedAt),
+        )}
+      </span>
     );
 
   const dayCount = Math.max(0, Math.floor((nowMs - Date.parse(request.requestedAt)) / MILLISECONDS_PER_DAY));
