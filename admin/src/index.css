@@ -78,6 +78,10 @@
     /* Safari on iOS zooms the page when a focused input's text is under 16 px. */
     @apply pointer-coarse:text-base;
   }
+  .input[readonly] {
+    @apply border-border bg-fill text-text-secondary;
+  }
+
   textarea.input {
     @apply field-sizing-content max-h-96 min-h-24 resize-y leading-relaxed;
     word-break: normal;
