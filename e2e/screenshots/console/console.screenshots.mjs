@@ -1,5 +1,5 @@
 import { dispatchVisibilityChange, EVENT_PAGE_NAMES, getTopDialog } from '../../support/console.mjs';
-import { expect, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
+import { expect, NARROW_VIEWPORT, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
 import { RAKUTEN_HEADER } from '../../support/deposits.mjs';
 
 function openCalendar(page, { t }, labelKey) {
@@ -159,7 +159,7 @@ test('a new event with the longest name', async ({ server, steps }) => {
 });
 
 test('narrow screen', async ({ page, steps }) => {
-  await page.setViewportSize({ width: 360, height: 780 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await steps.openAs(TEST_LOGINS.organizer, '/events/1');
   await captureEventPages(steps, 1, '-narrow');
   await openCalendar(page, steps, 'settings.endDate');
@@ -200,7 +200,7 @@ test('a failed refresh', async ({ page, steps }) => {
   await expect(page.getByText(steps.t('common.refreshFailed'))).toBeVisible();
   await steps.capturePage('refresh-failed');
 
-  await page.setViewportSize({ width: 360, height: 780 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await page.mouse.wheel(0, 400);
   await steps.capturePage('refresh-failed-narrow');
 });
