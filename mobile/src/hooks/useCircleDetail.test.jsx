@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { createCatalogResponse } from '../../test/catalogFixtures';
+import { createCatalogResponse, createChecksResponse } from '../../test/catalogFixtures';
 import { createDeferred } from '../../test/deferred';
 import { resumeApp } from '../../test/deviceEvents';
 import { refuseWith } from '../../test/httpStub';
@@ -9,6 +9,7 @@ import { renderDataHook } from '../../test/renderDataHook';
 import { createTestSqlite } from '../../test/sqlite';
 import { createDatabases } from '../database/schema';
 import { storeFullCatalog } from '../services/catalog';
+import { useCatalog } from './useCatalog';
 import { useCircleDetail } from './useCircleDetail';
 import { useUserData } from './useUserData';
 
@@ -71,6 +72,31 @@ test('a late response of an earlier refresh does not replace a newer detail', as
   await act(() => result.current.refetch());
 
   await act(async () => lateResponse.resolve(DETAIL));
+  await flushQueryUpdates();
+
+  expect(result.current.detail.bio).toBe('Updated');
+});
+
+test('the end of a download of several batches does not replace a newer detail', async () => {
+  const circleIds = Array.from({ length: 101 }, (_, index) => index + 1);
+  const lastBatch = createDeferred();
+  const requestLastBatch = jest.fn(() => lastBatch.promise);
+  const routes = {
+    'GET /events/1/catalog': createCatalogResponse(circleIds.map(() => ({}))),
+    'GET /checks': createChecksResponse(circleIds.map((participationId) => ({ participationId }))),
+    'GET /circles/7': DETAIL,
+    'GET /events/1/circle-details': ({ params }) =>
+      params.circleIds.split(',').includes('7')
+        ? { circles: [routes['GET /circles/7']] }
+        : requestLastBatch(),
+  };
+  const useOpenCircleData = () => ({ ...useCatalog(1), ...useCircleDetail(1, 7) });
+  const { result } = await renderDataHook(useOpenCircleData, { routes, user: TEST_USER });
+  await waitFor(() => expect(requestLastBatch).toHaveBeenCalled());
+  routes['GET /circles/7'] = { ...DETAIL, bio: 'Updated' };
+  await act(() => result.current.refetch());
+
+  await act(async () => lastBatch.resolve({ circles: [] }));
   await flushQueryUpdates();
 
   expect(result.current.detail.bio).toBe('Updated');

@@ -16,8 +16,11 @@ const MAX_CIRCLES_PER_REQUEST = 100;
 /** Messages take one request per circle. A later call continues with the remaining circles. */
 const MAX_MESSAGE_REQUEST_COUNT = 100;
 
-/** Downloads and stores circle details and messages as the viewer `userId`, which is null when signed out. */
-export function createCircleDetailCache({ api, catalogDatabase, userId }) {
+/**
+ * Downloads and stores circle details and messages as the viewer `userId`, which is null when signed out.
+ * `onBatch(eventId, details)` is called as each batch of details arrives, before a later response can supersede it.
+ */
+export function createCircleDetailCache({ api, catalogDatabase, userId, onBatch }) {
   // Erasing aborts the downloads in progress, which could otherwise store adult content again.
   let downloadController = new AbortController();
   const messageMutex = new Mutex();
@@ -54,11 +57,9 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
     return replaceCircleDetails(catalogDatabase, { userId, eventId }, circleIds, details);
   }
 
-  /** @returns {Promise<CircleDetail[]>} */
   async function downloadDetails(eventId, circleIds) {
     const { signal } = downloadController;
     const pendingIds = new Set(circleIds);
-    const details = [];
     while (pendingIds.size > 0) {
       const chunkIds = Array.from(pendingIds).slice(0, MAX_CIRCLES_PER_REQUEST);
       const params = { circleIds: chunkIds.join(',') };
@@ -67,19 +68,18 @@ export function createCircleDetailCache({ api, catalogDatabase, userId }) {
       const { circles } = requireArrays(response, ['circles']);
       const acceptedIds = chunkIds.filter((circleId) => acceptResponse(circleId, requestIndex));
       const acceptedDetails = circles.filter(({ id }) => acceptedIds.includes(id));
+      onBatch?.(eventId, acceptedDetails);
       await saveDetails(eventId, acceptedIds, acceptedDetails);
-      details.push(...acceptedDetails);
       for (const circleId of acceptedIds) pendingIds.delete(circleId);
     }
-    return details;
   }
 
   /** Downloads the details that are missing, or older than the circle's last change in the catalog. */
   async function downloadStaleDetails(eventId, circleIds) {
-    if (circleIds.length === 0) return [];
+    if (circleIds.length === 0) return;
     const freshIds = new Set(await listFreshCircleIds(catalogDatabase, { userId, eventId }));
     const staleIds = circleIds.filter((circleId) => !freshIds.has(circleId));
-    return downloadDetails(eventId, staleIds);
+    await downloadDetails(eventId, staleIds);
   }
 
   async function fetchNewestMessages(circleId, signal) {

@@ -29,7 +29,12 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     queryClient,
     onChange: (eventId) => runInBackground(handleCatalogChange(eventId)),
   });
-  const circleDetailCache = createCircleDetailCache({ api, catalogDatabase, userId });
+  const circleDetailCache = createCircleDetailCache({
+    api,
+    catalogDatabase,
+    userId,
+    onBatch: publishCircleDetails,
+  });
   const checklistStore = createChecklistStore({
     userDatabase,
     userId,
@@ -58,6 +63,12 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     queryClient.invalidateQueries({ queryKey: getPendingCountsKey(userId) });
   }
 
+  function publishCircleDetails(eventId, details) {
+    for (const detail of details) {
+      queryClient.setQueriesData({ queryKey: [...getCircleDetailsKey(userId), eventId, detail.id] }, detail);
+    }
+  }
+
   async function listCheckedCircleIds(eventId, catalog = catalogUpdater.getCatalog(eventId)) {
     if (!userId || !catalog) return [];
     const { checksById } = await checklistStore.getView(eventId);
@@ -72,11 +83,8 @@ export function createDataServices({ api, token, userId, adapters, deviceStorage
     const visibleDetails = queryClient.getQueriesData({ queryKey, type: 'active' });
     const visibleCircleIds = visibleDetails.flatMap(([, detail]) => detail?.id ?? []);
     const checkedCircleIds = await listCheckedCircleIds(eventId);
-    const circleIds = [...visibleCircleIds, ...checkedCircleIds];
 
-    for (const detail of await circleDetailCache.downloadStaleDetails(eventId, circleIds)) {
-      queryClient.setQueriesData({ queryKey: [...queryKey, detail.id] }, detail);
-    }
+    await circleDetailCache.downloadStaleDetails(eventId, [...visibleCircleIds, ...checkedCircleIds]);
     runInBackground(circleDetailCache.downloadMissingMessages(eventId, checkedCircleIds));
     await offlineCopies.updateEvent(eventId);
   }
