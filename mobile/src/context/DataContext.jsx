@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { createDatabases } from '../database/schema';
+import { createEventTaskQueues } from '../services/offline/eventTaskQueue';
 import { createImageStore } from '../services/offline/imageStore';
 import { createServerClock } from '../services/sync/serverClock';
 import { useAdapters } from './AdaptersContext';
@@ -26,15 +27,10 @@ function createDeviceStorage({ sqlite, fileStorage, apiUrl }) {
   return {
     ...databases,
     // A catalog is the same for every viewer, so its download outlasts the session that started it.
-    catalogTaskQueues: new Map(),
+    catalogTaskQueues: createEventTaskQueues(),
     clock: createServerClock(databases.userDatabase),
     imageStore: createImageStore({ catalogDatabase: databases.catalogDatabase, fileStorage, apiUrl }),
   };
-}
-
-/** A recreated Android activity mounts a new provider, whose catalog an old download would overwrite. */
-function abortCatalogDownloads({ catalogTaskQueues }) {
-  for (const taskQueue of catalogTaskQueues.values()) taskQueue.abortTasks();
 }
 
 /** Provides the device's databases, and syncs them for the current session. */
@@ -54,7 +50,8 @@ export function DataProvider({ children }) {
   const getServices = useCallback(() => servicesRef.current, []);
 
   useEffect(() => connectNetInfo(adapters.apiUrl), [adapters.apiUrl]);
-  useEffect(() => () => abortCatalogDownloads(deviceStorage), [deviceStorage]);
+  // A recreated Android activity mounts a new provider, whose catalog an old download would overwrite.
+  useEffect(() => () => deviceStorage.catalogTaskQueues.abortAllTasks(), [deviceStorage]);
   // Layout effects run before the effects in which screens start their requests.
   useLayoutEffect(() => trackReachability(api, queryClient), [api, queryClient]);
   useLayoutEffect(() => {

@@ -1,6 +1,5 @@
 import { deleteCatalog } from '../../database/catalogs';
 import { downloadCatalog, openStoredCatalog } from '../../services/catalog';
-import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
 import { getCatalogKey, getCatalogProgressKey, getCatalogsKey, getProductsKey } from './queryKeys';
 import { restartRefresh } from './restartRefresh';
 
@@ -10,11 +9,6 @@ const MAX_REFRESH_DELAY_MS = 2000;
 /** Keeps the open catalogs in the query cache current. */
 export function createCatalogUpdater({ api, catalogDatabase, taskQueues, queryClient, onChange }) {
   const refreshTimers = new Map();
-
-  function getTaskQueue(eventId) {
-    if (!taskQueues.has(eventId)) taskQueues.set(eventId, createEventTaskQueue());
-    return taskQueues.get(eventId);
-  }
 
   /** @returns {import('../../services/catalog').OpenCatalog | null | undefined} */
   function getOpenCatalog(eventId) {
@@ -46,12 +40,12 @@ export function createCatalogUpdater({ api, catalogDatabase, taskQueues, queryCl
 
   /** Downloads of one event run one at a time, because each delta applies to the result of the previous one. */
   function updateCatalog(eventId) {
-    return getTaskQueue(eventId).enqueueUpdate((signal) => refreshCatalog(eventId, signal));
+    return taskQueues.getTaskQueue(eventId).enqueueUpdate((signal) => refreshCatalog(eventId, signal));
   }
 
   /** Aborts the event's download first, which would otherwise store the catalog again. */
   async function removeCatalog(eventId) {
-    await getTaskQueue(eventId).runPreemptingTask(() => deleteCatalog(catalogDatabase, eventId));
+    await taskQueues.getTaskQueue(eventId).runPreemptingTask(() => deleteCatalog(catalogDatabase, eventId));
     queryClient.removeQueries({ queryKey: getCatalogKey(eventId), type: 'inactive' });
     // This affects only a screen that opened the event during its removal, and that needs the deleted rows.
     scheduleRefresh(eventId);

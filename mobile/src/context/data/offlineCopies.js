@@ -7,7 +7,7 @@ import {
   writeSavedStatus,
 } from '../../database/savedEvents';
 import { openStoredCatalog } from '../../services/catalog';
-import { createEventTaskQueue } from '../../services/offline/eventTaskQueue';
+import { createEventTaskQueues } from '../../services/offline/eventTaskQueue';
 import { getOfflineDownloadKey, getSavedStatusesKey } from './queryKeys';
 
 /**
@@ -30,7 +30,7 @@ export function createOfflineCopies({
   getCatalog,
   listCheckedCircleIds,
 }) {
-  const taskQueues = new Map();
+  const { getTaskQueue, abortAllTasks } = createEventTaskQueues();
   const queuedCatalogUrls = new Map();
   let isStopped = false;
 
@@ -43,11 +43,6 @@ export function createOfflineCopies({
     staleTime: Infinity,
     gcTime: Infinity,
   };
-
-  function getTaskQueue(eventId) {
-    if (!taskQueues.has(eventId)) taskQueues.set(eventId, createEventTaskQueue());
-    return taskQueues.get(eventId);
-  }
 
   async function listSavedEventIds() {
     return Object.keys(await queryClient.ensureQueryData(statusesQuery)).map(Number);
@@ -175,13 +170,9 @@ export function createOfflineCopies({
     await catalogDatabase.deleteFile();
   }
 
-  function abortDownloads() {
-    for (const taskQueue of taskQueues.values()) taskQueue.abortTasks();
-  }
-
   /** Call it after a deletion of catalog.db, which held the statuses and the index of the image files. */
   async function discardCopies() {
-    abortDownloads();
+    abortAllTasks();
     queuedCatalogUrls.clear();
     queryClient.setQueryData(statusesQuery.queryKey, {});
     await imageStore.deleteAllFiles();
@@ -193,7 +184,7 @@ export function createOfflineCopies({
 
   function stopDownloads() {
     isStopped = true;
-    abortDownloads();
+    abortAllTasks();
   }
 
   return {

@@ -1,16 +1,16 @@
 import { Mutex } from 'async-mutex';
 
 /** Runs the tasks of one event one at a time. An update receives an `AbortSignal`. */
-export function createEventTaskQueue() {
+function createEventTaskQueue() {
   const mutex = new Mutex();
   let controller = new AbortController();
-  let waitingUpdate = null;
+  let queuedUpdate = null;
   let runLatestUpdate = null;
 
   function abortTasks() {
     controller.abort();
     controller = new AbortController();
-    waitingUpdate = null;
+    queuedUpdate = null;
   }
 
   /**
@@ -20,19 +20,35 @@ export function createEventTaskQueue() {
   function enqueueUpdate(runUpdate) {
     const { signal } = controller;
     runLatestUpdate = runUpdate;
-    waitingUpdate ??= mutex.runExclusive(async () => {
+    queuedUpdate ??= mutex.runExclusive(async () => {
       if (signal.aborted) return;
-      waitingUpdate = null;
+      queuedUpdate = null;
       await runLatestUpdate(signal);
     });
-    return waitingUpdate;
+    return queuedUpdate;
   }
 
-  /** Aborts the running and waiting updates, and calls `runTask` once they have ended. */
+  /** Aborts the running and queued updates, and calls `runTask` once they have ended. */
   function runPreemptingTask(runTask) {
     abortTasks();
     return mutex.runExclusive(runTask);
   }
 
   return { enqueueUpdate, runPreemptingTask, abortTasks };
+}
+
+/** Holds one task queue per event, created on first use. */
+export function createEventTaskQueues() {
+  const queuesByEventId = new Map();
+
+  function getTaskQueue(eventId) {
+    if (!queuesByEventId.has(eventId)) queuesByEventId.set(eventId, createEventTaskQueue());
+    return queuesByEventId.get(eventId);
+  }
+
+  function abortAllTasks() {
+    for (const taskQueue of queuesByEventId.values()) taskQueue.abortTasks();
+  }
+
+  return { getTaskQueue, abortAllTasks };
 }
