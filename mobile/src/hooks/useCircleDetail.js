@@ -1,4 +1,3 @@
-import { HttpStatusCode } from 'axios';
 import { getCircleDetailsKey } from '../context/data/queryKeys';
 import { useDataServices } from '../context/DataContext';
 import { useOfflineQuery } from './useOfflineQuery';
@@ -16,7 +15,7 @@ export function useCircleDetail(eventId, circleId) {
       publishData(detail);
       await circleDetailCache.saveDetails(eventId, [circleId], [detail]);
     } catch (error) {
-      if (error.status === HttpStatusCode.NotFound) {
+      if (error.isNotFound) {
         publishData(null);
         await circleDetailCache.saveDetails(eventId, [circleId], []);
       }

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { HttpStatusCode } from 'axios';
 import {
   deleteCircleDetails,
   listFreshCircleIds,
@@ -48,7 +47,7 @@ export function createCircleDetailCache({ api, catalogDatabase, userId, onBatch 
       const detail = requireArrays(response, ['products', 'artworks']);
       if (acceptResponse(circleId, requestIndex)) return detail;
     } catch (error) {
-      if (error.status !== HttpStatusCode.NotFound || acceptResponse(circleId, requestIndex)) throw error;
+      if (!error.isNotFound || acceptResponse(circleId, requestIndex)) throw error;
     }
     return fetchDetail(eventId, circleId);
   }
@@ -86,7 +85,7 @@ export function createCircleDetailCache({ api, catalogDatabase, userId, onBatch 
     try {
       return (await fetchCircleMessages(api, circleId, { signal })).messages;
     } catch (error) {
-      if (error.status === HttpStatusCode.NotFound) return [];
+      if (error.isNotFound) return [];
       throw error;
     }
   }

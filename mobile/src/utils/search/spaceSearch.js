@@ -68,11 +68,10 @@ function listInterpretations(code, halls) {
  * @param {import('./keyIndex').KeyIndex} spaceIndex.keyIndex
  * @param {string[]} spaceIndex.halls
  * @param {(rowIndex: number) => {hall: string, block: string}} spaceIndex.getLocation
- * @param {string} query As typed.
+ * @param {string} query As typed. `isSpaceQuery` is true for it.
  */
 export function findSpaceRows({ keyIndex, halls, getLocation }, query) {
   const matches = { exact: [], similarExact: [], prefix: [], similarPrefix: [] };
-  if (!isSpaceQuery(query)) return matches;
 
   const typedCode = compactSpaceCode(query);
   for (const { hall, key } of listInterpretations(normalizeSearchText(typedCode), halls)) {
