@@ -11,7 +11,7 @@ import { requireArrays } from './responseBody';
 const NOT_MODIFIED = 304;
 const CATALOG_ARRAYS = ['circles', 'participations', 'products', 'removedParticipationIds'];
 /** The part of the progress bar that the transfer fills. Storing fills the rest. */
-const TRANSFER_SHARE = 0.8;
+const TRANSFER_FRACTION = 0.8;
 
 /** A compressed response has no usable total, because `loaded` counts decompressed bytes. */
 function getTransferredFraction({ progress, loaded, event }) {
@@ -33,7 +33,7 @@ async function fetchCatalog(api, eventId, { sinceVersion, allowStale, signal, on
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
     onDownloadProgress: (progressEvent) => {
       const fraction = getTransferredFraction(progressEvent);
-      if (fraction) onProgress?.(fraction * TRANSFER_SHARE);
+      if (fraction) onProgress?.(fraction * TRANSFER_FRACTION);
     },
   });
   if (response.status === NOT_MODIFIED && sinceVersion !== undefined) return { body: null, isStale: false };
@@ -58,7 +58,7 @@ export async function storeFullCatalog(catalogDatabase, response, onProgress) {
   const { catalogVersion, products } = response;
   const openCatalog = { content, catalogVersion, savedAt: Date.now(), catalog: createCatalog(content) };
   await saveFullCatalog(catalogDatabase, openCatalog, products, (fraction) =>
-    onProgress?.(TRANSFER_SHARE + fraction * (1 - TRANSFER_SHARE)),
+    onProgress?.(TRANSFER_FRACTION + fraction * (1 - TRANSFER_FRACTION)),
   );
   return openCatalog;
 }

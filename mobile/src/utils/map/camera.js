@@ -11,7 +11,7 @@ import { clampNumber } from './clampNumber';
 
 /** The canvas extends this many points beyond each edge of the viewport. Android rasterizes all of it. */
 export const CANVAS_MARGIN = 120;
-/** An edge of the hall can be dragged to this share of the viewport from the opposite screen edge. */
+/** An edge of the hall can be dragged to this fraction of the viewport from the opposite screen edge. */
 const PAN_LIMIT_RATIO = 0.3;
 /** A canvas that is magnified beyond this factor looks blurred. */
 const MAX_CANVAS_MAGNIFICATION = 1.8;

@@ -64,7 +64,7 @@ export function getFocusCamera(plan, frame, focusBounds, currentScale) {
 }
 
 /**
- * Returns the screen point that the zoom buttons keep in place: the selection or the next stop if visible, else
+ * Returns the screen point that the zoom buttons keep fixed: the selection or the next stop if visible, else
  * the most central table. The center of an L- or U-shaped hall has no tables.
  */
 export function getZoomFocalPoint(plan, camera, frame, { selectedSpaceIds, routeSteps }) {

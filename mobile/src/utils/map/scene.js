@@ -26,8 +26,8 @@ function formatSpacesPath({ plan, camera }, spaceIds) {
   return spaces.length > 0 ? formatProjectedPath(mergeRectangles(spaces), camera) : '';
 }
 
-/** A plate in the floor's color keeps a label legible where it covers a leg or the ends of islands. */
-function formatPlatesPath(labels) {
+/** A background in the floor's color keeps a label legible where it covers a leg or the ends of islands. */
+function formatLabelBackgroundPath(labels) {
   return formatRectanglesPath(labels.map((label) => convertToRectangle(label.bounds)));
 }
 
@@ -109,7 +109,7 @@ export function buildScene(plan, camera, viewport, content) {
     islandPath: formatProjectedPath(plan.findIslands(context.layoutBounds), camera),
     floorPlanPath,
     tableGridPath,
-    blockPlatePath: formatPlatesPath(blockLabels),
+    blockLabelBackgroundPath: formatLabelBackgroundPath(blockLabels),
     blockedPath: formatProjectedPath(getSpaces(plan, blockedSpaceIds), camera),
     selectionPath: formatSpacesPath(context, selectedSpaceIds),
     checkLayers: buildCheckLayers(context, checkMarks),

@@ -34,7 +34,7 @@ function SceneCanvas({ scene }) {
         <Rect x={minX} y={minY} {...size} fill={colors.mapFloor} />
         <FloorPlanLayer scene={scene} />
         <RouteLegs legLayers={legLayers.filter(({ tier }) => tier !== 'current')} level={level} />
-        <RoundedPath d={scene.blockPlatePath} color={colors.mapFloor} />
+        <RoundedPath d={scene.blockLabelBackgroundPath} color={colors.mapFloor} />
         {currentLegs.map(({ key, path }) => (
           <LegHighlight key={key} path={path} level={level} />
         ))}
