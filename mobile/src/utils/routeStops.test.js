@@ -8,19 +8,18 @@ const catalog = createTestCatalog([
   { day: 1, spaceCodes: ['West A-1'] },
 ]);
 
-test('the route skips visited checks, other days and unplaced circles', () => {
-  const checks = [
-    { participationId: 1, visited: true },
-    { participationId: 2 },
-    { participationId: 3 },
-    { participationId: 4 },
-  ];
+test.each([
+  ['a visited check', { participationId: 1, visited: true }],
+  ['a circle on another day', { participationId: 2 }],
+  ['an unplaced circle', { participationId: 3 }],
+  [
+    'a withdrawn circle that the catalog still lists',
+    { participationId: 1, withdrawnAt: '2027-01-01T00:00:00Z' },
+  ],
+  ['a circle that the catalog no longer lists', { participationId: 99 }],
+])('the route skips %s', (_, skippedCheck) => {
+  const checks = [skippedCheck, { participationId: 4 }];
   expect(listRouteStops(checks, catalog, 1)).toMatchObject([{ stopNumber: 1, participationId: 4 }]);
-});
-
-test('the route skips withdrawn circles, whether or not the catalog still lists them', () => {
-  const checks = [{ participationId: 1, withdrawnAt: '2027-01-01T00:00:00Z' }, { participationId: 99 }];
-  expect(listRouteStops(checks, catalog, 1)).toEqual([]);
 });
 
 test('stop numbers follow the list across halls', () => {

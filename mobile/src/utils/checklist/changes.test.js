@@ -14,9 +14,15 @@ function createRecords(checks, items) {
   return applyPull(EMPTY_CHECKLIST, createChecksResponse(checks, items)).synced;
 }
 
-test('a new check goes last and carries no memo or visited', () => {
-  expect(planCheck(createRecords([{ participationId: 1 }]), 2, { colorLabel: 'blue' })).toStrictEqual([
-    { participationId: 2, fields: { checked: true, colorLabel: 'blue', sortOrder: 20 } },
+test('a new check goes last', () => {
+  expect(planCheck(createRecords([{ participationId: 1 }]), 2)).toMatchObject([
+    { fields: { sortOrder: 20 } },
+  ]);
+});
+
+test('a new check carries no memo or visited', () => {
+  expect(planCheck(createRecords(), 2, { colorLabel: 'blue' })).toStrictEqual([
+    { participationId: 2, fields: { checked: true, colorLabel: 'blue', sortOrder: 10 } },
   ]);
 });
 
@@ -56,13 +62,14 @@ test('a reorder sends every sortOrder in steps of 10, changed or not', () => {
   ]);
 });
 
-test('a reorder of an outdated list adds new checks and omits unchecked ones', () => {
-  const records = createRecords([
-    { participationId: 1 },
-    { participationId: 2, checked: false },
-    { participationId: 3 },
-  ]);
-  expect(planReorder(records, [2, 3]).map((change) => change.participationId)).toEqual([3, 1]);
+test('a reorder of an outdated list appends the checks that it lacks', () => {
+  const records = createRecords([{ participationId: 1 }, { participationId: 2 }]);
+  expect(planReorder(records, [2]).map((change) => change.participationId)).toEqual([2, 1]);
+});
+
+test('a reorder of an outdated list omits unchecked circles', () => {
+  const records = createRecords([{ participationId: 1 }, { participationId: 2, checked: false }]);
+  expect(planReorder(records, [2, 1]).map((change) => change.participationId)).toEqual([1]);
 });
 
 test('adding a shopping item checks its circle', () => {

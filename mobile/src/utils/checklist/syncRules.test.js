@@ -48,10 +48,15 @@ describe('timestamps', () => {
     expect(listTimestampOffsets(enqueueEdit(checklist, { memo: 'b' }, NOW - 5000))).toEqual([0, 1]);
   });
 
-  test('a pull reassigns future timestamps in order and keeps equal ones equal', () => {
-    const reordered = enqueueReorder(EMPTY_CHECKLIST, [1, 2], NOW + 60_001);
-    const checklist = enqueueEdit(reordered, { memo: 'a' }, NOW + 900_000);
-    expect(listTimestampOffsets(pullChecks(checklist, []))).toEqual([0, 0, 1]);
+  test('a pull reassigns future timestamps in order', () => {
+    const edited = enqueueEdit(EMPTY_CHECKLIST, { memo: 'a' }, NOW + 60_001);
+    const checklist = enqueueEdit(edited, { memo: 'b' }, NOW + 900_000);
+    expect(listTimestampOffsets(pullChecks(checklist, []))).toEqual([0, 1]);
+  });
+
+  test('a pull keeps equal future timestamps equal', () => {
+    const checklist = enqueueReorder(EMPTY_CHECKLIST, [1, 2], NOW + 60_001);
+    expect(listTimestampOffsets(pullChecks(checklist, []))).toEqual([0, 0]);
   });
 
   test('a pull keeps a timestamp that is exactly 60 s ahead', () => {
