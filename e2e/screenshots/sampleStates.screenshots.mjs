@@ -43,11 +43,12 @@ test('a sample that fails to reload', async ({ server, openApp, captureScreen, l
     ),
   );
   await expireSession(page, t, account);
+  const signedOutRoute = await pendingRoute;
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('sample-loading');
 
   await page.route(`${server.url}/circles/${circle.id}?*`, (route) => route.abort());
-  await (await pendingRoute).abort();
+  await signedOutRoute.abort();
   await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
   await captureScreen('sample-error');
 });
