@@ -7,6 +7,7 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 import Notice from '../../../components/Notice';
 import { spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { useImageRetry } from '../../../hooks/useImageRetry';
 import { useMediaUri } from '../../../hooks/useMediaUri';
 
 /**
@@ -37,12 +38,24 @@ export default function GalleryImage({ url, viewportSize }) {
   const thumbnailUri = useMediaUri(getThumbnailUrl(url));
   const [aspectRatio, setAspectRatio] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const { retryCount, handleError } = useImageRetry(uri);
   const { width, height } = aspectRatio ? fitContainer(aspectRatio, viewportSize) : viewportSize;
+
+  function handleLoad({ source }) {
+    setAspectRatio(source.width / source.height);
+    setHasFailed(false);
+  }
+
+  function handleLoadError() {
+    setHasFailed(true);
+    handleError();
+  }
 
   return (
     <View style={[styles.page, { width, height }]}>
       <View style={getOversampledStyle(viewportSize, { width, height })}>
         <Image
+          key={retryCount}
           accessible
           accessibilityLabel={t('circleDetail.sample')}
           source={{ uri }}
@@ -51,8 +64,8 @@ export default function GalleryImage({ url, viewportSize }) {
           placeholderContentFit="contain"
           enforceEarlyResizing
           style={StyleSheet.absoluteFill}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          onError={() => setHasFailed(true)}
+          onLoad={handleLoad}
+          onError={handleLoadError}
         />
       </View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}

@@ -1,0 +1,41 @@
+import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { renderDataHook } from '../../../../test/renderDataHook';
+import { useApi } from '../../../context/SessionContext';
+import GalleryImage from './GalleryImage';
+
+const MAX_FIRST_RETRY_DELAY_MS = 2000;
+
+/** Each load attempt is a new `Image` instance. */
+function getLoadAttempt() {
+  return screen.UNSAFE_getByType(Image).instance;
+}
+
+describe('a page that failed to load', () => {
+  let failedAttempt;
+
+  beforeEach(async () => {
+    const children = <GalleryImage url="/media/page.png" viewportSize={{ width: 390, height: 600 }} />;
+    await renderDataHook(useApi, { routes: {}, children });
+    jest.useFakeTimers();
+    failedAttempt = getLoadAttempt();
+    await act(async () => failedAttempt.props.onError());
+    await act(() => jest.advanceTimersByTimeAsync(MAX_FIRST_RETRY_DELAY_MS));
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('is loaded again after a delay', () => {
+    expect(getLoadAttempt() === failedAttempt).toBe(false);
+  });
+
+  test('keeps its notice during the retry', () => {
+    expect(screen.getByText(/could not be loaded/)).toBeVisible();
+  });
+
+  test('removes its notice once it has loaded', async () => {
+    await act(async () => getLoadAttempt().props.onLoad({ source: { width: 700, height: 1000 } }));
+
+    expect(screen.queryByText(/could not be loaded/)).toBeNull();
+  });
+});
