@@ -12,5 +12,5 @@ export default function OfflineBanner({ eventId, savedAt, style }) {
   const sentences = [t('offline.title')];
   if (savedAt) sentences.push(t('offline.savedAt', { time: formatRecentTime(savedAt, i18n.language) }));
   if (pendingCount > 0) sentences.push(t('offline.pendingChanges', { count: pendingCount }));
-  return <Notice icon="wifi-off" message={sentences.join(' ')} style={style} />;
+  return <Notice icon="wifi-off" message={sentences.join(t('offline.sentenceSeparator'))} style={style} />;
 }
