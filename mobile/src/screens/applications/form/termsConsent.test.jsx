@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createEventsResponse } from '../../../../test/catalogFixtures';
 import { createApplication, createRepresentativeRoutes, OPEN_EVENT } from '../../../../test/circleFixtures';
-import { changeAppState } from '../../../../test/deviceEvents';
+import { resumeApp } from '../../../../test/deviceEvents';
 import { refuseWith } from '../../../../test/httpStub';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../../test/renderApp';
@@ -48,8 +48,7 @@ test('a live update of the application shows the changed terms', async () => {
 test('changed terms clear an unsaved consent', async () => {
   changeTerms();
 
-  await changeAppState('background');
-  await changeAppState('active');
+  await resumeApp();
 
   expect(await screen.findByRole('checkbox', { name: CONSENT_LABEL, checked: false })).toBeVisible();
 });
