@@ -40,10 +40,10 @@ impl<'a> SpaceIndex<'a> {
 
     /// Returns the spaces that `code` names on `day`: at least one, all in one hall. `hall` may be empty.
     pub fn resolve_code(&self, code: &str, hall: &str, day: i32) -> CellResult<Vec<&'a Space>> {
-        let hall_key = build_label_key(hall);
-        let mut spaces = Vec::new();
+        let mut spaces: Vec<&Space> = Vec::new();
         for range in parse_space_code(code).ok_or_else(errors::describe_malformed_code)? {
-            spaces.extend(self.find_block(&range.first, hall, &hall_key)?.resolve_range(&range, day)?);
+            let previous_hall = spaces.last().map(|space| space.hall.as_str());
+            spaces.extend(self.find_block(&range.first, hall, previous_hall)?.resolve_range(&range, day)?);
             check_held_spaces(&spaces)?;
         }
         if spaces.is_empty() || !spaces.iter().map(|space| space.id).all_unique() {
@@ -52,21 +52,33 @@ impl<'a> SpaceIndex<'a> {
         Ok(spaces)
     }
 
-    fn find_block(&self, table: &TableReference, hall: &str, hall_key: &str) -> CellResult<&Block<'a>> {
+    /// Among several matching blocks, selects the one whose hall is named in full, else the one in `previous_hall`.
+    fn find_block(
+        &self,
+        table: &TableReference,
+        hall: &str,
+        previous_hall: Option<&str>,
+    ) -> CellResult<&Block<'a>> {
+        let hall_key = build_label_key(hall);
         let block_indexes =
             self.block_indexes_by_key.get(&table.block_key.to_ascii_lowercase()).into_iter().flatten();
         let candidates = block_indexes
             .map(|&block_index| &self.blocks[block_index])
             .filter(|block| table.block_key.ends_with(&block.label_key))
-            .filter(|block| hall_key.is_empty() || block.is_in_hall(hall_key))
+            .filter(|block| hall_key.is_empty() || block.is_in_hall(&hall_key))
             .collect_vec();
         match candidates[..] {
             [] => Err(errors::describe_unknown_block(hall, &table.block_key)),
             [block] => Ok(block),
             _ => {
-                let exact_block = candidates.iter().find(|block| block.hall_key == hall_key).copied();
+                let exact_block =
+                    candidates.iter().find(|block| block.is_hall_named_in_full(table, &hall_key));
+                let previous_hall_block = candidates.iter().find(|block| Some(block.hall) == previous_hall);
                 let halls = candidates.iter().map(|block| block.hall).join(", ");
-                exact_block.ok_or_else(|| errors::describe_ambiguous_block(&halls))
+                exact_block
+                    .or(previous_hall_block)
+                    .copied()
+                    .ok_or_else(|| errors::describe_ambiguous_block(&halls))
             }
         }
     }
@@ -92,6 +104,11 @@ impl<'a> Block<'a> {
 
     fn is_in_hall(&self, hall_key: &str) -> bool {
         self.list_hall_keys().iter().any(|key| key.eq_ignore_ascii_case(hall_key))
+    }
+
+    fn is_hall_named_in_full(&self, table: &TableReference, hall_key: &str) -> bool {
+        let code_hall_key = table.block_key.strip_suffix(&self.label_key).unwrap_or_default();
+        [hall_key, code_hall_key].iter().any(|key| key.eq_ignore_ascii_case(&self.hall_key))
     }
 
     fn list_keys(&self) -> Vec<String> {

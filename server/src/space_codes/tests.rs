@@ -90,6 +90,21 @@ fn block_in_two_halls_needs_the_hall() {
 }
 
 #[test]
+fn listed_table_takes_the_hall_of_the_one_before() {
+    assert_eq!(resolve_code("East M-01, M-05"), "East M-01, East M-05");
+}
+
+#[test]
+fn full_hall_name_takes_precedence_over_a_numbered_hall() {
+    let spaces = build_spaces(&[("East 2", "A", 1, ""), ("East", "A", 1, "")]);
+    let index = SpaceIndex::new(&spaces);
+
+    for (code, hall) in [("East A-01", ""), ("A-01", "East"), ("A-01", "EAST")] {
+        assert_eq!(index.resolve_code(code, hall, 1), Ok(vec![&spaces[1]]), "{code} in {hall}");
+    }
+}
+
+#[test]
 fn case_of_the_hall_column_is_ignored() {
     assert_eq!(resolve_in_hall("M-01", "EAST"), "East M-01");
 }
