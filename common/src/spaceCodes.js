@@ -31,8 +31,8 @@ function formatRun(run) {
   if (first.number === last.number) return start + run.map((space) => space.side ?? '').join('');
 
   const end = formatTableNumber(last.number);
-  const coversWholeTables = !first.side || (first.side === 'a' && last.side !== 'a');
-  return coversWholeTables ? `${start}〜${end}` : `${start}${first.side}〜${end}${last.side ?? ''}`;
+  const coversWholeTables = (!first.side || first.side === 'a') && last.side !== 'a';
+  return coversWholeTables ? `${start}〜${end}` : `${start}${first.side ?? ''}〜${end}${last.side ?? ''}`;
 }
 
 /**

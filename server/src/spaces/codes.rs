@@ -36,7 +36,7 @@ fn format_run(run: &[Space]) -> String {
     }
 
     let (first_side, last_side) = (get_side(first), get_side(last));
-    let covers_whole_tables = first_side.is_empty() || (first_side == "a" && last_side != "a");
+    let covers_whole_tables = matches!(first_side, "" | "a") && last_side != "a";
     if covers_whole_tables {
         return format!("{start}〜{:02}", last.number);
     }
@@ -98,6 +98,11 @@ mod tests {
     #[test]
     fn range_of_partial_tables_keeps_sides() {
         assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("a"))]), "East A-01b〜02a");
+    }
+
+    #[test]
+    fn range_from_a_table_without_sides_keeps_the_last_side() {
+        assert_eq!(format_block_a(&[(1, None), (2, Some("a"))]), "East A-01〜02a");
     }
 
     #[test]
