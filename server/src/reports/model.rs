@@ -103,7 +103,7 @@ pub struct ReportRow {
 }
 
 impl ReportRow {
-    /// The replies to one message share a `target_id`, so only this text tells a new reply from a deleted one.
+    /// The replies to one message share a `target_id`, so only this text distinguishes them.
     pub fn get_reply_text(&self) -> Option<&str> {
         let content = self.content.as_ref()?;
         (self.target_type == ReportTargetType::Reply).then_some(&content.text)

@@ -12,7 +12,7 @@ use crate::pagination::PageQuery;
 use crate::schema::{circles, reports};
 use crate::users::queries::load_display_names;
 
-/// Does nothing if the reporter has an open report of the same target.
+/// Does nothing if the reporter has an open report of the same target and, for a reply, the same text.
 pub fn insert_report(
     connection: &mut PgConnection,
     reporter_user_id: UserId,
@@ -66,7 +66,8 @@ pub fn find_report(connection: &mut PgConnection, report_id: ReportId) -> ApiRes
     Ok(reports::table.find(report_id).select(ReportRow::as_select()).first(connection)?)
 }
 
-/// Locks every open report of the target of `report`, which must be one of them.
+/// Locks every open report of the target of `report`, which must be one of them. For a reply, returns only those
+/// of the same text.
 pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportRow>> {
     let mut open_reports: Vec<ReportRow> = reports::table
         .filter(reports::target_type.eq(report.target_type))

@@ -1,4 +1,4 @@
-//! Removes reported content and tells its author.
+//! Removes reported content and notifies its author.
 
 use std::path::Path;
 
