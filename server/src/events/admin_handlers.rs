@@ -5,8 +5,8 @@ use utoipa::ToSchema;
 use validator::Validate;
 
 use super::{
-    BankAccount, CircleCounts, Event, EventChanges, EventInput, EventRow, creation, publishing, queries,
-    require_organizer,
+    BankAccount, CircleCounts, Event, EventChanges, EventInput, EventRow, creation, editing, publishing,
+    queries, require_organizer,
 };
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
@@ -121,7 +121,7 @@ pub async fn update_event(
     input: ValidJson<EventInput>,
 ) -> ApiResult<web::Json<AdminEvent>> {
     change_event(&state, circle_counts, user, *event_id, move |connection, event| {
-        publishing::edit_event(connection, event, &input)
+        editing::edit_event(connection, event, &input)
     })
     .await
 }
@@ -144,7 +144,7 @@ pub async fn patch_event(
 ) -> ApiResult<web::Json<AdminEvent>> {
     change_event(&state, circle_counts, user, *event_id, move |connection, event| {
         let input = changes.merge_into(&queries::find_event_input(connection, event.id)?)?;
-        publishing::edit_event(connection, event, &input)
+        editing::edit_event(connection, event, &input)
     })
     .await
 }

@@ -3,7 +3,7 @@
 use diesel::PgConnection;
 use uuid::Uuid;
 
-use super::{EventInput, EventRow, errors, publishing, queries, require_organizer};
+use super::{EventInput, EventRow, editing, errors, queries, require_organizer};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::organizers::queries::{insert_organizer, organizes_any_event};
@@ -26,7 +26,7 @@ pub fn create_event(
     {
         require_organizer(connection, user, event_id)?;
         let event = queries::lock_event(connection, event_id)?;
-        return publishing::edit_event(connection, &event, input);
+        return editing::edit_event(connection, &event, input);
     }
 
     let event = queries::insert_event(connection, input, idempotency_key)?;

@@ -4,6 +4,7 @@ mod admin_handlers;
 mod bank_account;
 mod circle_counts;
 mod creation;
+mod editing;
 mod errors;
 mod guard;
 mod handlers;

@@ -1,5 +1,4 @@
-//! Rules for changing an event's status, and for editing an event that people already rely on.
-//! The caller holds the event's row lock.
+//! Rules for changing an event's status. The caller holds the event's row lock.
 
 use diesel::PgConnection;
 use serde::Serialize;
@@ -41,23 +40,6 @@ pub fn finish_event(connection: &mut PgConnection, event: &EventRow) -> ApiResul
         return Err(errors::event_not_published());
     }
     queries::update_event_status(connection, event.id, EventStatus::Finished)
-}
-
-/// Applies `input` unless it removes a day that circles use or a setting that a published event needs.
-pub fn edit_event(
-    connection: &mut PgConnection,
-    event: &EventRow,
-    input: &EventInput,
-) -> ApiResult<EventRow> {
-    if event.status == EventStatus::Published {
-        require_publishable(input)?;
-    }
-    if let Some(last_used_day) = queries::find_last_used_day(connection, event.id)?
-        && last_used_day > input.count_days()
-    {
-        return Err(errors::day_in_use(last_used_day));
-    }
-    queries::update_event(connection, event.id, input)
 }
 
 pub fn require_publishable(input: &EventInput) -> ApiResult<()> {
