@@ -1,4 +1,4 @@
-//! Tells applicants about changes, inside the transaction that makes them.
+//! Notifies applicants of changes, inside the transaction that makes them.
 
 use std::collections::HashMap;
 

@@ -68,7 +68,7 @@ pub fn lock_stored_state(
 
     let event_ids = state.event_ids.values().copied().unique().collect_vec();
     if edits.iter().any(|edit| edit.checked == Some(true)) {
-        state.checked_counts.extend(count_checked(connection, user_id, &event_ids)?);
+        state.checked_counts.extend(count_checked_circles(connection, user_id, &event_ids)?);
     }
     let item_ids = edits.iter().filter_map(|edit| edit.item_id).collect_vec();
     if !item_ids.is_empty() {
@@ -124,7 +124,7 @@ fn load_items(
         .load(connection)?)
 }
 
-fn count_checked(
+fn count_checked_circles(
     connection: &mut PgConnection,
     user_id: UserId,
     event_ids: &[EventId],

@@ -34,8 +34,9 @@ pub fn build_changes(
         pairs_by_circle[listed.circle_index].push((listed, record));
     }
     let reused_records = choose_reused_circles(&pairs_by_circle, stored_records);
-    let mut circle_ids = reserve_ids(connection, "circles", count_absent(&reused_records))?;
-    let mut participation_ids = reserve_ids(connection, "participations", count_absent(matched_records))?;
+    let mut circle_ids = reserve_ids(connection, "circles", count_absent_records(&reused_records))?;
+    let mut participation_ids =
+        reserve_ids(connection, "participations", count_absent_records(matched_records))?;
 
     let mut changes = CircleListChanges::default();
     for (circle, pairs, reused_record) in itertools::izip!(&list.circles, pairs_by_circle, reused_records) {
@@ -77,7 +78,7 @@ pub fn build_changes(
     Ok(changes)
 }
 
-fn count_absent(records: &[Option<&ParticipationRecord>]) -> usize {
+fn count_absent_records(records: &[Option<&ParticipationRecord>]) -> usize {
     records.iter().filter(|record| record.is_none()).count()
 }
 

@@ -76,7 +76,7 @@ pub async fn mark_messages_read(
         .database
         .write(move |connection| {
             let circle = find_own_circle(connection, user.id)?.ok_or(ApiError::NotFound)?;
-            if queries::mark_read(connection, circle.id, body.last_message_id)? > 0 {
+            if queries::mark_messages_read(connection, circle.id, body.last_message_id)? > 0 {
                 live::send_update(connection, &LiveUpdate::Messages { user_id: user.id })?;
             }
             Ok(())

@@ -109,7 +109,7 @@ pub fn delete_reply(connection: &mut PgConnection, message_id: MessageId) -> Api
 }
 
 /// Marks the messages up to `last_message_id` as read. Returns the number of changed rows.
-pub(super) fn mark_read(
+pub(super) fn mark_messages_read(
     connection: &mut PgConnection,
     circle_id: CircleId,
     last_message_id: MessageId,

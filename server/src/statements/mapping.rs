@@ -1,4 +1,4 @@
-//! Finds out which column of a statement holds what.
+//! Detects the column mapping of a statement from its header.
 
 use diesel::prelude::*;
 use serde::Serialize;
