@@ -6,7 +6,7 @@ import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText
  * @typedef {import('@meguri/common/schema').Space} Space
  */
 
-/** A gap between two tables is an aisle if it is wider than this share of the shorter edge. */
+/** A gap between two tables is an aisle if it is wider than this fraction of the shorter edge. */
 const ADJACENCY_TOLERANCE = 0.25;
 
 /** @returns {Map<number, Placement>} */

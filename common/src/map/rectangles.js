@@ -5,7 +5,7 @@ import { convertToRectangle } from './bounds.js';
 /** @typedef {import('../geometry.js').Rectangle} Rectangle */
 
 const ORIGIN = { x: 0, y: 0 };
-/** Below this share of their bounding rectangle, rectangles form an L, a ring or separate groups. */
+/** Below this fraction of their bounding rectangle, rectangles form an L, a ring or separate groups. */
 const MIN_MERGE_COVERAGE = 0.85;
 
 export function getArea({ w, h }) {

@@ -1,9 +1,9 @@
 use crate::spaces::Space;
 
 /// Rounded coordinates make neighboring spaces intersect slightly. An intersection counts as an overlap only
-/// if it is deeper than this share of the shortest edge.
+/// if it is deeper than this fraction of the shortest edge.
 const OVERLAP_TOLERANCE: f64 = 0.1;
-/// A gap between two tables of a row is an aisle if it is wider than this share of the shortest edge.
+/// A gap between two tables of a row is an aisle if it is wider than this fraction of the shortest edge.
 const ADJACENCY_TOLERANCE: f64 = 0.25;
 
 #[derive(Clone, Copy)]

@@ -46,9 +46,9 @@ export function applyPull(checklist, { serverTime, checks, items }) {
   return reassignFutureTimestamps({ ...checklist, synced }, Date.parse(serverTime));
 }
 
-/** Returns what remains of a rejected `edit` after the server accepted `acceptedEdits` of the same record. */
-function trimSupersededFields(edit, acceptedEdits) {
-  const laterEdits = acceptedEdits.filter(({ sequence }) => sequence > edit.sequence);
+/** Returns what remains of a rejected `edit` after `settledEdits` of the same record have left the queue. */
+function trimSupersededFields(edit, settledEdits) {
+  const laterEdits = settledEdits.filter(({ sequence }) => sequence > edit.sequence);
   if (laterEdits.length === 0) return [edit];
   if (laterEdits.some(isRemoval)) return [];
 

@@ -11,7 +11,7 @@ function createCircleItem(participationId, section = 'all') {
   return { key: `${section}-${participationId}`, participationId };
 }
 
-/** A space has one circle per day. Of the circles that share the best match's space, the one on `day` leads. */
+/** A space has one circle per day. Of the circles that share the best match's space, the one on `day` is first. */
 function preferDay(entries, day) {
   const preferredEntry = entries.find(
     (entry) => entry.day === day && entry.spaceIds.some((spaceId) => entries[0].spaceIds.includes(spaceId)),

@@ -11,7 +11,7 @@ import { clipPolygonToStrip, getSegmentBounds } from './lines';
  */
 
 const SIZE_SAMPLE_COUNT = 100;
-/** A gap below this share of a space's shorter side is drawing inaccuracy, not an aisle. */
+/** A gap below this fraction of a space's shorter side is drawing inaccuracy, not an aisle. */
 const MIN_AISLE_RATIO = 0.25;
 /** The floor beyond the outermost tables and landmarks, in table widths. */
 const OUTLINE_MARGIN = 1.3;

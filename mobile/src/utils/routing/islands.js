@@ -12,7 +12,7 @@ import { createBox, extendBox, getHeight, getWidth, padBox } from './boxes';
 const MAX_INTERIOR_DEPTHS = 3;
 /** The same limit for rows of different blocks. */
 const MAX_SHARED_INTERIOR_DEPTHS = 0.9;
-/** The share of an island's box that two rows cover when its interior is widest. */
+/** The fraction of an island's box that two rows cover when its interior is widest. */
 const MIN_ISLAND_COVERAGE = 2 / (2 + MAX_INTERIOR_DEPTHS);
 /** Fewer spaces can be one table, whose shape does not show the direction of a row. */
 const MIN_ROW_SPACE_COUNT = 3;

@@ -8,11 +8,11 @@ import { clipPolygonToStrip, getNormal, intersectSegments, projectOntoAxis, reve
 const MAX_SINGLE_LANE_WIDTH = 2.5;
 /** In a wider aisle, a lane runs this many table widths from each side. */
 const WIDE_AISLE_CLEARANCE = 0.75;
-/** The share by which a lane's clearance may deviate, so that it stays straight past uneven islands. */
+/** The fraction by which a lane's clearance may deviate, so that it stays straight past uneven islands. */
 const CLEARANCE_TOLERANCE = 0.45;
 /** A side shorter than this many table widths is the end of a single row. */
 const MAX_ROW_END_LENGTH = 1.2;
-/** A lane ends this share of `minAisleWidth` before a barrier, so that no junction lies on a table's edge. */
+/** A lane ends this fraction of `minAisleWidth` before a barrier, so that no junction lies on a table's edge. */
 const END_GAP_RATIO = 0.1;
 /** Junctions grow with the square of the lane count, so a hall that needs more lanes gets none. */
 const MAX_LANE_COUNT = 1000;
