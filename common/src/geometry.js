@@ -5,6 +5,8 @@
  *   A space or landmark. `x, y` is the top left corner before `rotation` (degrees clockwise about the center).
  */
 
+export const ORIGIN = { x: 0, y: 0 };
+
 /** @param {Rectangle} rectangle */
 export function getCenter({ x, y, w, h }) {
   return { x: x + w / 2, y: y + h / 2 };

@@ -1,8 +1,7 @@
-import { getCenter, rotatePoint } from '@meguri/common/geometry';
+import { getCenter, ORIGIN, rotatePoint } from '@meguri/common/geometry';
 import fc from 'fast-check';
 
 const TABLE_SIZE = 10;
-const ORIGIN = { x: 0, y: 0 };
 
 function createTables({ x, y, count, block = 'A' }, stepX, stepY) {
   return Array.from({ length: count }, (_, index) => ({

@@ -1,10 +1,9 @@
-import { getBounds, getCenter, rotatePoint } from '../geometry.js';
+import { getBounds, getCenter, ORIGIN, rotatePoint } from '../geometry.js';
 import { createSpatialSearch } from '../spatialSearch.js';
 import { convertToRectangle } from './bounds.js';
 
 /** @typedef {import('../geometry.js').Rectangle} Rectangle */
 
-const ORIGIN = { x: 0, y: 0 };
 /** Below this fraction of their bounding rectangle, rectangles form an L, a ring or separate groups. */
 const MIN_MERGE_COVERAGE = 0.85;
 

@@ -1,3 +1,5 @@
+import { getScopeParameters } from './circleDetails';
+
 /**
  * @typedef {'pending' | 'paused' | 'complete'} SavedEventStatus A pending download continues by itself.
  * @typedef {'catalog' | 'product'} ImageKind Catalog images are public. Product images depend on the viewer.
@@ -107,12 +109,12 @@ export function deleteImageRows(catalogDatabase, eventId, urls) {
  * Lists the product images in the stored details of `circleIds`.
  * @param {import('./circleDetails').DetailScope} scope
  */
-export function listProductImageUrls(catalogDatabase, { userId, eventId }, circleIds) {
+export function listProductImageUrls(catalogDatabase, scope, circleIds) {
   return selectUrls(
     catalogDatabase,
     `SELECT product.value ->> 'imageUrl' AS url
      FROM circle_details, json_each(detail_json, '$.products') AS product
      WHERE viewer_id = ? AND event_id = ? AND circle_id IN (SELECT value FROM json_each(?)) AND url IS NOT NULL`,
-    [userId, eventId, JSON.stringify(circleIds)],
+    [...getScopeParameters(scope), JSON.stringify(circleIds)],
   );
 }

@@ -20,6 +20,6 @@ export async function deleteArtwork(api, artworkId) {
   try {
     await api.delete(`/artworks/${artworkId}`);
   } catch (error) {
-    if (error.code !== 'not_found') throw error;
+    if (!error.isNotFound) throw error;
   }
 }

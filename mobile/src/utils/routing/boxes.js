@@ -1,4 +1,4 @@
-import { getCenter, getCorners, rotatePoint } from '@meguri/common/geometry';
+import { getCenter, getCorners, ORIGIN, rotatePoint } from '@meguri/common/geometry';
 
 /**
  * @typedef {import('@meguri/common/geometry').Bounds & {angle: number}} Box
@@ -6,7 +6,6 @@ import { getCenter, getCorners, rotatePoint } from '@meguri/common/geometry';
  *   origin. Boxes with the same `angle` compare like axis-aligned ones.
  */
 
-const ORIGIN = { x: 0, y: 0 };
 const RIGHT_ANGLE = 90;
 
 /** Converts a map point to the coordinate system of the boxes with `angle`. */

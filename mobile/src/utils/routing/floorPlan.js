@@ -1,4 +1,5 @@
 import { getCenter, getCorners } from '@meguri/common/geometry';
+import { getBoundsCenter } from '@meguri/common/map/bounds';
 import { createSpatialSearch } from '@meguri/common/spatialSearch';
 import { convertToBoxPoint, createBox, extendBox, getBoxCorners, padBox } from './boxes';
 import { findIslands } from './islands';
@@ -76,7 +77,7 @@ export function createFloorPlan({ spaces, landmarks }) {
     barriers,
     searchBarriers: createSpatialSearch(barriers, (barrier) => getEnclosingBox(barrier.corners, 0)),
     outlines: createOutlines(islands, points, margin),
-    center: { x: (hallBox.minX + hallBox.maxX) / 2, y: (hallBox.minY + hallBox.maxY) / 2 },
+    center: getBoundsCenter(hallBox),
     entrance: entrance ? getCenter(entrance) : null,
   };
 }
