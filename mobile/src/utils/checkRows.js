@@ -1,7 +1,4 @@
 import { dropCheck, groupChecksByColor, moveCheckToTop } from './checkOrder';
-import { groupBy } from './groupBy';
-import { listRouteStops } from './routeStops';
-import { calculateTotals, listItemsOfChecks } from './shoppingTotals';
 
 /**
  * @typedef {import('./checklist/checklistView').CheckView} CheckView
@@ -60,22 +57,4 @@ export function getOrderAfterMove(checks, rows, check, direction) {
   if (direction === 'top') return moveCheckToTop(checks, check.participationId);
   const toIndex = listChecks(rows).indexOf(check) + (direction === 'up' ? -1 : 1);
   return dropAtCheckIndex(checks, rows, check, toIndex);
-}
-
-/** @returns {Map<number, number>} Stop numbers by participation ID. Each day starts at 1. */
-export function indexStopNumbers(checks, catalog) {
-  const stops = catalog.days.flatMap((day) => listRouteStops(checks, catalog, day));
-  return new Map(stops.map((stop) => [stop.participationId, stop.stopNumber]));
-}
-
-/** Lists each day's heading with its totals, followed by that day's checks that have shopping items. */
-export function listShoppingRows(checks, items) {
-  const participationIds = new Set(items.map((item) => item.participationId));
-  const checksWithItems = checks.filter((check) => participationIds.has(check.participationId));
-  return Array.from(groupBy(checksWithItems, (check) => check.day))
-    .sort(([firstDay], [secondDay]) => firstDay - secondDay)
-    .flatMap(([day, dayChecks]) => [
-      { isHeading: true, day, totals: calculateTotals(listItemsOfChecks(items, dayChecks)) },
-      ...dayChecks,
-    ]);
 }

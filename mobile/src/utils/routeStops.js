@@ -15,3 +15,9 @@ export function listRouteStops(checks, catalog, day) {
   }
   return stops;
 }
+
+/** @returns {Map<number, number>} Stop numbers by participation ID. Each day starts at 1. */
+export function indexStopNumbers(checks, catalog) {
+  const stops = catalog.days.flatMap((day) => listRouteStops(checks, catalog, day));
+  return new Map(stops.map((stop) => [stop.participationId, stop.stopNumber]));
+}

@@ -1,5 +1,5 @@
 import { createTestCatalog } from '../../test/catalogFixtures';
-import { listRouteStops } from './routeStops';
+import { indexStopNumbers, listRouteStops } from './routeStops';
 
 const catalog = createTestCatalog([
   { day: 1, spaceCodes: ['East A-1'] },
@@ -27,4 +27,10 @@ test('stop numbers follow the list across halls', () => {
     { stopNumber: 1, entry: { hall: 'West' } },
     { stopNumber: 2, entry: { hall: 'East' } },
   ]);
+});
+
+test('stop numbers start at 1 on each day', () => {
+  const checks = [{ participationId: 2 }, { participationId: 1 }, { participationId: 4 }];
+
+  expect(Object.fromEntries(indexStopNumbers(checks, catalog))).toEqual({ 1: 1, 2: 1, 4: 2 });
 });

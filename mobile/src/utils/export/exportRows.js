@@ -1,5 +1,5 @@
-import { indexStopNumbers } from '../checkRows';
 import { groupBy } from '../groupBy';
+import { indexStopNumbers } from '../routeStops';
 
 /**
  * @typedef {object} ExportSource

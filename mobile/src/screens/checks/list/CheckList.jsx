@@ -6,10 +6,10 @@ import { useDragGesture } from '../../../hooks/useDragGesture';
 import {
   getOrderAfterDrag,
   getOrderAfterMove,
-  indexStopNumbers,
   listMoveDirections,
   listRowsByColor,
 } from '../../../utils/checkRows';
+import { indexStopNumbers } from '../../../utils/routeStops';
 import CheckSheet from '../sheet/CheckSheet';
 import { useReorder } from '../useReorder';
 import { StopNumbersContext } from './CheckLocation';

@@ -10,7 +10,7 @@ import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
 import { useItemEditor } from '../../../hooks/useItemEditor';
 import { useShoppingItems } from '../../../hooks/useShoppingItems';
-import { listShoppingRows } from '../../../utils/checkRows';
+import { listShoppingRows } from '../../../utils/shoppingRows';
 import CircleShoppingCard from './CircleShoppingCard';
 
 /** The shopping items of `dayChecks`, by day and in route order. */
