@@ -34,15 +34,15 @@ async function settleRequest(request) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('sends the token and the language', async () => {
+test.each([
+  ['Authorization', 'Bearer secret'],
+  ['Accept-Language', 'ja'],
+])('sends the header %s: %s', async (headerName, expectedValue) => {
   const httpAdapter = jest.fn().mockResolvedValue({ status: 200, data: '{}', headers: {} });
 
   await createClient(httpAdapter, { token: 'secret' }).get('/me');
 
-  expect(httpAdapter.mock.lastCall[0].headers).toMatchObject({
-    Authorization: 'Bearer secret',
-    'Accept-Language': 'ja',
-  });
+  expect(httpAdapter.mock.lastCall[0].headers[headerName]).toBe(expectedValue);
 });
 
 test('a refusal keeps the code and message of the server', async () => {

@@ -120,6 +120,11 @@ describe('a delta', () => {
     const next = await storeDelta([{ ...APPLE, products: [{ title: 'Zine', soldOut: true }] }]);
 
     expect(next.catalog).toBe(current.catalog);
+  });
+
+  test('that changes only products stores them', async () => {
+    await storeDelta([{ ...APPLE, products: [{ title: 'Zine', soldOut: true }] }]);
+
     expect(await readProducts(catalogDatabase, EVENT_ID, APPLE.id)).toMatchObject([{ soldOut: true }]);
   });
 
