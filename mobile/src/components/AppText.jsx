@@ -19,14 +19,16 @@ export default function AppText({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const textStyle = [typography[variant], { color: colors[color] }, style];
-  // Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`, so both are set at the limit.
-  const exceedsMaxScale = allowFontScaling && fontScale > maxFontSizeMultiplier;
+  // Android does not apply `maxFontSizeMultiplier` to `lineHeight`. From Android 14 it also enlarges `lineHeight`
+  // less than `fontSize`, which clips a title's descenders. So enlarged text has both values set explicitly.
+  const isEnlarged = allowFontScaling && fontScale > 1;
+  const scale = Math.min(fontScale, maxFontSizeMultiplier);
 
   return (
     <Text
-      allowFontScaling={allowFontScaling && !exceedsMaxScale}
+      allowFontScaling={allowFontScaling && !isEnlarged}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={exceedsMaxScale ? scaleTextStyle(textStyle, maxFontSizeMultiplier) : textStyle}
+      style={isEnlarged ? scaleTextStyle(textStyle, scale) : textStyle}
       {...textProps}
     />
   );

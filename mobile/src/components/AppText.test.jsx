@@ -21,8 +21,15 @@ test('above maxFontSizeMultiplier, the line height has the same limit as the fon
   expect(text).toHaveProp('allowFontScaling', false);
 });
 
-test('below maxFontSizeMultiplier, the system scales the text', async () => {
-  const text = await renderBodyText(1.3);
+test('below maxFontSizeMultiplier, the line height has the same scale as the font size', async () => {
+  const text = await renderBodyText(1.25);
+
+  expect(text).toHaveStyle({ fontSize: 17.5, lineHeight: 27.5 });
+  expect(text).toHaveProp('allowFontScaling', false);
+});
+
+test('below a fontScale of 1, the system scales the text', async () => {
+  const text = await renderBodyText(0.85);
 
   expect(text).toHaveStyle({ fontSize: 14, lineHeight: 22 });
   expect(text).toHaveProp('allowFontScaling', true);
