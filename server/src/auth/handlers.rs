@@ -11,7 +11,7 @@ use crate::rate_limits::{ClientAddress, RateLimit};
 use crate::state::AppState;
 use crate::users::rules::{
     MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH,
-    validate_mail_recipient,
+    validate_ascii_email, validate_mail_recipient,
 };
 use crate::users::{self, NewUser, UserRow};
 use crate::validation::{ValidJson, deserialize_trimmed};
@@ -20,7 +20,12 @@ use crate::validation::{ValidJson, deserialize_trimmed};
 #[serde(rename_all = "camelCase")]
 pub struct SignUpRequest {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(email, length(max = MAX_EMAIL_LENGTH), custom(function = validate_mail_recipient))]
+    #[validate(
+        email,
+        length(max = MAX_EMAIL_LENGTH),
+        custom(function = validate_ascii_email),
+        custom(function = validate_mail_recipient)
+    )]
     pub email: String,
     #[validate(length(min = MIN_PASSWORD_LENGTH, max = MAX_PASSWORD_LENGTH))]
     pub password: String,
