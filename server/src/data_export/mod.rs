@@ -1,4 +1,4 @@
-//! A copy of everything stored about a user.
+//! A copy of a user's account and records, without credentials or moderation records such as `taken_down_images`.
 
 mod sections;
 

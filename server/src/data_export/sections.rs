@@ -18,6 +18,10 @@ const SECTION_QUERIES: &[(&str, &str)] = &[
     ("sessions", "SELECT created_at, expires_at FROM sessions WHERE user_id = $1 ORDER BY created_at"),
     ("socialIdentities", "SELECT issuer, subject FROM social_identities WHERE user_id = $1"),
     (
+        "ageConfirmations",
+        "SELECT adult_confirmed_at AS confirmed_at FROM users WHERE id = $1 AND adult_confirmed_at IS NOT NULL",
+    ),
+    (
         "checks",
         "SELECT events.name AS event_name, day, circles.name AS circle_name, checked, color_label, memo, visited
          FROM checks
@@ -61,8 +65,8 @@ const SECTION_QUERIES: &[(&str, &str)] = &[
     (
         "applications",
         "SELECT events.name AS event_name, applications.status, space_type, days, snapshot, cut_url,
-             applications.genre, notes, terms_accepted, fee_yen, payment_ref, submitted_at, paid_at, decided_at,
-             cancelled_at, received_yen, refund_yen, refunded_at, refunded_yen
+             applications.genre, notes, terms_accepted, fee_yen, payment_ref, submitted_at, transfer_reported_at,
+             paid_at, decided_at, cancelled_at, received_yen, refund_yen, refunded_at, refunded_yen
          FROM applications
          JOIN events ON events.id = event_id
          JOIN circles ON circles.id = circle_id
@@ -102,6 +106,11 @@ const SECTION_QUERIES: &[(&str, &str)] = &[
     (
         "organizedEvents",
         "SELECT name FROM event_organizers JOIN events ON events.id = event_id WHERE user_id = $1 ORDER BY id",
+    ),
+    (
+        "statementMappings",
+        "SELECT date_column, amount_column, payer_column, balance_column, row_id_column, account_column
+         FROM statement_mappings WHERE organizer_user_id = $1",
     ),
     ("media", "SELECT url, kind, created_at FROM media WHERE owner_user_id = $1 ORDER BY created_at"),
 ];
