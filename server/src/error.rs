@@ -11,7 +11,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::language::{Language, LocalizedText};
-use crate::rate_limits::describe_retry_delay;
+use crate::rate_limits::errors::describe_retry_delay;
 use crate::tables::{RowError, RowErrors};
 
 pub type ApiResult<T> = Result<T, ApiError>;

@@ -14,8 +14,10 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{self, require_organizer};
 use crate::ids::EventId;
-use crate::rate_limits::check_upload_limit;
+use crate::organizers::queries::organizes_any_event;
+use crate::rate_limits::RateLimit;
 use crate::state::AppState;
+use crate::users::UserRow;
 
 /// An upper bound of the boundaries and part headers that `Content-Length` counts besides the file.
 const MAX_MULTIPART_OVERHEAD_BYTES: u64 = 64 * 1024;
@@ -76,6 +78,14 @@ pub async fn upload_media(
         refuse_taken_down_upload(&state, user_id, uploaded_media.url.clone()).await?;
     }
     Ok(HttpResponse::Created().json(uploaded_media))
+}
+
+async fn check_upload_limit(state: &AppState, user: &UserRow) -> ApiResult<()> {
+    let user_id = user.id;
+    let is_organizer = user.is_administrator
+        || state.database.read(move |connection| organizes_any_event(connection, user_id)).await?;
+    let limit = if is_organizer { RateLimit::OrganizerUpload(user_id) } else { RateLimit::Upload(user_id) };
+    state.rate_limiter.check_limit(&limit).await
 }
 
 async fn find_upload_rules(

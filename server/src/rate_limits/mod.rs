@@ -1,6 +1,7 @@
 //! Request quotas. Each server process counts separately, in memory.
 
 mod client_address;
+pub mod errors;
 
 use std::num::NonZeroU32;
 use std::sync::Arc;
@@ -14,10 +15,6 @@ use moka::policy::EvictionPolicy;
 pub use self::client_address::ClientAddress;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::UserId;
-use crate::language::LocalizedText;
-use crate::organizers::queries::organizes_any_event;
-use crate::state::AppState;
-use crate::users::UserRow;
 
 const MAX_TRACKED_KEYS: u64 = 200_000;
 /// Every quota refills completely within this time, so a limiter that was idle for it can be dropped.
@@ -88,36 +85,5 @@ impl RateLimiter {
 
     pub async fn reset_limit(&self, limit: &RateLimit) {
         self.limiters.invalidate(limit).await;
-    }
-}
-
-pub async fn check_upload_limit(state: &AppState, user: &UserRow) -> ApiResult<()> {
-    let user_id = user.id;
-    let is_organizer = user.is_administrator
-        || state.database.read(move |connection| organizes_any_event(connection, user_id)).await?;
-    let limit = if is_organizer { RateLimit::OrganizerUpload(user_id) } else { RateLimit::Upload(user_id) };
-    state.rate_limiter.check_limit(&limit).await
-}
-
-/// The user text of a 429 response, with `retry_after` rounded up to minutes.
-pub fn describe_retry_delay(retry_after: Duration) -> LocalizedText {
-    let minutes = retry_after.as_millis().div_ceil(60_000).max(1);
-    let unit = if minutes == 1 { "minute" } else { "minutes" };
-    LocalizedText::new(
-        format!("Too many attempts. Please try again in {minutes} {unit}."),
-        format!("操作の回数が多すぎます。{minutes}分後にもう一度お試しください。"),
-    )
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    #[test]
-    fn retry_delay_is_rounded_up_to_minutes() {
-        let describe_seconds = |seconds| describe_retry_delay(Duration::from_secs(seconds)).english;
-
-        assert_eq!(describe_seconds(12), "Too many attempts. Please try again in 1 minute.");
-        assert_eq!(describe_seconds(61), "Too many attempts. Please try again in 2 minutes.");
     }
 }
