@@ -73,9 +73,12 @@ fn load_products_by_circle_id(
     connection: &mut PgConnection,
     participations: &[PublicParticipation],
 ) -> ApiResult<HashMap<CircleId, Vec<Product>>> {
-    let circle_ids: HashMap<_, _> = participations.iter().map(|row| (row.id, row.circle_id)).collect();
-    let products = list_products(connection, &circle_ids.keys().copied().collect_vec())?;
-    Ok(products.into_iter().into_group_map_by(|product| circle_ids[&product.participation_id]))
+    let circle_ids_by_participation_id: HashMap<_, _> =
+        participations.iter().map(|row| (row.id, row.circle_id)).collect();
+    let products = list_products(connection, &circle_ids_by_participation_id.keys().copied().collect_vec())?;
+    Ok(products
+        .into_iter()
+        .into_group_map_by(|product| circle_ids_by_participation_id[&product.participation_id]))
 }
 
 fn load_blocks(
