@@ -23,8 +23,12 @@ async fn find_server_errors(role: Role) -> Vec<String> {
         // Without a required token, no value is read.
         let is_refused_early = role == Role::Anonymous && operation.requires_token();
         // These operations ignore the token, and hash a password per request.
-        let is_repeated = role != Role::Anonymous && operation.path.starts_with("/auth/");
-        let variants = if is_refused_early || is_repeated { Vec::new() } else { example.list_variants() };
+        let is_covered_by_anonymous_role = role != Role::Anonymous && operation.path.starts_with("/auth/");
+        let variants = if is_refused_early || is_covered_by_anonymous_role {
+            Vec::new()
+        } else {
+            example.list_variants()
+        };
 
         for request in [example].into_iter().chain(variants) {
             if records.send_request(role, &request).await.status >= 500 {

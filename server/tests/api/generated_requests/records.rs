@@ -63,7 +63,10 @@ impl Records {
             }
         }
         let response = client.send_request(request.to_test_request()).await;
-        if request.method != Method::GET && response.status < 400 {
+        assert_ne!(response.status, 429, "a quota refused {request} before its values were used");
+        // A refused reset confirmation still commits its row in `password_reset_attempts`.
+        let may_have_committed = response.status < 400 || request.path == "/auth/password-reset/confirm";
+        if request.method != Method::GET && may_have_committed {
             self.app.execute_sql("CALL snapshot.restore_tables()").await;
         }
         response
