@@ -10,13 +10,9 @@ use crate::support::{TestApp, TestUser, collect_field};
 
 /// An accepted and published representative with every kind of record, and an attendee who checked the circle.
 async fn create_accepted_representative(app: &TestApp) -> (TestApplication, TestUser) {
-    let application =
-        app.create_unpaid_application_with(app.create_event().await, json!({ "notes": "山田灯です" })).await;
-    application.post_admin_action("confirm-payment").await.expect_success();
-    application.post_decision("accept").await.expect_success();
+    let application = app.create_published_application_with(json!({ "notes": "山田灯です" })).await;
     app.execute_sql(
-        "UPDATE participations SET published = true;
-         INSERT INTO statement_rows (fingerprint, deposit_date, amount_yen, payer, status, application_id)
+        "INSERT INTO statement_rows (fingerprint, deposit_date, amount_yen, payer, status, application_id)
          SELECT 'row', '2026-01-01', 7000, payment_ref || ' ヤマダアカリ', 'confirmed', id FROM applications",
     )
     .await;

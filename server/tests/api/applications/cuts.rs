@@ -7,12 +7,7 @@ use crate::support::{TestApp, TestResponse, collect_field};
 
 /// Creates an application that is in the catalog on both days.
 async fn create_published_application(app: &TestApp) -> TestApplication {
-    let application =
-        app.create_unpaid_application_with(app.create_event().await, json!({ "days": [1, 2] })).await;
-    application.post_admin_action("confirm-payment").await.expect_success();
-    application.post_decision("accept").await.expect_success();
-    app.execute_sql("UPDATE participations SET published = true").await;
-    application
+    app.create_published_application_with(json!({ "days": [1, 2] })).await
 }
 
 /// Applies to another event with a second upload of the image that `application` has.
@@ -40,13 +35,9 @@ async fn report_circle(app: &TestApp, application: &TestApplication) {
     app.create_user().await.post_report("circle", &circle_id, "").await.expect_success();
 }
 
-async fn take_down_reported_circle(app: &TestApp) {
-    app.create_administrator().await.post("/admin/reports/1/take-down", json!({})).await.expect_success();
-}
-
 async fn take_down_circle(app: &TestApp, application: &TestApplication) {
     report_circle(app, application).await;
-    take_down_reported_circle(app).await;
+    app.take_down_first_report().await;
 }
 
 #[actix_web::test]
@@ -145,7 +136,7 @@ async fn take_down_removes_a_cut_that_is_newer_than_the_report() {
     let cut_url = upload_other_cut(&application).await;
     put_cut(&application, &cut_url).await.expect_success();
 
-    take_down_reported_circle(&app).await;
+    app.take_down_first_report().await;
 
     assert_eq!(app.anonymous.get(&cut_url).await.status, 404);
 }
@@ -169,7 +160,7 @@ async fn reported_cut_that_was_replaced_before_the_take_down_cannot_be_uploaded_
     put_cut(&application, &upload_other_cut(&application).await).await.expect_success();
     app.execute_sql("UPDATE media SET created_at = now() - interval '3 days'").await;
     delete_unused_media(&app.data.state).await.unwrap();
-    take_down_reported_circle(&app).await;
+    app.take_down_first_report().await;
 
     let response = application.applicant.upload_media("purpose=cut&eventId=1", &build_png(635, 903)).await;
 

@@ -1,21 +1,17 @@
-use diesel::connection::SimpleConnection;
-use diesel::prelude::*;
-
 use crate::support::TestApp;
+use crate::support::locks::OpenTransaction;
 
 /// Pauses another transaction at its first write to a table, so that a fault occurs at a known statement.
 pub struct TableLock<'a> {
     app: &'a TestApp,
-    connection: PgConnection,
+    transaction: OpenTransaction,
     lock_statement: String,
 }
 
 impl<'a> TableLock<'a> {
     pub fn new(app: &'a TestApp, table_name: &str) -> Self {
-        let mut connection = PgConnection::establish(&app.database.url).unwrap();
-        let lock_statement = format!("BEGIN; LOCK TABLE {table_name} IN SHARE MODE");
-        connection.batch_execute(&lock_statement).unwrap();
-        Self { app, connection, lock_statement }
+        let lock_statement = format!("LOCK TABLE {table_name} IN SHARE MODE");
+        Self { app, transaction: app.begin_transaction(&lock_statement), lock_statement }
     }
 
     /// Waits until a transaction that has already written or locked rows is paused.
@@ -27,7 +23,8 @@ impl<'a> TableLock<'a> {
     }
 
     /// Returns once the paused transaction has ended: it holds the table until then.
-    pub fn unlock_table(mut self) {
-        self.connection.batch_execute(&format!("COMMIT; {}; COMMIT", self.lock_statement)).unwrap();
+    pub fn unlock_table(self) {
+        self.transaction.commit();
+        self.app.begin_transaction(&self.lock_statement).commit();
     }
 }

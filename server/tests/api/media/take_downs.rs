@@ -8,7 +8,7 @@ use crate::support::{TestApp, TestResponse, collect_field};
 
 async fn take_down_target(app: &TestApp, target_type: &str, target_id: &Value) {
     app.create_user().await.post_report(target_type, target_id, "").await.expect_success();
-    app.create_administrator().await.post("/admin/reports/1/take-down", json!({})).await.expect_success();
+    app.take_down_first_report().await;
 }
 
 async fn take_down_new_artwork(app: &TestApp, exhibitor: &TestExhibitor) {
@@ -20,7 +20,7 @@ async fn take_down_deleted_artwork(app: &TestApp, exhibitor: &TestExhibitor, ove
     let artwork_id = &exhibitor.owner.create_artwork(overrides).await["id"];
     app.create_user().await.post_report("artwork", artwork_id, "").await.expect_success();
     exhibitor.owner.delete(&format!("/artworks/{artwork_id}")).await.expect_success();
-    app.create_administrator().await.post("/admin/reports/1/take-down", json!({})).await.expect_success();
+    app.take_down_first_report().await;
 }
 
 /// Sends `request` while `take_down` has recorded its artwork's image and not yet committed.

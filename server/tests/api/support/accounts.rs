@@ -53,6 +53,15 @@ impl TestApp {
         mail.body.lines().find(|line| line.parse::<u32>().is_ok()).unwrap().to_owned()
     }
 
+    /// Takes down the target of the report with ID 1, as a new administrator.
+    pub async fn take_down_first_report(&self) {
+        self.create_administrator()
+            .await
+            .post("/admin/reports/1/take-down", json!({}))
+            .await
+            .expect_success();
+    }
+
     /// Requests the deletion, completes it and runs the job.
     pub async fn erase_user(&self, user: &TestUser) {
         user.request_deletion().await;

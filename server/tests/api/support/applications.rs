@@ -96,6 +96,26 @@ impl TestApp {
         application
     }
 
+    pub async fn create_accepted_application_with(
+        &self,
+        event_id: EventId,
+        changes: Value,
+    ) -> TestApplication {
+        let application = self.create_unpaid_application_with(event_id, changes).await;
+        application.post_admin_action("confirm-payment").await.expect_success();
+        application.post_decision("accept").await.expect_success();
+        application
+    }
+
+    /// Creates an accepted application that is in the catalog of a new event, without a space.
+    pub async fn create_published_application_with(&self, changes: Value) -> TestApplication {
+        let event_id = self.create_event().await;
+        let application = self.create_accepted_application_with(event_id, changes).await;
+        self.execute_sql(&format!("UPDATE participations SET published = true WHERE event_id = {event_id}"))
+            .await;
+        application
+    }
+
     pub async fn close_applications(&self, event_id: EventId) {
         self.execute_sql(&format!("UPDATE events SET apply_closes_at = '2021-01-01' WHERE id = {event_id}"))
             .await;

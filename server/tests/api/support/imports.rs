@@ -89,9 +89,6 @@ impl TestApp {
 
     /// Accepts an application of the circle 星屑ランプ, with `changes` to its draft, and returns the applicant.
     pub async fn accept_new_application(&self, event_id: EventId, changes: Value) -> TestUser {
-        let application = self.create_unpaid_application_with(event_id, changes).await;
-        application.post_admin_action("confirm-payment").await.expect_success();
-        application.post_decision("accept").await.expect_success();
-        application.applicant.user
+        self.create_accepted_application_with(event_id, changes).await.applicant.user
     }
 }

@@ -13,7 +13,7 @@ pub mod imports;
 mod jobs;
 mod json;
 mod live;
-mod locks;
+pub mod locks;
 pub mod media;
 mod messages;
 pub mod oidc;
