@@ -96,7 +96,7 @@ async fn draft_event_returns_404() {
 }
 
 #[actix_web::test]
-async fn gzip_response_holds_the_same_catalog_and_its_uncompressed_length() {
+async fn gzip_response_holds_the_same_catalog() {
     let fixture = CatalogFixture::new().await;
 
     let response =
@@ -104,8 +104,18 @@ async fn gzip_response_holds_the_same_catalog_and_its_uncompressed_length() {
 
     let json = read_to_string(GzDecoder::new(response.bytes.as_ref())).unwrap();
     assert_eq!(response.get_header("Content-Encoding"), "gzip");
-    assert_eq!(response.get_header("X-Uncompressed-Length"), json.len().to_string());
     assert_eq!(serde_json::from_str::<Value>(&json).unwrap(), fixture.get_catalog().await);
+}
+
+#[actix_web::test]
+async fn gzip_response_states_its_uncompressed_length() {
+    let fixture = CatalogFixture::new().await;
+
+    let response =
+        fixture.app.anonymous.with_header("Accept-Encoding", "gzip, deflate").get(&fixture.path).await;
+
+    let json = read_to_string(GzDecoder::new(response.bytes.as_ref())).unwrap();
+    assert_eq!(response.get_header("X-Uncompressed-Length"), json.len().to_string());
 }
 
 #[actix_web::test]
