@@ -1,11 +1,12 @@
+use std::cmp::Reverse;
 use std::collections::{BTreeMap, HashMap};
 
 use itertools::Itertools;
 
-use super::parser::{TableRange, TableReference, build_label_key, parse_space_code};
+use super::parser::{TableRange, TableReference, build_label_key, has_table_separator, parse_space_code};
 use super::{MAX_HELD_SPACE_COUNT, errors};
 use crate::spaces::{Space, format_space_code};
-use crate::tables::values::CellResult;
+use crate::tables::values::{CellResult, fold_width};
 
 /// Looks up the spaces of one event by code.
 pub struct SpaceIndex<'a> {
@@ -13,6 +14,8 @@ pub struct SpaceIndex<'a> {
     /// Lists each block, in lower case, under its label alone, after its hall, and after its hall without the
     /// hall's number.
     block_indexes_by_key: HashMap<String, Vec<usize>>,
+    /// The halls that the parser would split, longest first.
+    halls_with_separators: Vec<&'a str>,
 }
 
 struct Block<'a> {
@@ -35,11 +38,15 @@ impl<'a> SpaceIndex<'a> {
             .enumerate()
             .flat_map(|(block_index, block)| block.list_keys().into_iter().map(move |key| (key, block_index)))
             .into_group_map();
-        Self { blocks, block_indexes_by_key }
+        let halls = blocks.iter().map(|block| block.hall).dedup().filter(|hall| has_table_separator(hall));
+        let halls_with_separators = halls.sorted_by_key(|hall| Reverse(hall.len())).collect();
+        Self { blocks, block_indexes_by_key, halls_with_separators }
     }
 
     /// Returns the spaces that `code` names on `day`: at least one, all in one hall. `hall` may be empty.
     pub fn resolve_code(&self, code: &str, hall: &str, day: i32) -> CellResult<Vec<&'a Space>> {
+        let folded_code = fold_width(code);
+        let (hall, code) = self.split_leading_hall(&folded_code, hall).unwrap_or((hall, code));
         let mut spaces: Vec<&Space> = Vec::new();
         for range in parse_space_code(code).ok_or_else(errors::describe_malformed_code)? {
             let previous_hall = spaces.last().map(|space| space.hall.as_str());
@@ -52,7 +59,18 @@ impl<'a> SpaceIndex<'a> {
         Ok(spaces)
     }
 
-    /// Among several matching blocks, selects the one whose hall is named in full, else the one in `previous_hall`.
+    /// Returns the hall with a separator that starts `folded_code` and agrees with `hall`, and the remaining code.
+    fn split_leading_hall<'b>(&self, folded_code: &'b str, hall: &str) -> Option<(&'a str, &'b str)> {
+        self.halls_with_separators.iter().find_map(|&name| {
+            let (prefix, remaining_code) = folded_code.split_at_checked(name.len())?;
+            let agrees_with_hall =
+                hall.is_empty() || build_label_key(hall).eq_ignore_ascii_case(&build_label_key(name));
+            (prefix.eq_ignore_ascii_case(name) && agrees_with_hall).then_some((name, remaining_code))
+        })
+    }
+
+    /// Among several matching blocks, prefers those whose label is a whole word of the code. Then it selects the one
+    /// whose hall is named in full, else the one in `previous_hall`.
     fn find_block(
         &self,
         table: &TableReference,
@@ -62,11 +80,14 @@ impl<'a> SpaceIndex<'a> {
         let hall_key = build_label_key(hall);
         let block_indexes =
             self.block_indexes_by_key.get(&table.block_key.to_ascii_lowercase()).into_iter().flatten();
-        let candidates = block_indexes
+        let mut candidates = block_indexes
             .map(|&block_index| &self.blocks[block_index])
             .filter(|block| table.block_key.ends_with(&block.label_key))
             .filter(|block| hall_key.is_empty() || block.is_in_hall(&hall_key))
             .collect_vec();
+        if candidates.iter().any(|block| block.label_key == table.last_word) {
+            candidates.retain(|block| block.label_key == table.last_word);
+        }
         match candidates[..] {
             [] => Err(errors::describe_unknown_block(hall, &table.block_key)),
             [block] => Ok(block),

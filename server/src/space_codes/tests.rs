@@ -105,6 +105,34 @@ fn full_hall_name_takes_precedence_over_a_numbered_hall() {
 }
 
 #[test]
+fn numbered_block_is_not_read_as_a_hall_and_a_block() {
+    let spaces = build_spaces(&[("1", "1", 1, ""), ("1", "11", 1, "")]);
+    let index = SpaceIndex::new(&spaces);
+
+    for (code, hall, expected_index) in [("11-01", "", 1), ("11-01", "1", 1), ("1 1-01", "", 0)] {
+        assert_eq!(index.resolve_code(code, hall, 1), Ok(vec![&spaces[expected_index]]), "{code} in {hall}");
+    }
+}
+
+#[test]
+fn hall_with_a_list_or_range_separator_can_precede_the_block() {
+    let spaces = build_spaces(&[("西1・2", "A", 1, ""), ("西1・2・3", "A", 1, ""), ("East 1~3", "A", 1, "")]);
+    let index = SpaceIndex::new(&spaces);
+
+    for (code, space) in ["西1・2 A-01", "西１・２・３Ａ01", "EAST 1〜3 A-01"].into_iter().zip(&spaces)
+    {
+        assert_eq!(index.resolve_code(code, "", 1), Ok(vec![space]), "{code}");
+    }
+}
+
+#[test]
+fn hall_with_a_separator_must_agree_with_the_hall_column() {
+    let spaces = build_spaces(&[("西1・2", "A", 1, ""), ("East", "A", 1, "")]);
+
+    assert!(SpaceIndex::new(&spaces).resolve_code("西1・2 A-01", "East", 1).is_err());
+}
+
+#[test]
 fn case_of_the_hall_column_is_ignored() {
     assert_eq!(resolve_in_hall("M-01", "EAST"), "East M-01");
 }
