@@ -6,6 +6,7 @@ use std::hash::Hash;
 use itertools::Itertools;
 
 use crate::placements::SpaceIdSet;
+use crate::tables::values::strip_leading_zeros;
 
 /// What identifies a listed or a stored participation.
 #[derive(Default)]
@@ -16,6 +17,12 @@ pub struct Identity<'a> {
     pub rep_name: &'a str,
     pub space_ids: SpaceIdSet,
     pub is_withdrawn: bool,
+}
+
+impl<'a> Identity<'a> {
+    fn get_unpadded_id(&self) -> Option<&'a str> {
+        self.external_id.map(strip_leading_zeros)
+    }
 }
 
 pub struct Matching<'a> {
@@ -38,6 +45,8 @@ impl<'a> Matching<'a> {
         };
         matching.match_by_key(|identity| Some((identity.external_id?, identity.day)));
         matching.match_by_key(|identity| identity.external_id);
+        matching.match_by_key(|identity| Some((identity.get_unpadded_id()?, identity.day)));
+        matching.match_by_key(Identity::get_unpadded_id);
         matching.match_by_key(|identity| {
             Some((identity.day, &identity.name_key, identity.rep_name, identity.space_ids.first()?))
         });
@@ -108,7 +117,10 @@ impl<'a> Matching<'a> {
 
 /// Two external IDs mean two circles, even if their names are equal.
 fn has_other_id(listed: &Identity, stored: &Identity) -> bool {
-    listed.external_id.zip(stored.external_id).is_some_and(|(listed_id, stored_id)| listed_id != stored_id)
+    listed
+        .get_unpadded_id()
+        .zip(stored.get_unpadded_id())
+        .is_some_and(|(listed_id, stored_id)| listed_id != stored_id)
 }
 
 #[cfg(test)]
@@ -185,6 +197,22 @@ mod tests {
             |external_id| Identity { external_id: Some(external_id), ..build_identity("Moon", 1) };
 
         assert_eq!(match_identities(&[build_moon("C2")], &[build_moon("C1")]), [None]);
+    }
+
+    #[test]
+    fn external_id_matches_without_its_leading_zeros() {
+        let stored = [Identity { external_id: Some("0012"), ..build_identity("Moon", 1) }];
+        let listed = [Identity { external_id: Some("12"), ..build_identity("Sun", 2) }];
+
+        assert_eq!(match_identities(&listed, &stored), [Some(0)]);
+    }
+
+    #[test]
+    fn exact_external_id_takes_precedence_over_one_with_leading_zeros() {
+        let build_moon =
+            |external_id| Identity { external_id: Some(external_id), ..build_identity("Moon", 1) };
+
+        assert_eq!(match_identities(&[build_moon("1")], &[build_moon("01"), build_moon("1")]), [Some(1)]);
     }
 
     #[test]

@@ -14,7 +14,7 @@ use crate::events::EventRow;
 use crate::imports::EventDays;
 use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE, build_name_key};
 use crate::spaces::{Space, list_spaces};
-use crate::tables::values::{CellResult, parse_identifier};
+use crate::tables::values::{CellResult, parse_identifier, strip_leading_zeros};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const APPLICATION_ID: Column = Column::optional("application_id", &["申込ID", "申込番号"]);
@@ -93,7 +93,11 @@ fn parse_key(column: Column, text: &str) -> CellResult<String> {
     if column.name == CIRCLE_NAME.name {
         return Ok(build_name_key(text));
     }
-    Ok(build_name_key(&parse_identifier(text)?))
+    Ok(build_identifier_key(&parse_identifier(text)?))
+}
+
+fn build_identifier_key(identifier: &str) -> String {
+    build_name_key(strip_leading_zeros(identifier))
 }
 
 struct RecordFinder<'a> {
@@ -105,14 +109,12 @@ struct RecordFinder<'a> {
 impl<'a> RecordFinder<'a> {
     fn new(records: &'a [ParticipationRecord], days: EventDays) -> Self {
         let list_entries = |record: &'a ParticipationRecord| {
-            let values = [
+            let keys = [
                 (APPLICATION_ID, record.participation.application_id.map(|id| id.to_string())),
-                (EXTERNAL_ID, record.participation.external_id.clone()),
-                (CIRCLE_NAME, Some(record.circle.name.clone())),
+                (EXTERNAL_ID, record.participation.external_id.as_deref().map(build_identifier_key)),
+                (CIRCLE_NAME, Some(build_name_key(&record.circle.name))),
             ];
-            values
-                .into_iter()
-                .filter_map(move |(column, value)| Some(((column.name, build_name_key(&value?)), record)))
+            keys.into_iter().filter_map(move |(column, key)| Some(((column.name, key?), record)))
         };
         Self { days, records_by_key: records.iter().flat_map(list_entries).into_group_map() }
     }

@@ -59,6 +59,11 @@ pub fn parse_identifier(text: &str) -> CellResult<String> {
     parse_text(folded_text.strip_suffix(".0").unwrap_or(&folded_text), MAX_IDENTIFIER_LENGTH)
 }
 
+/// A spreadsheet saves the ID `0012` as `12`.
+pub fn strip_leading_zeros(identifier: &str) -> &str {
+    identifier.trim_start_matches('0')
+}
+
 /// Reads an empty cell as `None`.
 pub fn parse_optional<T>(
     text: &str,
