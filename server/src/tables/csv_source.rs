@@ -9,7 +9,19 @@ use super::{HEADER_SEARCH_ROW_COUNT, HeaderScorer, MAX_ROW_COUNT, TableSource, T
 
 const DELIMITERS: [u8; 3] = [b',', b';', b'\t'];
 /// What a spreadsheet saves in place of a formula that failed.
-const FORMULA_ERRORS: [&str; 7] = ["#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#ERROR!"];
+const FORMULA_ERRORS: [&str; 11] = [
+    "#N/A",
+    "#REF!",
+    "#VALUE!",
+    "#NAME?",
+    "#DIV/0!",
+    "#NUM!",
+    "#NULL!",
+    "#SPILL!",
+    "#スピル!",
+    "#CALC!",
+    "#ERROR!",
+];
 
 pub struct CsvSource {
     /// Every line ends in LF alone.

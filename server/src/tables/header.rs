@@ -52,7 +52,7 @@ fn build_header_key(label: &str) -> String {
     let folded_label = fold_width(label).to_lowercase();
     let plain_label =
         REQUIREMENT_MARKERS.iter().fold(folded_label, |label, marker| label.replace(marker, ""));
-    plain_label.replace([' ', '_', '-', '(', ')', '【', '】'], "")
+    plain_label.replace([' ', '_', '-', '(', ')', '[', ']', '【', '】'], "")
 }
 
 fn build_header_keys(labels: &[String]) -> Vec<String> {

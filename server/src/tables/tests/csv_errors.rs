@@ -75,6 +75,13 @@ fn saved_formula_error_names_its_cell() {
 }
 
 #[test]
+fn failed_array_formula_is_refused() {
+    for text in ["#SPILL!", "#スピル!", "#CALC!"] {
+        assert!(read_error(format!("name\n{text}")).ends_with("The cell's formula has an error."), "{text}");
+    }
+}
+
+#[test]
 fn repeated_column_is_refused() {
     assert!(
         read_error("name,Name\nOne,Two")

@@ -39,7 +39,11 @@ fn japanese_headers_are_accepted() {
 
 #[test]
 fn requirement_markers_in_headers_are_ignored() {
-    for header in ["Name *,Space code (optional)", "【必須】サークル名,スペース（任意）"] {
+    for header in [
+        "Name *,Space code (optional)",
+        "【必須】サークル名,スペース（任意）",
+        "サークル名［必須］,スペース[任意]",
+    ] {
         assert_eq!(read_rows(CLEAN_CSV.replace("name,space_code", header)), CLEAN_ROWS, "{header}");
     }
 }
