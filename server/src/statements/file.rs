@@ -35,13 +35,21 @@ pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<S
     let deposits = file.read_table(&mapping.list_columns())?.parse_rows(|row| {
         let amount_yen =
             parse_optional_cell(row, Some(&mapping.amount_column), parse_yen)?.unwrap_or_default();
-        if amount_yen <= 0 || is_total_label(row.get_text(build_column(&mapping.date_column))) {
+        if amount_yen <= 0 || has_total_label(row, mapping) {
             skipped_count += 1;
             return None;
         }
         parse_deposit(row, mapping, amount_yen, &mut occurrence_counts)
     })?;
     Ok(Statement { deposits, skipped_count })
+}
+
+/// The label replaces the date, or is the payer of a row without one. A dated row is a deposit whatever its payer.
+fn has_total_label(row: &RowReader, mapping: &StatementMapping) -> bool {
+    match row.get_text(build_column(&mapping.date_column)) {
+        "" => is_total_label(row.get_text(build_column(&mapping.payer_column))),
+        date_text => is_total_label(date_text),
+    }
 }
 
 fn parse_deposit(

@@ -15,23 +15,60 @@ pub enum Bank {
     Rakuten,
 }
 
-impl Bank {
-    const ALL: [Self; 3] = [Self::Mufg, Self::JapanPost, Self::Rakuten];
+/// The header labels of one bank's file.
+struct BankFormat {
+    bank: Bank,
+    date: &'static str,
+    amount: &'static str,
+    payer: &'static str,
+    balance: &'static str,
+    row_id: Option<&'static str>,
+}
 
-    fn build_mapping(self) -> StatementMapping {
-        let (date, amount, payer, balance, row_id) = match self {
-            Self::Mufg => ("日付", "預かり金額", "摘要内容", "差引残高", None),
-            Self::JapanPost => {
-                ("取引日", "受入金額（円）", "詳細２", "現在（貸付）高", Some("入出金明細ＩＤ"))
-            }
-            Self::Rakuten => ("取引日", "入出金(円)", "入出金先内容", "残高(円)", None),
-        };
+const BANK_FORMATS: [BankFormat; 4] = [
+    BankFormat {
+        bank: Bank::Mufg,
+        date: "日付",
+        amount: "預かり金額",
+        payer: "摘要内容",
+        balance: "差引残高",
+        row_id: None,
+    },
+    BankFormat {
+        bank: Bank::JapanPost,
+        date: "取引日",
+        amount: "受入金額（円）",
+        payer: "詳細２",
+        balance: "現在（貸付）高",
+        row_id: Some("入出金明細ＩＤ"),
+    },
+    // Rakuten Bank's files have either of two headers.
+    BankFormat {
+        bank: Bank::Rakuten,
+        date: "取引日",
+        amount: "入出金(円)",
+        payer: "入出金先内容",
+        balance: "残高(円)",
+        row_id: None,
+    },
+    BankFormat {
+        bank: Bank::Rakuten,
+        date: "取引日",
+        amount: "入出金(円)",
+        payer: "入出金内容",
+        balance: "取引後残高(円)",
+        row_id: None,
+    },
+];
+
+impl BankFormat {
+    fn build_mapping(&self) -> StatementMapping {
         StatementMapping {
-            date_column: date.to_owned(),
-            amount_column: amount.to_owned(),
-            payer_column: payer.to_owned(),
-            balance_column: Some(balance.to_owned()),
-            row_id_column: row_id.map(str::to_owned),
+            date_column: self.date.to_owned(),
+            amount_column: self.amount.to_owned(),
+            payer_column: self.payer.to_owned(),
+            balance_column: Some(self.balance.to_owned()),
+            row_id_column: self.row_id.map(str::to_owned),
             account_column: None,
         }
     }
@@ -61,7 +98,7 @@ impl StatementMapping {
     }
 
     pub fn is_built_in(&self) -> bool {
-        Bank::ALL.map(Bank::build_mapping).contains(self)
+        BANK_FORMATS.iter().any(|format| format.build_mapping() == *self)
     }
 
     fn fits_header(&self, labels: &[String]) -> bool {
@@ -92,12 +129,13 @@ pub fn build_preview(
     saved_mapping: Option<StatementMapping>,
 ) -> Result<StatementPreview, RowErrors> {
     let known_mappings: Vec<_> =
-        saved_mapping.into_iter().chain(Bank::ALL.map(Bank::build_mapping)).collect();
+        saved_mapping.into_iter().chain(BANK_FORMATS.iter().map(BankFormat::build_mapping)).collect();
     let find_mapping = |labels: &[String]| known_mappings.iter().find(|mapping| mapping.fits_header(labels));
     let header = file
         .find_header(&|cells| if find_mapping(cells).is_some() { usize::MAX } else { count_labels(cells) })?;
+    let bank_format = BANK_FORMATS.iter().find(|format| format.build_mapping().fits_header(&header.labels));
     Ok(StatementPreview {
-        bank: Bank::ALL.into_iter().find(|bank| bank.build_mapping().fits_header(&header.labels)),
+        bank: bank_format.map(|format| format.bank),
         mapping: find_mapping(&header.labels).cloned(),
         headers: header.labels,
         sample_rows: header.sample_rows,
