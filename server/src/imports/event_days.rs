@@ -88,8 +88,7 @@ fn remove_parenthesized_text(folded_text: &str) -> String {
 fn list_day_words(text: &str) -> Vec<String> {
     let remaining_text = remove_parenthesized_text(&fold_width(text));
     let words = remaining_text.split(['(', ')']).flat_map(str::split_whitespace);
-    let is_number_or_range_mark =
-        |character: char| character.is_numeric() || ['~', '〜'].contains(&character);
+    let is_number_or_range_mark = |character: char| character.is_numeric() || character == '~';
     words
         .filter(|word| word.contains(is_number_or_range_mark) && !word.contains(':'))
         .map(str::to_owned)

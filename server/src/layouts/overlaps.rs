@@ -128,9 +128,9 @@ mod tests {
 
     #[test]
     fn rotation_is_clockwise() {
-        let count_at_angle = |rotation| count_overlaps(&[SQUARE, [0.0, 14.0, 30.0, 2.0, rotation]]);
+        let count_overlaps_at_angle = |rotation| count_overlaps(&[SQUARE, [0.0, 14.0, 30.0, 2.0, rotation]]);
 
-        assert_eq!([45.0, -45.0].map(count_at_angle), [1, 0]);
+        assert_eq!([45.0, -45.0].map(count_overlaps_at_angle), [1, 0]);
     }
 
     #[test]

@@ -14,7 +14,7 @@ use crate::events::EventRow;
 use crate::layouts::are_end_to_end;
 use crate::spaces::{Space, list_spaces};
 
-pub fn place_automatically(
+pub fn place_circles_automatically(
     connection: &mut PgConnection,
     event: &EventRow,
     request: &AutomaticPlacementRequest,
@@ -34,7 +34,7 @@ pub fn place_automatically(
         let mut allocator = SpaceAllocator::new(free_spaces.collect());
         day_records
             .retain(|record| record.spaces.is_empty() && is_selected(&request.genres, record.get_genre()));
-        sort_for_placement(&mut day_records, &event.genres);
+        sort_records_for_placement(&mut day_records, &event.genres);
         for record in day_records {
             let space_ids = if record.needs_double_space() {
                 allocator.allocate_pair()
@@ -56,7 +56,7 @@ fn is_selected(selection: &Option<Vec<String>>, value: &str) -> bool {
 
 /// Orders by the event's genres, then other genres by name. Within a genre double spaces go first, so that its
 /// single spaces fill any half table that they skip.
-fn sort_for_placement(records: &mut [&ParticipationRecord], event_genres: &[String]) {
+fn sort_records_for_placement(records: &mut [&ParticipationRecord], event_genres: &[String]) {
     records.sort_by_cached_key(|&record| {
         let genre = record.get_genre();
         let genre_index = event_genres.iter().position(|event_genre| event_genre == genre);

@@ -2,7 +2,7 @@ use actix_web::{get, post, put, web};
 use diesel::PgConnection;
 
 use super::assignment::assign_requested_spaces;
-use super::automatic::place_automatically;
+use super::automatic::place_circles_automatically;
 use super::file::import_placement_file;
 use super::model::{
     AssignSpacesRequest, AutomaticPlacementRequest, Placement, PlacementList, PlacementQuery,
@@ -112,7 +112,7 @@ pub async fn assign_spaces_automatically(
 ) -> ApiResult<web::Json<PlacementReport>> {
     editor
         .apply_change(move |connection, event| {
-            let report = place_automatically(connection, event, &body)?;
+            let report = place_circles_automatically(connection, event, &body)?;
             plan.verify_digest(&report.plan_digest)?;
             Ok(report)
         })

@@ -31,7 +31,7 @@ pub fn publish_event_placements(
 
     if !changed_records.is_empty() {
         let catalog_version = increment_catalog_version(connection, event.id)?;
-        queries::mark_published(connection, &changed_records, catalog_version)?;
+        queries::mark_participations_published(connection, &changed_records, catalog_version)?;
         notify_applicants(connection, &changed_records)?;
         enqueue_mails(connection, mails)?;
     }

@@ -86,7 +86,7 @@ pub fn find_other_holder(
 
 /// Publishes `records`, and stores the space code of those whose mail is pending. This is one statement, because
 /// PostgreSQL checks every foreign key again when a transaction updates a row twice.
-pub fn mark_published(
+pub fn mark_participations_published(
     connection: &mut PgConnection,
     records: &[&ParticipationRecord],
     catalog_version: i32,

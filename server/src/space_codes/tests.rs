@@ -17,7 +17,7 @@ fn build_layout() -> Vec<Space> {
 }
 
 /// Returns the codes of the resolved spaces, or the English error.
-fn resolve_in_hall(code: &str, hall: &str) -> String {
+fn resolve_code_in_hall(code: &str, hall: &str) -> String {
     match SpaceIndex::new(&build_layout()).resolve_code(code, hall, 1) {
         Ok(spaces) => spaces.iter().map(|space| &space.code).join(", "),
         Err(reason) => reason.english,
@@ -25,7 +25,7 @@ fn resolve_in_hall(code: &str, hall: &str) -> String {
 }
 
 fn resolve_code(code: &str) -> String {
-    resolve_in_hall(code, "")
+    resolve_code_in_hall(code, "")
 }
 
 #[test]
@@ -46,7 +46,7 @@ fn whole_table_resolves_however_it_is_written() {
 #[test]
 fn consecutive_tables_resolve_however_they_are_written() {
     for code in ["M-25〜26", "M-25～26", "M25~M26", "M-25/26", "M-25, 26", "M-25・26"] {
-        assert_eq!(resolve_in_hall(code, "East"), "East M-25, East M-26", "{code}");
+        assert_eq!(resolve_code_in_hall(code, "East"), "East M-25, East M-26", "{code}");
     }
 }
 
@@ -134,7 +134,7 @@ fn hall_with_a_separator_must_agree_with_the_hall_column() {
 
 #[test]
 fn case_of_the_hall_column_is_ignored() {
-    assert_eq!(resolve_in_hall("M-01", "EAST"), "East M-01");
+    assert_eq!(resolve_code_in_hall("M-01", "EAST"), "East M-01");
 }
 
 #[test]
@@ -144,7 +144,7 @@ fn case_of_the_hall_in_a_code_is_ignored() {
 
 #[test]
 fn block_of_another_hall_is_refused() {
-    assert_eq!(resolve_in_hall("A-01a", "西"), "The layout has no block \"A\" in a hall named \"西\".");
+    assert_eq!(resolve_code_in_hall("A-01a", "西"), "The layout has no block \"A\" in a hall named \"西\".");
 }
 
 #[test]

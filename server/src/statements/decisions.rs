@@ -84,7 +84,7 @@ mod tests {
 
     const APPLICATION_ID: ApplicationId = ApplicationId(1);
 
-    fn decide_for_unpaid_application(payer: &str, amount_yen: i64) -> Decision {
+    fn decide_deposit_for_unpaid_application(payer: &str, amount_yen: i64) -> Decision {
         let application = ReferencedApplication {
             id: APPLICATION_ID,
             status: ApplicationStatus::SubmittedUnpaid,
@@ -105,7 +105,7 @@ mod tests {
             ["12345674 ヤマダ", "12345674ヤマダ", "ヤマダ 12345674", "普通 7654321 ヤマダ(依頼人名:12345674)"]
         {
             assert_eq!(
-                decide_for_unpaid_application(payer, 7000),
+                decide_deposit_for_unpaid_application(payer, 7000),
                 Decision::Confirm(APPLICATION_ID),
                 "{payer}"
             );
@@ -115,7 +115,7 @@ mod tests {
     #[test]
     fn mistyped_or_embedded_number_is_not_a_reference() {
         for payer in ["12345675 ヤマダ", "912345674 ヤマダ", "ヤマダ"] {
-            let decision = decide_for_unpaid_application(payer, 7000);
+            let decision = decide_deposit_for_unpaid_application(payer, 7000);
 
             assert_eq!(decision, Decision::Review(ReviewReason::NoReference, None), "{payer}");
         }
@@ -123,7 +123,7 @@ mod tests {
 
     #[test]
     fn two_references_go_to_review() {
-        let decision = decide_for_unpaid_application("12345674 87654323", 7000);
+        let decision = decide_deposit_for_unpaid_application("12345674 87654323", 7000);
 
         assert_eq!(decision, Decision::Review(ReviewReason::MultipleReferences, None));
     }
@@ -131,7 +131,7 @@ mod tests {
     #[test]
     fn amount_other_than_the_outstanding_one_goes_to_review() {
         for amount_yen in [6999, 7001] {
-            let decision = decide_for_unpaid_application("12345674 ヤマダ", amount_yen);
+            let decision = decide_deposit_for_unpaid_application("12345674 ヤマダ", amount_yen);
 
             assert_eq!(decision, Decision::Review(ReviewReason::AmountMismatch, Some(APPLICATION_ID)));
         }

@@ -29,15 +29,15 @@ impl MappingQuery {
         if self == Self::default() {
             return Ok(None);
         }
-        let discard_empty = |label: Option<String>| label.filter(|label| !label.is_empty());
-        let require_label = |label| discard_empty(label).ok_or_else(errors::mapping_required);
+        let discard_empty_label = |label: Option<String>| label.filter(|label| !label.is_empty());
+        let require_label = |label| discard_empty_label(label).ok_or_else(errors::mapping_required);
         let mapping = StatementMapping {
             date_column: require_label(self.date_column)?,
             amount_column: require_label(self.amount_column)?,
             payer_column: require_label(self.payer_column)?,
-            balance_column: discard_empty(self.balance_column),
-            row_id_column: discard_empty(self.row_id_column),
-            account_column: discard_empty(self.account_column),
+            balance_column: discard_empty_label(self.balance_column),
+            row_id_column: discard_empty_label(self.row_id_column),
+            account_column: discard_empty_label(self.account_column),
         };
         if !mapping.list_columns().iter().map(|column| column.name).all_unique() {
             return Err(errors::mapping_required());
