@@ -36,6 +36,13 @@ const administratorRoutes = [
   { path: 'deletion-requests', Component: DeletionRequestsPage },
 ];
 
+const consoleRoutes = [
+  { index: true, Component: EventsPage },
+  { path: 'events/:eventId', Component: EventRoute, children: eventRoutes },
+  { Component: AdministratorRoute, children: administratorRoutes },
+  { path: '*', Component: NotFoundPage },
+];
+
 export const router = createBrowserRouter(
   [
     {
@@ -49,15 +56,8 @@ export const router = createBrowserRouter(
           ],
         },
         { path: 'sign-out', Component: SignOutPage },
-        {
-          Component: ConsoleShell,
-          children: [
-            { index: true, Component: EventsPage },
-            { path: 'events/:eventId', Component: EventRoute, children: eventRoutes },
-            { Component: AdministratorRoute, children: administratorRoutes },
-            { path: '*', Component: NotFoundPage },
-          ],
-        },
+        // The inner boundary keeps the navigation when a page fails to render.
+        { Component: ConsoleShell, children: [{ ErrorBoundary: RenderErrorPage, children: consoleRoutes }] },
       ],
     },
   ],

@@ -15,6 +15,17 @@ test('a page that failed to load can be retried', async ({ server, page, context
   await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
 });
 
+test('a page that fails to render can be left through the sidebar', async ({ server, page, openConsole }) => {
+  const { event, organizer } = await createOrganizedEvent(server);
+  await page.route('**/overview', (route) => route.fulfill({ json: {} }));
+  await openConsole({ account: organizer, path: `/events/${event.id}` });
+  await expect(page.getByText('Something went wrong.')).toBeVisible();
+
+  await followSidebarLink(page, 'Circles');
+
+  await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
+});
+
 test.describe('after a failed refresh', () => {
   test.beforeEach(async ({ server, page, openConsole }) => {
     const { event, organizer } = await createOrganizedEvent(server);
