@@ -42,7 +42,7 @@ export default function OverviewPage() {
         variant="primary"
         icon={SendIcon}
         textKey="overview.publish"
-        textValues={{ name: event.name }}
+        textValues={{ name: event.name, context: event.status }}
         disabled={query.data?.publishBlockers.length !== 0}
         sendRequest={(api) => publishEvent(api, event.id)}
       />
