@@ -153,3 +153,11 @@ test('a file places the circles that it names', async ({ page, fetchSpaceCodes }
 
   expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-04ab' });
 });
+
+test('the map shows the block of each space when it zooms to a circle', async ({ page }) => {
+  await page.getByRole('radio', { name: 'All' }).check();
+
+  await page.getByRole('button', { name: '星屑ランプ' }).click();
+
+  await expect(page.getByRole('application').getByText('A-01a')).toBeVisible();
+});

@@ -55,9 +55,9 @@ export function followSidebarLink(page, name) {
   return page.getByRole('navigation', { name: 'Menu' }).getByRole('link', { name }).click();
 }
 
-/** Clicks the map's label of a space of the first block, such as `02b`. */
+/** Clicks the map's only space whose code ends with `label`, such as `02b`. */
 export async function clickSpace(page, label) {
-  const labels = page.getByRole('application').getByText(label, { exact: true });
+  const labels = page.getByRole('application').getByText(new RegExp(`${label}$`));
   await expect(labels).toHaveCount(1);
   await labels.click();
 }

@@ -1,14 +1,14 @@
 import { getCenter } from '@meguri/common/geometry';
 import { estimateTextWidth, layOutBlockLabels } from '@meguri/common/map/labels';
 import { projectPoint, projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
-import { formatTableNumber } from '@meguri/common/spaceCodes';
+import { formatShortSpaceCode, formatTableNumber } from '@meguri/common/spaceCodes';
 import { useTranslation } from 'react-i18next';
 import { LANDMARK_ICONS } from './landmarkIcons';
 import SpaceShapes from './SpaceShapes';
 import { SPACE_CLASSES } from './spaceStyles';
 
 const MIN_NUMBERED_SPACE_PX = 22;
-const MIN_NAMED_SPACE_PX = 52;
+const MIN_DETAILED_SPACE_PX = 52;
 const BLOCK_FONT_SIZE = 14;
 const LABEL_FONT_SIZE = 11;
 const LANDMARK_ICON_SIZE = 14;
@@ -21,13 +21,16 @@ function truncateLabel(text, width) {
   return `${characters.join('')}…`;
 }
 
-function SpaceLabel({ space, camera, circleName }) {
+/** With `showsBlock`, the code includes its block if that fits, because the block's own label can be out of view. */
+function SpaceLabel({ space, camera, showsBlock, circleName }) {
   const { x, y } = projectPoint(getCenter(space), camera);
   const width = (space.rotation ? Math.min(space.w, space.h) : space.w) * camera.scale;
+  const code = formatShortSpaceCode([space]);
+  const includesBlock = showsBlock && estimateTextWidth(code, LABEL_FONT_SIZE) <= width;
   return (
     <>
       <text x={x} y={y} dy={circleName ? '-0.7em' : 0}>
-        {formatTableNumber(space.number) + (space.side ?? '')}
+        {includesBlock ? code : formatTableNumber(space.number) + (space.side ?? '')}
       </text>
       {circleName && (
         <text x={x} y={y} dy="0.7em">
@@ -71,6 +74,7 @@ export default function HallDrawing({ plan, landmarks, camera, viewport, getSpac
   const visibleBounds = unprojectBounds(canvasBounds, camera);
   const spaceSizePx = plan.spaceSize * camera.scale;
   const labeledTables = spaceSizePx >= MIN_NUMBERED_SPACE_PX ? plan.findTables(visibleBounds) : [];
+  const showsDetails = spaceSizePx >= MIN_DETAILED_SPACE_PX;
   const blockLabels = layOutBlockLabels(plan, { camera, canvasBounds, fontSize: BLOCK_FONT_SIZE });
 
   return (
@@ -91,7 +95,8 @@ export default function HallDrawing({ plan, landmarks, camera, viewport, getSpac
             key={space.id}
             space={space}
             camera={camera}
-            circleName={spaceSizePx >= MIN_NAMED_SPACE_PX && getCircleName(space)}
+            showsBlock={showsDetails}
+            circleName={showsDetails && getCircleName(space)}
           />
         ))}
       {blockLabels.map(({ text, x, y }, index) => (
