@@ -87,7 +87,11 @@ export default function ImageField({ name, label, hint, rules, purpose, aspectRa
         </div>
       </div>
       {hint && <p className="caption">{hint}</p>}
-      {fieldState.error && <Notice tone="danger">{fieldState.error.message}</Notice>}
+      {fieldState.error && (
+        <p role="alert" className="caption font-medium text-danger">
+          {fieldState.error.message}
+        </p>
+      )}
       {isTooLarge ? (
         <Notice tone="danger">{t('validation.fileTooLarge', { maxMegabytes })}</Notice>
       ) : (
