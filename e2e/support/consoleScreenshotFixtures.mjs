@@ -8,6 +8,7 @@ import { createConsoleTranslator } from './translations.mjs';
 export { expect, TEST_LOGINS };
 
 export const NARROW_VIEWPORT = { width: 360, height: 780 };
+export const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 export const test = base.extend(consoleFixtures).extend({
   /** Steps that find controls by translation key. `capturePage` waits until nothing is loading. */

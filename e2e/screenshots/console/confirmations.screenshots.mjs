@@ -1,3 +1,4 @@
+import { submitDialog } from '../../support/console.mjs';
 import { expect, NARROW_VIEWPORT, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
 
 test('a rejection', async ({ page, steps }) => {
@@ -32,4 +33,27 @@ test('a renamed circle', async ({ server, steps }) => {
     'circles.csv',
   );
   await steps.capturePage('circle-import-rename');
+});
+
+test('publishing a draft', async ({ server, steps }) => {
+  const { api } = await server.signIn(TEST_LOGINS.administrator);
+  const { id } = await api.post('/admin/events', {
+    name: 'Winter Zine Market',
+    venueName: 'Harbor Hall',
+    startDate: '2099-12-05',
+    endDate: '2099-12-05',
+    applicationsEnabled: false,
+  });
+  await steps.openAs(TEST_LOGINS.administrator, `/events/${id}`);
+  await steps.pressButton('overview.publish.action');
+  await steps.capturePage('event-publication');
+});
+
+test('finishing an event and publishing it again', async ({ page, steps }) => {
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1');
+  await steps.pressButton('overview.finish.action');
+  await steps.capturePage('event-finish');
+  await submitDialog(page, steps.t('overview.finish.action'));
+  await steps.pressButton('overview.publish.action');
+  await steps.capturePage('event-republication');
 });

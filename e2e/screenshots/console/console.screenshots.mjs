@@ -1,5 +1,11 @@
 import { dispatchVisibilityChange, EVENT_PAGE_NAMES, getTopDialog } from '../../support/console.mjs';
-import { expect, NARROW_VIEWPORT, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
+import {
+  expect,
+  NARROW_VIEWPORT,
+  TABLET_VIEWPORT,
+  test,
+  TEST_LOGINS,
+} from '../../support/consoleScreenshotFixtures.mjs';
 import { RAKUTEN_HEADER } from '../../support/deposits.mjs';
 
 function openCalendar(page, { t }, labelKey) {
@@ -176,7 +182,7 @@ test('narrow screen', async ({ page, steps }) => {
 });
 
 test('tablet', async ({ page, steps }) => {
-  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.setViewportSize(TABLET_VIEWPORT);
   await steps.openAs(TEST_LOGINS.administrator, '/events/1');
   await captureEventPages(steps, 1, '-tablet');
 });
@@ -190,6 +196,13 @@ test('loading and errors', async ({ page, steps, captureScreen }) => {
   await steps.capturePage('error');
   await steps.openPath('/reports');
   await steps.capturePage('not-found');
+});
+
+test('a render error', async ({ page, steps }) => {
+  await page.route('**/admin/events/1/overview', (route) => route.fulfill({ json: {} }));
+  await steps.openAs(TEST_LOGINS.organizer, '/events/1');
+  await expect(page.getByText(steps.t('errors.unknown'))).toBeVisible();
+  await steps.capturePage('render-error');
 });
 
 test('a failed refresh', async ({ page, steps }) => {

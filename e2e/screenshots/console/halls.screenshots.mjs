@@ -1,6 +1,6 @@
 import { OPEN_APPLICATIONS } from '../../support/builders.mjs';
 import { submitDialog } from '../../support/console.mjs';
-import { expect, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
+import { expect, TABLET_VIEWPORT, test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
 
 test('overlaps, landmarks and hall removal', async ({ page, steps }) => {
   await steps.openAs(TEST_LOGINS.organizer, '/events/1/layout');
@@ -50,6 +50,6 @@ test('manual placement', async ({ server, page, steps }) => {
   await steps.chooseFile(['name,day,hall,space_code', '月夜工房,1,East,B-02a'], 'placements.csv');
   await steps.capturePage('placement-import');
   await steps.closeDialog();
-  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.setViewportSize(TABLET_VIEWPORT);
   await steps.capturePage('placement-selected-tablet');
 });
