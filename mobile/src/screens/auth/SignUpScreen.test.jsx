@@ -48,17 +48,28 @@ test('the privacy notice opens with the address of the operator', async () => {
   expect(await screen.findByText('support@example.com')).toBeVisible();
 });
 
-test('a sign-up that succeeds behind the privacy notice closes its form after that notice', async () => {
-  const response = createDeferred();
-  const routes = { 'POST /auth/signup': () => response.promise };
-  const { requests } = await renderApp({ path: 'sign-up', routes });
-  await submitForm();
-  await pressControl('link', 'Privacy notice');
+describe('a sign-up that succeeds behind the privacy notice', () => {
+  async function signUpBehindNotice() {
+    const response = createDeferred();
+    const routes = { 'POST /auth/signup': () => response.promise };
+    const { requests } = await renderApp({ path: 'sign-up', routes });
+    await submitForm();
+    await pressControl('link', 'Privacy notice');
+    await act(async () => response.resolve({ token: 'new-token', user: TEST_USER }));
+    await waitFor(() => expect(requests.map(({ route }) => route)).toContain('GET /me'));
+  }
 
-  await act(async () => response.resolve({ token: 'new-token', user: TEST_USER }));
-  await waitFor(() => expect(requests.map(({ route }) => route)).toContain('GET /me'));
+  test('does not close the notice', async () => {
+    await signUpBehindNotice();
 
-  expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
-  await pressButton('Back');
-  expect(await screen.findByRole('tab', { name: 'Events' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
+  });
+
+  test('closes its form when the notice closes', async () => {
+    await signUpBehindNotice();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Events' })).toBeVisible();
+  });
 });
