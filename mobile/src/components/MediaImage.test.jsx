@@ -1,10 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
+import { act, waitFor } from '@testing-library/react-native';
+import { getLoadAttempt, MAX_FIRST_RETRY_DELAY_MS } from '../../test/images';
 import { renderDataHook } from '../../test/renderDataHook';
 import { useApi } from '../context/SessionContext';
 import MediaImage from './MediaImage';
-
-const MAX_FIRST_RETRY_DELAY_MS = 2000;
 
 afterEach(() => jest.useRealTimers());
 
@@ -13,11 +11,6 @@ async function renderImage() {
   const { result } = await renderDataHook(useApi, { routes, children: <MediaImage url="/media/cut.png" /> });
   jest.useFakeTimers();
   return { api: result.current, routes };
-}
-
-/** Each load attempt is a new `Image` instance. */
-function getLoadAttempt() {
-  return screen.UNSAFE_getByType(Image).instance;
 }
 
 async function failLoadAttempt() {

@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { Image } from 'expo-image';
 import { createCatalogResponse, createChecksResponse } from '../../../test/catalogFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { resumeApp } from '../../../test/deviceEvents';
 import { listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { listImageUris } from '../../../test/images';
 import { pressButton, pressControl, submitSignInForm } from '../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
@@ -29,10 +29,6 @@ async function renderCircles({ user, routes: routeOverrides } = {}) {
 async function refreshCatalog(routes, response) {
   routes['GET /events/1/catalog'] = response;
   await resumeApp();
-}
-
-function listImageUris() {
-  return screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
 }
 
 async function findOnlyResult() {

@@ -1,9 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
 import { changeAppState } from '../../../../test/deviceEvents';
 import { listRequestBodies } from '../../../../test/httpStub';
+import { listImageUris } from '../../../../test/images';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -95,9 +95,7 @@ test('the icon is shown without a profile text or links', async () => {
   await renderDetail({ routes: { 'GET /circles/1': detail } });
   await screen.findByText('Artworks');
 
-  const uris = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
-
-  expect(uris).toContain('https://api.example.com/media/thumbnails/icon.jpg');
+  expect(listImageUris()).toContain('https://api.example.com/media/thumbnails/icon.jpg');
 });
 
 test('choosing a color checks the circle in that color', async () => {

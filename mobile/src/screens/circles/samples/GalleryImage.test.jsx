@@ -1,15 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { Image } from 'expo-image';
+import { getLoadAttempt, MAX_FIRST_RETRY_DELAY_MS } from '../../../../test/images';
 import { renderDataHook } from '../../../../test/renderDataHook';
 import { useApi } from '../../../context/SessionContext';
 import GalleryImage from './GalleryImage';
-
-const MAX_FIRST_RETRY_DELAY_MS = 2000;
-
-/** Each load attempt is a new `Image` instance. */
-function getLoadAttempt() {
-  return screen.UNSAFE_getByType(Image).instance;
-}
 
 describe('a page that failed to load', () => {
   let failedAttempt;
