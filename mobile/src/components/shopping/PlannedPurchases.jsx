@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import { useCatalogProducts } from '../../hooks/useCatalog';
 import { useCircleItems } from '../../hooks/useCircleItems';
 import { sumPrices } from '../../utils/shoppingTotals';
+import { isItemSoldOut } from '../../utils/soldOut';
 
 /** What is still to buy at one circle, and its total. */
 export default function PlannedPurchases({ eventId, participationId, lineCount = 2 }) {
@@ -14,10 +15,10 @@ export default function PlannedPurchases({ eventId, participationId, lineCount =
   const products = useCatalogProducts(eventId, participationId);
   const items = useCircleItems(eventId, participationId).filter((item) => item.status === 'planned');
 
-  function describeItem({ title, quantity, productId }) {
+  function describeItem(item) {
+    const { title, quantity } = item;
     const description = quantity > 1 ? `${title} ×\u00A0${quantity}` : title;
-    const isSoldOut = products?.some((product) => product.id === productId && product.soldOut);
-    return isSoldOut ? t('map.soldOutItem', { description }) : description;
+    return isItemSoldOut(item, products) ? t('map.soldOutItem', { description }) : description;
   }
 
   if (items.length === 0) return null;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useCatalogProducts } from '../../hooks/useCatalog';
 import { useCircleItems } from '../../hooks/useCircleItems';
+import { isItemSoldOut } from '../../utils/soldOut';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Panel from '../Panel';
@@ -23,7 +24,7 @@ export default function ShoppingPanel({ eventId, participationId, onEditItem, ch
           key={item.id}
           eventId={eventId}
           item={item}
-          isSoldOut={products?.some((product) => product.id === item.productId && product.soldOut)}
+          isSoldOut={isItemSoldOut(item, products)}
           onEdit={() => onEditItem(item)}
         />
       ))}

@@ -10,10 +10,9 @@ import MediaImage from '../../../components/MediaImage';
 import PressableScale from '../../../components/PressableScale';
 import ProductPriceLine from '../../../components/ProductPriceLine';
 import { spacing } from '../../../constants/theme';
+import { ROW_DRAG_DELAY_MS } from '../../../constants/timeouts';
 import { useStyles } from '../../../context/ThemeContext';
 import SoldOutToggle from './SoldOutToggle';
-
-const DRAG_DELAY_MS = 250;
 
 /**
  * A press opens the editor and a long press drags the row. The handle's menu moves it without dragging.
@@ -26,7 +25,7 @@ export default function EditableProductRow({ product, index, productCount, onMov
   const startDrag = useReorderableDrag();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { id, participationId, title, priceYen, imageUrl, artworkId, adult, soldOut } = product;
-  const dragProps = { delayLongPress: DRAG_DELAY_MS, onLongPress: startDrag };
+  const dragProps = { delayLongPress: ROW_DRAG_DELAY_MS, onLongPress: startDrag };
   const moveActions = [
     {
       icon: 'chevrons-up',

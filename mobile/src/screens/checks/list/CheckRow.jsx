@@ -13,6 +13,7 @@ import RoundCheckbox from '../../../components/RoundCheckbox';
 import PlannedPurchases from '../../../components/shopping/PlannedPurchases';
 import SyncErrorNotice from '../../../components/SyncErrorNotice';
 import { spacing } from '../../../constants/theme';
+import { ROW_DRAG_DELAY_MS } from '../../../constants/timeouts';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { useCircleItems } from '../../../hooks/useCircleItems';
@@ -20,7 +21,6 @@ import { getCircleName } from '../../../utils/checkText';
 import CheckFlags from './CheckFlags';
 import CheckLocation from './CheckLocation';
 
-const ROW_DRAG_DELAY_MS = 250;
 /** Longer than a typical tap. If a drag starts as its touch ends, the next swipe moves the row instead of scrolling. */
 const HANDLE_DRAG_DELAY_MS = 150;
 
