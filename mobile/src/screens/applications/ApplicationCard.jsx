@@ -9,6 +9,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import MediaImage from '../../components/MediaImage';
 import PressableScale from '../../components/PressableScale';
+import WrappingLine from '../../components/WrappingLine';
 import { spacing } from '../../constants/theme';
 import { isCancelledDraft, isPaymentDue } from '../../utils/applications/stage';
 import StageBadge from './StageBadge';
@@ -51,12 +52,12 @@ export default function ApplicationCard({ application }) {
           </AppText>
           {spaceCodes.length > 0 && <AppText variant="heading">{spaceCodes.join(' · ')}</AppText>}
           {spaceCodes.length === 0 && days.length > 0 && !isCancelledDraft(application) && (
-            <View style={styles.fee}>
+            <WrappingLine>
               <AppText variant="code">{formatYen(amountYen)}</AppText>
               <AppText variant="footnote" color="textSecondary">
                 {amountLabel}
               </AppText>
-            </View>
+            </WrappingLine>
           )}
         </View>
         <Icon name="chevron-right" size={18} color="textSecondary" />
@@ -74,5 +75,4 @@ const styles = StyleSheet.create({
   image: { width: '24%', minHeight: 84, alignSelf: 'stretch' },
   text: { flex: 1, gap: 2 },
   badge: { marginBottom: 2 },
-  fee: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

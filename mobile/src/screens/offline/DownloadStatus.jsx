@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Panel from '../../components/Panel';
 import ProgressBar from '../../components/ProgressBar';
+import WrappingLine from '../../components/WrappingLine';
 import { spacing } from '../../constants/theme';
 
 /** @param {{copy: ReturnType<import('../../hooks/useOfflineCopy').useOfflineCopy>, fraction: number}} props */
@@ -25,12 +26,12 @@ export default function DownloadStatus({ copy, fraction, onClose }) {
       <AppText color="textSecondary">{t(`offlineCopy.messages.${canResume ? 'paused' : status}`)}</AppText>
       {status === 'pending' && (progress || !error) && (
         <Panel style={styles.group}>
-          <View style={styles.counts}>
+          <WrappingLine style={styles.counts}>
             <AppText variant="title">{`${Math.floor(fraction * 100)}%`}</AppText>
             <AppText variant="caption" color="textSecondary">
               {progress ? t('offlineCopy.progress', { ...progress }) : t('offlineCopy.preparing')}
             </AppText>
-          </View>
+          </WrappingLine>
           <ProgressBar label={t('offlineCopy.titles.pending')} progress={fraction} />
         </Panel>
       )}
@@ -55,5 +56,5 @@ export default function DownloadStatus({ copy, fraction, onClose }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  counts: { justifyContent: 'space-between' },
 });

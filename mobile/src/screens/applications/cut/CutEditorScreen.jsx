@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import EditorForm from '../../../components/EditorForm';
-import EmptyView from '../../../components/EmptyView';
 import MissingRecordView from '../../../components/MissingRecordView';
 import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
@@ -32,7 +30,6 @@ export default function CutEditorScreen({ route }) {
 /** @param {{application: import('@meguri/common/schema').Application}} props */
 function CutForm({ application }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, event, snapshot, cutUrl, canReplaceCut, participations } = application;
   const saveMutation = useReplaceCut(id);
   const savedValues = { cutUrl, snapshot };
@@ -52,13 +49,10 @@ function CutForm({ application }) {
   // A save can make `canReplaceCut` false, and the form must stay mounted to close the screen.
   if (!canReplaceCut && saveMutation.isIdle) {
     return (
-      <EmptyView
+      <MissingRecordView
         icon="lock"
-        tone="neutral"
         title={t('cutEditor.lockedTitle')}
         message={t('cutEditor.lockedMessage')}
-        actionLabel={t('common.close')}
-        onAction={() => navigation.goBack()}
       />
     );
   }

@@ -2,6 +2,7 @@ import { formatYen } from '@meguri/common/yen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import WrappingLine from '../../../components/WrappingLine';
 import { FIXED_HEIGHT_MAX_FONT_SCALE, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import ChoiceCard from './ChoiceCard';
@@ -23,12 +24,12 @@ export default function SpaceTypeCard({ spaceType, dailyFeeYen, isSelected, onPr
       <CardText variant="footnote" color={secondaryColor}>
         {t(`apply.spaceTypes.${spaceType}.description`)}
       </CardText>
-      <View style={styles.fee}>
+      <WrappingLine style={styles.fee}>
         <CardText variant="subheading">{formatYen(dailyFeeYen)}</CardText>
         <CardText variant="footnote" color={secondaryColor}>
           {t('apply.perDay')}
         </CardText>
-      </View>
+      </WrappingLine>
     </ChoiceCard>
   );
 }
@@ -45,11 +46,5 @@ const createStyles = (colors) =>
     half: { width: 44, height: 26, borderRadius: 5, backgroundColor: colors.mapSpaceEdge },
     ownHalf: { backgroundColor: colors.textSecondary },
     selectedHalf: { backgroundColor: colors.action },
-    fee: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      columnGap: spacing.xs,
-      marginTop: spacing.sm,
-    },
+    fee: { columnGap: spacing.xs, marginTop: spacing.sm },
   });
