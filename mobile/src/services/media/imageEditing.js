@@ -7,6 +7,8 @@ import { DataError } from '../../utils/dataError';
 const JPEG_QUALITY = 0.9;
 /** A 48-megapixel HEIC photo would exceed the upload limit as a JPEG of its full size. */
 const MAX_CONVERTED_SIDE_PIXELS = 4096;
+/** Android saves a transparent pixel as black in a JPEG. */
+const TRANSPARENT_IMAGE_TYPES = ['image/png', 'image/webp', 'image/gif'];
 
 /**
  * Decodes `file` and saves an edited copy. `applyEdits(context, size)` returns the `SaveFormat`. Its `size` is
@@ -40,6 +42,17 @@ export function convertToJpeg(file) {
   });
 }
 
+/** Android interpolates bilinearly, so a single reduction by more than half skips pixels and breaks thin lines. */
+function resizeInSteps(context, sourceSize, targetSize) {
+  let { width, height } = sourceSize;
+  while (width > targetSize.width * 2) {
+    width = Math.ceil(width / 2);
+    height = Math.ceil(height / 2);
+    context.resize({ width, height });
+  }
+  context.resize(targetSize);
+}
+
 /**
  * Crops `file` to the proportions of `targetSize` and resizes it to exactly that size.
  * @param {LocalFile} file
@@ -47,9 +60,12 @@ export function convertToJpeg(file) {
  */
 export function cropImage(file, targetSize, alignment) {
   return editImage(file, (context, sourceSize) => {
-    context.crop(getCropRectangle(sourceSize, targetSize, alignment)).resize(targetSize);
-    // PNG keeps transparency. One that already has `targetSize` was refused for its byte count, and needs JPEG.
+    const rectangle = getCropRectangle(sourceSize, targetSize, alignment);
+    context.crop(rectangle);
+    resizeInSteps(context, rectangle, targetSize);
+    // A PNG that already has `targetSize` was refused for its byte count, and needs JPEG.
     const hasTargetSize = sourceSize.width === targetSize.width && sourceSize.height === targetSize.height;
-    return file.mimeType === 'image/png' && !hasTargetSize ? SaveFormat.PNG : SaveFormat.JPEG;
+    if (file.mimeType === 'image/png' && hasTargetSize) return SaveFormat.JPEG;
+    return TRANSPARENT_IMAGE_TYPES.includes(file.mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
   });
 }
