@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE, MAX_VIDEO_SECONDS } from '../../constants/limits';
 import { DataError } from '../../utils/dataError';
 import { convertToJpeg } from './imageEditing';
@@ -15,6 +16,11 @@ function checkLimits({ byteCount, durationMs }, purpose) {
   }
 }
 
+function getSentFraction({ progress = 0, event }) {
+  // On Android, React Native 0.86 counts each sent byte twice, so `progress` reaches 1 when half of the file is sent.
+  return Platform.OS === 'android' ? event.loaded / 2 / event.total : progress;
+}
+
 async function sendFile(api, file, { purpose, eventId, createFilePart, signal, onProgress }) {
   checkLimits(file, purpose);
   const body = new FormData();
@@ -22,7 +28,7 @@ async function sendFile(api, file, { purpose, eventId, createFilePart, signal, o
   const response = await api.post('/media', body, {
     params: { purpose, eventId },
     signal,
-    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+    onUploadProgress: (progressEvent) => onProgress(getSentFraction(progressEvent)),
   });
   return response.data.url;
 }

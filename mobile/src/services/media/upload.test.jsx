@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { uploadMedia } from './upload';
 
 jest.mock('expo-image-manipulator', () => {
@@ -18,6 +19,8 @@ function uploadFile(file, purpose) {
   }
   return uploadMedia({ post: handleUpload }, file, { purpose, createFilePart: ({ uri }) => uri });
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a PNG is sent unchanged', async () => {
   expect(await uploadFile({ uri: 'art.png', mimeType: 'image/png' }, 'artwork')).toBe('art.png');
@@ -51,4 +54,24 @@ test('a video of 61 seconds is refused', async () => {
   await expect(uploadFile({ uri: 'clip.mp4', durationMs: 61_000 }, 'video')).rejects.toMatchObject({
     code: 'video_too_long',
   });
+});
+
+test.each([
+  ['ios', 750],
+  ['android', 1500],
+])('on %s, a progress event of %i of 1000 bytes is reported as 0.75', async (platformName, loaded) => {
+  jest.replaceProperty(Platform, 'OS', platformName);
+  const onProgress = jest.fn();
+  async function handleUpload(_path, _body, { onUploadProgress }) {
+    onUploadProgress({ progress: Math.min(loaded / 1000, 1), event: { loaded, total: 1000 } });
+    return { data: { url: 'clip.mp4' } };
+  }
+
+  await uploadMedia(
+    { post: handleUpload },
+    { uri: 'clip.mp4' },
+    { purpose: 'video', createFilePart: ({ uri }) => uri, onProgress },
+  );
+
+  expect(onProgress).toHaveBeenCalledWith(0.75);
 });
