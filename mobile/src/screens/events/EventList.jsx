@@ -1,6 +1,6 @@
 import { isPastEvent } from '@meguri/common/dates';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyView from '../../components/EmptyView';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -44,6 +44,7 @@ export default function EventList({ events, savedAt, refreshError, onRefresh }) 
       sections={sections.filter((section) => section.data.length > 0)}
       renderItem={({ item }) => <EventRow event={item} nowMs={nowMs} />}
       renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
+      renderSectionFooter={() => <View style={styles.sectionFooter} />}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
@@ -70,7 +71,8 @@ function SectionTitle({ title }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  content: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   sectionTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  sectionFooter: { height: spacing.lg },
 });
