@@ -42,7 +42,7 @@ export default function StickyHeader({ event, scrollOffset, collapseDistance, ch
         aria-hidden
         style={[styles.layer, styles.title, { height: headerHeight, paddingTop: insetTop }, titleStyle]}
       >
-        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}>
+        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
           {event.name}
         </AppText>
         <AppText
