@@ -34,10 +34,11 @@ function formatLabelBackgroundPath(labels) {
 /** The overview draws islands, the table level tables with numbers, and the space level one tile per circle. */
 function buildLevelDetail(context, { checkMarks, selectedSpaceIds, findEntry }) {
   const { plan, camera, level, layoutBounds } = context;
+  const islandPath = formatProjectedPath(plan.findIslands(layoutBounds), camera);
   if (level === 'overview') {
     const hasGrid = plan.tableSize * camera.scale >= MIN_GRID_TABLE_SIZE;
     return {
-      floorPlanPath: formatProjectedPath(plan.findIslands(layoutBounds), camera),
+      floorPlanPath: islandPath,
       tableGridPath: formatProjectedPath(hasGrid ? plan.findTables(layoutBounds) : [], camera),
     };
   }
@@ -48,12 +49,13 @@ function buildLevelDetail(context, { checkMarks, selectedSpaceIds, findEntry }) 
   );
   if (level === 'table') {
     return {
+      shadowPath: islandPath,
       floorPlanPath: formatProjectedPath(tables, camera),
       tableNumbers: layOutTableNumbers(context, tables, { filledSpaceIds, selectedSpaceIds }),
     };
   }
   const tiles = listSpaceTiles(context, tables, filledSpaceIds, findEntry);
-  return { floorPlanPath: formatRectanglesPath(tiles), tiles };
+  return { shadowPath: islandPath, floorPlanPath: formatRectanglesPath(tiles), tiles };
 }
 
 /**
@@ -96,6 +98,7 @@ export function buildScene(plan, camera, viewport, content) {
     maxCount: MAX_BLOCK_LABEL_COUNT,
   });
   const {
+    shadowPath = '',
     floorPlanPath,
     tableGridPath = '',
     tableNumbers = [],
@@ -106,7 +109,7 @@ export function buildScene(plan, camera, viewport, content) {
     level: context.level,
     canvasBounds,
     ...buildLandmarkPaths(context),
-    islandPath: formatProjectedPath(plan.findIslands(context.layoutBounds), camera),
+    shadowPath,
     floorPlanPath,
     tableGridPath,
     blockLabelBackgroundPath: formatLabelBackgroundPath(blockLabels),

@@ -17,16 +17,14 @@ export default function FloorPlanLayer({ scene }) {
       />
       <RoundedPath d={scene.entrancePath} color={colors.tint} />
       <RoundedPath d={scene.facilityPath} color={colors.border} />
-      {scene.level !== 'overview' && (
-        <MergedPath
-          d={scene.islandPath}
-          fill="none"
-          stroke={colors.mapSpaceEdge}
-          strokeOpacity={0.3}
-          strokeWidth={5}
-          transform={SHADOW_TRANSFORM}
-        />
-      )}
+      <MergedPath
+        d={scene.shadowPath}
+        fill="none"
+        stroke={colors.mapSpaceEdge}
+        strokeOpacity={0.3}
+        strokeWidth={5}
+        transform={SHADOW_TRANSFORM}
+      />
       <MergedPath
         d={scene.floorPlanPath}
         fill={colors.mapSpace}
