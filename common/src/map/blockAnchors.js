@@ -1,4 +1,4 @@
-import { getCenter, rotatePoint } from '../geometry.js';
+import { getCenter, ORIGIN, rotatePoint } from '../geometry.js';
 import { createBounds, getBoundsCenter } from './bounds.js';
 import { getDistance } from './distance.js';
 import { createRectangleSearch } from './rectangles.js';
@@ -26,7 +26,7 @@ const VERTICAL_NORMALS = [
 
 function createEdgeAnchor(island, localNormal) {
   const center = getCenter(island);
-  const normal = rotatePoint(localNormal, ZERO_VECTOR, island.rotation ?? 0);
+  const normal = rotatePoint(localNormal, ORIGIN, island.rotation ?? 0);
   const offset = (localNormal.x === 0 ? island.h : island.w) / 2;
   return { block: island.block, x: center.x + normal.x * offset, y: center.y + normal.y * offset, normal };
 }

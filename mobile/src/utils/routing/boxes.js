@@ -1,4 +1,5 @@
 import { getCenter, getCorners, ORIGIN, rotatePoint } from '@meguri/common/geometry';
+import { expandBounds } from '@meguri/common/map/bounds';
 
 /**
  * @typedef {import('@meguri/common/geometry').Bounds & {angle: number}} Box
@@ -53,6 +54,6 @@ export function extendBox(box, other) {
   if (other.maxY > box.maxY) box.maxY = other.maxY;
 }
 
-export function padBox({ angle, minX, minY, maxX, maxY }, margin) {
-  return { angle, minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+export function padBox(box, margin) {
+  return { angle: box.angle, ...expandBounds(box, margin) };
 }
