@@ -29,7 +29,7 @@ function useEventList({ refreshesOnMount } = {}) {
 }
 
 /**
- * `events` is undefined until the device or the server has answered. `savedAt` is in milliseconds.
+ * `events` is undefined until it is read from the device or downloaded. `savedAt` is in milliseconds.
  * @param {{refreshesOnMount?: boolean}} [options] See `useOfflineQuery`.
  */
 export function useEvents(options) {

@@ -51,7 +51,7 @@ function useUnblockedMessages(messages) {
   }, [messages, blocks]);
 }
 
-/** @returns {MessageFeed} Until the server answers, `messages` is the newest page stored on the device. */
+/** @returns {MessageFeed} Until the server responds, `messages` is the newest page stored on the device. */
 export function useCircleMessages(eventId, circleId) {
   const { api, userId, catalogDatabase } = useDataServices();
   const scope = { userId, eventId };

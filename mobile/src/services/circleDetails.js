@@ -23,14 +23,14 @@ export function createCircleDetailCache({ api, catalogDatabase, userId, onBatch 
   // Erasing aborts the downloads in progress, which could otherwise store adult content again.
   let downloadController = new AbortController();
   const messageMutex = new Mutex();
-  // Responses can arrive out of order. A detail is requested again if a later request was answered first.
+  // Responses can arrive out of order. A detail is requested again if a later request's response came first.
   let requestCount = 0;
-  const answeredRequestIndexes = new Map();
+  const acceptedRequestIndexes = new Map();
 
-  /** Returns false, and records nothing, if a request after `requestIndex` has already answered for `circleId`. */
+  /** Returns false, and records nothing, if a request after `requestIndex` was already accepted for `circleId`. */
   function acceptResponse(circleId, requestIndex) {
-    if (answeredRequestIndexes.get(circleId) > requestIndex) return false;
-    answeredRequestIndexes.set(circleId, requestIndex);
+    if (acceptedRequestIndexes.get(circleId) > requestIndex) return false;
+    acceptedRequestIndexes.set(circleId, requestIndex);
     return true;
   }
 
