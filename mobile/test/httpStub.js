@@ -13,13 +13,16 @@ export function refuseWith(status, body) {
   };
 }
 
+export const refuseAsUnauthorized = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
+export const refuseAsNotFound = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+
 /** A route handler for a server that cannot be reached. */
 export function failWithNetworkError() {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
 /**
- * Creates an axios adapter that answers from `routes`, keyed like `GET /events`. A route is a response body, or
+ * Creates an axios adapter that responds from `routes`, keyed like `GET /events`. A route is a response body, or
  * a function from `{body, params}` to one. Any other request fails as if the phone were offline.
  */
 export function createHttpStub(routes) {
@@ -46,7 +49,7 @@ export function createHttpStub(routes) {
   return { httpAdapter: sendCancellableRequest, requests };
 }
 
-/** Rejects the unanswered requests of every stub. Their inactivity timers would keep the Jest process alive. */
+/** Rejects the pending requests of every stub. Their inactivity timers would keep the Jest process alive. */
 export function cancelPendingRequests() {
   for (const reject of requestRejecters.splice(0)) reject(new CanceledError());
 }

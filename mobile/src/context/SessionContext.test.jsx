@@ -1,23 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createRepresentativeRoutes } from '../../test/circleFixtures';
 import { createDeferred } from '../../test/deferred';
-import { refuseWith } from '../../test/httpStub';
+import { refuseAsUnauthorized } from '../../test/httpStub';
 import { spyOnImageCache } from '../../test/imageCache';
 import { dismissSignIn, fillField, pressButton, submitSignInForm } from '../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../test/renderApp';
 import { createDatabases } from '../database/schema';
 import { readUserResource } from '../database/userData';
 
-const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
-
 test('a 401 opens Sign in', async () => {
-  await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+  await renderApp({ user: TEST_USER, routes: { 'GET /me': refuseAsUnauthorized } });
 
   expect(await screen.findByText(/Your session has ended/)).toBeVisible();
 });
 
 test('a 401 clears the token', async () => {
-  const { adapters } = await renderApp({ user: TEST_USER, routes: { 'GET /me': UNAUTHORIZED } });
+  const { adapters } = await renderApp({ user: TEST_USER, routes: { 'GET /me': refuseAsUnauthorized } });
 
   await waitFor(async () => expect(await adapters.tokenStorage.getToken()).toBeNull());
 });
@@ -27,7 +25,7 @@ test('a 401 that arrives before the navigator is ready opens Sign in', async () 
   const { adapters } = await renderApp({
     path: path.promise,
     user: TEST_USER,
-    routes: { 'GET /me': UNAUTHORIZED },
+    routes: { 'GET /me': refuseAsUnauthorized },
   });
   await waitFor(async () => expect(await adapters.tokenStorage.getToken()).toBeNull());
 
@@ -38,7 +36,10 @@ test('a 401 that arrives before the navigator is ready opens Sign in', async () 
 
 describe('a form whose save gets a 401', () => {
   beforeEach(async () => {
-    const routes = { 'PATCH /me': UNAUTHORIZED, 'POST /auth/login': { token: 'new-token', user: TEST_USER } };
+    const routes = {
+      'PATCH /me': refuseAsUnauthorized,
+      'POST /auth/login': { token: 'new-token', user: TEST_USER },
+    };
     await renderApp({ path: 'settings/display-name', user: TEST_USER, routes });
     await fillField('Display name', 'Haruka');
     await pressButton('Save');
@@ -70,7 +71,11 @@ test.each([
   ['settings/data-deletion', 'Data deletion'],
 ])('the open screen %s offers Sign in after the session has expired', async (path, headerText) => {
   const account = createDeferred();
-  await renderApp({ path, user: TEST_USER, routes: { 'GET /me': () => account.promise.then(UNAUTHORIZED) } });
+  await renderApp({
+    path,
+    user: TEST_USER,
+    routes: { 'GET /me': () => account.promise.then(refuseAsUnauthorized) },
+  });
   await screen.findByText(headerText);
   account.resolve();
 
@@ -85,7 +90,7 @@ describe('after a 401, the stored profile', () => {
     spyOnImageCache();
     const { adapters } = await renderApp({ path: 'my-circle', user, routes: createRepresentativeRoutes() });
     await screen.findByText('夜間飛行社');
-    await restartApp(adapters, { routes: { 'GET /me': UNAUTHORIZED } });
+    await restartApp(adapters, { routes: { 'GET /me': refuseAsUnauthorized } });
     await screen.findByText(/Your session has ended/);
     return () => readUserResource(createDatabases(adapters.sqlite).userDatabase, user.id, 'ownCircle');
   }

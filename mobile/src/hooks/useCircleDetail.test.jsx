@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from '../../test/catalogFixtures';
 import { createDeferred } from '../../test/deferred';
 import { resumeApp } from '../../test/deviceEvents';
-import { refuseWith } from '../../test/httpStub';
+import { refuseAsNotFound } from '../../test/httpStub';
 import { flushQueryUpdates } from '../../test/queries';
 import { TEST_USER } from '../../test/renderApp';
 import { renderDataHook } from '../../test/renderDataHook';
@@ -45,7 +45,7 @@ test("another user does not see the first user's cached detail", async () => {
 
 test('a circle that the server no longer shows is deleted from the cache', async () => {
   const app = await openCircle();
-  app.routes['GET /circles/7'] = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+  app.routes['GET /circles/7'] = refuseAsNotFound;
 
   await act(() => app.result.current.refetch());
 

@@ -1,7 +1,7 @@
 import { createApiClient } from '@meguri/common/api/client';
 import { createCatalogResponse } from '../../test/catalogFixtures';
 import { createDeferred } from '../../test/deferred';
-import { createHttpStub, refuseWith } from '../../test/httpStub';
+import { createHttpStub, refuseAsNotFound } from '../../test/httpStub';
 import { createTestSqlite } from '../../test/sqlite';
 import { deleteCatalog } from '../database/catalogs';
 import { readCircleMessages } from '../database/circleMessages';
@@ -48,7 +48,7 @@ test('the messages of circle 101 are downloaded by the next sync', async () => {
 
 test('a circle that the server no longer shows does not stop the other downloads', async () => {
   const { cache, routes, requests } = await createCache();
-  routes['GET /circles/1/messages'] = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+  routes['GET /circles/1/messages'] = refuseAsNotFound;
 
   await cache.downloadMissingMessages(EVENT_ID, [1, 2]);
 
@@ -113,8 +113,7 @@ describe('overlapping detail requests', () => {
   test('a late single response does not restore a circle after a 404', async () => {
     const { cache, routes } = await createCache();
     const lateResponse = createDeferred();
-    const notFound = refuseWith(404, { code: 'not_found', message: 'Not found.' });
-    routes['GET /circles/1'] = jest.fn(notFound).mockReturnValueOnce(lateResponse.promise);
+    routes['GET /circles/1'] = jest.fn(refuseAsNotFound).mockReturnValueOnce(lateResponse.promise);
     const earlierRequest = cache.fetchDetail(EVENT_ID, 1);
     await cache.fetchDetail(EVENT_ID, 1).catch(() => {});
 

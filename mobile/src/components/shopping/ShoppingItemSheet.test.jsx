@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { createChecksResponse } from '../../../test/catalogFixtures';
 import { openDeepLink } from '../../../test/deviceEvents';
-import { refuseWith } from '../../../test/httpStub';
+import { refuseAsUnauthorized } from '../../../test/httpStub';
 import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
 import { TEST_USER } from '../../../test/renderApp';
 import { renderMyChecks } from '../../../test/renderMyChecks';
@@ -22,7 +22,7 @@ async function startNewItem(title) {
 
 async function expireSessionAndSignIn({ routes, sendLiveUpdate }, user) {
   const checksResponse = routes['GET /checks'];
-  routes['GET /checks'] = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
+  routes['GET /checks'] = refuseAsUnauthorized;
   await sendLiveUpdate({ type: 'checks', eventId: 1 });
   await screen.findByLabelText('Email');
   Object.assign(routes, { 'GET /checks': checksResponse, 'POST /auth/login': { token: 'new-token', user } });

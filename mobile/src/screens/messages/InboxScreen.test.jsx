@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { CIRCLE_DETAIL } from '../../../test/circlePageFixtures';
 import { createDeferred } from '../../../test/deferred';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseAsNotFound } from '../../../test/httpStub';
 import { fillField, pressButton } from '../../../test/interactions';
 import { createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, TEST_USER } from '../../../test/renderApp';
 
 const REPLIED_AT = '2027-01-06T03:00:00Z';
 
-/** The stub answers with the current content of `messages`. */
+/** The stub responds with the current content of `messages`. */
 function renderInbox(messages, routes, path = 'my-circle/messages') {
   return renderApp({
     path,
@@ -98,7 +98,7 @@ test('deleting a reply allows a new one', async () => {
 test('deleting a message that its author has deleted removes it', async () => {
   const messages = [createMessage()];
   await renderInbox(messages, {
-    'DELETE /messages/1': refuseWith(404, { code: 'not_found', message: 'Not found.' }),
+    'DELETE /messages/1': refuseAsNotFound,
   });
   await pressButton('Options for the message from Aoi');
   await pressButton('Delete message');
@@ -110,7 +110,7 @@ test('deleting a message that its author has deleted removes it', async () => {
 });
 
 describe('if the refresh after a change fails', () => {
-  /** `route` answers with `responseBody`, and the inbox is unreachable from then on. */
+  /** `route` responds with `responseBody`, and the inbox is unreachable from then on. */
   function renderUntilChange(message, route, responseBody) {
     const listMessages = jest.fn(() => createMessagePage([message]));
     function handleChange() {

@@ -5,7 +5,12 @@ import {
   createCirclePageRoutes,
   REPRESENTATIVE_ID,
 } from '../../../test/circlePageFixtures';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import {
+  failWithNetworkError,
+  listRequestBodies,
+  refuseAsUnauthorized,
+  refuseWith,
+} from '../../../test/httpStub';
 import { fillField, pressButton, pressButtonTwice, submitSignInForm } from '../../../test/interactions';
 import { AUTHOR_ID, createMessage, createMessagePage } from '../../../test/messageFixtures';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -87,7 +92,7 @@ test('writing while signed out continues after Sign in', async () => {
 
 test('the failure of a message is not shown to another user who signs in', async () => {
   await renderCircle({
-    'POST /circles/1/messages': refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' }),
+    'POST /circles/1/messages': refuseAsUnauthorized,
     'POST /auth/login': { token: 'new-token', user: { ...TEST_USER, id: AUTHOR_ID } },
   });
   await sendMessage('Hello');

@@ -2,7 +2,12 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { createRepresentativeRoutes, OWN_CIRCLE } from '../../../test/circleFixtures';
 import { createDeferred } from '../../../test/deferred';
 import { openDeepLink } from '../../../test/deviceEvents';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import {
+  failWithNetworkError,
+  listRequestBodies,
+  refuseAsUnauthorized,
+  refuseWith,
+} from '../../../test/httpStub';
 import { fillField, pressButton, submitSignInForm } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
 
@@ -25,7 +30,7 @@ function renderEditor(routes) {
 
 async function expireSessionAndSignIn(user) {
   await renderEditor({
-    'PATCH /me/circle': refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' }),
+    'PATCH /me/circle': refuseAsUnauthorized,
     'POST /auth/login': { token: 'new-token', user },
   });
   await fillField('Circle name', 'New name');

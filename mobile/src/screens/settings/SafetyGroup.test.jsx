@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { CIRCLE_PATH, createCirclePageRoutes } from '../../../test/circlePageFixtures';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseAsUnauthorized } from '../../../test/httpStub';
 import { spyOnImageCache } from '../../../test/imageCache';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, restartApp, TEST_USER } from '../../../test/renderApp';
@@ -88,9 +88,7 @@ test('opting out on another phone erases stored adult content', async () => {
 });
 
 test('an expired session erases stored adult content', async () => {
-  const refusal = refuseWith(401, { code: 'unauthorized', message: 'Sign in to continue.' });
-
-  const device = await renderWithStoredArtworks({ 'GET /me': refusal });
+  const device = await renderWithStoredArtworks({ 'GET /me': refuseAsUnauthorized });
 
   await expectAdultContentErased(device);
 });

@@ -1,6 +1,11 @@
 import { createApiClient } from '@meguri/common/api/client';
 import { createChecksResponse } from '../../../test/catalogFixtures';
-import { createHttpStub, failWithNetworkError, refuseWith } from '../../../test/httpStub';
+import {
+  createHttpStub,
+  failWithNetworkError,
+  refuseAsUnauthorized,
+  refuseWith,
+} from '../../../test/httpStub';
 import { createTestSqlite } from '../../../test/sqlite';
 import { readChecklist } from '../../database/checklists';
 import { createDatabases } from '../../database/schema';
@@ -95,7 +100,7 @@ test('a 404, as from a proxy during a deployment, is retried', async () => {
 });
 
 test('a 401 is not retried', async () => {
-  routes['PUT /checks'] = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
+  routes['PUT /checks'] = refuseAsUnauthorized;
   await engine.syncEvent(EVENT_ID);
 
   await jest.advanceTimersByTimeAsync(60_000);
@@ -104,7 +109,7 @@ test('a 401 is not retried', async () => {
 });
 
 test('a 401 keeps the queue', async () => {
-  routes['PUT /checks'] = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
+  routes['PUT /checks'] = refuseAsUnauthorized;
 
   await engine.syncEvent(EVENT_ID);
 

@@ -6,7 +6,7 @@ import {
   PAYMENT_INSTRUCTIONS,
 } from '../../../../test/circleFixtures';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { refuseWith } from '../../../../test/httpStub';
+import { refuseAsUnauthorized } from '../../../../test/httpStub';
 import { dismissSignIn, pressButton, submitSignInForm } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 import { renderApplication } from '../../../../test/renderApplication';
@@ -37,10 +37,7 @@ describe('after a payment request gets a 401 and Sign in is dismissed', () => {
 
   beforeEach(async () => {
     routes = await renderApplication();
-    routes['POST /applications/1/pay'] = refuseWith(401, {
-      code: 'unauthorized',
-      message: 'Please sign in.',
-    });
+    routes['POST /applications/1/pay'] = refuseAsUnauthorized;
     await pressButton('Pay now');
     await dismissSignIn();
   });
@@ -62,10 +59,7 @@ describe('after a payment request gets a 401 and Sign in is dismissed', () => {
 
 test('retracting a transfer report opens Sign in again after it was dismissed', async () => {
   const routes = await renderApplication({ transferReportedAt: PAID_AT });
-  routes['DELETE /applications/1/transfer-report'] = refuseWith(401, {
-    code: 'unauthorized',
-    message: 'Please sign in.',
-  });
+  routes['DELETE /applications/1/transfer-report'] = refuseAsUnauthorized;
   await pressButton('I have not made the transfer yet');
   await dismissSignIn();
 

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { failWithNetworkError, refuseWith } from '../../../../test/httpStub';
+import { failWithNetworkError, refuseAsUnauthorized, refuseWith } from '../../../../test/httpStub';
 import { dismissSignIn, fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -47,7 +47,7 @@ test('the rows show even if the applications fail to load', async () => {
 
 test('a sold-out mark opens Sign in again after it was dismissed', async () => {
   const { routes } = await renderList([createProduct()]);
-  routes['PATCH /products/1'] = refuseWith(401, { code: 'unauthorized', message: 'Please sign in.' });
+  routes['PATCH /products/1'] = refuseAsUnauthorized;
   await pressControl('switch', 'Sold out: New book');
   await dismissSignIn();
 

@@ -6,7 +6,7 @@ import {
   createSubmittedApplication,
 } from '../../../../test/circleFixtures';
 import { resumeApp } from '../../../../test/deviceEvents';
-import { refuseWith } from '../../../../test/httpStub';
+import { refuseAsUnauthorized } from '../../../../test/httpStub';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
 
@@ -19,7 +19,6 @@ const ARTWORK = {
   videoUrl: '/media/clip.mp4',
   adult: true,
 };
-const UNAUTHORIZED = refuseWith(401, { code: 'unauthorized', message: 'Sign in again.' });
 
 function createDetail(artworks) {
   return { id: 1, bio: '', links: [], iconUrl: null, products: [], artworks, withheldAdultCount: 0 };
@@ -57,7 +56,8 @@ describe("an artwork on a circle's page", () => {
   });
 
   test('is removed after the session expires, if it is for adults', async () => {
-    routes['GET /circles/1'] = ({ headers }) => (headers.Authorization ? UNAUTHORIZED() : createDetail([]));
+    routes['GET /circles/1'] = ({ headers }) =>
+      headers.Authorization ? refuseAsUnauthorized() : createDetail([]);
 
     await resumeApp();
 
@@ -116,7 +116,7 @@ describe("the user's own circle", () => {
   test('an artwork is removed after the session expires', async () => {
     await pressButton(/^Night pages/);
     await screen.findByText('Page 1 of 2');
-    routes['GET /me/artworks'] = UNAUTHORIZED;
+    routes['GET /me/artworks'] = refuseAsUnauthorized;
 
     await resumeApp();
 

@@ -3,7 +3,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { createArtwork, createRepresentativeRoutes } from '../../../../test/circleFixtures';
 import { createDeferred } from '../../../../test/deferred';
 import { openDeepLink } from '../../../../test/deviceEvents';
-import { failWithNetworkError, listRequestBodies, refuseWith } from '../../../../test/httpStub';
+import { failWithNetworkError, listRequestBodies, refuseAsNotFound } from '../../../../test/httpStub';
 import { fillField, pressButton, pressButtonTwice, pressControl } from '../../../../test/interactions';
 import { flushQueryUpdates } from '../../../../test/queries';
 import { renderApp, TEST_USER } from '../../../../test/renderApp';
@@ -207,7 +207,7 @@ test('a list that was requested before a save does not revert that save', async 
 
 test('deleting an artwork that the server no longer has removes it from the grid', async () => {
   const routes = createRepresentativeRoutes({ artworks: [ARTWORK] });
-  routes['DELETE /artworks/7'] = refuseWith(404, { code: 'not_found', message: 'Not found.' });
+  routes['DELETE /artworks/7'] = refuseAsNotFound;
   await renderApp({ path: 'my-circle/artworks', user: TEST_USER, routes });
   await pressButton(/^Night sky/);
 
