@@ -6,11 +6,10 @@ export async function createDraft(api, eventId, fields) {
   return api.patch(`/applications/${id}`, { spaceType: 'single', days: [1], ...fields });
 }
 
-/** Accepts the terms, submits, and requests the transfer details as the representative. */
+/** Accepts the terms and submits as the representative. */
 export async function submitDraft(api, { id, feeYen }) {
   await api.patch(`/applications/${id}`, { termsAccepted: true });
   await api.post(`/applications/${id}/submit`, { expectedFeeYen: feeYen });
-  await api.post(`/applications/${id}/pay`);
 }
 
 export function confirmPayment(api, { id }) {

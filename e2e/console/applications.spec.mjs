@@ -1,22 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { createDraft, decideApplication } from '../../dev/support/applicationSteps.mjs';
+import { decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { confirmAction, getTopDialog } from '../support/console.mjs';
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { eraseAccount } from '../support/erasure.mjs';
-import { createImageFile, downloadFile } from '../support/files.mjs';
+import { downloadFile } from '../support/files.mjs';
 import {
   createOrganizedEvent,
   createPaidApplication,
   createUnpaidApplication,
 } from '../support/organizer.mjs';
-import { createRepresentative } from '../support/representative.mjs';
-
-async function submitFreeApplication({ api }, eventId) {
-  const cutUrl = await api.uploadMedia((await createImageFile()).buffer, { purpose: 'cut', eventId });
-  const { id } = await createDraft(api, eventId, { cutUrl, genre: 'Manga', termsAccepted: true });
-  await api.post(`/applications/${id}/submit`, { expectedFeeYen: 0 });
-}
+import { createRepresentative, createSubmittedApplication } from '../support/representative.mjs';
 
 const test = base.extend({
   scenario: [
@@ -64,7 +58,7 @@ test('accepting all paid applications leaves the unpaid one unchanged', async ({
   await expect(page.getByRole('row', { name: '雨宿り文庫' })).toContainText('Unpaid');
 });
 
-test('an application that a colleague decided leaves the selection, even if it is not listed', async ({
+test('an application that another organizer decided leaves the selection, even if it is not listed', async ({
   server,
   page,
   scenario,
@@ -94,7 +88,7 @@ test('the confirmation of a decision names an erased account “Deleted account�
   const { api } = await server.createAdministrator();
   await api.patch(`/admin/events/${event.id}`, { singleFeeYen: 0 });
   const account = await createRepresentative(server);
-  await submitFreeApplication(account, event.id);
+  await createSubmittedApplication(account, event);
   await eraseAccount(api, account);
   await page.reload();
 

@@ -102,7 +102,10 @@ test('a deposit without a reference is matched manually', async ({ page, scenari
   expect((await fetchAsApplicant(application)).status).toBe('paid');
 });
 
-test('matching a deposit that a colleague has matched shows the refusal', async ({ page, scenario }) => {
+test('matching a deposit that another organizer has matched shows the refusal', async ({
+  page,
+  scenario,
+}) => {
   const { organizer, application } = scenario;
   const { id } = await importDeposit(organizer.api, application, 6780);
   await page.reload();
