@@ -70,24 +70,33 @@ test('an artwork is saved with its video', async ({ server, openApp }) => {
   ]);
 });
 
-test('a deleted artwork is gone from the grid and from its product', async ({ server, openApp }) => {
-  const { account, firstDay } = await createPublishedCircle(server);
-  const artwork = await createArtwork(account, '星図ノート');
-  await saveProducts(account, firstDay, [{ title: '新刊', artworkId: artwork.id }]);
-  const page = await openApp({ account, path: '/my-circle' });
-  await getButton(page, /1 product/).click();
-  await expect(getButton(page, '新刊 ¥500 Sample')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Artworks/).click();
+test.describe('a deleted artwork', () => {
+  test.beforeEach(async ({ server, openApp }) => {
+    const { account, firstDay } = await createPublishedCircle(server);
+    const artwork = await createArtwork(account, '星図ノート');
+    await saveProducts(account, firstDay, [{ title: '新刊', artworkId: artwork.id }]);
+    const page = await openApp({ account, path: '/my-circle' });
+    await getButton(page, /1 product/).click();
+    await expect(getButton(page, '新刊 ¥500 Sample')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, /^Artworks/).click();
+    await getButton(page, '星図ノート, 1 image').click();
+    await getButton(page, 'Delete artwork').click();
+    await getButton(page, 'Delete').click();
+  });
 
-  await getButton(page, '星図ノート, 1 image').click();
-  await getButton(page, 'Delete artwork').click();
-  await getButton(page, 'Delete').click();
+  test('is removed from the grid', async ({ page }) => {
+    await expect(page.getByText('No artworks yet')).toBeVisible();
+  });
 
-  await expect(page.getByText('No artworks yet')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, /1 product/).click();
-  await expect(getButton(page, '新刊 ¥500')).toBeVisible();
+  test('is no longer the sample of its product', async ({ page }) => {
+    await page.getByText('No artworks yet').waitFor();
+
+    await getButton(page, 'Back').click();
+    await getButton(page, /1 product/).click();
+
+    await expect(getButton(page, '新刊 ¥500')).toBeVisible();
+  });
 });
 
 test('one tap on "Sold out" reaches another phone live', async ({

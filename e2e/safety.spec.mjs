@@ -41,36 +41,54 @@ async function openEvent(page) {
     .click();
 }
 
-test('a blocked circle is dimmed and listed in Settings until it is unblocked', async ({
-  server,
-  listing,
-  openApp,
-}) => {
-  const page = await openApp({ account: await server.signUp({ displayName: 'Aoi' }) });
-  const circleRow = getButton(page, /夜間飛行社/);
-  await openEvent(page);
-  await circleRow.click();
+test.describe('a circle whose representative is blocked', () => {
+  const getCircleRow = (page) => getButton(page, /夜間飛行社/);
+  const getCutImage = (page) => getCircleRow(page).locator('> [aria-hidden]');
 
-  await getButton(page, 'More').click();
-  await getButton(page, 'Block the representative').click();
-  await getButton(page, 'Block').click();
-  await expect(page.getByText('You blocked this circle’s representative')).toBeVisible();
-  await expect(getButton(page, /Night flight/)).toBeHidden();
-  await getButton(page, 'Back').click();
-  const cutImage = circleRow.locator('> [aria-hidden]');
-  await expect(cutImage).toHaveCSS('background-color', DIMMED_TILE_COLOR);
+  async function openBlockedUsers(page) {
+    await getButton(page, 'Back').click();
+    await returnToSettings(page);
+    await getButton(page, /Blocked users/).click();
+  }
 
-  await returnToSettings(page);
-  await getButton(page, /Blocked users/).click();
-  await expect(getVisibleText(page, '夜間飛行社')).toBeVisible();
-  await getButton(page, 'Unblock Haruka').click();
-  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  test.beforeEach(async ({ server, listing, openApp }) => {
+    const account = await server.signUp({ displayName: 'Aoi' });
+    const page = await openApp({ account, path: `/events/${listing.event.id}/circles` });
+    await getCircleRow(page).click();
+    await getButton(page, 'More').click();
+    await getButton(page, 'Block the representative').click();
+    await getButton(page, 'Block').click();
+    await expect(page.getByText('You blocked this circle’s representative')).toBeVisible();
+  });
 
-  await getButton(page, 'Back').click();
-  await openEvent(page);
-  await expect(cutImage).toHaveCSS('background-color', TINTED_TILE_COLOR);
-  await circleRow.click();
-  await expect(getButton(page, /Night flight/)).toBeVisible();
+  test('hides its artworks', async ({ page }) => {
+    await expect(getButton(page, /Night flight/)).toBeHidden();
+  });
+
+  test('is dimmed in the list', async ({ page }) => {
+    await getButton(page, 'Back').click();
+
+    await expect(getCutImage(page)).toHaveCSS('background-color', DIMMED_TILE_COLOR);
+  });
+
+  test('is listed under Blocked users', async ({ page }) => {
+    await openBlockedUsers(page);
+
+    await expect(getVisibleText(page, '夜間飛行社')).toBeVisible();
+  });
+
+  test('is restored by unblocking', async ({ page }) => {
+    await openBlockedUsers(page);
+
+    await getButton(page, 'Unblock Haruka').click();
+
+    await expect(page.getByText('Nobody is blocked')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await openEvent(page);
+    await expect(getCutImage(page)).toHaveCSS('background-color', TINTED_TILE_COLOR);
+    await getCircleRow(page).click();
+    await expect(getButton(page, /Night flight/)).toBeVisible();
+  });
 });
 
 test('a message and its reply arrive live on the other phone', async ({

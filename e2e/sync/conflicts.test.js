@@ -244,11 +244,14 @@ describe('two new checks when the server holds 999', () => {
       .map((check) => check.participationId);
   }
 
-  test('the first and a memo are saved, and the second is "Not synced"', async () => {
+  test('the first and a memo are saved', async () => {
     const serverChecks = await fetchServerChecks();
 
     expect(serverChecks).toHaveLength(1000);
     expect(serverChecks[0]).toMatchObject({ participationId: firstId, memo: 'New book' });
+  });
+
+  test('only the second is "Not synced"', async () => {
     expect(await listUnsyncedIds()).toEqual([rejectedId]);
   });
 
