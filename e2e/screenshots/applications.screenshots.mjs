@@ -1,17 +1,10 @@
 import { confirmPayment, createDraft, decideApplication } from '../../dev/support/applicationSteps.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
+import { findDemoApplication } from '../support/demo.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
 import { createRepresentative, createSubmittedApplication, OWN_CIRCLE } from '../support/representative.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
-
-/** Finds the demo representative's newest application with `status`. */
-async function findDemoApplication(server, status) {
-  const account = await server.signIn(TEST_LOGINS.representative);
-  const { applications } = await account.api.get('/applications');
-  const application = applications.find((candidate) => candidate.status === status);
-  return { account, application, event: await server.api.get(`/events/${application.eventId}`) };
-}
 
 test('application form', async ({ server, openApp, captureScreen, locale }) => {
   test.slow();

@@ -1,3 +1,4 @@
+import { findDemoCircle } from '../support/demo.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
@@ -129,8 +130,7 @@ test('circle detail and samples', async ({ server, openApp, captureScreen, local
 
 test('a sample that fails to load', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const { circles } = await server.api.get('/events/1/catalog');
-  const circle = circles.find(({ name }) => name === '星屑ランプ');
+  const { circle } = await findDemoCircle(server);
   const page = await openApp({ path: `/events/1/circles/${circle.id}` });
   const sampleButton = page.getByText(t('circleDetail.sample'), { exact: true }).first();
   await sampleButton.scrollIntoViewIfNeeded();

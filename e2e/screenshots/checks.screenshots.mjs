@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { saveCheckEdits } from '../../dev/support/checkEdits.mjs';
 import { checkCircles, DEFAULT_CIRCLES } from '../support/builders.mjs';
 import { getVisibleText } from '../support/controls.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
@@ -163,9 +164,9 @@ test('flags and the longest text', async ({ server, openApp, captureScreen, cont
     { name: rejectedCircle.name },
   ]);
   const item = { itemId: randomUUID(), title: '夜灯り画集'.repeat(20), priceYen: 100_000, quantity: 99 };
-  await account.api.put('/checks', {
-    edits: [{ ...item, participationId: event.findParticipation(longCircle.name).id, updatedAt: new Date() }],
-  });
+  await saveCheckEdits(account.api, [
+    { ...item, participationId: event.findParticipation(longCircle.name).id, updatedAt: new Date() },
+  ]);
   const page = await openApp({ account, path: `/events/${event.id}/checks` });
   await expect(page.getByTestId('check-row')).toHaveCount(3);
 

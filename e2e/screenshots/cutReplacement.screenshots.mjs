@@ -1,15 +1,13 @@
 import { getButton, getVisibleText } from '../support/controls.mjs';
+import { findDemoApplication } from '../support/demo.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { takeDownCircle } from '../support/takeDown.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
-const isPublished = ({ participations }) => participations.some(({ published }) => published);
-
-/** Opens `pathSuffix` of the demo representative's first application that satisfies `predicate`. */
-async function openDemoApplication({ server, openApp }, predicate, pathSuffix = '') {
-  const account = await server.signIn(TEST_LOGINS.representative);
-  const application = (await account.api.get('/applications')).applications.find(predicate);
+/** Opens `pathSuffix` of the test representative's newest application with `status`. */
+async function openDemoApplication({ server, openApp }, status, pathSuffix = '') {
+  const { account, application } = await findDemoApplication(server, status);
   return {
     application,
     page: await openApp({ account, path: `/applications/${application.id}${pathSuffix}` }),
@@ -18,7 +16,7 @@ async function openDemoApplication({ server, openApp }, predicate, pathSuffix = 
 
 test('cut replacement', async ({ server, openApp, captureScreen, context, locale }) => {
   const t = createTranslator(locale);
-  const { application, page } = await openDemoApplication({ server, openApp }, isPublished);
+  const { application, page } = await openDemoApplication({ server, openApp }, 'accepted');
   const { cutWidth: width, cutHeight: height } = application.event;
 
   await getButton(page, t('cutEditor.replace')).scrollIntoViewIfNeeded();
@@ -40,7 +38,7 @@ test('cut replacement', async ({ server, openApp, captureScreen, context, locale
 
 test('a cut that was taken down', async ({ server, openApp, captureScreen, request, locale }) => {
   const t = createTranslator(locale);
-  const { application, page } = await openDemoApplication({ server, openApp }, isPublished);
+  const { application, page } = await openDemoApplication({ server, openApp }, 'accepted');
   const buffer = await (await request.get(server.url + application.cutUrl)).body();
   await takeDownCircle(server, await server.signIn(TEST_LOGINS.administrator), application.circleId);
 
@@ -58,11 +56,7 @@ test('a cut that was taken down', async ({ server, openApp, captureScreen, reque
 });
 
 test('a cut that cannot be replaced', async ({ server, openApp, captureScreen, locale }) => {
-  const { page } = await openDemoApplication(
-    { server, openApp },
-    ({ status }) => status === 'submitted_unpaid',
-    '/cut',
-  );
+  const { page } = await openDemoApplication({ server, openApp }, 'submitted_unpaid', '/cut');
   await expect(page.getByText(createTranslator(locale)('cutEditor.lockedTitle'))).toBeVisible();
   await captureScreen('cut-editor-locked');
 });

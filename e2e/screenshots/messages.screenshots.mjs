@@ -1,21 +1,16 @@
 import { fillField, getButton } from '../support/controls.mjs';
+import { findDemoCircle } from '../support/demo.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
 const LONGEST_NAME = '夜間飛行社'.repeat(8);
 
-async function signInRepresentative(server) {
-  const account = await server.signIn(TEST_LOGINS.representative);
-  const { circle } = await account.api.get('/me/circle');
-  return { account, circleId: circle.id };
-}
-
 test('messages, reports and blocks', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const { circleId } = await signInRepresentative(server);
+  const { circle } = await findDemoCircle(server);
   const page = await openApp({
     account: await server.signIn(TEST_LOGINS.attendee),
-    path: `/events/1/circles/${circleId}`,
+    path: `/events/1/circles/${circle.id}`,
   });
   await getButton(page, t('messages.seeAll')).scrollIntoViewIfNeeded();
   await captureScreen('circle-detail-messages');
@@ -59,7 +54,7 @@ test('blocked users', async ({ server, openApp, captureScreen, locale }) => {
 
 test('inbox', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const { account, circleId } = await signInRepresentative(server);
+  const { account, circle } = await findDemoCircle(server);
   const page = await openApp({ account, path: '/my-circle' });
   const unreadBadge = page.getByText(t('inbox.unreadCount', { unreadCount: 2 }));
   await unreadBadge.scrollIntoViewIfNeeded();
@@ -70,7 +65,7 @@ test('inbox', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('inbox');
 
   const author = await server.signUp({ displayName: LONGEST_NAME });
-  await author.api.post(`/circles/${circleId}/messages`, { body: '新刊が楽しみです！！'.repeat(30) });
+  await author.api.post(`/circles/${circle.id}/messages`, { body: '新刊が楽しみです！！'.repeat(30) });
   const menuButton = getButton(page, t('messages.options', { name: LONGEST_NAME }));
   await menuButton.scrollIntoViewIfNeeded();
   await captureScreen('inbox-longest');

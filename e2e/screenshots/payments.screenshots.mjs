@@ -1,14 +1,13 @@
 import { getButton, getVisibleText } from '../support/controls.mjs';
+import { findDemoApplication } from '../support/demo.mjs';
 import { matchDeposit } from '../support/deposits.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
 test('a short payment, then an excess and its refund', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const account = await server.signIn(TEST_LOGINS.representative);
+  const { account, application } = await findDemoApplication(server, 'submitted_unpaid');
   const { api } = await server.signIn(TEST_LOGINS.administrator);
-  const { applications } = await account.api.get('/applications');
-  const application = applications.find(({ status }) => status === 'submitted_unpaid');
   const page = await openApp({ account, path: '/applications' });
 
   async function captureState(name, textKey) {

@@ -1,4 +1,5 @@
 import { getButton, getField, getVisibleText } from '../support/controls.mjs';
+import { findDemoCircle } from '../support/demo.mjs';
 import { createImageFile, pickFiles } from '../support/files.mjs';
 import { OWN_CIRCLE } from '../support/representative.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
@@ -105,8 +106,7 @@ test('profile and artworks', async ({ server, openApp, captureScreen, locale }) 
 });
 
 test('a profile with only an icon', async ({ server, openApp, captureScreen, locale }) => {
-  const account = await server.signIn(TEST_LOGINS.representative);
-  const { circle } = await account.api.get('/me/circle');
+  const { account, circle } = await findDemoCircle(server);
   await account.api.put('/me/circle', { ...OWN_CIRCLE, iconUrl: circle.iconUrl, bio: '', links: [] });
   const page = await openApp({ path: `/events/1/circles/${circle.id}` });
   await expect(getButton(page, createTranslator(locale)('messages.seeAll'))).toBeVisible();

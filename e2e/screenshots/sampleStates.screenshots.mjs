@@ -1,5 +1,6 @@
 import { refreshUntilVisible } from '../support/appState.mjs';
 import { getButton, getVisibleText } from '../support/controls.mjs';
+import { findDemoCircle } from '../support/demo.mjs';
 import { expect, test, TEST_LOGINS } from '../support/screenshotFixtures.mjs';
 import { createTranslator } from '../support/translations.mjs';
 
@@ -31,8 +32,7 @@ test('a sample that is deleted while open', async ({ server, openApp, captureScr
 
 test('a sample that fails to reload', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
-  const { circles } = await server.api.get('/events/1/catalog');
-  const circle = circles.find(({ name }) => name === '星屑ランプ');
+  const { circle } = await findDemoCircle(server);
   const account = await server.signIn(TEST_LOGINS.attendee);
   const page = await openApp({ account, path: `/events/1/circles/${circle.id}` });
   await openSample(page, t);

@@ -2,20 +2,17 @@ import { confirmPayment } from '../../../dev/support/applicationSteps.mjs';
 import { getTopDialog, submitDialog } from '../../support/console.mjs';
 import { test, TEST_LOGINS } from '../../support/consoleScreenshotFixtures.mjs';
 import { getButton } from '../../support/controls.mjs';
+import { findDemoApplication } from '../../support/demo.mjs';
 import { importDeposit, matchDeposit } from '../../support/deposits.mjs';
 import { eraseAccount } from '../../support/erasure.mjs';
 import { createUnpaidApplication } from '../../support/organizer.mjs';
 
 /** Resolves to a new unpaid application, the path of its payments page and an administrator's client. */
 async function prepareApplication(server) {
-  const representative = await server.signIn(TEST_LOGINS.representative);
-  const { applications } = await representative.api.get('/applications');
-  const { eventId } = applications.find(({ status }) => status === 'draft');
-  const application = await createUnpaidApplication(server, await server.api.get(`/events/${eventId}`), {
-    name: '月夜工房',
-  });
+  const { event } = await findDemoApplication(server, 'draft');
+  const application = await createUnpaidApplication(server, event, { name: '月夜工房' });
   const { api } = await server.signIn(TEST_LOGINS.administrator);
-  return { api, application, path: `/events/${eventId}/payments` };
+  return { api, application, path: `/events/${event.id}/payments` };
 }
 
 test('a partial payment', async ({ server, page, steps }) => {
