@@ -165,24 +165,33 @@ pub fn refund_too_large() -> ApiError {
     )
 }
 
+/// `circle_name` is empty once the applicant is erased.
 pub fn not_decidable(circle_name: &str) -> ApiError {
+    let (english_name, japanese_name) = match circle_name {
+        "" => ("a deleted account", "削除済みアカウント".to_owned()),
+        _ => (circle_name, format!("「{circle_name}」")),
+    };
     ApiError::conflict(
         "not_decidable",
         LocalizedText::new(
             format!(
-                "The application of {circle_name} is unpaid, cancelled or already decided. Nothing was changed."
+                "The application of {english_name} is unpaid, cancelled or already decided. Nothing was changed."
             ),
             format!(
-                "「{circle_name}」の申込は未入金、キャンセル済み、または当落が確定済みです。変更は行われませんでした。"
+                "{japanese_name}の申込は未入金、キャンセル済み、または当落が確定済みです。変更は行われませんでした。"
             ),
         ),
     )
 }
 
+/// `circle_name` is empty once the applicant is erased.
 pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
-    ApiError::conflict(
-        "applicant_requested_deletion",
-        LocalizedText::new(
+    let text = match circle_name {
+        "" => LocalizedText::new(
+            "The application of a deleted account can only be rejected. Nothing was changed.",
+            "削除済みアカウントの申込は当選にできません。変更は行われませんでした。",
+        ),
+        _ => LocalizedText::new(
             format!(
                 "{circle_name} has asked for its data to be deleted and can only be rejected. Nothing was changed."
             ),
@@ -190,7 +199,8 @@ pub fn applicant_requested_deletion(circle_name: &str) -> ApiError {
                 "「{circle_name}」はデータの削除を申請しているため、当選にできません。変更は行われませんでした。"
             ),
         ),
-    )
+    };
+    ApiError::conflict("applicant_requested_deletion", text)
 }
 
 pub fn cut_not_replaceable() -> ApiError {
