@@ -18,6 +18,7 @@ pub mod csv_export;
 pub mod data_export;
 pub mod database;
 pub mod deletion;
+pub mod digest;
 pub mod error;
 pub mod events;
 pub mod field_changes;

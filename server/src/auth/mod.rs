@@ -4,7 +4,6 @@ mod errors;
 mod extractors;
 mod handlers;
 mod password_hasher;
-pub mod secrets;
 pub mod sessions;
 mod tokens;
 

@@ -1,12 +1,10 @@
 //! Lets a caller apply exactly the change that a dry run previewed.
 
 use anyhow::Context;
-use base64::Engine;
-use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use serde::{Deserialize, Serialize};
-use sha2::{Digest, Sha256};
 use utoipa::{IntoParams, ToSchema};
 
+use crate::digest::compute_digest;
 use crate::error::{ApiError, ApiResult};
 use crate::language::LocalizedText;
 
@@ -19,7 +17,7 @@ impl PlanDigest {
     /// and no timestamps or IDs of new records.
     pub fn new(plan: impl Serialize) -> ApiResult<Self> {
         let json = serde_json::to_vec(&plan).context("cannot serialize a plan")?;
-        Ok(Self(URL_SAFE_NO_PAD.encode(Sha256::digest(json))))
+        Ok(Self(compute_digest(json)))
     }
 }
 

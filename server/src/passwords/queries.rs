@@ -4,7 +4,7 @@ use diesel::prelude::*;
 use diesel::sql_types::Text;
 
 use super::{errors, mails};
-use crate::auth::secrets::compute_digest;
+use crate::digest::compute_digest;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::UserId;
 use crate::mail::enqueue_mail;

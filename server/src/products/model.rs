@@ -1,12 +1,10 @@
-use base64::Engine;
-use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
 use serde_json::json;
-use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 use validator::Validate;
 
+use crate::digest::compute_digest;
 use crate::ids::{ArtworkId, ParticipationId, ProductId};
 use crate::schema::products;
 use crate::validation::deserialize_trimmed;
@@ -36,7 +34,7 @@ pub struct ProductList {
 
 impl ProductList {
     pub fn new(products: Vec<Product>) -> Self {
-        let digest = URL_SAFE_NO_PAD.encode(Sha256::digest(json!(products).to_string()));
+        let digest = compute_digest(json!(products).to_string());
         Self { products, digest }
     }
 }

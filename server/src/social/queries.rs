@@ -1,11 +1,13 @@
 //! The state of sign-ins in progress. It is in PostgreSQL, because each step can reach another process.
 
+use base64::Engine;
+use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use chrono::{DateTime, TimeDelta, Utc};
 use diesel::dsl::now;
 use diesel::prelude::*;
 
 use super::errors;
-use crate::auth::secrets::{compute_digest, generate_secret};
+use crate::digest::compute_digest;
 use crate::error::ApiResult;
 use crate::schema::{social_authorizations, social_sign_in_codes as codes};
 use crate::state::AppState;
@@ -65,7 +67,7 @@ pub fn issue_sign_in_code(
     identity: &VerifiedIdentity,
     app_code_challenge: &str,
 ) -> ApiResult<String> {
-    let code = generate_secret();
+    let code = generate_sign_in_code();
     diesel::insert_into(codes::table)
         .values((
             codes::code_digest.eq(compute_digest(&code)),
@@ -75,6 +77,11 @@ pub fn issue_sign_in_code(
         ))
         .execute(connection)?;
     Ok(code)
+}
+
+/// Returns 256 random bits in base64url.
+fn generate_sign_in_code() -> String {
+    URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>())
 }
 
 pub fn consume_sign_in_code(
