@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::{EventInput, EventRow, editing, errors, queries, require_organizer};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
-use crate::organizers::queries::{insert_organizer, organizes_any_event};
+use crate::organizers::queries::{insert_organizer, manages_any_event};
 use crate::users::queries::lock_user;
 
 /// Creates a draft, or replaces the settings of the event that was created with `idempotency_key`.
@@ -16,7 +16,7 @@ pub fn create_event(
     input: &EventInput,
     idempotency_key: Option<Uuid>,
 ) -> ApiResult<EventRow> {
-    if !user.is_administrator && !organizes_any_event(connection, user.id)? {
+    if !manages_any_event(connection, user)? {
         return Err(errors::event_creation_forbidden());
     }
     // The lock serializes the lookup and the insert.

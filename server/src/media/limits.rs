@@ -31,7 +31,7 @@ impl MediaPurpose {
         }
     }
 
-    pub fn get_max_byte_count(self) -> u64 {
+    fn get_max_byte_count(self) -> u64 {
         self.get_max_megabytes() * BYTES_PER_MEGABYTE
     }
 }

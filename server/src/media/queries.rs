@@ -5,7 +5,7 @@ use diesel::sql_types::{BigInt, Timestamptz};
 use itertools::Itertools;
 
 use super::errors;
-use super::limits::{MediaPurpose, PixelSize};
+use super::limits::{MediaPurpose, PixelSize, UploadRules};
 use super::model::{MediaKind, NewMedia};
 use crate::error::ApiResult;
 use crate::events::EventRow;
@@ -101,10 +101,8 @@ pub fn require_valid_cut(
     if actual != required {
         return Err(errors::wrong_cut_size(required, actual));
     }
-    if uploaded_byte_count as u64 > MediaPurpose::Cut.get_max_byte_count() {
-        return Err(errors::cut_too_large(required));
-    }
-    Ok(())
+    let rules = UploadRules { purpose: MediaPurpose::Cut, cut_size: Some(required) };
+    rules.check_byte_count(uploaded_byte_count as u64)
 }
 
 /// Deletes up to `limit` unreferenced rows that predate `cutoff` or whose owner was erased. Returns their URLs.

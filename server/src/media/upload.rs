@@ -14,7 +14,7 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{self, require_organizer};
 use crate::ids::EventId;
-use crate::organizers::queries::organizes_any_event;
+use crate::organizers::queries::manages_any_event;
 use crate::rate_limits::RateLimit;
 use crate::state::AppState;
 use crate::users::UserRow;
@@ -54,7 +54,7 @@ pub async fn upload_media(
     content_length: Option<web::Header<ContentLength>>,
     multipart: Multipart,
 ) -> ApiResult<HttpResponse> {
-    check_upload_limit(&state, &user).await?;
+    check_upload_limit(&state, user.row.clone()).await?;
     let user_id = user.id;
     let rules = find_upload_rules(&state, user, &query).await?;
     if let Some(web::Header(ContentLength(body_length))) = content_length {
@@ -80,10 +80,9 @@ pub async fn upload_media(
     Ok(HttpResponse::Created().json(uploaded_media))
 }
 
-async fn check_upload_limit(state: &AppState, user: &UserRow) -> ApiResult<()> {
+async fn check_upload_limit(state: &AppState, user: UserRow) -> ApiResult<()> {
     let user_id = user.id;
-    let is_organizer = user.is_administrator
-        || state.database.read(move |connection| organizes_any_event(connection, user_id)).await?;
+    let is_organizer = state.database.read(move |connection| manages_any_event(connection, &user)).await?;
     let limit = if is_organizer { RateLimit::OrganizerUpload(user_id) } else { RateLimit::Upload(user_id) };
     state.rate_limiter.check_limit(&limit).await
 }

@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
 use crate::schema::{event_organizers, users};
+use crate::users::UserRow;
 
 #[derive(Serialize, ToSchema, Queryable, Selectable)]
 #[diesel(table_name = users)]
@@ -25,8 +26,12 @@ pub(super) fn list_organizers(connection: &mut PgConnection, event_id: EventId) 
         .load(connection)?)
 }
 
-pub fn organizes_any_event(connection: &mut PgConnection, user_id: UserId) -> ApiResult<bool> {
-    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user_id));
+/// Returns whether `user` is an administrator or the organizer of an event.
+pub fn manages_any_event(connection: &mut PgConnection, user: &UserRow) -> ApiResult<bool> {
+    if user.is_administrator {
+        return Ok(true);
+    }
+    let appointments = event_organizers::table.filter(event_organizers::user_id.eq(user.id));
     Ok(diesel::select(exists(appointments)).get_result(connection)?)
 }
 
