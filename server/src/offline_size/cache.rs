@@ -27,7 +27,7 @@ impl Default for CutTotalsCache {
 }
 
 impl CutTotalsCache {
-    pub(super) async fn get_or_load(
+    pub(super) async fn get_or_load_totals(
         &self,
         database: &Database,
         event_id: EventId,

@@ -46,7 +46,7 @@ pub async fn get_offline_size(
             Ok((event.catalog_version, checked_images))
         })
         .await?;
-    let cut_thumbnails = cut_totals.get_or_load(&state.database, event_id, catalog_version).await?;
+    let cut_thumbnails = cut_totals.get_or_load_totals(&state.database, event_id, catalog_version).await?;
     Ok(web::Json(OfflineSize {
         cut_thumbnail_count: cut_thumbnails.file_count,
         cut_thumbnail_bytes: cut_thumbnails.byte_count,

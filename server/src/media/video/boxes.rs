@@ -84,7 +84,7 @@ impl BoxFile<'_> {
     }
 
     /// Decodes the first box of type `T` in `boxes`.
-    pub fn decode_first<T: Atom>(&mut self, boxes: &[BoxLocation]) -> Result<T, VideoError> {
+    pub fn decode_first_box<T: Atom>(&mut self, boxes: &[BoxLocation]) -> Result<T, VideoError> {
         self.decode_box(find_box(boxes, &T::KIND.into())?)
     }
 

@@ -31,7 +31,7 @@ pub fn filter_fragments(
         let children = file.list_boxes(&movie_fragment.body)?;
         for track_fragment in children.iter().filter(|location| location.has_kind(b"traf")) {
             let boxes = file.list_boxes(&track_fragment.body)?;
-            let header: Tfhd = file.decode_first(&boxes)?;
+            let header: Tfhd = file.decode_first_box(&boxes)?;
             let defaults = defaults_by_track_id.get(&header.track_id).ok_or(VideoError::Malformed)?;
             let is_kept = tracks.iter().any(|track| track.id == header.track_id);
             let implicit_base =

@@ -99,7 +99,7 @@ fn read_duration_seconds(
 ) -> Result<f64, VideoError> {
     if fragments.sample_ranges.is_empty() {
         // Unlike the track durations, the movie header accounts for edit lists.
-        let header: Mvhd = file.decode_first(movie_boxes)?;
+        let header: Mvhd = file.decode_first_box(movie_boxes)?;
         return convert_to_seconds(header.duration, header.timescale);
     }
     let mut longest_seconds: f64 = 0.0;

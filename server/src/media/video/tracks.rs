@@ -33,10 +33,10 @@ pub fn read_track(file: &mut BoxFile, track_boxes: &[BoxLocation]) -> Result<Opt
     if !matches!(&handler_type, b"vide" | b"soun") {
         return Ok(None);
     }
-    let media_header: Mdhd = file.decode_first(&media_boxes)?;
+    let media_header: Mdhd = file.decode_first_box(&media_boxes)?;
     let information_boxes = file.list_children(&media_boxes, b"minf")?;
     Ok(Some(Track {
-        id: file.decode_first::<Tkhd>(track_boxes)?.track_id,
+        id: file.decode_first_box::<Tkhd>(track_boxes)?.track_id,
         is_video: &handler_type == b"vide",
         timescale: media_header.timescale,
         duration: media_header.duration,
@@ -48,14 +48,14 @@ pub fn read_chunk_offsets(file: &mut BoxFile, track: &Track) -> Result<Vec<u64>,
     if let Ok(location) = find_box(&track.sample_table, b"co64") {
         return Ok(file.decode_box::<Co64>(location)?.entries);
     }
-    Ok(file.decode_first::<Stco>(&track.sample_table)?.entries.into_iter().map(u64::from).collect())
+    Ok(file.decode_first_box::<Stco>(&track.sample_table)?.entries.into_iter().map(u64::from).collect())
 }
 
 /// Returns the byte range of every chunk in the track's sample table.
 pub fn read_chunk_ranges(file: &mut BoxFile, track: &Track) -> Result<Vec<Range<u64>>, VideoError> {
     let chunk_offsets = read_chunk_offsets(file, track)?;
-    let mut runs = file.decode_first::<Stsc>(&track.sample_table)?.entries.into_iter().peekable();
-    let (constant_size, sizes) = match file.decode_first::<Stsz>(&track.sample_table)?.samples {
+    let mut runs = file.decode_first_box::<Stsc>(&track.sample_table)?.entries.into_iter().peekable();
+    let (constant_size, sizes) = match file.decode_first_box::<Stsz>(&track.sample_table)?.samples {
         StszSamples::Identical { size: 1, .. } if !track.is_video => {
             (Some(read_sound_frame_size(file, track)?), Vec::new())
         }
