@@ -31,8 +31,8 @@ impl Circle {
     }
 }
 
-/// The genre of a circle's application to an event replaces that of its profile. It is empty if the event lists
-/// no genres.
+/// The genre of a circle's application to an event replaces that of its profile. `application_genre` can be empty
+/// if the event lists no genres, and `profile_genre` then applies.
 pub fn choose_event_genre<T: AsRef<str>>(application_genre: Option<T>, profile_genre: T) -> T {
     application_genre.filter(|genre| !genre.as_ref().is_empty()).unwrap_or(profile_genre)
 }

@@ -110,7 +110,7 @@ pub fn insert_event(
         .get_result(connection)?)
 }
 
-/// Replaces every field of `input` and increments the catalog version.
+/// Replaces every field of `input` and increments the catalog version. Changed terms clear the drafts' consents.
 pub fn update_event(
     connection: &mut PgConnection,
     event_id: EventId,

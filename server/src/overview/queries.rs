@@ -32,7 +32,7 @@ pub fn count_applications(
     connection: &mut PgConnection,
     event_id: EventId,
 ) -> ApiResult<OverviewApplications> {
-    // Omitted so that each count equals that of the organizers' table, which lists submitted applications only.
+    // Omitted so that `cancelled` equals the count in the organizers' table, which lists submitted applications only.
     let is_cancelled_draft =
         applications::status.eq(ApplicationStatus::Cancelled).and(applications::submitted_at.is_null());
     let rows: Vec<(ApplicationStatus, i64)> = applications::table
