@@ -33,12 +33,15 @@ async function editImage(file, applyEdits) {
   }
 }
 
-/** @param {LocalFile} file */
-export function convertToJpeg(file) {
+/**
+ * Converts a GIF to PNG, which keeps its transparency, and any other image to JPEG.
+ * @param {LocalFile} file
+ */
+export function convertImage(file) {
   return editImage(file, (context, { width, height }) => {
     const scale = MAX_CONVERTED_SIDE_PIXELS / Math.max(width, height);
     if (scale < 1) context.resize({ width: Math.round(width * scale) });
-    return SaveFormat.JPEG;
+    return file.mimeType === 'image/gif' ? SaveFormat.PNG : SaveFormat.JPEG;
   });
 }
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_PURPOSE, MAX_VIDEO_SECONDS } from '../../constants/limits';
 import { DataError } from '../../utils/dataError';
-import { convertToJpeg } from './imageEditing';
+import { convertImage } from './imageEditing';
 
 const ACCEPTED_IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const UNCONVERTED_PURPOSES = ['cut', 'video'];
@@ -34,7 +34,7 @@ async function sendFile(api, file, { purpose, eventId, createFilePart, signal, o
 }
 
 /**
- * Uploads a cut or a video unchanged. Another image is converted to JPEG if the server cannot read its format.
+ * Uploads a cut or a video unchanged. Another image is converted if the server cannot read its format.
  * @param {import('./pickers').LocalFile} file
  * @param {{purpose: keyof typeof MAX_MEGABYTES_BY_PURPOSE, eventId?: number, createFilePart: Function,
  *   signal: AbortSignal, onProgress: (fraction: number) => void}} options
@@ -51,5 +51,5 @@ export async function uploadMedia(api, file, options) {
       if (error.code !== 'unsupported_format') throw error;
     }
   }
-  return sendFile(api, await convertToJpeg(file), options);
+  return sendFile(api, await convertImage(file), options);
 }

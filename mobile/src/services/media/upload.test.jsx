@@ -2,9 +2,10 @@ import { Platform } from 'react-native';
 import { uploadMedia } from './upload';
 
 jest.mock('expo-image-manipulator', () => {
-  const image = { width: 800, height: 600, saveAsync: async () => ({ uri: 'converted.jpg' }), release() {} };
+  const saveAsync = async ({ format }) => ({ uri: `converted.${format}` });
+  const image = { width: 800, height: 600, saveAsync, release() {} };
   return {
-    SaveFormat: { JPEG: 'jpeg' },
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
     ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release() {} }) },
   };
 });
@@ -27,7 +28,11 @@ test('a PNG is sent unchanged', async () => {
 });
 
 test.each(['image/heic', 'image/jpeg'])('a HEIC photo labelled %s is converted to JPEG', async (mimeType) => {
-  expect(await uploadFile({ uri: 'heic-photo', mimeType }, 'artwork')).toBe('converted.jpg');
+  expect(await uploadFile({ uri: 'heic-photo', mimeType }, 'artwork')).toBe('converted.jpeg');
+});
+
+test('a GIF is converted to PNG', async () => {
+  expect(await uploadFile({ uri: 'art.gif', mimeType: 'image/gif' }, 'artwork')).toBe('converted.png');
 });
 
 test('a cut is never converted', async () => {
