@@ -6,7 +6,7 @@ const DEFAULT_CUT_SIZE = { cutWidth: 635, cutHeight: 903 };
 const LARGE_NAME_MIN_WIDTH = 90;
 
 /** A circle cut at the proportions of `event`. Without an image it shows the circle's `name`. */
-export default function CutImage({ url, name, width, event, isFullSize, isDimmed }) {
+export default function CutImage({ url, name, width, event, isDimmed }) {
   const { cutWidth, cutHeight } = event?.cutWidth ? event : DEFAULT_CUT_SIZE;
   const height = Math.round((width * cutHeight) / cutWidth);
   const isLarge = width >= LARGE_NAME_MIN_WIDTH;
@@ -22,15 +22,7 @@ export default function CutImage({ url, name, width, event, isFullSize, isDimmed
     </AppText>
   );
 
-  return (
-    <MediaImage
-      url={url}
-      isFullSize={isFullSize}
-      isDimmed={isDimmed}
-      fallback={fallback}
-      style={{ width, height }}
-    />
-  );
+  return <MediaImage url={url} isDimmed={isDimmed} fallback={fallback} style={{ width, height }} />;
 }
 
 const styles = StyleSheet.create({

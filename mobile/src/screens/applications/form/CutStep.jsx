@@ -42,7 +42,7 @@ export default function CutStep({ event, uploader, badgeLabel }) {
     <>
       <FieldGroup error={error}>
         <Panel style={styles.requirement}>
-          <CutImage url={cutUrl} name={circleName} width={CUT_PREVIEW_WIDTH} event={event} isFullSize />
+          <CutImage url={cutUrl} name={circleName} width={CUT_PREVIEW_WIDTH} event={event} />
           <View style={styles.requirementText}>
             {cutUrl && <Badge icon="check" label={badgeLabel ?? t('apply.cutAdded')} style={styles.badge} />}
             <AppText variant="footnote" color="textSecondary">

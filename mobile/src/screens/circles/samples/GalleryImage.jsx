@@ -53,6 +53,9 @@ export default function GalleryImage({ url, viewportSize }) {
 
   return (
     <View style={[styles.page, { width, height }]}>
+      {Boolean(aspectRatio) && (
+        <View testID="page-background" style={[styles.background, { backgroundColor: colors.onImage }]} />
+      )}
       <View style={getOversampledStyle(viewportSize, { width, height })}>
         <Image
           key={retryCount}
@@ -74,4 +77,8 @@ export default function GalleryImage({ url, viewportSize }) {
   );
 }
 
-const styles = StyleSheet.create({ page: { justifyContent: 'center', padding: spacing.lg } });
+const styles = StyleSheet.create({
+  page: { justifyContent: 'center', padding: spacing.lg },
+  // Transparent line art would be invisible on the dark screen. The inset keeps rounding from exposing a white edge.
+  background: { position: 'absolute', inset: 1 },
+});

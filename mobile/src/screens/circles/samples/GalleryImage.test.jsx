@@ -4,12 +4,24 @@ import { renderDataHook } from '../../../../test/renderDataHook';
 import { useApi } from '../../../context/SessionContext';
 import GalleryImage from './GalleryImage';
 
+function renderPage() {
+  const children = <GalleryImage url="/media/page.png" viewportSize={{ width: 390, height: 600 }} />;
+  return renderDataHook(useApi, { routes: {}, children });
+}
+
+test('a loaded page has a white background behind its transparent pixels', async () => {
+  await renderPage();
+
+  await act(async () => getLoadAttempt().props.onLoad({ source: { width: 700, height: 1000 } }));
+
+  expect(screen.getByTestId('page-background')).toHaveStyle({ backgroundColor: '#FFFFFF' });
+});
+
 describe('a page that failed to load', () => {
   let failedAttempt;
 
   beforeEach(async () => {
-    const children = <GalleryImage url="/media/page.png" viewportSize={{ width: 390, height: 600 }} />;
-    await renderDataHook(useApi, { routes: {}, children });
+    await renderPage();
     jest.useFakeTimers();
     failedAttempt = getLoadAttempt();
     await act(async () => failedAttempt.props.onError());
