@@ -71,7 +71,7 @@ export function prepareServerEnvironment({ databaseUrl, dataDirectory, port }) {
   };
 }
 
-/** Polls `url` while `isRunning()` is true. Resolves to whether it answered with a 2xx status. */
+/** Polls `url` while `isRunning()` is true. Resolves to whether it responded with a 2xx status. */
 export async function waitForUrl(url, isRunning) {
   while (isRunning()) {
     const response = await fetch(url, { headers: { Connection: 'close' } }).catch(() => null);

@@ -15,7 +15,7 @@ export function createCsvFile(lines) {
   return { name: 'table.csv', mimeType: 'text/csv', buffer: Buffer.from(`\uFEFF${lines.join('\r\n')}`) };
 }
 
-/** Presses `control` and answers the file picker that it opens. */
+/** Presses `control` and selects files in the picker that it opens. */
 export async function pickFiles(control, files) {
   const [fileChooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
   await fileChooser.setFiles(files);

@@ -55,7 +55,7 @@ pub struct ApplicationRow {
     pub submitted_at: Option<DateTime<Utc>>,
     /// When the applicant reported the transfer. Cleared if it did not arrive, or was less than the fee.
     pub transfer_reported_at: Option<DateTime<Utc>>,
-    /// When the organizer answered the last transfer report with "not received".
+    /// When the organizer marked the last transfer report as "not received".
     pub transfer_not_received_at: Option<DateTime<Utc>>,
     /// Everything that arrived, including what was refunded since.
     pub received_yen: i32,

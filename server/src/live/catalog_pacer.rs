@@ -1,4 +1,4 @@
-//! Limits the rate of catalog updates, because every subscriber answers one with a request.
+//! Limits the rate of catalog updates, because each one causes a request from every subscriber.
 
 use std::collections::HashMap;
 use std::sync::Arc;

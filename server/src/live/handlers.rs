@@ -9,7 +9,7 @@ const MAX_MESSAGE_BYTES: usize = 4 * 1024;
 /// Open a WebSocket for live updates.
 ///
 /// The client sends `{token, eventIds}` after connecting and whenever either changes. `token` may be null, and
-/// `eventIds` has at most 100 elements. The server answers `{type: "subscribed"}`, then sends
+/// `eventIds` has at most 100 elements. The server replies `{type: "subscribed"}`, then sends
 /// `{type: "catalog", eventId}` for those events. With a valid token it also sends `{type: "checks", eventId}`,
 /// `{type: "application", applicationId}` and `{type: "messages"}`. Any other client message closes the socket
 /// with code 1008. Code 1012 means that updates may have been lost: reconnect, then refresh.
