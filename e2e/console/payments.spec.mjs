@@ -196,10 +196,7 @@ test('a manually confirmed payment counts as received', async ({ page }) => {
   await expect(page.getByRole('group', { name: 'Fees received' })).toContainText('¥7,000');
 });
 
-test('a reported transfer can be marked as "not received"', async ({
-  page,
-  scenario: { application },
-}) => {
+test('a reported transfer can be marked as "not received"', async ({ page, scenario: { application } }) => {
   await application.account.api.post(`/applications/${application.id}/transfer-report`);
   await page.getByRole('radio', { name: 'Unpaid' }).click();
 
