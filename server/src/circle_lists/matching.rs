@@ -1,6 +1,6 @@
 //! Decides which stored participation each listed one continues, so that attendees' checks follow their circles.
 
-use std::collections::{HashMap, VecDeque};
+use std::collections::{HashMap, HashSet, VecDeque};
 use std::hash::Hash;
 
 use itertools::Itertools;
@@ -32,16 +32,21 @@ pub struct Matching<'a> {
     stored_indexes: Vec<Option<usize>>,
     /// Parallel to `stored`.
     is_matched: Vec<bool>,
+    /// The external IDs that are both listed and stored with exactly this spelling.
+    unchanged_ids: HashSet<&'a str>,
 }
 
 impl<'a> Matching<'a> {
     /// Matches by one key after another, from the most to the least specific.
     pub fn new(listed: &'a [Identity<'a>], stored: &'a [Identity<'a>]) -> Self {
+        let [listed_ids, stored_ids]: [HashSet<&str>; 2] = [listed, stored]
+            .map(|identities| identities.iter().filter_map(|identity| identity.external_id).collect());
         let mut matching = Self {
             listed,
             stored,
             stored_indexes: vec![None; listed.len()],
             is_matched: vec![false; stored.len()],
+            unchanged_ids: &listed_ids & &stored_ids,
         };
         matching.match_by_key(|identity| Some((identity.external_id?, identity.day)));
         matching.match_by_key(|identity| identity.external_id);
@@ -106,21 +111,25 @@ impl<'a> Matching<'a> {
             let identity = &listed[listed_index];
             if let Some(candidates) = get_key(identity).and_then(|key| candidates_by_key.get_mut(&key))
                 && let Some(position) =
-                    candidates.iter().position(|&index| !has_other_id(identity, &stored[index]))
+                    candidates.iter().position(|&index| !self.has_other_id(identity, &stored[index]))
                 && let Some(stored_index) = candidates.remove(position)
             {
                 self.add_match(listed_index, stored_index);
             }
         }
     }
-}
 
-/// Two external IDs mean two circles, even if their names are equal.
-fn has_other_id(listed: &Identity, stored: &Identity) -> bool {
-    listed
-        .get_unpadded_id()
-        .zip(stored.get_unpadded_id())
-        .is_some_and(|(listed_id, stored_id)| listed_id != stored_id)
+    /// Two external IDs mean two circles, even if their names are equal. `012` and `12` are one ID only if the list
+    /// has replaced one with the other.
+    fn has_other_id(&self, listed: &Identity, stored: &Identity) -> bool {
+        let (Some(listed_id), Some(stored_id)) = (listed.external_id, stored.external_id) else {
+            return false;
+        };
+        if self.unchanged_ids.contains(listed_id) || self.unchanged_ids.contains(stored_id) {
+            return listed_id != stored_id;
+        }
+        listed.get_unpadded_id() != stored.get_unpadded_id()
+    }
 }
 
 #[cfg(test)]
@@ -213,6 +222,24 @@ mod tests {
             |external_id| Identity { external_id: Some(external_id), ..build_identity("Moon", 1) };
 
         assert_eq!(match_identities(&[build_moon("1")], &[build_moon("01"), build_moon("1")]), [Some(1)]);
+    }
+
+    #[test]
+    fn stored_id_that_is_still_listed_does_not_match_another_padding() {
+        let build_moon =
+            |external_id, day| Identity { external_id: Some(external_id), day, ..build_identity("Moon", 1) };
+        let stored = [build_moon("012", 1), build_moon("012", 2)];
+
+        assert_eq!(match_identities(&[build_moon("012", 1), build_moon("12", 2)], &stored), [Some(0), None]);
+    }
+
+    #[test]
+    fn listed_id_that_is_already_stored_does_not_match_another_padding() {
+        let build_moon =
+            |external_id, day| Identity { external_id: Some(external_id), day, ..build_identity("Moon", 1) };
+        let stored = [build_moon("12", 1), build_moon("012", 2)];
+
+        assert_eq!(match_identities(&[build_moon("12", 1), build_moon("12", 2)], &stored), [Some(0), None]);
     }
 
     #[test]

@@ -1,25 +1,20 @@
 //! Assigns spaces from a file. Participations that it does not list keep theirs.
 
-use std::collections::{BTreeSet, HashMap, HashSet};
+use std::collections::{HashMap, HashSet};
 
 use diesel::PgConnection;
-use itertools::Itertools;
 
 use super::assignment::apply_placements;
 use super::model::PlacementReport;
+use super::record_finder::{APPLICATION_ID, RecordFinder, choose_key_column};
 use super::records::{RecordScope, load_participation_records};
 use super::{ParticipationRecord, SpaceClaims, SpaceIdSet, errors};
 use crate::error::ApiResult;
 use crate::events::EventRow;
 use crate::imports::EventDays;
-use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE, build_name_key};
+use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE};
 use crate::spaces::{Space, list_spaces};
-use crate::tables::values::{CellResult, parse_identifier, strip_leading_zeros};
-use crate::tables::{Column, RowErrors, RowReader, TableFile};
-
-const APPLICATION_ID: Column = Column::optional("application_id", &["申込ID", "申込番号"]);
-/// A row's first non-empty cell among these identifies its circle.
-const KEY_COLUMNS: [Column; 3] = [APPLICATION_ID, EXTERNAL_ID, CIRCLE_NAME];
+use crate::tables::{RowErrors, TableFile};
 
 pub fn import_placement_file(
     connection: &mut PgConnection,
@@ -80,65 +75,4 @@ fn parse_placement_file<'a>(
         Some(())
     })?;
     Ok(new_placements)
-}
-
-fn choose_key_column(row: &RowReader) -> Column<'static> {
-    KEY_COLUMNS.into_iter().find(|&column| !row.get_text(column).is_empty()).unwrap_or(CIRCLE_NAME)
-}
-
-fn parse_key(column: Column, text: &str) -> CellResult<String> {
-    if text.is_empty() {
-        return Err(errors::describe_unnamed_circle());
-    }
-    if column.name == CIRCLE_NAME.name {
-        return Ok(build_name_key(text));
-    }
-    Ok(build_identifier_key(&parse_identifier(text)?))
-}
-
-fn build_identifier_key(identifier: &str) -> String {
-    build_name_key(strip_leading_zeros(identifier))
-}
-
-struct RecordFinder<'a> {
-    days: EventDays,
-    /// Keyed by a key column's name and its normalized value.
-    records_by_key: HashMap<(&'static str, String), Vec<&'a ParticipationRecord>>,
-}
-
-impl<'a> RecordFinder<'a> {
-    fn new(records: &'a [ParticipationRecord], days: EventDays) -> Self {
-        let list_entries = |record: &'a ParticipationRecord| {
-            let keys = [
-                (APPLICATION_ID, record.participation.application_id.map(|id| id.to_string())),
-                (EXTERNAL_ID, record.participation.external_id.as_deref().map(build_identifier_key)),
-                (CIRCLE_NAME, Some(build_name_key(&record.circle.name))),
-            ];
-            keys.into_iter().filter_map(move |(column, key)| Some(((column.name, key?), record)))
-        };
-        Self { days, records_by_key: records.iter().flat_map(list_entries).into_group_map() }
-    }
-
-    /// Returns the circle's participations on the row's days.
-    fn find_records(&self, row: &mut RowReader) -> Option<Vec<&'a ParticipationRecord>> {
-        let days = row.parse_cell(DAY, |text| self.days.parse_day_list(text))?;
-        let column = choose_key_column(row);
-        row.parse_cell(column, |text| self.look_up_key(&(column.name, parse_key(column, text)?), &days))
-    }
-
-    fn look_up_key(
-        &self,
-        key: &(&'static str, String),
-        days: &BTreeSet<i32>,
-    ) -> CellResult<Vec<&'a ParticipationRecord>> {
-        let candidates = self.records_by_key.get(key).into_iter().flatten().copied();
-        let records = candidates.filter(|record| days.contains(&record.participation.day)).collect_vec();
-        if records.is_empty() {
-            return Err(errors::describe_unknown_circle());
-        }
-        if !records.iter().map(|record| record.participation.circle_id).all_equal() {
-            return Err(errors::describe_ambiguous_circle());
-        }
-        Ok(records)
-    }
 }

@@ -10,6 +10,7 @@ mod mails;
 mod model;
 mod publishing;
 mod queries;
+mod record_finder;
 mod records;
 
 use utoipa_actix_web::service_config::ServiceConfig;
