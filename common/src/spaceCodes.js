@@ -5,7 +5,7 @@ export function formatTableNumber(number) {
   return String(number).padStart(2, '0');
 }
 
-/** Returns whether `space` follows `previous` with no other space between them. */
+/** Returns whether `space` follows `previous` with no other space between them, if tables have two sides. */
 function isAdjacent(previous, space) {
   if (previous.hall !== space.hall || previous.block !== space.block) return false;
   if (previous.number === space.number) return true;
@@ -31,7 +31,8 @@ function formatRun(run) {
   if (first.number === last.number) return start + run.map((space) => space.side ?? '').join('');
 
   const end = formatTableNumber(last.number);
-  const coversWholeTables = (!first.side || first.side === 'a') && last.side !== 'a';
+  const omitsLaterSide = last.side && run.some((space) => space.side > last.side);
+  const coversWholeTables = (!first.side || first.side === 'a') && last.side !== 'a' && !omitsLaterSide;
   return coversWholeTables ? `${start}〜${end}` : `${start}${first.side ?? ''}〜${end}${last.side ?? ''}`;
 }
 

@@ -36,7 +36,8 @@ fn format_run(run: &[Space]) -> String {
     }
 
     let (first_side, last_side) = (get_side(first), get_side(last));
-    let covers_whole_tables = matches!(first_side, "" | "a") && last_side != "a";
+    let omits_later_side = !last_side.is_empty() && run.iter().any(|space| get_side(space) > last_side);
+    let covers_whole_tables = matches!(first_side, "" | "a") && last_side != "a" && !omits_later_side;
     if covers_whole_tables {
         return format!("{start}〜{:02}", last.number);
     }
@@ -106,7 +107,7 @@ mod tests {
     }
 
     #[test]
-    fn range_never_includes_a_side_that_is_not_held() {
+    fn skipped_side_splits_a_range() {
         assert_eq!(format_block_a(&[(1, Some("a")), (2, Some("a"))]), "East A-01a, A-02a");
         assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("b"))]), "East A-01b, A-02b");
     }
