@@ -42,6 +42,13 @@ pub fn describe_ambiguous_block(halls: &str) -> LocalizedText {
     )
 }
 
+pub fn describe_similar_blocks(labels: &str) -> LocalizedText {
+    LocalizedText::new(
+        format!("Several blocks match ({labels}). Write the block exactly as the layout does."),
+        format!("該当するブロックが複数あります（{labels}）。配置図と同じ表記で入力してください。"),
+    )
+}
+
 pub fn describe_unknown_space(code: &str, day: i32) -> LocalizedText {
     LocalizedText::new(
         format!("The layout has no space {code} on day {day}."),

@@ -6,7 +6,7 @@ use itertools::Itertools;
 use super::parser::{TableRange, TableReference, build_label_key, has_table_separator, parse_space_code};
 use super::{MAX_HELD_SPACE_COUNT, errors};
 use crate::spaces::{Space, format_space_code};
-use crate::tables::values::{CellResult, fold_width};
+use crate::tables::values::CellResult;
 
 /// Looks up the spaces of one event by code.
 pub struct SpaceIndex<'a> {
@@ -14,8 +14,8 @@ pub struct SpaceIndex<'a> {
     /// Lists each block, in lower case, under its label alone, after its hall, and after its hall without the
     /// hall's number.
     block_indexes_by_key: HashMap<String, Vec<usize>>,
-    /// The halls that the parser would split, longest first.
-    halls_with_separators: Vec<&'a str>,
+    /// The hall and block names that contain a list or range separator, longest first.
+    literal_prefixes: Vec<String>,
 }
 
 struct Block<'a> {
@@ -38,17 +38,17 @@ impl<'a> SpaceIndex<'a> {
             .enumerate()
             .flat_map(|(block_index, block)| block.list_keys().into_iter().map(move |key| (key, block_index)))
             .into_group_map();
-        let halls = blocks.iter().map(|block| block.hall).dedup().filter(|hall| has_table_separator(hall));
-        let halls_with_separators = halls.sorted_by_key(|hall| Reverse(hall.len())).collect();
-        Self { blocks, block_indexes_by_key, halls_with_separators }
+        let prefixes = blocks.iter().flat_map(Block::list_literal_prefixes).unique();
+        let literal_prefixes = prefixes.sorted_by_key(|prefix| Reverse(prefix.len())).collect();
+        Self { blocks, block_indexes_by_key, literal_prefixes }
     }
 
     /// Returns the spaces that `code` names on `day`: at least one, all in one hall. `hall` may be empty.
     pub fn resolve_code(&self, code: &str, hall: &str, day: i32) -> CellResult<Vec<&'a Space>> {
-        let folded_code = fold_width(code);
-        let (hall, code) = self.split_leading_hall(&folded_code, hall).unwrap_or((hall, code));
         let mut spaces: Vec<&Space> = Vec::new();
-        for range in parse_space_code(code).ok_or_else(errors::describe_malformed_code)? {
+        for range in
+            parse_space_code(code, &self.literal_prefixes).ok_or_else(errors::describe_malformed_code)?
+        {
             let previous_hall = spaces.last().map(|space| space.hall.as_str());
             spaces.extend(self.find_block(&range.first, hall, previous_hall)?.resolve_range(&range, day)?);
             check_held_spaces(&spaces)?;
@@ -59,18 +59,8 @@ impl<'a> SpaceIndex<'a> {
         Ok(spaces)
     }
 
-    /// Returns the hall with a separator that starts `folded_code` and agrees with `hall`, and the remaining code.
-    fn split_leading_hall<'b>(&self, folded_code: &'b str, hall: &str) -> Option<(&'a str, &'b str)> {
-        self.halls_with_separators.iter().find_map(|&name| {
-            let (prefix, remaining_code) = folded_code.split_at_checked(name.len())?;
-            let agrees_with_hall =
-                hall.is_empty() || build_label_key(hall).eq_ignore_ascii_case(&build_label_key(name));
-            (prefix.eq_ignore_ascii_case(name) && agrees_with_hall).then_some((name, remaining_code))
-        })
-    }
-
-    /// Among several matching blocks, prefers those whose label is a whole word of the code. Then it selects the one
-    /// whose hall is named in full, else the one in `previous_hall`.
+    /// Among several matching blocks, prefers the one that `table` spells as it is displayed, then one whose label
+    /// is a whole word, then one whose hall is named in full, then the one in `previous_hall`.
     fn find_block(
         &self,
         table: &TableReference,
@@ -85,22 +75,29 @@ impl<'a> SpaceIndex<'a> {
             .filter(|block| table.block_key.ends_with(&block.label_key))
             .filter(|block| hall_key.is_empty() || block.is_in_hall(&hall_key))
             .collect_vec();
-        if candidates.iter().any(|block| block.label_key == table.last_word) {
-            candidates.retain(|block| block.label_key == table.last_word);
+        let is_in_previous_hall = |block: &Block| Some(block.hall) == previous_hall;
+        let preferences: [&dyn Fn(&Block) -> bool; 6] = [
+            &|block| block.label == table.block_text && is_in_previous_hall(block),
+            &|block| block.format_full_name() == table.block_text,
+            &|block| block.label == table.block_text,
+            &|block| Some(block.label_key.as_str()) == table.get_last_word(),
+            &|block| block.is_hall_named_in_full(table, &hall_key),
+            &is_in_previous_hall,
+        ];
+        for is_preferred in preferences {
+            if candidates.len() > 1 && candidates.iter().any(|block| is_preferred(block)) {
+                candidates.retain(|block| is_preferred(block));
+            }
         }
         match candidates[..] {
             [] => Err(errors::describe_unknown_block(hall, &table.block_key)),
             [block] => Ok(block),
-            _ => {
-                let exact_block =
-                    candidates.iter().find(|block| block.is_hall_named_in_full(table, &hall_key));
-                let previous_hall_block = candidates.iter().find(|block| Some(block.hall) == previous_hall);
-                let halls = candidates.iter().map(|block| block.hall).join(", ");
-                exact_block
-                    .or(previous_hall_block)
-                    .copied()
-                    .ok_or_else(|| errors::describe_ambiguous_block(&halls))
+            _ if candidates.iter().map(|block| block.hall).all_equal() => {
+                Err(errors::describe_similar_blocks(&candidates.iter().map(|block| block.label).join(", ")))
             }
+            _ => Err(errors::describe_ambiguous_block(
+                &candidates.iter().map(|block| block.hall).dedup().join(", "),
+            )),
         }
     }
 }
@@ -116,6 +113,26 @@ impl<'a> Block<'a> {
             label_key: build_label_key(block),
             spaces_by_number,
         }
+    }
+
+    fn format_full_name(&self) -> String {
+        format!("{} {}", self.hall, self.label)
+    }
+
+    /// Lists the texts that can start a code of this block and end in a name with a list or range separator.
+    fn list_literal_prefixes(&self) -> Vec<String> {
+        let mut prefixes = Vec::new();
+        if has_table_separator(self.hall) {
+            prefixes.push(self.hall.to_owned());
+        }
+        if has_table_separator(self.label) {
+            prefixes.extend([
+                self.label.to_owned(),
+                self.format_full_name(),
+                [self.hall, self.label].concat(),
+            ]);
+        }
+        prefixes
     }
 
     /// Returns the hall's key in full and without its number: people write `東メ44b` for hall `東1-3`.
@@ -140,6 +157,9 @@ impl<'a> Block<'a> {
     fn resolve_range(&self, range: &TableRange, day: i32) -> CellResult<Vec<&'a Space>> {
         let first_spaces = self.resolve_table(&range.first, day)?;
         let Some(last) = &range.last else { return Ok(first_spaces) };
+        if !last.block_key.ends_with(&self.label_key) {
+            return Err(errors::describe_malformed_code());
+        }
         let start = first_spaces.into_iter().map(get_position).min();
         let end = self.resolve_table(last, day)?.into_iter().map(get_position).max();
         let spaces =

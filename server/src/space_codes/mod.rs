@@ -5,6 +5,8 @@ mod index;
 mod parser;
 
 #[cfg(test)]
+mod round_trip_tests;
+#[cfg(test)]
 mod tests;
 
 pub use self::index::{SpaceIndex, check_held_spaces};

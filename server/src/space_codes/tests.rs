@@ -76,12 +76,50 @@ fn blocks_that_differ_in_script_or_case_are_distinct() {
 
 #[test]
 fn every_formatted_run_resolves_to_its_own_spaces() {
-    let spaces = build_spaces(&[("東1-3", "ア", 4, "ab")]);
+    for sides in ["ab", "abc"] {
+        let spaces = build_spaces(&[("東1-3", "ア", 4, sides)]);
+        let index = SpaceIndex::new(&spaces);
+
+        for run in (1..=spaces.len()).flat_map(|length| spaces.windows(length)) {
+            let code = format_space_codes(run);
+            assert_eq!(index.resolve_code(&code, "", 1), Ok(run.iter().collect()), "{code}");
+        }
+    }
+}
+
+#[test]
+fn block_with_a_separator_resolves_however_it_is_written() {
+    let spaces = build_spaces(&[("East", "A/B", 2, "")]);
     let index = SpaceIndex::new(&spaces);
 
-    for run in (1..=spaces.len()).flat_map(|length| spaces.windows(length)) {
-        assert_eq!(index.resolve_code(&format_space_codes(run), "", 1), Ok(run.iter().collect()));
+    for code in ["A/B-01〜02", "Ａ／Ｂ01/02", "EAST A/B-01, A/B-02", "EastA/B01・02"] {
+        assert_eq!(index.resolve_code(code, "", 1), Ok(spaces.iter().collect()), "{code}");
     }
+}
+
+#[test]
+fn table_numbers_that_equal_a_hall_name_are_a_range() {
+    let spaces = build_spaces(&[("1~3", "A", 4, "")]);
+
+    let resolved_spaces = SpaceIndex::new(&spaces).resolve_code("A-04, 1〜3", "", 1).unwrap();
+
+    assert_eq!(resolved_spaces.len(), 4);
+}
+
+#[test]
+fn blocks_that_differ_only_in_a_hyphen_need_their_exact_label() {
+    let spaces = build_spaces(&[("East", "1-11", 1, ""), ("East", "11-1", 1, "")]);
+
+    let reason = SpaceIndex::new(&spaces).resolve_code("East 111-01", "", 1).unwrap_err();
+
+    assert!(reason.english.starts_with("Several blocks match (1-11, 11-1)."));
+}
+
+#[test]
+fn range_that_ends_in_another_block_is_refused() {
+    let spaces = build_spaces(&[("East", "AB", 2, ""), ("East", "B", 2, "")]);
+
+    assert!(SpaceIndex::new(&spaces).resolve_code("AB-01〜B-02", "", 1).is_err());
 }
 
 #[test]
