@@ -63,11 +63,14 @@ pub async fn import_statement(
     let import = move |connection: &mut PgConnection| {
         let mapping = match chosen_mapping {
             Some(mapping) => mapping,
-            None => build_preview(&file, saved_mapping)?.mapping.ok_or_else(errors::mapping_required)?,
+            None => {
+                build_preview(&file, saved_mapping.clone())?.mapping.ok_or_else(errors::mapping_required)?
+            }
         };
         let report = record_deposits(connection, user_id, &event_ids, parse_statement(&file, &mapping)?)?;
         plan.verify_digest(&report.plan_digest)?;
-        if !mapping.is_built_in() {
+        // A bank's own mapping is saved only to replace one that would take precedence over it.
+        if !mapping.is_built_in() || build_preview(&file, saved_mapping)?.mapping.as_ref() != Some(&mapping) {
             queries::save_mapping(connection, user_id, &mapping)?;
         }
         Ok(report)
