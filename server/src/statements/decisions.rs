@@ -95,6 +95,7 @@ mod tests {
             amount_yen,
             payer: payer.to_owned(),
             fingerprint: Vec::new(),
+            padded_fingerprint: Vec::new(),
         };
         decide_deposit(&deposit, &mut [("12345674".to_owned(), application)].into(), &HashSet::new())
     }

@@ -7,10 +7,28 @@ use diesel::dsl::exists;
 use diesel::prelude::*;
 
 use super::errors;
+use super::file::Deposit;
 use super::model::StatementRowStatus;
 use crate::error::ApiResult;
 use crate::ids::{EventId, UserId};
 use crate::schema::{applications, event_organizers, statement_rows};
+
+/// Gives a deposit its padded fingerprint if a stored row has that one, so that all of its copies share it.
+pub fn reuse_padded_fingerprints(connection: &mut PgConnection, deposits: &mut [Deposit]) -> QueryResult<()> {
+    let padded_deposits = deposits.iter().filter(|deposit| deposit.padded_fingerprint != deposit.fingerprint);
+    let padded_fingerprints: Vec<_> = padded_deposits.map(|deposit| &deposit.padded_fingerprint).collect();
+    let stored_fingerprints: Vec<Vec<u8>> = statement_rows::table
+        .filter(statement_rows::fingerprint.eq_any(padded_fingerprints))
+        .select(statement_rows::fingerprint)
+        .load(connection)?;
+    let stored_fingerprints: HashSet<_> = stored_fingerprints.into_iter().collect();
+    for deposit in deposits {
+        if stored_fingerprints.contains(&deposit.padded_fingerprint) {
+            deposit.fingerprint.clone_from(&deposit.padded_fingerprint);
+        }
+    }
+    Ok(())
+}
 
 /// Locks every unmatched copy of the deposits, in ID order. Call it before locking an application.
 pub fn lock_unmatched_copies(connection: &mut PgConnection, fingerprints: &[&[u8]]) -> QueryResult<usize> {

@@ -1,9 +1,6 @@
-use std::collections::HashMap;
-
 use chrono::NaiveDate;
-use serde_json::json;
-use sha2::{Digest, Sha256};
 
+use super::fingerprints::{FingerprintBuilder, TransactionIdentity};
 use super::mapping::{StatementMapping, build_column};
 use crate::language::LocalizedText;
 use crate::tables::values::{
@@ -21,6 +18,8 @@ pub struct Deposit {
     pub payer: String,
     /// Equal for the same transaction in overlapping statements.
     pub fingerprint: Vec<u8>,
+    /// Differs from `fingerprint` only if the account or the row ID has leading zeros.
+    pub padded_fingerprint: Vec<u8>,
 }
 
 pub struct Statement {
@@ -31,7 +30,7 @@ pub struct Statement {
 
 pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<Statement, RowErrors> {
     let mut skipped_count = 0;
-    let mut occurrence_counts = HashMap::new();
+    let mut fingerprints = FingerprintBuilder::default();
     let deposits = file.read_table(&mapping.list_columns())?.parse_rows(|row| {
         let amount_yen =
             parse_optional_cell(row, Some(&mapping.amount_column), parse_yen)?.unwrap_or_default();
@@ -39,7 +38,7 @@ pub fn parse_statement(file: &TableFile, mapping: &StatementMapping) -> Result<S
             skipped_count += 1;
             return None;
         }
-        parse_deposit(row, mapping, amount_yen, &mut occurrence_counts)
+        parse_deposit(row, mapping, amount_yen, &mut fingerprints)
     })?;
     Ok(Statement { deposits, skipped_count })
 }
@@ -56,27 +55,26 @@ fn parse_deposit(
     row: &mut RowReader,
     mapping: &StatementMapping,
     amount_yen: i64,
-    occurrence_counts: &mut HashMap<String, usize>,
+    fingerprints: &mut FingerprintBuilder,
 ) -> Option<Deposit> {
     let date = row.parse_cell(build_column(&mapping.date_column), parse_date);
     let payer = row.parse_cell(build_column(&mapping.payer_column), parse_folded_text);
     let balance_yen = parse_optional_cell(row, mapping.balance_column.as_ref(), parse_yen);
     let row_id = parse_optional_cell(row, mapping.row_id_column.as_ref(), parse_identifier);
     let account = parse_optional_cell(row, mapping.account_column.as_ref(), parse_folded_text);
-    let (date, payer, balance_yen, account) = (date?, payer?, balance_yen?, account?);
+    let (date, payer, balance_yen, row_id, account) = (date?, payer?, balance_yen?, row_id?, account?);
 
-    let identity = match row_id? {
-        // Banks number rows per account, and most files do not name the account. The other values keep
-        // equal IDs of two accounts apart.
-        Some(row_id) => json!([account, row_id, date, amount_yen, balance_yen]).to_string(),
-        None => {
-            let values = json!([account, date, amount_yen, payer, balance_yen]).to_string();
-            let occurrence_count = occurrence_counts.entry(values.clone()).or_default();
-            *occurrence_count += 1;
-            format!("{values}{occurrence_count}")
-        }
+    let identity = TransactionIdentity {
+        account: account.as_deref(),
+        row_id: row_id.as_deref(),
+        date,
+        amount_yen,
+        payer: &payer,
+        balance_yen,
     };
-    Some(Deposit { date, amount_yen, payer, fingerprint: Sha256::digest(identity).to_vec() })
+    let fingerprint = fingerprints.compute_fingerprint(identity);
+    let padded_fingerprint = fingerprints.compute_padded_fingerprint(identity);
+    Some(Deposit { date, amount_yen, payer, fingerprint, padded_fingerprint })
 }
 
 /// Returns `Some(None)` for an unmapped column or an empty cell, and `None` after an error.

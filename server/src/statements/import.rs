@@ -2,7 +2,7 @@ use diesel::PgConnection;
 use itertools::Itertools;
 
 use super::decisions::{Decision, decide_deposit, find_references};
-use super::duplicates::{find_known_fingerprints, lock_unmatched_copies};
+use super::duplicates::{find_known_fingerprints, lock_unmatched_copies, reuse_padded_fingerprints};
 use super::file::{Deposit, Statement};
 use super::model::{StatementReport, StatementRowStatus};
 use super::queries::{self, NewStatementRow};
@@ -22,7 +22,8 @@ pub fn record_deposits(
     event_ids: &[EventId],
     statement: Statement,
 ) -> ApiResult<StatementReport> {
-    let Statement { deposits, skipped_count } = statement;
+    let Statement { mut deposits, skipped_count } = statement;
+    reuse_padded_fingerprints(connection, &mut deposits)?;
     let deposit_count = deposits.len();
     let fingerprints = deposits.iter().map(|deposit| deposit.fingerprint.as_slice()).collect_vec();
     // The locks precede the search for duplicates, so that it sees the rows of a concurrent import or match.
@@ -69,7 +70,7 @@ fn build_row(organizer_user_id: UserId, deposit: Deposit, decision: Decision) ->
             (StatementRowStatus::Review, Some(reason), application_id)
         }
     };
-    let Deposit { date: deposit_date, amount_yen, payer, fingerprint } = deposit;
+    let Deposit { date: deposit_date, amount_yen, payer, fingerprint, .. } = deposit;
     NewStatementRow {
         organizer_user_id,
         fingerprint,

@@ -4,6 +4,7 @@ mod decisions;
 mod duplicates;
 mod errors;
 mod file;
+mod fingerprints;
 mod guard;
 mod handlers;
 mod import;
