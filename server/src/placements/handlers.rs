@@ -96,7 +96,7 @@ pub async fn import_placements(
 /// Place the unplaced circles by genre.
 ///
 /// Fills free spaces in space order, in the order of the event's genres, with each double space on one table.
-/// Placed circles stay.
+/// Where tables have no sides, a double space is two tables end to end. Placed circles stay.
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),
