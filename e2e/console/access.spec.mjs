@@ -43,6 +43,16 @@ test('a mailed code sets a new password and signs in', async ({ server, page, op
   await expect(getButton(page, 'New event')).toBeVisible();
 });
 
+test('requesting another code keeps the email address', async ({ page, openConsole }) => {
+  await openConsole({ path: '/reset-password' });
+  await page.getByLabel('Email').fill('organizer@example.com');
+  await getButton(page, 'Send code').click();
+
+  await getButton(page, 'Request another code').click();
+
+  await expect(page.getByLabel('Email')).toHaveValue('organizer@example.com');
+});
+
 test('a revoked session asks the user to sign in again', async ({ server, page, openConsole }) => {
   const administrator = await server.createAdministrator();
   await administrator.api.post('/auth/logout');

@@ -12,10 +12,10 @@ import Page from '../../components/Page';
 import { useSession } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
 
-function CodeRequestForm({ onSent }) {
+function CodeRequestForm({ defaultEmail, onSent }) {
   const { t } = useTranslation();
   const { form, submitForm, isPending, error } = useApiForm({
-    defaultValues: { email: '' },
+    defaultValues: { email: defaultEmail },
     sendRequest: requestPasswordReset,
     onSuccess: (_, { email }) => onSent(email),
   });
@@ -66,14 +66,21 @@ function NewPasswordForm({ email, onRestart }) {
 
 export default function PasswordResetPage() {
   const { t } = useTranslation();
-  const [email, setEmail] = useState(null);
-  const description = email ? t('passwordReset.sent', { email }) : t('passwordReset.description');
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const description = isCodeSent ? t('passwordReset.sent', { email }) : t('passwordReset.description');
+
+  function showNewPasswordForm(recipientEmail) {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
   return (
     <Page title={t('passwordReset.title')} description={description}>
-      {email ? (
-        <NewPasswordForm email={email} onRestart={() => setEmail(null)} />
+      {isCodeSent ? (
+        <NewPasswordForm email={email} onRestart={() => setIsCodeSent(false)} />
       ) : (
-        <CodeRequestForm onSent={setEmail} />
+        <CodeRequestForm defaultEmail={email} onSent={showNewPasswordForm} />
       )}
       <Link to="/sign-in" className="link">
         {t('passwordReset.back')}
