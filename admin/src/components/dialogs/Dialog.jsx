@@ -85,7 +85,7 @@ export default function Dialog({ title, description, size = 'medium', footer, is
         <div className="space-y-4 px-5 pt-1 pb-6 empty:hidden sm:px-6">{children}</div>
       </ScrollArea>
       {footer && (
-        <footer className="flex flex-wrap items-center justify-end gap-2 border-t px-5 py-4 empty:hidden sm:px-6">
+        <footer className="flex flex-wrap items-center justify-end gap-x-2 gap-y-4 border-t px-5 py-4 empty:hidden sm:px-6">
           {footer}
         </footer>
       )}
