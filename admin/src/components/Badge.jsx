@@ -12,7 +12,7 @@ export default function Badge({ tone = 'neutral', children }) {
   return (
     <span
       className={clsx(
-        'inline-block rounded-lg px-2 py-1 text-xs font-semibold whitespace-nowrap ring-1 ring-inset',
+        'inline-block rounded-lg px-2 py-1 font-sans text-xs font-semibold whitespace-nowrap ring-1 ring-inset',
         TONE_CLASSES[tone],
       )}
     >

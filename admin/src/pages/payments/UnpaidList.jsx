@@ -13,7 +13,7 @@ export default function UnpaidList() {
       <>
         {formatYen(getOutstandingYen(application))}
         {application.receivedYen > 0 && (
-          <p className="caption">
+          <p className="caption font-sans font-normal">
             {t('payments.receivedAmount', { amount: formatYen(application.receivedYen) })}
           </p>
         )}
