@@ -68,7 +68,7 @@ pub async fn dismiss_report(
 ///
 /// A circle loses its profile text, links, icon, cuts and products; its name, spaces and artworks stay. An
 /// artwork's images also leave its circle's icon, cuts and products. The author gets a mail and cannot upload
-/// the removed images again. Every open report of the same content is resolved.
+/// the reported images again. Every open report of the same content is resolved.
 ///
 /// Refusal: 409 `report_already_resolved`.
 #[utoipa::path(
