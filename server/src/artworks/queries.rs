@@ -5,6 +5,7 @@ use uuid::Uuid;
 use super::errors;
 use super::model::{Artwork, ArtworkInput, ArtworkRow};
 use crate::catalog::versions::record_circle_change;
+use crate::circles::queries::lock_circle;
 use crate::error::ApiResult;
 use crate::ids::{ArtworkId, CircleId, UserId};
 use crate::media::{MediaKind, require_owned_media};
@@ -78,7 +79,7 @@ pub(super) fn insert_artwork(
     require_owned_images(connection, user_id, &input.image_urls)?;
     prepare_artwork_write(connection, user_id, circle_id, input)?;
     // The lock on the circle row serializes the lookup, the count and the insert.
-    circles::table.find(circle_id).select(circles::id).for_no_key_update().execute(connection)?;
+    lock_circle(connection, circle_id)?;
     if let Some(key) = idempotency_key
         && let Some(artwork_id) = find_artwork_id_by_key(connection, circle_id, key)?
     {

@@ -86,7 +86,7 @@ pub(super) fn upsert_own_circle(
 }
 
 /// Reads a circle and locks it until the transaction ends.
-pub(super) fn lock_circle(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<Circle> {
+pub fn lock_circle(connection: &mut PgConnection, circle_id: CircleId) -> ApiResult<Circle> {
     Ok(circles::table.find(circle_id).select(Circle::as_select()).for_no_key_update().first(connection)?)
 }
 
