@@ -13,6 +13,7 @@ use super::{ApplicationRow, SpaceType, errors, queries};
 use crate::circles::{CircleInfo, require_own_circle};
 use crate::error::{ApiError, ApiResult};
 use crate::events::queries::{find_event, find_public_event};
+use crate::events::{MAX_DAY_COUNT, MAX_GENRE_LENGTH};
 use crate::ids::{ApplicationId, EventId, UserId};
 use crate::media::require_valid_cut;
 use crate::users::UserRow;
@@ -28,13 +29,13 @@ pub struct DraftChanges {
     snapshot: Option<CircleInfo>,
     space_type: Option<SpaceType>,
     /// Checked against the event at submit.
-    #[validate(length(max = 14))]
+    #[validate(length(max = MAX_DAY_COUNT))]
     days: Option<Vec<i32>>,
     /// Null removes the cut.
     #[serde(default, deserialize_with = "deserialize_present")]
     cut_url: Option<Option<String>>,
     /// Checked against the event at submit.
-    #[validate(length(max = 60))]
+    #[validate(length(max = MAX_GENRE_LENGTH))]
     genre: Option<String>,
     #[validate(length(max = 1000))]
     notes: Option<String>,

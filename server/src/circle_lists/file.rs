@@ -5,13 +5,13 @@ use std::collections::HashMap;
 use serde::Serialize;
 
 use super::errors;
+use crate::circles::MAX_CIRCLE_NAME_LENGTH;
 use crate::imports::EventDays;
 use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
 use crate::tables::values::{parse_identifier, parse_optional, parse_required_text, parse_text};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
-const MAX_NAME_LENGTH: usize = 60;
 const MAX_DETAIL_LENGTH: usize = 200;
 
 const NAME: Column = CIRCLE_NAME.to_required();
@@ -197,7 +197,7 @@ impl CircleListBuilder<'_> {
 }
 
 fn parse_circle(row: &mut RowReader) -> Option<ListedCircle> {
-    let name = row.parse_cell(NAME, |text| parse_required_text(text, MAX_NAME_LENGTH));
+    let name = row.parse_cell(NAME, |text| parse_required_text(text, MAX_CIRCLE_NAME_LENGTH as usize));
     let [name_kana, rep_name, rep_name_kana, genre] =
         [NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE].map(|column| parse_detail(row, column));
     let external_id = row.parse_cell(EXTERNAL_ID, |text| parse_optional(text, parse_identifier));

@@ -15,6 +15,7 @@ use crate::language::LocalizedText;
 use crate::schema::circles;
 use crate::validation::{build_rule_error, deserialize_trimmed};
 
+pub const MAX_CIRCLE_NAME_LENGTH: u64 = 60;
 const MAX_BIO_LENGTH: u64 = 1000;
 const MAX_LINK_COUNT: u64 = 5;
 const MAX_LINK_LENGTH: usize = 300;
@@ -28,7 +29,7 @@ const MAX_LINK_LENGTH: usize = 300;
 #[serde(rename_all = "camelCase", default)]
 pub struct CircleInfo {
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(length(min = 1, max = 60))]
+    #[validate(length(min = 1, max = MAX_CIRCLE_NAME_LENGTH))]
     pub name: String,
     #[serde(deserialize_with = "deserialize_trimmed")]
     #[validate(length(min = 1, max = 120), custom(function = validate_reading))]

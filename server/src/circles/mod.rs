@@ -13,7 +13,7 @@ pub mod queries;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::guard::{require_imported_circle, require_own_circle};
-pub use self::input::CircleInfo;
+pub use self::input::{CircleInfo, MAX_CIRCLE_NAME_LENGTH};
 pub use self::model::{Circle, choose_event_genre};
 
 pub fn configure_routes(config: &mut ServiceConfig) {

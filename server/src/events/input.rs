@@ -18,8 +18,8 @@ use crate::language::LocalizedText;
 use crate::schema::events;
 use crate::validation::{build_cross_field_error, build_rule_error, deserialize_trimmed};
 
-const MAX_DAY_COUNT: i32 = 14;
-const MAX_GENRE_LENGTH: usize = 60;
+pub const MAX_DAY_COUNT: u64 = 14;
+pub const MAX_GENRE_LENGTH: u64 = 60;
 const YEAR_RANGE: RangeInclusive<i32> = 1970..=2999;
 
 /// An omitted optional field takes its default, on update too.
@@ -132,7 +132,7 @@ fn validate_time_zone(time_zone: &str) -> Result<(), ValidationError> {
 
 fn validate_genres(genres: &[String]) -> Result<(), ValidationError> {
     let has_valid_length =
-        |genre: &String| !genre.trim().is_empty() && genre.chars().count() <= MAX_GENRE_LENGTH;
+        |genre: &String| !genre.trim().is_empty() && genre.chars().count() <= MAX_GENRE_LENGTH as usize;
     if genres.iter().all(has_valid_length) && genres.iter().all_unique() {
         return Ok(());
     }
@@ -143,7 +143,7 @@ fn validate_genres(genres: &[String]) -> Result<(), ValidationError> {
 }
 
 fn validate_day_count(input: &EventInput) -> Result<(), ValidationError> {
-    if (1..=MAX_DAY_COUNT).contains(&input.count_days()) {
+    if (1..=MAX_DAY_COUNT as i32).contains(&input.count_days()) {
         return Ok(());
     }
     let text = LocalizedText::new(

@@ -18,7 +18,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use self::bank_account::{BankAccount, BankAccountType};
 pub use self::circle_counts::CircleCounts;
 pub use self::guard::require_organizer;
-pub use self::input::{EventChanges, EventInput};
+pub use self::input::{EventChanges, EventInput, MAX_DAY_COUNT, MAX_GENRE_LENGTH};
 pub use self::model::{Event, EventRow, EventStatus, compute_day_date};
 pub use self::publishing::{PublishBlocker, list_publish_blockers, require_publishable};
 pub use self::queries::is_public;

@@ -9,7 +9,7 @@ mod replace;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use self::model::Product;
+pub use self::model::{MAX_PRICE_YEN, MAX_TITLE_LENGTH, Product};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

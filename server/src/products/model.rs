@@ -9,6 +9,10 @@ use crate::ids::{ArtworkId, ParticipationId, ProductId};
 use crate::schema::products;
 use crate::validation::deserialize_trimmed;
 
+// A shopping item copies a product's title and price, so these limits apply to it too.
+pub const MAX_TITLE_LENGTH: u64 = 100;
+pub const MAX_PRICE_YEN: i32 = 100_000;
+
 #[derive(Serialize, ToSchema, Queryable, Selectable)]
 #[diesel(table_name = products)]
 #[serde(rename_all = "camelCase")]
@@ -60,9 +64,9 @@ pub struct ProductInput {
     /// The product of this list to update, which keeps its ID for attendees' shopping lists. Omit it to add one.
     pub id: Option<ProductId>,
     #[serde(deserialize_with = "deserialize_trimmed")]
-    #[validate(length(min = 1, max = 100))]
+    #[validate(length(min = 1, max = MAX_TITLE_LENGTH))]
     pub title: String,
-    #[validate(range(min = 0, max = 100_000))]
+    #[validate(range(min = 0, max = MAX_PRICE_YEN))]
     pub price_yen: i32,
     pub image_url: Option<String>,
     pub artwork_id: Option<ArtworkId>,
