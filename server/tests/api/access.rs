@@ -81,7 +81,7 @@ async fn unrelated_viewer_gets_no_adult_image_unpublished_circle_draft_event_or_
     exhibitor.owner.create_artwork(json!({ "adult": true, "imageUrls": [adult_image_url] })).await;
     exhibitor.save_product(json!({ "imageUrl": adult_image_url })).await;
     author.create_message(exhibitor.owner.circle_id, "Hello").await;
-    app.create_paid_application(exhibitor.event_id).await.post_decision("accept").await.expect_success();
+    app.create_accepted_application_with(exhibitor.event_id, json!({})).await;
     app.execute_sql("UPDATE circles SET name = 'Unpublished circle' WHERE id = 2").await;
     let draft_event_id = app.create_event_with(json!({ "name": "Draft event", "status": "draft" })).await;
     app.insert_listed_circle(draft_event_id, "Draft circle").await;

@@ -1,10 +1,9 @@
 use serde_json::{Value, json};
 
-use crate::support::TestApp;
+use crate::support::{EVENT_TERMS, TestApp};
 
-/// A consent to the terms that `create_event` sets.
 fn build_consent() -> Value {
-    json!({ "termsAccepted": true, "expectedTerms": "Follow the staff's instructions." })
+    json!({ "termsAccepted": true, "expectedTerms": EVENT_TERMS })
 }
 
 #[actix_web::test]

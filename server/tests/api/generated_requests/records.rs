@@ -13,7 +13,7 @@ use crate::support::circles::TestExhibitor;
 use crate::support::imports::build_layout_csv;
 use crate::support::openapi::build_document;
 use crate::support::videos::build_video;
-use crate::support::{TestApp, TestResponse, TestUser};
+use crate::support::{EVENT_TERMS, TestApp, TestResponse, TestUser};
 
 const STATEMENT_CSV: &str = "date,amount,payer,balance,id,account\n2027-01-05,7000,ヤマダ,7000,1,1";
 
@@ -135,7 +135,7 @@ async fn create_operation_values(
     let file_name = image_url.trim_start_matches("/media/");
 
     json!({
-        "update_draft": { "applicationId": draft["applicationId"], "expectedTerms": "Follow the staff's instructions." },
+        "update_draft": { "applicationId": draft["applicationId"], "expectedTerms": EVENT_TERMS },
         "copy_past_application": draft, "submit_application": draft,
         "decide_applications": { "applicationIds": [app.create_paid_application(event_id).await.id] },
         "mark_application_refunded": { "applicationId": rejected.id },

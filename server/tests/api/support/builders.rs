@@ -17,6 +17,8 @@ use uuid::Uuid;
 
 use super::{TestApp, TestUser, merge_json};
 
+pub const EVENT_TERMS: &str = "Follow the staff's instructions.";
+
 /// The hash of `TestUser::PASSWORD`, computed once because Argon2 is slow by design.
 static PASSWORD_HASH: OnceCell<String> = OnceCell::const_new();
 
@@ -35,7 +37,7 @@ pub fn build_event_input(overrides: Value) -> Value {
         "cutWidth": 635,
         "cutHeight": 903,
         "genres": ["Manga", "Music"],
-        "terms": "Follow the staff's instructions.",
+        "terms": EVENT_TERMS,
         "bankAccount": {
             "bankName": "Example Bank",
             "branchName": "Main Branch",

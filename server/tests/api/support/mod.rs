@@ -25,7 +25,7 @@ pub mod smtp;
 pub mod videos;
 
 pub use self::app::TestApp;
-pub use self::builders::build_event_input;
+pub use self::builders::{EVENT_TERMS, build_event_input};
 pub use self::client::{TestClient, TestResponse, TestUser};
 pub use self::database::TestDatabase;
 pub use self::json::{collect_field, merge_json};
