@@ -193,3 +193,15 @@ test('an artwork is reported from the sample viewer', async () => {
     { targetType: 'artwork', targetId: 7 },
   ]);
 });
+
+test("the report of a product's sample names the artwork", async () => {
+  const products = [{ id: 100, participationId: 1, imageUrl: null, artworkId: 7 }];
+  await renderCircle({ 'GET /circles/1': { ...CIRCLE_DETAIL, products } });
+  await screen.findByText('We draw cities at night.');
+  await pressButton(/^Art book/);
+
+  await pressButton('Report artwork');
+
+  await screen.findByText('What is the problem?');
+  expect(screen.getByText('Lanterns')).toBeVisible();
+});

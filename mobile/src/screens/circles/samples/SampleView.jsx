@@ -28,7 +28,9 @@ export default function SampleView({ sample: { title, imageUrls, artwork } }) {
   return (
     <>
       <ScreenHeader title={title}>
-        {artwork && <ReportArtworkButton artworkId={artwork.id} circleId={artwork.circleId} title={title} />}
+        {artwork && (
+          <ReportArtworkButton artworkId={artwork.id} circleId={artwork.circleId} title={artwork.title} />
+        )}
       </ScreenHeader>
       {isVideoShown ? (
         <VideoSample url={videoUrl} />
