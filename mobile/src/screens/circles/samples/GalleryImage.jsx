@@ -72,7 +72,9 @@ export default function GalleryImage({ url, viewportSize }) {
         />
       </View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}
-      {!hasFailed && !aspectRatio && <ActivityIndicator size="large" color={colors.action} />}
+      {!hasFailed && !aspectRatio && (
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.action} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,12 @@ function renderPage() {
   return renderDataHook(useApi, { routes: {}, children });
 }
 
+test('a loading page has a labelled spinner', async () => {
+  await renderPage();
+
+  expect(screen.getByLabelText('Loading')).toBeVisible();
+});
+
 test('a loaded page has a white background behind its transparent pixels', async () => {
   await renderPage();
 
