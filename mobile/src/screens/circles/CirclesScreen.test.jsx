@@ -213,13 +213,19 @@ test('a star gives haptic feedback', async () => {
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
-test('the event is shown with its banner and dates', async () => {
+test('the event is shown with its dates', async () => {
+  await renderCircles();
+
+  await screen.findByText('3 circles');
+  expect(screen.getByText('Fri 14 – Sat 15 August 2037')).toBeVisible();
+});
+
+test('the event is shown with its banner', async () => {
   const catalog = createCatalogResponse([{}], { event: { bannerUrl: '/media/banner.jpg' } });
 
   await renderCircles({ routes: { 'GET /events/1/catalog': catalog } });
 
   await findOnlyResult();
-  expect(screen.getByText('Fri 14 – Sat 15 August 2037')).toBeVisible();
   expect(listImageUris()).toContain('https://api.example.com/media/banner.jpg');
 });
 
