@@ -1,17 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import ErrorNotice from '../../components/ErrorNotice';
-import Notice from '../../components/Notice';
+import LoadErrorNotice from '../../components/LoadErrorNotice';
 
-/** Says why `query` could not download the newest messages. Being offline is normal, so it is not shown in red. */
+/** Says why `query` could not download the newest messages. */
 export default function RefreshNotice({ query: { error, refetch } }) {
   const { t } = useTranslation();
-  if (!error?.isNetworkError) return <ErrorNotice error={error} onRetry={refetch} />;
-  return (
-    <Notice
-      icon="wifi-off"
-      message={t('messages.needsConnection')}
-      actionLabel={t('common.retry')}
-      onAction={refetch}
-    />
-  );
+  return <LoadErrorNotice error={error} offlineMessage={t('messages.needsConnection')} onRetry={refetch} />;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ErrorNotice from '../../../components/ErrorNotice';
+import LoadErrorNotice from '../../../components/LoadErrorNotice';
 import Notice from '../../../components/Notice';
 import Skeleton, { SkeletonBlock } from '../../../components/Skeleton';
 import { useCircleDetail } from '../../../hooks/useCircleDetail';
@@ -33,17 +33,11 @@ export default function CircleContent({ eventId, entry }) {
 function ProfilePlaceholder({ error, onRetry }) {
   const { t } = useTranslation();
 
-  if (error?.isNetworkError) {
+  if (error) {
     return (
-      <Notice
-        icon="wifi-off"
-        message={t('circleDetail.needsConnection')}
-        actionLabel={t('common.retry')}
-        onAction={onRetry}
-      />
+      <LoadErrorNotice error={error} offlineMessage={t('circleDetail.needsConnection')} onRetry={onRetry} />
     );
   }
-  if (error) return <ErrorNotice error={error} onRetry={onRetry} />;
   return (
     <Skeleton>
       <SkeletonBlock width="100%" height={44} />
