@@ -1,4 +1,4 @@
-use std::collections::HashSet;
+use std::collections::{HashMap, HashSet};
 
 use diesel::PgConnection;
 use itertools::Itertools;
@@ -19,6 +19,7 @@ use crate::placements::{
 };
 use crate::spaces::list_spaces;
 use crate::tables::TableFile;
+use crate::tables::values::strip_leading_zeros;
 
 const SAMPLE_NAME_COUNT: usize = 5;
 
@@ -65,7 +66,7 @@ pub fn import_circle_list(
     let list = parse_circle_list(file, event.into(), SpaceClaims::new(&spaces, &applied_records))?;
 
     let listed_identities = build_listed_identities(&list);
-    let stored_identities = imported_records.iter().map(build_stored_identity).collect_vec();
+    let stored_identities = build_stored_identities(&imported_records);
     let mut matching = Matching::new(&listed_identities, &stored_identities);
     let mut suspected_renames = Vec::new();
     for (listed_index, stored_index) in matching.find_suspected_renames() {
@@ -130,15 +131,24 @@ fn build_listed_identities(list: &CircleList) -> Vec<Identity<'_>> {
     identities.collect()
 }
 
-fn build_stored_identity(record: &ParticipationRecord) -> Identity<'_> {
-    Identity {
-        external_id: record.participation.external_id.as_deref(),
+/// Gives each circle's external ID one spelling, preferably that of an active participation. A withdrawn one still
+/// stores `0012` after a list has changed the ID to `12`.
+fn build_stored_identities<'a>(records: &'a [ParticipationRecord]) -> Vec<Identity<'a>> {
+    let build_id_entry = |record: &'a ParticipationRecord| {
+        let external_id = record.participation.external_id.as_deref()?;
+        Some(((record.participation.circle_id, strip_leading_zeros(external_id)), external_id))
+    };
+    let ids_by_key: HashMap<_, _> =
+        records.iter().sorted_by_key(|record| record.is_active()).filter_map(build_id_entry).collect();
+    let identities = records.iter().map(|record| Identity {
+        external_id: build_id_entry(record).map(|(key, _)| ids_by_key[&key]),
         day: record.participation.day,
         name_key: build_name_key(&record.circle.name),
         rep_name: &record.circle.rep_name,
         space_ids: record.collect_space_ids(),
         is_withdrawn: !record.is_active(),
-    }
+    });
+    identities.collect()
 }
 
 /// Prefers names outside ASCII, because only those reveal a wrong encoding.
