@@ -32,7 +32,7 @@ impl FingerprintBuilder {
         hash_identity(TransactionIdentity { account, row_id, ..identity }, &mut self.occurrence_counts)
     }
 
-    /// Includes the leading zeros, as the fingerprints that older servers stored do.
+    /// Includes the leading zeros, as the fingerprints stored by version 0.3.0 or earlier do.
     pub fn compute_padded_fingerprint(&mut self, identity: TransactionIdentity) -> Vec<u8> {
         hash_identity(identity, &mut self.padded_occurrence_counts)
     }

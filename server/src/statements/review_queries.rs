@@ -82,7 +82,7 @@ pub fn mark_row_matched(
     find_row(connection, row_id)
 }
 
-/// Also erases the payer: the row belongs to no account whose erasure would.
+/// Also erases the payer: the row may be linked to no account, so `erase_payer_names` may never reach it.
 pub fn mark_row_dismissed(connection: &mut PgConnection, row_id: StatementRowId) -> ApiResult<StatementRow> {
     diesel::update(statement_rows::table.find(row_id))
         .set((
