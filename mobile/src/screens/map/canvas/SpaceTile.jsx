@@ -39,7 +39,7 @@ const TileContent = memo(function TileContent({
           allowFontScaling={false}
           style={textStyle}
         >
-          {isNarrow ? code.replace(`${block}-`, '') : code}
+          {isNarrow ? code.replaceAll(`${block}-`, '') : code}
         </AppText>
         {Boolean(name) && nameLineCount > 0 && (
           <AppText
