@@ -34,7 +34,7 @@ fn deserialize_id_list<'de, D: Deserializer<'de>>(
 /// Import a circle list.
 ///
 /// Imported circles are published at once, and those missing from the file are withdrawn. Circles that applied
-/// through the app are left alone. A column that the file lacks keeps its stored values.
+/// through the app are left alone. A column that the file lacks keeps its stored values, except `day`.
 #[utoipa::path(
     tag = "placements",
     security(("bearer" = [])),

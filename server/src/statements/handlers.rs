@@ -39,7 +39,7 @@ pub async fn preview_statement(
 ///
 /// A deposit with one valid reference, an unpaid application and its exact outstanding amount confirms that payment.
 /// Every other new deposit goes to review. Without column parameters it uses the mapping that the preview returns;
-/// with them, it saves them as the caller's mapping.
+/// with them, the next preview of such a file returns those columns.
 #[utoipa::path(
     tag = "statements",
     security(("bearer" = [])),
