@@ -76,7 +76,7 @@ export default function ArtworkImagesField({ uploader }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
     cell: { width: '25%', aspectRatio: ARTWORK_ASPECT_RATIO, padding: spacing.xs },
     onlyCell: { width: '100%', height: 116, padding: spacing.xs },
     add: {
