@@ -11,7 +11,13 @@ function isTransientError(error) {
 export function useStoredQuery({ readStoredData, ...queryOptions }) {
   return useQuery({
     ...queryOptions,
-    queryFn: () => readStoredData().catch(() => null),
+    queryFn: async ({ client, queryKey }) => {
+      const getUpdateCount = () => client.getQueryState(queryKey)?.dataUpdateCount;
+      const initialUpdateCount = getUpdateCount();
+      const storedData = await readStoredData().catch(() => null);
+      // Data that was published during the read is newer than `storedData`.
+      return getUpdateCount() > initialUpdateCount ? client.getQueryData(queryKey) : storedData;
+    },
     staleTime: Infinity,
   });
 }
