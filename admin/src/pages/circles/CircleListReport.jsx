@@ -4,8 +4,8 @@ import Checkbox from '../../components/forms/Checkbox';
 import Notice from '../../components/Notice';
 import ParticipationPreviewTable from '../../components/ParticipationPreviewTable';
 import PreviewTable from '../../components/PreviewTable';
+import SpaceCode from '../../components/SpaceCode';
 import { useFormat } from '../../hooks/useFormat';
-import { joinCaption } from '../../utils/text';
 
 /** @param {{report: import('@meguri/common/schema').CircleListReport, renamedIds: number[]}} props */
 export default function CircleListReport({ report, hasEncoding, renamedIds, onRenamedIdsChange }) {
@@ -20,10 +20,8 @@ export default function CircleListReport({ report, hasEncoding, renamedIds, onRe
   const renameColumns = [
     { header: t('circles.previousName'), canWrap: true, renderCell: ({ previous }) => previous.circleName },
     { header: t('circles.newName'), canWrap: true, renderCell: ({ newName }) => newName },
-    {
-      header: t('common.space'),
-      renderCell: ({ previous }) => joinCaption(formatDay(previous.day), previous.spaceCode),
-    },
+    { header: t('common.day'), renderCell: ({ previous }) => formatDay(previous.day) },
+    { header: t('common.space'), renderCell: ({ previous }) => <SpaceCode code={previous.spaceCode} /> },
     {
       renderCell: ({ previous: { participationId } }) => (
         <Checkbox
