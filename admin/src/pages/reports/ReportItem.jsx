@@ -88,7 +88,7 @@ export default function ReportItem({ report }) {
       ) : (
         <Notice>{t('reports.contentErased')}</Notice>
       )}
-      <footer className="flex flex-wrap items-center gap-2">
+      <footer className="flex flex-wrap items-center justify-end gap-2">
         <div className="min-w-0 flex-1 basis-64">
           {report.details && <p className="whitespace-pre-line">{report.details}</p>}
           <p className="caption">
@@ -116,7 +116,7 @@ export default function ReportItem({ report }) {
             />
           </>
         ) : (
-          <p className="caption">
+          <p className="caption max-sm:w-full">
             {joinCaption(
               t(`reports.statuses.${status}`),
               report.resolvedByName,
