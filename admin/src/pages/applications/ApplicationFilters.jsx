@@ -12,7 +12,7 @@ export default function ApplicationFilters({ filters, onChange }) {
   const { t } = useTranslation();
   const { genres } = useCurrentEvent();
   return (
-    <div className="toolbar">
+    <div className="toolbar max-xl:*:first:basis-full">
       <SearchBox
         label={t('applications.search')}
         value={filters.query}
