@@ -27,7 +27,7 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
  * Headers no longer align there, so only a header checkbox and the label next to it remain visible.
  * @param {{label: string, columns: Column[], rows: object[]}} props
  */
-export default function Table({ label, columns, rows, getRowKey = (row, index) => row.id ?? index }) {
+export default function Table({ label, columns, rows }) {
   const { t } = useTranslation();
   return (
     <ScrollArea label={label}>
@@ -51,7 +51,7 @@ export default function Table({ label, columns, rows, getRowKey = (row, index) =
         <tbody>
           {rows.map((row, rowIndex) => (
             <tr
-              key={getRowKey(row, rowIndex)}
+              key={row.id ?? rowIndex}
               className={clsx(ROW_CLASSES, 'not-first:border-t hover:bg-fill/60 has-checked:bg-tint/40')}
             >
               {columns.map((column, columnIndex) => (

@@ -15,7 +15,7 @@ import PressableScale from './PressableScale';
 import StarIcon from './StarIcon';
 
 /** Checks or unchecks a catalog entry. It subscribes to that one check, so its row does not re-render. */
-export default function CheckStar({ eventId, entry, style }) {
+export default function CheckStar({ eventId, entry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { check, toggleCheck } = useCheckToggle(eventId, entry.participationId);
@@ -35,7 +35,7 @@ export default function CheckStar({ eventId, entry, style }) {
       aria-checked={Boolean(check)}
       aria-label={t('circles.checkCircle', { name: entry.name })}
       accessibilityHint={check ? t(`colors.${check.colorLabel}`) : undefined}
-      style={[styles.target, style]}
+      style={styles.target}
       onPress={handlePress}
     >
       <Animated.View style={animatedStyle}>

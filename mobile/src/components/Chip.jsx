@@ -12,7 +12,6 @@ export default function Chip({
   trailingIcon,
   isSelected,
   isFloating,
-  maxFontSizeMultiplier = FIXED_HEIGHT_MAX_FONT_SCALE,
   style,
   ...pressableProps
 }) {
@@ -27,7 +26,7 @@ export default function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -3,7 +3,7 @@ import { radii } from '../constants/theme';
 import { useStyles } from '../context/ThemeContext';
 
 /** `progress` is a fraction from 0 to 1. */
-export default function ProgressBar({ progress, label, style }) {
+export default function ProgressBar({ progress, label }) {
   const styles = useStyles(createStyles);
   const percentage = Math.round(progress * 100);
 
@@ -15,7 +15,7 @@ export default function ProgressBar({ progress, label, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.bar, { width: `${percentage}%` }]} />
     </View>

@@ -5,11 +5,11 @@ import AppText from './AppText';
 import PressableScale from './PressableScale';
 
 /** Selects one of a few `options`, each `{value, label}`. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -1,9 +1,9 @@
 import { FormProvider } from 'react-hook-form';
 
-export default function Form({ form, className = 'space-y-4', ...props }) {
+export default function Form({ form, ...props }) {
   return (
     <FormProvider {...form}>
-      <form noValidate className={className} {...props} />
+      <form noValidate className="space-y-4" {...props} />
     </FormProvider>
   );
 }
