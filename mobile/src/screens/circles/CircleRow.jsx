@@ -9,6 +9,7 @@ import { radii, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useOpenCircle } from '../../hooks/useOpenCircle';
+import { describeSpace } from '../../utils/checkText';
 
 function CircleRow({ event, entry, showsDay }) {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ function CircleRow({ event, entry, showsDay }) {
           <View style={styles.location}>
             <View style={styles.spaceCode}>
               <AppText variant="code" color={color} numberOfLines={1}>
-                {entry.spaceCode ?? t('common.unplaced')}
+                {describeSpace(entry, t)}
               </AppText>
             </View>
             {showsDay && (

@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useCheckToggle } from '../../hooks/useCheckToggle';
 import { useOpenCircle } from '../../hooks/useOpenCircle';
+import { describeSpace } from '../../utils/checkText';
 
 /** One cut in the grid. A press opens the circle; a long press checks or unchecks it. */
 export default function CircleTile({ event, entry, width, showsDay }) {
@@ -19,7 +20,7 @@ export default function CircleTile({ event, entry, width, showsDay }) {
   const isBlocked = useBlockedCircleIds().has(entry.circleId);
   const labelParts = [
     entry.name,
-    entry.spaceCode ?? t('common.unplaced'),
+    describeSpace(entry, t),
     showsDay && t('common.dayNumber', { day: entry.day }),
     check && t(`colors.${check.colorLabel}`),
     isBlocked && t('common.blocked'),

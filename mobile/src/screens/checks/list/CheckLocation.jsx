@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import WrappingLine from '../../../components/WrappingLine';
+import { describeSpace } from '../../../utils/checkText';
 
 /** One visit renumbers every later stop. As a context, that re-renders this line and not the rows around it. */
 export const StopNumbersContext = createContext(new Map());
@@ -18,7 +19,7 @@ export default function CheckLocation({ check, entry, showsDay, codeVariant = 'c
     <WrappingLine>
       {entry && (
         <AppText variant={codeVariant} color={color}>
-          {entry.spaceCode ?? t('common.unplaced')}
+          {describeSpace(entry, t)}
         </AppText>
       )}
       {details.length > 0 && (

@@ -9,6 +9,7 @@ import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
+import { describeSpace } from '../../../utils/checkText';
 
 /** `viewerParams` are the route parameters that locate the cut for `SampleViewerScreen`. */
 export default function CircleSummary({ event, entry, viewerParams }) {
@@ -39,7 +40,7 @@ export default function CircleSummary({ event, entry, viewerParams }) {
           </AppText>
         )}
         <AppText variant="title" color={color} style={styles.spaceCode}>
-          {entry.spaceCode ?? t('common.unplaced')}
+          {describeSpace(entry, t)}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
           {`${t('common.dayNumber', { day: entry.day })} · ${date}`}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
+import { describeSpace } from '../../../utils/checkText';
 
 /** Links to the same circle's other days, each of which has its own space, products and check. */
 export default function OtherDayLinks({ catalog, entry }) {
@@ -17,7 +18,7 @@ export default function OtherDayLinks({ catalog, entry }) {
       icon="calendar"
       message={t('circleDetail.otherDay', {
         day: otherEntry.day,
-        spaceCode: otherEntry.spaceCode ?? t('common.unplaced'),
+        spaceCode: describeSpace(otherEntry, t),
       })}
       actionLabel={t('circleDetail.openOtherDay')}
       onAction={() => openCircle(otherEntry)}

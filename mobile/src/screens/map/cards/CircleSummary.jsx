@@ -6,6 +6,7 @@ import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
+import { describeSpace } from '../../../utils/checkText';
 import { applyBlock } from '../../../utils/map/blockedCircles';
 
 const CUT_WIDTH = 60;
@@ -17,7 +18,7 @@ const CUT_WIDTH = 60;
 export default function CircleSummary({ event, entry, caption, memo, trailing, isCompact, style, children }) {
   const { t } = useTranslation();
   const openCircle = useOpenCircle(event.id);
-  const { name, spaceCode, cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
+  const { name, cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
   const captionText = [caption, isBlocked && t('common.blocked')].filter(Boolean).join(' · ');
 
   return (
@@ -36,7 +37,7 @@ export default function CircleSummary({ event, entry, caption, memo, trailing, i
           </AppText>
         )}
         <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.spaceCode}>
-          {spaceCode ?? t('common.unplaced')}
+          {describeSpace(entry, t)}
         </AppText>
         <AppText variant="bodyStrong" color={isBlocked ? 'textSecondary' : 'text'} numberOfLines={1}>
           {name}

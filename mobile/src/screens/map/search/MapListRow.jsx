@@ -10,6 +10,7 @@ import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheck } from '../../../hooks/useChecks';
+import { describeSpace } from '../../../utils/checkText';
 import { applyBlock } from '../../../utils/map/blockedCircles';
 
 const CUT_WIDTH = 36;
@@ -18,7 +19,7 @@ function CircleRow({ catalog, participationId, stopNumber, onPress }) {
   const { t } = useTranslation();
   const entry = applyBlock(catalog.getEntry(participationId), useBlockedCircleIds());
   const check = useCheck(catalog.event.id, participationId);
-  const spaceCode = entry.spaceCode ?? t('common.unplaced');
+  const spaceCode = describeSpace(entry, t);
   const details = [
     catalog.days.length > 1 && t('common.dayNumber', { day: entry.day }),
     stopNumber && t('map.stopNumber', { stopNumber }),
