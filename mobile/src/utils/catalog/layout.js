@@ -4,7 +4,7 @@ import { createPlacementLookup } from './placement';
 /**
  * @typedef {import('@meguri/common/schema').Space} Space
  * @typedef {import('@meguri/common/schema').Landmark} Landmark
- * @typedef {{spaces: Space[], landmarks: Landmark[]}} HallLayout
+ * @typedef {import('@meguri/common/map/hallPlan').HallLayout} HallLayout
  * @typedef {{hall: string, layoutJson: string}} SerializedHall
  */
 
