@@ -5,22 +5,20 @@ export function formatTableNumber(number) {
   return String(number).padStart(2, '0');
 }
 
-/**
- * Only tables without sides form a range. A range includes every side, and the held spaces do not show which other
- * sides their tables have.
- */
-function areInOneRun(previous, space) {
+/** Returns whether `space` follows `previous` with no other space between them, if tables have two sides. */
+function isAdjacent(previous, space) {
   if (previous.hall !== space.hall || previous.block !== space.block) return false;
-  if (previous.side && space.side) return space.number === previous.number;
-  return !previous.side && !space.side && space.number === previous.number + 1;
+  if (previous.number === space.number) return true;
+  const skipsSide = previous.side === 'a' || (space.side ?? '') > 'a';
+  return space.number === previous.number + 1 && !skipsSide;
 }
 
-/** Splits `spaces` into runs: sides of one table, or consecutive tables without sides. */
+/** Splits `spaces` into runs of adjacent spaces. */
 function splitIntoRuns(spaces) {
   const runs = [];
   for (const space of spaces) {
     const run = runs.at(-1);
-    if (run && areInOneRun(run.at(-1), space)) run.push(space);
+    if (run && isAdjacent(run.at(-1), space)) run.push(space);
     else runs.push([space]);
   }
   return runs;
@@ -31,7 +29,11 @@ function formatRun(run) {
   const last = run.at(-1);
   const start = `${first.block}-${formatTableNumber(first.number)}`;
   if (first.number === last.number) return start + run.map((space) => space.side ?? '').join('');
-  return `${start}〜${formatTableNumber(last.number)}`;
+
+  const end = formatTableNumber(last.number);
+  const omitsLaterSide = last.side && run.some((space) => space.side > last.side);
+  const coversWholeTables = (!first.side || first.side === 'a') && last.side !== 'a' && !omitsLaterSide;
+  return coversWholeTables ? `${start}〜${end}` : `${start}${first.side ?? ''}〜${end}${last.side ?? ''}`;
 }
 
 /**

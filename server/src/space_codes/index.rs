@@ -162,15 +162,11 @@ impl<'a> Block<'a> {
         }
         let start = first_spaces.into_iter().map(get_position).min();
         let end = self.resolve_table(last, day)?.into_iter().map(get_position).max();
-        let list_spaces = |&number: &i32| {
-            let names_side =
-                [&range.first, last].iter().any(|table| table.number == number && !table.sides.is_empty());
-            if names_side { self.list_table_spaces(number, day) } else { self.resolve_number(number, day) }
-        };
-        let numbers = self.spaces_by_number.range(range.first.number..=last.number).map(|(number, _)| number);
-        Ok(numbers
-            .flat_map(list_spaces)
-            .filter(|space| (start..=end).contains(&Some(get_position(space))))
+        let spaces =
+            self.spaces_by_number.range(range.first.number..=last.number).flat_map(|(_, spaces)| spaces);
+        Ok(spaces
+            .copied()
+            .filter(|space| space.exists_on(day) && (start..=end).contains(&Some(get_position(space))))
             .take(MAX_HELD_SPACE_COUNT + 1)
             .collect())
     }
@@ -179,30 +175,16 @@ impl<'a> Block<'a> {
         let describe_absence = |side: Option<&str>| {
             errors::describe_unknown_space(&format_space_code(self.hall, self.label, table.number, side), day)
         };
+        let table_spaces = self.spaces_by_number.get(&table.number).into_iter().flatten();
+        let table_spaces = table_spaces.copied().filter(|space| space.exists_on(day)).collect_vec();
         if table.sides.is_empty() {
-            let spaces = self.resolve_number(table.number, day);
-            return if spaces.is_empty() { Err(describe_absence(None)) } else { Ok(spaces) };
+            return if table_spaces.is_empty() { Err(describe_absence(None)) } else { Ok(table_spaces) };
         }
-        let table_spaces = self.list_table_spaces(table.number, day);
         let find_side = |side: String| {
             let space = table_spaces.iter().find(|space| space.side.as_ref() == Some(&side));
             space.copied().ok_or_else(|| describe_absence(Some(&side)))
         };
         table.sides.chars().map(String::from).map(find_side).collect()
-    }
-
-    /// Returns every side of table `number`, unless it has a space without a side: `A-12` is that space's own code.
-    fn resolve_number(&self, number: i32, day: i32) -> Vec<&'a Space> {
-        let spaces = self.list_table_spaces(number, day);
-        match spaces.iter().find(|space| space.side.is_none()) {
-            Some(&space) => vec![space],
-            None => spaces,
-        }
-    }
-
-    fn list_table_spaces(&self, number: i32, day: i32) -> Vec<&'a Space> {
-        let spaces = self.spaces_by_number.get(&number).into_iter().flatten();
-        spaces.copied().filter(|space| space.exists_on(day)).collect()
     }
 }
 

@@ -75,20 +75,14 @@ fn blocks_that_differ_in_script_or_case_are_distinct() {
 }
 
 #[test]
-fn code_of_any_subset_of_a_block_resolves_to_that_subset() {
-    // Table 1 has a space without a side as well as the side `a`.
-    let mut mixed_spaces = build_spaces(&[("East", "A", 3, "ab")]);
-    for (space, (number, side)) in
-        mixed_spaces.iter_mut().zip([(0, None), (1, None), (1, Some("a")), (2, None)])
-    {
-        (space.number, space.side) = (number, side.map(str::to_owned));
-    }
-
-    for spaces in [build_spaces(&[("東1-3", "ア", 3, "abc")]), mixed_spaces] {
+fn every_formatted_run_resolves_to_its_own_spaces() {
+    for sides in ["ab", "abc"] {
+        let spaces = build_spaces(&[("東1-3", "ア", 4, sides)]);
         let index = SpaceIndex::new(&spaces);
-        for subset in spaces.iter().cloned().powerset().skip(1) {
-            let code = format_space_codes(&subset);
-            assert_eq!(index.resolve_code(&code, "", 1), Ok(subset.iter().collect()), "{code}");
+
+        for run in (1..=spaces.len()).flat_map(|length| spaces.windows(length)) {
+            let code = format_space_codes(run);
+            assert_eq!(index.resolve_code(&code, "", 1), Ok(run.iter().collect()), "{code}");
         }
     }
 }

@@ -15,42 +15,62 @@ pub fn format_space_codes(spaces: &[Space]) -> String {
     let Some(first) = spaces.first() else {
         return String::new();
     };
-    format!("{} {}", first.hall, spaces.chunk_by(are_in_one_run).map(format_run).join(", "))
+    format!("{} {}", first.hall, spaces.chunk_by(are_adjacent).map(format_run).join(", "))
 }
 
-/// Only tables without sides form a range. A range includes every side, and the held spaces do not show which
-/// other sides their tables have.
-fn are_in_one_run(previous: &Space, next: &Space) -> bool {
+fn are_adjacent(previous: &Space, next: &Space) -> bool {
     if previous.hall != next.hall || previous.block != next.block {
         return false;
     }
-    match (&previous.side, &next.side) {
-        (Some(_), Some(_)) => next.number == previous.number,
-        (None, None) => next.number == previous.number + 1,
-        _ => false,
-    }
+    // A range names every space in it: 01a and 02a are not one, because 01b lies between them.
+    let skips_side = get_side(previous) == "a" || get_side(next) > "a";
+    next.number == previous.number || (next.number == previous.number + 1 && !skips_side)
 }
 
-/// Formats a non-empty `run`: sides of one table, or consecutive tables without sides.
+/// Formats a non-empty `run` of spaces on one table, or on consecutive tables of one block.
 fn format_run(run: &[Space]) -> String {
     let (first, last) = (&run[0], &run[run.len() - 1]);
     let start = format!("{}-{:02}", first.block, first.number);
     if first.number == last.number {
-        return start + &run.iter().filter_map(|space| space.side.as_deref()).join("");
+        return start + &run.iter().map(get_side).join("");
     }
-    format!("{start}〜{:02}", last.number)
+
+    let (first_side, last_side) = (get_side(first), get_side(last));
+    let omits_later_side = !last_side.is_empty() && run.iter().any(|space| get_side(space) > last_side);
+    let covers_whole_tables = matches!(first_side, "" | "a") && last_side != "a" && !omits_later_side;
+    if covers_whole_tables {
+        return format!("{start}〜{:02}", last.number);
+    }
+    format!("{start}{first_side}〜{:02}{last_side}", last.number)
+}
+
+fn get_side(space: &Space) -> &str {
+    space.side.as_deref().unwrap_or_default()
 }
 
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::spaces::fixtures::build_spaces;
+    use crate::ids::SpaceId;
+    use crate::spaces::SpaceRow;
 
     fn format_block_a(tables: &[(i32, Option<&str>)]) -> String {
-        let spaces = build_spaces(&[("East", "A", tables.len() as i32, "")]).into_iter().zip(tables);
-        let spaces =
-            spaces.map(|(space, &(number, side))| Space { number, side: side.map(str::to_owned), ..space });
-        format_space_codes(&spaces.collect_vec())
+        let build_space = |&(number, side): &(i32, Option<&str>)| {
+            Space::from(SpaceRow {
+                id: SpaceId(1),
+                day: None,
+                hall: "East".to_owned(),
+                block: "A".to_owned(),
+                number,
+                side: side.map(str::to_owned),
+                x: 0.0,
+                y: 0.0,
+                w: 1.0,
+                h: 1.0,
+                rotation: 0.0,
+            })
+        };
+        format_space_codes(&tables.iter().map(build_space).collect_vec())
     }
 
     #[test]
@@ -69,16 +89,27 @@ mod tests {
     }
 
     #[test]
-    fn consecutive_tables_with_sides_are_listed() {
+    fn range_of_whole_tables_omits_sides() {
         assert_eq!(
             format_block_a(&[(1, Some("a")), (1, Some("b")), (2, Some("a")), (2, Some("b"))]),
-            "East A-01ab, A-02ab"
+            "East A-01〜02"
         );
     }
 
     #[test]
-    fn table_without_sides_forms_no_range_with_a_side() {
-        assert_eq!(format_block_a(&[(1, None), (2, Some("a"))]), "East A-01, A-02a");
+    fn range_of_partial_tables_keeps_sides() {
+        assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("a"))]), "East A-01b〜02a");
+    }
+
+    #[test]
+    fn range_from_a_table_without_sides_keeps_the_last_side() {
+        assert_eq!(format_block_a(&[(1, None), (2, Some("a"))]), "East A-01〜02a");
+    }
+
+    #[test]
+    fn skipped_side_splits_a_range() {
+        assert_eq!(format_block_a(&[(1, Some("a")), (2, Some("a"))]), "East A-01a, A-02a");
+        assert_eq!(format_block_a(&[(1, Some("b")), (2, Some("b"))]), "East A-01b, A-02b");
     }
 
     #[test]

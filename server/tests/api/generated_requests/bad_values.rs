@@ -68,7 +68,7 @@ fn list_bad_strings(example: &str) -> Vec<String> {
     let long_text = ('𠀀'..).take(LARGE_COUNT).collect();
     let mut strings = ["", "\u{3000}", "a\0b", "%_\\'({[*\r\n"].map(String::from).to_vec();
     // One character above each length limit of a column.
-    strings.extend([41, 61, 101, 301, 1001].map(|length| "あ".repeat(length)));
+    strings.extend([41, 61, 101, 201, 255, 301, 501, 1001].map(|length| "あ".repeat(length)));
     strings.push(long_text);
 
     if example.parse::<f64>().is_ok() {

@@ -96,13 +96,8 @@ impl TestImportedCircle {
 
 impl TestApp {
     pub async fn create_representative(&self) -> TestRepresentative {
-        self.create_representative_with(json!({})).await
-    }
-
-    /// `overrides` holds fields of `CircleInput`.
-    pub async fn create_representative_with(&self, overrides: Value) -> TestRepresentative {
         let user = self.create_user().await;
-        let mut circle = user.put("/me/circle", build_circle_input(overrides)).await.expect_success();
+        let mut circle = user.put("/me/circle", build_circle_input(json!({}))).await.expect_success();
         TestRepresentative { user, circle_id: serde_json::from_value(circle["id"].take()).unwrap() }
     }
 
