@@ -1,4 +1,4 @@
-//! Space codes for the catalog, mail and exports. `common/src/spaceCodes.js` applies the same rules on clients.
+//! Space codes for API responses and mail. `common/src/spaceCodes.js` applies the same rules on clients.
 
 use itertools::Itertools;
 
@@ -51,26 +51,13 @@ fn get_side(space: &Space) -> &str {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::ids::SpaceId;
-    use crate::spaces::SpaceRow;
+    use crate::spaces::fixtures::build_spaces;
 
     fn format_block_a(tables: &[(i32, Option<&str>)]) -> String {
-        let build_space = |&(number, side): &(i32, Option<&str>)| {
-            Space::from(SpaceRow {
-                id: SpaceId(1),
-                day: None,
-                hall: "East".to_owned(),
-                block: "A".to_owned(),
-                number,
-                side: side.map(str::to_owned),
-                x: 0.0,
-                y: 0.0,
-                w: 1.0,
-                h: 1.0,
-                rotation: 0.0,
-            })
-        };
-        format_space_codes(&tables.iter().map(build_space).collect_vec())
+        let spaces = build_spaces(&[("East", "A", tables.len() as i32, "")]).into_iter().zip(tables);
+        let spaces =
+            spaces.map(|(space, &(number, side))| Space { number, side: side.map(str::to_owned), ..space });
+        format_space_codes(&spaces.collect_vec())
     }
 
     #[test]
