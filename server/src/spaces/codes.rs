@@ -22,7 +22,7 @@ fn are_adjacent(previous: &Space, next: &Space) -> bool {
     if previous.hall != next.hall || previous.block != next.block {
         return false;
     }
-    // A range names every space in it: 01a and 02a are not one, because 01b lies between them.
+    // On tables with the sides a and b, a range names every space in it: 01a and 02a skip 01b.
     let skips_side = get_side(previous) == "a" || get_side(next) > "a";
     next.number == previous.number || (next.number == previous.number + 1 && !skips_side)
 }
