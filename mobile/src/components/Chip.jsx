@@ -12,6 +12,7 @@ export default function Chip({
   trailingIcon,
   isSelected,
   isFloating,
+  maxFontSizeMultiplier = FIXED_HEIGHT_MAX_FONT_SCALE,
   style,
   ...pressableProps
 }) {
@@ -26,7 +27,7 @@ export default function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_HEIGHT_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}
