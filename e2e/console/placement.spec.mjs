@@ -43,6 +43,13 @@ test('a circle is placed with the keyboard alone', async ({ page, fetchSpaceCode
   await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: 'East A-03ab' });
 });
 
+test('an unchanged space code cannot be assigned', async ({ page }) => {
+  await clickSpace(page, '01a');
+
+  await expect(page.getByLabel('Space code')).toHaveValue('East A-01a');
+  await expect(getButton(page, 'Assign')).toBeDisabled();
+});
+
 test('Undo reverts an assignment', async ({ page, fetchSpaceCodes }) => {
   await assignByKeyboard(page, 'A3ab');
 

@@ -20,6 +20,8 @@ export default function AssignmentBar({ placement, isPending, onAssign, onDesele
     onAssign(spaceCode);
   }
 
+  // Assigning an unchanged range again would add any side `c` of its tables.
+  const hasNewCode = spaceCode.trim() !== '' && spaceCode !== placement.spaceCode;
   const codeLabel = t('placement.spaceCode');
   return (
     <form onSubmit={handleSubmit} className={clsx(BAR_CLASSES, 'bg-map-selection/10')}>
@@ -36,7 +38,7 @@ export default function AssignmentBar({ placement, isPending, onAssign, onDesele
           onChange={({ target }) => setSpaceCode(target.value)}
           className="input w-36 font-display"
         />
-        <Button type="submit" variant="primary" disabled={spaceCode.trim() === ''} isLoading={isPending}>
+        <Button type="submit" variant="primary" disabled={!hasNewCode} isLoading={isPending}>
           {t('placement.assign')}
         </Button>
         {placement.spaceCode && <Button onClick={() => onAssign('')}>{t('placement.unassign')}</Button>}
