@@ -5,7 +5,7 @@ export function formatTableNumber(number) {
   return String(number).padStart(2, '0');
 }
 
-/** Returns whether `space` follows `previous` with no other space between them, if tables have two sides. */
+/** Returns whether `space` follows `previous` with no other space between them, if tables have the sides `a` and `b`. */
 function isAdjacent(previous, space) {
   if (previous.hall !== space.hall || previous.block !== space.block) return false;
   if (previous.number === space.number) return true;
