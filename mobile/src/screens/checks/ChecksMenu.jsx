@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ActionSheet from '../../components/ActionSheet';
 import IconButton from '../../components/IconButton';
+import Spinner from '../../components/Spinner';
 import { sizes } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { reorderSubset, sortChecksBySpace } from '../../utils/checkOrder';
 import { listRouteStops } from '../../utils/routeStops';
 import ShortenRouteSheet from './route/ShortenRouteSheet';
@@ -14,7 +14,6 @@ import { useReorder } from './useReorder';
 /** Each action applies to `dayChecks`, the part of `checks` on the selected `days`. */
 export default function ChecksMenu({ catalog, checks, dayChecks, days }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isShortening, setIsShortening] = useState(false);
   const applyOrder = useReorder(catalog.event.id, checks);
@@ -60,7 +59,7 @@ export default function ChecksMenu({ catalog, checks, dayChecks, days }) {
   return (
     <>
       {isExporting ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.action} style={styles.spinner} />
+        <Spinner style={styles.spinner} />
       ) : (
         <IconButton
           icon="more-horizontal"

@@ -2,9 +2,10 @@ import { getThumbnailUrl } from '@meguri/common/media';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import Notice from '../../../components/Notice';
+import Spinner from '../../../components/Spinner';
 import { spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useImageRetry } from '../../../hooks/useImageRetry';
@@ -72,9 +73,7 @@ export default function GalleryImage({ url, viewportSize }) {
         />
       </View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}
-      {!hasFailed && !aspectRatio && (
-        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.action} />
-      )}
+      {!hasFailed && !aspectRatio && <Spinner size="large" />}
     </View>
   );
 }

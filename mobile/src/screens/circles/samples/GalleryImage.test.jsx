@@ -12,7 +12,7 @@ function renderPage() {
 test('a loading page has a labelled spinner', async () => {
   await renderPage();
 
-  expect(screen.getByLabelText('Loading')).toBeVisible();
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
 test('a loaded page has a white background behind its transparent pixels', async () => {
