@@ -10,9 +10,10 @@ pub const SPACE_CODE: Column = Column::optional(
     "space_code",
     &["space", "スペース", "スペースコード", "スペース番号", "配置", "ブース", "ブース番号"],
 );
+/// Beside a circle name column, a plain `name` or `名前` is a person's name.
 pub const CIRCLE_NAME: Column = Column::optional(
     "name",
-    &["circle_name", "circle", "サークル名", "サークル", "出店名", "出展者名", "名前"],
+    &["circle_name", "circle", "サークル名", "サークル", "出店名", "出展者名", "name", "名前"],
 );
 /// A plain `id` or `No.` is not an alias: such a column often numbers the rows and changes between files.
 pub const EXTERNAL_ID: Column =

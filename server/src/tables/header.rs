@@ -15,7 +15,7 @@ const REQUIREMENT_MARKERS: [&str; 6] = ["(required)", "(optional)", "必須", "�
 #[derive(Clone, Copy, Debug)]
 pub struct Column<'a> {
     pub name: &'a str,
-    /// Other accepted labels, in order of preference.
+    /// Other accepted labels, in order of preference. `name` precedes them unless it is one of them.
     aliases: &'a [&'a str],
     is_required: bool,
 }
@@ -39,7 +39,9 @@ impl<'a> Column<'a> {
 
     /// Returns the indexes in `label_keys` of the most preferred label that occurs there.
     fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
-        std::iter::once(&self.name)
+        let first_label = (!self.aliases.contains(&self.name)).then_some(&self.name);
+        first_label
+            .into_iter()
             .chain(self.aliases)
             .map(|label| build_header_key(label))
             .map(|key| label_keys.iter().positions(|label_key| *label_key == key).collect_vec())
