@@ -19,14 +19,17 @@ export function createClient(apiUrl, token) {
   }
 
   function postFile(path, content) {
-    const body = new FormData();
-    body.append('file', new Blob([content]), 'upload');
-    return sendRequest('POST', path, { body });
+    return sendRequest('POST', path, {
+      headers: { 'Content-Type': 'application/octet-stream' },
+      body: content,
+    });
   }
 
   /** Resolves to the URL of the stored file. `query` is `{purpose}`, with `eventId` for a cut. */
   async function uploadMedia(bytes, query) {
-    const { url } = await postFile(`/media?${new URLSearchParams(query)}`, bytes);
+    const body = new FormData();
+    body.append('file', new Blob([bytes]), 'upload');
+    const { url } = await sendRequest('POST', `/media?${new URLSearchParams(query)}`, { body });
     return url;
   }
 
