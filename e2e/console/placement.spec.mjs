@@ -44,6 +44,8 @@ test('a circle is placed with the keyboard alone', async ({ page, fetchSpaceCode
 });
 
 test('an unchanged space code cannot be assigned', async ({ page }) => {
+  await expect(page.getByRole('button', { name: '月夜工房' })).toBeVisible();
+
   await clickSpace(page, '01a');
 
   await expect(page.getByLabel('Space code')).toHaveValue('East A-01a');
