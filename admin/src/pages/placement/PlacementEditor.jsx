@@ -86,7 +86,7 @@ export default function PlacementEditor({ layout }) {
           onSpaceClick={handleSpaceClick}
         />
         <AssignmentBar
-          key={selectedId}
+          key={`${selectedId}:${selected?.spaceCode}`}
           placement={selected}
           isPending={pendingIds.includes(selectedId)}
           onAssign={(spaceCode) => assignPlacement(selected, { spaceCode })}
