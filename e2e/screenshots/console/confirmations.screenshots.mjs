@@ -35,6 +35,14 @@ test('a renamed circle', async ({ server, steps }) => {
   await steps.capturePage('circle-import-rename');
 });
 
+test('a cleared placement', async ({ server, steps }) => {
+  const event = await server.importEvent({ event: { name: 'Winter Zine Market' } });
+  await steps.openAs(TEST_LOGINS.administrator, `/events/${event.id}/circles`);
+  await steps.pressButton('circles.import');
+  await steps.chooseFile(['name,day,space_code', '星屑ランプ,1,A-01a', 'さくら堂書房,1,'], 'circles.csv');
+  await steps.capturePage('circle-import-cleared-placement');
+});
+
 test('publishing a draft', async ({ server, steps }) => {
   const { api } = await server.signIn(TEST_LOGINS.administrator);
   const { id } = await api.post('/admin/events', {

@@ -8,7 +8,9 @@ use itertools::Itertools;
 use super::file::{CircleList, ListedParticipation};
 use crate::bulk_insert::reserve_ids;
 use crate::ids::{CircleId, EventId, ParticipationId};
-use crate::placements::{Assignment, CircleListing, ParticipationRecord, SpaceIdSet, StoredParticipation};
+use crate::placements::{
+    Assignment, CircleListing, ParticipationRecord, ParticipationSummary, SpaceIdSet, StoredParticipation,
+};
 
 #[derive(Default)]
 pub struct CircleListChanges {
@@ -16,6 +18,8 @@ pub struct CircleListChanges {
     /// Every participation whose own row, circle or spaces change.
     pub participations: Vec<StoredParticipation>,
     pub assignments: Vec<Assignment>,
+    /// The placed participations whose assignment has no spaces, as they were stored.
+    pub cleared_placements: Vec<ParticipationSummary>,
 }
 
 /// A listed participation and the stored one that it continues.
@@ -62,6 +66,10 @@ pub fn build_changes(
                 withdrawn_at: None,
             };
             let space_ids = choose_space_ids(listed, record);
+            if space_ids.is_empty() {
+                let placed_record = record.filter(|record| record.is_active() && !record.spaces.is_empty());
+                changes.cleared_placements.extend(placed_record.map(ParticipationSummary::from));
+            }
             let is_unchanged = record.is_some_and(|record| {
                 record.participation == participation && record.collect_space_ids() == space_ids
             });

@@ -39,6 +39,8 @@ pub struct CircleListReport {
     pub suspected_renames: Vec<SuspectedRename>,
     /// Imported circles that the file no longer lists.
     pub withdrawals: Vec<ParticipationSummary>,
+    /// Placed circles that the file still lists but leaves without a space, with their previous space codes.
+    pub cleared_placements: Vec<ParticipationSummary>,
     pub plan_digest: PlanDigest,
 }
 
@@ -98,10 +100,12 @@ pub fn import_circle_list(
         suspected_renames,
         withdrawals,
         plan_digest: compute_plan_digest(&list, &matched_records, &changes, &withdrawn_ids)?,
+        cleared_placements: changes.cleared_placements,
     })
 }
 
-/// Covers the list, the stored participation that each entry continues, whether that changes, and the withdrawals.
+/// Covers the list, the stored participation that each entry continues, whether that changes, the withdrawals and
+/// the cleared placements.
 fn compute_plan_digest(
     list: &CircleList,
     matched_records: &[Option<&ParticipationRecord>],
@@ -113,7 +117,7 @@ fn compute_plan_digest(
     let matched_ids =
         matched_records.iter().map(|record| record.map(|record| record.participation.id)).collect_vec();
     let updated_ids = matched_ids.iter().flatten().filter(|id| changed_ids.contains(id)).collect_vec();
-    PlanDigest::new((list, &matched_ids, updated_ids, withdrawn_ids))
+    PlanDigest::new((list, &matched_ids, updated_ids, withdrawn_ids, &changes.cleared_placements))
 }
 
 fn build_listed_identities(list: &CircleList) -> Vec<Identity<'_>> {

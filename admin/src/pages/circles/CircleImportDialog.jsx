@@ -26,6 +26,14 @@ export default function CircleImportDialog({ onClose }) {
     });
   }
 
+  function getConfirmation({ withdrawals, clearedPlacements }) {
+    const count = withdrawals.length;
+    const clearedCount = clearedPlacements.length;
+    if (clearedCount === 0) return count > 0 && t('circles.confirmWithdrawals', { count });
+    if (count === 0) return t('circles.confirmClearedPlacements', { count: clearedCount });
+    return t('circles.confirmWithdrawalsAndClearedPlacements', { count, clearedCount });
+  }
+
   return (
     <ImportDialog
       kind="circles"
@@ -33,9 +41,7 @@ export default function CircleImportDialog({ onClose }) {
       onUploadChange={changeUpload}
       options={{ renamedIds }}
       sendRequest={sendRequest}
-      getConfirmation={({ withdrawals }) =>
-        withdrawals.length > 0 && t('circles.confirmWithdrawals', { count: withdrawals.length })
-      }
+      getConfirmation={getConfirmation}
       renderReport={(report) => (
         <CircleListReport
           report={report}

@@ -61,6 +61,10 @@ export default function CircleListReport({ report, hasEncoding, renamedIds, onRe
         rows={report.suspectedRenames}
       />
       <ParticipationPreviewTable label={t('circles.withdrawals')} participations={report.withdrawals} />
+      <ParticipationPreviewTable
+        label={t('circles.clearedPlacements')}
+        participations={report.clearedPlacements}
+      />
     </>
   );
 }

@@ -24,7 +24,7 @@ use crate::imports::columns::SPACE_CODE;
 use crate::layouts::{
     HallNames, HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces,
 };
-use crate::placements::{ParticipationRecord, ParticipationSummary, RecordScope, load_participation_records};
+use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
 use crate::spaces::list_spaces;
 use crate::tables::TextEncoding;
 
@@ -85,33 +85,13 @@ fn import_directory(
         report.landmark_count = Some(import_landmark_file(connection, event.id, file)?.len());
     }
     if let Some(file) = &directory.circles {
-        let previous_records = load_participation_records(connection, event.id, RecordScope::Active)?;
         report.circle_list = Some(import_circle_list(connection, &event, file, &HashSet::new())?);
-        report.unplaced_circles = list_unplaced_circles(connection, event.id, &previous_records)?;
     }
     if let Some(changes) = &mut report.space_changes {
         discard_relocated_circles(connection, event.id, &mut changes.displaced_circles, &report.circle_list)?;
     }
     check_participation_days(connection, &event)?;
     Ok(report)
-}
-
-/// Lists the circles that have a space in `previous_records` and now take part without one.
-fn list_unplaced_circles(
-    connection: &mut PgConnection,
-    event_id: EventId,
-    previous_records: &[ParticipationRecord],
-) -> ApiResult<Vec<ParticipationSummary>> {
-    let placed_records = previous_records.iter().filter(|record| !record.spaces.is_empty());
-    let placed_ids: Vec<_> = placed_records.clone().map(|record| record.participation.id).collect();
-    let unplaced_ids: HashSet<_> =
-        load_participation_records(connection, event_id, RecordScope::ActiveWithIds(&placed_ids))?
-            .into_iter()
-            .filter(|record| record.spaces.is_empty())
-            .map(|record| record.participation.id)
-            .collect();
-    let unplaced_records = placed_records.filter(|record| unplaced_ids.contains(&record.participation.id));
-    Ok(unplaced_records.map(ParticipationSummary::from).collect())
 }
 
 /// A circle whose space left the layout loses nothing if `circle_list` has given it another one.

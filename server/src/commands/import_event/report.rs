@@ -12,8 +12,6 @@ pub struct ImportReport {
     pub overlaps: Vec<SpaceOverlap>,
     pub landmark_count: Option<usize>,
     pub circle_list: Option<CircleListReport>,
-    /// The placed circles whose `space_code` is empty in the circle list, with their previous codes.
-    pub unplaced_circles: Vec<ParticipationSummary>,
 }
 
 impl ImportReport {
@@ -25,7 +23,6 @@ impl ImportReport {
             overlaps: Vec::new(),
             landmark_count: None,
             circle_list: None,
-            unplaced_circles: Vec::new(),
         }
     }
 
@@ -35,7 +32,7 @@ impl ImportReport {
         for circle in self.space_changes.iter().flat_map(|changes| &changes.displaced_circles) {
             lines.push(format!("Space removed: {}", describe_participation(circle)));
         }
-        for circle in &self.unplaced_circles {
+        for circle in self.circle_list.iter().flat_map(|list| &list.cleared_placements) {
             lines.push(format!("Placement cleared: {}", describe_participation(circle)));
         }
         for circle in self.circle_list.iter().flat_map(|list| &list.withdrawals) {
