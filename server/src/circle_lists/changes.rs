@@ -44,9 +44,11 @@ pub fn build_changes(
 
     let mut changes = CircleListChanges::default();
     for (circle, pairs, reused_record) in itertools::izip!(&list.circles, pairs_by_circle, reused_records) {
-        let stored_listing = reused_record.map(|record| &record.circle);
-        let listing = circle.merge_listing(stored_listing.cloned().unwrap_or_default());
-        let is_circle_changed = stored_listing != Some(&listing);
+        // A circle that splits from another one inherits its listing.
+        let source_record = reused_record.or_else(|| pairs.iter().find_map(|&(_, record)| record));
+        let listing =
+            circle.merge_listing(source_record.map(|record| record.circle.clone()).unwrap_or_default());
+        let is_circle_changed = reused_record.map(|record| &record.circle) != Some(&listing);
         let circle_id = reused_record
             .map_or_else(|| CircleId(circle_ids.take_id()), |record| record.participation.circle_id);
         if is_circle_changed {
