@@ -47,9 +47,7 @@ test('a circle missing from the list is withdrawn only after confirmation', asyn
 
 test('an empty space code clears a placement only after confirmation', async ({ page }) => {
   await previewImport(page, 'Import circle list', createCsvFile([...FIRST_TWO_CIRCLES, '山と珈琲,1,']));
-  await expect(page.getByRole('table', { name: 'Circles that will lose their space' })).toContainText(
-    '山と珈琲',
-  );
+  await expect(page.getByRole('table', { name: 'Circles that lose a space' })).toContainText('山と珈琲');
   await expect(getButton(page, 'Import')).toBeDisabled();
 
   await page.getByLabel('Take spaces away from 1 circle').check();

@@ -30,7 +30,7 @@ export default function CircleImportDialog({ onClose }) {
     const count = withdrawals.length;
     const clearedCount = clearedPlacements.length;
     if (clearedCount === 0) return count > 0 && t('circles.confirmWithdrawals', { count });
-    if (count === 0) return t('circles.confirmClearedPlacements', { count: clearedCount });
+    if (count === 0) return t('common.confirmDisplacement', { count: clearedCount });
     return t('circles.confirmWithdrawalsAndClearedPlacements', { count, clearedCount });
   }
 

@@ -62,7 +62,7 @@ export default function CircleListReport({ report, hasEncoding, renamedIds, onRe
       />
       <ParticipationPreviewTable label={t('circles.withdrawals')} participations={report.withdrawals} />
       <ParticipationPreviewTable
-        label={t('circles.clearedPlacements')}
+        label={t('common.displacedCircles')}
         participations={report.clearedPlacements}
       />
     </>

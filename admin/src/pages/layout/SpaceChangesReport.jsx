@@ -5,7 +5,7 @@ import ParticipationPreviewTable from '../../components/ParticipationPreviewTabl
 /** Returns the confirmation that allows a layout change to take spaces from circles, if it does. */
 export function getDisplacementConfirmation({ changes }, t) {
   const count = changes.displacedCircles.length;
-  return count > 0 && t('layout.confirmDisplacement', { count });
+  return count > 0 && t('common.confirmDisplacement', { count });
 }
 
 /** @param {{changes: import('@meguri/common/schema').SpaceChanges}} props */
@@ -21,7 +21,7 @@ export default function SpaceChangesReport({ changes }) {
         ]}
       />
       <ParticipationPreviewTable
-        label={t('layout.displacedCircles')}
+        label={t('common.displacedCircles')}
         participations={changes.displacedCircles}
       />
     </>
