@@ -42,8 +42,8 @@ pub fn describe_unknown_circle() -> LocalizedText {
 
 pub fn describe_ambiguous_circle() -> LocalizedText {
     LocalizedText::new(
-        "Several circles have this name. Add the day, the application ID or the external ID.",
-        "同じ名前のサークルが複数あります。参加日、申込ID、外部IDのいずれかも入力してください。",
+        "Several circles match this value. Add the day, or an application ID or external ID that only one of them has.",
+        "該当するサークルが複数あります。参加日か、1つのサークルに特定できる申込IDまたは外部IDを入力してください。",
     )
 }
 
