@@ -10,7 +10,8 @@ use crate::tables::{MAX_FILE_BYTES, TableFile, TextEncoding};
 
 pub const EVENT_FILE_NAME: &str = "event.json";
 
-/// The files of an event. An absent table leaves that part of the event unchanged.
+/// The files of an event. An absent table leaves that part of the event unchanged, except for the placements and
+/// landmarks that `layout` removes with their spaces and halls.
 pub struct EventDirectory {
     pub event_fields: Map<String, Value>,
     pub layout: Option<TableFile>,

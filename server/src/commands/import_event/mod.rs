@@ -25,7 +25,7 @@ use crate::layouts::{
     HallNames, HallScope, find_overlaps, import_landmark_file, parse_layout_file, replace_spaces,
 };
 use crate::placements::{ParticipationSummary, RecordScope, load_participation_records};
-use crate::spaces::list_spaces;
+use crate::spaces::{list_landmarks, list_spaces};
 use crate::tables::TextEncoding;
 
 #[derive(Args)]
@@ -44,7 +44,8 @@ pub struct ImportEventArguments {
     #[arg(long, value_name = "ID")]
     event_id: Option<EventId>,
 
-    /// Apply the files although they withdraw circles or remove placed circles' spaces.
+    /// Apply the files although they withdraw circles, take spaces from placed circles or, without a landmarks
+    /// file, remove a hall that has landmarks.
     #[arg(long)]
     allow_withdrawals: bool,
 }
@@ -75,6 +76,7 @@ fn import_directory(
 ) -> ApiResult<ImportReport> {
     let (event, ignored_fields) = upsert_event(connection, &directory.event_fields, event_id)?;
     let mut report = ImportReport::new(event.clone(), ignored_fields);
+    let previous_landmarks = list_landmarks(connection, event.id)?;
     if let Some(file) = &directory.layout {
         let spaces =
             parse_layout_file(file, (&event).into(), HallNames::load_stored_names(connection, event.id)?)?;
@@ -83,6 +85,11 @@ fn import_directory(
     }
     if let Some(file) = &directory.landmarks {
         report.landmark_count = Some(import_landmark_file(connection, event.id, file)?.len());
+    } else {
+        let kept_ids: HashSet<_> =
+            list_landmarks(connection, event.id)?.iter().map(|landmark| landmark.id).collect();
+        report.removed_landmarks =
+            previous_landmarks.into_iter().filter(|landmark| !kept_ids.contains(&landmark.id)).collect();
     }
     if let Some(file) = &directory.circles {
         report.circle_list = Some(import_circle_list(connection, &event, file, &HashSet::new())?);

@@ -2,6 +2,7 @@ use crate::circle_lists::CircleListReport;
 use crate::events::EventRow;
 use crate::layouts::{SpaceChanges, SpaceOverlap};
 use crate::placements::ParticipationSummary;
+use crate::spaces::Landmark;
 
 const ABSENT_FILE_TEXT: &str = "no file, unchanged";
 
@@ -11,6 +12,8 @@ pub struct ImportReport {
     pub space_changes: Option<SpaceChanges>,
     pub overlaps: Vec<SpaceOverlap>,
     pub landmark_count: Option<usize>,
+    /// The landmarks of the halls that the layout removed. Empty if a landmarks file replaced them all.
+    pub removed_landmarks: Vec<Landmark>,
     pub circle_list: Option<CircleListReport>,
 }
 
@@ -22,6 +25,7 @@ impl ImportReport {
             space_changes: None,
             overlaps: Vec::new(),
             landmark_count: None,
+            removed_landmarks: Vec::new(),
             circle_list: None,
         }
     }
@@ -31,6 +35,9 @@ impl ImportReport {
         let mut lines = Vec::new();
         for circle in self.space_changes.iter().flat_map(|changes| &changes.displaced_circles) {
             lines.push(format!("Space removed: {}", describe_participation(circle)));
+        }
+        for landmark in &self.removed_landmarks {
+            lines.push(format!("Landmark removed: {}", describe_landmark(landmark)));
         }
         for circle in self.circle_list.iter().flat_map(|list| &list.cleared_placements) {
             lines.push(format!("Placement cleared: {}", describe_participation(circle)));
@@ -50,12 +57,16 @@ impl ImportReport {
 
     pub fn describe_result(&self) -> Vec<String> {
         let space_text = self.space_changes.as_ref().map(describe_space_changes);
-        let landmark_text = self.landmark_count.map(|count| count.to_string());
+        let landmark_text = match (self.landmark_count, self.removed_landmarks.len()) {
+            (Some(count), _) => count.to_string(),
+            (None, 0) => ABSENT_FILE_TEXT.to_owned(),
+            (None, removed_count) => format!("no file, {removed_count} removed"),
+        };
         let participation_text = self.circle_list.as_ref().map(describe_circle_list);
         let mut lines = vec![
             format!("Event: {} ({:?})", self.event.name, self.event.status),
             format!("Spaces: {}", space_text.as_deref().unwrap_or(ABSENT_FILE_TEXT)),
-            format!("Landmarks: {}", landmark_text.as_deref().unwrap_or(ABSENT_FILE_TEXT)),
+            format!("Landmarks: {landmark_text}"),
             format!("Participations: {}", participation_text.as_deref().unwrap_or(ABSENT_FILE_TEXT)),
         ];
         lines.extend(
@@ -80,6 +91,10 @@ fn describe_circle_list(list: &CircleListReport) -> String {
         "{added_count} added, {updated_count} updated, {unchanged_count} unchanged, {} withdrawn",
         withdrawals.len()
     )
+}
+
+fn describe_landmark(Landmark { hall, kind, label, .. }: &Landmark) -> String {
+    if label.is_empty() { format!("{kind:?} ({hall})") } else { format!("{label} ({hall})") }
 }
 
 fn describe_participation(summary: &ParticipationSummary) -> String {
