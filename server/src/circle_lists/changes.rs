@@ -1,11 +1,11 @@
 //! Computes the rows that a matched circle list adds or changes.
 
-use std::collections::{HashMap, HashSet};
-
 use diesel::{PgConnection, QueryResult};
 use itertools::Itertools;
 
 use super::file::{CircleList, ListedParticipation};
+use super::queries::load_content_owners;
+use super::reuse::{CircleMerge, choose_reused_circles, find_content_merges, find_day_conflicts};
 use crate::bulk_insert::reserve_ids;
 use crate::ids::{CircleId, EventId, ParticipationId};
 use crate::placements::{
@@ -15,7 +15,10 @@ use crate::placements::{
 #[derive(Default)]
 pub struct CircleListChanges {
     pub circles: Vec<(CircleId, CircleListing)>,
-    /// Every participation whose own row, circle or spaces change.
+    pub content_merges: Vec<CircleMerge>,
+    /// Each moves to a new circle before `participations` are written, which frees its day in a reused circle.
+    pub detached_participations: Vec<(ParticipationId, CircleId)>,
+    /// Every listed participation whose own row, circle or spaces change.
     pub participations: Vec<StoredParticipation>,
     pub assignments: Vec<Assignment>,
     /// The placed participations whose assignment has no spaces, as they were stored.
@@ -25,7 +28,7 @@ pub struct CircleListChanges {
 /// A listed participation and the stored one that it continues.
 type MatchedPair<'a> = (&'a ListedParticipation, Option<&'a ParticipationRecord>);
 
-/// `matched_records` is parallel to `list.participations`. `connection` only supplies the IDs of new rows.
+/// `matched_records` is parallel to `list.participations`. Reserves the IDs of new rows, but writes no row.
 pub fn build_changes(
     connection: &mut PgConnection,
     event_id: EventId,
@@ -37,20 +40,31 @@ pub fn build_changes(
     for (listed, &record) in list.participations.iter().zip(matched_records) {
         pairs_by_circle[listed.circle_index].push((listed, record));
     }
-    let reused_records = choose_reused_circles(&pairs_by_circle, stored_records);
-    let mut circle_ids = reserve_ids(connection, "circles", count_absent_records(&reused_records))?;
+    let content_owners = load_content_owners(connection, event_id)?;
+    let reused_ids = choose_reused_circles(list, matched_records, &content_owners);
+    let content_merges = find_content_merges(list, matched_records, &reused_ids, &content_owners);
+    let conflicting_records = find_day_conflicts(list, matched_records, &reused_ids, stored_records);
+    let mut circle_ids =
+        reserve_ids(connection, "circles", count_absent_values(&reused_ids) + conflicting_records.len())?;
     let mut participation_ids =
-        reserve_ids(connection, "participations", count_absent_records(matched_records))?;
+        reserve_ids(connection, "participations", count_absent_values(matched_records))?;
 
-    let mut changes = CircleListChanges::default();
-    for (circle, pairs, reused_record) in itertools::izip!(&list.circles, pairs_by_circle, reused_records) {
-        // A circle that splits from another one inherits its listing.
-        let source_record = reused_record.or_else(|| pairs.iter().find_map(|&(_, record)| record));
-        let listing =
-            circle.merge_listing(source_record.map(|record| record.circle.clone()).unwrap_or_default());
-        let is_circle_changed = reused_record.map(|record| &record.circle) != Some(&listing);
-        let circle_id = reused_record
-            .map_or_else(|| CircleId(circle_ids.take_id()), |record| record.participation.circle_id);
+    let mut changes = CircleListChanges { content_merges, ..CircleListChanges::default() };
+    for record in conflicting_records {
+        let circle_id = CircleId(circle_ids.take_id());
+        changes.circles.push((circle_id, record.circle.clone()));
+        changes.detached_participations.push((record.participation.id, circle_id));
+    }
+    for (circle, pairs, reused_id) in itertools::izip!(&list.circles, pairs_by_circle, reused_ids) {
+        let is_reused = |record: &ParticipationRecord| Some(record.participation.circle_id) == reused_id;
+        let records = pairs
+            .iter()
+            .filter_map(|&(_, record)| record)
+            .sorted_by_key(|record| (!record.is_active(), !is_reused(record)))
+            .collect_vec();
+        let listing = circle.merge_listings(&records.iter().map(|record| &record.circle).collect_vec());
+        let is_circle_changed = !records.iter().any(|record| is_reused(record) && record.circle == listing);
+        let circle_id = reused_id.unwrap_or_else(|| CircleId(circle_ids.take_id()));
         if is_circle_changed {
             changes.circles.push((circle_id, listing));
         }
@@ -88,35 +102,8 @@ pub fn build_changes(
     Ok(changes)
 }
 
-fn count_absent_records(records: &[Option<&ParticipationRecord>]) -> usize {
-    records.iter().filter(|record| record.is_none()).count()
-}
-
-/// Returns, for each listed circle, a record whose stored circle it continues. The matched records can belong to
-/// several circles, or share one with another listed circle, when a file gains or loses its external IDs.
-fn choose_reused_circles<'a>(
-    pairs_by_circle: &[Vec<MatchedPair<'a>>],
-    stored_records: &[ParticipationRecord],
-) -> Vec<Option<&'a ParticipationRecord>> {
-    let ids_by_circle_and_day: HashMap<(CircleId, i32), ParticipationId> = stored_records
-        .iter()
-        .map(|ParticipationRecord { participation, .. }| {
-            ((participation.circle_id, participation.day), participation.id)
-        })
-        .collect();
-    // A circle has at most one participation a day, withdrawn ones included.
-    let has_day_conflict = |circle_id: CircleId, (listed, record): &MatchedPair| {
-        let stored_id = ids_by_circle_and_day.get(&(circle_id, listed.day));
-        stored_id.is_some() && stored_id != record.map(|record| &record.participation.id)
-    };
-    let mut reused_circle_ids = HashSet::new();
-    let choose_record = |pairs: &Vec<MatchedPair<'a>>| {
-        pairs.iter().filter_map(|&(_, record)| record).find(|record| {
-            let circle_id = record.participation.circle_id;
-            !pairs.iter().any(|pair| has_day_conflict(circle_id, pair)) && reused_circle_ids.insert(circle_id)
-        })
-    };
-    pairs_by_circle.iter().map(choose_record).collect_vec()
+fn count_absent_values<T>(values: &[Option<T>]) -> usize {
+    values.iter().filter(|value| value.is_none()).count()
 }
 
 /// A file without the space column keeps the spaces of a participation that stays on its day.

@@ -95,14 +95,22 @@ pub struct ListedParticipation {
 }
 
 impl ListedCircle {
-    /// Takes the details whose columns the file lacks from `stored`.
-    pub fn merge_listing(&self, stored: CircleListing) -> CircleListing {
+    /// Takes each detail whose column the file lacks from the first of `stored_listings` that has a value for it.
+    pub fn merge_listings(&self, stored_listings: &[&CircleListing]) -> CircleListing {
+        let merge_detail = |listed: &Option<String>, get_detail: fn(&CircleListing) -> &String| {
+            let mut stored_values = stored_listings.iter().map(|listing| get_detail(listing));
+            listed
+                .as_ref()
+                .or_else(|| stored_values.find(|value| !value.is_empty()))
+                .cloned()
+                .unwrap_or_default()
+        };
         CircleListing {
             name: self.name.clone(),
-            name_kana: self.name_kana.clone().unwrap_or(stored.name_kana),
-            rep_name: self.rep_name.clone().unwrap_or(stored.rep_name),
-            rep_name_kana: self.rep_name_kana.clone().unwrap_or(stored.rep_name_kana),
-            genre: self.genre.clone().unwrap_or(stored.genre),
+            name_kana: merge_detail(&self.name_kana, |listing| &listing.name_kana),
+            rep_name: merge_detail(&self.rep_name, |listing| &listing.rep_name),
+            rep_name_kana: merge_detail(&self.rep_name_kana, |listing| &listing.rep_name_kana),
+            genre: merge_detail(&self.genre, |listing| &listing.genre),
         }
     }
 

@@ -35,7 +35,7 @@ pub struct CircleListReport {
     pub column_names: Vec<&'static str>,
     /// Five names for the organizer to verify, because a wrong encoding does not always fail.
     pub sample_names: Vec<String>,
-    /// Each is also in `withdrawals` unless its rename was confirmed.
+    /// Each is also in `withdrawals` unless a rename of its circle was confirmed.
     pub suspected_renames: Vec<SuspectedRename>,
     /// Imported circles that the file no longer lists.
     pub withdrawals: Vec<ParticipationSummary>,
@@ -79,6 +79,7 @@ pub fn import_circle_list(
         let new_name = list.circles[list.participations[listed_index].circle_index].name.clone();
         suspected_renames.push(SuspectedRename { previous, new_name });
     }
+    matching.match_other_days();
 
     let matched_records = (0..list.participations.len())
         .map(|listed_index| matching.get_stored_index(listed_index).map(|index| &imported_records[index]))
@@ -124,6 +125,7 @@ fn build_listed_identities(list: &CircleList) -> Vec<Identity<'_>> {
     let identities = list.participations.iter().map(|participation| {
         let circle = &list.circles[participation.circle_index];
         Identity {
+            circle_key: participation.circle_index,
             external_id: circle.external_id.as_deref(),
             day: participation.day,
             name_key: build_name_key(&circle.name),
@@ -145,6 +147,7 @@ fn build_stored_identities<'a>(records: &'a [ParticipationRecord]) -> Vec<Identi
     let ids_by_key: HashMap<_, _> =
         records.iter().sorted_by_key(|record| record.is_active()).filter_map(build_id_entry).collect();
     let identities = records.iter().map(|record| Identity {
+        circle_key: record.participation.circle_id.0 as usize,
         external_id: build_id_entry(record).map(|(key, _)| ids_by_key[&key]),
         day: record.participation.day,
         name_key: build_name_key(&record.circle.name),

@@ -11,6 +11,8 @@ use crate::tables::values::strip_leading_zeros;
 /// What identifies a listed or a stored participation.
 #[derive(Default)]
 pub struct Identity<'a> {
+    /// Equal for the participations of one circle. Listed and stored values are unrelated.
+    pub circle_key: usize,
     pub external_id: Option<&'a str>,
     pub day: i32,
     pub name_key: String,
@@ -61,6 +63,7 @@ impl<'a> Matching<'a> {
         matching
             .match_by_key(|identity| Some((identity.day, &identity.name_key, identity.space_ids.first()?)));
         matching.match_by_key(|identity| Some((identity.day, &identity.name_key)));
+        matching.match_other_days();
         matching
     }
 
@@ -71,6 +74,32 @@ impl<'a> Matching<'a> {
     pub fn add_match(&mut self, listed_index: usize, stored_index: usize) {
         self.stored_indexes[listed_index] = Some(stored_index);
         self.is_matched[stored_index] = true;
+    }
+
+    /// Pairs each unmatched listed participation with the unmatched one of its day in a stored circle that another
+    /// day of its circle continues.
+    pub fn match_other_days(&mut self) {
+        let Self { listed, stored, .. } = *self;
+        let stored_keys_by_listed_key = listed
+            .iter()
+            .zip(&self.stored_indexes)
+            .filter_map(|(identity, &index)| Some((identity.circle_key, stored[index?].circle_key)))
+            .into_group_map();
+        let mut unmatched_indexes_by_circle_and_day: HashMap<_, _> = self
+            .is_matched
+            .iter()
+            .positions(|is_matched| !is_matched)
+            .map(|index| ((stored[index].circle_key, stored[index].day), index))
+            .collect();
+        for listed_index in self.stored_indexes.iter().positions(Option::is_none).collect_vec() {
+            let Identity { circle_key, day, .. } = listed[listed_index];
+            let mut stored_keys = stored_keys_by_listed_key.get(&circle_key).into_iter().flatten();
+            if let Some(stored_index) =
+                stored_keys.find_map(|&key| unmatched_indexes_by_circle_and_day.remove(&(key, day)))
+            {
+                self.add_match(listed_index, stored_index);
+            }
+        }
     }
 
     /// Returns the indexes of the stored participations that the list would withdraw.
@@ -229,15 +258,16 @@ mod tests {
         let build_moon =
             |external_id, day| Identity { external_id: Some(external_id), day, ..build_identity("Moon", 1) };
         let stored = [build_moon("012", 1), build_moon("012", 2)];
+        let listed = [build_moon("012", 1), Identity { circle_key: 1, ..build_moon("12", 2) }];
 
-        assert_eq!(match_identities(&[build_moon("012", 1), build_moon("12", 2)], &stored), [Some(0), None]);
+        assert_eq!(match_identities(&listed, &stored), [Some(0), None]);
     }
 
     #[test]
     fn listed_id_that_is_already_stored_does_not_match_another_padding() {
         let build_moon =
             |external_id, day| Identity { external_id: Some(external_id), day, ..build_identity("Moon", 1) };
-        let stored = [build_moon("12", 1), build_moon("012", 2)];
+        let stored = [build_moon("12", 1), Identity { circle_key: 1, ..build_moon("012", 2) }];
 
         assert_eq!(match_identities(&[build_moon("12", 1), build_moon("12", 2)], &stored), [Some(0), None]);
     }

@@ -7,6 +7,7 @@ mod handlers;
 mod import;
 mod matching;
 mod queries;
+mod reuse;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

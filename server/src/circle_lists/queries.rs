@@ -4,12 +4,37 @@ use diesel::upsert::excluded;
 use itertools::Itertools;
 
 use super::changes::CircleListChanges;
+use super::reuse::{CircleMerge, ContentOwners};
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::catalog::versions::increment_catalog_version;
 use crate::error::ApiResult;
 use crate::ids::{CircleId, EventId, ParticipationId};
 use crate::placements::{CircleListing, StoredParticipation, write_assignments};
-use crate::schema::{circles, participations};
+use crate::schema::{artworks, circles, participations, products};
+
+pub fn load_content_owners(connection: &mut PgConnection, event_id: EventId) -> QueryResult<ContentOwners> {
+    let has_profile = circles::bio
+        .ne("")
+        .or(circles::links.ne(Vec::<Option<String>>::new()))
+        .or(circles::icon_url.is_not_null());
+    let has_artworks = diesel::dsl::exists(artworks::table.filter(artworks::circle_id.eq(circles::id)));
+    let circle_ids: Vec<CircleId> = circles::table
+        .inner_join(participations::table)
+        .filter(participations::event_id.eq(event_id))
+        .filter(has_profile.or(has_artworks))
+        .select(circles::id)
+        .load(connection)?;
+    let participation_ids: Vec<ParticipationId> = products::table
+        .inner_join(participations::table)
+        .filter(participations::event_id.eq(event_id))
+        .filter(products::artwork_id.is_not_null())
+        .select(participations::id)
+        .load(connection)?;
+    Ok(ContentOwners {
+        circle_ids: circle_ids.into_iter().collect(),
+        participation_ids: participation_ids.into_iter().collect(),
+    })
+}
 
 pub fn write_changes(
     connection: &mut PgConnection,
@@ -30,14 +55,43 @@ pub fn write_changes(
     for chunk in changes.circles.chunks(INSERT_CHUNK_SIZE) {
         upsert_circles(connection, chunk)?;
     }
+    for &(participation_id, circle_id) in &changes.detached_participations {
+        diesel::update(participations::table.find(participation_id))
+            .set(participations::circle_id.eq(circle_id))
+            .execute(connection)?;
+    }
     for chunk in changes.participations.chunks(INSERT_CHUNK_SIZE) {
         upsert_participations(connection, chunk, catalog_version)?;
+    }
+    for merge in &changes.content_merges {
+        merge_content(connection, merge)?;
     }
     unlink_artworks_of_other_circles(connection, event_id)?;
     Ok(write_assignments(connection, event_id, &changes.assignments)?)
 }
 
-/// A participation moves to another circle when a list gains or loses its external IDs. The artworks do not move.
+/// Moves the artworks of `source_id` to `target_id`, and fills the empty fields of the latter's profile.
+fn merge_content(
+    connection: &mut PgConnection,
+    &CircleMerge { source_id, target_id }: &CircleMerge,
+) -> QueryResult<usize> {
+    const STATEMENT: &str = "
+        UPDATE circles AS target
+        SET bio = COALESCE(NULLIF(target.bio, ''), source.bio),
+            links = COALESCE(NULLIF(target.links, '{}'), source.links),
+            icon_url = COALESCE(target.icon_url, source.icon_url)
+        FROM circles AS source
+        WHERE source.id = $1 AND target.id = $2";
+    diesel::sql_query(STATEMENT)
+        .bind::<Integer, _>(source_id)
+        .bind::<Integer, _>(target_id)
+        .execute(connection)?;
+    diesel::update(artworks::table.filter(artworks::circle_id.eq(source_id)))
+        .set(artworks::circle_id.eq(target_id))
+        .execute(connection)
+}
+
+/// When a list splits a circle, its artworks stay with only one of the resulting circles.
 fn unlink_artworks_of_other_circles(connection: &mut PgConnection, event_id: EventId) -> QueryResult<usize> {
     const STATEMENT: &str = "
         UPDATE products SET artwork_id = NULL

@@ -4,5 +4,6 @@ mod command;
 mod halls;
 mod landmarks;
 mod layouts;
+mod merges_and_splits;
 mod reimports;
 mod stale_previews;
