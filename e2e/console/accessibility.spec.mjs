@@ -85,7 +85,7 @@ test('a list that overflows is a named tab stop', async ({ server, page, openCon
   const list = page.getByRole('group', { name: 'These spaces overlap' });
   await expect(list).toBeVisible();
 
-  await page.getByLabel('Remove the halls that are not in the file').press('Tab');
+  await page.getByLabel('Remove the halls that are not in the file, with their landmarks').press('Tab');
 
   await expect(list).toBeFocused();
 });

@@ -9,6 +9,11 @@ export function isApplicantErased({ snapshot }) {
 }
 
 /** @param {AdminApplication} application */
+export function isRefundDueToErasedApplicant(application) {
+  return application.refundStatus === 'due' && isApplicantErased(application);
+}
+
+/** @param {AdminApplication} application */
 export function getCircleName(application, t) {
   return isApplicantErased(application) ? t('common.erased') : application.snapshot.name;
 }

@@ -23,3 +23,8 @@ export function getHallLayout({ spaces, landmarks }, hall, day) {
 export function findNewestHall({ spaces }) {
   return spaces.reduce((newest, space) => (space.id > newest.id ? space : newest), spaces[0])?.hall;
 }
+
+/** @param {import('@meguri/common/schema').Landmark} landmark */
+export function getLandmarkName({ label, kind }, t) {
+  return label || t(`landmarks.kinds.${kind}`);
+}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../hooks/useApplications';
-import { getCircleName, isApplicantErased } from '../../utils/applications';
+import { getCircleName, isRefundDueToErasedApplicant } from '../../utils/applications';
 import Dialog from '../dialogs/Dialog';
 import Notice from '../Notice';
 import QueryView from '../QueryView';
@@ -32,7 +32,7 @@ export default function ApplicationDialog({ applicationId, onClose }) {
       <QueryView query={query}>
         {() => (
           <>
-            {application.refundStatus === 'due' && isApplicantErased(application) && (
+            {isRefundDueToErasedApplicant(application) && (
               <Notice tone="warning">{t('payments.refund.message_erased')}</Notice>
             )}
             <div className="flex flex-wrap items-start gap-6">

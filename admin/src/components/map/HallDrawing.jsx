@@ -3,6 +3,7 @@ import { estimateTextWidth, layOutBlockLabels } from '@meguri/common/map/labels'
 import { projectPoint, projectRectangle, unprojectBounds } from '@meguri/common/map/projection';
 import { formatShortSpaceCode, formatTableNumber } from '@meguri/common/spaceCodes';
 import { useTranslation } from 'react-i18next';
+import { getLandmarkName } from '../../utils/layout';
 import { LANDMARK_ICONS } from './landmarkIcons';
 import SpaceShapes from './SpaceShapes';
 import { SPACE_CLASSES } from './spaceStyles';
@@ -45,7 +46,7 @@ function LandmarkShape({ landmark, camera }) {
   const { t } = useTranslation();
   const rectangle = projectRectangle(landmark, camera);
   const { x, y } = getCenter(rectangle);
-  const label = landmark.label || t(`landmarks.kinds.${landmark.kind}`);
+  const label = getLandmarkName(landmark, t);
   const Icon = LANDMARK_ICONS[landmark.kind];
   return (
     <>

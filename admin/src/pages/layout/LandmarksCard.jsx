@@ -6,6 +6,7 @@ import DialogButton from '../../components/dialogs/DialogButton';
 import { LANDMARK_ICONS } from '../../components/map/landmarkIcons';
 import { useCurrentEvent } from '../../hooks/useEvents';
 import { deleteLandmark } from '../../services/layouts';
+import { getLandmarkName } from '../../utils/layout';
 import LandmarkDialog from './LandmarkDialog';
 import LandmarkImportDialog from './LandmarkImportDialog';
 
@@ -13,7 +14,7 @@ function LandmarkRow({ hallLayout, landmark }) {
   const { t } = useTranslation();
   const event = useCurrentEvent();
   const Icon = LANDMARK_ICONS[landmark.kind];
-  const name = landmark.label || t(`landmarks.kinds.${landmark.kind}`);
+  const name = getLandmarkName(landmark, t);
   return (
     <li className="flex items-center py-1">
       <Icon size={18} className="mr-3 shrink-0 text-action" />

@@ -8,7 +8,7 @@ import NoResultsView from '../../components/NoResultsView';
 import SearchBox from '../../components/SearchBox';
 import { useApplications } from '../../hooks/useApplications';
 import { useCurrentEvent } from '../../hooks/useEvents';
-import { isApplicantErased } from '../../utils/applications';
+import { isRefundDueToErasedApplicant } from '../../utils/applications';
 
 /**
  * A searchable list of applications with their payment actions. `paymentSelect` has the `label`, `values` and
@@ -37,7 +37,7 @@ export default function PaymentList({ initialFilters, paymentSelect, amountColum
       renderCell: (application) => (
         <>
           <ApplicationBadges application={application} />
-          {application.refundStatus === 'due' && isApplicantErased(application) && (
+          {isRefundDueToErasedApplicant(application) && (
             <p className="caption mt-1">{t('payments.returnThroughBank')}</p>
           )}
         </>
