@@ -7,21 +7,20 @@ use super::changes::CircleListChanges;
 use super::reuse::{CircleMerge, ContentOwners};
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
 use crate::catalog::versions::increment_catalog_version;
+use crate::circles::queries::{clear_profile, has_profile};
 use crate::error::ApiResult;
 use crate::ids::{CircleId, EventId, ParticipationId};
 use crate::placements::{CircleListing, StoredParticipation, write_assignments};
-use crate::schema::{artworks, circles, participations, products};
+use crate::schema::{artworks, circles, messages, participations, products, reports};
 
 pub fn load_content_owners(connection: &mut PgConnection, event_id: EventId) -> QueryResult<ContentOwners> {
-    let has_profile = circles::bio
-        .ne("")
-        .or(circles::links.ne(Vec::<Option<String>>::new()))
-        .or(circles::icon_url.is_not_null());
     let has_artworks = diesel::dsl::exists(artworks::table.filter(artworks::circle_id.eq(circles::id)));
+    let has_messages = diesel::dsl::exists(messages::table.filter(messages::circle_id.eq(circles::id)));
+    let has_reports = diesel::dsl::exists(reports::table.filter(reports::circle_id.eq(circles::id)));
     let circle_ids: Vec<CircleId> = circles::table
         .inner_join(participations::table)
         .filter(participations::event_id.eq(event_id))
-        .filter(has_profile.or(has_artworks))
+        .filter(has_profile().or(has_artworks).or(has_messages).or(has_reports))
         .select(circles::id)
         .load(connection)?;
     let participation_ids: Vec<ParticipationId> = products::table
@@ -70,7 +69,8 @@ pub fn write_changes(
     Ok(write_assignments(connection, event_id, &changes.assignments)?)
 }
 
-/// Moves the artworks of `source_id` to `target_id`, and fills the empty fields of the latter's profile.
+/// Moves the artworks, messages and reports of `source_id` to `target_id`, and fills the empty fields of the latter's
+/// profile. The source keeps no copy, which a take-down would miss and a later import could publish again.
 fn merge_content(
     connection: &mut PgConnection,
     &CircleMerge { source_id, target_id }: &CircleMerge,
@@ -85,6 +85,13 @@ fn merge_content(
     diesel::sql_query(STATEMENT)
         .bind::<Integer, _>(source_id)
         .bind::<Integer, _>(target_id)
+        .execute(connection)?;
+    clear_profile(connection, source_id)?;
+    diesel::update(messages::table.filter(messages::circle_id.eq(source_id)))
+        .set(messages::circle_id.eq(target_id))
+        .execute(connection)?;
+    diesel::update(reports::table.filter(reports::circle_id.eq(source_id)))
+        .set(reports::circle_id.eq(target_id))
         .execute(connection)?;
     diesel::update(artworks::table.filter(artworks::circle_id.eq(source_id)))
         .set(artworks::circle_id.eq(target_id))

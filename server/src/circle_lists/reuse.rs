@@ -10,9 +10,9 @@ use crate::ids::{CircleId, ParticipationId};
 use crate::imports::columns::build_name_key;
 use crate::placements::ParticipationRecord;
 
-/// The rows that have a profile or artworks, or depend on them.
+/// The rows that have content, or depend on it.
 pub struct ContentOwners {
-    /// Circles with a profile or artworks.
+    /// Circles with a profile, artworks, messages or reports.
     pub circle_ids: HashSet<CircleId>,
     /// Participations with a product that links to an artwork.
     pub participation_ids: HashSet<ParticipationId>,
@@ -53,7 +53,7 @@ pub struct CircleMerge {
     pub target_id: CircleId,
 }
 
-/// Returns a merge for each matched circle that has a profile or artworks and is not in `reused_ids`.
+/// Returns a merge for each matched circle that has content and is not in `reused_ids`.
 pub fn find_content_merges(
     list: &CircleList,
     matched_records: &[Option<&ParticipationRecord>],

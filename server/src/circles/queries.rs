@@ -127,15 +127,24 @@ pub fn clear_circle_content(connection: &mut PgConnection, circle_id: CircleId) 
         .filter(participations::cut_url.is_not_null())
         .set(participations::cut_url.eq(None::<String>))
         .execute(connection)?;
-    let has_profile =
-        circles::bio.ne("").or(circles::links.ne(Vec::<String>::new())).or(circles::icon_url.is_not_null());
-    let profile_count = diesel::update(circles::table.find(circle_id))
-        .filter(has_profile)
+    Ok(product_count + cut_count + clear_profile(connection, circle_id)?)
+}
+
+#[diesel::dsl::auto_type]
+pub fn has_profile() -> _ {
+    let empty_bio: &'static str = "";
+    let empty_links: Vec<String> = Vec::new();
+    circles::bio.ne(empty_bio).or(circles::links.ne(empty_links)).or(circles::icon_url.is_not_null())
+}
+
+/// Empties the bio, links and icon. Returns 0 if they were already empty, else 1.
+pub fn clear_profile(connection: &mut PgConnection, circle_id: CircleId) -> QueryResult<usize> {
+    diesel::update(circles::table.find(circle_id))
+        .filter(has_profile())
         .set((
             circles::bio.eq(""),
             circles::links.eq(Vec::<String>::new()),
             circles::icon_url.eq(None::<String>),
         ))
-        .execute(connection)?;
-    Ok(product_count + cut_count + profile_count)
+        .execute(connection)
 }

@@ -29,7 +29,7 @@ pub struct StoredParticipation {
 }
 
 /// The fields of a circle that the catalog lists.
-#[derive(Clone, Debug, Default, PartialEq, Queryable, Selectable, Insertable)]
+#[derive(Clone, Debug, PartialEq, Queryable, Selectable, Insertable)]
 #[diesel(table_name = circles, treat_none_as_default_value = false)]
 pub struct CircleListing {
     pub name: String,
