@@ -4,7 +4,8 @@ use diesel::prelude::*;
 
 use super::errors;
 use super::model::{
-    Report, ReportId, ReportInput, ReportPage, ReportRow, ReportStatus, ReportTarget, ReportedContent,
+    Report, ReportId, ReportInput, ReportPage, ReportRow, ReportStatus, ReportTarget, ReportTargetType,
+    ReportedContent,
 };
 use crate::error::ApiResult;
 use crate::ids::UserId;
@@ -69,9 +70,12 @@ pub fn find_report(connection: &mut PgConnection, report_id: ReportId) -> ApiRes
 /// Locks every open report of the target of `report`, which must be one of them. For a reply, returns only those
 /// of the same text.
 pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportRow>> {
+    // After a merge of imported circles, only `circle_id` names the circle that has the content.
+    let is_same_circle =
+        reports::target_type.eq(ReportTargetType::Circle).and(reports::circle_id.eq(report.circle_id));
     let mut open_reports: Vec<ReportRow> = reports::table
         .filter(reports::target_type.eq(report.target_type))
-        .filter(reports::target_id.eq(report.target_id))
+        .filter(reports::target_id.eq(report.target_id).or(is_same_circle))
         .filter(reports::status.eq(ReportStatus::Open))
         .order(reports::id)
         .select(ReportRow::as_select())
