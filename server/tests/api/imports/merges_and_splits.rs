@@ -1,4 +1,4 @@
-//! Which stored circle, and therefore which profile and artworks, a listed circle keeps.
+//! Which stored circle, and therefore which content, a listed circle keeps.
 
 use meguri_server::ids::CircleId;
 use serde_json::{Value, json};
