@@ -70,12 +70,13 @@ pub fn find_report(connection: &mut PgConnection, report_id: ReportId) -> ApiRes
 /// Locks every open report of the target of `report`, which must be one of them. For a reply, returns only those
 /// of the same text.
 pub fn lock_open_reports(connection: &mut PgConnection, report: &ReportRow) -> ApiResult<Vec<ReportRow>> {
+    let is_circle_report = reports::target_type.eq(ReportTargetType::Circle);
     // After a merge of imported circles, only `circle_id` names the circle that has the content.
-    let is_same_circle =
-        reports::target_type.eq(ReportTargetType::Circle).and(reports::circle_id.eq(report.circle_id));
+    let is_same_circle = is_circle_report.and(reports::circle_id.eq(report.circle_id));
+    let is_same_target = diesel::dsl::not(is_circle_report).and(reports::target_id.eq(report.target_id));
     let mut open_reports: Vec<ReportRow> = reports::table
         .filter(reports::target_type.eq(report.target_type))
-        .filter(reports::target_id.eq(report.target_id).or(is_same_circle))
+        .filter(is_same_circle.or(is_same_target))
         .filter(reports::status.eq(ReportStatus::Open))
         .order(reports::id)
         .select(ReportRow::as_select())
