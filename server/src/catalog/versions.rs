@@ -24,8 +24,8 @@ pub fn increment_catalog_version(connection: &mut PgConnection, event_id: EventI
     Ok(catalog_version)
 }
 
-/// Records a change of spaces or landmarks. Returns the new catalog version.
-pub fn record_layout_change(connection: &mut PgConnection, event_id: EventId) -> ApiResult<i32> {
+/// Records a change of spaces or landmarks.
+pub fn record_layout_change(connection: &mut PgConnection, event_id: EventId) -> ApiResult<()> {
     let catalog_version = increment_catalog_version(connection, event_id)?;
     diesel::update(events::table.find(event_id))
         .set((
@@ -33,7 +33,7 @@ pub fn record_layout_change(connection: &mut PgConnection, event_id: EventId) ->
             events::layout_catalog_version.eq(catalog_version),
         ))
         .execute(connection)?;
-    Ok(catalog_version)
+    Ok(())
 }
 
 /// Records a change of the cut, spaces, products or visibility of `participation_ids`.
