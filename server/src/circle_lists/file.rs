@@ -14,6 +14,8 @@ use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const MAX_DETAIL_LENGTH: usize = 200;
 
+const PERSON_NAME_LABEL_KEYS: [&str; 5] = ["name", "fullname", "名前", "お名前", "氏名"];
+
 const NAME: Column = CIRCLE_NAME.to_required();
 const NAME_KANA: Column = Column::optional(
     "name_kana",
@@ -38,7 +40,8 @@ const NAME_KANA: Column = Column::optional(
         "かな",
         "カナ",
     ],
-);
+)
+.with_label_filter(is_circle_reading);
 const REP_NAME: Column = Column::optional(
     "rep_name",
     &["representative", "representative_name", "代表者名", "代表者", "ペンネーム", "執筆者名"],
@@ -124,6 +127,16 @@ impl ListedCircle {
         ];
         comparisons.into_iter().find(|(_, is_equal)| !is_equal).map(|(column, _)| column)
     }
+}
+
+/// A plain reading column that follows a person's name holds that person's reading, which must not be published.
+fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
+    let names_circle = label_keys[index].contains("circle") || label_keys[index].contains("サークル");
+    let follows_person_name = index.checked_sub(1).is_some_and(|previous_index| {
+        PERSON_NAME_LABEL_KEYS.contains(&label_keys[previous_index].as_str())
+            && !NAME.find_indexes(label_keys).contains(&previous_index)
+    });
+    names_circle || !follows_person_name
 }
 
 pub fn parse_circle_list(

@@ -11,6 +11,9 @@ const SAMPLE_ROW_COUNT: usize = 5;
 /// Forms add these to their labels.
 const REQUIREMENT_MARKERS: [&str; 6] = ["(required)", "(optional)", "必須", "任意", "*", "※"];
 
+/// Takes the keys of a header's labels and the index of one that matches a column. Returns whether it is that column.
+type LabelFilter = fn(&[String], usize) -> bool;
+
 /// A column that an importer reads. Header labels match regardless of case, width, separators and brackets.
 #[derive(Clone, Copy, Debug)]
 pub struct Column<'a> {
@@ -18,19 +21,24 @@ pub struct Column<'a> {
     /// Other accepted labels, in order of preference. `name` precedes them unless it is one of them.
     aliases: &'a [&'a str],
     is_required: bool,
+    label_filter: LabelFilter,
 }
 
 impl<'a> Column<'a> {
     pub const fn required(name: &'a str, aliases: &'a [&'a str]) -> Self {
-        Self { name, aliases, is_required: true }
+        Self { name, aliases, is_required: true, label_filter: |_, _| true }
     }
 
     pub const fn optional(name: &'a str, aliases: &'a [&'a str]) -> Self {
-        Self { name, aliases, is_required: false }
+        Self { name, aliases, is_required: false, label_filter: |_, _| true }
     }
 
     pub const fn to_required(self) -> Self {
         Self { is_required: true, ..self }
+    }
+
+    pub const fn with_label_filter(self, label_filter: LabelFilter) -> Self {
+        Self { label_filter, ..self }
     }
 
     pub(super) fn get_japanese_label(&self) -> &'a str {
@@ -38,13 +46,14 @@ impl<'a> Column<'a> {
     }
 
     /// Returns the indexes in `label_keys` of the most preferred label that occurs there.
-    fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
+    pub fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
         let first_label = (!self.aliases.contains(&self.name)).then_some(&self.name);
         first_label
             .into_iter()
             .chain(self.aliases)
             .map(|label| build_header_key(label))
-            .map(|key| label_keys.iter().positions(|label_key| *label_key == key).collect_vec())
+            .map(|key| label_keys.iter().positions(move |label_key| *label_key == key))
+            .map(|indexes| indexes.filter(|&index| (self.label_filter)(label_keys, index)).collect_vec())
             .find(|indexes| !indexes.is_empty())
             .unwrap_or_default()
     }
