@@ -14,7 +14,9 @@ use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const MAX_DETAIL_LENGTH: usize = 200;
 
-const PERSON_NAME_LABEL_KEYS: [&str; 5] = ["name", "fullname", "名前", "お名前", "氏名"];
+/// A label that contains one of these, other than the circle's name, is taken for a person's name.
+const PERSON_NAME_WORDS: [&str; 9] =
+    ["name", "representative", "名前", "氏名", "本名", "姓", "代表者", "執筆者", "ペンネーム"];
 
 const NAME: Column = CIRCLE_NAME.to_required();
 const NAME_KANA: Column = Column::optional(
@@ -129,14 +131,20 @@ impl ListedCircle {
     }
 }
 
-/// A plain reading column that follows a person's name holds that person's reading, which must not be published.
+/// A plain reading column beside a person's name holds that person's reading, unless it follows the circle's name.
 fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
-    let names_circle = label_keys[index].contains("circle") || label_keys[index].contains("サークル");
-    let follows_person_name = index.checked_sub(1).is_some_and(|previous_index| {
-        PERSON_NAME_LABEL_KEYS.contains(&label_keys[previous_index].as_str())
-            && !NAME.find_indexes(label_keys).contains(&previous_index)
-    });
-    names_circle || !follows_person_name
+    let label_key = &label_keys[index];
+    let Some(&name_index) = NAME.find_indexes(label_keys).first() else { return true };
+    let repeats_name_label = label_key.starts_with(&label_keys[name_index]);
+    let names_circle = label_key.contains("circle") || label_key.contains("サークル");
+    if repeats_name_label || names_circle || index == name_index + 1 {
+        return true;
+    }
+    let adjacent_indexes = index.checked_sub(1).into_iter().chain([index + 1]);
+    !adjacent_indexes
+        .filter(|&adjacent_index| adjacent_index != name_index)
+        .filter_map(|adjacent_index| label_keys.get(adjacent_index))
+        .any(|adjacent_key| PERSON_NAME_WORDS.iter().any(|word| adjacent_key.contains(word)))
 }
 
 pub fn parse_circle_list(
