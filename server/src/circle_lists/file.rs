@@ -14,9 +14,8 @@ use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const MAX_DETAIL_LENGTH: usize = 200;
 
-/// A label that contains one of these, other than the circle's name, is taken for a person's name.
-const PERSON_NAME_WORDS: [&str; 9] =
-    ["name", "representative", "名前", "氏名", "本名", "姓", "代表者", "執筆者", "ペンネーム"];
+/// A label that contains one of these is taken for a person's name.
+const PERSON_WORDS: [&str; 8] = ["representative", "氏名", "本名", "姓", "者", "代表", "作家", "ネーム"];
 
 const NAME: Column = CIRCLE_NAME.to_required();
 const NAME_KANA: Column = Column::optional(
@@ -31,6 +30,7 @@ const NAME_KANA: Column = Column::optional(
         "サークル名読み",
         "サークル名ふりがな",
         "サークル名フリガナ",
+        "name_kana",
         "kana",
         "reading",
         "ふりがな",
@@ -136,15 +136,23 @@ fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
     let label_key = &label_keys[index];
     let Some(&name_index) = NAME.find_indexes(label_keys).first() else { return true };
     let repeats_name_label = label_key.starts_with(&label_keys[name_index]);
-    let names_circle = label_key.contains("circle") || label_key.contains("サークル");
-    if repeats_name_label || names_circle || index == name_index + 1 {
+    if repeats_name_label || mentions_circle(label_key) || index == name_index + 1 {
         return true;
     }
     let adjacent_indexes = index.checked_sub(1).into_iter().chain([index + 1]);
     !adjacent_indexes
         .filter(|&adjacent_index| adjacent_index != name_index)
         .filter_map(|adjacent_index| label_keys.get(adjacent_index))
-        .any(|adjacent_key| PERSON_NAME_WORDS.iter().any(|word| adjacent_key.contains(word)))
+        .any(|adjacent_key| is_person_name(adjacent_key))
+}
+
+fn mentions_circle(label_key: &str) -> bool {
+    label_key.contains("circle") || label_key.contains("サークル")
+}
+
+fn is_person_name(label_key: &str) -> bool {
+    let is_name = label_key == "名" || label_key.contains("name") || label_key.contains("名前");
+    (is_name && !mentions_circle(label_key)) || PERSON_WORDS.iter().any(|word| label_key.contains(word))
 }
 
 pub fn parse_circle_list(

@@ -126,6 +126,10 @@ async fn reading_of_a_person_is_not_imported_as_that_of_the_circle() {
         ("サークル名,よみ,ペンネーム,ふりがな\n月,つき,山田,やまだ", "つき"),
         ("フリガナ,サークル名,代表者名\nツキ,月,山田", "ツキ"),
         ("name,rep_name,name_kana\n月,山田,つき", "つき"),
+        ("Name,Circle name,Name (kana),Circle name (kana)\n山田,月,やまだ,つき", "つき"),
+        ("サークル名,申込者名,フリガナ\n月,山田,ヤマダ", ""),
+        ("サークル名,姓,名,フリガナ\n月,山田,花子,ヤマダ", ""),
+        ("Circle name,Circle name (English),Reading\n月,Moon,つき", "つき"),
         ("名前,フリガナ\n月,ツキ", "ツキ"),
     ] {
         let event = app.create_organized_event().await;
