@@ -136,7 +136,7 @@ fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
     let label_key = &label_keys[index];
     let Some(&name_index) = NAME.find_indexes(label_keys).first() else { return true };
     let repeats_name_label = label_key.starts_with(&label_keys[name_index]);
-    if repeats_name_label || mentions_circle(label_key) || index == name_index + 1 {
+    if repeats_name_label || mentions_circle_name(label_key) || index == name_index + 1 {
         return true;
     }
     let adjacent_indexes = index.checked_sub(1).into_iter().chain([index + 1]);
@@ -146,13 +146,13 @@ fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
         .any(|adjacent_key| is_person_name(adjacent_key))
 }
 
-fn mentions_circle(label_key: &str) -> bool {
-    label_key.contains("circle") || label_key.contains("サークル")
+fn mentions_circle_name(label_key: &str) -> bool {
+    label_key.contains("circlename") || label_key.contains("サークル名")
 }
 
 fn is_person_name(label_key: &str) -> bool {
     let is_name = label_key == "名" || label_key.contains("name") || label_key.contains("名前");
-    (is_name && !mentions_circle(label_key)) || PERSON_WORDS.iter().any(|word| label_key.contains(word))
+    (is_name && !mentions_circle_name(label_key)) || PERSON_WORDS.iter().any(|word| label_key.contains(word))
 }
 
 pub fn parse_circle_list(

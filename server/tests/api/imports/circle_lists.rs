@@ -130,6 +130,8 @@ async fn reading_of_a_person_is_not_imported_as_that_of_the_circle() {
         ("サークル名,申込者名,フリガナ\n月,山田,ヤマダ", ""),
         ("サークル名,姓,名,フリガナ\n月,山田,花子,ヤマダ", ""),
         ("Circle name,Circle name (English),Reading\n月,Moon,つき", "つき"),
+        ("Circle name,Circle owner name,Kana\n月,山田,ヤマダ", ""),
+        ("サークル名,サークル主の名前,フリガナ\n月,山田,ヤマダ", ""),
         ("名前,フリガナ\n月,ツキ", "ツキ"),
     ] {
         let event = app.create_organized_event().await;
