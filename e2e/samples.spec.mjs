@@ -21,6 +21,7 @@ test.beforeEach(async ({ server, openApp }) => {
   const page = await openApp({ path: `/events/${event.id}/circles/${circleId}` });
   await page.getByRole('button', { name: '夜灯り画集' }).click();
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Sample' }).first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 });
 

@@ -6,6 +6,13 @@ import { createOrganizedEvent } from '../support/organizer.mjs';
 /** From the second press on, the browser closes the dialogs itself. */
 async function pressEscapeRepeatedly(page) {
   for (let pressCount = 0; pressCount < 5; pressCount += 1) await page.keyboard.press('Escape');
+
+  // Each press opens or closes the prompt, except one that arrives before the dialogs have reopened.
+  const prompt = getButton(page, 'Discard changes');
+  await expect(async () => {
+    if (!(await prompt.isVisible())) await page.keyboard.press('Escape');
+    await expect(prompt).toBeVisible({ timeout: 2000 });
+  }).toPass();
 }
 
 test.beforeEach(async ({ server, page, openConsole }) => {
