@@ -80,7 +80,7 @@ test('terms that change before the consent is saved', async ({ server, openApp, 
   const { api } = await server.signIn(TEST_LOGINS.administrator);
   await api.patch(`/admin/events/${event.id}`, { terms: `搬入は9時までです。\n${event.terms}` });
   await getButton(page, t('apply.steps.details.action')).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(/changed the terms|参加規約を変更/);
   await expect(page.getByRole('checkbox')).not.toBeChecked();
   await captureScreen('apply-4-terms-changed');
 });
