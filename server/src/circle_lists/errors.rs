@@ -8,6 +8,18 @@ pub fn describe_differing_detail(first_row_number: usize) -> LocalizedText {
     )
 }
 
+pub fn describe_ambiguous_reading(label: &str) -> LocalizedText {
+    LocalizedText::new(
+        format!(
+            "The column \"{label}\" could hold the readings of people's names, and readings are public. Rename \
+             the circles' reading column \"circle_name_kana\". If the file has none, delete \"{label}\"."
+        ),
+        format!(
+            "「{label}」列は人名の読みの可能性があります。読みは公開されるため、サークル名の読みの列は見出しを「サークル名の読み」に変更してください。該当する列がない場合は、「{label}」列を削除してください。"
+        ),
+    )
+}
+
 pub fn describe_totals_row() -> LocalizedText {
     LocalizedText::new(
         "This looks like a row of totals. Delete the totals and any subtotals. If it is a circle, add its \

@@ -4,72 +4,16 @@ use std::collections::HashMap;
 
 use serde::Serialize;
 
+use super::columns::{COLUMNS, GENRE, NAME, NAME_KANA, REP_NAME, REP_NAME_KANA};
 use super::errors;
 use crate::circles::MAX_CIRCLE_NAME_LENGTH;
 use crate::imports::EventDays;
-use crate::imports::columns::{CIRCLE_NAME, DAY, EXTERNAL_ID, HALL, SPACE_CODE};
+use crate::imports::columns::{DAY, EXTERNAL_ID, SPACE_CODE};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
 use crate::tables::values::{parse_identifier, parse_optional, parse_required_text, parse_text};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
 
 const MAX_DETAIL_LENGTH: usize = 200;
-
-/// A label that contains one of these is taken for a person's name.
-const PERSON_WORDS: [&str; 8] = ["representative", "氏名", "本名", "姓", "者", "代表", "作家", "ネーム"];
-
-const NAME: Column = CIRCLE_NAME.to_required();
-const NAME_KANA: Column = Column::optional(
-    "name_kana",
-    &[
-        "circle_name_kana",
-        "circle_name_reading",
-        "サークル名の読み",
-        "サークル名かな",
-        "サークル名カナ",
-        "サークル名よみ",
-        "サークル名読み",
-        "サークル名ふりがな",
-        "サークル名フリガナ",
-        "name_kana",
-        "kana",
-        "reading",
-        "ふりがな",
-        "フリガナ",
-        "よみがな",
-        "読み仮名",
-        "よみ",
-        "読み",
-        "かな",
-        "カナ",
-    ],
-)
-.with_label_filter(is_circle_reading);
-const REP_NAME: Column = Column::optional(
-    "rep_name",
-    &["representative", "representative_name", "代表者名", "代表者", "ペンネーム", "執筆者名"],
-);
-const REP_NAME_KANA: Column = Column::optional(
-    "rep_name_kana",
-    &[
-        "representative_kana",
-        "representative_reading",
-        "代表者名の読み",
-        "代表者名かな",
-        "代表者名カナ",
-        "代表者名よみ",
-        "代表者名読み",
-        "代表者名ふりがな",
-        "代表者名フリガナ",
-        "代表者かな",
-        "代表者カナ",
-        "代表者よみ",
-        "代表者ふりがな",
-        "代表者フリガナ",
-    ],
-);
-const GENRE: Column = Column::optional("genre", &["ジャンル", "カテゴリ", "カテゴリー"]);
-const COLUMNS: [Column; 9] =
-    [NAME, DAY, HALL, SPACE_CODE, NAME_KANA, REP_NAME, REP_NAME_KANA, GENRE, EXTERNAL_ID];
 
 #[derive(Default, Serialize)]
 pub struct CircleList {
@@ -129,30 +73,6 @@ impl ListedCircle {
         ];
         comparisons.into_iter().find(|(_, is_equal)| !is_equal).map(|(column, _)| column)
     }
-}
-
-/// A plain reading column beside a person's name holds that person's reading, unless it follows the circle's name.
-fn is_circle_reading(label_keys: &[String], index: usize) -> bool {
-    let label_key = &label_keys[index];
-    let Some(&name_index) = NAME.find_indexes(label_keys).first() else { return true };
-    let repeats_name_label = label_key.starts_with(&label_keys[name_index]);
-    if repeats_name_label || mentions_circle_name(label_key) || index == name_index + 1 {
-        return true;
-    }
-    let adjacent_indexes = index.checked_sub(1).into_iter().chain([index + 1]);
-    !adjacent_indexes
-        .filter(|&adjacent_index| adjacent_index != name_index)
-        .filter_map(|adjacent_index| label_keys.get(adjacent_index))
-        .any(|adjacent_key| is_person_name(adjacent_key))
-}
-
-fn mentions_circle_name(label_key: &str) -> bool {
-    label_key.contains("circlename") || label_key.contains("サークル名")
-}
-
-fn is_person_name(label_key: &str) -> bool {
-    let is_name = label_key == "名" || label_key.contains("name") || label_key.contains("名前");
-    (is_name && !mentions_circle_name(label_key)) || PERSON_WORDS.iter().any(|word| label_key.contains(word))
 }
 
 pub fn parse_circle_list(

@@ -1,6 +1,7 @@
 //! Imports the circles of an event from the organizer's own list.
 
 mod changes;
+mod columns;
 mod errors;
 mod file;
 mod handlers;

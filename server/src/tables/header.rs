@@ -6,13 +6,19 @@ use super::row_errors::FileError;
 use super::rows::Row;
 use super::values::fold_width;
 use super::{HeaderScorer, errors};
+use crate::language::LocalizedText;
 
 const SAMPLE_ROW_COUNT: usize = 5;
 /// Forms add these to their labels.
 const REQUIREMENT_MARKERS: [&str; 6] = ["(required)", "(optional)", "必須", "任意", "*", "※"];
 
-/// Takes the keys of a header's labels and the index of one that matches a column. Returns whether it is that column.
-type LabelFilter = fn(&[String], usize) -> bool;
+/// Decides between columns that share a label. A header is refused if it has such labels and none is accepted.
+#[derive(Clone, Copy, Debug)]
+pub struct LabelFilter {
+    /// Takes the keys of a header's labels and the indexes of a matching label. Returns the indexes that it accepts.
+    pub filter_indexes: fn(&[String], Vec<usize>) -> Vec<usize>,
+    pub describe_rejected_label: fn(&str) -> LocalizedText,
+}
 
 /// A column that an importer reads. Header labels match regardless of case, width, separators and brackets.
 #[derive(Clone, Copy, Debug)]
@@ -21,16 +27,16 @@ pub struct Column<'a> {
     /// Other accepted labels, in order of preference. `name` precedes them unless it is one of them.
     aliases: &'a [&'a str],
     is_required: bool,
-    label_filter: LabelFilter,
+    label_filter: Option<LabelFilter>,
 }
 
 impl<'a> Column<'a> {
     pub const fn required(name: &'a str, aliases: &'a [&'a str]) -> Self {
-        Self { name, aliases, is_required: true, label_filter: |_, _| true }
+        Self { name, aliases, is_required: true, label_filter: None }
     }
 
     pub const fn optional(name: &'a str, aliases: &'a [&'a str]) -> Self {
-        Self { name, aliases, is_required: false, label_filter: |_, _| true }
+        Self { name, aliases, is_required: false, label_filter: None }
     }
 
     pub const fn to_required(self) -> Self {
@@ -38,24 +44,33 @@ impl<'a> Column<'a> {
     }
 
     pub const fn with_label_filter(self, label_filter: LabelFilter) -> Self {
-        Self { label_filter, ..self }
+        Self { label_filter: Some(label_filter), ..self }
     }
 
     pub(super) fn get_japanese_label(&self) -> &'a str {
         self.aliases.iter().copied().find(|alias| !alias.is_ascii()).unwrap_or(self.name)
     }
 
-    /// Returns the indexes in `label_keys` of the most preferred label that occurs there.
+    /// Returns the indexes in `label_keys` of the most preferred label that occurs there and passes the label filter.
     pub fn find_indexes(&self, label_keys: &[String]) -> Vec<usize> {
+        self.match_labels(label_keys)
+            .map(|indexes| match self.label_filter {
+                Some(label_filter) => (label_filter.filter_indexes)(label_keys, indexes),
+                None => indexes,
+            })
+            .find(|indexes| !indexes.is_empty())
+            .unwrap_or_default()
+    }
+
+    /// Yields the indexes of each of the column's labels that occurs in `label_keys`, in order of preference.
+    pub fn match_labels(&self, label_keys: &[String]) -> impl Iterator<Item = Vec<usize>> {
         let first_label = (!self.aliases.contains(&self.name)).then_some(&self.name);
         first_label
             .into_iter()
             .chain(self.aliases)
             .map(|label| build_header_key(label))
-            .map(|key| label_keys.iter().positions(move |label_key| *label_key == key))
-            .map(|indexes| indexes.filter(|&index| (self.label_filter)(label_keys, index)).collect_vec())
-            .find(|indexes| !indexes.is_empty())
-            .unwrap_or_default()
+            .map(|key| label_keys.iter().positions(|label_key| *label_key == key).collect_vec())
+            .filter(|indexes| !indexes.is_empty())
     }
 }
 
@@ -72,7 +87,7 @@ fn build_header_keys(labels: &[String]) -> Vec<String> {
 
 pub fn count_known_columns(labels: &[String], columns: &[Column]) -> usize {
     let label_keys = build_header_keys(labels);
-    columns.iter().filter(|column| !column.find_indexes(&label_keys).is_empty()).count()
+    columns.iter().filter(|column| column.match_labels(&label_keys).next().is_some()).count()
 }
 
 /// A column that the file has.
@@ -113,7 +128,14 @@ impl Header {
         for column in columns {
             match column.find_indexes(&label_keys)[..] {
                 [] if column.is_required => missing_columns.push(column),
-                [] => {}
+                [] => {
+                    if let Some(label_filter) = column.label_filter
+                        && let Some(index) = column.match_labels(&label_keys).flatten().next()
+                    {
+                        let reason = (label_filter.describe_rejected_label)(&self.labels[index]);
+                        return Err(FileError::in_row(self.row_number, reason));
+                    }
+                }
                 [index] => {
                     let label = self.labels[index].clone();
                     located_columns.push(LocatedColumn { name: column.name, label, index });

@@ -18,7 +18,7 @@ use utoipa::ToSchema;
 
 use self::csv_source::CsvSource;
 pub use self::errors::describe_oversized_file;
-pub use self::header::{Column, Header, count_known_columns};
+pub use self::header::{Column, Header, LabelFilter, count_known_columns};
 use self::row_errors::FileError;
 pub use self::row_errors::{RowError, RowErrors};
 use self::rows::Row;

@@ -1,9 +1,10 @@
 mod access;
+mod circle_identity;
 mod circle_lists;
 mod command;
 mod halls;
 mod landmarks;
 mod layouts;
-mod merges_and_splits;
+mod readings;
 mod reimports;
 mod stale_previews;
