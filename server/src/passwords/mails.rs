@@ -8,12 +8,12 @@ pub fn compose_reset_code(code: &str) -> MailContent {
         subject: LocalizedText::new("Your Meguri password reset code", "【Meguri】パスワード再設定コード"),
         body: LocalizedText::new(
             format!(
-                "Enter this code in the app to set a new password:\n\n{code}\n\n\
+                "Enter this code in Meguri to set a new password:\n\n{code}\n\n\
                  It works once and expires in {minutes} minutes. \
                  If you didn't ask for it, ignore this email and your password will stay the same."
             ),
             format!(
-                "新しいパスワードを設定するには、アプリで次のコードを入力してください。\n\n{code}\n\n\
+                "新しいパスワードを設定するには、Meguriで次のコードを入力してください。\n\n{code}\n\n\
                  コードの有効期限は{minutes}分で、1回のみ使えます。\
                  お心当たりがない場合は、このメールを破棄してください。パスワードは変更されません。"
             ),
