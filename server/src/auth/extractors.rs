@@ -37,7 +37,7 @@ impl Deref for CurrentUser {
 }
 
 impl Viewer {
-    pub fn user_id(&self) -> Option<UserId> {
+    pub fn get_user_id(&self) -> Option<UserId> {
         self.0.as_ref().map(|user| user.id)
     }
 }

@@ -44,7 +44,8 @@ pub fn load_circle_details(
     let participations = list_public_participations(connection, circle_ids, event_id)?;
     let mut circles = queries::list_circles(connection, circle_ids)?;
     circles.retain(|circle| {
-        circle.is_owned_by(viewer.user_id()) || participations.iter().any(|row| row.circle_id == circle.id)
+        circle.is_owned_by(viewer.get_user_id())
+            || participations.iter().any(|row| row.circle_id == circle.id)
     });
 
     let event_participations = if event_id.is_some() { participations.as_slice() } else { &[] };
@@ -87,7 +88,7 @@ fn load_blocks(
     circles: &[Circle],
 ) -> ApiResult<Vec<(UserId, UserId)>> {
     let owner_ids: Vec<UserId> = circles.iter().filter_map(|circle| circle.owner_user_id).collect();
-    match viewer.user_id() {
+    match viewer.get_user_id() {
         Some(user_id) if !owner_ids.is_empty() => list_blocks_between(connection, user_id, &owner_ids),
         _ => Ok(Vec::new()),
     }
@@ -100,10 +101,10 @@ fn find_application_genre(circle_id: CircleId, participations: &[PublicParticipa
 impl CircleDetail {
     /// `blocks` holds (blocker, blocked) pairs.
     fn apply_visibility_rules(&mut self, viewer: &Viewer, blocks: &[(UserId, UserId)]) {
-        if self.circle.is_owned_by(viewer.user_id()) {
+        if self.circle.is_owned_by(viewer.get_user_id()) {
             return;
         }
-        if let (Some(viewer_id), Some(owner_id)) = (viewer.user_id(), self.circle.owner_user_id) {
+        if let (Some(viewer_id), Some(owner_id)) = (viewer.get_user_id(), self.circle.owner_user_id) {
             if blocks.contains(&(viewer_id, owner_id)) {
                 self.withhold_profile();
                 self.products.clear();

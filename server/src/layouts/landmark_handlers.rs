@@ -2,7 +2,8 @@ use actix_web::{HttpResponse, delete, post, put, web};
 
 use super::definitions::LandmarkDefinition;
 use super::landmarks;
-use super::model::{LandmarkReport, LandmarksRequest, Layout, load_layout};
+use super::model::{LandmarkReport, LandmarksRequest, Layout};
+use super::queries::load_layout;
 use crate::error::ApiResult;
 use crate::idempotency::IdempotencyQuery;
 use crate::ids::{EventId, LandmarkId};

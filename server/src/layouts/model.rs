@@ -1,14 +1,11 @@
-use diesel::PgConnection;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
 
 use super::definitions::{LandmarkDefinition, MAX_LANDMARK_COUNT};
-use super::{SpaceChanges, SpaceOverlap, find_overlaps};
-use crate::error::ApiResult;
-use crate::ids::EventId;
+use super::{SpaceChanges, SpaceOverlap};
 use crate::imports::PlanDigest;
-use crate::spaces::{Landmark, Space, list_landmarks, list_spaces};
+use crate::spaces::{Landmark, Space};
 
 #[derive(Serialize, ToSchema)]
 pub struct Layout {
@@ -17,11 +14,6 @@ pub struct Layout {
     pub landmarks: Vec<Landmark>,
     /// The first 200. An overlap is a warning and does not prevent a change.
     pub overlaps: Vec<SpaceOverlap>,
-}
-
-pub fn load_layout(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Layout> {
-    let spaces = list_spaces(connection, event_id)?;
-    Ok(Layout { overlaps: find_overlaps(&spaces), spaces, landmarks: list_landmarks(connection, event_id)? })
 }
 
 #[derive(Serialize, ToSchema)]

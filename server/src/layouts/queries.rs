@@ -2,9 +2,13 @@ use diesel::prelude::*;
 use diesel::upsert::excluded;
 
 use super::definitions::SpaceDefinition;
+use super::find_overlaps;
+use super::model::Layout;
 use crate::bulk_insert::INSERT_CHUNK_SIZE;
+use crate::error::ApiResult;
 use crate::ids::{EventId, SpaceId};
 use crate::schema::{landmarks, placements, spaces};
+use crate::spaces::{list_landmarks, list_spaces};
 
 #[derive(PartialEq, Queryable, Selectable, Insertable)]
 #[diesel(table_name = spaces, treat_none_as_default_value = false)]
@@ -14,6 +18,11 @@ pub struct StoredSpace {
     pub sort_order: i32,
     #[diesel(embed)]
     pub definition: SpaceDefinition,
+}
+
+pub fn load_layout(connection: &mut PgConnection, event_id: EventId) -> ApiResult<Layout> {
+    let spaces = list_spaces(connection, event_id)?;
+    Ok(Layout { overlaps: find_overlaps(&spaces), spaces, landmarks: list_landmarks(connection, event_id)? })
 }
 
 pub fn list_stored_spaces(connection: &mut PgConnection, event_id: EventId) -> QueryResult<Vec<StoredSpace>> {

@@ -31,8 +31,8 @@ pub async fn list_circle_messages(
     let messages = state
         .database
         .read(move |connection| {
-            let circle = find_visible_circle(connection, viewer.user_id(), *circle_id)?;
-            list_visible_messages(connection, &circle, viewer.user_id(), &page)
+            let circle = find_visible_circle(connection, viewer.get_user_id(), *circle_id)?;
+            list_visible_messages(connection, &circle, viewer.get_user_id(), &page)
         })
         .await?;
     Ok(web::Json(messages))
