@@ -9,26 +9,20 @@ import { radii, spacing } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useOpenCircle } from '../../hooks/useOpenCircle';
-import { describeSpace } from '../../utils/checkText';
+import { applyBlock, describeSpace } from '../../utils/catalog/entryDisplay';
 
 function CircleRow({ event, entry, showsDay }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const openCircle = useOpenCircle(event.id);
-  const isBlocked = useBlockedCircleIds().has(entry.circleId);
+  const { cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
   const color = isBlocked ? 'textSecondary' : 'text';
   const subtitle = isBlocked ? t('common.blocked') : [entry.repName, entry.genre].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.row}>
       <PressableScale style={styles.summary} onPress={() => openCircle(entry)}>
-        <CutImage
-          url={isBlocked ? null : entry.cutUrl}
-          name={entry.name}
-          width={52}
-          event={event}
-          isDimmed={isBlocked}
-        />
+        <CutImage url={cutUrl} name={entry.name} width={52} event={event} isDimmed={isBlocked} />
         <View style={styles.text}>
           <AppText variant="subheading" color={color} numberOfLines={1}>
             {entry.name}

@@ -10,14 +10,14 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBlockedCircleIds } from '../../hooks/useBlocks';
 import { useCheckToggle } from '../../hooks/useCheckToggle';
 import { useOpenCircle } from '../../hooks/useOpenCircle';
-import { describeSpace } from '../../utils/checkText';
+import { applyBlock, describeSpace } from '../../utils/catalog/entryDisplay';
 
 /** One cut in the grid. A press opens the circle; a long press checks or unchecks it. */
 export default function CircleTile({ event, entry, width, showsDay }) {
   const { t } = useTranslation();
   const openCircle = useOpenCircle(event.id);
   const { check, toggleCheck } = useCheckToggle(event.id, entry.participationId);
-  const isBlocked = useBlockedCircleIds().has(entry.circleId);
+  const { cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
   const labelParts = [
     entry.name,
     describeSpace(entry, t),
@@ -34,13 +34,7 @@ export default function CircleTile({ event, entry, width, showsDay }) {
       onLongPress={toggleCheck}
     >
       <View>
-        <CutImage
-          url={isBlocked ? null : entry.cutUrl}
-          name={entry.name}
-          width={width}
-          event={event}
-          isDimmed={isBlocked}
-        />
+        <CutImage url={cutUrl} name={entry.name} width={width} event={event} isDimmed={isBlocked} />
         {check && <CheckFrame color={LABEL_COLORS[check.colorLabel]} />}
       </View>
       <View style={styles.caption}>

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { describeSpace, getCircleName } from '../checkText';
+import { describeSpace } from '../catalog/entryDisplay';
+import { getCircleName } from '../checkText';
 import { sumPrices } from '../shoppingTotals';
 import { listExportRows } from './exportRows';
 

@@ -1,6 +1,7 @@
 import { formatYen } from '@meguri/common/yen';
 import escapeHtml from 'escape-html';
-import { describeSpace, getCircleName } from '../checkText';
+import { describeSpace } from '../catalog/entryDisplay';
+import { getCircleName } from '../checkText';
 import { sumPrices } from '../shoppingTotals';
 import { renderMarker } from './svgElements';
 

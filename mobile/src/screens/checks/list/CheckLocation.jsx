@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import WrappingLine from '../../../components/WrappingLine';
-import { describeSpace } from '../../../utils/checkText';
+import { describeSpace } from '../../../utils/catalog/entryDisplay';
 
 /** One visit renumbers every later stop. As a context, that re-renders this line and not the rows around it. */
 export const StopNumbersContext = createContext(new Map());

@@ -17,6 +17,7 @@ import { ROW_DRAG_DELAY_MS } from '../../../constants/timeouts';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheckActions } from '../../../hooks/useCheckActions';
 import { useCircleItems } from '../../../hooks/useCircleItems';
+import { applyBlock } from '../../../utils/catalog/entryDisplay';
 import { getCircleName } from '../../../utils/checkText';
 import CheckFlags from './CheckFlags';
 import CheckLocation from './CheckLocation';
@@ -28,11 +29,11 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
   const { t } = useTranslation();
   const { event } = catalog;
   const { participationId } = check;
-  const entry = catalog.getEntry(participationId);
+  const entry = applyBlock(catalog.getEntry(participationId), useBlockedCircleIds());
   const { updateCheck, retryCheck } = useCheckActions(event.id);
   const beginDrag = useReorderableDrag();
   const hasItems = useCircleItems(event.id, participationId).length > 0;
-  const isBlocked = useBlockedCircleIds().has(entry?.circleId);
+  const isBlocked = Boolean(entry?.isBlocked);
   const isDimmed = check.visited || isBlocked || !entry;
   const color = isDimmed ? 'textSecondary' : 'text';
   const name = getCircleName(check, t);
@@ -58,13 +59,7 @@ function CheckRow({ catalog, check, showsDay, onSelect }) {
           onPress={() => onSelect(participationId)}
           onLongPress={startDrag}
         >
-          <CutImage
-            url={isBlocked ? null : entry?.cutUrl}
-            name={name}
-            width={44}
-            event={event}
-            isDimmed={isDimmed}
-          />
+          <CutImage url={entry?.cutUrl} name={name} width={44} event={event} isDimmed={isDimmed} />
           <View style={styles.text}>
             <AppText variant="subheading" color={color} numberOfLines={1}>
               {name}

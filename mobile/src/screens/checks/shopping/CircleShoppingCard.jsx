@@ -8,7 +8,8 @@ import ShoppingPanel from '../../../components/shopping/ShoppingPanel';
 import { sizes, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
-import { describeSpace, getCircleName } from '../../../utils/checkText';
+import { describeSpace } from '../../../utils/catalog/entryDisplay';
+import { getCircleName } from '../../../utils/checkText';
 import ColorDot from '../ColorDot';
 
 function CircleShoppingCard({ catalog, check, onEditItem }) {

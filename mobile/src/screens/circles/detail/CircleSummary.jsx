@@ -9,14 +9,13 @@ import CutImage from '../../../components/CutImage';
 import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
-import { describeSpace } from '../../../utils/checkText';
+import { applyBlock, describeSpace } from '../../../utils/catalog/entryDisplay';
 
 /** `viewerParams` are the route parameters that locate the cut for `SampleViewerScreen`. */
 export default function CircleSummary({ event, entry, viewerParams }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const isBlocked = useBlockedCircleIds().has(entry.circleId);
-  const cutUrl = isBlocked ? null : entry.cutUrl;
+  const { cutUrl, isBlocked } = applyBlock(entry, useBlockedCircleIds());
   const color = isBlocked ? 'textSecondary' : 'text';
   const date = formatDate(getDayDate(event, entry.day), i18n.language);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
-import { describeSpace } from '../../../utils/checkText';
+import { describeSpace } from '../../../utils/catalog/entryDisplay';
 
 /** Links to the same circle's other days, each of which has its own space, products and check. */
 export default function OtherDayLinks({ catalog, entry }) {

@@ -6,8 +6,7 @@ import PressableScale from '../../../components/PressableScale';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useOpenCircle } from '../../../hooks/useOpenCircle';
-import { describeSpace } from '../../../utils/checkText';
-import { applyBlock } from '../../../utils/map/blockedCircles';
+import { applyBlock, describeSpace } from '../../../utils/catalog/entryDisplay';
 
 const CUT_WIDTH = 60;
 

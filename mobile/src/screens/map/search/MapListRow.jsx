@@ -10,8 +10,7 @@ import WrappingLine from '../../../components/WrappingLine';
 import { spacing } from '../../../constants/theme';
 import { useBlockedCircleIds } from '../../../hooks/useBlocks';
 import { useCheck } from '../../../hooks/useChecks';
-import { describeSpace } from '../../../utils/checkText';
-import { applyBlock } from '../../../utils/map/blockedCircles';
+import { applyBlock, describeSpace } from '../../../utils/catalog/entryDisplay';
 
 const CUT_WIDTH = 36;
 
