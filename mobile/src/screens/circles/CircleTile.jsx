@@ -29,6 +29,7 @@ export default function CircleTile({ event, entry, width, showsDay }) {
   return (
     <PressableScale
       aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={t(check ? 'circles.uncheckHint' : 'circles.checkHint')}
       style={{ width }}
       onPress={() => openCircle(entry)}
       onLongPress={toggleCheck}

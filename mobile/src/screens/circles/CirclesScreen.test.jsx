@@ -163,6 +163,21 @@ test('the grid groups cuts by block', async () => {
   expect(await screen.findByText('East · Block B')).toBeOnTheScreen();
 });
 
+test.each([
+  ['星屑ランプ', 'Touch and hold to uncheck.'],
+  ['山と珈琲', 'Touch and hold to check.'],
+])('the cut of %s in the grid has the hint "%s"', async (name, expectedHint) => {
+  await renderCircles({
+    user: TEST_USER,
+    routes: { 'GET /checks': createChecksResponse([{ participationId: 1 }]) },
+  });
+
+  await pressButton('Show as grid');
+
+  const tile = await screen.findByRole('button', { name: new RegExp(`^${name},`) });
+  await waitFor(() => expect(tile).toHaveProp('accessibilityHint', expectedHint));
+});
+
 test('a star pressed while signed out is checked after signing in', async () => {
   await renderCircles({ routes: { 'POST /auth/login': { token: 'new-token', user: TEST_USER } } });
   await pressControl('checkbox', 'Check 星屑ランプ');

@@ -32,7 +32,7 @@ function getOversampledStyle(viewportSize, pageSize) {
 }
 
 /** One full-size page. Its thumbnail, usually cached already, shows while it loads. */
-export default function GalleryImage({ url, viewportSize }) {
+export default function GalleryImage({ url, label, viewportSize }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const uri = useMediaUri(url);
@@ -61,7 +61,7 @@ export default function GalleryImage({ url, viewportSize }) {
         <Image
           key={retryCount}
           accessible
-          accessibilityLabel={t('circleDetail.sample')}
+          accessibilityLabel={label}
           source={{ uri }}
           placeholder={{ uri: thumbnailUri }}
           contentFit="contain"

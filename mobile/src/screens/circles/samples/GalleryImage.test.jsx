@@ -5,7 +5,9 @@ import { useApi } from '../../../context/SessionContext';
 import GalleryImage from './GalleryImage';
 
 function renderPage() {
-  const children = <GalleryImage url="/media/page.png" viewportSize={{ width: 390, height: 600 }} />;
+  const children = (
+    <GalleryImage url="/media/page.png" label="Sample" viewportSize={{ width: 390, height: 600 }} />
+  );
   return renderDataHook(useApi, { routes: {}, children });
 }
 

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import GalleryImage from './GalleryImage';
 
 /** Pages through `imageUrls` by swipe or by button. Pinch and double tap zoom. */
-export default function ImageGallery({ imageUrls }) {
+export default function ImageGallery({ imageUrls, imageLabel }) {
   const { t } = useTranslation();
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
@@ -17,13 +17,17 @@ export default function ImageGallery({ imageUrls }) {
   const pageText = t('samples.page', { number: pageIndex + 1, total: imageUrls.length });
   useAnnouncement(imageUrls.length > 1 && pageText);
   const renderImage = useCallback(
-    (url) => <GalleryImage url={url} viewportSize={viewportSize} />,
-    [viewportSize],
+    (url) => <GalleryImage url={url} label={imageLabel} viewportSize={viewportSize} />,
+    [imageLabel, viewportSize],
   );
 
   return (
     <>
-      <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}>
+      <View
+        testID="gallery"
+        style={styles.viewport}
+        onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
+      >
         {viewportSize && (
           <Gallery
             ref={galleryRef}

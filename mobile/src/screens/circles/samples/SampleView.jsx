@@ -12,7 +12,7 @@ import ReportArtworkButton from './ReportArtworkButton';
 import VideoSample from './VideoSample';
 
 /** @param {{sample: import('./useSample').Sample}} props */
-export default function SampleView({ sample: { title, imageUrls, artwork } }) {
+export default function SampleView({ sample: { title, imageUrls, artwork, isCut } }) {
   const { t } = useTranslation();
   const { description, videoUrl } = artwork ?? {};
   const isFocused = useIsFocused();
@@ -36,7 +36,11 @@ export default function SampleView({ sample: { title, imageUrls, artwork } }) {
         <VideoSample url={videoUrl} />
       ) : (
         // The key resets the page index, which could exceed a shortened list.
-        <ImageGallery key={imageUrls.join()} imageUrls={imageUrls} />
+        <ImageGallery
+          key={imageUrls.join()}
+          imageUrls={imageUrls}
+          imageLabel={t(isCut ? 'samples.cut' : 'circleDetail.sample')}
+        />
       )}
       <View style={[styles.footer, { paddingBottom }]}>
         {Boolean(description) && (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createCatalogResponse, createChecksResponse } from '../../../../test/catalogFixtures';
 import {
   createProduct,
@@ -80,6 +80,20 @@ describe("an artwork on a circle's page", () => {
 
     expect(await screen.findByText('Page 1 of 2')).toBeVisible();
   });
+});
+
+test('an enlarged cut is labelled as a circle cut', async () => {
+  const routes = {
+    'GET /events/1/catalog': createCatalogResponse([{ name: 'Lamp', cutUrl: '/media/cut.png' }]),
+  };
+  await renderApp({ path: 'events/1/circles/1', routes });
+  await pressButton('Enlarge the cut of Lamp');
+
+  await fireEventAsync(await screen.findByTestId('gallery'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+
+  expect(await screen.findByLabelText('Circle cut')).toBeOnTheScreen();
 });
 
 describe("the user's own circle", () => {

@@ -6,16 +6,22 @@ import { useCircleDetail } from '../../../hooks/useCircleDetail';
 import { useOwnCircle } from '../../../hooks/useOwnCircle';
 import { useProducts } from '../../../hooks/useProducts';
 
-/** @typedef {{title: string, imageUrls: string[], artwork?: import('@meguri/common/schema').Artwork}} Sample */
+/**
+ * @typedef {object} Sample
+ * @property {string} title
+ * @property {string[]} imageUrls
+ * @property {import('@meguri/common/schema').Artwork} [artwork]
+ * @property {boolean} [isCut]
+ */
 
 function findById(records, recordId) {
   return records?.find(({ id }) => id === recordId);
 }
 
 /** @returns {Sample | null} `imageUrl` followed by the images of `artwork`, or null without any image. */
-function createSample({ title, imageUrl, artwork }) {
+function createSample({ title, imageUrl, artwork, isCut }) {
   const imageUrls = [...new Set([imageUrl, ...(artwork?.imageUrls ?? [])])].filter(Boolean);
-  return imageUrls.length > 0 ? { title, imageUrls, artwork } : null;
+  return imageUrls.length > 0 ? { title, imageUrls, artwork, isCut } : null;
 }
 
 function createArtworkSample(artwork) {
@@ -36,7 +42,7 @@ export function useCatalogSample({ eventId, participationId, productId, artworkI
   function getSample() {
     if (!entry || block) return null;
     if (artworkId) return detail && createArtworkSample(findById(detail.artworks, artworkId));
-    if (!productId) return createSample({ title: entry.name, imageUrl: entry.cutUrl });
+    if (!productId) return createSample({ title: entry.name, imageUrl: entry.cutUrl, isCut: true });
     if (!detail || !products) return undefined;
     // The catalog has the product's title, and `detail` its image and artwork.
     const product = findById(products, productId);
@@ -58,7 +64,7 @@ export function useOwnSample({ participationId, productId, artworkId }) {
     if (artworkId) return artworks && createArtworkSample(findById(artworks, artworkId));
     if (productId) return products && createProductSample(findById(products, productId), artworks);
     const application = applications?.find(({ participations }) => findById(participations, participationId));
-    return createSample({ title: circle?.name, imageUrl: application?.cutUrl });
+    return createSample({ title: circle?.name, imageUrl: application?.cutUrl, isCut: true });
   }
 
   return artworkId
