@@ -1,26 +1,30 @@
 import { createTextRules } from '@meguri/common/validationRules';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import FieldGroup from '../../../components/FieldGroup';
 import FormTextField from '../../../components/FormTextField';
 import Icon from '../../../components/Icon';
 import Panel from '../../../components/Panel';
+import ScrollIntoView from '../../../components/ScrollIntoView';
 import SelectField from '../../../components/SelectField';
 import { MAX_GENRE_LENGTH, MAX_NOTES_LENGTH } from '../../../constants/limits';
 import { sizes, spacing } from '../../../constants/theme';
 import { useFormField } from '../../../hooks/useFormField';
 import ChoiceCard from './ChoiceCard';
 
-/** @param {{event: import('@meguri/common/schema').Event}} props */
-export default function DetailsStep({ event }) {
+/**
+ * Each change of `validationCount` scrolls to an invalid genre or consent, which cannot take focus like a text field.
+ * @param {{event: import('@meguri/common/schema').Event, validationCount: number}} props
+ */
+export default function DetailsStep({ event, validationCount }) {
   const { t } = useTranslation();
-  const consent = useFormField('termsAccepted', { required: t('apply.consentRequired') });
 
   return (
     <>
       {event.genres.length > 0 ? (
-        <GenreSelect genres={event.genres} />
+        <GenreSelect genres={event.genres} validationCount={validationCount} />
       ) : (
         <FormTextField
           name="genre"
@@ -50,6 +54,19 @@ export default function DetailsStep({ event }) {
           </Panel>
         </FieldGroup>
       )}
+      <ConsentCheckbox validationCount={validationCount} />
+    </>
+  );
+}
+
+function ConsentCheckbox({ validationCount }) {
+  const { t } = useTranslation();
+  const consent = useFormField('termsAccepted', { required: t('apply.consentRequired') });
+  const { errors } = useFormState();
+  const isFirstError = Boolean(consent.error) && !errors.genre && !errors.notes;
+
+  return (
+    <View>
       <FieldGroup error={consent.error}>
         <ChoiceCard
           role="checkbox"
@@ -66,24 +83,28 @@ export default function DetailsStep({ event }) {
           </AppText>
         </ChoiceCard>
       </FieldGroup>
-    </>
+      {isFirstError && <ScrollIntoView key={validationCount} />}
+    </View>
   );
 }
 
-function GenreSelect({ genres }) {
+function GenreSelect({ genres, validationCount }) {
   const { t } = useTranslation();
   const validateGenre = (genre) => genres.includes(genre) || t('apply.genreRequired');
   const { value, error, setValue } = useFormField('genre', { validate: validateGenre });
 
   return (
-    <SelectField
-      label={t('apply.genre')}
-      placeholder={t('apply.chooseGenre')}
-      options={genres.map((genre) => ({ value: genre, label: genre }))}
-      value={value}
-      error={error}
-      onChange={setValue}
-    />
+    <View>
+      {Boolean(error) && <ScrollIntoView key={validationCount} />}
+      <SelectField
+        label={t('apply.genre')}
+        placeholder={t('apply.chooseGenre')}
+        options={genres.map((genre) => ({ value: genre, label: genre }))}
+        value={value}
+        error={error}
+        onChange={setValue}
+      />
+    </View>
   );
 }
 

@@ -52,7 +52,7 @@ export default function DraftSteps({ event, circle, application, pastApplication
             )}
             {stepName === 'space' && <SpaceStep event={event} />}
             {stepName === 'cut' && <CutStep event={event} uploader={cutUploader} />}
-            {stepName === 'details' && <DetailsStep event={event} />}
+            {stepName === 'details' && <DetailsStep event={event} validationCount={draft.validationCount} />}
             {stepName === 'review' && (
               <ReviewStep
                 event={event}

@@ -33,6 +33,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     if (!applicationId) setStepIndex(0);
   });
   const [invalidStepIndex, setInvalidStepIndex] = useState(null);
+  const [validationCount, setValidationCount] = useState(0);
   const { errors } = form.formState;
 
   const changes = pickChangedFields(useWatch({ control: form.control }), savedValues);
@@ -73,6 +74,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     const { fieldNames } = DRAFT_STEPS[stepIndex];
     const isValid = await form.trigger(fieldNames, { shouldFocus: true });
     setInvalidStepIndex(isValid ? null : stepIndex);
+    setValidationCount((count) => count + 1);
     if (!isValid) return;
 
     Keyboard.dismiss();
@@ -95,6 +97,7 @@ export function useDraftForm({ event, circle, application, storedDraft }) {
     form,
     stepIndex,
     cutUploader,
+    validationCount,
     hasContent: Boolean(application) || hasChanges,
     isUnsaved: hasChanges && hasWriteFailed,
     isUploading: cutUploader.isPicking || cutUploader.uploads.some(({ error }) => !error),
