@@ -27,6 +27,7 @@ export const TONES = {
   neutral: { background: 'fill', foreground: 'textSecondary' },
   warning: { background: 'warningTint', foreground: 'warning' },
   danger: { background: 'dangerTint', foreground: 'danger' },
+  onGreen: { background: 'onImage', foreground: 'actionOnImage' },
 };
 
 /** The opacity of a dimmed image, and of a tile whose action is pending or unavailable. */

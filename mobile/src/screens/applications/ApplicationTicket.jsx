@@ -24,7 +24,7 @@ export default function ApplicationTicket({ application }) {
   return (
     <View style={styles.ticket}>
       <View style={[styles.header, isInactive && styles.inactiveHeader]}>
-        <StageBadge application={application} style={styles.badge} />
+        <StageBadge application={application} isOnGreen={!isInactive} style={styles.badge} />
         <AppText role="heading" variant="title" color={headerColor}>
           {event.name}
         </AppText>

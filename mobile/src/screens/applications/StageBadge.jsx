@@ -13,12 +13,14 @@ const TONE_BY_STAGE = {
   cancelled: 'neutral',
 };
 
-export default function StageBadge({ application, style }) {
+/** With `isOnGreen`, a success badge is white, because its own tint is green too. */
+export default function StageBadge({ application, isOnGreen = false, style }) {
   const { t } = useTranslation();
   const stage = getApplicationStage(application);
+  const tone = TONE_BY_STAGE[stage];
   return (
     <Badge
-      tone={TONE_BY_STAGE[stage]}
+      tone={isOnGreen && tone === 'success' ? 'onGreen' : tone}
       label={t(`applications.stages.${stage}`)}
       numberOfLines={2}
       style={style}
