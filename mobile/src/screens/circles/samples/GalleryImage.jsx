@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import Notice from '../../../components/Notice';
 import Spinner from '../../../components/Spinner';
-import { spacing } from '../../../constants/theme';
+import { radii, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { useImageRetry } from '../../../hooks/useImageRetry';
 import { useMediaUri } from '../../../hooks/useMediaUri';
@@ -73,7 +73,9 @@ export default function GalleryImage({ url, label, viewportSize }) {
         />
       </View>
       {hasFailed && <Notice icon="wifi-off" message={t('samples.imageFailed')} />}
-      {!hasFailed && !aspectRatio && <Spinner size="large" />}
+      {!hasFailed && !aspectRatio && (
+        <Spinner size="large" style={[styles.spinner, { backgroundColor: colors.imageBadge }]} />
+      )}
     </View>
   );
 }
@@ -82,4 +84,6 @@ const styles = StyleSheet.create({
   page: { justifyContent: 'center', padding: spacing.lg },
   // Transparent line art would be invisible on the dark screen. The inset keeps rounding from exposing a white edge.
   background: { position: 'absolute', inset: 1 },
+  // The disc separates the spinner from the thumbnail behind it.
+  spinner: { alignSelf: 'center', padding: spacing.md, borderRadius: radii.full },
 });
