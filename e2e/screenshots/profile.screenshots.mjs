@@ -147,6 +147,23 @@ test('product list', async ({ server, openApp, captureScreen, locale }) => {
   await captureScreen('product-list-empty');
 });
 
+test('products that are copied slowly', async ({ server, openApp, captureScreen, locale }) => {
+  const t = createTranslator(locale);
+  const page = await openApp({
+    account: await server.signIn(TEST_LOGINS.representative),
+    path: '/my-circle',
+  });
+  await openProductList(page, t);
+  await getButton(page, t('productList.copy')).click();
+  await page.route(`${server.url}/participations/*/products`, () => {});
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('productList.count', { count: 4 }) })
+    .click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('product-list-copying');
+});
+
 test('the longest profile and product text', async ({ server, openApp, captureScreen, locale }) => {
   const t = createTranslator(locale);
   const account = await server.signIn(TEST_LOGINS.representative);
