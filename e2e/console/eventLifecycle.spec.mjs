@@ -96,7 +96,7 @@ test('an event made in the back office shows its placed circle on the phone’s 
     await clickSpace(page, '02b');
     await expect(page.getByText('月夜工房 is at East A-02ab')).toBeVisible();
     await getButton(page, 'Publish placements').click();
-    await expect(getCount(page, 'Circles emailed')).toHaveText('1');
+    await expect(getCount(page, 'Circle emailed')).toHaveText('1');
     await submitDialog(page, 'Publish and email');
   });
 

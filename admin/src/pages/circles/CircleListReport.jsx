@@ -37,10 +37,10 @@ export default function CircleListReport({ report, hasEncoding, renamedIds, onRe
     <>
       <CountList
         items={[
-          { label: t('circles.added'), count: report.addedCount },
-          { label: t('circles.updated'), count: report.updatedCount },
-          { label: t('circles.unchanged'), count: report.unchangedCount },
-          { label: t('circles.statuses.withdrawn'), count: report.withdrawals.length, isWarning: true },
+          { labelKey: 'circles.added', count: report.addedCount },
+          { labelKey: 'circles.updated', count: report.updatedCount },
+          { labelKey: 'circles.unchanged', count: report.unchangedCount },
+          { labelKey: 'circles.statuses.withdrawn', count: report.withdrawals.length, isWarning: true },
         ]}
       />
       <Notice>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import CountList from '../../components/CountList';
 import ImportDialog from '../../components/dialogs/ImportDialog';
 import { useCurrentEvent } from '../../hooks/useEvents';
@@ -7,7 +6,6 @@ import { importLandmarks } from '../../services/layouts';
 import LayoutPreview from './LayoutPreview';
 
 export default function LandmarkImportDialog({ onClose }) {
-  const { t } = useTranslation();
   const event = useCurrentEvent();
   const [upload, setUpload] = useState(null);
   return (
@@ -18,7 +16,7 @@ export default function LandmarkImportDialog({ onClose }) {
       sendRequest={(api, params) => importLandmarks(api, event.id, upload, params)}
       renderReport={(layout) => (
         <>
-          <CountList items={[{ label: t('landmarks.title'), count: layout.landmarks.length }]} />
+          <CountList items={[{ labelKey: 'landmarks.imported', count: layout.landmarks.length }]} />
           <LayoutPreview layout={layout} />
         </>
       )}

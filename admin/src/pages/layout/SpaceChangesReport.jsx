@@ -15,9 +15,9 @@ export default function SpaceChangesReport({ changes }) {
     <>
       <CountList
         items={[
-          { label: t('layout.addedSpaces'), count: changes.addedCount },
-          { label: t('layout.movedSpaces'), count: changes.movedCount },
-          { label: t('layout.removedSpaces'), count: changes.removedCount, isWarning: true },
+          { labelKey: 'layout.addedSpaces', count: changes.addedCount },
+          { labelKey: 'layout.movedSpaces', count: changes.movedCount },
+          { labelKey: 'layout.removedSpaces', count: changes.removedCount, isWarning: true },
         ]}
       />
       <ParticipationPreviewTable

@@ -21,12 +21,13 @@ function StatementReport({ report }) {
       <CountList
         items={[
           {
-            label: t('deposits.confirmedAmount', { amount: formatYen(report.confirmedYen) }),
+            labelKey: 'deposits.confirmedAmount',
+            labelValues: { amount: formatYen(report.confirmedYen) },
             count: report.confirmedCount,
           },
-          { label: t('deposits.statuses.review'), count: report.reviewCount, isWarning: true },
-          { label: t('deposits.duplicates'), count: report.duplicateCount },
-          { label: t('deposits.skipped'), count: report.skippedCount },
+          { labelKey: 'deposits.statuses.review', count: report.reviewCount, isWarning: true },
+          { labelKey: 'deposits.duplicates', count: report.duplicateCount },
+          { labelKey: 'deposits.skipped', count: report.skippedCount },
         ]}
       />
       <PreviewTable

@@ -9,8 +9,8 @@ export default function PlacementReport({ report: { changedPlacements, unplacedC
     <>
       <CountList
         items={[
-          { label: t('placement.changed'), count: changedPlacements.length },
-          { label: t('placement.leftUnplaced'), count: unplacedCount, isWarning: true },
+          { labelKey: 'placement.changed', count: changedPlacements.length },
+          { labelKey: 'placement.leftUnplaced', count: unplacedCount, isWarning: true },
         ]}
       />
       <ParticipationPreviewTable label={t('placement.newSpaces')} participations={changedPlacements} />

@@ -18,9 +18,9 @@ export default function PublicationDialog({ onClose }) {
       <>
         <CountList
           items={[
-            { label: t('placement.enteringCatalog'), count: report.publishedCount },
-            { label: t('placement.mailed'), count: report.mailedCircleCount },
-            { label: t('placement.leftUnplaced'), count: report.unplacedCount, isWarning: true },
+            { labelKey: 'placement.enteringCatalog', count: report.publishedCount },
+            { labelKey: 'placement.mailed', count: report.mailedCircleCount },
+            { labelKey: 'placement.leftUnplaced', count: report.unplacedCount, isWarning: true },
           ]}
         />
         {report.unplacedCount > 0 && (
