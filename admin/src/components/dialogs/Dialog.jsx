@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { XIcon } from 'lucide-react';
-import { useId, useLayoutEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../IconButton';
@@ -9,9 +9,21 @@ import { moveToastsToTop } from '../Toasts';
 
 const SIZE_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-4xl', wide: 'max-w-6xl' };
 
+/** Returns the mounted dialogs, oldest first. */
+function listDialogs() {
+  return [...document.querySelectorAll('dialog')];
+}
+
+/** Returns whether Escape would cancel an IME composition, clear a search field, or close a popover or a select. */
+function isEscapeForControl({ isComposing, target }) {
+  const hasSearchText = target.type === 'search' && target.value !== '';
+  // `:is` ignores a selector that the browser does not support.
+  return isComposing || hasSearchText || document.querySelector(':is(:popover-open, select:open)') !== null;
+}
+
 /** Reopens all mounted dialogs, oldest first, because `showModal` puts a dialog above those that are open. */
 function reopenDialogs() {
-  const dialogs = [...document.querySelectorAll('dialog')];
+  const dialogs = listDialogs();
   for (const dialog of dialogs.toReversed()) dialog.close();
   for (const dialog of dialogs) dialog.showModal();
   moveToastsToTop();
@@ -40,14 +52,31 @@ export default function Dialog({ title, description, size = 'medium', footer, is
     };
   }, []);
 
-  function handleCancel(cancelEvent) {
-    // A nested dialog and a dismissed file picker also send `cancel` here.
-    if (cancelEvent.target !== dialogRef.current) return;
-    cancelEvent.preventDefault();
-    if (!isBusy) onClose?.();
+  // One event can reach several dialogs, and closing a lower one would discard the text of those above it.
+  function dismissIfTopmost(closeEvent) {
+    if (dialogRef.current !== listDialogs().at(-1)) return;
+    closeEvent.preventDefault();
+    if (!isBusy && !closeEvent.repeat) onClose?.();
   }
 
-  // Browsers ignore `preventDefault` on a repeated Escape, which would hide a dialog that is still mounted.
+  // A prevented `keydown` sends no `cancel`, which cannot be prevented twice in a row.
+  const handleKeyDown = useEffectEvent((keyEvent) => {
+    if (keyEvent.key !== 'Escape' || keyEvent.defaultPrevented || isEscapeForControl(keyEvent)) return;
+    dismissIfTopmost(keyEvent);
+  });
+
+  // The focus is outside the dialog after its focused control was removed.
+  useEffect(() => {
+    document.addEventListener('keydown', handleKeyDown);
+    return () => document.removeEventListener('keydown', handleKeyDown);
+  }, []);
+
+  // Android's Back gesture sends `cancel`. So do a nested dialog and a dismissed file picker.
+  function handleCancel(cancelEvent) {
+    if (cancelEvent.target === dialogRef.current) dismissIfTopmost(cancelEvent);
+  }
+
+  // Browsers ignore `preventDefault` on a repeated `cancel`, which would hide a dialog that is still mounted.
   function handleClose() {
     if (dialogRef.current?.open === false) reopenDialogs();
   }
