@@ -72,6 +72,30 @@ test('a confirmed rename keeps the circle’s ID', async ({ server, page, event 
   expect(circle.name).toBe('山と紅茶');
 });
 
+test.describe('a renamed circle of two days', () => {
+  async function previewRename(page, fileRows) {
+    await previewImport(page, 'Import circle list', createCsvFile(['name,day,space_code', ...fileRows]));
+    await page.getByRole('checkbox', { name: 'Same circle' }).first().check();
+  }
+
+  test.beforeEach(async ({ server }) => {
+    await server.importEvent({ circles: [{ name: '山と珈琲', day: '1, 2', space_code: 'B-03ab' }] });
+  });
+
+  test('needs one confirmation if the file lists its days together', async ({ page }) => {
+    await previewRename(page, ['山と紅茶,"1, 2",B-03ab']);
+
+    await expect(page.getByRole('row', { name: '山と紅茶 Day 2' })).toContainText('Kept with its other day');
+  });
+
+  test('needs a confirmation for each day if the file splits it', async ({ page }) => {
+    await previewRename(page, ['山と紅茶,1,B-03ab', '海と紅茶,2,B-03ab']);
+
+    await expect(getCount(page, 'Withdrawn')).toHaveText('1');
+    await expect(page.getByRole('row', { name: '海と紅茶 Day 2' }).getByRole('checkbox')).not.toBeChecked();
+  });
+});
+
 test('a Shift_JIS file is read after switching the encoding', async ({ page }) => {
   const buffer = Buffer.concat([Buffer.from('name\r\n'), SAKURA_IN_SHIFT_JIS]);
   await previewImport(page, 'Import circle list', { name: 'circles.csv', mimeType: 'text/csv', buffer });

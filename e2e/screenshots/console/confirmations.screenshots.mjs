@@ -35,6 +35,19 @@ test('a renamed circle', async ({ server, steps }) => {
   await steps.capturePage('circle-import-rename');
 });
 
+test('a renamed circle of two days', async ({ server, page, steps }) => {
+  const event = await server.importEvent({
+    event: { name: 'Winter Zine Market' },
+    circles: [{ name: '山と珈琲', day: '1, 2', space_code: 'B-03ab' }],
+  });
+  await steps.openAs(TEST_LOGINS.administrator, `/events/${event.id}/circles`);
+  await steps.pressButton('circles.import');
+  await steps.chooseFile(['name,day,space_code', '山と紅茶,"1, 2",B-03ab'], 'circles.csv');
+  await page.getByLabel(steps.t('circles.sameCircle')).first().check();
+  await expect(page.getByText(steps.t('circles.keptWithOtherDay'))).toBeVisible();
+  await steps.capturePage('circle-import-rename-two-days');
+});
+
 test('a cleared placement', async ({ server, steps }) => {
   const event = await server.importEvent({ event: { name: 'Winter Zine Market' } });
   await steps.openAs(TEST_LOGINS.administrator, `/events/${event.id}/circles`);

@@ -17,13 +17,15 @@ export default function CircleImportDialog({ onClose }) {
     setRenamedIds([]);
   }
 
-  function sendRequest(api, params, isConfirmed) {
+  async function sendRequest(api, params, isConfirmed) {
     const confirmedRenames = renamedIds.join(',') || undefined;
-    return importCircles(api, event.id, upload, {
+    const report = await importCircles(api, event.id, upload, {
       ...params,
       allowWithdrawals: isConfirmed,
       confirmedRenames,
     });
+    // A report stays on screen while the next one loads, so it can be older than `renamedIds`.
+    return { ...report, sentRenamedIds: renamedIds };
   }
 
   function getConfirmation({ withdrawals, clearedPlacements }) {

@@ -7,7 +7,11 @@ import PreviewTable from '../../components/PreviewTable';
 import SpaceCode from '../../components/SpaceCode';
 import { useFormat } from '../../hooks/useFormat';
 
-/** @param {{report: import('@meguri/common/schema').CircleListReport, renamedIds: number[]}} props */
+/**
+ * @param {object} props
+ * @param {import('@meguri/common/schema').CircleListReport & {sentRenamedIds: number[]}} props.report
+ * @param {number[]} props.renamedIds
+ */
 export default function CircleListReport({ report, hasEncoding, renamedIds, onRenamedIdsChange }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -17,19 +21,30 @@ export default function CircleListReport({ report, hasEncoding, renamedIds, onRe
     onRenamedIdsChange(renamedIds.includes(participationId) ? otherIds : [...otherIds, participationId]);
   }
 
+  // The server extends a confirmed rename to the circle's other days, which then leave `withdrawals`.
+  function isKeptWithOtherDay(participationId) {
+    const isWithdrawn = report.withdrawals.some(
+      (withdrawal) => withdrawal.participationId === participationId,
+    );
+    return !isWithdrawn && !report.sentRenamedIds.includes(participationId);
+  }
+
   const renameColumns = [
     { header: t('circles.previousName'), canWrap: true, renderCell: ({ previous }) => previous.circleName },
     { header: t('circles.newName'), canWrap: true, renderCell: ({ newName }) => newName },
     { header: t('common.day'), renderCell: ({ previous }) => formatDay(previous.day) },
     { header: t('common.space'), renderCell: ({ previous }) => <SpaceCode code={previous.spaceCode} /> },
     {
-      renderCell: ({ previous: { participationId } }) => (
-        <Checkbox
-          label={t('circles.sameCircle')}
-          checked={renamedIds.includes(participationId)}
-          onChange={() => toggleRename(participationId)}
-        />
-      ),
+      renderCell: ({ previous: { participationId } }) =>
+        isKeptWithOtherDay(participationId) ? (
+          <p className="py-1.5 text-left text-text-secondary">{t('circles.keptWithOtherDay')}</p>
+        ) : (
+          <Checkbox
+            label={t('circles.sameCircle')}
+            checked={renamedIds.includes(participationId)}
+            onChange={() => toggleRename(participationId)}
+          />
+        ),
     },
   ];
 
