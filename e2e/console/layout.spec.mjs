@@ -68,6 +68,19 @@ test('overlapping spaces are reported before the import', async ({ page }) => {
   await expect(getTopDialog(page).getByText('West C-01a / West C-01b')).toBeVisible();
 });
 
+test('the zoom buttons stay in view below the list of overlaps', async ({ page }) => {
+  await previewImport(
+    page,
+    'Import layout',
+    createCsvFile([HEADER, 'West,C,1,a,0,0,90,45', 'West,C,1,b,30,0,90,45']),
+  );
+
+  await submitDialog(page, 'Import');
+
+  await expect(page.getByText('West C-01a / West C-01b')).toBeVisible();
+  await expect(getButton(page, 'Zoom in')).toBeInViewport({ ratio: 1 });
+});
+
 test('a file with 210 overlaps says that the list is limited', async ({ page }) => {
   const rows = Array.from({ length: 21 }, (_, index) => `West,C,${index},a,0,0,90,45`);
 

@@ -12,10 +12,10 @@ export default function HallEditor({ layout }) {
   const selection = useLayoutSelection(layout);
   const { hall, hallLayout } = selection;
   return (
-    <>
-      <OverlapNotice overlaps={layout.overlaps} />
-      <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[minmax(0,1fr)_20rem]">
-        <LayoutMap layout={layout} selection={selection} className="h-[max(24rem,calc(100dvh-15rem))]">
+    <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[minmax(0,1fr)_20rem]">
+      <div className="flex min-h-[calc(100dvh-11rem)] flex-col gap-4">
+        <OverlapNotice overlaps={layout.overlaps} />
+        <LayoutMap layout={layout} selection={selection} className="min-h-96 grow">
           <DialogButton
             icon={Trash2Icon}
             label={t('layout.removeHall')}
@@ -23,8 +23,8 @@ export default function HallEditor({ layout }) {
             key={hall}
           />
         </LayoutMap>
-        {hallLayout.spaces.length > 0 && <LandmarksCard key={hall} hallLayout={hallLayout} />}
       </div>
-    </>
+      {hallLayout.spaces.length > 0 && <LandmarksCard key={hall} hallLayout={hallLayout} />}
+    </div>
   );
 }

@@ -11,7 +11,7 @@ export default function LayoutMap({ layout, selection, className, children }) {
   const differsByDay = layout.spaces.some((space) => space.day !== null);
 
   return (
-    <div className="card overflow-hidden">
+    <div className="card flex grow flex-col overflow-hidden">
       <div className="toolbar py-3">
         <HallSelect halls={halls} hall={hall} onChange={selectHall} />
         {differsByDay && <DayFilter isRequired value={day} onChange={(value) => selectDay(Number(value))} />}
