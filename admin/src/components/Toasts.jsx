@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Toaster } from 'sonner';
@@ -15,6 +15,14 @@ const TOAST_OPTIONS = {
 
 const container = document.createElement('div');
 
+/** Tailwind's `lg` breakpoint, from which the sidebar replaces the top bar and the page's title is at the top. */
+const sidebarQuery = window.matchMedia('(width >= 64rem)');
+
+function subscribeToSidebarQuery(listener) {
+  sidebarQuery.addEventListener('change', listener);
+  return () => sidebarQuery.removeEventListener('change', listener);
+}
+
 /** Moves the toasts into the top dialog, else the page: a modal dialog covers and disables all that is outside it. */
 export function moveToastsToTop() {
   const topDialog = [...document.querySelectorAll('dialog[open]')].at(-1);
@@ -23,10 +31,12 @@ export function moveToastsToTop() {
 
 export default function Toasts() {
   const { t } = useTranslation();
+  const hasSidebar = useSyncExternalStore(subscribeToSidebarQuery, () => sidebarQuery.matches);
   useLayoutEffect(moveToastsToTop, []);
   return createPortal(
     <Toaster
-      position="top-center"
+      position={hasSidebar ? 'bottom-left' : 'top-center'}
+      offset="1rem"
       toastOptions={TOAST_OPTIONS}
       containerAriaLabel={t('common.notifications')}
     />,
