@@ -8,7 +8,7 @@ import ScrollArea from './ScrollArea';
  * @property {(row: object) => import('react').ReactNode} renderCell
  * @property {boolean} [canWrap] For free text. Other cells stay on one line.
  * @property {boolean} [isNumeric]
- * @property {boolean} [isNarrow]
+ * @property {boolean} [isNarrow] For a first column of checkboxes. The other cells wrap beside it.
  */
 
 const ROW_CLASSES = 'flex-wrap items-center gap-x-4 gap-y-2 max-sm:flex max-sm:px-4 max-sm:py-3';
@@ -18,7 +18,7 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
     'sm:px-3 sm:py-2.5 sm:first:pl-4 sm:last:pr-4',
     isNumeric || !header ? 'text-right' : 'text-left',
     !header && 'ml-auto',
-    isNarrow && 'max-sm:empty:hidden sm:w-0 sm:pr-0',
+    isNarrow && 'max-sm:-ml-8.5 max-sm:w-4.5 sm:w-0 sm:pr-0',
   );
 }
 
@@ -29,11 +29,12 @@ function getCellClasses({ header, isNumeric, isNarrow }) {
  */
 export default function Table({ label, columns, rows }) {
   const { t } = useTranslation();
+  const rowClasses = clsx(ROW_CLASSES, columns[0].isNarrow && 'max-sm:pl-12.5');
   return (
     <ScrollArea label={label}>
       <table aria-label={label} className="w-full">
         <thead className="caption border-b bg-fill max-sm:not-has-[input]:sr-only">
-          <tr className={ROW_CLASSES}>
+          <tr className={rowClasses}>
             {columns.map((column, columnIndex) => (
               <th
                 key={columnIndex}
@@ -52,7 +53,7 @@ export default function Table({ label, columns, rows }) {
           {rows.map((row, rowIndex) => (
             <tr
               key={row.id ?? rowIndex}
-              className={clsx(ROW_CLASSES, 'not-first:border-t hover:bg-fill/60 has-checked:bg-tint/40')}
+              className={clsx(rowClasses, 'not-first:border-t hover:bg-fill/60 has-checked:bg-tint/40')}
             >
               {columns.map((column, columnIndex) => (
                 <td

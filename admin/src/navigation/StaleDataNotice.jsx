@@ -31,9 +31,9 @@ export default function StaleDataNotice() {
   if (!hasStaleData) return null;
 
   return (
-    <div className="sticky top-17 z-10 mb-6 lg:top-4">
+    <div className="sticky top-14 z-10 -mt-4 mb-6 rounded-b-xl bg-page pt-4 lg:top-0">
       <Notice tone="warning">
-        <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <div className="flex items-center justify-between gap-3">
           {t('common.refreshFailed')}
           <Button
             isSmall
