@@ -163,6 +163,15 @@ test('a file places the circles that it names', async ({ page, fetchSpaceCodes }
   expect(await fetchSpaceCodes()).toEqual({ 星屑ランプ: 'East A-01a', 月夜工房: 'East A-04ab' });
 });
 
+test('an import resets the space code of the selected circle', async ({ page }) => {
+  await page.getByRole('button', { name: '月夜工房' }).click();
+  await previewImport(page, 'Import file', createCsvFile(['name,space_code', '月夜工房,A-04']));
+
+  await submitDialog(page, 'Import');
+
+  await expect(page.getByLabel('Space code')).toHaveValue('East A-04ab');
+});
+
 test('the map shows the block of each space when it zooms to a circle', async ({ page }) => {
   await page.getByRole('radio', { name: 'All' }).check();
 
