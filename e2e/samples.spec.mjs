@@ -1,7 +1,17 @@
 import { readFile } from 'node:fs/promises';
+import { refreshUntilVisible } from './support/appState.mjs';
 import { createImageFile, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { startPinch } from './support/gestures.mjs';
+import { measureStableBox, startPinch } from './support/gestures.mjs';
+
+/** Makes later responses with the circle's details carry `title` as the artwork's title. */
+function renameArtwork(page, title) {
+  return page.route(/\/circles\/\d+(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const detail = await response.json();
+    await route.fulfill({ response, json: { ...detail, artworks: [{ ...detail.artworks[0], title }] } });
+  });
+}
 
 test.beforeEach(async ({ server, openApp }) => {
   const event = await server.importEvent();
@@ -40,6 +50,18 @@ test('a pinch enlarges a sample page', async ({ page }) => {
 
   const image = page.getByRole('img', { name: 'Sample' }).first();
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(780);
+});
+
+test('a sample page stays enlarged when its artwork is refreshed', async ({ page }) => {
+  const image = page.getByRole('img', { name: 'Sample' }).first();
+  const endTouch = await startPinch(page, { x: 195, y: 400 }, 200);
+  await endTouch();
+  await measureStableBox(image);
+
+  await renameArtwork(page, '新装版');
+  await refreshUntilVisible(page.getByRole('heading', { name: '新装版' }));
+
+  expect((await measureStableBox(image)).width).toBeGreaterThan(780);
 });
 
 test('a video sample plays', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
@@ -8,9 +8,13 @@ import { spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import GalleryImage from './GalleryImage';
 
-/** Pages through `imageUrls` by swipe or by button. Pinch and double tap zoom. */
-export default function ImageGallery({ imageUrls, imageLabel }) {
+// Each render of `Gallery` resets its zoom and cancels a page turn, so its props must keep their identity.
+const MemoizedGallery = memo(Gallery);
+
+/** Pages through images by swipe or by button. Pinch and double tap zoom. Another list needs another `key`. */
+export default function ImageGallery({ initialImageUrls, imageLabel }) {
   const { t } = useTranslation();
+  const [imageUrls] = useState(initialImageUrls);
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewportSize, setViewportSize] = useState(null);
@@ -29,7 +33,7 @@ export default function ImageGallery({ imageUrls, imageLabel }) {
         onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
       >
         {viewportSize && (
-          <Gallery
+          <MemoizedGallery
             ref={galleryRef}
             data={imageUrls}
             renderItem={renderImage}

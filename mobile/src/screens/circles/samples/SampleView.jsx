@@ -35,10 +35,9 @@ export default function SampleView({ sample: { title, imageUrls, artwork, isCut 
       {isVideoShown ? (
         <VideoSample url={videoUrl} />
       ) : (
-        // The key resets the page index, which could exceed a shortened list.
         <ImageGallery
           key={imageUrls.join()}
-          imageUrls={imageUrls}
+          initialImageUrls={imageUrls}
           imageLabel={t(isCut ? 'samples.cut' : 'circleDetail.sample')}
         />
       )}
