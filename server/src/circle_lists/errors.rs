@@ -8,6 +8,30 @@ pub fn describe_differing_detail(first_row_number: usize) -> LocalizedText {
     )
 }
 
+pub fn describe_ambiguous_name(label: &str) -> LocalizedText {
+    LocalizedText::new(
+        format!(
+            "The column \"{label}\" could hold people's names, because another column seems to name the circles. \
+             Rename the column of the circles' names \"circle_name\"."
+        ),
+        format!(
+            "サークル名らしい列がほかにあるため、「{label}」列は人名の可能性があります。サークル名の列の見出しを「サークル名」に変更してください。"
+        ),
+    )
+}
+
+pub fn describe_real_name_reading(label: &str) -> LocalizedText {
+    LocalizedText::new(
+        format!(
+            "The column \"{label}\" could hold the readings of real names, which would be published with the pen \
+             names. Delete it, or rename it \"pen_name_kana\" if it holds the pen names' readings."
+        ),
+        format!(
+            "「{label}」列は本名の読みの可能性があり、ペンネームとともに公開されます。列を削除するか、ペンネームの読みの場合は見出しを「ペンネームの読み」に変更してください。"
+        ),
+    )
+}
+
 pub fn describe_ambiguous_reading(label: &str) -> LocalizedText {
     LocalizedText::new(
         format!(

@@ -7,6 +7,7 @@ mod file;
 mod handlers;
 mod import;
 mod matching;
+mod private_columns;
 mod queries;
 mod reuse;
 

@@ -15,7 +15,7 @@ const REQUIREMENT_MARKERS: [&str; 6] = ["(required)", "(optional)", "必須", "�
 /// Decides between columns that share a label. A header is refused if it has such labels and none is accepted.
 #[derive(Clone, Copy, Debug)]
 pub struct LabelFilter {
-    /// Takes the keys of a header's labels and the indexes of a matching label. Returns the indexes that it accepts.
+    /// Takes the keys of a header's labels and the indexes (at least one) of a matching label. Returns the indexes that it accepts.
     pub filter_indexes: fn(&[String], Vec<usize>) -> Vec<usize>,
     pub describe_rejected_label: fn(&str) -> LocalizedText,
 }
@@ -127,13 +127,15 @@ impl Header {
         let mut missing_columns = Vec::new();
         for column in columns {
             match column.find_indexes(&label_keys)[..] {
-                [] if column.is_required => missing_columns.push(column),
                 [] => {
                     if let Some(label_filter) = column.label_filter
                         && let Some(index) = column.match_labels(&label_keys).flatten().next()
                     {
                         let reason = (label_filter.describe_rejected_label)(&self.labels[index]);
                         return Err(FileError::in_row(self.row_number, reason));
+                    }
+                    if column.is_required {
+                        missing_columns.push(column);
                     }
                 }
                 [index] => {

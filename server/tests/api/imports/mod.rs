@@ -5,6 +5,6 @@ mod command;
 mod halls;
 mod landmarks;
 mod layouts;
-mod readings;
+mod private_columns;
 mod reimports;
 mod stale_previews;
