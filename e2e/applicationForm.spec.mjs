@@ -59,6 +59,41 @@ test('the review of a single space for two days shows ¥14,000', async ({ server
   await expect(page.getByLabel('Fee: ¥14,000')).toContainText('¥14,000');
 });
 
+test.describe('in a short window, Next scrolls to', () => {
+  test.use({ viewport: { width: 320, height: 480 } });
+
+  async function openDetailsStep({ server, openApp }, circleFields) {
+    const event = await server.importEvent({ event: OPEN_APPLICATIONS });
+    const account = await createRepresentative(server, circleFields);
+    const page = await openApp({ account, path: `/events/${event.id}/apply` });
+    await advanceToCutStep(page);
+    await pickFiles(getButton(page, 'From Files'), await createImageFile());
+    await expect(page.getByText('Cut added')).toBeVisible();
+    await getButton(page, 'Next: genre').click();
+    return page;
+  }
+
+  test('a missing consent', async ({ server, openApp }) => {
+    const page = await openDetailsStep({ server, openApp });
+
+    await getButton(page, 'Next: review').click();
+
+    await expect(getVisibleText(page, 'Agree to the event’s terms to apply.')).toBeInViewport();
+  });
+
+  test('a missing genre, also at the second press', async ({ server, openApp }) => {
+    const page = await openDetailsStep({ server, openApp }, { genre: '' });
+    const genreButton = page.getByRole('button', { name: /^Genre at this event/ });
+    await getButton(page, 'Next: review').click();
+    await page.getByRole('checkbox').check();
+    await expect(genreButton).not.toBeInViewport();
+
+    await getButton(page, 'Next: review').click();
+
+    await expect(genreButton).toBeInViewport();
+  });
+});
+
 test('"Copy from past application" fills in the snapshot, not the profile', async ({ server, openApp }) => {
   const account = await createRepresentative(server);
   const pastEvent = await server.importEvent({ event: { ...OPEN_APPLICATIONS, name: 'Winter Market' } });
