@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { refreshUntilVisible } from './support/appState.mjs';
 import { checkCircles } from './support/builders.mjs';
 import { getButton } from './support/controls.mjs';
 import { downloadFile } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { dragRow } from './support/gestures.mjs';
+import { dragRow, startRowDrag } from './support/gestures.mjs';
 
 const RED_RED_BLUE = [
   { name: '星屑ランプ' },
@@ -71,6 +72,38 @@ test('a drag in Route order reaches the server', async ({ server, openApp }) => 
   await expect
     .poll(() => listSyncedNames(account, event))
     .toEqual(['さくら堂書房', '星屑ランプ', '山と珈琲']);
+});
+
+test.describe('after another phone unchecks a circle during a drag', () => {
+  async function startInterruptedDrag(fixtures, name, targetName) {
+    const checks = SCATTERED_CIRCLES.map((circle) => ({ name: circle.name }));
+    const { page, account, event } = await openMyChecks(fixtures, checks, SCATTERED_CIRCLES);
+    const dropRow = await startRowDrag(getDragHandle(page, name), getDragHandle(page, targetName));
+    await checkCircles(account, event, [{ name: 'Birch', checked: false }]);
+    await refreshUntilVisible(page.getByRole('group', { name: 'Visited: 0 / 3' }));
+    return { page, account, event, dropRow };
+  }
+
+  for (const [name, expectedNames] of [
+    ['Cedar', ['Cedar', 'Alder', 'Maple']],
+    ['Maple', ['Maple', 'Alder', 'Cedar']],
+  ]) {
+    test(`the drop moves ${name}`, async ({ server, openApp }) => {
+      const { account, event, dropRow } = await startInterruptedDrag({ server, openApp }, name, 'Alder');
+
+      await dropRow();
+
+      await expect.poll(() => listSyncedNames(account, event)).toEqual(expectedNames);
+    });
+  }
+
+  test('a drop that moves nothing shows the current rows', async ({ server, openApp }) => {
+    const { page, dropRow } = await startInterruptedDrag({ server, openApp }, 'Cedar', 'Cedar');
+
+    await dropRow();
+
+    await expect(page.getByTestId('check-row')).toHaveText([/Alder/, /Cedar/, /Maple/]);
+  });
 });
 
 test('the first row returns below its heading when it is dropped above it', async ({ server, openApp }) => {

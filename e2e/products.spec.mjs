@@ -1,8 +1,9 @@
+import { returnToForeground } from './support/appState.mjs';
 import { OPEN_APPLICATIONS } from './support/builders.mjs';
 import { getButton, getField, getVisibleText } from './support/controls.mjs';
 import { createImageFile, pickFiles, SAMPLE_VIDEO_PATH } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { dragRow } from './support/gestures.mjs';
+import { dragRow, measureStableBox, startRowDrag } from './support/gestures.mjs';
 import {
   createArtwork,
   createRepresentative,
@@ -124,6 +125,25 @@ test('dragging a product to the top saves the order', async ({ server, openApp }
 
   const fetchTitles = async () => (await account.api.get(listPath)).products.map(({ title }) => title);
   await expect.poll(fetchTitles).toEqual(['C', 'A', 'B']);
+});
+
+test('a drop moves the dragged product after another phone deletes one', async ({ server, openApp }) => {
+  const { account, firstDay, listPath } = await createPublishedCircle(server);
+  const titles = ['A', 'B', 'C'].map((title) => ({ title }));
+  const { products } = await saveProducts(account, firstDay, titles);
+  const page = await openApp({ account, path: listPath });
+  const dropRow = await startRowDrag(getButton(page, 'Move C'), getButton(page, 'Move A'));
+  const remainingProducts = [products[0], products[2]].map(({ id, title }) => ({ id, title }));
+  await saveProducts(account, firstDay, remainingProducts);
+  const refresh = page.waitForEvent('requestfinished', (request) => request.url().endsWith(listPath));
+  await page.evaluate(returnToForeground);
+  await refresh;
+  await measureStableBox(getButton(page, 'Move C'));
+
+  await dropRow();
+
+  const fetchTitles = async () => (await account.api.get(listPath)).products.map(({ title }) => title);
+  await expect.poll(fetchTitles).toEqual(['C', 'A']);
 });
 
 test('a product copied from another day is not sold out', async ({ server, openApp }) => {

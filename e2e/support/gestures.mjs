@@ -42,8 +42,8 @@ export function startPinch(page, center, endOffset) {
   ]);
 }
 
-/** Holds the drag `handle` of a list row and moves it to the top edge of `target`. */
-export async function dragRow(handle, target) {
+/** Holds the drag `handle` of a list row and moves it to the top edge of `target`. Resolves to a function that drops it. */
+export async function startRowDrag(handle, target) {
   const { mouse } = handle.page();
   const row = handle.locator('..');
   await handle.hover();
@@ -55,5 +55,10 @@ export async function dragRow(handle, target) {
   await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(initialBox.width);
   const { x } = await measureStableBox(handle);
   await mouse.move(x, targetBox.y, { steps: 30 });
-  await mouse.up();
+  return () => mouse.up();
+}
+
+export async function dragRow(handle, target) {
+  const dropRow = await startRowDrag(handle, target);
+  await dropRow();
 }

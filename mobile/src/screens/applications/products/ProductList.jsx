@@ -4,6 +4,7 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import AppText from '../../../components/AppText';
 import { spacing } from '../../../constants/theme';
 import { useDragGesture } from '../../../hooks/useDragGesture';
+import { useDragSnapshot } from '../../../hooks/useDragSnapshot';
 import { useReorderProducts } from '../../../hooks/useProducts';
 import { sortByIds } from '../../../utils/lists';
 import EditableProductRow from './EditableProductRow';
@@ -12,7 +13,10 @@ import EditableProductRow from './EditableProductRow';
 export default function ProductList({ participationId, savedProducts }) {
   const { t } = useTranslation();
   const reorder = useReorderProducts(participationId);
-  const products = reorder.isPending ? sortByIds(savedProducts, reorder.variables) : savedProducts;
+  const currentProducts = reorder.isPending ? sortByIds(savedProducts, reorder.variables) : savedProducts;
+  const { snapshot: products, dragProps } = useDragSnapshot(currentProducts, ({ from, to }) =>
+    moveProduct(from, to),
+  );
   const panGesture = useDragGesture();
 
   function moveProduct(fromIndex, toIndex) {
@@ -38,7 +42,7 @@ export default function ProductList({ participationId, savedProducts }) {
       }
       panGesture={panGesture}
       style={styles.list}
-      onReorder={({ from, to }) => moveProduct(from, to)}
+      {...dragProps}
     />
   );
 }

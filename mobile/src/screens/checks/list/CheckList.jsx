@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { spacing } from '../../../constants/theme';
 import { useDragGesture } from '../../../hooks/useDragGesture';
+import { useDragSnapshot } from '../../../hooks/useDragSnapshot';
 import {
   getOrderAfterDrag,
   getOrderAfterMove,
@@ -34,6 +35,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
     () => (isGroupedByColor ? listRowsByColor(dayChecks) : dayChecks),
     [dayChecks, isGroupedByColor],
   );
+  const { snapshot, dragProps } = useDragSnapshot({ checks, rows }, handleReorder);
   const selectedCheck = dayChecks.find((check) => check.participationId === selectedId);
   // Another phone can uncheck the selected circle. Checking it again must not reopen the sheet.
   if (selectedId !== null && !selectedCheck) setSelectedId(null);
@@ -47,7 +49,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
   );
 
   async function handleReorder(drag) {
-    const hasChanged = await applyOrder(getOrderAfterDrag(checks, rows, drag));
+    const hasChanged = await applyOrder(getOrderAfterDrag(snapshot.checks, snapshot.rows, drag));
     // The list keeps its cells displaced until they render again.
     if (!hasChanged) setIgnoredDropCount((count) => count + 1);
   }
@@ -55,7 +57,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
   return (
     <StopNumbersContext value={stopNumbers}>
       <ReorderableList
-        data={rows}
+        data={snapshot.rows}
         extraData={ignoredDropCount}
         keyExtractor={getRowKey}
         renderItem={renderRow}
@@ -65,7 +67,7 @@ export default function CheckList({ catalog, checks, dayChecks, isGroupedByColor
         panGesture={panGesture}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}
-        onReorder={handleReorder}
+        {...dragProps}
       />
       {selectedCheck && (
         <CheckSheet
