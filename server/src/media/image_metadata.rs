@@ -7,7 +7,8 @@ use bytes::Bytes;
 use image::metadata::Orientation;
 use img_parts::jpeg::{Jpeg, JpegSegment, markers};
 use img_parts::png::Png;
-use img_parts::webp::WebP;
+use img_parts::riff::{RiffChunk, RiffContent};
+use img_parts::webp::{CHUNK_VP8X, WebP};
 use img_parts::{ImageEXIF, ImageICC};
 
 use super::errors;
@@ -17,6 +18,7 @@ use crate::error::ApiResult;
 const ALLOWED_PNG_CHUNKS: [&[u8; 4]; 11] =
     [b"IHDR", b"PLTE", b"IDAT", b"IEND", b"tRNS", b"gAMA", b"cHRM", b"sRGB", b"iCCP", b"cICP", b"pHYs"];
 const ALLOWED_WEBP_CHUNKS: [&[u8; 4]; 7] = [b"VP8 ", b"VP8L", b"VP8X", b"ALPH", b"ICCP", b"ANIM", b"ANMF"];
+const WEBP_XMP_FLAG: u8 = 0x04;
 const JPEG_FRAME_MARKERS: [u8; 3] = [markers::SOF0, markers::SOF1, markers::SOF2];
 const JPEG_COMPONENT_COUNT_OFFSET: usize = 5;
 const CMYK_COMPONENT_COUNT: u8 = 4;
@@ -57,9 +59,18 @@ pub fn strip_webp(bytes: Bytes) -> ApiResult<StrippedImage> {
     let orientation = read_orientation(&webp);
     let icc_profile = webp.icc_profile();
     webp.chunks_mut().retain(|chunk| ALLOWED_WEBP_CHUNKS.contains(&&chunk.id()));
-    // `set_exif` also brings the feature flags of the VP8X header up to date.
+    // A decoder refuses a file whose VP8X header announces a missing chunk. `set_exif` clears only the EXIF flag.
     webp.set_exif(None);
+    clear_xmp_flag(&mut webp);
     Ok(StrippedImage { bytes: webp.encoder().bytes(), stored_size, orientation, icc_profile })
+}
+
+fn clear_xmp_flag(webp: &mut WebP) {
+    let header = webp.chunks_mut().iter_mut().find(|chunk| chunk.id() == CHUNK_VP8X);
+    let Some(RiffContent::Data(data)) = header.map(RiffChunk::content_mut) else { return };
+    if let Some((flags, other_fields)) = data.split_first() {
+        *data = [&[flags & !WEBP_XMP_FLAG], other_fields].concat().into();
+    }
 }
 
 fn require_size(dimensions: Option<(u32, u32)>) -> ApiResult<PixelSize> {

@@ -6,6 +6,8 @@ use bytes::Bytes;
 use image::{DynamicImage, ImageFormat};
 use img_parts::jpeg::{Jpeg, JpegSegment};
 use img_parts::png::{Png, PngChunk};
+use img_parts::riff::{RiffChunk, RiffContent};
+use img_parts::webp::{CHUNK_VP8X, CHUNK_XMP, WebP};
 use img_parts::{DynImage, ImageEXIF, ImageICC};
 
 /// The coordinates that fixtures carry as metadata and that no served file may contain.
@@ -67,6 +69,15 @@ pub fn add_exif(image: Vec<u8>, orientation: u8) -> Vec<u8> {
     let mut container = parse_container(image);
     container.set_exif(Some(exif.concat().into()));
     container.encoder().bytes().to_vec()
+}
+
+pub fn add_webp_xmp(image: Vec<u8>, xmp: &'static [u8]) -> Vec<u8> {
+    let mut webp = WebP::from_bytes(image.into()).unwrap();
+    webp.chunks_mut().push(RiffChunk::new(CHUNK_XMP, RiffContent::Data(xmp.into())));
+    // `set_exif` rebuilds a missing VP8X header, with the XMP flag.
+    webp.remove_chunks_by_id(CHUNK_VP8X);
+    webp.set_exif(None);
+    webp.encoder().bytes().to_vec()
 }
 
 pub fn add_icc_profile(image: Vec<u8>, profile: impl Into<Bytes>) -> Vec<u8> {
