@@ -40,15 +40,29 @@ pub const NAME_KANA: Column = Column::optional(
 /// Beside a pen name, a representative's name is usually the legal name.
 pub const REP_NAME: Column = Column::optional(
     "rep_name",
-    &["pen_name", "ペンネーム", "執筆者名", "representative", "representative_name", "代表者名", "代表者"],
+    &[
+        "pen_name",
+        "ペンネーム",
+        "執筆者名",
+        "rep_name",
+        "representative",
+        "representative_name",
+        "代表者名",
+        "代表者",
+    ],
 );
 pub const REP_NAME_KANA: Column = Column::optional(
     "rep_name_kana",
     &[
         "pen_name_kana",
+        "pen_name_reading",
         "ペンネームの読み",
+        "ペンネームかな",
+        "ペンネームカナ",
         "ペンネームふりがな",
         "ペンネームフリガナ",
+        "執筆者名の読み",
+        "rep_name_kana",
         "representative_kana",
         "representative_reading",
         "代表者名の読み",

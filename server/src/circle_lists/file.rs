@@ -8,7 +8,7 @@ use super::columns::{COLUMNS, GENRE, NAME, NAME_KANA, REP_NAME, REP_NAME_KANA};
 use super::errors;
 use crate::circles::MAX_CIRCLE_NAME_LENGTH;
 use crate::imports::EventDays;
-use crate::imports::columns::{DAY, EXTERNAL_ID, SPACE_CODE};
+use crate::imports::columns::{DAY, EXTERNAL_ID, SPACE_CODE, build_name_key};
 use crate::placements::{CircleListing, SpaceClaims, SpaceIdSet, describe_repeated_circle};
 use crate::tables::values::{parse_identifier, parse_optional, parse_required_text, parse_text};
 use crate::tables::{Column, RowErrors, RowReader, TableFile};
@@ -46,20 +46,21 @@ pub struct ListedParticipation {
 impl ListedCircle {
     /// Takes each detail whose column the file lacks from the first of `stored_listings` that has a value for it.
     pub fn merge_listings(&self, stored_listings: &[&CircleListing]) -> CircleListing {
-        let merge_detail = |listed: &Option<String>, get_detail: fn(&CircleListing) -> &String| {
-            let mut stored_values = stored_listings.iter().map(|listing| get_detail(listing));
-            listed
-                .as_ref()
-                .or_else(|| stored_values.find(|value| !value.is_empty()))
-                .cloned()
-                .unwrap_or_default()
-        };
+        let all_listings = || stored_listings.iter().copied();
+        let rep_name = merge_detail(&self.rep_name, all_listings().map(|listing| &listing.rep_name));
+        // The reading of a replaced name would be wrong, and could reveal a real name beside a pen name.
+        let rep_listings = all_listings().filter(|listing| {
+            listing.rep_name.is_empty() || build_name_key(&listing.rep_name) == build_name_key(&rep_name)
+        });
         CircleListing {
             name: self.name.clone(),
-            name_kana: merge_detail(&self.name_kana, |listing| &listing.name_kana),
-            rep_name: merge_detail(&self.rep_name, |listing| &listing.rep_name),
-            rep_name_kana: merge_detail(&self.rep_name_kana, |listing| &listing.rep_name_kana),
-            genre: merge_detail(&self.genre, |listing| &listing.genre),
+            name_kana: merge_detail(&self.name_kana, all_listings().map(|listing| &listing.name_kana)),
+            rep_name_kana: merge_detail(
+                &self.rep_name_kana,
+                rep_listings.map(|listing| &listing.rep_name_kana),
+            ),
+            rep_name,
+            genre: merge_detail(&self.genre, all_listings().map(|listing| &listing.genre)),
         }
     }
 
@@ -73,6 +74,13 @@ impl ListedCircle {
         ];
         comparisons.into_iter().find(|(_, is_equal)| !is_equal).map(|(column, _)| column)
     }
+}
+
+fn merge_detail<'a>(
+    listed: &'a Option<String>,
+    mut stored_values: impl Iterator<Item = &'a String>,
+) -> String {
+    listed.as_ref().or_else(|| stored_values.find(|value| !value.is_empty())).cloned().unwrap_or_default()
 }
 
 pub fn parse_circle_list(

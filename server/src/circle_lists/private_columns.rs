@@ -10,7 +10,7 @@ use crate::tables::{Column, LabelFilter};
 const IMPERSONAL_COLUMNS: [Column; 6] = [NAME, DAY, HALL, SPACE_CODE, GENRE, EXTERNAL_ID];
 const PLAIN_NAME_KEYS: [&str; 2] = ["name", "名前"];
 const PEN_NAME_KEYS: [&str; 3] = ["penname", "ペンネーム", "執筆者名"];
-const REPRESENTATIVE_PREFIXES: [&str; 2] = ["representative", "代表者"];
+const REPRESENTATIVE_PREFIXES: [&str; 3] = ["repname", "representative", "代表者"];
 const CIRCLE_NAME_PHRASES: [&str; 7] =
     ["circlename", "nameofcircle", "groupname", "サークル名", "サークルの名", "団体名", "屋号"];
 
