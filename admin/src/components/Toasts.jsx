@@ -7,11 +7,14 @@ const TOAST_OPTIONS = {
   unstyled: true,
   classNames: {
     toast:
-      'flex w-full items-center gap-3 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg ring-1 ring-background/40',
-    content: 'min-w-0 wrap-anywhere',
+      'flex w-full flex-wrap items-center gap-x-3 gap-y-1 rounded-xl bg-text px-4 py-3 font-sans text-background shadow-lg ring-1 ring-background/40',
+    content: 'min-w-0 grow basis-36 wrap-anywhere',
     actionButton: 'ml-auto min-h-6 shrink-0 font-semibold underline',
   },
 };
+
+/** Fits inside the sidebar, so that a toast covers no part of the page. */
+const SIDEBAR_TOAST_STYLE = { '--width': '14.25rem' };
 
 const container = document.createElement('div');
 
@@ -37,6 +40,7 @@ export default function Toasts() {
     <Toaster
       position={hasSidebar ? 'bottom-left' : 'top-center'}
       offset="1rem"
+      style={hasSidebar ? SIDEBAR_TOAST_STYLE : undefined}
       toastOptions={TOAST_OPTIONS}
       containerAriaLabel={t('common.notifications')}
     />,
