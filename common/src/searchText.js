@@ -40,3 +40,8 @@ export function compactSpaceCode(text) {
     .replace(HYPHEN_AFTER_LETTER, '$1')
     .replace(LEADING_ZEROS, '$1');
 }
+
+/** Like `compactSpaceCode`, but also folds script and case. */
+export function normalizeSpaceCode(text) {
+  return normalizeSearchText(compactSpaceCode(text));
+}

@@ -1,5 +1,5 @@
 import { getCenter, rotatePoint } from '@meguri/common/geometry';
-import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText';
+import { normalizeSearchText, normalizeSpaceCode } from '@meguri/common/searchText';
 
 /**
  * @typedef {import('@meguri/common/schema').Placement} Placement
@@ -14,10 +14,6 @@ export function indexPlacementsBySpaceId(placements) {
   return new Map(
     placements.flatMap((placement) => placement.spaceIds.map((spaceId) => [spaceId, placement])),
   );
-}
-
-function normalizeSpaceCode(text) {
-  return normalizeSearchText(compactSpaceCode(text));
 }
 
 /**

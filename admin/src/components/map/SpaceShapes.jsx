@@ -1,5 +1,4 @@
-import { formatRectanglesPath } from '@meguri/common/map/paths';
-import { projectRectangle } from '@meguri/common/map/projection';
+import { formatProjectedPath } from '@meguri/common/map/paths';
 import { useMemo } from 'react';
 import { SPACE_CLASSES } from './spaceStyles';
 
@@ -9,8 +8,7 @@ const MIN_OUTLINED_SPACE_PX = 8;
 
 function createPaths(plan, getSpaceStyle) {
   const pathCamera = { x: 0, y: 0, scale: PATH_SPACE_SIZE / plan.spaceSize };
-  const formatPath = (rectangles = []) =>
-    formatRectanglesPath(rectangles.map((rectangle) => projectRectangle(rectangle, pathCamera)));
+  const formatPath = (rectangles = []) => formatProjectedPath(rectangles, pathCamera);
   const spacesByStyle = Object.groupBy(plan.spacesById.values(), (space) => getSpaceStyle?.(space) ?? 'free');
   return [
     { className: 'fill-none stroke-map-space-edge stroke-2', pathData: formatPath(plan.islands) },

@@ -1,5 +1,5 @@
 import { formatShortSpaceCode } from '@meguri/common/spaceCodes';
-import { compactSpaceCode, normalizeSearchText } from '@meguri/common/searchText';
+import { compactSpaceCode, normalizeSearchText, normalizeSpaceCode } from '@meguri/common/searchText';
 import { findMatchingRows, joinKeys } from './keyIndex';
 
 /** @typedef {import('@meguri/common/schema').Space} Space */
@@ -9,10 +9,6 @@ const HALL_NUMBER_SUFFIX = /\d.*$/;
 const LEADING_DIGITS = /^\d+/;
 
 const blockKeys = new Map();
-
-function normalizeSpaceCode(text) {
-  return normalizeSearchText(compactSpaceCode(text));
-}
 
 function getBlockKey(block) {
   if (!blockKeys.has(block)) blockKeys.set(block, normalizeSpaceCode(`${block}-`));
