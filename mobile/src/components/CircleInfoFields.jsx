@@ -10,16 +10,23 @@ import {
 import FormTextField from './FormTextField';
 import LinksField from './LinksField';
 
-/** The text fields of a circle in the enclosing form. `prefix` is prepended to their names. */
-export default function CircleInfoFields({ prefix = '' }) {
+/**
+ * The text fields of a circle in the enclosing form. `prefix` is prepended to their names.
+ * `isPublic` tells whether the values reach the catalog.
+ */
+export default function CircleInfoFields({ prefix = '', isPublic = true }) {
   const { t } = useTranslation();
   const { setFocus } = useFormContext();
   const nameRules = createTextRules(t, { isRequired: true, maxLength: MAX_CIRCLE_NAME_LENGTH });
   const readingRules = createReadingRules(t, { maxLength: MAX_READING_LENGTH });
   const singleLineFields = [
     { name: 'name', rules: nameRules },
-    { name: 'nameKana', rules: readingRules, hint: t('circleForm.readingHint') },
-    { name: 'repName', rules: nameRules, hint: t('circleForm.repNameHint') },
+    {
+      name: 'nameKana',
+      rules: readingRules,
+      hint: t(isPublic ? 'circleForm.readingHint' : 'circleForm.kanaHint'),
+    },
+    { name: 'repName', rules: nameRules, hint: isPublic ? t('circleForm.repNameHint') : undefined },
     { name: 'repNameKana', rules: readingRules },
     { name: 'genre', rules: createTextRules(t, { maxLength: MAX_GENRE_LENGTH }) },
   ];

@@ -4,12 +4,12 @@ import { radii, spacing } from '../../../constants/theme';
 import { useStyles } from '../../../context/ThemeContext';
 
 /** An outlined card that acts as a `radio` or a `checkbox`, as given by `role`. */
-export default function ChoiceCard({ isSelected, style, ...pressableProps }) {
+export default function ChoiceCard({ isSelected, isInvalid, style, ...pressableProps }) {
   const styles = useStyles(createStyles);
   return (
     <PressableScale
       aria-checked={isSelected}
-      style={[styles.card, isSelected && styles.selected, style]}
+      style={[styles.card, isSelected && styles.selected, isInvalid && styles.invalid, style]}
       {...pressableProps}
     />
   );
@@ -25,4 +25,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.action, backgroundColor: colors.tint },
+    invalid: { borderColor: colors.danger },
   });

@@ -43,7 +43,7 @@ export default function CircleStep({ event, circle, application, pastApplication
         />
       )}
       <Notice message={t(circle ? 'apply.snapshotHint' : 'apply.newProfileHint')} />
-      <CircleInfoFields prefix="snapshot." />
+      <CircleInfoFields prefix="snapshot." isPublic={!circle} />
       <CopySheet
         isVisible={isSheetOpen}
         title={t('apply.copyFromPast')}

@@ -71,6 +71,7 @@ function ConsentCheckbox({ validationCount }) {
         <ChoiceCard
           role="checkbox"
           isSelected={consent.value}
+          isInvalid={Boolean(consent.error)}
           style={styles.consent}
           onPress={() => consent.setValue(!consent.value)}
         >
