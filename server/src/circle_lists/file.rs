@@ -49,9 +49,8 @@ impl ListedCircle {
         let all_listings = || stored_listings.iter().copied();
         let rep_name = merge_detail(&self.rep_name, all_listings().map(|listing| &listing.rep_name));
         // The reading of a replaced name would be wrong, and could reveal a real name beside a pen name.
-        let rep_listings = all_listings().filter(|listing| {
-            listing.rep_name.is_empty() || build_name_key(&listing.rep_name) == build_name_key(&rep_name)
-        });
+        let rep_listings =
+            all_listings().filter(|listing| build_name_key(&listing.rep_name) == build_name_key(&rep_name));
         CircleListing {
             name: self.name.clone(),
             name_kana: merge_detail(&self.name_kana, all_listings().map(|listing| &listing.name_kana)),
