@@ -31,6 +31,7 @@ export function useDragSnapshot(value, onReorder) {
     scheduleOnRN(setPhase, 'dropping');
   }, []);
 
+  // Not memoized: a new `onReorder` makes the list read its gesture again, which ends a drag whose touch already ended.
   async function handleReorder(drag) {
     await onReorder(drag);
     // Another drag may have started meanwhile.

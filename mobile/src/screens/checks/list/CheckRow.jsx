@@ -22,7 +22,7 @@ import { getCircleName } from '../../../utils/checkText';
 import CheckFlags from './CheckFlags';
 import CheckLocation from './CheckLocation';
 
-/** Longer than a typical tap. If a drag starts as its touch ends, the next swipe moves the row instead of scrolling. */
+/** Longer than a typical tap, which opens the check's sheet. */
 const HANDLE_DRAG_DELAY_MS = 150;
 
 function CheckRow({ catalog, check, showsDay, onSelect }) {
