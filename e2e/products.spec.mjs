@@ -34,6 +34,11 @@ async function openNewArtwork({ server, openApp }) {
   return { account, page };
 }
 
+async function fetchTitles(account, listPath) {
+  const { products } = await account.api.get(listPath);
+  return products.map(({ title }) => title);
+}
+
 test('an artwork is saved with its images in the chosen order', async ({ server, openApp }) => {
   const { account, page } = await openNewArtwork({ server, openApp });
   const imageResponses = [];
@@ -123,8 +128,7 @@ test('dragging a product to the top saves the order', async ({ server, openApp }
 
   await dragRow(getButton(page, 'Move C'), getButton(page, 'Move A'));
 
-  const fetchTitles = async () => (await account.api.get(listPath)).products.map(({ title }) => title);
-  await expect.poll(fetchTitles).toEqual(['C', 'A', 'B']);
+  await expect.poll(() => fetchTitles(account, listPath)).toEqual(['C', 'A', 'B']);
 });
 
 test('a drop moves the dragged product after another phone deletes one', async ({ server, openApp }) => {
@@ -142,8 +146,7 @@ test('a drop moves the dragged product after another phone deletes one', async (
 
   await dropRow();
 
-  const fetchTitles = async () => (await account.api.get(listPath)).products.map(({ title }) => title);
-  await expect.poll(fetchTitles).toEqual(['C', 'A']);
+  await expect.poll(() => fetchTitles(account, listPath)).toEqual(['C', 'A']);
 });
 
 test('a product copied from another day is not sold out', async ({ server, openApp }) => {

@@ -4,7 +4,7 @@ import { getButton } from '../support/controls.mjs';
 import { waitForMail } from '../support/mail.mjs';
 import { createOrganizedEvent } from '../support/organizer.mjs';
 
-async function fillSignInForm(page, { email, password }) {
+async function submitSignInForm(page, { email, password }) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await page.keyboard.press('Enter');
@@ -14,7 +14,7 @@ test('signing in leads to the requested page', async ({ server, page, openConsol
   const { event, organizer } = await createOrganizedEvent(server);
   await openConsole({ path: `/events/${event.id}/circles` });
 
-  await fillSignInForm(page, organizer);
+  await submitSignInForm(page, organizer);
 
   await expect(page.getByRole('row', { name: '星屑ランプ' })).toBeVisible();
 });
@@ -23,7 +23,7 @@ test('a wrong password shows an error and keeps the email address', async ({ ser
   const { email } = await server.signUp();
   await openConsole();
 
-  await fillSignInForm(page, { email, password: 'wrong-password' });
+  await submitSignInForm(page, { email, password: 'wrong-password' });
 
   await expect(page.getByRole('alert')).toContainText('password');
   await expect(page.getByLabel('Email')).toHaveValue(email);
@@ -68,7 +68,7 @@ test('signing out of a revoked session lets another user sign in', async ({ serv
   await openConsole({ account: administrator });
 
   await submitDialog(page, 'Sign out');
-  await fillSignInForm(page, organizer);
+  await submitSignInForm(page, organizer);
 
   await expect(page.getByText('Fair Office')).toBeVisible();
 });
@@ -83,7 +83,7 @@ test('the next user of a browser sees none of the previous user’s events', asy
   await expect(page.getByText('Sakura Comic Fair 12')).toBeVisible();
 
   await getButton(page, 'Sign out').click();
-  await fillSignInForm(page, await server.signUp());
+  await submitSignInForm(page, await server.signUp());
 
   await expect(page.getByText('No events yet')).toBeVisible();
 });

@@ -5,11 +5,10 @@ import ReorderableList from 'react-native-reorderable-list';
 import { pressControl } from '../../../../test/interactions';
 import { renderMyChecks } from '../../../../test/renderMyChecks';
 
-/** Exceeds the frame in which the list's worklets react to an event. */
-const WORKLET_DELAY_MS = 100;
-
-function waitForWorklets() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, WORKLET_DELAY_MS)));
+/** Worklets react to an event in the next frame, and their callbacks run in the one after. */
+async function waitForWorklets() {
+  await act(() => new Promise(requestAnimationFrame));
+  await act(() => new Promise(requestAnimationFrame));
 }
 
 /** `fireGestureHandler` always sends a whole gesture, so a long press could not occur between its events. */
