@@ -4,6 +4,7 @@ import { clickSpace, dropNextResponse, previewImport, submitDialog } from '../su
 import { expect, test as base } from '../support/consoleFixtures.mjs';
 import { getButton } from '../support/controls.mjs';
 import { createCsvFile } from '../support/files.mjs';
+import { measureStableBox } from '../support/gestures.mjs';
 import { createAcceptedApplication, createOrganizedEvent } from '../support/organizer.mjs';
 
 // The hall has tables A-01 to A-04. 星屑ランプ holds A-01a, and 月夜工房 needs a double space.
@@ -58,6 +59,15 @@ test('Undo reverts an assignment', async ({ page, fetchSpaceCodes }) => {
   await getButton(page, 'Undo').click();
 
   await expect.poll(fetchSpaceCodes).toMatchObject({ 月夜工房: null });
+});
+
+test('Undo does not cover Sign out', async ({ page }) => {
+  await assignByKeyboard(page, 'A3ab');
+
+  const undo = await measureStableBox(getButton(page, 'Undo'));
+  const signOut = await getButton(page, 'Sign out').boundingBox();
+
+  expect(undo.y).toBeLessThan(signOut.y - signOut.height);
 });
 
 test('a circle that is selected while another is saved stays selected', async ({ page }) => {

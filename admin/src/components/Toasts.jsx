@@ -13,8 +13,13 @@ const TOAST_OPTIONS = {
   },
 };
 
-/** Fits inside the sidebar, so that a toast covers no part of the page. */
-const SIDEBAR_TOAST_STYLE = { '--width': '14.25rem' };
+/** Inside the sidebar, a toast covers no part of the page. It stays above Sign out, which a late Undo would hit. */
+const SIDEBAR_LAYOUT = {
+  position: 'bottom-left',
+  offset: { left: '1rem', bottom: '9rem' },
+  style: { '--width': '14.25rem' },
+};
+const TOP_BAR_LAYOUT = { position: 'top-center', offset: '1rem' };
 
 const container = document.createElement('div');
 
@@ -38,9 +43,7 @@ export default function Toasts() {
   useLayoutEffect(moveToastsToTop, []);
   return createPortal(
     <Toaster
-      position={hasSidebar ? 'bottom-left' : 'top-center'}
-      offset="1rem"
-      style={hasSidebar ? SIDEBAR_TOAST_STYLE : undefined}
+      {...(hasSidebar ? SIDEBAR_LAYOUT : TOP_BAR_LAYOUT)}
       toastOptions={TOAST_OPTIONS}
       containerAriaLabel={t('common.notifications')}
     />,
